@@ -1,0 +1,50 @@
+import { oc } from '@orpc/contract';
+import { z } from 'zod';
+import { done, userText } from '../common/index.ts';
+
+// NFKC turns the full-width letters and digits of a Japanese keyboard into plain ones.
+export const emailSchema = z.string().max(254).normalize('NFKC').trim().toLowerCase().check(z.email());
+export const codeSchema = z
+  .string()
+  .max(20)
+  .normalize('NFKC')
+  .trim()
+  .regex(/^\d{6}$/);
+
+export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export type Tokens = z.infer<typeof tokensSchema>;
+
+export const identityProofSchema = z.object({
+  provider: z.enum(['apple', 'google']),
+  identityToken: z.string().max(8000),
+  /** The value whose SHA-256 (hex) the app gave the provider as its nonce. Apple's tokens must carry one. */
+  nonce: z.string().max(200).optional(),
+  displayName: userText(40).optional(),
+});
+export type IdentityProof = z.infer<typeof identityProofSchema>;
+
+const refreshInput = z.object({ refreshToken: z.string().max(200) });
+
+export const authContract = {
+  methods: oc.route({ method: 'GET', path: '/auth/methods' }).output(
+    z.object({
+      codeInTerminal: z.boolean(),
+      apple: z.boolean(),
+      google: z.object({ webClientId: z.string(), iosClientId: z.string().nullable() }).nullable(),
+    }),
+  ),
+  requestCode: oc
+    .route({ method: 'POST', path: '/auth/code' })
+    .input(z.object({ email: emailSchema }))
+    .output(done),
+  verifyCode: oc
+    .route({ method: 'POST', path: '/auth/verify' })
+    .input(z.object({ email: emailSchema, code: codeSchema }))
+    .output(tokensSchema),
+  verifyIdentity: oc
+    .route({ method: 'POST', path: '/auth/identity' })
+    .input(identityProofSchema)
+    .output(tokensSchema),
+  refresh: oc.route({ method: 'POST', path: '/auth/refresh' }).input(refreshInput).output(tokensSchema),
+  signOut: oc.route({ method: 'POST', path: '/auth/sign-out' }).input(refreshInput).output(done),
+};

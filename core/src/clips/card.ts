@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { id, isoTime } from '../common/index.ts';
+
+/** A strip is one JPEG of this many evenly spaced frames, side by side. */
+export const STRIP_FRAMES = 10;
+
+/** A clip as a surfer sees it. Its links lead to watermarked files only. */
+export const clipCardSchema = z.object({
+  id,
+  spotId: id,
+  filmer: z.object({ id, name: z.string(), isDemo: z.boolean() }),
+  recordedStart: isoTime,
+  durationS: z.number(),
+  /** The original's size as displayed, and its frame rate. */
+  width: z.int(),
+  height: z.int(),
+  fps: z.number(),
+  priceJpy: z.int(),
+  /** Shared by the clips that the filmer marked as one rider. */
+  stackId: id.nullable(),
+  /** False until the server holds the verified original. */
+  buyable: z.boolean(),
+  previewUrl: z.string(),
+  thumbUrl: z.string(),
+  stripUrl: z.string(),
+});
+export type ClipCard = z.infer<typeof clipCardSchema>;

@@ -1,0 +1,3 @@
+export * from './card.ts';
+export * from './contract.ts';
+export * from './limits.ts';

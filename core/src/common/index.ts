@@ -1,0 +1,5 @@
+export * from './app-scheme.ts';
+export * from './geo.ts';
+export * from './locale.ts';
+export * from './schemas.ts';
+export * from './time.ts';

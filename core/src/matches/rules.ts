@@ -1,0 +1,4 @@
+import { MINUTE_MS } from '../common/index.ts';
+
+/** A session is widened by this much at each end, once: a gap of 10:00 matches and 10:01 does not. */
+export const MATCH_PADDING_MS = 10 * MINUTE_MS;

@@ -1,0 +1,49 @@
+import { oc } from '@orpc/contract';
+import { z } from 'zod';
+import { clipCardSchema } from '../clips/index.ts';
+import { byId, id, isoTime, pageOf, pageQuery } from '../common/index.ts';
+
+export const MAX_CHECKOUT_CLIPS = 100;
+
+export const purchaseStateSchema = z.enum(['pending', 'paid', 'failed', 'refunded']);
+export const channelSchema = z.enum(['web', 'ios', 'android']);
+export type Channel = z.infer<typeof channelSchema>;
+
+export const newCheckoutSchema = z.object({
+  id,
+  clipIds: z.array(id).min(1).max(MAX_CHECKOUT_CLIPS),
+  /** The total that the buyer was shown. */
+  amountJpy: z.int().min(0),
+  channel: channelSchema.default('web'),
+});
+export type NewCheckout = z.output<typeof newCheckoutSchema>;
+
+export const checkoutSchema = z.object({
+  id,
+  state: z.enum(['pending', 'paid', 'failed']),
+  amountJpy: z.int(),
+  checkoutUrl: z.string(),
+  purchases: z.array(z.object({ id, clipId: id, state: purchaseStateSchema })),
+});
+export type Checkout = z.infer<typeof checkoutSchema>;
+
+export const boughtClipSchema = clipCardSchema.extend({ purchaseId: id, paidAt: isoTime });
+export type BoughtClip = z.infer<typeof boughtClipSchema>;
+
+export const purchasesContract = {
+  startCheckout: oc
+    .route({ method: 'POST', path: '/checkouts' })
+    .input(newCheckoutSchema)
+    .output(checkoutSchema),
+  checkout: oc.route({ method: 'GET', path: '/checkouts/{id}' }).input(byId).output(checkoutSchema),
+  myClips: oc.route({ method: 'GET', path: '/my-clips' }).input(pageQuery).output(pageOf(boughtClipSchema)),
+  myClip: oc.route({ method: 'GET', path: '/my-clips/{id}' }).input(byId).output(boughtClipSchema),
+  download: oc
+    .route({
+      method: 'GET',
+      path: '/clips/{id}/download',
+      summary: 'A 15-minute link to the original, for its buyers',
+    })
+    .input(byId)
+    .output(z.object({ url: z.string(), fileName: z.string(), sizeBytes: z.int() })),
+};

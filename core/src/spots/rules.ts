@@ -1,0 +1,38 @@
+import { distanceM, type Locale, type Position } from '../common/index.ts';
+import type { Spot } from './contract.ts';
+
+/** How near a position must be to count as being at a spot, for check-ins and for clips. */
+export const AT_SPOT_M = 1000;
+
+export const spotName = (spot: Pick<Spot, 'name' | 'nameJa'>, locale: Locale): string =>
+  (locale === 'ja' ? spot.nameJa : null) ?? spot.name;
+
+export const spotRegion = (spot: Pick<Spot, 'region' | 'regionJa'>, locale: Locale): string =>
+  (locale === 'ja' ? spot.regionJa : null) ?? spot.region;
+
+/** The spots within `radiusM` of a position, nearest first. */
+export function spotsNear<S extends Position>(
+  spots: readonly S[],
+  position: Position,
+  radiusM = AT_SPOT_M,
+): S[] {
+  return spots
+    .map((spot) => ({ spot, distance: distanceM(spot, position) }))
+    .filter(({ distance }) => distance <= radiusM)
+    .sort((a, b) => a.distance - b.distance)
+    .map(({ spot }) => spot);
+}
+
+/** Drops case, macrons, character width, spaces and hyphens. */
+const fold = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f\s\-']/g, '');
+
+export function searchSpots(spots: readonly Spot[], query: string): Spot[] {
+  const wanted = fold(query);
+  return spots.filter((spot) =>
+    [spot.name, spot.nameJa, spot.region, spot.regionJa].some((text) => text && fold(text).includes(wanted)),
+  );
+}

@@ -1,0 +1,147 @@
+CREATE TYPE "public"."clip_state" AS ENUM('uploading', 'processing', 'published', 'withdrawn', 'removed');--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"display_name" text DEFAULT '' NOT NULL,
+	"is_filmer" boolean DEFAULT false NOT NULL,
+	"art_tries" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"email" text,
+	"locale" text DEFAULT 'en' NOT NULL,
+	"is_demo" boolean DEFAULT false NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "art_tries_not_negative" CHECK ("users"."art_tries" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "identities" (
+	"provider" text NOT NULL,
+	"subject" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "identities_provider_subject_pk" PRIMARY KEY("provider","subject")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_ins" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"generation" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "clips" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"filmer_id" uuid NOT NULL,
+	"spot_id" uuid NOT NULL,
+	"recorded_start" timestamp (3) with time zone NOT NULL,
+	"recorded_end" timestamp (3) with time zone NOT NULL,
+	"price_jpy" integer NOT NULL,
+	"state" "clip_state" NOT NULL,
+	"preview_key" text,
+	"master_key" text,
+	"thumb_key" text,
+	"strip_key" text,
+	"width" integer DEFAULT 0 NOT NULL,
+	"height" integer DEFAULT 0 NOT NULL,
+	"duration_s" real DEFAULT 0 NOT NULL,
+	"fps" real DEFAULT 0 NOT NULL,
+	"file_name" text NOT NULL,
+	"size_bytes" bigint NOT NULL,
+	"outing_id" uuid NOT NULL,
+	"stack_id" uuid,
+	"problem" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "price_in_range" CHECK ("clips"."price_jpy" between 300 and 10000)
+);
+--> statement-breakpoint
+CREATE TABLE "checkouts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"amount_jpy" integer NOT NULL,
+	"state" text NOT NULL,
+	"channel" text NOT NULL,
+	"url" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "filmer_terms" (
+	"filmer_id" uuid PRIMARY KEY NOT NULL,
+	"first_sale_at" timestamp (3) with time zone,
+	"early_rate_until" date
+);
+--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"clip_id" uuid NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"amount_jpy" integer NOT NULL,
+	"filmer_share_rate" numeric(5, 4),
+	"filmer_amount_jpy" integer,
+	"state" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"checkout_id" uuid NOT NULL,
+	"filmer_id" uuid NOT NULL,
+	"paid_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"spot_id" uuid NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone,
+	"state" text NOT NULL,
+	"source" text NOT NULL,
+	CONSTRAINT "open_while_active" CHECK (("sessions"."state" = 'active') = ("sessions"."end_at" is null)),
+	CONSTRAINT "ends_after_start" CHECK ("sessions"."end_at" >= "sessions"."start_at")
+);
+--> statement-breakpoint
+CREATE TABLE "spots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"country_code" text NOT NULL,
+	"forecast_enabled" boolean NOT NULL,
+	"slug" text NOT NULL,
+	"name_ja" text,
+	"region" text NOT NULL,
+	"region_ja" text,
+	"time_zone" text NOT NULL,
+	CONSTRAINT "spots_slug_unique" UNIQUE("slug")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clips" ADD CONSTRAINT "clips_filmer_id_users_id_fk" FOREIGN KEY ("filmer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clips" ADD CONSTRAINT "clips_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checkouts" ADD CONSTRAINT "checkouts_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "filmer_terms" ADD CONSTRAINT "filmer_terms_filmer_id_users_id_fk" FOREIGN KEY ("filmer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_clip_id_clips_id_fk" FOREIGN KEY ("clip_id") REFERENCES "public"."clips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_checkout_id_checkouts_id_fk" FOREIGN KEY ("checkout_id") REFERENCES "public"."checkouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_filmer_id_users_id_fk" FOREIGN KEY ("filmer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "published_clips" ON "clips" USING btree ("spot_id","recorded_start","id") WHERE "clips"."state" = 'published';--> statement-breakpoint
+CREATE INDEX "clips_filmer_id_recorded_start_id_index" ON "clips" USING btree ("filmer_id","recorded_start","id");--> statement-breakpoint
+CREATE INDEX "clips_outing_id_index" ON "clips" USING btree ("outing_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_paid_purchase" ON "purchases" USING btree ("clip_id","buyer_id") WHERE "purchases"."state" = 'paid';--> statement-breakpoint
+CREATE INDEX "purchases_checkout_id_index" ON "purchases" USING btree ("checkout_id");--> statement-breakpoint
+CREATE INDEX "purchases_buyer_id_paid_at_index" ON "purchases" USING btree ("buyer_id","paid_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_active_session" ON "sessions" USING btree ("user_id") WHERE "sessions"."state" = 'active';--> statement-breakpoint
+CREATE INDEX "sessions_user_id_start_at_id_index" ON "sessions" USING btree ("user_id","start_at","id");--> statement-breakpoint
+CREATE INDEX "sessions_spot_id_start_at_index" ON "sessions" USING btree ("spot_id","start_at");

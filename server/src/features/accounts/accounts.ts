@@ -1,0 +1,14 @@
+import { eq } from 'drizzle-orm';
+import { onlyRow, type Db } from '../../platform/database/index.ts';
+import type { DomainEvent } from '../context.ts';
+import { users, type User } from './tables.ts';
+
+/** Emitted before the account's rows go, for work that a data rule cannot express, such as removing files. */
+export const accountDeleted: DomainEvent<{ userId: string }> = { name: 'account deleted' };
+
+export const getUser = async (db: Db, userId: string): Promise<User> =>
+  onlyRow(await db.select().from(users).where(eq(users.id, userId)));
+
+/** Makes one person's concurrent writes take turns, until the transaction ends. */
+export const lockUser = async (tx: Db, userId: string): Promise<User> =>
+  onlyRow(await tx.select().from(users).where(eq(users.id, userId)).for('no key update'));

@@ -1,0 +1,23 @@
+import type { Locale } from '@surf/core/common';
+import { sql } from 'drizzle-orm';
+import { boolean, check, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instantColumn } from '../../platform/database/columns.ts';
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    displayName: text().notNull().default(''),
+    isFilmer: boolean().notNull().default(false),
+    artTries: integer().notNull().default(0),
+    createdAt: instantColumn().notNull(),
+    /** Always an address that the person proved with a code. */
+    email: text().unique(),
+    locale: text().$type<Locale>().notNull().default('en'),
+    isDemo: boolean().notNull().default(false),
+    /** A deleted account keeps an empty row, which its sales refer to. */
+    deletedAt: instantColumn(),
+  },
+  (table) => [check('art_tries_not_negative', sql`${table.artTries} >= 0`)],
+);
+export type User = typeof users.$inferSelect;

@@ -1,0 +1,37 @@
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instantColumn } from '../../platform/database/columns.ts';
+import { users } from '../accounts/tables.ts';
+
+/** Both the address and the code are kept as keyed hashes. */
+export const signInCodes = pgTable('sign_in_codes', {
+  emailHash: text().primaryKey(),
+  codeHash: text().notNull(),
+  attempts: integer().notNull().default(0),
+  expiresAt: instantColumn().notNull(),
+});
+
+export const identities = pgTable(
+  'identities',
+  {
+    provider: text({ enum: ['apple', 'google'] }).notNull(),
+    subject: text().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+  },
+  (table) => [primaryKey({ columns: [table.provider, table.subject] }), index().on(table.userId)],
+);
+
+/** One signed-in device: a family of refresh tokens, of which only the latest generation is good. */
+export const signIns = pgTable(
+  'sign_ins',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    generation: integer().notNull().default(0),
+    expiresAt: instantColumn().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);

@@ -1,0 +1,79 @@
+import type { Tokens } from '@surf/core/auth';
+import { DAY_MS, MINUTE_MS, plusMs } from '@surf/core/common';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { jwtVerify, SignJWT } from 'jose';
+import { onlyRow } from '../../platform/database/index.ts';
+import type { Context } from '../context.ts';
+import { unauthorized } from '../request.ts';
+import { signIns } from './tables.ts';
+
+const ACCESS_LIFETIME_MS = 15 * MINUTE_MS;
+const IDLE_LIFETIME_MS = 180 * DAY_MS;
+const ACCESS = { alg: 'HS256', typ: 'at+jwt', audience: 'surf-api' };
+
+type SignIn = typeof signIns.$inferSelect;
+
+async function tokensFor(ctx: Context, { id, userId, generation }: SignIn): Promise<Tokens> {
+  const accessToken = await new SignJWT({ sid: id })
+    .setProtectedHeader({ alg: ACCESS.alg, typ: ACCESS.typ })
+    .setSubject(userId)
+    .setAudience(ACCESS.audience)
+    .setExpirationTime(plusMs(ctx.clock.now(), ACCESS_LIFETIME_MS))
+    .sign(ctx.signer('access tokens').key);
+  const claim = `${id}.${generation}`;
+  return { accessToken, refreshToken: `${claim}.${ctx.signer('refresh tokens').sign(claim)}` };
+}
+
+function readRefreshToken(ctx: Context, token: string): { id: string; generation: number } | null {
+  const [id = '', generation = '', signature = ''] = token.split('.');
+  return ctx.signer('refresh tokens').verify(`${id}.${generation}`, signature)
+    ? { id, generation: Number(generation) }
+    : null;
+}
+
+export async function startSignIn(ctx: Context, userId: string): Promise<Tokens> {
+  const expiresAt = plusMs(ctx.clock.now(), IDLE_LIFETIME_MS);
+  return tokensFor(ctx, onlyRow(await ctx.db.insert(signIns).values({ userId, expiresAt }).returning()));
+}
+
+export async function endSignIn(ctx: Context, refreshToken: string): Promise<void> {
+  const claim = readRefreshToken(ctx, refreshToken);
+  if (claim) await ctx.db.delete(signIns).where(eq(signIns.id, claim.id));
+}
+
+/** A refresh token that was already used may have been stolen, so it ends its whole family. */
+export async function rotateTokens(ctx: Context, refreshToken: string): Promise<Tokens> {
+  const claim = readRefreshToken(ctx, refreshToken);
+  if (!claim) throw unauthorized();
+  const now = ctx.clock.now();
+  const [rotated] = await ctx.db
+    .update(signIns)
+    .set({ generation: sql`${signIns.generation} + 1`, expiresAt: plusMs(now, IDLE_LIFETIME_MS) })
+    .where(
+      and(eq(signIns.id, claim.id), eq(signIns.generation, claim.generation), gt(signIns.expiresAt, now)),
+    )
+    .returning();
+  if (rotated) return tokensFor(ctx, rotated);
+  await endSignIn(ctx, refreshToken);
+  throw unauthorized();
+}
+
+/** The account behind an `Authorization` header. The row is read each time, so signing out acts at once. */
+export async function identify(ctx: Context, authorization: string): Promise<string | null> {
+  const verified = await jwtVerify<{ sid: string }>(
+    authorization.replace(/^Bearer /i, ''),
+    ctx.signer('access tokens').key,
+    {
+      algorithms: [ACCESS.alg],
+      typ: ACCESS.typ,
+      audience: ACCESS.audience,
+      currentDate: ctx.clock.now(),
+    },
+  ).catch(() => null);
+  if (!verified?.payload.sub) return null;
+  const live = await ctx.db
+    .select({ id: signIns.id })
+    .from(signIns)
+    .where(eq(signIns.id, verified.payload.sid));
+  return live.length > 0 ? verified.payload.sub : null;
+}

@@ -1,0 +1,27 @@
+import type { Feature } from '../feature.ts';
+import { processClip } from './process.ts';
+import { routes } from './routes.ts';
+import { clips } from './tables.ts';
+import { mountUploads } from './upload.ts';
+
+export * from './events.ts';
+export { masterDownload } from './master-download.ts';
+export { cardColumns, presentCard, type CardRow } from './present.ts';
+export { publishFile } from './publish-file.ts';
+export { clips, type ClipRow } from './tables.ts';
+
+const { id, spotId, recordedStart, priceJpy, state, fileName } = clips;
+
+export const clipsFeature: Feature = {
+  routes,
+  mount: mountUploads,
+  jobs: [processClip],
+  data: [
+    {
+      table: clips,
+      owner: clips.filmerId,
+      onDelete: { keep: 'Buyers keep the clips they bought; the others are removed with their files' },
+      exported: { id, spotId, recordedStart, priceJpy, state, fileName },
+    },
+  ],
+};

@@ -1,0 +1,21 @@
+import path from 'node:path';
+import { toWallClock } from '@surf/core/common';
+import { orNotFound } from '../../platform/refusal.ts';
+import type { Context } from '../context.ts';
+import { getSpot } from '../spots/index.ts';
+import type { ClipRow } from './tables.ts';
+
+/** The file is named for its spot and time, since the filmer's own file name is not the buyer's business. */
+export async function masterDownload(
+  ctx: Context,
+  clip: ClipRow & { masterKey: string },
+): Promise<{ url: string; fileName: string; sizeBytes: number }> {
+  const spot = await getSpot(ctx.db, clip.spotId);
+  const extension = path.extname(clip.fileName).toLowerCase() === '.mov' ? 'mov' : 'mp4';
+  const fileName = `${`${spot.slug}-${toWallClock(clip.recordedStart, spot.timeZone)}`.replace(/[^a-z0-9]+/g, '-')}.${extension}`;
+  return {
+    url: await ctx.storage.signedUrl(clip.masterKey, { downloadAs: fileName }),
+    fileName,
+    sizeBytes: orNotFound(await ctx.storage.size(clip.masterKey)),
+  };
+}

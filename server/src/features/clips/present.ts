@@ -1,0 +1,37 @@
+import type { ClipCard, OwnClip } from '@surf/core/clips';
+import { users, type User } from '../accounts/index.ts';
+import type { Context } from '../context.ts';
+import { clips, type ClipRow } from './tables.ts';
+
+/** Select these, with `users` joined on the clip's filmer, to present a card. */
+export const cardColumns = { clip: clips, filmer: { displayName: users.displayName, isDemo: users.isDemo } };
+export interface CardRow {
+  clip: ClipRow;
+  filmer: Pick<User, 'displayName' | 'isDemo'>;
+}
+
+export async function presentCard({ storage }: Context, { clip, filmer }: CardRow): Promise<ClipCard> {
+  const link = async (key: string | null): Promise<string> => (key ? storage.signedUrl(key) : '');
+  return {
+    id: clip.id,
+    spotId: clip.spotId,
+    filmer: { id: clip.filmerId, name: filmer.displayName, isDemo: filmer.isDemo },
+    recordedStart: clip.recordedStart.toISOString(),
+    durationS: clip.durationS,
+    width: clip.width,
+    height: clip.height,
+    fps: clip.fps,
+    priceJpy: clip.priceJpy,
+    stackId: clip.stackId,
+    buyable: clip.masterKey !== null,
+    previewUrl: await link(clip.previewKey),
+    thumbUrl: await link(clip.thumbKey),
+    stripUrl: await link(clip.stripKey),
+  };
+}
+
+export const presentOwnClip = async ({ storage }: Context, clip: ClipRow): Promise<OwnClip> => ({
+  ...clip,
+  recordedStart: clip.recordedStart.toISOString(),
+  thumbUrl: clip.thumbKey && (await storage.signedUrl(clip.thumbKey)),
+});

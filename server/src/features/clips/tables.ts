@@ -1,0 +1,50 @@
+import { clipStateSchema, type ClipProblem } from '@surf/core/clips';
+import { sql } from 'drizzle-orm';
+import { bigint, check, index, integer, pgEnum, pgTable, real, text, uuid } from 'drizzle-orm/pg-core';
+import { instantColumn } from '../../platform/database/columns.ts';
+import { users } from '../accounts/tables.ts';
+import { spots } from '../spots/tables.ts';
+
+export const clipState = pgEnum('clip_state', clipStateSchema.enum);
+
+export const clips = pgTable(
+  'clips',
+  {
+    id: uuid().primaryKey(),
+    filmerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    spotId: uuid()
+      .notNull()
+      .references(() => spots.id),
+    recordedStart: instantColumn().notNull(),
+    recordedEnd: instantColumn().notNull(),
+    priceJpy: integer().notNull(),
+    state: clipState().notNull(),
+    previewKey: text(),
+    /** Set once the server holds the verified original; until then the clip cannot be bought. */
+    masterKey: text(),
+    thumbKey: text(),
+    stripKey: text(),
+    width: integer().notNull().default(0),
+    height: integer().notNull().default(0),
+    durationS: real().notNull().default(0),
+    fps: real().notNull().default(0),
+    fileName: text().notNull(),
+    sizeBytes: bigint({ mode: 'number' }).notNull(),
+    /** Outing and stack ids come from the filmer's device, so they mean something only together with `filmerId`. */
+    outingId: uuid().notNull(),
+    stackId: uuid(),
+    problem: text().$type<ClipProblem>(),
+    createdAt: instantColumn().notNull(),
+  },
+  (table) => [
+    index('published_clips')
+      .on(table.spotId, table.recordedStart, table.id)
+      .where(sql`${table.state} = 'published'`),
+    index().on(table.filmerId, table.recordedStart, table.id),
+    index().on(table.outingId),
+    check('price_in_range', sql`${table.priceJpy} between 300 and 10000`),
+  ],
+);
+export type ClipRow = typeof clips.$inferSelect;

@@ -1,0 +1,97 @@
+import { APP_SCHEME, formatYen } from '@surf/core/common';
+import type { Checkout, NewCheckout } from '@surf/core/purchases';
+import { and, eq, inArray } from 'drizzle-orm';
+import { onlyRow, type Db } from '../../platform/database/index.ts';
+import { idTaken, Refusal } from '../../platform/refusal.ts';
+import { lockUser } from '../accounts/index.ts';
+import { clips, type ClipRow } from '../clips/index.ts';
+import type { Context } from '../context.ts';
+import { ownedBy } from './access.ts';
+import { checkouts, purchases, type CheckoutRow } from './tables.ts';
+
+async function clipsOnSale(tx: Db, buyerId: string, { clipIds, amountJpy }: NewCheckout): Promise<ClipRow[]> {
+  const rows = await tx
+    .select({ clip: clips, owned: ownedBy(buyerId) })
+    .from(clips)
+    .where(and(inArray(clips.id, clipIds), eq(clips.state, 'published')));
+  if (rows.length < new Set(clipIds).size) {
+    throw new Refusal(409, 'clip_unavailable', {
+      en: 'A clip is no longer on sale.',
+      ja: '販売が終了したクリップがあります。',
+    });
+  }
+  if (rows.some(({ clip }) => !clip.masterKey)) {
+    throw new Refusal(409, 'original_pending', {
+      en: 'The original is still uploading.',
+      ja: 'オリジナルをアップロード中です。',
+    });
+  }
+  if (rows.some(({ clip }) => clip.filmerId === buyerId)) {
+    throw new Refusal(409, 'own_clip', {
+      en: 'You cannot buy your own clip.',
+      ja: '自分のクリップは購入できません。',
+    });
+  }
+  if (rows.some(({ owned }) => owned)) {
+    throw new Refusal(409, 'already_owned', {
+      en: 'You already own this clip.',
+      ja: 'このクリップは購入済みです。',
+    });
+  }
+  const total = rows.reduce((sum, { clip }) => sum + clip.priceJpy, 0);
+  if (total !== amountJpy) {
+    throw new Refusal(409, 'price_changed', {
+      en: `The price has changed to ${formatYen(total)}.`,
+      ja: `価格が${formatYen(total)}に変更されました。`,
+    });
+  }
+  return rows.map(({ clip }) => clip);
+}
+
+export async function startCheckout(ctx: Context, buyerId: string, input: NewCheckout): Promise<CheckoutRow> {
+  const { id, amountJpy, channel } = input;
+  const checkout = await ctx.db.transaction(async (tx) => {
+    await lockUser(tx, buyerId);
+    const [known] = await tx.select().from(checkouts).where(eq(checkouts.id, id));
+    if (known && known.buyerId !== buyerId) throw idTaken();
+    if (known) return known;
+    const wanted = await clipsOnSale(tx, buyerId, input);
+    const pending = { buyerId, state: 'pending', createdAt: ctx.clock.now() } as const;
+    const created = onlyRow(
+      await tx
+        .insert(checkouts)
+        .values({ ...pending, id, amountJpy, channel })
+        .returning(),
+    );
+    await tx
+      .insert(purchases)
+      .values(
+        wanted.map((clip) => ({
+          ...pending,
+          checkoutId: id,
+          clipId: clip.id,
+          filmerId: clip.filmerId,
+          amountJpy: clip.priceJpy,
+        })),
+      );
+    return created;
+  });
+  if (checkout.url) return checkout;
+  const returnUrl = `${checkout.channel === 'web' ? ctx.publicUrl : `${APP_SCHEME}:/`}/checkout/${id}`;
+  const { url } = await ctx.payments.createCheckout({
+    purchaseId: id,
+    amountJpy: checkout.amountJpy,
+    returnUrl,
+  });
+  return onlyRow(await ctx.db.update(checkouts).set({ url }).where(eq(checkouts.id, id)).returning());
+}
+
+export const presentCheckout = async (db: Db, checkout: CheckoutRow): Promise<Checkout> => ({
+  ...checkout,
+  checkoutUrl: checkout.url ?? '',
+  purchases: await db
+    .select()
+    .from(purchases)
+    .where(eq(purchases.checkoutId, checkout.id))
+    .orderBy(purchases.id),
+});

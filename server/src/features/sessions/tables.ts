@@ -1,0 +1,32 @@
+import { sql } from 'drizzle-orm';
+import { check, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { instantColumn } from '../../platform/database/columns.ts';
+import { users } from '../accounts/tables.ts';
+import { spots } from '../spots/tables.ts';
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    spotId: uuid()
+      .notNull()
+      .references(() => spots.id),
+    startAt: instantColumn().notNull(),
+    endAt: instantColumn(),
+    state: text({ enum: ['active', 'closed'] }).notNull(),
+    source: text({ enum: ['checkin', 'manual'] }).notNull(),
+  },
+  (table) => [
+    uniqueIndex('one_active_session')
+      .on(table.userId)
+      .where(sql`${table.state} = 'active'`),
+    index().on(table.userId, table.startAt, table.id),
+    index().on(table.spotId, table.startAt),
+    check('open_while_active', sql`(${table.state} = 'active') = (${table.endAt} is null)`),
+    check('ends_after_start', sql`${table.endAt} >= ${table.startAt}`),
+  ],
+);
+export type SessionRow = typeof sessions.$inferSelect;

@@ -1,0 +1,4 @@
+export * from './columns.ts';
+export * from './embedded.ts';
+export * from './postgres.ts';
+export * from './types.ts';

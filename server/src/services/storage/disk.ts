@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { copyFile, link, mkdir, open, rename, rm, stat, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { FileStore } from '@tus/file-store';
+import send from 'send';
+import type { Links } from '../../platform/signing.ts';
+import type { Storage } from './storage.ts';
+
+async function sync(file: string): Promise<void> {
+  await using handle = await open(file);
+  await handle.sync();
+}
+
+/** After a crash, `target` is either whole or as it was. */
+async function writeDurably(target: string, write: (draft: string) => Promise<void>): Promise<void> {
+  const draft = `${target}.${randomUUID()}.draft`;
+  await mkdir(path.dirname(target), { recursive: true });
+  try {
+    await write(draft);
+    await sync(draft);
+    await rename(draft, target);
+    await sync(path.dirname(target));
+  } finally {
+    await rm(draft, { force: true });
+  }
+}
+
+export async function openDiskStorage(dir: string, links: Links): Promise<Storage> {
+  const [filesDir, uploadsDir] = [path.join(dir, 'files'), path.join(dir, 'uploads')];
+  await mkdir(uploadsDir, { recursive: true });
+  const pathOf = (key: string): string => path.join(filesDir, key);
+
+  return {
+    put: (key, content) =>
+      writeDurably(pathOf(key), (draft) =>
+        Buffer.isBuffer(content) ? writeFile(draft, content) : copyFile(content.path, draft),
+      ),
+    get: async (key) => createReadStream('', { fd: await open(pathOf(key)) }),
+    size: async (key) => (await stat(pathOf(key), { throwIfNoEntry: false }))?.size ?? null,
+    withFile: (key, work) => work(pathOf(key)),
+    remove: (keyOrPrefix) => rm(pathOf(keyOrPrefix), { recursive: true, force: true }),
+    signedUrl: (key, { downloadAs } = {}) =>
+      Promise.resolve(
+        links.sign(
+          `/media/${key}${downloadAs ? `?${new URLSearchParams({ name: downloadAs }).toString()}` : ''}`,
+        ),
+      ),
+    uploads: new FileStore({ directory: uploadsDir }),
+    keepUpload: (uploadId, key) =>
+      writeDurably(pathOf(key), (draft) => link(path.join(uploadsDir, uploadId), draft)),
+    mount(router) {
+      router.get('/media/*key', (http) => {
+        links.check(http.url);
+        if (typeof http.query.name === 'string') http.attachment(http.query.name);
+        http.set({ 'Cache-Control': 'private, max-age=900', 'Access-Control-Allow-Origin': '*' });
+        http.status = 200;
+        http.respond = false;
+        send(http.req, http.path.slice('/media'.length), { root: filesDir, cacheControl: false }).pipe(
+          http.res,
+        );
+      });
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export * from './ffmpeg.ts';
+export * from './preview.ts';
+export * from './probe.ts';

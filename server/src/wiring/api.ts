@@ -1,0 +1,63 @@
+import { OpenAPIGenerator } from '@orpc/openapi';
+import { OpenAPIHandler } from '@orpc/openapi/node';
+import { ORPCError } from '@orpc/server';
+import { BodyLimitPlugin } from '@orpc/server/node';
+import {
+  experimental_ZodSmartCoercionPlugin as CoercionPlugin,
+  ZodToJsonSchemaConverter,
+} from '@orpc/zod/zod4';
+import { contract } from '@surf/core/contract';
+import type { Middleware } from 'koa';
+import { identify } from '../features/auth/index.ts';
+import type { Context } from '../features/context.ts';
+import type { RequestContext } from '../features/request.ts';
+import { notFound } from '../platform/refusal.ts';
+import { requestLocale } from '../platform/request-locale.ts';
+import { errorReply } from './errors.ts';
+import { featuresByName } from './features.ts';
+
+const MAX_BODY_BYTES = 1024 ** 2;
+
+const describeApi = (ctx: Context): Promise<object> =>
+  new OpenAPIGenerator({ schemaConverters: [new ZodToJsonSchemaConverter()] }).generate(contract, {
+    info: { title: 'Surf Clips API', version: '1' },
+    servers: [{ url: `${ctx.publicUrl}/api` }],
+    security: [{ bearer: [] }],
+    components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+  });
+
+/** Serves the contract under `/api`. */
+export function jsonApi(ctx: Context): Middleware {
+  const router = Object.fromEntries(
+    Object.entries(featuresByName).map(([name, feature]) => [name, feature.routes ?? {}]),
+  );
+  const handler = new OpenAPIHandler<RequestContext>(router, {
+    plugins: [new BodyLimitPlugin({ maxBodySize: MAX_BODY_BYTES }), new CoercionPlugin()],
+    clientInterceptors: [
+      ({ next, context }) =>
+        next().catch((error: unknown) => {
+          const { code, ...reply } = errorReply(error, context.locale, ctx.log);
+          throw new ORPCError(code, reply);
+        }),
+    ],
+  });
+  let description: Promise<object> | undefined;
+
+  return async (http, next) => {
+    if (!http.path.startsWith('/api/')) return void (await next());
+    if (http.path === '/api/openapi.json') {
+      http.body = await (description ??= describeApi(ctx));
+      return;
+    }
+    http.set('Cache-Control', 'no-store');
+    const context = {
+      ctx,
+      locale: requestLocale(http),
+      ip: http.ip,
+      identify: () => identify(ctx, http.get('Authorization')),
+    };
+    const { matched } = await handler.handle(http.req, http.res, { prefix: '/api', context });
+    if (!matched) throw notFound();
+    http.respond = false;
+  };
+}

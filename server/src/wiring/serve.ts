@@ -1,0 +1,40 @@
+import { once } from 'node:events';
+import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { Settings } from '../settings.ts';
+import { acceptCommands } from './commands.ts';
+import { openContext, type OpenContext, type Overrides } from './context.ts';
+import { createHttpApp } from './http.ts';
+
+/** Starts the API, the workers and the web app. */
+export async function serve(settings: Settings, overrides?: Overrides): Promise<OpenContext> {
+  // A 2 GB upload on a weak signal outlasts Node's five-minute limit on a request; silence still ends it.
+  const server = createServer({ requestTimeout: 0 }).setTimeout(120_000);
+  const starting = (_request: IncomingMessage, response: ServerResponse): unknown =>
+    response.writeHead(503, { 'Retry-After': 1 }).end();
+  server.on('request', starting);
+  // The port is taken first, because links hold it and PORT=0 leaves the choice to the system.
+  await once(server.listen(settings.PORT, settings.SURF_HOST), 'listening');
+  const { ctx, close } = await openContext(
+    { ...settings, PORT: (server.address() as AddressInfo).port },
+    overrides,
+  ).catch((error: unknown) => {
+    server.close();
+    throw error;
+  });
+  const handle = createHttpApp(ctx).callback();
+  server.off('request', starting).on('request', (request, response) => void handle(request, response));
+  await ctx.queue.work(ctx);
+  const stopCommands = settings.DATABASE_URL ? undefined : await acceptCommands(ctx);
+
+  return {
+    ctx,
+    async close() {
+      stopCommands?.();
+      const cutOff = setTimeout(() => server.closeAllConnections(), 3000);
+      await once(server.close(), 'close');
+      clearTimeout(cutOff);
+      await close();
+    },
+  };
+}
