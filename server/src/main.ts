@@ -1,9 +1,13 @@
 import { Command } from 'commander';
+import { addFootageCommands } from './cli/footage.ts';
+import { addImageCommands } from './cli/image.ts';
 import { addOperatorCommands } from './cli/operator.ts';
 import { addServe } from './cli/serve.ts';
 
 const program = new Command('surf').description('The Surf Clips server and its tools');
 addServe(program);
+addFootageCommands(program);
+addImageCommands(program);
 addOperatorCommands(program);
 
 try {

@@ -1,7 +1,15 @@
 import path from 'node:path';
 import { z } from 'zod';
+import { earningsSettings } from './features/earnings/settings.ts';
+import { legalSettings } from './features/legal/settings.ts';
+import { goodsSettings } from './features/goods/settings.ts';
+import { spotsSettings } from './features/spots/settings.ts';
 import { identitySettings } from './services/identity/index.ts';
 import { mailSettings } from './services/mail/index.ts';
+import { notifierSettings } from './services/notifier/index.ts';
+import { forecastSettings } from './services/forecast/index.ts';
+import { imageModelSettings } from './services/image-model/index.ts';
+import { receiptsSettings } from './services/receipts/index.ts';
 import { paymentsSettings } from './services/payments/index.ts';
 
 const settingsSchema = z.object({
@@ -20,8 +28,16 @@ const settingsSchema = z.object({
   SURF_SECRET: z.string().min(32).optional(),
   SURF_DEMO: z.stringbool().default(false),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
+  ...earningsSettings,
+  ...legalSettings,
+  ...goodsSettings,
+  ...spotsSettings,
   ...identitySettings,
   ...mailSettings,
+  ...notifierSettings,
+  ...forecastSettings,
+  ...imageModelSettings,
+  ...receiptsSettings,
   ...paymentsSettings,
 });
 export type Settings = z.output<typeof settingsSchema>;

@@ -1,21 +1,51 @@
 import type { ContractRouterClient } from '@orpc/contract';
 import { accountsContract } from '../accounts/index.ts';
+import { alertsContract } from '../alerts/index.ts';
+import { artContract } from '../art/index.ts';
 import { authContract } from '../auth/index.ts';
+import { cleanupContract } from '../cleanup/index.ts';
 import { clipsContract } from '../clips/index.ts';
+import { demoContract } from '../demo/index.ts';
+import { earningsContract } from '../earnings/index.ts';
+import { forecastsContract } from '../forecasts/index.ts';
+import { goodsContract } from '../goods/index.ts';
+import { legalContract } from '../legal/index.ts';
+import { logContract } from '../log/index.ts';
 import { matchesContract } from '../matches/index.ts';
+import { notificationsContract } from '../notifications/index.ts';
+import { outingsContract } from '../outings/index.ts';
+import { profileContract } from '../profile/index.ts';
 import { purchasesContract } from '../purchases/index.ts';
+import { safetyContract } from '../safety/index.ts';
 import { sessionsContract } from '../sessions/index.ts';
+import { sharingContract } from '../sharing/index.ts';
 import { spotsContract } from '../spots/index.ts';
+import { studioContract } from '../studio/index.ts';
 
 /** Every route under `/api`, by feature. */
 export const contract = {
   accounts: accountsContract,
+  alerts: alertsContract,
+  art: artContract,
   auth: authContract,
+  cleanup: cleanupContract,
   clips: clipsContract,
+  demo: demoContract,
+  earnings: earningsContract,
+  forecasts: forecastsContract,
+  goods: goodsContract,
+  legal: legalContract,
+  log: logContract,
   matches: matchesContract,
+  notifications: notificationsContract,
+  outings: outingsContract,
+  profile: profileContract,
   purchases: purchasesContract,
+  safety: safetyContract,
   sessions: sessionsContract,
+  sharing: sharingContract,
   spots: spotsContract,
+  studio: studioContract,
 };
 
 export type ApiClient = ContractRouterClient<typeof contract>;

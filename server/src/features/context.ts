@@ -3,6 +3,10 @@ import type { Queue } from '../platform/queue.ts';
 import type { RateLimit } from '../platform/rate-limit/index.ts';
 import type { IdentityProviders } from '../services/identity/index.ts';
 import type { Mail } from '../services/mail/index.ts';
+import type { Notifier } from '../services/notifier/index.ts';
+import type { ForecastSource } from '../services/forecast/index.ts';
+import type { ImageModel } from '../services/image-model/index.ts';
+import type { Receipts } from '../services/receipts/index.ts';
 import type { Payments } from '../services/payments/index.ts';
 import type { Storage } from '../services/storage/index.ts';
 import type { ServiceTools } from '../services/tools.ts';
@@ -26,6 +30,10 @@ export interface Context extends ServiceTools {
   emit<Payload>(tx: Db, event: DomainEvent<Payload>, payload: Payload): Promise<void>;
   identity: IdentityProviders;
   mail: Mail;
+  notifier: Notifier;
+  forecast: ForecastSource;
+  imageModel: ImageModel;
+  receipts: Receipts;
   payments: Payments;
   storage: Storage;
 }

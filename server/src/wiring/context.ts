@@ -9,6 +9,10 @@ import { createRateLimit } from '../platform/rate-limit/index.ts';
 import { createLinks, createSigner, type Signer } from '../platform/signing.ts';
 import { identityProviders } from '../services/identity/index.ts';
 import { smtpMail, terminalMail, type Mail } from '../services/mail/index.ts';
+import { chooseNotifier } from '../services/notifier/index.ts';
+import { chooseForecastSource } from '../services/forecast/index.ts';
+import { chooseImageModel } from '../services/image-model/index.ts';
+import { chooseReceipts } from '../services/receipts/index.ts';
 import { choosePayments } from '../services/payments/index.ts';
 import { openDiskStorage } from '../services/storage/index.ts';
 import type { ServiceTools } from '../services/tools.ts';
@@ -68,6 +72,10 @@ export async function openContext(settings: Settings, overrides: Overrides = {})
     identity: identityProviders(settings, clock),
     mail:
       overrides.mail ?? (settings.SMTP_URL ? smtpMail(settings.SMTP_URL, settings.MAIL_FROM) : terminalMail),
+    notifier: chooseNotifier(settings, tools),
+    forecast: chooseForecastSource(settings, tools),
+    imageModel: chooseImageModel(settings, tools),
+    receipts: chooseReceipts(settings, tools),
     payments: choosePayments(settings, tools),
     storage: await openDiskStorage(dataDir, links),
   };

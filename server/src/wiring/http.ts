@@ -12,7 +12,7 @@ export function createHttpApp(ctx: Context): Koa {
   router.get('/healthz', (http) => {
     http.body = { ok: true };
   });
-  for (const service of [ctx.storage, ctx.payments]) service.mount?.(router);
+  for (const service of [ctx.storage, ctx.payments, ctx.receipts]) service.mount?.(router);
   for (const feature of features) feature.mount?.(router, ctx);
 
   const app = new Koa();

@@ -63,17 +63,15 @@ export async function startCheckout(ctx: Context, buyerId: string, input: NewChe
         .values({ ...pending, id, amountJpy, channel })
         .returning(),
     );
-    await tx
-      .insert(purchases)
-      .values(
-        wanted.map((clip) => ({
-          ...pending,
-          checkoutId: id,
-          clipId: clip.id,
-          filmerId: clip.filmerId,
-          amountJpy: clip.priceJpy,
-        })),
-      );
+    await tx.insert(purchases).values(
+      wanted.map((clip) => ({
+        ...pending,
+        checkoutId: id,
+        clipId: clip.id,
+        filmerId: clip.filmerId,
+        amountJpy: clip.priceJpy,
+      })),
+    );
     return created;
   });
   if (checkout.url) return checkout;

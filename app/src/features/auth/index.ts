@@ -1,0 +1,3 @@
+export { EmailSignIn } from './email-sign-in';
+export { SignInScreen } from './sign-in-screen';
+export { signOut } from './sign-out';

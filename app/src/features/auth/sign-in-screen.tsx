@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStrings } from '@/platform/i18n';
+import { Column } from '@/ui/layout';
+import { Seascape } from '@/ui/seascape';
+import { Text } from '@/ui/text';
+import { space, themedStyles, useIsWide } from '@/ui/theme';
+import { EmailSignIn } from './email-sign-in';
+import { strings } from './strings';
+
+export function SignInScreen(): ReactNode {
+  const styles = useStyles();
+  const t = useStrings(strings);
+  const wide = useIsWide();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" role="main" style={styles.screen}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.page, wide && styles.sideBySide, { paddingBottom: bottom }]}
+      >
+        <View style={styles.picture}>
+          <View style={styles.cover}>
+            <Seascape />
+          </View>
+        </View>
+        <Column gap="xl" justify="center" style={[styles.form, wide && styles.wideForm]}>
+          <Column gap="sm">
+            <Text kind="label" color="accent">
+              SURF CLIPS
+            </Text>
+            <Text kind="display" role="heading" aria-level={1}>
+              {t.headline}
+            </Text>
+            <Text color="muted">{t.pitch}</Text>
+          </Column>
+          <EmailSignIn />
+        </Column>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  page: { flexGrow: 1 },
+  sideBySide: { flexDirection: 'row' },
+  picture: { flex: 1, minHeight: 220 },
+  cover: { position: 'absolute', inset: 0 },
+  form: { padding: space.xl },
+  wideForm: { width: 480, padding: space.xxl },
+}));

@@ -1,0 +1,4 @@
+import type { ReactNode } from 'react';
+
+export const PushRegistration = (): ReactNode => null;
+export const InboxButton = (): ReactNode => null;

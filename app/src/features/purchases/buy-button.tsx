@@ -1,0 +1,46 @@
+import type { ClipCard } from '@surf/core/clips';
+import { channelSchema } from '@surf/core/purchases';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { api } from '@/platform/api';
+import { visitAndReturn } from '@/platform/browser';
+import { isRefusal } from '@/platform/errors';
+import { useFormat } from '@/platform/format';
+import { useStrings } from '@/platform/i18n';
+import { newId } from '@/platform/new-id';
+import { queryClient } from '@/platform/query-client';
+import { Button } from '@/ui/button';
+import { awaitCheckout } from './delivery';
+import { strings } from './strings';
+
+/** Buys these clips in one checkout, at the total shown. */
+export function BuyButton({ clips }: { clips: ClipCard[] }): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const amountJpy = clips.reduce((sum, clip) => sum + clip.priceJpy, 0);
+  const buy = useMutation({
+    async mutationFn() {
+      const channel = channelSchema.parse(Platform.OS);
+      const { id, checkoutUrl } = await api.purchases.startCheckout({
+        id: newId(),
+        clipIds: clips.map((clip) => clip.id),
+        amountJpy,
+        channel,
+      });
+      awaitCheckout(id);
+      await visitAndReturn(checkoutUrl);
+      router.navigate(`/checkout/${id}`);
+    },
+    // A refusal means that what is on screen is stale: a price changed or a clip went.
+    onError: (error) => isRefusal(error) && queryClient.invalidateQueries(),
+  });
+  return (
+    <Button
+      label={t.buy(clips.length, format.yen(amountJpy))}
+      busy={buy.isPending}
+      onPress={() => buy.mutate()}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { keptOriginal } from '@/platform/originals';
+import { deliver, useOwed } from './delivery';
+import { SaveOriginal } from './save-original';
+
+jest.mock('expo-media-library', () => ({ Asset: { create: jest.fn() }, requestPermissionsAsync: jest.fn() }));
+jest.mock('@/platform/api', () => ({
+  api: {
+    purchases: {
+      download: async () => ({ url: 'http://localhost/master', fileName: 'ride.mp4', sizeBytes: 8 }),
+    },
+  },
+}));
+
+let clipId, download;
+beforeEach(async () => {
+  clipId = crypto.randomUUID();
+  jest.clearAllMocks();
+  requestPermissionsAsync.mockResolvedValue({ granted: true });
+  download = jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, file) => {
+    await file.write('original');
+    return file;
+  });
+  await render(<SaveOriginal clipId={clipId} />);
+});
+
+test('acceptance 6: the downloaded original goes to the camera roll', async () => {
+  await act(() => deliver(clipId));
+  expect(await new File(Asset.create.mock.calls[0][0]).text()).toBe('original');
+  expect(screen.getByText('Saved to your camera roll')).toBeTruthy();
+});
+
+test('without permission the file stays in the app, and the way to grant it is shown', async () => {
+  requestPermissionsAsync.mockResolvedValue({ granted: false });
+  await act(() => deliver(clipId));
+  expect(keptOriginal(clipId)).toMatch(/ride\.mp4$/);
+  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeTruthy();
+});
+
+test('a failed save is retried from the kept file', async () => {
+  Asset.create.mockRejectedValueOnce(new Error('disk full'));
+  await act(() => deliver(clipId));
+  await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  expect(await screen.findByText('Saved to your camera roll')).toBeTruthy();
+  expect(download).toHaveBeenCalledTimes(1);
+});
+
+test('a download that was cut off is not kept, and is still owed', async () => {
+  download.mockImplementation(async (_url, file) => {
+    await file.write('ori');
+    return file;
+  });
+  await act(() => deliver(clipId));
+  expect(keptOriginal(clipId)).toBeNull();
+  expect(useOwed.getState().clipIds).toContain(clipId);
+});

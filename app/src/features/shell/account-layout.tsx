@@ -1,0 +1,29 @@
+import { Stack } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { PackRecovery } from '@/features/art';
+import { SignInScreen } from '@/features/auth';
+import { UploadRunner } from '@/features/clips';
+import { PushRegistration } from '@/features/notifications';
+import { Deliveries } from '@/features/purchases';
+import { SessionWatcher } from '@/features/sessions';
+import { flushOutbox } from '@/platform/outbox';
+import { useIsSignedIn } from '@/platform/sign-in-state';
+
+/** Signing in happens in place, so that a link opens where it pointed afterwards. */
+export function AccountLayout(): ReactNode {
+  const signedIn = useIsSignedIn();
+  useEffect(() => {
+    if (signedIn) void flushOutbox();
+  }, [signedIn]);
+  if (!signedIn) return <SignInScreen />;
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <Deliveries />
+      <PackRecovery />
+      <PushRegistration />
+      <SessionWatcher />
+      <UploadRunner />
+    </>
+  );
+}

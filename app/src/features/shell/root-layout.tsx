@@ -1,0 +1,25 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { OfflineSupport } from '@/features/offline';
+import { useLocale } from '@/platform/i18n';
+import { persistOptions, queryClient } from '@/platform/query-client';
+import { ToastHost } from '@/ui/toast-host';
+
+export function RootLayout(): ReactNode {
+  const locale = useLocale();
+  useEffect(() => {
+    // Browsers choose Japanese glyph shapes, and screen readers their voice, by this.
+    if (Platform.OS === 'web') document.documentElement.lang = locale;
+  }, [locale]);
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      <StatusBar style="auto" />
+      <Stack screenOptions={{ headerShown: false }} />
+      <ToastHost />
+      <OfflineSupport />
+    </PersistQueryClientProvider>
+  );
+}

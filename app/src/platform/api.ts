@@ -1,0 +1,66 @@
+import { createORPCClient, ORPCError } from '@orpc/client';
+import { OpenAPILink } from '@orpc/openapi-client/fetch';
+import { createTanstackQueryUtils } from '@orpc/tanstack-query';
+import type { Page } from '@surf/core/common';
+import { contract, type ApiClient } from '@surf/core/contract';
+import { currentLocale } from './i18n';
+import { serverUrl } from './server-url';
+import { currentTokens, dropSignIn } from './sign-in-state';
+import { withTokensLocked, writeTokens } from './token-vault';
+
+const isUnauthorized = (error: unknown): boolean => error instanceof ORPCError && error.status === 401;
+
+let renewal: Promise<void> | null = null;
+
+/** Only the server's refusal ends a sign-in. Being offline does not. */
+function renewTokens(staleAccessToken: string): Promise<void> {
+  renewal ??= withTokensLocked(async () => {
+    const tokens = currentTokens();
+    if (tokens?.accessToken !== staleAccessToken) return;
+    try {
+      writeTokens(await api.auth.refresh({ refreshToken: tokens.refreshToken }));
+    } catch (error) {
+      if (isUnauthorized(error)) dropSignIn();
+      throw error;
+    }
+  }).finally(() => (renewal = null));
+  return renewal;
+}
+
+const link = new OpenAPILink(contract, {
+  url: `${serverUrl}/api`,
+  headers() {
+    const tokens = currentTokens();
+    return {
+      'accept-language': currentLocale(),
+      authorization: tokens ? `Bearer ${tokens.accessToken}` : undefined,
+    };
+  },
+  interceptors: [
+    async ({ next, path }) => {
+      const sent = currentTokens();
+      try {
+        return await next();
+      } catch (error) {
+        if (!sent || !isUnauthorized(error) || path.join('.') === 'auth.refresh') throw error;
+        await renewTokens(sent.accessToken);
+        return next();
+      }
+    },
+  ],
+});
+
+/** Calls the server: `api.spots.get({ id })`. */
+export const api: ApiClient = createORPCClient(link);
+
+/** The same routes as react-query options and keys: `useQuery(queries.spots.get.queryOptions({ input }))`. */
+export const queries = createTanstackQueryUtils(api);
+
+/** Spread into `infiniteOptions` for any `{items, nextCursor}` list. */
+export const byCursor = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: (page: Page<unknown>): string | undefined => page.nextCursor ?? undefined,
+};
+
+export const itemsOf = <Item>(data: { pages: Page<Item>[] } | undefined): Item[] =>
+  data?.pages.flatMap((page) => page.items) ?? [];

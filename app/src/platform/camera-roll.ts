@@ -1,0 +1,14 @@
+import { Asset, requestPermissionsAsync } from 'expo-media-library';
+
+export type SaveOutcome = 'saved' | 'denied' | 'failed';
+
+/** Adds a local photo or video to the camera roll. The file itself is left alone. */
+export async function addToCameraRoll(fileUri: string): Promise<SaveOutcome> {
+  try {
+    if (!(await requestPermissionsAsync(true)).granted) return 'denied';
+    await Asset.create(fileUri);
+    return 'saved';
+  } catch {
+    return 'failed';
+  }
+}

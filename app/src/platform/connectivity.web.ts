@@ -1,0 +1,8 @@
+export function watchConnection(listener: (online: boolean) => void): () => void {
+  const watching = new AbortController();
+  for (const event of ['online', 'offline']) {
+    window.addEventListener(event, () => listener(navigator.onLine), { signal: watching.signal });
+  }
+  listener(navigator.onLine);
+  return () => watching.abort();
+}

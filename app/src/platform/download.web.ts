@@ -1,0 +1,3 @@
+export function startDownload(url: string, fileName: string): void {
+  Object.assign(document.createElement('a'), { href: url, download: fileName }).click();
+}

@@ -1,0 +1,96 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Tap, type TapProps } from './tap';
+import { Text } from './text';
+import { radius, space, TARGET, useColors, type Colors } from './theme';
+
+const kinds = {
+  /** The screen's one obvious action. */
+  primary: { fill: 'accent', ink: 'onAccent' },
+  secondary: { fill: 'sunken', ink: 'ink' },
+  plain: { fill: null, ink: 'sea' },
+  danger: { fill: 'sunken', ink: 'danger' },
+} satisfies Record<string, { fill: keyof Colors | null; ink: keyof Colors }>;
+
+interface Props extends Omit<TapProps, 'children'> {
+  label: string;
+  kind?: keyof typeof kinds;
+  icon?: LucideIcon;
+  busy?: boolean;
+  large?: boolean;
+}
+
+export function Button({
+  label,
+  kind = 'primary',
+  icon: Icon,
+  busy,
+  large,
+  disabled,
+  style,
+  ...props
+}: Props): ReactNode {
+  const colors = useColors();
+  const { fill, ink } = kinds[kind];
+  return (
+    <Tap
+      {...props}
+      disabled={busy === true || disabled}
+      aria-busy={busy}
+      style={[styles.button, fill && { backgroundColor: colors[fill] }, large && styles.large, style]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[ink]} />
+      ) : (
+        Icon && <Icon size={large ? 24 : 20} color={colors[ink]} />
+      )}
+      <Text kind={large ? 'title' : 'strong'} color={ink} center style={styles.label}>
+        {label}
+      </Text>
+    </Tap>
+  );
+}
+
+/** The label is for screen readers. */
+export function IconButton({
+  label,
+  kind,
+  icon: Icon,
+  style,
+  ...props
+}: Omit<Props, 'busy' | 'large'> & { icon: LucideIcon }): ReactNode {
+  const colors = useColors();
+  const { fill, ink } = kind ? kinds[kind] : ({ fill: null, ink: 'ink' } as const);
+  return (
+    <Tap
+      {...props}
+      aria-label={label}
+      style={[styles.icon, fill && { backgroundColor: colors[fill] }, style]}
+    >
+      <Icon size={24} color={colors[ink]} />
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TARGET,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+  },
+  large: { minHeight: 64, borderRadius: radius.lg },
+  label: { flexShrink: 1 },
+  icon: {
+    width: TARGET,
+    height: TARGET,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

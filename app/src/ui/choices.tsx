@@ -1,0 +1,90 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Tap } from './tap';
+import { Text } from './text';
+import { radius, space, TARGET, themedStyles, useColors } from './theme';
+
+interface SegmentedProps<Value> {
+  label: string;
+  options: { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** One of two to four options, all in view. */
+export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => (
+        <Tap
+          key={option.label}
+          role="radio"
+          aria-checked={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={[styles.segment, option.value === value && styles.chosenSegment]}
+        >
+          <Text kind="small" center color={option.value === value ? 'ink' : 'muted'} style={styles.bold}>
+            {option.label}
+          </Text>
+        </Tap>
+      ))}
+    </View>
+  );
+}
+
+interface ChipProps {
+  label: string;
+  icon?: LucideIcon;
+  /** Leave out for a chip that only acts. */
+  selected?: boolean;
+  onPress: () => void;
+}
+
+export function Chip({ label, icon: Icon, selected, onPress }: ChipProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const ink = selected ? 'onSea' : 'ink';
+  return (
+    <Tap
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      onPress={onPress}
+      style={styles.chipTarget}
+    >
+      <View style={[styles.chip, selected && styles.chosenChip]}>
+        {Icon && <Icon size={16} color={colors[ink]} />}
+        <Text kind="small" color={ink} style={styles.bold}>
+          {label}
+        </Text>
+      </View>
+    </Tap>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  track: { flexDirection: 'row', borderRadius: radius.md, backgroundColor: colors.sunken },
+  segment: {
+    flex: 1,
+    minHeight: TARGET,
+    paddingHorizontal: space.sm,
+    justifyContent: 'center',
+    borderRadius: radius.md,
+    borderWidth: 3,
+    borderColor: colors.sunken,
+  },
+  chosenSegment: { backgroundColor: colors.surface },
+  bold: { fontWeight: '700', flexShrink: 1 },
+  chipTarget: { minHeight: TARGET, maxWidth: '100%', justifyContent: 'center' },
+  chip: {
+    minHeight: 38,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: radius.round,
+    backgroundColor: colors.sunken,
+  },
+  chosenChip: { backgroundColor: colors.sea },
+}));

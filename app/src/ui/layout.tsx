@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { Text } from './text';
+import { radius, space, useColors } from './theme';
+
+interface Props extends ViewProps {
+  gap?: keyof typeof space;
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
+  /** Takes the room that is left. */
+  grow?: boolean;
+  wrap?: boolean;
+}
+
+export function Column({ gap, align, justify, grow, wrap, style, ...props }: Props): ReactNode {
+  const layout: ViewStyle = { gap: gap && space[gap], alignItems: align, justifyContent: justify };
+  return (
+    <View
+      {...props}
+      style={[layout, grow && { flex: 1, minWidth: 0 }, wrap && { flexWrap: 'wrap' }, style]}
+    />
+  );
+}
+
+export function Row({ align = 'center', gap = 'sm', style, ...props }: Props): ReactNode {
+  return <Column {...props} align={align} gap={gap} style={[{ flexDirection: 'row' }, style]} />;
+}
+
+/** A raised panel. Most content sits straight on the ground; keep this for what belongs together. */
+export function Card({ gap = 'md', style, ...props }: Props): ReactNode {
+  const { surface } = useColors();
+  return (
+    <Column
+      {...props}
+      gap={gap}
+      style={[{ backgroundColor: surface, borderRadius: radius.lg, padding: space.lg }, style]}
+    />
+  );
+}
+
+export function Section({
+  title,
+  action,
+  children,
+}: {
+  title: string;
+  action?: ReactNode;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <Column gap="sm">
+      <Row justify="space-between">
+        <Text kind="title" role="heading" aria-level={2} style={{ flexShrink: 1 }}>
+          {title}
+        </Text>
+        {action}
+      </Row>
+      {children}
+    </Column>
+  );
+}

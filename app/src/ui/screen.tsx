@@ -1,0 +1,116 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStrings } from '@/platform/i18n';
+import { useIsOnline } from '@/platform/query-client';
+import { IconButton } from './button';
+import { Badge } from './feedback';
+import { Column, Row } from './layout';
+import { uiStrings } from './strings';
+import { Text } from './text';
+import { contentWidth, space, themedStyles } from './theme';
+
+/** Goes back, or home when this screen was opened from a link. */
+export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** A tab's screen has a large title and no way back. */
+  tab?: boolean;
+  /** Icon buttons beside the title. */
+  actions?: ReactNode;
+  /** Stays in view under the content: the place for the main action. */
+  footer?: ReactNode;
+  /** For content that scrolls by itself or runs edge to edge: no scrolling and no padding. */
+  fill?: boolean;
+  width?: keyof typeof contentWidth;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  subtitle,
+  tab,
+  actions,
+  footer,
+  fill,
+  width = 'narrow',
+  children,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const t = useStrings(uiStrings);
+  const insets = useSafeAreaInsets();
+  const online = useIsOnline();
+  const column = { width: '100%', maxWidth: contentWidth[width], alignSelf: 'center' } as const;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View
+        role="main"
+        style={[
+          styles.screen,
+          {
+            paddingTop: insets.top,
+            paddingBottom: tab ? 0 : insets.bottom,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
+      >
+        <Row gap="xs" style={[column, styles.header, tab && styles.tabHeader]}>
+          {!tab && <IconButton icon={ChevronLeft} label={t.back} onPress={goBack} />}
+          <Column grow>
+            <Text kind={tab ? 'display' : 'title'} role="heading" aria-level={1}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text kind="small" color="muted">
+                {subtitle}
+              </Text>
+            ) : null}
+          </Column>
+          {!online && (
+            <View role="status" style={styles.offline}>
+              <Badge tone="warning" label={t.offline} />
+            </View>
+          )}
+          {actions}
+        </Row>
+        {fill ? (
+          <View style={[column, styles.fill]}>{children}</View>
+        ) : (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer ? (
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  header: { minHeight: 60, paddingHorizontal: space.xs, paddingVertical: space.xs },
+  tabHeader: { minHeight: 68, paddingLeft: space.lg, paddingTop: space.md },
+  offline: { paddingHorizontal: space.sm },
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: space.xl, padding: space.lg, paddingTop: space.sm },
+  footer: {
+    width: '100%',
+    maxWidth: contentWidth.narrow,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+}));

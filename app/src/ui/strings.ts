@@ -1,0 +1,26 @@
+import { defineStrings } from '@/platform/i18n';
+
+export const uiStrings = defineStrings({
+  en: {
+    back: 'Back',
+    close: 'Close',
+    cancel: 'Cancel',
+    retry: 'Retry',
+    save: 'Save',
+    loading: 'Loading',
+    failed: 'That did not load',
+    offline: 'You are offline',
+    offlineBody: 'This will load when you have a signal again.',
+  },
+  ja: {
+    back: '戻る',
+    close: '閉じる',
+    cancel: 'キャンセル',
+    retry: '再試行',
+    save: '保存',
+    loading: '読み込み中',
+    failed: '読み込めませんでした',
+    offline: 'オフラインです',
+    offlineBody: '電波が戻ると自動で読み込みます。',
+  },
+});

@@ -1,0 +1,70 @@
+import { useEffect, useId, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { useToast } from '@/platform/toast';
+import { Row } from './layout';
+import { Tap } from './tap';
+import { Text } from './text';
+import { radius, space, TARGET, themedStyles } from './theme';
+
+const SHOWN_MS = 5000;
+const dismiss = (): void => useToast.setState({ toast: null });
+
+/** A sheet covers the root's host, so it brings its own; the newest host shows the toast. */
+const useHosts = create<string[]>(() => []);
+
+export function ToastHost(): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const id = useId();
+  const inFront = useHosts((hosts) => hosts.at(-1) === id);
+  const toast = useToast((state) => (inFront ? state.toast : null));
+
+  useEffect(() => {
+    useHosts.setState((hosts) => [...hosts, id], true);
+    return () => useHosts.setState((hosts) => hosts.filter((host) => host !== id), true);
+  }, [id]);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const timer = setTimeout(dismiss, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const act = (): void => {
+    dismiss();
+    toast.action?.run();
+  };
+  return (
+    <View pointerEvents="box-none" style={[styles.host, { top: top + space.sm }]}>
+      <Row role="status" pointerEvents={toast.action ? 'auto' : 'none'} style={styles.toast}>
+        <Text kind="small" color="ground" style={styles.text}>
+          {toast.text}
+        </Text>
+        {toast.action && (
+          <Tap onPress={act} style={styles.action}>
+            <Text kind="strong" color="ground">
+              {toast.action.label}
+            </Text>
+          </Tap>
+        )}
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  host: { position: 'absolute', left: space.md, right: space.md, alignItems: 'center' },
+  toast: {
+    minHeight: TARGET,
+    maxWidth: '100%',
+    paddingHorizontal: space.lg,
+    borderRadius: radius.md,
+    backgroundColor: colors.ink,
+  },
+  text: { flexShrink: 1, paddingVertical: space.md },
+  action: { minHeight: TARGET, paddingLeft: space.md, justifyContent: 'center' },
+}));
