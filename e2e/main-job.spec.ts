@@ -12,9 +12,6 @@ test('film, match, preview, buy, save', async ({ page, browser, server }) => {
   });
   await page.context().grantPermissions(['geolocation']);
   await page.context().setGeolocation({ latitude: 35.315, longitude: 139.468 });
-  await page.goto(server.url);
-  await page.getByText('SURF CLIPS').waitFor();
-  await page.screenshot({ path: '/tmp/s0.png' });
   await openAs(page, server, await server.person());
   await page.getByRole('button', { name: 'Check in at Kugenuma' }).click();
   await page.getByRole('button', { name: 'Check out' }).waitFor();
@@ -26,21 +23,15 @@ test('film, match, preview, buy, save', async ({ page, browser, server }) => {
   await (await chooser).setFiles(file);
   await filming.getByRole('button', { name: 'Publish' }).click();
   await filming.getByText('Uploaded').waitFor();
-  await filming.screenshot({ path: '/tmp/s1.png' });
   await server.idle();
 
   await page.getByRole('tab', { name: 'Clips' }).click();
   await page.getByText('Beach camera').waitFor();
-  await page.screenshot({ path: '/tmp/s2.png' });
   await page.getByText('Beach camera').click();
-  await page.waitForTimeout(1000);
-  await page.screenshot({ path: '/tmp/s3.png' });
   await page.getByRole('button', { name: 'Buy for' }).click();
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Pay', exact: true }).click();
   expect(hash('sha256', await readFile(await (await download).path()))).toBe(
     hash('sha256', await readFile(file)),
   );
-  await page.waitForTimeout(500);
-  await page.screenshot({ path: '/tmp/s4.png' });
 });
