@@ -12,7 +12,7 @@ const SOURCES = [
   'app/{src,public,assets}/**',
   'app/*.{ts,js,json}',
   'core/src/**',
-  'scripts/*.ts',
+  'scripts/**/*.ts',
   'package-lock.json',
 ];
 
@@ -31,12 +31,21 @@ async function compress(file: string): Promise<void> {
   await writeFile(`${file}.br`, await promisify(brotliCompress)(await readFile(file), { params }));
 }
 
+/** Each script in web-assets adds static files to the export through its default export. */
+async function addAssets(): Promise<void> {
+  for (const script of globSync(path.join(root, 'scripts/web-assets/*.ts')).sort()) {
+    const { default: add } = (await import(script)) as { default: (outDir: string) => Promise<void> };
+    await add(outDir);
+  }
+}
+
 /** Exports the web app, unless the last export was made from the same sources. */
 export async function buildWeb(): Promise<void> {
   const hash = sourceHash();
   if (existsSync(stampFile) && readFileSync(stampFile, 'utf8') === hash) return;
   console.log('Building the web app…');
   await run('expo', ['export', '--platform', 'web', '--output-dir', outDir], { cwd: path.join(root, 'app') });
+  await addAssets();
   await Promise.all(
     globSync('**/*.{js,mjs,css,json,geojson,wasm,ttf,svg}', { cwd: outDir }).map((file) =>
       compress(path.join(outDir, file)),
