@@ -89,6 +89,25 @@ CREATE TABLE "purchases" (
 	"paid_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "blocks" (
+	"user_id" uuid NOT NULL,
+	"filmer_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_user_id_filmer_id_pk" PRIMARY KEY("user_id","filmer_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"clip_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"note" text NOT NULL,
+	"state" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"resolved_at" timestamp (3) with time zone,
+	"resolution" text
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -132,6 +151,10 @@ ALTER TABLE "purchases" ADD CONSTRAINT "purchases_clip_id_clips_id_fk" FOREIGN K
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_checkout_id_checkouts_id_fk" FOREIGN KEY ("checkout_id") REFERENCES "public"."checkouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_filmer_id_users_id_fk" FOREIGN KEY ("filmer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_filmer_id_users_id_fk" FOREIGN KEY ("filmer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_clip_id_clips_id_fk" FOREIGN KEY ("clip_id") REFERENCES "public"."clips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
@@ -142,6 +165,9 @@ CREATE INDEX "clips_outing_id_index" ON "clips" USING btree ("outing_id");--> st
 CREATE UNIQUE INDEX "one_paid_purchase" ON "purchases" USING btree ("clip_id","buyer_id") WHERE "purchases"."state" = 'paid';--> statement-breakpoint
 CREATE INDEX "purchases_checkout_id_index" ON "purchases" USING btree ("checkout_id");--> statement-breakpoint
 CREATE INDEX "purchases_buyer_id_paid_at_index" ON "purchases" USING btree ("buyer_id","paid_at");--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_clip_id_index" ON "reports" USING btree ("reporter_id","clip_id");--> statement-breakpoint
+CREATE INDEX "reports_clip_id_index" ON "reports" USING btree ("clip_id");--> statement-breakpoint
+CREATE INDEX "open_reports" ON "reports" USING btree ("created_at") WHERE "reports"."state" = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "one_active_session" ON "sessions" USING btree ("user_id") WHERE "sessions"."state" = 'active';--> statement-breakpoint
 CREATE INDEX "sessions_user_id_start_at_id_index" ON "sessions" USING btree ("user_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_spot_id_start_at_index" ON "sessions" USING btree ("spot_id","start_at");

@@ -1,0 +1,47 @@
+import type { ReportReason } from '@surf/core/safety';
+import { sql } from 'drizzle-orm';
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instantColumn } from '../../platform/database/columns.ts';
+import { users } from '../accounts/tables.ts';
+import { clips } from '../clips/tables.ts';
+
+export const reports = pgTable(
+  'reports',
+  {
+    id: uuid().primaryKey(),
+    reporterId: uuid()
+      .notNull()
+      .references(() => users.id),
+    clipId: uuid()
+      .notNull()
+      .references(() => clips.id, { onDelete: 'cascade' }),
+    reason: text().$type<ReportReason>().notNull(),
+    note: text().notNull(),
+    state: text({ enum: ['open', 'dismissed', 'upheld'] }).notNull(),
+    createdAt: instantColumn().notNull(),
+    resolvedAt: instantColumn(),
+    /** The operator's own words, which the reporter never sees. */
+    resolution: text(),
+  },
+  (table) => [
+    index().on(table.reporterId, table.clipId),
+    index().on(table.clipId),
+    index('open_reports')
+      .on(table.createdAt)
+      .where(sql`${table.state} = 'open'`),
+  ],
+);
+
+export const blocks = pgTable(
+  'blocks',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    filmerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    createdAt: instantColumn().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.filmerId] })],
+);
