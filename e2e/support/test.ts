@@ -9,7 +9,7 @@ export const test = base.extend<{ server: TestServer }, { sharedServer: TestServ
   sharedServer: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, provide) => {
-      const server = await startServer({ SURF_DEMO: 'true' });
+      const server = await startServer();
       await provide(server);
       await server.stop();
     },
