@@ -12,6 +12,8 @@ export const accountSchema = z.object({
   isFilmer: z.boolean(),
   artTries: z.int(),
   locale: localeSchema,
+  /** Whether to hear of new clips by e-mail when no push arrives. */
+  mailAboutClips: z.boolean(),
   createdAt: isoTime,
 });
 export type Account = z.infer<typeof accountSchema>;
@@ -21,7 +23,14 @@ export const accountsContract = {
   update: oc
     .route({ method: 'PATCH', path: '/me' })
     .input(
-      z.object({ displayName: displayNameSchema, isFilmer: z.boolean(), locale: localeSchema }).partial(),
+      z
+        .object({
+          displayName: displayNameSchema,
+          isFilmer: z.boolean(),
+          locale: localeSchema,
+          mailAboutClips: z.boolean(),
+        })
+        .partial(),
     )
     .output(accountSchema),
 };

@@ -5,7 +5,7 @@ import { users } from './tables.ts';
 export * from './accounts.ts';
 export * from './tables.ts';
 
-const { displayName, email, isFilmer, locale, createdAt } = users;
+const { displayName, email, isFilmer, locale, artTries, mailAboutClips, createdAt } = users;
 
 export const accountsFeature: Feature = {
   routes,
@@ -14,7 +14,7 @@ export const accountsFeature: Feature = {
       table: users,
       owner: users.id,
       onDelete: { keep: 'Emptied rather than deleted, because sales refer to it' },
-      exported: { displayName, email, isFilmer, locale, createdAt },
+      exported: { displayName, email, isFilmer, locale, artTries, mailAboutClips, createdAt },
     },
   ],
 };

@@ -14,6 +14,7 @@ export const users = pgTable(
     /** Always an address that the person proved with a code. */
     email: text().unique(),
     locale: text().$type<Locale>().notNull().default('en'),
+    mailAboutClips: boolean().notNull().default(true),
     isDemo: boolean().notNull().default(false),
     /** A deleted account keeps an empty row, which its sales refer to. */
     deletedAt: instantColumn(),

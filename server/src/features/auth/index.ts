@@ -5,7 +5,7 @@ import { routes } from './routes.ts';
 import { identities, signInCodes, signIns } from './tables.ts';
 
 export { accountForEmail } from './enrol.ts';
-export { identify, startSignIn } from './tokens.ts';
+export { findSignIn, identify, startSignIn } from './tokens.ts';
 
 const forgetExpired: Job = {
   name: 'auth.forget-expired',

@@ -2,7 +2,7 @@ import type { Tokens } from '@surf/core/auth';
 import { DAY_MS, MINUTE_MS, plusMs } from '@surf/core/common';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
-import { onlyRow } from '../../platform/database/index.ts';
+import { onlyRow, type Db } from '../../platform/database/index.ts';
 import type { Context } from '../context.ts';
 import { unauthorized } from '../request.ts';
 import { signIns } from './tables.ts';
@@ -34,6 +34,22 @@ function readRefreshToken(ctx: Context, token: string): { id: string; generation
 export async function startSignIn(ctx: Context, userId: string): Promise<Tokens> {
   const expiresAt = plusMs(ctx.clock.now(), IDLE_LIFETIME_MS);
   return tokensFor(ctx, onlyRow(await ctx.db.insert(signIns).values({ userId, expiresAt }).returning()));
+}
+
+/** The id of this person's sign-in that a refresh token belongs to. The token stays good. */
+export async function findSignIn(
+  ctx: Context,
+  db: Db,
+  userId: string,
+  refreshToken: string,
+): Promise<string | undefined> {
+  const claim = readRefreshToken(ctx, refreshToken);
+  if (!claim) return undefined;
+  const [signIn] = await db
+    .select()
+    .from(signIns)
+    .where(and(eq(signIns.id, claim.id), eq(signIns.userId, userId)));
+  return signIn?.id;
 }
 
 export async function endSignIn(ctx: Context, refreshToken: string): Promise<void> {

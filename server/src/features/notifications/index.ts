@@ -1,3 +1,35 @@
-import type { Feature } from '../feature.ts';
+import { DAY_MS, plusMs } from '@surf/core/common';
+import { lt } from 'drizzle-orm';
+import type { Feature, Job } from '../feature.ts';
+import { mailNotifications } from './mail.ts';
+import { pushNotifications, readReceipts } from './push.ts';
+import { routes } from './routes.ts';
+import { devices, notifications } from './tables.ts';
+import { mountUnsubscribe } from './unsubscribe.ts';
 
-export const notificationsFeature: Feature = {};
+export { notify, notifyAll, type Notice } from './notify.ts';
+
+const forgetOld: Job = {
+  name: 'notifications.forget-old',
+  cron: '23 18 * * *',
+  async run({ db, clock }) {
+    await db.delete(notifications).where(lt(notifications.createdAt, plusMs(clock.now(), -180 * DAY_MS)));
+  },
+};
+
+const { kind, title, body, createdAt } = notifications;
+
+export const notificationsFeature: Feature = {
+  routes,
+  mount: mountUnsubscribe,
+  jobs: [pushNotifications, readReceipts, mailNotifications, forgetOld],
+  data: [
+    {
+      table: notifications,
+      owner: notifications.userId,
+      onDelete: 'delete',
+      exported: { kind, title, body, createdAt },
+    },
+    { table: devices, owner: devices.userId, onDelete: 'delete' },
+  ],
+};

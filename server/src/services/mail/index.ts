@@ -18,6 +18,10 @@ export interface Mail {
   send(message: Message): Promise<void>;
 }
 
+/** The mail server said no to the recipient for good, so sending again will not help. */
+export const isMailRefused = (error: unknown): boolean =>
+  z.object({ command: z.literal('RCPT TO'), responseCode: z.number().min(500) }).safeParse(error).success;
+
 export function smtpMail(url: string, from: string): Mail {
   const transport = createTransport(url);
   return {

@@ -1,0 +1,40 @@
+import type { Localized } from '@surf/core/common';
+import { sql } from 'drizzle-orm';
+import type { Db } from '../../platform/database/index.ts';
+import { PUSHES_AT_ONCE } from '../../services/notifier/index.ts';
+import type { Context } from '../context.ts';
+import { pushNotifications } from './push.ts';
+
+/** Keep other people's names out of the text: it would outlive their account. */
+export interface Notice {
+  userId: string;
+  kind: string;
+  title: Localized;
+  body: Localized;
+  /** The app route that it opens. */
+  path: string;
+  spotId?: string;
+  /** A person gets one notification at most with this key. */
+  onceKey?: string;
+}
+
+/** Fills the inboxes in one statement and queues the pushes. Deleted accounts are passed over. */
+export async function notifyAll(ctx: Context, tx: Db, notices: Notice[]): Promise<void> {
+  if (notices.length === 0) return;
+  const { rows } = await tx.execute<{ id: string }>(sql`
+    insert into notifications (user_id, kind, title, body, path, spot_id, once_key, created_at)
+    select notice.*, ${ctx.clock.now().toISOString()}::timestamptz
+    from jsonb_to_recordset(${JSON.stringify(notices)}::text::jsonb)
+      as notice ("userId" uuid, kind text, title jsonb, body jsonb, path text, "spotId" uuid, "onceKey" text)
+    join users on users.id = notice."userId" and users.deleted_at is null
+    order by users.id
+    for key share of users
+    on conflict do nothing
+    returning id`);
+  for (let from = 0; from < rows.length; from += PUSHES_AT_ONCE) {
+    const ids = rows.slice(from, from + PUSHES_AT_ONCE).map(({ id }) => id);
+    await ctx.queue.send(tx, pushNotifications, { ids });
+  }
+}
+
+export const notify = (ctx: Context, tx: Db, notice: Notice): Promise<void> => notifyAll(ctx, tx, [notice]);

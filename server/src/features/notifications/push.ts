@@ -1,0 +1,58 @@
+import { and, eq, inArray, not, sql } from 'drizzle-orm';
+import { users } from '../accounts/index.ts';
+import type { Job } from '../feature.ts';
+import { MAILED_KIND, mailNotifications } from './mail.ts';
+import { devices, notifications } from './tables.ts';
+
+const RECEIPTS_READY_S = 15 * 60;
+
+export const readReceipts: Job<{ receiptIds: string[] }> = {
+  name: 'notifications.read-receipts',
+  async run(ctx, { receiptIds }) {
+    const gone = await ctx.notifier.devicesGone(receiptIds);
+    await ctx.db.delete(devices).where(inArray(devices.receiptId, gone));
+  },
+};
+
+export const pushNotifications: Job<{ ids: string[] }> = {
+  name: 'notifications.push',
+  async run(ctx, { ids }) {
+    const unsent = and(inArray(notifications.id, ids), not(notifications.sent));
+    const targets = await ctx.db
+      .select({ notification: notifications, token: devices.pushToken, locale: users.locale })
+      .from(notifications)
+      .innerJoin(users, eq(users.id, notifications.userId))
+      .innerJoin(devices, eq(devices.userId, notifications.userId))
+      .where(unsent);
+    const outcomes = await ctx.notifier.push(
+      targets.map(({ notification: { id, kind, path, spotId, title, body }, token, locale }) => ({
+        token,
+        title: title[locale],
+        body: body[locale],
+        data: { id, kind, path, spotId },
+      })),
+    );
+    const sent = targets.flatMap(({ notification: { id }, token }, index) => {
+      const outcome = outcomes[index];
+      return outcome?.state === 'sent' ? [{ id, token, receiptId: outcome.receiptId }] : [];
+    });
+    const gone = targets.filter((_, index) => outcomes[index]?.state === 'device_gone');
+
+    await ctx.db.transaction(async (tx) => {
+      const goneTokens = gone.map(({ token }) => token);
+      if (gone.length > 0) await tx.delete(devices).where(inArray(devices.pushToken, goneTokens));
+      if (sent.length > 0) {
+        await tx.execute(sql`
+          with sent as (
+            select * from jsonb_to_recordset(${JSON.stringify(sent)}::text::jsonb) as sent (id uuid, token text, "receiptId" text)
+          ), marked as (update notifications set sent = true where id in (select id from sent))
+          update devices set receipt_id = sent."receiptId" from sent where push_token = sent.token`);
+        const receiptIds = sent.map(({ receiptId }) => receiptId);
+        await ctx.queue.send(tx, readReceipts, { receiptIds }, { delayS: RECEIPTS_READY_S });
+      }
+      if (await tx.$count(notifications, and(unsent, eq(notifications.kind, MAILED_KIND))))
+        await ctx.queue.send(tx, mailNotifications, { ids });
+    });
+  },
+  giveUp: (ctx, data) => ctx.queue.send(ctx.db, mailNotifications, data),
+};

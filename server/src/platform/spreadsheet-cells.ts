@@ -1,0 +1,67 @@
+import { DAY_MS, fromWallClock } from '@surf/core/common';
+import { format, isValid, parse } from 'date-fns';
+import { z } from 'zod';
+
+const plain = (text: string): string =>
+  text.normalize('NFKC').replace(/[−–]/g, '-').replace(/\s+/g, ' ').trim();
+
+/** A measurement under 1,000 or a coordinate, so a comma can only be a decimal mark. */
+export const decimalCell = (min: number, max: number): z.ZodType<number> =>
+  z.preprocess(
+    (cell) => {
+      const text = typeof cell === 'string' ? plain(cell).replace(',', '.') : '';
+      return /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i.test(text) ? Number(text) : cell;
+    },
+    z
+      .number({ error: `Expected a number from ${min} to ${max}.` })
+      .min(min)
+      .max(max),
+  );
+
+const DAY_PATTERNS = [
+  ...['y-M-d', 'y/M/d', 'y.M.d', 'y年M月d日', 'yyyyMMdd', 'd.M.y', 'd/M/y', 'M/d/y', 'd-M-y', 'M-d-y'],
+  ...['d MMMM y', 'd-MMMM-y', 'MMMM d y'],
+];
+const CLOCK =
+  /[ T]?(?<![\d:])(\d{1,2})(?::(\d\d)(?::(\d\d)(?:[.,]\d+)?)?|時(?:(\d{1,2})分)?) ?([AP]M)? ?(Z|UTC|GMT|JST|[+-]\d\d(?::?\d\d)?)?$/i;
+const ZONES: Record<string, string> = { Z: 'UTC', UTC: 'UTC', GMT: 'UTC', JST: '+09:00' };
+const EXCEL_EPOCH_MS = Date.UTC(1899, 11, 30);
+
+/** Every day that the text could mean: `01/02/2027` has two. */
+function daysMeant(text: string): string[] {
+  const bare = text.replace(/,|\(.\)|^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/gi, '').trim();
+  const days = DAY_PATTERNS.map((pattern) => parse(bare, pattern, 0))
+    .filter((day) => isValid(day) && day.getFullYear() >= 1990 && day.getFullYear() < 2100)
+    .map((day) => format(day, 'yyyy-MM-dd'));
+  return [...new Set(days)];
+}
+
+/** The instant, or what is wrong with the text. */
+function readTime(text: string, timeZone: string): Date | string {
+  if (/^[34567]\d{4}([.,]\d+)?$/.test(text)) {
+    const minutes = Math.round(Number(text.replace(',', '.')) * 1440);
+    const wallClock = new Date(EXCEL_EPOCH_MS + (minutes / 1440) * DAY_MS + 500).toISOString();
+    return fromWallClock(wallClock.slice(0, 16), timeZone);
+  }
+  const [clock = '', hour = '0', minute, second = '0', minuteJa = '0', half, zone] = CLOCK.exec(text) ?? [];
+  const [day, otherDay] = daysMeant(text.slice(0, text.length - clock.length));
+  if (otherDay) return `That could be ${day} or ${otherDay}. Write the year first.`;
+  const hour24 = half ? (Number(hour) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hour);
+  const minutes = Number(minute ?? minuteJa);
+  const time = fromWallClock(
+    `${day}T${hour24}:${minutes}:${second}`,
+    zone ? (ZONES[zone.toUpperCase()] ?? zone) : timeZone,
+  );
+  return isValid(time) && hour24 <= 24 && minutes < 60 && Number(second) < 60
+    ? time
+    : 'Expected a date and time like 2027-01-06 09:00.';
+}
+
+/** A date, with or without a time, in the usual spellings. One that names no zone is in `timeZone`. */
+export const timeCell = (timeZone: string): z.ZodType<Date> =>
+  z.string({ error: 'Expected a date and time like 2027-01-06 09:00.' }).transform((cell, check) => {
+    const time = readTime(plain(cell), timeZone);
+    if (time instanceof Date) return time;
+    check.addIssue(time);
+    return z.NEVER;
+  });
