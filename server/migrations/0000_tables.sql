@@ -1,4 +1,6 @@
 CREATE TYPE "public"."clip_state" AS ENUM('uploading', 'processing', 'published', 'withdrawn', 'removed');--> statement-breakpoint
+CREATE TYPE "public"."frame_art_style" AS ENUM('ukiyo-e', 'mid-century', 'pastel', 'minimal', 'duotone');--> statement-breakpoint
+CREATE TYPE "public"."frame_look" AS ENUM('as-shot', 'mono', 'warm', 'cool', 'faded', 'punch');--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"display_name" text DEFAULT '' NOT NULL,
@@ -158,6 +160,26 @@ CREATE TABLE "spots" (
 	CONSTRAINT "spots_slug_unique" UNIQUE("slug")
 );
 --> statement-breakpoint
+CREATE TABLE "clip_timelines" (
+	"clip_id" uuid PRIMARY KEY NOT NULL,
+	"facts" jsonb NOT NULL,
+	"timeline" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "saved_frames" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"clip_id" uuid NOT NULL,
+	"frame_ms" integer NOT NULL,
+	"look" "frame_look" NOT NULL,
+	"art_style" "frame_art_style",
+	"lettered" boolean NOT NULL,
+	"image_key" text NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -183,6 +205,9 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN K
 ALTER TABLE "reports" ADD CONSTRAINT "reports_clip_id_clips_id_fk" FOREIGN KEY ("clip_id") REFERENCES "public"."clips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clip_timelines" ADD CONSTRAINT "clip_timelines_clip_id_clips_id_fk" FOREIGN KEY ("clip_id") REFERENCES "public"."clips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_frames" ADD CONSTRAINT "saved_frames_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_frames" ADD CONSTRAINT "saved_frames_clip_id_clips_id_fk" FOREIGN KEY ("clip_id") REFERENCES "public"."clips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "published_clips" ON "clips" USING btree ("spot_id","recorded_start","id") WHERE "clips"."state" = 'published';--> statement-breakpoint
@@ -201,4 +226,6 @@ CREATE INDEX "reports_clip_id_index" ON "reports" USING btree ("clip_id");--> st
 CREATE INDEX "open_reports" ON "reports" USING btree ("created_at") WHERE "reports"."state" = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "one_active_session" ON "sessions" USING btree ("user_id") WHERE "sessions"."state" = 'active';--> statement-breakpoint
 CREATE INDEX "sessions_user_id_start_at_id_index" ON "sessions" USING btree ("user_id","start_at","id");--> statement-breakpoint
-CREATE INDEX "sessions_spot_id_start_at_index" ON "sessions" USING btree ("spot_id","start_at");
+CREATE INDEX "sessions_spot_id_start_at_index" ON "sessions" USING btree ("spot_id","start_at");--> statement-breakpoint
+CREATE INDEX "saved_frames_user_id_created_at_id_index" ON "saved_frames" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "saved_frames_clip_id_index" ON "saved_frames" USING btree ("clip_id");

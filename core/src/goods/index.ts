@@ -1,1 +1,2 @@
-export const goodsContract = {};
+export * from './contract.ts';
+export * from './print-size.ts';

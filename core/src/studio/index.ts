@@ -1,1 +1,5 @@
-export const studioContract = {};
+export * from './contract.ts';
+export * from './crops.ts';
+export * from './file-name.ts';
+export * from './frames.ts';
+export * from './lettering.ts';

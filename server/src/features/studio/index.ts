@@ -1,3 +1,39 @@
-import type { Feature } from '../feature.ts';
+import { eq } from 'drizzle-orm';
+import { accountDeleted } from '../accounts/index.ts';
+import { auditing, on, type Feature } from '../feature.ts';
+import { routes } from './routes.ts';
+import { deleteFrames, removeFrameFiles } from './store-frame.ts';
+import { clipTimelines, savedFrames } from './tables.ts';
+import { mountTransfers } from './transfer.ts';
 
-export const studioFeature: Feature = {};
+export { frameImage } from './clip-frames.ts';
+export { getFrame, getLinkedFrame } from './gallery.ts';
+export { storeFrame } from './store-frame.ts';
+export { savedFrames } from './tables.ts';
+
+const { id, clipId, frameMs, look, artStyle, lettered, imageKey, createdAt } = savedFrames;
+
+export const studioFeature: Feature = {
+  routes,
+  mount: mountTransfers,
+  jobs: [removeFrameFiles],
+  listeners: [
+    on(accountDeleted, async (ctx, tx, { userId }) => {
+      await deleteFrames(ctx, tx, eq(savedFrames.userId, userId));
+    }),
+    on(auditing, async (ctx, tx, { report }) => {
+      for (const frame of await tx.select({ id, imageKey }).from(savedFrames)) {
+        if ((await ctx.storage.size(frame.imageKey)) === null) report(`Saved frame ${frame.id} has no file`);
+      }
+    }),
+  ],
+  data: [
+    {
+      table: savedFrames,
+      owner: savedFrames.userId,
+      onDelete: 'delete',
+      exported: { id, clipId, frameMs, look, artStyle, lettered, createdAt },
+    },
+    { table: clipTimelines, onDelete: { keep: 'Names nobody' } },
+  ],
+};

@@ -1,0 +1,67 @@
+import { cropRect, nearestFrame, RUN_FRAMES, screenSize, type Crop } from '@surf/core/studio';
+import { eq } from 'drizzle-orm';
+import sharp from 'sharp';
+import { notFound } from '../../platform/refusal.ts';
+import { extractFrames, readTimeline } from '../../services/video/frames.ts';
+import { probeVideo } from '../../services/video/index.ts';
+import type { Context } from '../context.ts';
+import { clipTimelines } from './tables.ts';
+
+/** A clip that `getBoughtClip` gave. */
+interface Master {
+  id: string;
+  masterKey: string;
+}
+
+async function describe(ctx: Context, clip: Master): Promise<typeof clipTimelines.$inferSelect> {
+  const [known] = await ctx.db.select().from(clipTimelines).where(eq(clipTimelines.clipId, clip.id));
+  if (known) return known;
+  const [facts, timeline] = await ctx.storage.withFile(clip.masterKey, (file) =>
+    Promise.all([probeVideo(file), readTimeline(file)]),
+  );
+  const row = { clipId: clip.id, facts, timeline };
+  await ctx.db.insert(clipTimelines).values(row).onConflictDoNothing();
+  return row;
+}
+
+export async function frameTimesMs(ctx: Context, clip: Master): Promise<number[]> {
+  const { framesUs } = (await describe(ctx, clip)).timeline;
+  // Camcorder streams start at any time of their clock, while players count from the first frame.
+  const originUs = framesUs[0] ?? 0;
+  return framesUs.map((time) => (time - originUs) / 1000);
+}
+
+/** A run of small JPEGs from `first` on, or that one frame at the source's size. */
+export async function decodeFrames(
+  ctx: Context,
+  clip: Master,
+  first: number,
+  size: 'screen' | 'full',
+  signal?: AbortSignal,
+): Promise<Buffer> {
+  const { facts, timeline } = await describe(ctx, clip);
+  if (first >= timeline.framesUs.length) throw notFound();
+  const run =
+    size === 'full'
+      ? ({ first, count: 1, width: facts.width, height: facts.height, quality: 'print' } as const)
+      : ({ first, count: RUN_FRAMES, ...screenSize(facts), quality: 'screen' } as const);
+  return ctx.storage.withFile(clip.masterKey, (file) => extractFrames(file, facts, timeline, run, signal));
+}
+
+/** The frame that starts nearest to `frameMs`, cropped, as a JPEG at the source's resolution. */
+export async function frameImage(
+  ctx: Context,
+  clip: Master,
+  frameMs: number,
+  crop: Crop,
+  signal?: AbortSignal,
+): Promise<Buffer> {
+  const index = nearestFrame(await frameTimesMs(ctx, clip), frameMs);
+  const whole = await decodeFrames(ctx, clip, index, 'full', signal);
+  if (crop.startsWith('original')) return whole;
+  const image = sharp(whole);
+  return image
+    .extract(cropRect(await image.metadata(), crop))
+    .jpeg({ quality: 98, chromaSubsampling: '4:4:4' })
+    .toBuffer();
+}
