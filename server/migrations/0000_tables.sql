@@ -58,6 +58,16 @@ CREATE TABLE "clips" (
 	"outing_id" uuid NOT NULL,
 	"stack_id" uuid,
 	"problem" text,
+	"hold" text,
+	"time_source" text DEFAULT 'filmer' NOT NULL,
+	"file_time" jsonb,
+	"fingerprint" text,
+	"sha256" text,
+	"original_received" boolean DEFAULT false NOT NULL,
+	"copy_id" uuid,
+	"copy_bytes" integer,
+	"copy_received" boolean DEFAULT false NOT NULL,
+	"wanted" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "price_in_range" CHECK ("clips"."price_jpy" between 300 and 10000)
 );
@@ -213,6 +223,8 @@ CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> 
 CREATE INDEX "published_clips" ON "clips" USING btree ("spot_id","recorded_start","id") WHERE "clips"."state" = 'published';--> statement-breakpoint
 CREATE INDEX "clips_filmer_id_recorded_start_id_index" ON "clips" USING btree ("filmer_id","recorded_start","id");--> statement-breakpoint
 CREATE INDEX "clips_outing_id_index" ON "clips" USING btree ("outing_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_clip_a_file" ON "clips" USING btree ("filmer_id","fingerprint") WHERE "clips"."fingerprint" is not null;--> statement-breakpoint
+CREATE INDEX "unverified_clips" ON "clips" USING btree ("filmer_id") WHERE "clips"."master_key" is null and "clips"."state" <> 'removed';--> statement-breakpoint
 CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "devices_receipt_id_index" ON "devices" USING btree ("receipt_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notified_once" ON "notifications" USING btree ("user_id","once_key");--> statement-breakpoint

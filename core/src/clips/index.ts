@@ -1,3 +1,4 @@
 export * from './card.ts';
 export * from './contract.ts';
 export * from './limits.ts';
+export * from './time.ts';

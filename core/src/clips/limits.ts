@@ -6,6 +6,15 @@ export const MAX_PRICE_JPY = 10_000;
 export const MIN_CLIP_S = 2;
 export const MAX_CLIP_S = 600;
 export const MAX_CLIP_BYTES = 2 * 1024 ** 3;
+/** 8K, the most that a camera on a beach writes. */
+export const MAX_CLIP_PIXELS = 8192 * 4320;
+/** Room for ten minutes at 3.5 Mbit/s. */
+export const MAX_COPY_BYTES = 256 * 1024 ** 2;
+/** How many clips of one filmer may await their originals, and how many bytes those may add up to. */
+export const MAX_UNFINISHED_CLIPS = 1000;
+export const MAX_UNFINISHED_BYTES = 512 * 1024 ** 3;
+/** A clip whose original has not arrived this long after it was created is removed. */
+export const ORIGINAL_DUE_HOURS = 72;
 
 export const priceSchema = z.int().min(MIN_PRICE_JPY).max(MAX_PRICE_JPY);
 
@@ -31,6 +40,28 @@ export const clipProblems = {
     en: 'This is not a video that can be played. If it was cut off, copy it from the camera again.',
     ja: '再生できる動画ではありません。コピーが途中で切れた場合は、カメラからもう一度コピーしてください。',
   },
+  no_video: {
+    en: 'This file has sound but no picture.',
+    ja: '音声のみのファイルです。映像が入っていません。',
+  },
+  cut_off: {
+    en: 'The file is cut off. Copy it from the camera again.',
+    ja: 'ファイルが途中で切れています。カメラからもう一度コピーしてください。',
+  },
+  too_many_pixels: {
+    en: 'The picture is larger than 8K. Export it at a smaller size.',
+    ja: '解像度が8Kを超えています。小さいサイズで書き出してください。',
+  },
+  checksum_mismatch: {
+    en: 'The file was damaged on the way. Upload it again.',
+    ja: '送信中にファイルが破損しました。もう一度アップロードしてください。',
+  },
+  original_missing: {
+    en: `The original did not arrive within ${ORIGINAL_DUE_HOURS} hours. Upload it again.`,
+    ja: `${ORIGINAL_DUE_HOURS}時間以内に元の動画が届きませんでした。もう一度アップロードしてください。`,
+  },
+  cancelled: { en: 'You cancelled this upload.', ja: 'アップロードを取り消しました。' },
+  taken_down: { en: 'This clip was taken down.', ja: 'このクリップは運営により削除されました。' },
   processing_failed: {
     en: 'We could not prepare this clip. Upload it again.',
     ja: 'クリップを準備できませんでした。もう一度アップロードしてください。',
@@ -44,7 +75,13 @@ export function sizeProblem(sizeBytes: number): ClipProblem | null {
   return sizeBytes > MAX_CLIP_BYTES ? 'too_large' : null;
 }
 
-export function durationProblem(durationS: number): ClipProblem | null {
+export function videoProblem(video: {
+  width: number;
+  height: number;
+  durationS: number;
+}): ClipProblem | null {
+  const { width, height, durationS } = video;
+  if (width * height > MAX_CLIP_PIXELS) return 'too_many_pixels';
   if (durationS < MIN_CLIP_S) return 'too_short';
   return durationS > MAX_CLIP_S ? 'too_long' : null;
 }

@@ -1,1 +1,2 @@
-export const outingsContract = {};
+export * from './contract.ts';
+export * from './rules.ts';

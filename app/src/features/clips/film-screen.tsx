@@ -1,4 +1,5 @@
 import { readFootage } from '@surf/core/footage';
+import { BlobSource } from 'mediabunny';
 import { spotsNear } from '@surf/core/spots';
 import { useMutation } from '@tanstack/react-query';
 import { launchImageLibraryAsync } from 'expo-image-picker';
@@ -33,7 +34,7 @@ export function FilmScreen(): ReactNode {
     async mutationFn() {
       const file = (await launchImageLibraryAsync({ mediaTypes: 'videos' })).assets?.[0]?.file;
       if (!file) return null;
-      const { location, recordedStart } = await readFootage(file);
+      const { location, recordedStart } = await readFootage(new BlobSource(file), file.name);
       setSpotId((location && spotsNear(spots, location)[0]?.id) ?? null);
       return recordedStart ? { file, recordedStart } : null;
     },

@@ -1,4 +1,5 @@
 import type { Feature } from '../feature.ts';
+import { tidyClip } from './files.ts';
 import { processClip } from './process.ts';
 import { routes } from './routes.ts';
 import { clips } from './tables.ts';
@@ -6,16 +7,18 @@ import { mountUploads } from './upload.ts';
 
 export * from './events.ts';
 export { masterDownload } from './master-download.ts';
-export { cardColumns, presentCard, type CardRow } from './present.ts';
+export { tidyClip } from './files.ts';
+export { removeClip } from './lifecycle.ts';
+export { cardColumns, presentCard, presentOwnClip, type CardRow } from './present.ts';
 export { publishFile } from './publish-file.ts';
-export { clips, type ClipRow } from './tables.ts';
+export { clips, notCancelled, type ClipRow } from './tables.ts';
 
 const { id, spotId, recordedStart, priceJpy, state, fileName } = clips;
 
 export const clipsFeature: Feature = {
   routes,
   mount: mountUploads,
-  jobs: [processClip],
+  jobs: [processClip, tidyClip],
   data: [
     {
       table: clips,

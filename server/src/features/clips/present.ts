@@ -30,8 +30,15 @@ export async function presentCard({ storage }: Context, { clip, filmer }: CardRo
   };
 }
 
+function originalOf(clip: ClipRow): OwnClip['original'] {
+  if (clip.masterKey) return 'verified';
+  return clip.originalReceived && clip.state !== 'removed' ? 'checking' : 'awaited';
+}
+
 export const presentOwnClip = async ({ storage }: Context, clip: ClipRow): Promise<OwnClip> => ({
   ...clip,
   recordedStart: clip.recordedStart.toISOString(),
+  original: originalOf(clip),
+  previewUrl: clip.previewKey && (await storage.signedUrl(clip.previewKey)),
   thumbUrl: clip.thumbKey && (await storage.signedUrl(clip.thumbKey)),
 });

@@ -1,79 +1,53 @@
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
-import { durationProblem, type ClipProblem } from '@surf/core/clips';
-import { plusMs } from '@surf/core/common';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { holdFor, videoProblem } from '@surf/core/clips';
+import type { Db } from '../../platform/database/index.ts';
 import { withScratchDir } from '../../platform/scratch.ts';
 import { makePreview, PREVIEW_FILES, probeVideo, VideoRejected } from '../../services/video/index.ts';
 import type { Context } from '../context.ts';
 import type { Job } from '../feature.ts';
-import { clipListed, clipNeedsFilmer } from './events.ts';
-import { clips, type ClipRow } from './tables.ts';
+import { previewFolder, receivedKey, tidyClip, type Part } from './files.ts';
+import { lockClip, refuseClip, saveClip } from './lifecycle.ts';
+import type { ClipRow } from './tables.ts';
 
-const stillProcessing = (clipId: string): SQL | undefined =>
-  and(eq(clips.id, clipId), eq(clips.state, 'processing'));
-
-async function refuseClip(ctx: Context, clipId: string, problem: ClipProblem): Promise<void> {
-  await ctx.db.transaction(async (tx) => {
-    const [clip] = await tx
-      .update(clips)
-      .set({ state: 'removed', problem })
-      .where(stillProcessing(clipId))
-      .returning();
-    if (!clip) return;
-    await ctx.storage.remove(`clips/${clipId}/`);
-    await ctx.emit(tx, clipNeedsFilmer, clip);
-  });
-}
-
-async function publishFrom(
-  ctx: Context,
-  clip: ClipRow,
-  masterKey: string,
-  file: string,
-  signal: AbortSignal,
-): Promise<void> {
-  const facts = await probeVideo(file);
-  const problem = durationProblem(facts.durationS);
-  if (problem) return refuseClip(ctx, clip.id, problem);
-  const folder = `clips/${clip.id}`;
-  await withScratchDir(async (dir) => {
-    await makePreview(file, facts, dir, signal);
-    await Promise.all(
-      PREVIEW_FILES.map((name) => ctx.storage.put(`${folder}/${name}`, { path: path.join(dir, name) })),
-    );
-  });
-  await ctx.db.transaction(async (tx) => {
-    const [published] = await tx
-      .update(clips)
-      .set({
-        ...facts,
-        state: 'published',
-        recordedEnd: plusMs(clip.recordedStart, facts.durationS * 1000),
-        masterKey,
-        previewKey: `${folder}/preview.mp4`,
-        thumbKey: `${folder}/thumb.jpg`,
-        stripKey: `${folder}/strip.jpg`,
-      })
-      .where(stillProcessing(clip.id))
-      .returning();
-    if (published) await ctx.emit(tx, clipListed, published);
-  });
-}
-
-export const processClip: Job<{ clipId: string; masterKey: string }> = {
+export const processClip: Job<{ clipId: string; part: Part }> = {
   name: 'clips.process',
   concurrency: Math.max(1, Math.floor(availableParallelism() / 2)),
   timeLimitS: 7200,
-  async run(ctx, { clipId, masterKey }, signal) {
-    const [clip] = await ctx.db.select().from(clips).where(stillProcessing(clipId));
-    if (!clip) return;
+  async run(ctx, { clipId, part }, signal) {
+    const key = receivedKey(clipId, part);
+    const folder = previewFolder(clipId, part);
     try {
-      await ctx.storage.withFile(masterKey, (file) => publishFrom(ctx, clip, masterKey, file, signal));
+      await ctx.storage.withFile(key, async (file) => {
+        const facts = await probeVideo(file);
+        const problem = videoProblem(facts);
+        if (problem) return refuseClip(ctx, clipId, problem);
+        await withScratchDir(async (dir) => {
+          await makePreview(file, facts, dir, signal);
+          for (const name of PREVIEW_FILES)
+            await ctx.storage.put(folder + name, { path: path.join(dir, name) });
+        });
+        await ctx.db.transaction(async (tx) => {
+          const clip = await lockClip(tx, clipId);
+          if (!clip || clip.state === 'removed' || clip.masterKey) return;
+          const { width, height, fps, durationS } = facts;
+          const keys = {
+            previewKey: `${folder}preview.mp4`,
+            thumbKey: `${folder}thumb.jpg`,
+            stripKey: `${folder}strip.jpg`,
+          };
+          const fileTime = { recordedStart: null, wallClock: null, timeTrusted: false };
+          const verified = { width, height, fps, masterKey: key, fileTime, hold: holdFor(clip, fileTime) };
+          await saveClip(ctx, tx, clip, { ...keys, durationS, ...(part === 'original' && verified) });
+          await ctx.queue.send(tx, tidyClip, { id: clipId, copyId: clip.copyId });
+        });
+      });
     } catch (error) {
       if (!(error instanceof VideoRejected)) throw error;
-      await refuseClip(ctx, clipId, 'unreadable');
+      if (part === 'original') await refuseClip(ctx, clipId, 'unreadable');
     }
   },
-  giveUp: (ctx, { clipId }) => refuseClip(ctx, clipId, 'processing_failed'),
 };
+
+export const queueProcessing = (ctx: Context, tx: Db, clip: ClipRow, part: Part): Promise<void> =>
+  ctx.queue.send(tx, processClip, { clipId: clip.id, part });

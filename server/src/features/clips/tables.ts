@@ -1,6 +1,25 @@
-import { clipStateSchema, type ClipProblem } from '@surf/core/clips';
+import {
+  clipStateSchema,
+  type ClipHold,
+  type ClipProblem,
+  type FileTime,
+  type TimeSource,
+} from '@surf/core/clips';
 import { sql } from 'drizzle-orm';
-import { bigint, check, index, integer, pgEnum, pgTable, real, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  check,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  real,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
 import { users } from '../accounts/tables.ts';
 import { spots } from '../spots/tables.ts';
@@ -36,6 +55,17 @@ export const clips = pgTable(
     outingId: uuid().notNull(),
     stackId: uuid(),
     problem: text().$type<ClipProblem>(),
+    hold: text().$type<ClipHold>(),
+    timeSource: text().$type<TimeSource>().notNull().default('filmer'),
+    fileTime: jsonb().$type<FileTime>(),
+    fingerprint: text(),
+    /** Of the file as uploaded, in hex: the device's word until `masterKey` is set, and then the server's. */
+    sha256: text(),
+    originalReceived: boolean().notNull().default(false),
+    copyId: uuid(),
+    copyBytes: integer(),
+    copyReceived: boolean().notNull().default(false),
+    wanted: boolean().notNull().default(false),
     createdAt: instantColumn().notNull(),
   },
   (table) => [
@@ -44,7 +74,18 @@ export const clips = pgTable(
       .where(sql`${table.state} = 'published'`),
     index().on(table.filmerId, table.recordedStart, table.id),
     index().on(table.outingId),
+    uniqueIndex('one_clip_a_file')
+      .on(table.filmerId, table.fingerprint)
+      .where(sql`${table.fingerprint} is not null`),
+    index('unverified_clips')
+      .on(table.filmerId)
+      .where(sql`${table.masterKey} is null and ${table.state} <> 'removed'`),
     check('price_in_range', sql`${table.priceJpy} between 300 and 10000`),
   ],
 );
 export type ClipRow = typeof clips.$inferSelect;
+
+/** Spelt like the index `unverified_clips`, so that queries use it. */
+export const unverified = sql`(${clips.masterKey} is null and ${clips.state} <> 'removed')`;
+export const awaitsOriginal = sql`(${unverified} and not ${clips.originalReceived})`;
+export const notCancelled = sql`${clips.problem} is distinct from 'cancelled'`;

@@ -1,27 +1,52 @@
 import type { Router } from '@koa/router';
-import { Server } from '@tus/server';
-import { and, eq } from 'drizzle-orm';
-import { orNotFound } from '../../platform/refusal.ts';
+import { clipProblems } from '@surf/core/clips';
+import { Server, Upload } from '@tus/server';
+import { eq } from 'drizzle-orm';
+import { notFound, orNotFound, Refusal } from '../../platform/refusal.ts';
 import type { Context } from '../context.ts';
-import { processClip } from './process.ts';
-import { clips } from './tables.ts';
+import { ignoreMissingUpload, receivedKey, tidyClip, uploadOf, type Part } from './files.ts';
+import { lockClip, saveClip } from './lifecycle.ts';
+import { queueProcessing } from './process.ts';
+import { clips, type ClipRow } from './tables.ts';
 
-export const uploadUrl = (ctx: Context, clipId: string): string => ctx.links.sign(`/uploads/${clipId}`);
+export const uploadUrl = (ctx: Context, clip: ClipRow, part: Part): string =>
+  ctx.links.sign(`/uploads/${uploadOf(clip, part).id}`);
 
-export const masterKeyOf = (clipId: string): string => `clips/${clipId}/master.mp4`;
+/** How many bytes the store holds. The upload is opened on first use, so no crash can leave a clip without one. */
+export async function openUpload({ storage }: Context, clip: ClipRow, part: Part): Promise<number> {
+  const { id, size } = uploadOf(clip, part);
+  const upload = await storage.uploads.getUpload(id).catch(ignoreMissingUpload);
+  return (upload ?? (await storage.uploads.create(new Upload({ id, size, offset: 0 })))).offset;
+}
 
-/** The bytes are on disk before the state changes, and the job is queued with that change. */
-export async function finishUpload(ctx: Context, clipId: string): Promise<void> {
-  await ctx.storage.keepUpload(clipId, masterKeyOf(clipId));
+/** The bytes are durable before the row changes, and the job is queued with that change. Safe to repeat. */
+export async function finishUpload(ctx: Context, uploaded: ClipRow, part: Part): Promise<void> {
+  const { id, copyId } = uploaded;
+  await ctx.storage.keepUpload(uploadOf(uploaded, part).id, receivedKey(id, part));
   await ctx.db.transaction(async (tx) => {
-    const changed = await tx
-      .update(clips)
-      .set({ state: 'processing' })
-      .where(and(eq(clips.id, clipId), eq(clips.state, 'uploading')))
-      .returning({ id: clips.id });
-    if (changed.length > 0) await ctx.queue.send(tx, processClip, { clipId, masterKey: masterKeyOf(clipId) });
+    const clip = await lockClip(tx, id);
+    if (!clip || clip.state === 'removed' || uploadOf(clip, part).received) {
+      return ctx.queue.send(tx, tidyClip, { id, copyId });
+    }
+    await saveClip(ctx, tx, clip, part === 'copy' ? { copyReceived: true } : { originalReceived: true });
+    await queueProcessing(ctx, tx, clip, part);
   });
-  await ctx.storage.uploads.remove(clipId);
+}
+
+async function findUpload(ctx: Context, uploadId: string): Promise<{ clip: ClipRow; part: Part }> {
+  const [clipId = '', copyId] = uploadId.split('_');
+  const clip = orNotFound((await ctx.db.select().from(clips).where(eq(clips.id, clipId)))[0]);
+  if (copyId && copyId !== clip.copyId) throw notFound();
+  return { clip, part: copyId ? 'copy' : 'original' };
+}
+
+/** Also finishes an upload whose last byte arrived just before a crash. */
+async function isFinished(ctx: Context, clip: ClipRow, part: Part): Promise<boolean> {
+  const { size, received } = uploadOf(clip, part);
+  if (received) return true;
+  if ((await openUpload(ctx, clip, part)) < size) return false;
+  await finishUpload(ctx, clip, part);
+  return true;
 }
 
 export function mountUploads(router: Router, ctx: Context): void {
@@ -30,8 +55,16 @@ export function mountUploads(router: Router, ctx: Context): void {
     datastore: ctx.storage.uploads,
     getFileIdFromRequest: (request) => new URL(request.url).pathname.split('/').at(-1),
     async onUploadFinish(_request, upload) {
-      await finishUpload(ctx, upload.id);
+      const { clip, part } = await findUpload(ctx, upload.id);
+      // A copy that is already being previewed must not be replaced.
+      if (!uploadOf(clip, part).received) await finishUpload(ctx, clip, part);
       return {};
+    },
+    onResponseError(_request, err) {
+      if (err instanceof Refusal) return { status_code: err.status, body: err.message };
+      if (!(err instanceof Error)) return undefined;
+      ctx.log.warn({ err }, 'upload failed');
+      return { status_code: 503, body: 'The upload could not be stored. Try again.' };
     },
   });
 
@@ -40,19 +73,10 @@ export function mountUploads(router: Router, ctx: Context): void {
     http.set({ 'Access-Control-Allow-Origin': '*', 'Access-Control-Expose-Headers': '*' });
     if (http.method !== 'OPTIONS') {
       ctx.links.check(http.url);
-      const clip = orNotFound(
-        (
-          await ctx.db
-            .select()
-            .from(clips)
-            .where(eq(clips.id, String(http.params.id)))
-        )[0],
-      );
-      // A crash after the last byte leaves a whole upload that nobody has finished.
-      const unfinished = clip.state === 'uploading';
-      if (!unfinished || (await ctx.storage.uploads.getUpload(clip.id)).offset === clip.sizeBytes) {
-        if (unfinished) await finishUpload(ctx, clip.id);
-        const size = String(clip.sizeBytes);
+      const { clip, part } = await findUpload(ctx, String(http.params.id));
+      if (clip.problem) throw new Refusal(410, clip.problem, clipProblems[clip.problem]);
+      if (await isFinished(ctx, clip, part)) {
+        const size = String(uploadOf(clip, part).size);
         http.set({
           'Tus-Resumable': '1.0.0',
           'Upload-Offset': size,

@@ -1,0 +1,90 @@
+import type { Input, Source } from 'mediabunny';
+import { sizeProblem, videoProblem, type ClipProblem, type FileTime } from '../clips/index.ts';
+import type { Position } from '../common/index.ts';
+import { latin1, readBytes } from './bytes.ts';
+import { fingerprintOf } from './fingerprint.ts';
+import { readHeaders } from './headers.ts';
+import { NO_TIME, placeOf, timeOf } from './tag-rules.ts';
+
+export interface FootageVideo {
+  /** As displayed, after rotation and pixel aspect. */
+  width: number;
+  height: number;
+  durationS: number;
+  fps: number;
+  hdr: boolean;
+}
+
+/** What a device can tell about a file from its headers. `startOf` turns the time fields into an instant. */
+export interface Footage extends FileTime {
+  sizeBytes: number;
+  fingerprint: string;
+  /** Null with no `problem` means that only the server can read the file (AVCHD, AVI, WebM): send it as `unknown`. */
+  video: FootageVideo | null;
+  location: Position | null;
+  /** The server would refuse the file for this, so do not send it. */
+  problem: ClipProblem | null;
+}
+
+/** Enough for a frame rate, without walking a long clip's index. */
+const SAMPLED_FRAMES = 240;
+
+async function measure(input: Input): Promise<FootageVideo | 'no_video' | null> {
+  const track = await input.getPrimaryVideoTrack();
+  if (!track) return 'no_video';
+  const video = {
+    width: await track.getDisplayWidth(),
+    height: await track.getDisplayHeight(),
+    durationS: await track.computeDuration(),
+    fps: (await track.computePacketStats(SAMPLED_FRAMES)).averagePacketRate,
+    hdr: await track.hasHighDynamicRange(),
+  };
+  return video.width > 0 && video.durationS > 0 ? video : null;
+}
+
+/** AVI, Matroska, or MPEG-TS in packets of 188 bytes or AVCHD's 192. */
+async function isServerFormat(source: Source): Promise<boolean> {
+  const head = await readBytes(source, 0, 400);
+  const syncs = (first: number, step: number): boolean =>
+    [0, 1, 2].every((n) => head[first + n * step] === 0x47);
+  const magic = latin1(head);
+  return (
+    (magic.startsWith('RIFF') && magic.startsWith('AVI ', 8)) ||
+    magic.startsWith('\x1aE\xdf\xa3') ||
+    syncs(0, 188) ||
+    syncs(4, 192) ||
+    ['ftyp', 'moov', 'mdat', 'wide'].includes(magic.slice(4, 8))
+  );
+}
+
+/**
+ * Reads headers and 64 kB of samples, whatever the file's size. It rejects only when the source itself fails,
+ * as when a card is pulled out. The source stays open for the caller.
+ */
+export async function readFootage(source: Source, fileName: string): Promise<Footage> {
+  const sizeBytes = await source.getSize();
+  const unread = {
+    sizeBytes,
+    fingerprint: await fingerprintOf(source),
+    video: null,
+    location: null,
+    ...NO_TIME,
+  };
+  const wrongSize = sizeProblem(sizeBytes);
+  if (wrongSize) return { ...unread, problem: wrongSize };
+
+  const headers = await readHeaders(source);
+  if (headers.kind === 'cut-off') return { ...unread, problem: 'cut_off' };
+  if (headers.kind === 'other')
+    return { ...unread, problem: (await isServerFormat(source)) ? null : 'unreadable' };
+
+  const video = await measure(headers.input).catch(() => null);
+  if (video === null || video === 'no_video') return { ...unread, problem: video };
+  return {
+    ...unread,
+    ...timeOf(headers.tags, fileName, video),
+    video,
+    location: placeOf(headers.tags),
+    problem: videoProblem(video),
+  };
+}

@@ -1,0 +1,111 @@
+import type { FileTime } from '../clips/index.ts';
+import { HOUR_MS, MINUTE_MS, type Position } from '../common/index.ts';
+
+/** What a file's tags say, whichever library read them. Times in `Ms` count from 1970. */
+export interface CameraTags {
+  position?: Position;
+  /** Apple's creation date or the `udta` date: ISO, with or without an offset. */
+  captureDate?: string;
+  /** The container's creation time. It claims to be UTC, and may be local time, the end, or a later export. */
+  containerMs?: number;
+  /** The first frame's time by satellite. */
+  gpsStartMs?: number;
+  /** The date inside an AVI or AVCHD stream, as zoneless ISO. */
+  streamClock?: string;
+  android?: boolean;
+  /** Android's sensor rate, which differs from the file's in slow motion and time-lapse. */
+  captureFps?: number;
+  samsungCamera?: boolean;
+  goProFirmware?: string;
+  /** The maker is known to write local time as `containerMs`. */
+  localClock?: boolean;
+}
+
+interface Timing {
+  durationS: number;
+  fps: number;
+}
+
+export const NO_TIME: FileTime = { recordedStart: null, wallClock: null, timeTrusted: false };
+
+/** Leaves out the 1904 and 1970 of unset clocks, and NaN. */
+const plausible = (ms: number): boolean => ms >= Date.UTC(1990, 0, 2) && ms < Date.UTC(2099, 11, 30);
+
+const instantAt = (ms: number, timeTrusted: boolean): FileTime | null =>
+  plausible(ms) ? { recordedStart: new Date(ms).toISOString(), wallClock: null, timeTrusted } : null;
+
+const clockShowing = (ms: number): FileTime | null =>
+  plausible(ms) ? { ...NO_TIME, wallClock: new Date(ms).toISOString().slice(0, 19) } : null;
+
+/** Reads the digits of `YYYYMMDD` and `HHMMSS` as UTC; NaN for a day that does not exist. */
+function digitsMs(day = '', time = ''): number {
+  const iso = `${day}${time}`.replace(/^(\d{4})(\d\d)(\d\d)(\d\d)(\d\d)(\d\d)$/, '$1-$2-$3T$4:$5:$6');
+  const ms = Date.parse(`${iso}Z`);
+  return plausible(ms) && new Date(ms).toISOString().startsWith(iso) ? ms : NaN;
+}
+
+/** With an offset it is the start, and survives exports. A day alone says too little. */
+function fromDate(date = ''): FileTime | null {
+  const match = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d)(?:\.\d+)?(?:(Z)|([+-])(\d\d):?(\d\d))?/.exec(date);
+  if (!match) return null;
+  const [, day = '', time = '', utc, sign, hours, minutes] = match;
+  const ms = digitsMs(day.replaceAll('-', ''), time.replaceAll(':', ''));
+  // Apple always writes digits; a bare Z comes from an editor, which may have stamped its export.
+  if (!sign) return utc ? instantAt(ms, false) : clockShowing(ms);
+  return instantAt(ms - Number(`${sign}1`) * (Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS), true);
+}
+
+function fromPixelName(fileName: string): FileTime | null {
+  const [, day, time, ms] = /(?:^|\/)PXL_(\d{8})_(\d{6})(\d{3})/i.exec(fileName) ?? [];
+  return instantAt(digitsMs(day, time) + Number(ms), true);
+}
+
+/** The local clock in names such as `VID_20270106_074200.mp4` and `DJI_20270106074200_0001_D.MP4`. */
+function nameClockMs(fileName: string): number {
+  const [, day, time] = /(?:^|\D)(20\d{6})[_-]?(\d{6})(?!\d)[^/]*$/.exec(fileName) ?? [];
+  return digitsMs(day, time);
+}
+
+/** Whether a local clock and a UTC time differ by some zone's offset, give or take the seconds of starting up. */
+function sameMoment(localMs: number, utcMs: number): boolean {
+  const [gap, step] = [localMs - utcMs, 15 * MINUTE_MS];
+  return Math.abs(gap) <= 14 * HOUR_MS + step && Math.abs(gap - Math.round(gap / step) * step) <= 10_000;
+}
+
+/** Android stamps the end in UTC. So do its editors and messengers, hence the search for signs of the camera. */
+function fromAndroid(tags: CameraTags, fileName: string, { durationS, fps }: Timing): FileTime | null {
+  if (!tags.android || tags.containerMs === undefined) return null;
+  const speed = tags.captureFps ? fps / tags.captureFps : 1;
+  // In poor light a camera drops to half its rate without changing speed.
+  const realTime = speed > 0.4 && speed < 1.5;
+  const startMs = tags.containerMs - durationS * 1000 * (realTime ? 1 : speed);
+  const namedMs = nameClockMs(fileName);
+  const fromCamera = Number.isNaN(namedMs)
+    ? Boolean(tags.samsungCamera || tags.captureFps || tags.position)
+    : sameMoment(namedMs, startMs);
+  // Nobody records for under a second: that is a trim, stamped when it was made.
+  return instantAt(startMs, fromCamera && realTime && durationS >= 1);
+}
+
+function fromContainer({ containerMs = NaN, goProFirmware, localClock }: CameraTags): FileTime | null {
+  // GoPro wrote local time until the HERO12, whose firmware is H23.
+  const oldGoPro = goProFirmware !== undefined && !(Number(/^H(\d\d)/.exec(goProFirmware)?.[1]) >= 23);
+  return oldGoPro || localClock ? clockShowing(containerMs) : instantAt(containerMs, false);
+}
+
+/** When a clip began: the first rule that applies, from proof down to guesses. */
+export const timeOf = (tags: CameraTags, fileName: string, timing: Timing): FileTime =>
+  instantAt(tags.gpsStartMs ?? NaN, true) ??
+  fromDate(tags.captureDate) ??
+  fromPixelName(fileName) ??
+  fromAndroid(tags, fileName, timing) ??
+  fromDate(tags.streamClock) ??
+  clockShowing(nameClockMs(fileName)) ??
+  fromContainer(tags) ??
+  NO_TIME;
+
+/** Cameras with no fix write 0,0. */
+export function placeOf({ position }: CameraTags): Position | null {
+  if (!position || (position.lat === 0 && position.lon === 0)) return null;
+  return Math.abs(position.lat) <= 90 && Math.abs(position.lon) <= 180 ? position : null;
+}

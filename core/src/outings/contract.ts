@@ -1,0 +1,63 @@
+import { oc } from '@orpc/contract';
+import { z } from 'zod';
+import { ownClipSchema } from '../clips/index.ts';
+import { byId, DAY_MS, id, instant, isoTime, pageOf, pageQuery } from '../common/index.ts';
+
+/** Null means "fewer than 3". */
+const surfers = z.int().nullable();
+/** Paid purchases, and the filmer's share of them. */
+const sales = { sales: z.int(), earnedJpy: z.int() };
+
+/** A filmer's clips from one visit. Cancelled clips count nowhere. */
+export const outingSchema = z.object({
+  id,
+  /** The spot of its first clip. */
+  spotId: id,
+  startAt: isoTime,
+  endAt: isoTime,
+  clipCount: z.int(),
+  /** These add up to `clipCount`. `pending` is uploading or processing; `held` waits for its time. */
+  counts: z.object({
+    pending: z.int(),
+    held: z.int(),
+    published: z.int(),
+    withdrawn: z.int(),
+    removed: z.int(),
+  }),
+  /** Clips, removed ones aside, whose originals are not verified yet. */
+  originalsAwaited: z.int(),
+  /** Up to four, in time order. */
+  thumbUrls: z.array(z.string()),
+  /** Those who match at least one published clip. */
+  surfers,
+  ...sales,
+});
+export type Outing = z.infer<typeof outingSchema>;
+
+export const outingClipSchema = ownClipSchema.extend({ surfers, ...sales });
+export type OutingClip = z.infer<typeof outingClipSchema>;
+
+export const outingsContract = {
+  list: oc
+    .route({ method: 'GET', path: '/outings', summary: 'My uploads by outing, newest first' })
+    .input(pageQuery)
+    .output(pageOf(outingSchema)),
+  get: oc.route({ method: 'GET', path: '/outings/{id}' }).input(byId).output(outingSchema),
+  clips: oc
+    .route({ method: 'GET', path: '/outings/{id}/clips', summary: "An outing's clips in time order" })
+    .input(pageQuery.extend({ id }))
+    .output(pageOf(outingClipSchema)),
+  /** By the match rule, over at most 24 hours, leaving out the caller. */
+  surfersOut: oc
+    .route({ method: 'GET', path: '/spots/{spotId}/surfers-out', summary: 'How many surfers were out then' })
+    .input(
+      z.object({ spotId: id, from: instant, to: instant }).refine(
+        ({ from, to }) => {
+          const spanMs = Date.parse(to) - Date.parse(from);
+          return spanMs >= 0 && spanMs <= DAY_MS;
+        },
+        { error: 'Expected `to` within 24 hours after `from`', path: ['to'] },
+      ),
+    )
+    .output(z.object({ surfers })),
+};

@@ -1,0 +1,58 @@
+import { ERRORS } from '@tus/server';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../context.ts';
+import type { Job } from '../feature.ts';
+import { clips, type ClipRow } from './tables.ts';
+
+/** The two files that a filmer sends. */
+export type Part = 'original' | 'copy';
+
+type ClipIds = Pick<ClipRow, 'id' | 'copyId'>;
+
+const uploadIdOf = (clip: ClipIds, part: Part): string =>
+  part === 'copy' ? `${clip.id}_${clip.copyId}` : clip.id;
+
+/** Previews from the copy have a folder of their own, so a late job cannot overwrite one made from the original. */
+export const previewFolder = (clipId: string, from: Part): string =>
+  from === 'copy' ? `clips/${clipId}/from-copy/` : `clips/${clipId}/`;
+
+export const receivedKey = (clipId: string, part: Part): string =>
+  `clips/${clipId}/${part === 'copy' ? 'copy' : 'master'}.mp4`;
+
+export const repackagedKey = (clipId: string): string => `clips/${clipId}/master-repackaged.mp4`;
+
+export const uploadOf = (clip: ClipRow, part: Part): { id: string; size: number; received: boolean } => ({
+  id: uploadIdOf(clip, part),
+  size: part === 'copy' ? (clip.copyBytes ?? 0) : clip.sizeBytes,
+  received: clip.originalReceived || (part === 'copy' && clip.copyReceived),
+});
+
+/** tus's stores throw these plain objects for an upload that they do not hold. */
+export function ignoreMissingUpload(error: unknown): null {
+  if (error === ERRORS.FILE_NOT_FOUND || error === ERRORS.FILE_NO_LONGER_EXISTS) return null;
+  throw error;
+}
+
+export async function discardUpload({ storage }: Context, uploadId: string): Promise<void> {
+  await storage.uploads.remove(uploadId).catch(ignoreMissingUpload);
+}
+
+/** Deletes whatever a verified, removed or deleted clip no longer refers to. */
+export const tidyClip: Job<ClipIds> = {
+  name: 'clips.tidy',
+  async run(ctx, ids) {
+    const { id } = ids;
+    const [clip] = await ctx.db.select().from(clips).where(eq(clips.id, id));
+    const gone = !clip || clip.state === 'removed';
+    if (!gone && !clip.masterKey) return;
+    await discardUpload(ctx, uploadIdOf(ids, 'original'));
+    if (ids.copyId) await discardUpload(ctx, uploadIdOf(ids, 'copy'));
+    const inUse = gone ? [] : [clip.masterKey, clip.previewKey];
+    const candidates = gone
+      ? [`clips/${id}/`]
+      : [receivedKey(id, 'original'), receivedKey(id, 'copy'), previewFolder(id, 'copy')];
+    for (const key of candidates) {
+      if (!inUse.some((used) => used?.startsWith(key))) await ctx.storage.remove(key);
+    }
+  },
+};

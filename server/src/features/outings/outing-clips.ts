@@ -1,0 +1,38 @@
+import { id, instant, type Page, type PageQuery } from '@surf/core/common';
+import type { OutingClip } from '@surf/core/outings';
+import { and, eq, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { readCursor, toPage } from '../../platform/paging.ts';
+import { notFound } from '../../platform/refusal.ts';
+import { clips, notCancelled, presentOwnClip } from '../clips/index.ts';
+import type { Context } from '../context.ts';
+import { resultsOf } from './results.ts';
+
+export async function listOutingClips(
+  ctx: Context,
+  filmerId: string,
+  outingId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<OutingClip>> {
+  const after = readCursor(cursor, z.tuple([instant, id]));
+  const later = after ? sql`(${clips.recordedStart}, ${clips.id}) > (${after[0]}, ${after[1]})` : undefined;
+  const rows = await ctx.db
+    .select()
+    .from(clips)
+    .where(and(eq(clips.filmerId, filmerId), eq(clips.outingId, outingId), notCancelled, later))
+    .orderBy(clips.recordedStart, clips.id)
+    .limit(limit + 1);
+  if (rows.length === 0 && !after) throw notFound();
+  const results = await resultsOf(
+    ctx,
+    filmerId,
+    clips.id,
+    rows.map((clip) => clip.id),
+  );
+  return toPage(
+    rows,
+    limit,
+    (clip) => [clip.recordedStart, clip.id],
+    async (clip) => ({ ...(await presentOwnClip(ctx, clip)), ...results(clip.id) }),
+  );
+}

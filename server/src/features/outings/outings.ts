@@ -1,0 +1,81 @@
+import { id, instant, type Page, type PageQuery } from '@surf/core/common';
+import type { Outing } from '@surf/core/outings';
+import { and, count, desc, eq, inArray, isNotNull, isNull, min, ne, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import { readCursor, toPage } from '../../platform/paging.ts';
+import { clips, notCancelled } from '../clips/index.ts';
+import type { Context } from '../context.ts';
+import { resultsOf } from './results.ts';
+
+const countWhere = (...conditions: SQL[]): SQL<number> =>
+  sql`count(*) filter (where ${and(...conditions)})`.mapWith(Number);
+
+const inTimeOrder = sql`order by ${clips.recordedStart}, ${clips.id}`;
+const notHeld = isNull(clips.hold);
+
+const summary = {
+  id: clips.outingId,
+  spotId: sql<string>`(array_agg(${clips.spotId} ${inTimeOrder}))[1]`,
+  startAt: sql`min(${clips.recordedStart})`.mapWith(clips.recordedStart),
+  endAt: sql`max(${clips.recordedEnd})`.mapWith(clips.recordedEnd),
+  clipCount: count(),
+  counts: {
+    pending: countWhere(inArray(clips.state, ['uploading', 'processing']), notHeld),
+    held: countWhere(isNotNull(clips.hold)),
+    published: countWhere(eq(clips.state, 'published')),
+    withdrawn: countWhere(eq(clips.state, 'withdrawn'), notHeld),
+    removed: countWhere(eq(clips.state, 'removed')),
+  },
+  originalsAwaited: countWhere(isNull(clips.masterKey), ne(clips.state, 'removed')),
+  thumbKeys: sql<string[]>`to_json((array_remove(array_agg(${clips.thumbKey} ${inTimeOrder}), null))[1:4])`,
+};
+
+async function summarise(ctx: Context, filmerId: string, ids: string[]): Promise<Outing[]> {
+  const [rows, results] = await Promise.all([
+    ctx.db
+      .select(summary)
+      .from(clips)
+      .where(and(eq(clips.filmerId, filmerId), inArray(clips.outingId, ids), notCancelled))
+      .groupBy(clips.outingId)
+      .orderBy(desc(min(clips.recordedStart)), desc(clips.outingId)),
+    resultsOf(ctx, filmerId, clips.outingId, ids),
+  ]);
+  return Promise.all(
+    rows.map(async ({ thumbKeys, startAt, endAt, ...outing }) => ({
+      ...outing,
+      ...results(outing.id),
+      startAt: startAt.toISOString(),
+      endAt: endAt.toISOString(),
+      thumbUrls: await Promise.all(thumbKeys.map((key) => ctx.storage.signedUrl(key))),
+    })),
+  );
+}
+
+export const getOuting = async (
+  ctx: Context,
+  filmerId: string,
+  outingId: string,
+): Promise<Outing | undefined> => (await summarise(ctx, filmerId, [outingId]))[0];
+
+export async function listOutings(
+  ctx: Context,
+  filmerId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Outing>> {
+  const after = readCursor(cursor, z.tuple([instant, id]));
+  const found = await ctx.db
+    .select({ id: summary.id, startAt: summary.startAt })
+    .from(clips)
+    .where(and(eq(clips.filmerId, filmerId), notCancelled))
+    .groupBy(clips.outingId)
+    .having(after ? sql`(${summary.startAt}, ${clips.outingId}) < (${after[0]}, ${after[1]})` : undefined)
+    .orderBy(desc(summary.startAt), desc(clips.outingId))
+    .limit(limit + 1);
+  const page = await toPage(
+    found,
+    limit,
+    (outing) => [outing.startAt, outing.id],
+    (outing) => outing.id,
+  );
+  return { ...page, items: await summarise(ctx, filmerId, page.items) };
+}

@@ -1,0 +1,25 @@
+import { implement } from '@orpc/server';
+import { outingsContract, shownSurfers } from '@surf/core/outings';
+import { orNotFound } from '../../platform/refusal.ts';
+import { signedIn, type RequestContext } from '../request.ts';
+import { getSpot } from '../spots/index.ts';
+import { listOutingClips } from './outing-clips.ts';
+import { getOuting, listOutings } from './outings.ts';
+import { countSurfersOut } from './surfers.ts';
+
+const api = implement(outingsContract).$context<RequestContext>().use(signedIn);
+
+export const routes = api.router({
+  list: api.list.handler(({ context: { ctx, userId }, input }) => listOutings(ctx, userId, input)),
+  get: api.get.handler(async ({ context: { ctx, userId }, input }) =>
+    orNotFound(await getOuting(ctx, userId, input.id)),
+  ),
+  clips: api.clips.handler(({ context: { ctx, userId }, input }) =>
+    listOutingClips(ctx, userId, input.id, input),
+  ),
+  surfersOut: api.surfersOut.handler(async ({ context: { ctx, userId }, input: { spotId, from, to } }) => {
+    await getSpot(ctx.db, spotId);
+    const span = { spotId, from: new Date(from), to: new Date(to) };
+    return { surfers: shownSurfers(await countSurfersOut(ctx, userId, span)) };
+  }),
+});
