@@ -151,8 +151,24 @@ CREATE TABLE "sessions" (
 	"end_at" timestamp (3) with time zone,
 	"state" text NOT NULL,
 	"source" text NOT NULL,
+	"auto_closed" boolean DEFAULT false NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"rating" smallint,
 	CONSTRAINT "open_while_active" CHECK (("sessions"."state" = 'active') = ("sessions"."end_at" is null)),
-	CONSTRAINT "ends_after_start" CHECK ("sessions"."end_at" >= "sessions"."start_at")
+	CONSTRAINT "ends_after_start" CHECK ("sessions"."end_at" >= "sessions"."start_at"),
+	CONSTRAINT "rating_in_range" CHECK ("sessions"."rating" between 1 and 5)
+);
+--> statement-breakpoint
+CREATE TABLE "spot_suggestions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"spot_id" uuid,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"note" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "spots" (
@@ -215,6 +231,8 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN K
 ALTER TABLE "reports" ADD CONSTRAINT "reports_clip_id_clips_id_fk" FOREIGN KEY ("clip_id") REFERENCES "public"."clips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "spot_suggestions" ADD CONSTRAINT "spot_suggestions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "spot_suggestions" ADD CONSTRAINT "spot_suggestions_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clip_timelines" ADD CONSTRAINT "clip_timelines_clip_id_clips_id_fk" FOREIGN KEY ("clip_id") REFERENCES "public"."clips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_frames" ADD CONSTRAINT "saved_frames_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_frames" ADD CONSTRAINT "saved_frames_clip_id_clips_id_fk" FOREIGN KEY ("clip_id") REFERENCES "public"."clips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -239,5 +257,7 @@ CREATE INDEX "open_reports" ON "reports" USING btree ("created_at") WHERE "repor
 CREATE UNIQUE INDEX "one_active_session" ON "sessions" USING btree ("user_id") WHERE "sessions"."state" = 'active';--> statement-breakpoint
 CREATE INDEX "sessions_user_id_start_at_id_index" ON "sessions" USING btree ("user_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_spot_id_start_at_index" ON "sessions" USING btree ("spot_id","start_at");--> statement-breakpoint
+CREATE INDEX "spot_suggestions_user_id_index" ON "spot_suggestions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "spots_lat_index" ON "spots" USING btree ("lat");--> statement-breakpoint
 CREATE INDEX "saved_frames_user_id_created_at_id_index" ON "saved_frames" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "saved_frames_clip_id_index" ON "saved_frames" USING btree ("clip_id");

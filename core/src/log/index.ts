@@ -1,1 +1,2 @@
-export const logContract = {};
+export * from './calendar.ts';
+export * from './contract.ts';

@@ -22,17 +22,3 @@ export function spotsNear<S extends Position>(
     .sort((a, b) => a.distance - b.distance)
     .map(({ spot }) => spot);
 }
-
-/** Drops case, macrons, character width, spaces and hyphens. */
-const fold = (text: string): string =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f\s\-']/g, '');
-
-export function searchSpots(spots: readonly Spot[], query: string): Spot[] {
-  const wanted = fold(query);
-  return spots.filter((spot) =>
-    [spot.name, spot.nameJa, spot.region, spot.regionJa].some((text) => text && fold(text).includes(wanted)),
-  );
-}

@@ -1,3 +1,4 @@
 import type { Feature } from '../feature.ts';
+import { routes } from './routes.ts';
 
-export const logFeature: Feature = {};
+export const logFeature: Feature = { routes };

@@ -1,20 +1,23 @@
 import type { Feature } from '../feature.ts';
+import { closeForgottenSessions } from './check-ins.ts';
 import { routes } from './routes.ts';
 import { sessions } from './tables.ts';
 
-export { addSession, presentSession, sessionEnd, sessionSaved } from './sessions.ts';
+export { addSession } from './manual.ts';
+export { presentSession, sessionEnd, sessionSaved } from './store.ts';
 export * from './tables.ts';
 
-const { spotId, startAt, endAt, source } = sessions;
+const { spotId, startAt, endAt, source, note, rating } = sessions;
 
 export const sessionsFeature: Feature = {
   routes,
+  jobs: [closeForgottenSessions],
   data: [
     {
       table: sessions,
       owner: sessions.userId,
       onDelete: 'delete',
-      exported: { spotId, startAt, endAt, source },
+      exported: { spotId, startAt, endAt, source, note, rating },
     },
   ],
 };

@@ -1,22 +1,41 @@
 import { implement } from '@orpc/server';
-import { sessionsContract } from '@surf/core/sessions';
+import { asOf, sessionsContract, type Session } from '@surf/core/sessions';
 import { and, eq } from 'drizzle-orm';
 import { newestFirst } from '../../platform/paging.ts';
+import { orNotFound } from '../../platform/refusal.ts';
+import type { Context } from '../context.ts';
 import { signedIn, type RequestContext } from '../request.ts';
-import { addSession, checkIn, checkOut, presentSession } from './sessions.ts';
-import { sessions } from './tables.ts';
+import { checkIn, checkOut } from './check-ins.ts';
+import { addSession, editSession } from './manual.ts';
+import { getSession, inTurn, ownSession, presentSession } from './store.ts';
+import { sessions, type SessionRow } from './tables.ts';
 
 const api = implement(sessionsContract).$context<RequestContext>().use(signedIn);
 
+const present = (ctx: Context, row: SessionRow): Session => asOf(presentSession(row), ctx.clock.now());
+
 export const routes = api.router({
   checkIn: api.checkIn.handler(async ({ context: { ctx, userId }, input }) =>
-    presentSession(await checkIn(ctx, userId, input)),
+    present(ctx, await checkIn(ctx, userId, input)),
   ),
   checkOut: api.checkOut.handler(async ({ context: { ctx, userId }, input }) =>
-    presentSession(await checkOut(ctx, userId, input.id, new Date(input.at))),
+    present(ctx, await checkOut(ctx, userId, input)),
   ),
   add: api.add.handler(async ({ context: { ctx, userId }, input }) =>
-    presentSession(await addSession(ctx, userId, input)),
+    present(ctx, await addSession(ctx, userId, input)),
+  ),
+  edit: api.edit.handler(async ({ context: { ctx, userId }, input }) =>
+    present(ctx, await editSession(ctx, userId, input)),
+  ),
+  remove: api.remove.handler(async ({ context: { ctx, userId }, input }) => {
+    const [removed] = await inTurn(ctx, userId, (tx) =>
+      tx.delete(sessions).where(ownSession(userId, input.id)).returning(),
+    );
+    orNotFound(removed);
+    return { ok: true };
+  }),
+  get: api.get.handler(async ({ context: { ctx, userId }, input }) =>
+    present(ctx, await getSession(ctx.db, userId, input.id)),
   ),
   list: api.list.handler(async ({ context: { ctx, userId }, input }) => {
     const paging = newestFirst(sessions.startAt, sessions.id, input);
@@ -26,6 +45,10 @@ export const routes = api.router({
       .where(and(eq(sessions.userId, userId), paging.where))
       .orderBy(...paging.order)
       .limit(paging.limit);
-    return paging.page(rows, (row) => [row.startAt, row.id], presentSession);
+    return paging.page(
+      rows,
+      (row) => [row.startAt, row.id],
+      (row) => present(ctx, row),
+    );
   }),
 });

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, index, pgTable, smallint, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
 import { users } from '../accounts/tables.ts';
 import { spots } from '../spots/tables.ts';
@@ -18,6 +18,9 @@ export const sessions = pgTable(
     endAt: instantColumn(),
     state: text({ enum: ['active', 'closed'] }).notNull(),
     source: text({ enum: ['checkin', 'manual'] }).notNull(),
+    autoClosed: boolean().notNull().default(false),
+    note: text().notNull().default(''),
+    rating: smallint(),
   },
   (table) => [
     uniqueIndex('one_active_session')
@@ -27,6 +30,7 @@ export const sessions = pgTable(
     index().on(table.spotId, table.startAt),
     check('open_while_active', sql`(${table.state} = 'active') = (${table.endAt} is null)`),
     check('ends_after_start', sql`${table.endAt} >= ${table.startAt}`),
+    check('rating_in_range', sql`${table.rating} between 1 and 5`),
   ],
 );
 export type SessionRow = typeof sessions.$inferSelect;

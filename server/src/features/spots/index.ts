@@ -1,13 +1,25 @@
 import type { Feature } from '../feature.ts';
 import { routes } from './routes.ts';
 import { loadStarterSpots } from './starter-list.ts';
-import { spots } from './tables.ts';
+import { suggestionsCommand } from './suggestions.ts';
+import { spots, spotSuggestions } from './tables.ts';
 
 export * from './spots.ts';
-export * from './tables.ts';
+export { spots, type SpotRow } from './tables.ts';
+
+const { spotId, name, lat, lon, note, createdAt } = spotSuggestions;
 
 export const spotsFeature: Feature = {
   routes,
   prepare: loadStarterSpots,
-  data: [{ table: spots, onDelete: { keep: 'Names nobody' } }],
+  commands: [suggestionsCommand],
+  data: [
+    { table: spots, onDelete: { keep: 'Names nobody' } },
+    {
+      table: spotSuggestions,
+      owner: spotSuggestions.userId,
+      onDelete: 'delete',
+      exported: { spotId, name, lat, lon, note, createdAt },
+    },
+  ],
 };

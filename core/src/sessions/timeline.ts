@@ -1,0 +1,101 @@
+import type { CheckIn, ManualSession, Session, SessionEdit } from './contract.ts';
+import { MAX_OPEN_SESSION_MS } from './rules.ts';
+
+// The server stores what these functions give, and the app runs them on unsent writes, so both agree.
+
+const ms = (time: string): number => Date.parse(time);
+const iso = (time: number | string): string => new Date(time).toISOString();
+const latestEnd = (session: Session): number =>
+  session.endAt ? ms(session.endAt) : ms(session.startAt) + MAX_OPEN_SESSION_MS;
+
+const closed = <S extends Session>(session: S, endMs: number, autoClosed: boolean): S => ({
+  ...session,
+  state: 'closed',
+  endAt: iso(endMs),
+  autoClosed,
+});
+
+/** An active session that has reached its time limit is closed, whether or not that is stored yet. */
+export const asOf = <S extends Session>(session: S, now: Date): S =>
+  session.state === 'active' && latestEnd(session) <= now.getTime()
+    ? closed(session, latestEnd(session), true)
+    : session;
+
+/** An active session counts up to now. */
+export const sessionLengthMs = (session: Session, now: Date): number =>
+  Math.max(
+    0,
+    (session.endAt ? ms(session.endAt) : Math.min(now.getTime(), latestEnd(session))) - ms(session.startAt),
+  );
+
+/**
+ * Fits a check-in among the surfer's other check-ins. It ends the one that it follows,
+ * and if it arrives late it is itself ended by the one that follows it. Manual sessions take no part.
+ */
+export function placeCheckIn<S extends Session>(
+  others: readonly S[],
+  { id, spotId, at }: Pick<CheckIn, 'id' | 'spotId' | 'at'>,
+): { added: Session; ended: S[] } {
+  const checkIns = others.filter(({ source }) => source === 'checkin');
+  const later = checkIns.filter(({ startAt }) => ms(startAt) > ms(at)).map(({ startAt }) => ms(startAt));
+  const added: Session = {
+    id,
+    spotId,
+    startAt: iso(at),
+    endAt: null,
+    state: 'active',
+    source: 'checkin',
+    autoClosed: false,
+    note: '',
+    rating: null,
+  };
+  return {
+    added: later.length > 0 ? closed(added, Math.min(latestEnd(added), ...later), true) : added,
+    ended: checkIns
+      .filter((other) => ms(other.startAt) <= ms(at) && (!other.endAt || ms(other.endAt) > ms(at)))
+      .map((other) => closed(other, Math.min(latestEnd(other), ms(at)), true)),
+  };
+}
+
+/** A check-out that arrives after an automatic close corrects the guess, but never lengthens the session. */
+export function checkedOut<S extends Session>(session: S, at: string): S {
+  if (session.state === 'closed' && !session.autoClosed) return session;
+  return closed(session, Math.min(ms(at), latestEnd(session)), ms(at) > latestEnd(session));
+}
+
+export const manualSession = ({
+  id,
+  spotId,
+  startAt,
+  endAt,
+  note = '',
+  rating = null,
+}: ManualSession): Session => ({
+  id,
+  spotId,
+  startAt: iso(startAt),
+  endAt: iso(endAt),
+  state: 'closed',
+  source: 'manual',
+  autoClosed: false,
+  note,
+  rating,
+});
+
+export const isMoved = (before: Session, after: Session): boolean =>
+  before.spotId !== after.spotId || before.startAt !== after.startAt || before.endAt !== after.endAt;
+
+/** With another spot or time it is the surfer's word rather than a check-in, so it becomes manual. */
+export function edited<S extends Session>(session: S, edit: SessionEdit): S {
+  const changed: S = {
+    ...session,
+    spotId: edit.spotId ?? session.spotId,
+    startAt: iso(edit.startAt ?? session.startAt),
+    endAt: edit.endAt ? iso(edit.endAt) : session.endAt,
+    note: edit.note ?? session.note,
+    rating: edit.rating === undefined ? session.rating : edit.rating,
+  };
+  return isMoved(session, changed)
+    ? { ...changed, state: 'closed', source: 'manual', autoClosed: false }
+    : changed;
+}
