@@ -72,6 +72,14 @@ CREATE TABLE "clips" (
 	CONSTRAINT "price_in_range" CHECK ("clips"."price_jpy" between 300 and 10000)
 );
 --> statement-breakpoint
+CREATE TABLE "verdicts" (
+	"user_id" uuid NOT NULL,
+	"clip_id" uuid NOT NULL,
+	"verdict" text NOT NULL,
+	"given_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "verdicts_user_id_clip_id_pk" PRIMARY KEY("user_id","clip_id")
+);
+--> statement-breakpoint
 CREATE TABLE "devices" (
 	"push_token" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -159,6 +167,14 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "rating_in_range" CHECK ("sessions"."rating" between 1 and 5)
 );
 --> statement-breakpoint
+CREATE TABLE "share_links" (
+	"token" text PRIMARY KEY NOT NULL,
+	"filmer_id" uuid NOT NULL,
+	"outing_id" uuid NOT NULL,
+	"enabled" boolean NOT NULL,
+	CONSTRAINT "share_links_filmerId_outingId_unique" UNIQUE("filmer_id","outing_id")
+);
+--> statement-breakpoint
 CREATE TABLE "spot_suggestions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -216,6 +232,8 @@ ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clips" ADD CONSTRAINT "clips_filmer_id_users_id_fk" FOREIGN KEY ("filmer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clips" ADD CONSTRAINT "clips_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "verdicts" ADD CONSTRAINT "verdicts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "verdicts" ADD CONSTRAINT "verdicts_clip_id_clips_id_fk" FOREIGN KEY ("clip_id") REFERENCES "public"."clips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -231,6 +249,7 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN K
 ALTER TABLE "reports" ADD CONSTRAINT "reports_clip_id_clips_id_fk" FOREIGN KEY ("clip_id") REFERENCES "public"."clips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_links" ADD CONSTRAINT "share_links_filmer_id_users_id_fk" FOREIGN KEY ("filmer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spot_suggestions" ADD CONSTRAINT "spot_suggestions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spot_suggestions" ADD CONSTRAINT "spot_suggestions_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clip_timelines" ADD CONSTRAINT "clip_timelines_clip_id_clips_id_fk" FOREIGN KEY ("clip_id") REFERENCES "public"."clips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -243,6 +262,8 @@ CREATE INDEX "clips_filmer_id_recorded_start_id_index" ON "clips" USING btree ("
 CREATE INDEX "clips_outing_id_index" ON "clips" USING btree ("outing_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_clip_a_file" ON "clips" USING btree ("filmer_id","fingerprint") WHERE "clips"."fingerprint" is not null;--> statement-breakpoint
 CREATE INDEX "unverified_clips" ON "clips" USING btree ("filmer_id") WHERE "clips"."master_key" is null and "clips"."state" <> 'removed';--> statement-breakpoint
+CREATE INDEX "verdicts_clip_id_index" ON "verdicts" USING btree ("clip_id");--> statement-breakpoint
+CREATE INDEX "picks" ON "verdicts" USING btree ("user_id","given_at","clip_id") WHERE "verdicts"."verdict" = 'me';--> statement-breakpoint
 CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "devices_receipt_id_index" ON "devices" USING btree ("receipt_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notified_once" ON "notifications" USING btree ("user_id","once_key");--> statement-breakpoint

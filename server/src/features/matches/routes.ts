@@ -1,66 +1,35 @@
 import { implement } from '@orpc/server';
-import { id, instant } from '@surf/core/common';
 import { matchesContract } from '@surf/core/matches';
-import { and, desc, eq, sql } from 'drizzle-orm';
-import { z } from 'zod';
-import { readCursor, toPage } from '../../platform/paging.ts';
-import { orNotFound } from '../../platform/refusal.ts';
-import { users } from '../accounts/index.ts';
-import { cardColumns, clips, presentCard } from '../clips/index.ts';
-import { ownedBy } from '../purchases/index.ts';
+import { eq } from 'drizzle-orm';
+import { clips } from '../clips/index.ts';
 import { signedIn, type RequestContext } from '../request.ts';
-import { sessions } from '../sessions/index.ts';
-import { clipMatchesSession } from './rule.ts';
+import { listNearMisses } from './near-misses.ts';
+import { getOffer } from './offers.ts';
+import { listMatches } from './session-clips.ts';
+import { clipsOfDay, daysWithClips } from './spot-days.ts';
+import { judge, listPicks } from './verdicts.ts';
+import { matchesVersion } from './version.ts';
 
 const api = implement(matchesContract).$context<RequestContext>().use(signedIn);
 
 export const routes = api.router({
-  list: api.list.handler(async ({ context: { ctx, userId }, input: { cursor, limit } }) => {
-    const after = readCursor(cursor, z.tuple([instant, instant, id]));
-    // A clip that matches two of the surfer's sessions is listed once, under the later.
-    const session = ctx.db
-      .select({ id: sessions.id, startAt: sessions.startAt })
-      .from(sessions)
-      .where(and(eq(sessions.userId, userId), clipMatchesSession(ctx.clock.now())))
-      .orderBy(desc(sessions.startAt))
-      .limit(1)
-      .as('session');
-    const rows = await ctx.db
-      .select({
-        ...cardColumns,
-        owned: ownedBy(userId),
-        sessionId: session.id,
-        sessionStartAt: session.startAt,
-      })
-      .from(clips)
-      .innerJoinLateral(session, sql`true`)
-      .innerJoin(users, eq(users.id, clips.filmerId))
-      .where(
-        after
-          ? sql`${session.startAt} < ${after[0]} or (${session.startAt} = ${after[0]} and (${clips.recordedStart}, ${clips.id}) > (${after[1]}, ${after[2]}))`
-          : undefined,
-      )
-      .orderBy(desc(session.startAt), clips.recordedStart, clips.id)
-      .limit(limit + 1);
-    return toPage(
-      rows,
-      limit,
-      (row) => [row.sessionStartAt, row.clip.recordedStart, row.clip.id],
-      async (row) => ({
-        ...(await presentCard(ctx, row)),
-        owned: row.owned,
-        sessionId: row.sessionId,
-        sessionStartAt: row.sessionStartAt.toISOString(),
-      }),
-    );
+  list: api.list.handler(({ context: { ctx, userId }, input }) => listMatches(ctx, userId, input)),
+  nearMisses: api.nearMisses.handler(({ context: { ctx, userId }, input }) =>
+    listNearMisses(ctx, userId, input),
+  ),
+  version: api.version.handler(async ({ context: { ctx, userId } }) => ({
+    version: await matchesVersion(ctx, userId),
+  })),
+  offer: api.offer.handler(({ context: { ctx, userId }, input }) =>
+    getOffer(ctx, userId, eq(clips.id, input.id)),
+  ),
+  judge: api.judge.handler(async ({ context: { ctx, userId }, input }) => {
+    await judge(ctx, userId, input.clipIds, input.verdict);
+    return { ok: true };
   }),
-  offer: api.offer.handler(async ({ context: { ctx, userId }, input }) => {
-    const [found] = await ctx.db
-      .select({ ...cardColumns, owned: ownedBy(userId) })
-      .from(clips)
-      .innerJoin(users, eq(users.id, clips.filmerId))
-      .where(and(eq(clips.id, input.id), eq(clips.state, 'published')));
-    const row = orNotFound(found);
-    return { ...(await presentCard(ctx, row)), owned: row.owned };
-  }),
+  picks: api.picks.handler(({ context: { ctx, userId }, input }) => listPicks(ctx, userId, input)),
+  spotDays: api.spotDays.handler(async ({ context: { ctx, userId }, input }) => ({
+    days: await daysWithClips(ctx, userId, input.id),
+  })),
+  spotClips: api.spotClips.handler(({ context: { ctx, userId }, input }) => clipsOfDay(ctx, userId, input)),
 });

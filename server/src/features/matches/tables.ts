@@ -1,0 +1,27 @@
+import type { Verdict } from '@surf/core/matches';
+import { sql } from 'drizzle-orm';
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instantColumn } from '../../platform/database/columns.ts';
+import { users } from '../accounts/tables.ts';
+import { clips } from '../clips/tables.ts';
+
+export const verdicts = pgTable(
+  'verdicts',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    clipId: uuid()
+      .notNull()
+      .references(() => clips.id, { onDelete: 'cascade' }),
+    verdict: text().$type<Verdict>().notNull(),
+    givenAt: instantColumn().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.clipId] }),
+    index().on(table.clipId),
+    index('picks')
+      .on(table.userId, table.givenAt, table.clipId)
+      .where(sql`${table.verdict} = 'me'`),
+  ],
+);
