@@ -16,9 +16,26 @@ CREATE TABLE "users" (
 	CONSTRAINT "art_tries_not_negative" CHECK ("users"."art_tries" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "announced_batches" (
+	"user_id" uuid NOT NULL,
+	"batch" uuid NOT NULL,
+	CONSTRAINT "announced_batches_user_id_batch_pk" PRIMARY KEY("user_id","batch")
+);
+--> statement-breakpoint
+CREATE TABLE "spot_alerts" (
+	"user_id" uuid NOT NULL,
+	"spot_id" uuid NOT NULL,
+	"min_wind_kt" integer,
+	"max_wind_kt" integer,
+	"wind_from" text[] NOT NULL,
+	"enabled" boolean NOT NULL,
+	CONSTRAINT "spot_alerts_user_id_spot_id_pk" PRIMARY KEY("user_id","spot_id")
+);
+--> statement-breakpoint
 CREATE TABLE "identities" (
 	"provider" text NOT NULL,
 	"subject" text NOT NULL,
+	"grant" text,
 	"user_id" uuid NOT NULL,
 	CONSTRAINT "identities_provider_subject_pk" PRIMARY KEY("provider","subject")
 );
@@ -72,6 +89,16 @@ CREATE TABLE "clips" (
 	CONSTRAINT "price_in_range" CHECK ("clips"."price_jpy" between 300 and 10000)
 );
 --> statement-breakpoint
+CREATE TABLE "forecasts" (
+	"spot_id" uuid NOT NULL,
+	"origin" text NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	"readings" jsonb NOT NULL,
+	"expires_at" timestamp (3) with time zone,
+	"last_modified" text,
+	CONSTRAINT "forecasts_spot_id_origin_pk" PRIMARY KEY("spot_id","origin")
+);
+--> statement-breakpoint
 CREATE TABLE "verdicts" (
 	"user_id" uuid NOT NULL,
 	"clip_id" uuid NOT NULL,
@@ -100,6 +127,16 @@ CREATE TABLE "notifications" (
 	"read" boolean DEFAULT false NOT NULL,
 	"sent" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "print_orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"reference" text NOT NULL,
+	"product" text NOT NULL,
+	"state" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "print_orders_reference_unique" UNIQUE("reference")
 );
 --> statement-breakpoint
 CREATE TABLE "checkouts" (
@@ -228,15 +265,20 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+ALTER TABLE "announced_batches" ADD CONSTRAINT "announced_batches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "spot_alerts" ADD CONSTRAINT "spot_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "spot_alerts" ADD CONSTRAINT "spot_alerts_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clips" ADD CONSTRAINT "clips_filmer_id_users_id_fk" FOREIGN KEY ("filmer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clips" ADD CONSTRAINT "clips_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forecasts" ADD CONSTRAINT "forecasts_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verdicts" ADD CONSTRAINT "verdicts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verdicts" ADD CONSTRAINT "verdicts_clip_id_clips_id_fk" FOREIGN KEY ("clip_id") REFERENCES "public"."clips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "print_orders" ADD CONSTRAINT "print_orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checkouts" ADD CONSTRAINT "checkouts_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "filmer_terms" ADD CONSTRAINT "filmer_terms_filmer_id_users_id_fk" FOREIGN KEY ("filmer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_clip_id_clips_id_fk" FOREIGN KEY ("clip_id") REFERENCES "public"."clips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -255,6 +297,7 @@ ALTER TABLE "spot_suggestions" ADD CONSTRAINT "spot_suggestions_spot_id_spots_id
 ALTER TABLE "clip_timelines" ADD CONSTRAINT "clip_timelines_clip_id_clips_id_fk" FOREIGN KEY ("clip_id") REFERENCES "public"."clips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_frames" ADD CONSTRAINT "saved_frames_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_frames" ADD CONSTRAINT "saved_frames_clip_id_clips_id_fk" FOREIGN KEY ("clip_id") REFERENCES "public"."clips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "spot_alerts_spot_id_index" ON "spot_alerts" USING btree ("spot_id");--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "published_clips" ON "clips" USING btree ("spot_id","recorded_start","id") WHERE "clips"."state" = 'published';--> statement-breakpoint
@@ -269,6 +312,7 @@ CREATE INDEX "devices_receipt_id_index" ON "devices" USING btree ("receipt_id");
 CREATE UNIQUE INDEX "notified_once" ON "notifications" USING btree ("user_id","once_key");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "unread_notifications" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
+CREATE INDEX "print_orders_user_id_created_at_id_index" ON "print_orders" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_paid_purchase" ON "purchases" USING btree ("clip_id","buyer_id") WHERE "purchases"."state" = 'paid';--> statement-breakpoint
 CREATE INDEX "purchases_checkout_id_index" ON "purchases" USING btree ("checkout_id");--> statement-breakpoint
 CREATE INDEX "purchases_buyer_id_paid_at_index" ON "purchases" USING btree ("buyer_id","paid_at");--> statement-breakpoint

@@ -1,1 +1,2 @@
-export const alertsContract = {};
+export * from './contract.ts';
+export * from './rules.ts';

@@ -1,1 +1,3 @@
-export const forecastsContract = {};
+export * from './contract.ts';
+export * from './rules.ts';
+export * from './daylight.ts';

@@ -3,7 +3,7 @@ import { onlyRow, type Db } from '../../platform/database/index.ts';
 import type { DomainEvent } from '../context.ts';
 import { users, type User } from './tables.ts';
 
-/** Emitted before the account's rows go, for work that a data rule cannot express, such as removing files. */
+/** Emitted before the account's rows go, for work that a data rule cannot express, such as removing files. It is emitted again some minutes later, so listeners must be safe to repeat. */
 export const accountDeleted: DomainEvent<{ userId: string }> = { name: 'account deleted' };
 
 export const getUser = async (db: Db, userId: string): Promise<User> =>

@@ -3,6 +3,7 @@ import { MINUTE_MS, plusMs, type Locale } from '@surf/core/common';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Limit } from '../../platform/rate-limit/index.ts';
 import { Refusal } from '../../platform/refusal.ts';
+import { isMailRefused } from '../../services/mail/index.ts';
 import type { Context } from '../context.ts';
 import { signInCodes } from './tables.ts';
 
@@ -39,7 +40,13 @@ export async function sendCode(ctx: Context, email: string, locale: Locale, ip: 
     .insert(signInCodes)
     .values({ emailHash: hashOf(ctx, email), ...fresh })
     .onConflictDoUpdate({ target: signInCodes.emailHash, set: fresh });
-  await ctx.mail.send({ to: email, ...codeMail[locale](code) });
+  await ctx.mail.send({ to: email, ...codeMail[locale](code) }).catch((error: unknown) => {
+    if (!isMailRefused(error)) throw error;
+    throw new Refusal(422, 'address_refused', {
+      en: 'Mail cannot be sent to that address. Check its spelling.',
+      ja: 'このアドレスにはメールを送信できません。入力内容をご確認ください。',
+    });
+  });
 }
 
 /** Uses the code up, or refuses. The attempt is counted first, so parallel guesses cannot pass the limit. */

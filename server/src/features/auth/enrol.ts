@@ -1,10 +1,11 @@
 import type { IdentityProof } from '@surf/core/auth';
 import type { Locale } from '@surf/core/common';
 import { and, eq, sql } from 'drizzle-orm';
-import { onlyRow } from '../../platform/database/index.ts';
+import { onlyRow, type Db } from '../../platform/database/index.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { users } from '../accounts/index.ts';
 import type { Context } from '../context.ts';
+import { sealedGrant } from './apple.ts';
 import { identities } from './tables.ts';
 
 /** The id of the account with this proved address, created if it is new. */
@@ -17,13 +18,33 @@ export async function accountForEmail(ctx: Context, email: string, locale: Local
   return onlyRow(upserted).id;
 }
 
-export async function provedSubject(ctx: Context, proof: IdentityProof): Promise<string> {
+type Identity = Omit<typeof identities.$inferInsert, 'userId'>;
+
+export async function provedIdentity(ctx: Context, proof: IdentityProof): Promise<Identity> {
+  const { provider, authorizationCode: code } = proof;
   const subject = await ctx.identity.verify(proof);
-  if (subject) return subject;
-  throw new Refusal(400, 'identity_invalid', {
-    en: 'That sign-in could not be confirmed. Try again.',
-    ja: 'ログインを確認できませんでした。もう一度お試しください。',
-  });
+  if (!subject) {
+    throw new Refusal(400, 'identity_invalid', {
+      en: 'That sign-in could not be confirmed. Try again.',
+      ja: 'ログインを確認できませんでした。もう一度お試しください。',
+    });
+  }
+  return {
+    provider,
+    subject,
+    grant: provider === 'apple' && code ? await sealedGrant(ctx, subject, code) : undefined,
+  };
+}
+
+/** Whose identity this is, if anyone's; it keeps the newer grant. Nobody else can claim it until `tx` ends. */
+export async function ownerOf(tx: Db, { provider, subject, grant }: Identity): Promise<string | undefined> {
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${provider + subject}))`);
+  const [known] = await tx
+    .update(identities)
+    .set({ subject, grant })
+    .where(and(eq(identities.provider, provider), eq(identities.subject, subject)))
+    .returning();
+  return known?.userId;
 }
 
 /** An identity is its provider and subject. An address in the token never joins it to another account. */
@@ -32,19 +53,13 @@ export async function accountForIdentity(
   proof: IdentityProof,
   locale: Locale,
 ): Promise<string> {
-  const { provider, displayName } = proof;
-  const subject = await provedSubject(ctx, proof);
+  const identity = await provedIdentity(ctx, proof);
   return ctx.db.transaction(async (tx) => {
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${provider + subject}))`);
-    const [known] = await tx
-      .select()
-      .from(identities)
-      .where(and(eq(identities.provider, provider), eq(identities.subject, subject)));
-    if (known) return known.userId;
-    const user = onlyRow(
-      await tx.insert(users).values({ displayName, locale, createdAt: ctx.clock.now() }).returning(),
-    );
-    await tx.insert(identities).values({ provider, subject, userId: user.id });
+    const owner = await ownerOf(tx, identity);
+    if (owner) return owner;
+    const newcomer = { displayName: proof.displayName, locale, createdAt: ctx.clock.now() };
+    const user = onlyRow(await tx.insert(users).values(newcomer).returning());
+    await tx.insert(identities).values({ ...identity, userId: user.id });
     return user.id;
   });
 }

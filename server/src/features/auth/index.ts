@@ -1,6 +1,8 @@
 import { lt } from 'drizzle-orm';
 import { rateLimits } from '../../platform/rate-limit/index.ts';
-import type { Feature, Job } from '../feature.ts';
+import { accountDeleted } from '../accounts/index.ts';
+import { on, type Feature, type Job } from '../feature.ts';
+import { dropIdentities, revokeApple } from './apple.ts';
 import { routes } from './routes.ts';
 import { identities, signInCodes, signIns } from './tables.ts';
 
@@ -18,7 +20,8 @@ const forgetExpired: Job = {
 
 export const authFeature: Feature = {
   routes,
-  jobs: [forgetExpired],
+  jobs: [forgetExpired, revokeApple],
+  listeners: [on(accountDeleted, (ctx, tx, { userId }) => dropIdentities(ctx, tx, userId))],
   data: [
     {
       table: identities,

@@ -1,8 +1,9 @@
 import { implement } from '@orpc/server';
 import { authContract } from '@surf/core/auth';
-import type { RequestContext } from '../request.ts';
+import { signedIn, type RequestContext } from '../request.ts';
 import { redeemCode, sendCode } from './codes.ts';
 import { accountForEmail, accountForIdentity } from './enrol.ts';
+import { linkedMethods, linkEmail, linkIdentity, unlink } from './links.ts';
 import { endSignIn, rotateTokens, startSignIn } from './tokens.ts';
 
 const api = implement(authContract).$context<RequestContext>();
@@ -33,5 +34,19 @@ export const routes = api.router({
   signOut: api.signOut.handler(async ({ context: { ctx }, input }) => {
     await endSignIn(ctx, input.refreshToken);
     return { ok: true };
+  }),
+  linked: api.linked.use(signedIn).handler(({ context: { ctx, userId } }) => linkedMethods(ctx.db, userId)),
+  linkEmail: api.linkEmail.use(signedIn).handler(async ({ context: { ctx, userId }, input }) => {
+    await redeemCode(ctx, input.email, input.code);
+    await linkEmail(ctx, userId, input.email);
+    return linkedMethods(ctx.db, userId);
+  }),
+  linkIdentity: api.linkIdentity.use(signedIn).handler(async ({ context: { ctx, userId }, input }) => {
+    await linkIdentity(ctx, userId, input);
+    return linkedMethods(ctx.db, userId);
+  }),
+  unlink: api.unlink.use(signedIn).handler(async ({ context: { ctx, userId }, input }) => {
+    await unlink(ctx, userId, input.method);
+    return linkedMethods(ctx.db, userId);
   }),
 });

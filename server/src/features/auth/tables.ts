@@ -15,6 +15,8 @@ export const identities = pgTable(
   {
     provider: text({ enum: ['apple', 'google'] }).notNull(),
     subject: text().notNull(),
+    /** Apple's refresh token, encrypted. It is kept only to be revoked. */
+    grant: text(),
     userId: uuid()
       .notNull()
       .references(() => users.id),

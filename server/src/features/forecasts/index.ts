@@ -1,3 +1,27 @@
+import { implement } from '@orpc/server';
+import { forecastsContract } from '@surf/core/forecasts';
 import type { Feature } from '../feature.ts';
+import type { RequestContext } from '../request.ts';
+import { getSpot } from '../spots/index.ts';
+import { importCommand } from './import.ts';
+import { readForecast } from './read.ts';
+import { refreshCommand, refreshJob } from './refresh.ts';
+import { storeSamples } from './store.ts';
+import { forecasts } from './tables.ts';
 
-export const forecastsFeature: Feature = {};
+export { readForecast } from './read.ts';
+export { forecastsUpdated } from './store.ts';
+
+const api = implement(forecastsContract).$context<RequestContext>();
+
+export const forecastsFeature: Feature = {
+  routes: api.router({
+    get: api.get.handler(async ({ context: { ctx }, input }) =>
+      readForecast(ctx.db, await getSpot(ctx.db, input.spotId), ctx.clock.now()),
+    ),
+  }),
+  prepare: storeSamples,
+  jobs: [refreshJob],
+  commands: [importCommand, refreshCommand],
+  data: [{ table: forecasts, onDelete: { keep: 'Names nobody' } }],
+};

@@ -3,26 +3,32 @@ import type { IdentityProof } from '@surf/core/auth';
 import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
 import { z } from 'zod';
 import type { Clock } from '../../platform/clock.ts';
+import { Refusal } from '../../platform/refusal.ts';
 
-export const identitySettings = {
+export const APPLE_ISSUER = 'https://appleid.apple.com';
+
+export const identityTokenSettings = {
   APPLE_BUNDLE_ID: z.string().optional(),
-  APPLE_ID_URL: z.url().default('https://appleid.apple.com'),
+  APPLE_ID_URL: z.url().default(APPLE_ISSUER),
   GOOGLE_WEB_CLIENT_ID: z.string().optional(),
   GOOGLE_IOS_CLIENT_ID: z.string().optional(),
   GOOGLE_KEYS_URL: z.url().default('https://www.googleapis.com/oauth2/v3/certs'),
 };
-type IdentitySettings = z.output<z.ZodObject<typeof identitySettings>>;
+export type IdentityTokenSettings = z.output<z.ZodObject<typeof identityTokenSettings>>;
 
-export interface IdentityProviders {
-  /** The person's id at the provider, or null when the proof does not hold. */
-  verify(proof: IdentityProof): Promise<string | null>;
-}
+/** The person's id at the provider, or null when the proof does not hold. */
+export type VerifyIdentity = (proof: IdentityProof) => Promise<string | null>;
 
-export function identityProviders(settings: IdentitySettings, clock: Clock): IdentityProviders {
+// jose throws its base error when the key set's address answers with anything but 200.
+const keysUnreachable = (error: unknown): boolean =>
+  !(error instanceof errors.JOSEError) ||
+  [errors.JOSEError.code, errors.JWKSTimeout.code].includes(error.code);
+
+export function identityVerifier(settings: IdentityTokenSettings, clock: Clock): VerifyIdentity {
   const providers = {
     apple: {
       keys: createRemoteJWKSet(new URL('/auth/keys', settings.APPLE_ID_URL)),
-      issuer: ['https://appleid.apple.com'],
+      issuer: [APPLE_ISSUER],
       audience: [settings.APPLE_BUNDLE_ID],
     },
     google: {
@@ -31,27 +37,29 @@ export function identityProviders(settings: IdentitySettings, clock: Clock): Ide
       audience: [settings.GOOGLE_WEB_CLIENT_ID, settings.GOOGLE_IOS_CLIENT_ID],
     },
   };
-  return {
-    async verify({ provider, identityToken, nonce }) {
-      const { keys, issuer } = providers[provider];
-      const audience = providers[provider].audience.filter((id) => id !== undefined);
-      if (audience.length === 0) return null;
-      try {
-        const options = {
-          issuer,
-          audience,
-          algorithms: ['RS256'],
-          requiredClaims: ['exp'],
-          currentDate: clock.now(),
-        };
-        const { payload } = await jwtVerify(identityToken, keys, options);
-        const needsNonce = provider === 'apple' || payload.nonce !== undefined;
-        if (needsNonce && (!nonce || payload.nonce !== hash('sha256', nonce))) return null;
-        return payload.sub ?? null;
-      } catch (error) {
-        if (error instanceof errors.JOSEError && !(error instanceof errors.JWKSTimeout)) return null;
-        throw error;
-      }
-    },
+  return async ({ provider, identityToken, nonce }) => {
+    const { keys, issuer } = providers[provider];
+    const audience = providers[provider].audience.filter((id) => id !== undefined);
+    if (audience.length === 0) return null;
+    try {
+      const options = {
+        issuer,
+        audience,
+        algorithms: ['RS256'],
+        requiredClaims: ['exp'],
+        currentDate: clock.now(),
+      };
+      const { payload } = await jwtVerify(identityToken, keys, options);
+      // Google's iOS library adds a nonce of its own, which the app never learns.
+      const needsNonce = provider === 'apple' || nonce !== undefined;
+      if (needsNonce && (!nonce || payload.nonce !== hash('sha256', nonce))) return null;
+      return payload.sub ?? null;
+    } catch (error) {
+      if (!keysUnreachable(error)) return null;
+      throw new Refusal(424, 'provider_unreachable', {
+        en: 'The sign-in service did not answer. Try again, or use your e-mail.',
+        ja: 'ログインサービスに接続できませんでした。もう一度試すか、メールアドレスでログインしてください。',
+      });
+    }
   };
 }

@@ -1,0 +1,37 @@
+import { oc } from '@orpc/contract';
+import { z } from 'zod';
+import { id, isoTime } from '../common/index.ts';
+
+export const forecastHourSchema = z.object({
+  time: isoTime,
+  daylight: z.boolean(),
+  windKt: z.number(),
+  windFromDeg: z.number().nullable(),
+  airC: z.number().nullable(),
+  waveM: z.number().nullable(),
+  wavePeriodS: z.number().nullable(),
+  /** Above mean sea level, tides included. */
+  seaLevelM: z.number().nullable(),
+  waterC: z.number().nullable(),
+});
+export type ForecastHour = z.infer<typeof forecastHourSchema>;
+
+export const forecastOriginSchema = z.enum(['sample', 'import', 'met-norway', 'open-meteo']);
+export type ForecastOrigin = z.infer<typeof forecastOriginSchema>;
+
+export const forecastSchema = z.object({
+  /** `unavailable` is a spot outside Japan; `missing` one that has no data yet. */
+  state: z.enum(['fresh', 'sample', 'out_of_date', 'missing', 'unavailable']),
+  timeZone: z.string(),
+  issuedAt: isoTime.nullable(),
+  origins: z.array(forecastOriginSchema),
+  hours: z.array(forecastHourSchema),
+});
+export type Forecast = z.infer<typeof forecastSchema>;
+
+export const forecastsContract = {
+  get: oc
+    .route({ method: 'GET', path: '/spots/{spotId}/forecast', summary: 'The next 48 hours at a spot' })
+    .input(z.object({ spotId: id }))
+    .output(forecastSchema),
+};

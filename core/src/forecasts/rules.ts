@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { DAY_MS, HOUR_MS, type Localized } from '../common/index.ts';
+import type { Spot } from '../spots/index.ts';
+
+export const FORECAST_SPAN_MS = 48 * HOUR_MS;
+const FRESH_FOR_MS = DAY_MS;
+
+export const hasForecast = (spot: Pick<Spot, 'countryCode' | 'forecastEnabled'>): boolean =>
+  spot.countryCode === 'JP' && spot.forecastEnabled;
+
+export const toKnots = (metresPerS: number): number => Math.round(metresPerS * 19.44) / 10;
+
+export const compassPointSchema = z.enum(['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW']);
+export type CompassPoint = z.infer<typeof compassPointSchema>;
+
+export const compassPoint = (degrees: number): CompassPoint =>
+  compassPointSchema.options[Math.round(degrees / 45) % 8] ?? 'N';
+
+const inJapanese = { N: '北', NE: '北東', E: '東', SE: '南東', S: '南', SW: '南西', W: '西', NW: '北西' };
+export const compassName = (point: CompassPoint): Localized => ({ en: point, ja: inJapanese[point] });
+
+/** The hour that is running, and those after it. */
+export const hoursFrom = <Hour extends { time: string }>(hours: Hour[], now: Date): Hour[] =>
+  hours.filter(({ time }) => Date.parse(time) > now.getTime() - HOUR_MS);
+
+/** Issued within a day, and still saying something about the future. */
+export const isFresh = (issuedAt: Date | string, hours: { time: string }[], now: Date): boolean =>
+  now.getTime() - new Date(issuedAt).getTime() <= FRESH_FOR_MS && hoursFrom(hours, now).length > 0;

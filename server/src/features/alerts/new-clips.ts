@@ -1,0 +1,97 @@
+import { JST, localDay, type Locale } from '@surf/core/common';
+import { spotName } from '@surf/core/spots';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { clipListed, clipNeedsFilmer, clips } from '../clips/index.ts';
+import type { Context } from '../context.ts';
+import { on, type Job, type Listener } from '../feature.ts';
+import { clipMatchesSession } from '../matches/index.ts';
+import { notify, notifyAll } from '../notifications/index.ts';
+import { visibleTo } from '../safety/index.ts';
+import { sessions, sessionSaved } from '../sessions/index.ts';
+import { spots, type SpotRow } from '../spots/index.ts';
+import { announcedBatches } from './tables.ts';
+
+/** Tells each surfer once, if `which` matches them with a batch that is new to them. */
+async function announce(
+  ctx: Context,
+  which: SQL,
+  { spot, time }: { spot: SpotRow; time: Date },
+): Promise<void> {
+  const day = (locale: Locale): string =>
+    time.toLocaleDateString(locale, { month: 'long', day: 'numeric', timeZone: spot.timeZone });
+  // The rest of the batch may still be uploading, so the text gives no count.
+  const notice = {
+    kind: 'clip_matched',
+    path: '/clips',
+    spotId: spot.id,
+    title: { en: `New clips at ${spotName(spot, 'en')}`, ja: `${spotName(spot, 'ja')}の新着クリップ` },
+    body: {
+      en: `Someone was filming while you were out on ${day('en')}. See if it is you.`,
+      ja: `${day('ja')}のセッション中に撮影されたクリップが届きました。あなたが映っているかもしれません。`,
+    },
+  };
+  await ctx.db.transaction(async (tx) => {
+    // Jobs for one batch run side by side; inserting in one order keeps them from deadlocking.
+    const { rows } = await tx.execute<{ user_id: string }>(sql`
+      insert into ${announcedBatches} (user_id, batch)
+      select distinct ${sessions.userId}, md5(${clips.filmerId}::text || ${clips.outingId}::text)::uuid
+      from ${clips} join ${sessions} on ${clipMatchesSession(ctx.clock.now())}
+      where ${and(which, visibleTo(sessions.userId))}
+      order by 1, 2
+      on conflict do nothing
+      returning user_id`);
+    const surfers = [...new Set(rows.map((row) => row.user_id))];
+    await notifyAll(
+      ctx,
+      tx,
+      surfers.map((userId) => ({ ...notice, userId })),
+    );
+  });
+}
+
+// Both run after the commit, so a clip and a session that are saved at one moment still find each other.
+export const announceClip: Job<{ clipId: string }> = {
+  name: 'alerts.announce-clip',
+  concurrency: 2,
+  async run(ctx, { clipId }) {
+    const which = eq(clips.id, clipId);
+    const [found] = await ctx.db
+      .select({ spot: spots, time: clips.recordedStart })
+      .from(clips)
+      .innerJoin(spots, eq(spots.id, clips.spotId))
+      .where(which);
+    if (found) await announce(ctx, which, found);
+  },
+};
+
+export const announceToSession: Job<{ sessionId: string }> = {
+  name: 'alerts.announce-to-session',
+  async run(ctx, { sessionId }) {
+    const which = eq(sessions.id, sessionId);
+    const [found] = await ctx.db
+      .select({ spot: spots, time: sessions.startAt })
+      .from(sessions)
+      .innerJoin(spots, eq(spots.id, sessions.spotId))
+      .where(which);
+    if (found) await announce(ctx, which, found);
+  },
+};
+
+export const clipListeners: Listener[] = [
+  on(clipListed, (ctx, tx, clip) => ctx.queue.send(tx, announceClip, { clipId: clip.id })),
+  on(sessionSaved, (ctx, tx, session) => ctx.queue.send(tx, announceToSession, { sessionId: session.id })),
+  on(clipNeedsFilmer, (ctx, tx, clip) =>
+    notify(ctx, tx, {
+      userId: clip.filmerId,
+      kind: 'clip_needs_filmer',
+      path: '/film',
+      spotId: clip.spotId,
+      onceKey: `clip_needs_filmer ${clip.outingId} ${localDay(clip.createdAt, JST)}`,
+      title: { en: 'Your upload needs a look', ja: 'アップロードをご確認ください' },
+      body: {
+        en: 'Not every clip could be published. My uploads says which, and what to do.',
+        ja: '公開できなかったクリップがあります。アップロード一覧で理由と対処方法をご確認ください。',
+      },
+    }),
+  ),
+];

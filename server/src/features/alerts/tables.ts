@@ -1,0 +1,34 @@
+import type { CompassPoint } from '@surf/core/forecasts';
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables.ts';
+import { spots } from '../spots/tables.ts';
+
+export const spotAlerts = pgTable(
+  'spot_alerts',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    spotId: uuid()
+      .notNull()
+      .references(() => spots.id, { onDelete: 'cascade' }),
+    minWindKt: integer(),
+    maxWindKt: integer(),
+    windFrom: text().array().$type<CompassPoint[]>().notNull(),
+    enabled: boolean().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.spotId] }), index().on(table.spotId)],
+);
+
+/** The batches of clips that a surfer has been told about. */
+export const announcedBatches = pgTable(
+  'announced_batches',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** A hash of the filmer and the outing, so that it names neither. */
+    batch: uuid().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.batch] })],
+);

@@ -1,0 +1,65 @@
+import { firstWindow, hoursToAlertOn, isDailySummary, isNight, type WindRule } from '@surf/core/alerts';
+import { HOUR_MS, JST, localDay, plusMs, toWallClock } from '@surf/core/common';
+import { compassName, compassPoint, type ForecastHour } from '@surf/core/forecasts';
+import { spotName } from '@surf/core/spots';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Job } from '../feature.ts';
+import { readForecast } from '../forecasts/index.ts';
+import { notifyAll, type Notice } from '../notifications/index.ts';
+import { spots, type SpotRow } from '../spots/index.ts';
+import { spotAlerts } from './tables.ts';
+
+function range(values: number[], dash: string): string {
+  const [low, high] = [Math.round(Math.min(...values)), Math.round(Math.max(...values))];
+  return low === high ? String(low) : `${low}${dash}${high}`;
+}
+
+const clockAt = (time: Date | string): string => toWallClock(time, JST).slice(11, 16);
+
+function wording(spot: SpotRow, rule: WindRule, hours: ForecastHour[]): Pick<Notice, 'title' | 'body'> {
+  const [en, ja] = [spotName(spot, 'en'), spotName(spot, 'ja')];
+  const knots = hours.map(({ windKt }) => windKt);
+  const air = hours.flatMap(({ airC }) => airC ?? []);
+  const degrees = hours.find(({ windKt }) => windKt === Math.max(...knots))?.windFromDeg ?? null;
+  const from = degrees === null ? null : compassName(compassPoint(degrees));
+  const [start, end] = [clockAt(hours[0]?.time ?? ''), clockAt(plusMs(hours.at(-1)?.time ?? '', HOUR_MS))];
+  return {
+    title: isDailySummary(rule)
+      ? { en: `Today at ${en}`, ja: `今日の${ja}` }
+      : { en: `Your wind is on at ${en}`, ja: `${ja}が希望の風になりそうです` },
+    body: {
+      en: `${start}–${end}: wind ${range(knots, '–')} kt${from ? ` from the ${from.en}` : ''}${air.length > 0 ? `, ${range(air, ' to ')}°C` : ''}.`,
+      ja: `${start}〜${end}、${from ? `${from.ja}の` : ''}風 ${range(knots, '〜')}ノット${air.length > 0 ? `、気温${range(air, '〜')}℃` : ''}。`,
+    },
+  };
+}
+
+export const sendWindAlerts: Job = {
+  name: 'alerts.wind',
+  cron: '1,31 * * * *',
+  async run(ctx) {
+    const now = ctx.clock.now();
+    if (isNight(now)) return;
+    const enabled = eq(spotAlerts.enabled, true);
+    const watchedIds = ctx.db.select({ id: spotAlerts.spotId }).from(spotAlerts).where(enabled);
+    for (const spot of await ctx.db.select().from(spots).where(inArray(spots.id, watchedIds))) {
+      const today = hoursToAlertOn(await readForecast(ctx.db, spot, now), now);
+      if (today.length === 0) continue;
+      const alerts = await ctx.db
+        .select()
+        .from(spotAlerts)
+        .where(and(enabled, eq(spotAlerts.spotId, spot.id)));
+      const shared = {
+        kind: 'spot_alert',
+        path: `/spots/${spot.id}`,
+        spotId: spot.id,
+        onceKey: `spot_alert ${spot.id} ${localDay(now, JST)}`,
+      };
+      const notices = alerts.flatMap((alert) => {
+        const hours = firstWindow(alert, today);
+        return hours.length > 0 ? { ...shared, userId: alert.userId, ...wording(spot, alert, hours) } : [];
+      });
+      await ctx.db.transaction((tx) => notifyAll(ctx, tx, notices));
+    }
+  },
+};
