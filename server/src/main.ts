@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { addFootageCommands } from './cli/footage.ts';
 import { addImageCommands } from './cli/image.ts';
 import { addOperatorCommands } from './cli/operator.ts';
+import { addRestore } from './cli/restore.ts';
 import { addServe } from './cli/serve.ts';
 
 const program = new Command('surf').description('The Surf Clips server and its tools');
@@ -9,6 +10,7 @@ addServe(program);
 addFootageCommands(program);
 addImageCommands(program);
 addOperatorCommands(program);
+addRestore(program);
 
 try {
   await program.parseAsync();

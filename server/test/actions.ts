@@ -8,6 +8,8 @@ import type { Session } from '@surf/core/sessions';
 import type { Person } from './server.ts';
 import { sampleVideo } from './videos.ts';
 
+type Actor = Pick<Person, 'api'>;
+
 export const sendBytes = (uploadUrl: string, bytes: Uint8Array, offset = 0): Promise<Response> =>
   fetch(uploadUrl, {
     method: 'PATCH',
@@ -22,7 +24,7 @@ export const sendBytes = (uploadUrl: string, bytes: Uint8Array, offset = 0): Pro
 type ClipDetails = Partial<NewClip> & Pick<NewClip, 'spotId' | 'recordedStart'> & { file?: string };
 
 /** Uploads a file over HTTP and waits until it is published or refused. */
-export async function publishClip(filmer: Person, { file, ...details }: ClipDetails): Promise<OwnClip> {
+export async function publishClip(filmer: Actor, { file, ...details }: ClipDetails): Promise<OwnClip> {
   const source = file ?? (await sampleVideo());
   const bytes = await readFile(source);
   const defaults = {
@@ -34,6 +36,11 @@ export async function publishClip(filmer: Person, { file, ...details }: ClipDeta
   const { id, uploadUrl } = await filmer.api.clips.create({ ...defaults, ...details });
   const response = await sendBytes(uploadUrl, bytes);
   if (!response.ok) throw new Error(`The upload failed: ${await response.text()}`);
+  return settled(filmer, id);
+}
+
+/** The clip, once the server has finished processing it. */
+export async function settled(filmer: Actor, id: string): Promise<OwnClip> {
   for (;;) {
     const clip = await filmer.api.clips.get({ id });
     if (clip.state !== 'processing') return clip;
@@ -41,16 +48,12 @@ export async function publishClip(filmer: Person, { file, ...details }: ClipDeta
   }
 }
 
-export const logSession = (
-  surfer: Person,
-  spotId: string,
-  startAt: string,
-  endAt: string,
-): Promise<Session> => surfer.api.sessions.add({ id: randomUUID(), spotId, startAt, endAt });
+export const logSession = (surfer: Actor, spotId: string, startAt: string, endAt: string): Promise<Session> =>
+  surfer.api.sessions.add({ id: randomUUID(), spotId, startAt, endAt });
 
 type Priced = Pick<OwnClip, 'id' | 'priceJpy'>;
 
-export const openCheckout = (buyer: Person, ...clips: Priced[]): Promise<Checkout> =>
+export const openCheckout = (buyer: Actor, ...clips: Priced[]): Promise<Checkout> =>
   buyer.api.purchases.startCheckout({
     id: randomUUID(),
     clipIds: clips.map((clip) => clip.id),
@@ -61,7 +64,7 @@ export const openCheckout = (buyer: Person, ...clips: Priced[]): Promise<Checkou
 export const pay = (checkout: Checkout, outcome: 'paid' | 'failed' = 'paid'): Promise<Response> =>
   fetch(checkout.checkoutUrl, { method: 'POST', body: new URLSearchParams({ outcome }), redirect: 'manual' });
 
-export async function buyClips(buyer: Person, ...clips: Priced[]): Promise<Checkout> {
+export async function buyClips(buyer: Actor, ...clips: Priced[]): Promise<Checkout> {
   const checkout = await openCheckout(buyer, ...clips);
   await pay(checkout);
   return buyer.api.purchases.checkout({ id: checkout.id });

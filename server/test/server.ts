@@ -13,6 +13,7 @@ import type { Context } from '../src/features/context.ts';
 import type { CommandResult, Job } from '../src/features/feature.ts';
 import { spots, type SpotRow } from '../src/features/spots/index.ts';
 import { onlyRow } from '../src/platform/database/index.ts';
+import type { Log } from '../src/platform/log.ts';
 import type { Message } from '../src/services/mail/index.ts';
 import { readSettings } from '../src/settings.ts';
 import { runCommand } from '../src/wiring/commands.ts';
@@ -53,7 +54,7 @@ export const apiClient = (url: string, token?: () => Promise<string> | string): 
   );
 
 /** The whole server on a free port and an empty database: embedded, or a new one on TEST_DATABASE_URL. */
-export async function startServer(env: Record<string, string> = {}): Promise<TestServer> {
+export async function startServer(env: Record<string, string> = {}, log?: Log): Promise<TestServer> {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'surf-test-'));
   const database = process.env.TEST_DATABASE_URL ? await createDatabase(process.env.TEST_DATABASE_URL) : null;
   const mailbox: Message[] = [];
@@ -64,6 +65,7 @@ export async function startServer(env: Record<string, string> = {}): Promise<Tes
     {
       clock: { now },
       schedule: false,
+      log,
       ...(!env.SMTP_URL && { mail: { send: (message) => Promise.resolve(void mailbox.push(message)) } }),
     },
   );

@@ -16,10 +16,16 @@ export function addServe(program: Command): void {
     .command('serve')
     .description('Run the API, the workers and the web app')
     .option('--demo', 'offer every account a demo session with clips')
+    .option('--role <role>', 'api, worker or all (the default)')
     .option('--lan', 'let phones on the local network connect')
-    .action(async ({ demo, lan }: { demo?: true; lan?: true }) => {
+    .action(async ({ demo, lan, role }: { demo?: true; lan?: true; role?: string }) => {
       const { ctx, close } = await serve(
-        readSettings({ ...(lan && lanSettings()), ...process.env, ...(demo && { SURF_DEMO: 'true' }) }),
+        readSettings({
+          ...(lan && lanSettings()),
+          ...process.env,
+          ...(role && { SURF_ROLE: role }),
+          ...(demo && { SURF_DEMO: 'true' }),
+        }),
       );
       console.log(`Surf Clips is ready at ${ctx.publicUrl}`);
       let closing: Promise<void> | undefined;

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { fromDrizzle, PgBoss } from 'pg-boss';
 import type { Database, Db } from './database/index.ts';
-import type { Log } from './log.ts';
+import { describeError, type Log } from './log.ts';
 
 export interface JobSpec<Ctx, Data> {
   name: string;
@@ -86,7 +86,8 @@ export async function openQueue<Ctx>(
           for (const { data, signal } of batch) await run(data ?? {}, signal);
         } catch (err) {
           log.error({ err, job: name }, 'job failed');
-          throw err;
+          // pg-boss stores what is thrown, and the raw error may hold people's data.
+          throw describeError(err) as unknown;
         } finally {
           // Look for the next job at once rather than at the next poll.
           boss.notifyWorker(workerId);

@@ -15,6 +15,7 @@ import { notFound } from '../platform/refusal.ts';
 import { requestLocale } from '../platform/request-locale.ts';
 import { errorReply } from './errors.ts';
 import { featuresByName } from './features.ts';
+import type { RequestState } from './observe.ts';
 
 const MAX_BODY_BYTES = 1024 ** 2;
 
@@ -27,18 +28,27 @@ const describeApi = (ctx: Context): Promise<object> =>
   });
 
 /** Serves the contract under `/api`. */
-export function jsonApi(ctx: Context): Middleware {
+export function jsonApi(ctx: Context): Middleware<RequestState> {
   const router = Object.fromEntries(
     Object.entries(featuresByName).map(([name, feature]) => [name, feature.routes ?? {}]),
   );
-  const handler = new OpenAPIHandler<RequestContext>(router, {
+  const handler = new OpenAPIHandler<RequestContext & { state: RequestState }>(router, {
     plugins: [new BodyLimitPlugin({ maxBodySize: MAX_BODY_BYTES }), new CoercionPlugin()],
+    // oRPC's own refusals, of a malformed or oversized body, have upper-case codes.
+    customErrorResponseBodyEncoder: (error) => ({
+      ...error.toJSON(),
+      code: String(error.code).toLowerCase(),
+    }),
     clientInterceptors: [
-      ({ next, context }) =>
-        next().catch((error: unknown) => {
-          const { code, ...reply } = errorReply(error, context.locale, ctx.log);
+      async ({ next, context, path }) => {
+        context.state.route = path.join('.');
+        try {
+          return await next();
+        } catch (error) {
+          const { code, ...reply } = errorReply(error, context.locale, context.state.log);
           throw new ORPCError(code, reply);
-        }),
+        }
+      },
     ],
   });
   let description: Promise<object> | undefined;
@@ -54,6 +64,7 @@ export function jsonApi(ctx: Context): Middleware {
       ctx,
       locale: requestLocale(http),
       ip: http.ip,
+      state: http.state,
       identify: () => identify(ctx, http.get('Authorization')),
     };
     const { matched } = await handler.handle(http.req, http.res, { prefix: '/api', context });

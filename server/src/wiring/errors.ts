@@ -27,7 +27,7 @@ export function errorReply(error: unknown, locale: Locale, log: Log): ErrorReply
   if (error instanceof ORPCError && error.status < 500) {
     return error.cause instanceof ValidationError
       ? { status: 400, code: 'invalid_input', message: describeIssues(error.cause.issues) }
-      : { status: error.status, code: String(error.code).toLowerCase(), message: error.message };
+      : { status: error.status, code: String(error.code), message: error.message };
   }
   // http-errors, as koa and raw-body throw them.
   if (error instanceof Error && 'expose' in error && error.expose === true && 'status' in error) {

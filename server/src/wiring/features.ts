@@ -13,6 +13,7 @@ import { goodsFeature } from '../features/goods/index.ts';
 import { ledgerFeature } from '../features/ledger/index.ts';
 import { legalFeature } from '../features/legal/index.ts';
 import { logFeature } from '../features/log/index.ts';
+import { maintenanceFeature } from '../features/maintenance/index.ts';
 import { matchesFeature } from '../features/matches/index.ts';
 import { notificationsFeature } from '../features/notifications/index.ts';
 import { operatorFeature } from '../features/operator/index.ts';
@@ -50,6 +51,7 @@ export const featuresByName = {
   legal: legalFeature,
   operator: operatorFeature,
   profile: profileFeature,
+  maintenance: maintenanceFeature,
   demo: demoFeature,
 } satisfies Record<keyof typeof contract, Feature> & Record<string, Feature>;
 

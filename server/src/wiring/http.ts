@@ -1,34 +1,39 @@
 import { Router } from '@koa/router';
-import Koa from 'koa';
+import Koa, { type Middleware } from 'koa';
 import type { Context } from '../features/context.ts';
 import { requestLocale } from '../platform/request-locale.ts';
 import { jsonApi } from './api.ts';
 import { errorReply } from './errors.ts';
 import { features } from './features.ts';
+import { observe, type RequestState } from './observe.ts';
+import { requestLimit } from './request-limit.ts';
+import { securityHeaders } from './security-headers.ts';
 import { webApp } from './web-app.ts';
 
-export function createHttpApp(ctx: Context): Koa {
+const replyToErrors: Middleware<RequestState> = async (http, next) => {
+  try {
+    await next();
+  } catch (error) {
+    const reply = errorReply(error, requestLocale(http), http.state.log);
+    http.respond = true;
+    http.status = reply.status;
+    // `defined` is how oRPC's clients recognise an error body.
+    http.body = { defined: false, ...reply };
+  }
+};
+
+export function createHttpApp(ctx: Context): Koa<RequestState> {
+  const { SURF_PROXY_HOPS, SURF_ROLE } = ctx.settings;
+  // Clients can write X-Forwarded-For too, so only the entries that our own proxies added count.
+  const app = new Koa<RequestState>({ proxy: SURF_PROXY_HOPS > 0, maxIpsCount: SURF_PROXY_HOPS });
+  const operations = new Router();
+  app.on('error', (err) => ctx.log.debug({ err }, 'connection ended early'));
+  app.use(observe(operations, ctx)).use(securityHeaders(ctx)).use(replyToErrors).use(operations.routes());
+  if (SURF_ROLE === 'worker') return app;
+
   const router = new Router();
-  router.get('/healthz', (http) => {
-    http.body = { ok: true };
-  });
   for (const service of [ctx.storage, ctx.payments, ctx.receipts]) service.mount?.(router);
   for (const feature of features) feature.mount?.(router, ctx);
-
-  const app = new Koa();
-  app.on('error', (err) => ctx.log.debug({ err }, 'connection ended early'));
-  app.use(async (http, next) => {
-    try {
-      await next();
-    } catch (error) {
-      const reply = errorReply(error, requestLocale(http), ctx.log);
-      http.respond = true;
-      http.status = reply.status;
-      http.body = { defined: false, ...reply };
-    }
-  });
-  app.use(router.routes());
-  app.use(jsonApi(ctx));
-  app.use(webApp());
+  app.use(requestLimit(ctx)).use(jsonApi(ctx)).use(router.routes()).use(webApp());
   return app;
 }

@@ -6,7 +6,7 @@ import { acceptCommands } from './commands.ts';
 import { openContext, type OpenContext, type Overrides } from './context.ts';
 import { createHttpApp } from './http.ts';
 
-/** Starts the API, the workers and the web app. */
+/** Starts the API with the web app, the workers, or both. Closing lets requests and jobs finish first. */
 export async function serve(settings: Settings, overrides?: Overrides): Promise<OpenContext> {
   // A 2 GB upload on a weak signal outlasts Node's five-minute limit on a request; silence still ends it.
   const server = createServer({ requestTimeout: 0 }).setTimeout(120_000);
@@ -24,13 +24,14 @@ export async function serve(settings: Settings, overrides?: Overrides): Promise<
   });
   const handle = createHttpApp(ctx).callback();
   server.off('request', starting).on('request', (request, response) => void handle(request, response));
-  await ctx.queue.work(ctx);
+  if (settings.SURF_ROLE !== 'api') await ctx.queue.work(ctx);
   const stopCommands = settings.DATABASE_URL ? undefined : await acceptCommands(ctx);
 
   return {
     ctx,
     async close() {
       stopCommands?.();
+      // Uploads and downloads resume by themselves, so they are not waited for long.
       const cutOff = setTimeout(() => server.closeAllConnections(), 3000);
       await once(server.close(), 'close');
       clearTimeout(cutOff);

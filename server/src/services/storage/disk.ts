@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { copyFile, link, mkdir, open, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { copyFile, glob, link, mkdir, open, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { FileStore } from '@tus/file-store';
+import { MemoryLocker } from '@tus/server';
 import send from 'send';
 import type { Links } from '../../platform/signing.ts';
-import type { Storage } from './storage.ts';
+import { CACHE_CONTROL, type Storage } from './storage.ts';
 
 async function sync(file: string): Promise<void> {
   await using handle = await open(file);
@@ -39,6 +40,12 @@ export async function openDiskStorage(dir: string, links: Links): Promise<Storag
     get: async (key) => createReadStream('', { fd: await open(pathOf(key)) }),
     size: async (key) => (await stat(pathOf(key), { throwIfNoEntry: false }))?.size ?? null,
     withFile: (key, work) => work(pathOf(key)),
+    async *keys() {
+      for await (const entry of glob('**', { cwd: filesDir, withFileTypes: true })) {
+        if (entry.isFile() && !entry.name.endsWith('.draft'))
+          yield path.relative(filesDir, path.join(entry.parentPath, entry.name));
+      }
+    },
     remove: (keyOrPrefix) => rm(pathOf(keyOrPrefix), { recursive: true, force: true }),
     signedUrl: (key, { downloadAs } = {}) =>
       Promise.resolve(
@@ -47,13 +54,15 @@ export async function openDiskStorage(dir: string, links: Links): Promise<Storag
         ),
       ),
     uploads: new FileStore({ directory: uploadsDir }),
+    // Nodes that share a volume need no shared lock: two writers put the same bytes at the same offsets.
+    uploadLocker: new MemoryLocker(),
     keepUpload: (uploadId, key) =>
       writeDurably(pathOf(key), (draft) => link(path.join(uploadsDir, uploadId), draft)),
     mount(router) {
       router.get('/media/*key', (http) => {
         links.check(http.url);
         if (typeof http.query.name === 'string') http.attachment(http.query.name);
-        http.set({ 'Cache-Control': 'private, max-age=900', 'Access-Control-Allow-Origin': '*' });
+        http.set({ 'Cache-Control': CACHE_CONTROL, 'Access-Control-Allow-Origin': '*' });
         http.status = 200;
         http.respond = false;
         send(http.req, http.path.slice('/media'.length), { root: filesDir, cacheControl: false }).pipe(

@@ -1,2 +1,3 @@
-export * from './disk.ts';
+export * from './choose.ts';
 export * from './storage.ts';
+export { uploadLocks } from './tables.ts';

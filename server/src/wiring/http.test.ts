@@ -1,0 +1,96 @@
+import { sql } from 'drizzle-orm';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { publishClip } from '../../test/actions.ts';
+import { startServer } from '../../test/server.ts';
+import { createLog } from '../platform/log.ts';
+
+const METRICS_TOKEN = 'a-token-for-prometheus';
+const logged = [];
+let server;
+
+beforeAll(async () => {
+  const log = createLog('info', { write: (line) => logged.push(line) });
+  server = await startServer({ METRICS_TOKEN, SURF_PROXY_HOPS: '1', SURF_REQUESTS_PER_MINUTE: '100' }, log);
+});
+afterAll(() => server.stop());
+
+const get = (path, headers) => fetch(server.url + path, { headers });
+
+test('reports health and readiness, and describes the API', async () => {
+  expect((await get('/healthz')).status).toBe(200);
+  expect(await (await get('/readyz')).json()).toEqual({ database: true, storage: true });
+  expect((await (await get('/api/openapi.json')).json()).paths).toHaveProperty('/check-ins');
+});
+
+test('every reply has security headers and a request id', async () => {
+  const { headers } = await get('/api/me');
+  expect(headers.get('content-security-policy')).toContain("script-src 'self' 'wasm-unsafe-eval';");
+  expect(headers.get('x-content-type-options')).toBe('nosniff');
+  await expect.poll(() => logged.join('')).toContain(headers.get('x-request-id'));
+});
+
+test('errors have a code and a message that names the cause', async () => {
+  const post = async (body) => {
+    const reply = await fetch(`${server.url}/api/auth/code`, {
+      method: 'POST',
+      body,
+      headers: { 'content-type': 'application/json' },
+    });
+    return { ...(await reply.json()), status: reply.status };
+  };
+  expect(await post('{"email":"nobody"}')).toMatchObject({
+    status: 400,
+    code: 'invalid_input',
+    message: expect.stringContaining('email'),
+  });
+  expect(await post('{"email":')).toMatchObject({ status: 400, code: 'bad_request' });
+  expect(await post(JSON.stringify({ email: 'x'.repeat(1_100_000) }))).toMatchObject({
+    status: 413,
+    code: 'payload_too_large',
+  });
+  expect(await (await get('/api/nothing', { 'accept-language': 'ja' })).json()).toMatchObject({
+    code: 'not_found',
+    message: '見つかりませんでした。',
+  });
+});
+
+test('the request limit counts the address that the proxy saw, not one that the client claims', async () => {
+  const from = async (forwardedFor) =>
+    (await get('/api/auth/methods', { 'x-forwarded-for': forwardedFor })).status;
+  for (let request = 0; request < 100; request++)
+    expect(await from(`198.51.100.${request}, 203.0.113.7`)).toBe(200);
+  expect(await from('127.0.0.1, 203.0.113.7')).toBe(429);
+  expect(await from('203.0.113.8')).toBe(200);
+});
+
+test('logs hold no address, code, token or signed link', async () => {
+  const filmer = await server.person();
+  await server.anonymous.auth.requestCode({ email: filmer.email });
+  const clip = await publishClip(filmer, {
+    spotId: (await server.spot()).id,
+    recordedStart: '2026-11-01T08:00:00Z',
+  });
+  await fetch(clip.thumbUrl);
+  await server.ctx.db
+    .execute(sql`select ${filmer.email}::text, 1 / 0`)
+    .catch((err) => server.ctx.log.error({ err }, 'request failed'));
+  const text = logged.join('');
+  expect(text).toContain('division by zero');
+  for (const secret of [filmer.email, await filmer.accessToken(), 'signature', server.mailbox.at(-1).subject])
+    expect(text).not.toContain(secret);
+});
+
+test('a failed job shows in the metrics and the command, and can be retried', async () => {
+  const { boss } = server.ctx.queue;
+  const id = await boss.send('auth.forget-expired', {}, { retryLimit: 0, startAfter: 3600 });
+  await boss.fail('auth.forget-expired', id, { message: 'the disk was full' });
+
+  expect((await get('/metrics')).status).toBe(401);
+  const metrics = await (await get('/metrics', { authorization: `Bearer ${METRICS_TOKEN}` })).text();
+  expect(metrics).toContain('surf_jobs_failed{queue="auth.forget-expired"} 1');
+  expect(metrics).toContain('surf_request_seconds_count{route="accounts.me",status="401"} 1');
+  expect((await server.command('jobs failed')).rows).toMatchObject([{ id, error: 'the disk was full' }]);
+
+  await server.command('jobs retry [id]', { id });
+  expect((await server.command('jobs failed')).rows).toEqual([]);
+});
