@@ -1,4 +1,5 @@
 CREATE TYPE "public"."clip_state" AS ENUM('uploading', 'processing', 'published', 'withdrawn', 'removed');--> statement-breakpoint
+CREATE TYPE "public"."entry_kind" AS ENUM('payment', 'repayment', 'repayment_failed', 'chargeback', 'chargeback_won', 'sale', 'refund', 'dispute', 'dispute_won', 'payout', 'payout_sent', 'payout_failed', 'payout_returned');--> statement-breakpoint
 CREATE TYPE "public"."frame_art_style" AS ENUM('ukiyo-e', 'mid-century', 'pastel', 'minimal', 'duotone');--> statement-breakpoint
 CREATE TYPE "public"."frame_look" AS ENUM('as-shot', 'mono', 'warm', 'cool', 'faded', 'punch');--> statement-breakpoint
 CREATE TABLE "users" (
@@ -89,6 +90,34 @@ CREATE TABLE "clips" (
 	CONSTRAINT "price_in_range" CHECK ("clips"."price_jpy" between 300 and 10000)
 );
 --> statement-breakpoint
+CREATE TABLE "payout_accounts" (
+	"filmer_id" uuid PRIMARY KEY NOT NULL,
+	"account_id" text NOT NULL,
+	"ready" boolean DEFAULT false NOT NULL,
+	"visited_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "payout_accounts_accountId_unique" UNIQUE("account_id")
+);
+--> statement-breakpoint
+CREATE TABLE "payouts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"filmer_id" uuid NOT NULL,
+	"amount_jpy" integer NOT NULL,
+	"state" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"released_at" timestamp (3) with time zone,
+	CONSTRAINT "payout_is_positive" CHECK ("payouts"."amount_jpy" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "provider_cursor" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"read_until" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "provider_events" (
+	"id" text PRIMARY KEY NOT NULL,
+	"handled_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "forecasts" (
 	"spot_id" uuid NOT NULL,
 	"origin" text NOT NULL,
@@ -97,6 +126,35 @@ CREATE TABLE "forecasts" (
 	"expires_at" timestamp (3) with time zone,
 	"last_modified" text,
 	CONSTRAINT "forecasts_spot_id_origin_pk" PRIMARY KEY("spot_id","origin")
+);
+--> statement-breakpoint
+CREATE TABLE "filmer_days" (
+	"filmer_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"sales" integer NOT NULL,
+	"earned_jpy" bigint NOT NULL,
+	"paying_out_jpy" bigint NOT NULL,
+	"paid_out_jpy" bigint NOT NULL,
+	CONSTRAINT "filmer_days_filmer_id_day_pk" PRIMARY KEY("filmer_id","day")
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "ledger_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"kind" "entry_kind" NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"cash_jpy" integer DEFAULT 0 NOT NULL,
+	"buyer_jpy" integer DEFAULT 0 NOT NULL,
+	"filmer_jpy" integer DEFAULT 0 NOT NULL,
+	"platform_jpy" integer DEFAULT 0 NOT NULL,
+	"payout_jpy" integer DEFAULT 0 NOT NULL,
+	"reference" text NOT NULL,
+	"checkout_id" uuid,
+	"purchase_id" uuid,
+	"payout_id" uuid,
+	"filmer_id" uuid,
+	"available_at" timestamp (3) with time zone,
+	CONSTRAINT "once_each" UNIQUE("reference","kind"),
+	CONSTRAINT "balanced" CHECK ("ledger_entries"."cash_jpy" = "ledger_entries"."buyer_jpy" + "ledger_entries"."filmer_jpy" + "ledger_entries"."platform_jpy" + "ledger_entries"."payout_jpy")
 );
 --> statement-breakpoint
 CREATE TABLE "verdicts" (
@@ -129,6 +187,15 @@ CREATE TABLE "notifications" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "operator_log" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "operator_log_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"ran_at" timestamp (3) with time zone NOT NULL,
+	"command" text NOT NULL,
+	"input" jsonb NOT NULL,
+	"failed" boolean NOT NULL,
+	"summary" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "print_orders" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -145,7 +212,19 @@ CREATE TABLE "checkouts" (
 	"amount_jpy" integer NOT NULL,
 	"state" text NOT NULL,
 	"channel" text NOT NULL,
+	"locale" text DEFAULT 'en' NOT NULL,
 	"url" text,
+	"reference" text,
+	"owed_jpy" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"paid_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "disputes" (
+	"id" text PRIMARY KEY NOT NULL,
+	"checkout_id" uuid NOT NULL,
+	"amount_jpy" integer NOT NULL,
+	"state" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -166,7 +245,9 @@ CREATE TABLE "purchases" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"checkout_id" uuid NOT NULL,
 	"filmer_id" uuid NOT NULL,
-	"paid_at" timestamp (3) with time zone
+	"paid_at" timestamp (3) with time zone,
+	"refund_reason" text,
+	CONSTRAINT "share_follows_rate" CHECK ("purchases"."filmer_amount_jpy" = floor("purchases"."amount_jpy" * "purchases"."filmer_share_rate"))
 );
 --> statement-breakpoint
 CREATE TABLE "blocks" (
@@ -265,6 +346,35 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "stand_in_accounts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"bank" text
+);
+--> statement-breakpoint
+CREATE TABLE "stand_in_checkouts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"amount_jpy" integer NOT NULL,
+	"page" jsonb NOT NULL,
+	"declined" boolean DEFAULT false NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	"refunds" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"dispute" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "stand_in_events" (
+	"serial" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "stand_in_events_serial_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"subject" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "stand_in_payouts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"account_id" uuid NOT NULL,
+	"amount_jpy" integer NOT NULL,
+	"status" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "upload_locks" (
 	"upload_id" text PRIMARY KEY NOT NULL,
 	"holder" uuid NOT NULL,
@@ -279,7 +389,11 @@ ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clips" ADD CONSTRAINT "clips_filmer_id_users_id_fk" FOREIGN KEY ("filmer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clips" ADD CONSTRAINT "clips_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payout_accounts" ADD CONSTRAINT "payout_accounts_filmer_id_users_id_fk" FOREIGN KEY ("filmer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_filmer_id_users_id_fk" FOREIGN KEY ("filmer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "forecasts" ADD CONSTRAINT "forecasts_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "filmer_days" ADD CONSTRAINT "filmer_days_filmer_id_users_id_fk" FOREIGN KEY ("filmer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_filmer_id_users_id_fk" FOREIGN KEY ("filmer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verdicts" ADD CONSTRAINT "verdicts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verdicts" ADD CONSTRAINT "verdicts_clip_id_clips_id_fk" FOREIGN KEY ("clip_id") REFERENCES "public"."clips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -287,6 +401,7 @@ ALTER TABLE "devices" ADD CONSTRAINT "devices_sign_in_id_sign_ins_id_fk" FOREIGN
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "print_orders" ADD CONSTRAINT "print_orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checkouts" ADD CONSTRAINT "checkouts_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "disputes" ADD CONSTRAINT "disputes_checkout_id_checkouts_id_fk" FOREIGN KEY ("checkout_id") REFERENCES "public"."checkouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "filmer_terms" ADD CONSTRAINT "filmer_terms_filmer_id_users_id_fk" FOREIGN KEY ("filmer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_clip_id_clips_id_fk" FOREIGN KEY ("clip_id") REFERENCES "public"."clips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -312,6 +427,13 @@ CREATE INDEX "clips_filmer_id_recorded_start_id_index" ON "clips" USING btree ("
 CREATE INDEX "clips_outing_id_index" ON "clips" USING btree ("outing_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_clip_a_file" ON "clips" USING btree ("filmer_id","fingerprint") WHERE "clips"."fingerprint" is not null;--> statement-breakpoint
 CREATE INDEX "unverified_clips" ON "clips" USING btree ("filmer_id") WHERE "clips"."master_key" is null and "clips"."state" <> 'removed';--> statement-breakpoint
+CREATE UNIQUE INDEX "one_open_payout" ON "payouts" USING btree ("filmer_id") WHERE "payouts"."state" = 'requested';--> statement-breakpoint
+CREATE INDEX "payouts_filmer_id_created_at_id_index" ON "payouts" USING btree ("filmer_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "provider_events_handled_at_index" ON "provider_events" USING btree ("handled_at");--> statement-breakpoint
+CREATE INDEX "ledger_entries_checkout_id_index" ON "ledger_entries" USING btree ("checkout_id");--> statement-breakpoint
+CREATE INDEX "payout_entries" ON "ledger_entries" USING btree ("payout_id") WHERE "ledger_entries"."payout_id" is not null;--> statement-breakpoint
+CREATE INDEX "ledger_entries_filmer_id_at_purchase_id_index" ON "ledger_entries" USING btree ("filmer_id","at","purchase_id");--> statement-breakpoint
+CREATE INDEX "held_earnings" ON "ledger_entries" USING btree ("filmer_id","available_at","filmer_jpy");--> statement-breakpoint
 CREATE INDEX "verdicts_clip_id_index" ON "verdicts" USING btree ("clip_id");--> statement-breakpoint
 CREATE INDEX "picks" ON "verdicts" USING btree ("user_id","given_at","clip_id") WHERE "verdicts"."verdict" = 'me';--> statement-breakpoint
 CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
@@ -320,8 +442,12 @@ CREATE UNIQUE INDEX "notified_once" ON "notifications" USING btree ("user_id","o
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "unread_notifications" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE INDEX "print_orders_user_id_created_at_id_index" ON "print_orders" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "checkouts_buyer_id_paid_at_id_index" ON "checkouts" USING btree ("buyer_id","paid_at","id");--> statement-breakpoint
+CREATE INDEX "open_checkouts" ON "checkouts" USING btree ("created_at") WHERE "checkouts"."state" = 'pending' or "checkouts"."owed_jpy" > 0;--> statement-breakpoint
+CREATE INDEX "disputes_checkout_id_index" ON "disputes" USING btree ("checkout_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_paid_purchase" ON "purchases" USING btree ("clip_id","buyer_id") WHERE "purchases"."state" = 'paid';--> statement-breakpoint
 CREATE INDEX "purchases_checkout_id_index" ON "purchases" USING btree ("checkout_id");--> statement-breakpoint
+CREATE INDEX "purchases_clip_id_index" ON "purchases" USING btree ("clip_id");--> statement-breakpoint
 CREATE INDEX "purchases_buyer_id_paid_at_index" ON "purchases" USING btree ("buyer_id","paid_at");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_clip_id_index" ON "reports" USING btree ("reporter_id","clip_id");--> statement-breakpoint
 CREATE INDEX "reports_clip_id_index" ON "reports" USING btree ("clip_id");--> statement-breakpoint
@@ -332,4 +458,5 @@ CREATE INDEX "sessions_spot_id_start_at_index" ON "sessions" USING btree ("spot_
 CREATE INDEX "spot_suggestions_user_id_index" ON "spot_suggestions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "spots_lat_index" ON "spots" USING btree ("lat");--> statement-breakpoint
 CREATE INDEX "saved_frames_user_id_created_at_id_index" ON "saved_frames" USING btree ("user_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "saved_frames_clip_id_index" ON "saved_frames" USING btree ("clip_id");
+CREATE INDEX "saved_frames_clip_id_index" ON "saved_frames" USING btree ("clip_id");--> statement-breakpoint
+CREATE INDEX "stand_in_events_created_at_index" ON "stand_in_events" USING btree ("created_at");

@@ -1,1 +1,1 @@
-export const earningsContract = {};
+export * from './contract.ts';

@@ -18,12 +18,29 @@ export const newCheckoutSchema = z.object({
 });
 export type NewCheckout = z.output<typeof newCheckoutSchema>;
 
+/** `provider` is a full refund made in the provider's dashboard. */
+const refundReasonSchema = z.enum(['duplicate', 'unavailable', 'operator', 'provider', 'dispute']);
+export type RefundReason = z.infer<typeof refundReasonSchema>;
+
+const purchaseSchema = z.object({
+  id,
+  clipId: id,
+  state: purchaseStateSchema,
+  refundReason: refundReasonSchema.nullable(),
+  amountJpy: z.int(),
+  spotId: id,
+  recordedStart: isoTime,
+  thumbUrl: z.string().nullable(),
+});
+export type Purchase = z.infer<typeof purchaseSchema>;
+
 export const checkoutSchema = z.object({
   id,
   state: z.enum(['pending', 'paid', 'failed']),
   amountJpy: z.int(),
   checkoutUrl: z.string(),
-  purchases: z.array(z.object({ id, clipId: id, state: purchaseStateSchema })),
+  paidAt: isoTime.nullable(),
+  purchases: z.array(purchaseSchema),
 });
 export type Checkout = z.infer<typeof checkoutSchema>;
 
@@ -36,6 +53,18 @@ export const purchasesContract = {
     .input(newCheckoutSchema)
     .output(checkoutSchema),
   checkout: oc.route({ method: 'GET', path: '/checkouts/{id}' }).input(byId).output(checkoutSchema),
+  history: oc
+    .route({ method: 'GET', path: '/checkouts', summary: 'The checkouts that were paid' })
+    .input(pageQuery)
+    .output(pageOf(checkoutSchema)),
+  receipt: oc
+    .route({
+      method: 'GET',
+      path: '/checkouts/{id}/receipt',
+      summary: 'A 15-minute link to a printable page',
+    })
+    .input(byId)
+    .output(z.object({ url: z.string() })),
   myClips: oc.route({ method: 'GET', path: '/my-clips' }).input(pageQuery).output(pageOf(boughtClipSchema)),
   myClip: oc.route({ method: 'GET', path: '/my-clips/{id}' }).input(byId).output(boughtClipSchema),
   download: oc

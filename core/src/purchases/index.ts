@@ -1,2 +1,3 @@
 export * from './contract.ts';
 export * from './share.ts';
+export * from './terms.ts';

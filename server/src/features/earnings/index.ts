@@ -1,3 +1,39 @@
+import { sql } from 'drizzle-orm';
 import type { Feature } from '../feature.ts';
+import { auditBy, keptForTheBooks as onDelete } from '../ledger/index.ts';
+import { mountWebhook } from './provider-events.ts';
+import { reconcilePayments } from './reconcile.ts';
+import { routes } from './routes.ts';
+import { payoutAccounts, payouts, providerCursor, providerEvents } from './tables.ts';
 
-export const earningsFeature: Feature = {};
+export { runPayouts } from './payout-run.ts';
+export { reconcile } from './reconcile.ts';
+
+const auditPayouts = auditBy(
+  sql`with booked as (
+        select payout_id as id, sum(payout_jpy) as paying, -sum(cash_jpy) as paid, count(*) as entries
+        from ledger_entries where payout_id is not null group by 1)
+      select format('Payout %s is %s at %s yen, but %s yen is booked as on its way and %s yen as paid',
+        id, state, amount_jpy, coalesce(paying, 0), coalesce(paid, 0)) as mismatch
+      from payouts left join booked using (id)
+      where (paying, paid) is distinct from (amount_jpy * (state = 'requested')::int, amount_jpy * (state = 'sent')::int)`,
+);
+
+const { amountJpy, state, createdAt } = payouts;
+
+export const earningsFeature: Feature = {
+  routes,
+  mount: mountWebhook,
+  jobs: [reconcilePayments],
+  listeners: [auditPayouts],
+  data: [
+    { table: payouts, owner: payouts.filmerId, onDelete, exported: { amountJpy, state, createdAt } },
+    {
+      table: payoutAccounts,
+      owner: payoutAccounts.filmerId,
+      onDelete: { keep: 'The provider’s id only, so that what is still owed can be paid' },
+    },
+    { table: providerEvents, onDelete },
+    { table: providerCursor, onDelete },
+  ],
+};

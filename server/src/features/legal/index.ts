@@ -1,3 +1,30 @@
+import { implement } from '@orpc/server';
+import { legalContract } from '@surf/core/legal';
 import type { Feature } from '../feature.ts';
+import type { RequestContext } from '../request.ts';
+import { notice } from './notice.ts';
+import { privacy } from './privacy.ts';
+import { legalSettings } from './settings.ts';
+import { terms } from './terms.ts';
 
-export const legalFeature: Feature = {};
+const pages = { notice, terms, privacy };
+const api = implement(legalContract).$context<RequestContext>();
+
+export const legalFeature: Feature = {
+  routes: api.router({
+    page: api.page.handler(({ context, input: { page, locale = context.locale } }) => ({
+      sections: pages[page](context.ctx.settings).map(({ heading, text }) => ({
+        heading: heading[locale],
+        text: text[locale],
+      })),
+    })),
+  }),
+  prepare({ settings }) {
+    const missing = (Object.keys(legalSettings) as (keyof typeof legalSettings)[]).filter(
+      (name) => !settings[name],
+    );
+    return settings.SURF_MODE === 'production' && missing.length > 0
+      ? Promise.reject(new Error(`The legal notice needs these settings: ${missing.join(', ')}.`))
+      : Promise.resolve();
+  },
+};

@@ -1,12 +1,15 @@
-import { APP_SCHEME, formatYen } from '@surf/core/common';
-import type { Checkout, NewCheckout } from '@surf/core/purchases';
+import { formatYen, MINUTE_MS, plusMs, type Locale } from '@surf/core/common';
+import { CHECKOUT_LIFETIME_MS, SALE_TERMS, type NewCheckout } from '@surf/core/purchases';
 import { and, eq, inArray } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/index.ts';
 import { idTaken, Refusal } from '../../platform/refusal.ts';
+import { providerUnreachable } from '../../services/payments/index.ts';
 import { lockUser } from '../accounts/index.ts';
 import { clips, type ClipRow } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { ownedBy } from './access.ts';
+import { namedLines } from './lines.ts';
+import { returnUrl } from './return-url.ts';
 import { checkouts, purchases, type CheckoutRow } from './tables.ts';
 
 async function clipsOnSale(tx: Db, buyerId: string, { clipIds, amountJpy }: NewCheckout): Promise<ClipRow[]> {
@@ -48,8 +51,32 @@ async function clipsOnSale(tx: Db, buyerId: string, { clipIds, amountJpy }: NewC
   return rows.map(({ clip }) => clip);
 }
 
-export async function startCheckout(ctx: Context, buyerId: string, input: NewCheckout): Promise<CheckoutRow> {
-  const { id, amountJpy, channel } = input;
+const legalNoticeLabel = { en: 'Seller’s legal notice', ja: '特定商取引法に基づく表記' };
+
+async function openPaymentPage(ctx: Context, checkout: CheckoutRow): Promise<CheckoutRow> {
+  const { id, amountJpy, locale, channel, createdAt } = checkout;
+  const page = await ctx.payments
+    .createCheckout({
+      purchaseId: id,
+      amountJpy,
+      locale,
+      lines: await namedLines(ctx.db, id, locale),
+      terms: SALE_TERMS.map(({ heading, text }) => `${heading[locale]}: ${text[locale]}`),
+      legalNotice: { label: legalNoticeLabel[locale], url: `${ctx.publicUrl}/legal/notice` },
+      returnUrl: returnUrl(ctx, channel, `/checkout/${id}`),
+      // Stripe wants 31 minutes or more from the call, which may be retried until our own checkout expires.
+      expiresAt: plusMs(createdAt, CHECKOUT_LIFETIME_MS + 32 * MINUTE_MS),
+    })
+    .catch(providerUnreachable(ctx.log));
+  return onlyRow(await ctx.db.update(checkouts).set(page).where(eq(checkouts.id, id)).returning());
+}
+
+export async function startCheckout(
+  ctx: Context,
+  buyerId: string,
+  input: NewCheckout & { locale: Locale },
+): Promise<CheckoutRow> {
+  const { id, amountJpy, channel, locale } = input;
   const checkout = await ctx.db.transaction(async (tx) => {
     await lockUser(tx, buyerId);
     const [known] = await tx.select().from(checkouts).where(eq(checkouts.id, id));
@@ -60,7 +87,7 @@ export async function startCheckout(ctx: Context, buyerId: string, input: NewChe
     const created = onlyRow(
       await tx
         .insert(checkouts)
-        .values({ ...pending, id, amountJpy, channel })
+        .values({ ...pending, id, amountJpy, channel, locale })
         .returning(),
     );
     await tx.insert(purchases).values(
@@ -74,22 +101,5 @@ export async function startCheckout(ctx: Context, buyerId: string, input: NewChe
     );
     return created;
   });
-  if (checkout.url) return checkout;
-  const returnUrl = `${checkout.channel === 'web' ? ctx.publicUrl : `${APP_SCHEME}:/`}/checkout/${id}`;
-  const { url } = await ctx.payments.createCheckout({
-    purchaseId: id,
-    amountJpy: checkout.amountJpy,
-    returnUrl,
-  });
-  return onlyRow(await ctx.db.update(checkouts).set({ url }).where(eq(checkouts.id, id)).returning());
+  return checkout.url || checkout.state !== 'pending' ? checkout : openPaymentPage(ctx, checkout);
 }
-
-export const presentCheckout = async (db: Db, checkout: CheckoutRow): Promise<Checkout> => ({
-  ...checkout,
-  checkoutUrl: checkout.url ?? '',
-  purchases: await db
-    .select()
-    .from(purchases)
-    .where(eq(purchases.checkoutId, checkout.id))
-    .orderBy(purchases.id),
-});

@@ -1,20 +1,40 @@
+import { standInTables } from '../../services/payments/index.ts';
 import type { Feature } from '../feature.ts';
+import { keptForTheBooks as onDelete } from '../ledger/index.ts';
+import { auditMasters, auditPurchases } from './audit.ts';
+import { mailReceipt, mountReceipts } from './receipt.ts';
+import { mountReturn } from './return-url.ts';
 import { routes } from './routes.ts';
-import { mountWebhook } from './settle.ts';
-import { checkouts, filmerTerms, purchases } from './tables.ts';
+import { settleLater } from './settle.ts';
+import { checkouts, disputes, filmerTerms, purchases } from './tables.ts';
 
 export * from './access.ts';
-export { purchases } from './tables.ts';
+export { recordFirstSale } from './first-sale.ts';
+export { thumbUrl } from './history.ts';
+export { refundPurchases, takeDownClip } from './refund.ts';
+export { returnUrl } from './return-url.ts';
+export { expireCheckouts, refreshCheckout, settleCheckout } from './settle.ts';
+export { checkouts, disputes, filmerTerms, purchases, type PurchaseRow } from './tables.ts';
 
 const { clipId, amountJpy, state, paidAt } = purchases;
-const onDelete = { keep: 'Sales records, which refer only to the emptied account' };
+const { firstSaleAt, earlyRateUntil } = filmerTerms;
 
 export const purchasesFeature: Feature = {
   routes,
-  mount: mountWebhook,
+  mount(router, ctx) {
+    mountReceipts(router, ctx);
+    mountReturn(router);
+  },
+  jobs: [settleLater, mailReceipt],
+  listeners: [auditPurchases, auditMasters],
   data: [
     { table: purchases, owner: purchases.buyerId, onDelete, exported: { clipId, amountJpy, state, paidAt } },
     { table: checkouts, owner: checkouts.buyerId, onDelete },
-    { table: filmerTerms, owner: filmerTerms.filmerId, onDelete },
+    { table: disputes, onDelete },
+    { table: filmerTerms, owner: filmerTerms.filmerId, onDelete, exported: { firstSaleAt, earlyRateUntil } },
+    ...Object.values(standInTables).map((table) => ({
+      table,
+      onDelete: { keep: 'The test provider’s own books, which name nobody' },
+    })),
   ],
 };

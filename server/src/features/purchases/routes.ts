@@ -3,24 +3,38 @@ import { purchasesContract } from '@surf/core/purchases';
 import { and, eq } from 'drizzle-orm';
 import { orNotFound } from '../../platform/refusal.ts';
 import { clips, masterDownload } from '../clips/index.ts';
+import type { Context } from '../context.ts';
 import { signedIn, type RequestContext } from '../request.ts';
 import { getBoughtClip } from './access.ts';
 import { listBoughtClips } from './bought-clips.ts';
-import { presentCheckout, startCheckout } from './checkout.ts';
-import { checkouts } from './tables.ts';
+import { startCheckout } from './checkout.ts';
+import { listPaidCheckouts, presentCheckout } from './history.ts';
+import { receiptUrl } from './receipt.ts';
+import { checkouts, type CheckoutRow } from './tables.ts';
+
+async function ownCheckout({ db }: Context, buyerId: string, id: string): Promise<CheckoutRow> {
+  const [checkout] = await db
+    .select()
+    .from(checkouts)
+    .where(and(eq(checkouts.id, id), eq(checkouts.buyerId, buyerId)));
+  return orNotFound(checkout);
+}
 
 const api = implement(purchasesContract).$context<RequestContext>().use(signedIn);
 
 export const routes = api.router({
-  startCheckout: api.startCheckout.handler(async ({ context: { ctx, userId }, input }) =>
-    presentCheckout(ctx.db, await startCheckout(ctx, userId, input)),
+  startCheckout: api.startCheckout.handler(async ({ context: { ctx, userId, locale }, input }) =>
+    presentCheckout(ctx, await startCheckout(ctx, userId, { ...input, locale })),
   ),
-  checkout: api.checkout.handler(async ({ context: { ctx, userId }, input }) => {
-    const [checkout] = await ctx.db
-      .select()
-      .from(checkouts)
-      .where(and(eq(checkouts.id, input.id), eq(checkouts.buyerId, userId)));
-    return presentCheckout(ctx.db, orNotFound(checkout));
+  checkout: api.checkout.handler(async ({ context: { ctx, userId }, input }) =>
+    presentCheckout(ctx, await ownCheckout(ctx, userId, input.id)),
+  ),
+  history: api.history.handler(({ context: { ctx, userId }, input }) =>
+    listPaidCheckouts(ctx, userId, input),
+  ),
+  receipt: api.receipt.handler(async ({ context: { ctx, userId, locale }, input }) => {
+    orNotFound((await ownCheckout(ctx, userId, input.id)).paidAt);
+    return { url: receiptUrl(ctx, input.id, locale) };
   }),
   myClips: api.myClips.handler(({ context: { ctx, userId }, input }) => listBoughtClips(ctx, userId, input)),
   myClip: api.myClip.handler(async ({ context: { ctx, userId }, input }) =>

@@ -1,54 +1,114 @@
-import type { Router } from '@koa/router';
-import { earlyRateUntil, filmerAmountJpy, shareRateBp } from '@surf/core/purchases';
-import { eq } from 'drizzle-orm';
-import getRawBody from 'raw-body';
+import { plusMs } from '@surf/core/common';
+import { CHECKOUT_LIFETIME_MS } from '@surf/core/purchases';
+import { and, eq, inArray, lte, type SQL } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/index.ts';
-import { PAYMENT_WEBHOOK_PATH, type PaymentEvent } from '../../services/payments/index.ts';
+import type { Payment } from '../../services/payments/index.ts';
 import type { Context } from '../context.ts';
-import { checkouts, filmerTerms, purchases } from './tables.ts';
+import type { Job } from '../feature.ts';
+import { cashEntry, lockFilmers, post, type Entry } from '../ledger/index.ts';
+import { sell } from './sell.ts';
+import { squareCheckout } from './square.ts';
+import { checkouts, disputes, purchases, type CheckoutRow } from './tables.ts';
 
-async function rateForSale(tx: Db, filmerId: string, paidAt: Date): Promise<number> {
-  await tx
-    .insert(filmerTerms)
-    .values({ filmerId, firstSaleAt: paidAt, earlyRateUntil: earlyRateUntil(paidAt) })
-    .onConflictDoNothing();
-  const terms = onlyRow(await tx.select().from(filmerTerms).where(eq(filmerTerms.filmerId, filmerId)));
-  return shareRateBp(terms.firstSaleAt ?? paidAt, paidAt);
+/** The filmers' locks also make two payments for one clip take turns. */
+export async function lockCheckout(tx: Db, id: string): Promise<CheckoutRow> {
+  const rows = await tx
+    .select({ checkout: checkouts, filmerId: purchases.filmerId })
+    .from(checkouts)
+    .innerJoin(purchases, eq(purchases.checkoutId, checkouts.id))
+    .where(eq(checkouts.id, id))
+    .for('no key update', { of: checkouts });
+  await lockFilmers(
+    tx,
+    rows.map(({ filmerId }) => filmerId),
+  );
+  return onlyRow(rows).checkout;
 }
 
-/** Events repeat and arrive in any order: paid is final, and it overrules failed. */
-function applyPaymentEvent(ctx: Context, { purchaseId, status }: PaymentEvent): Promise<void> {
-  return ctx.db.transaction(async (tx) => {
-    const [checkout] = await tx.select().from(checkouts).where(eq(checkouts.id, purchaseId)).for('update');
-    if (!checkout || checkout.state === 'paid') return;
-    await tx.update(checkouts).set({ state: status }).where(eq(checkouts.id, purchaseId));
-    const lines = await tx
-      .update(purchases)
-      .set({ state: status })
-      .where(eq(purchases.checkoutId, purchaseId))
-      .returning();
-    if (status === 'failed') return;
-    const paidAt = ctx.clock.now();
-    for (const line of lines) {
-      const rateBp = await rateForSale(tx, line.filmerId, paidAt);
-      await tx
-        .update(purchases)
-        .set({
-          paidAt,
-          filmerShareRate: rateBp / 10_000,
-          filmerAmountJpy: filmerAmountJpy(line.amountJpy, rateBp),
-        })
-        .where(eq(purchases.id, line.id));
-    }
+const failPending = (ctx: Context, which: SQL): Promise<void> =>
+  ctx.db.transaction(async (tx) => {
+    const failed = await tx
+      .update(checkouts)
+      .set({ state: 'failed' })
+      .where(and(eq(checkouts.state, 'pending'), which))
+      .returning({ id: checkouts.id });
+    if (failed.length === 0) return;
+    const ids = failed.map(({ id }) => id);
+    await tx.update(purchases).set({ state: 'failed' }).where(inArray(purchases.checkoutId, ids));
   });
-}
 
-export function mountWebhook(router: Router, ctx: Context): void {
-  router.post(PAYMENT_WEBHOOK_PATH, async (http) => {
-    await applyPaymentEvent(
-      ctx,
-      ctx.payments.readWebhook(await getRawBody(http.req, { limit: '1mb' }), http.headers),
+export const expireCheckouts = (ctx: Context): Promise<void> =>
+  failPending(ctx, lte(checkouts.createdAt, plusMs(ctx.clock.now(), -CHECKOUT_LIFETIME_MS)));
+
+/** Only adds facts, so a report that was overtaken by a newer one does no harm. */
+async function recordReversals(tx: Db, checkoutId: string, payment: Payment, at: Date): Promise<void> {
+  const entries: Entry[] = [];
+  for (const { id, amountJpy, failed } of payment.refunds) {
+    const facts = { checkoutId, reference: id, amountJpy, at };
+    entries.push(cashEntry('repayment', facts), ...(failed ? [cashEntry('repayment_failed', facts)] : []));
+  }
+  for (const { id, amountJpy, state } of payment.disputes) {
+    const facts = { checkoutId, reference: id, amountJpy, at };
+    entries.push(
+      cashEntry('chargeback', facts),
+      ...(state === 'won' ? [cashEntry('chargeback_won', facts)] : []),
     );
-    http.body = { ok: true };
+    await tx
+      .insert(disputes)
+      .values({ id, checkoutId, amountJpy, state, createdAt: at })
+      // An issuer can reverse a lost dispute, but a won one is final.
+      .onConflictDoUpdate({
+        target: disputes.id,
+        set: { state },
+        setWhere: inArray(disputes.state, state === 'won' ? ['open', 'lost'] : ['open']),
+      });
+  }
+  await post(tx, entries);
+}
+
+/** The one place where the provider's word changes a checkout. Gives the refund that is then due, if any. */
+async function readAndApply(
+  ctx: Context,
+  checkoutId: string,
+): Promise<{ key: string; reference: string; amountJpy: number } | null> {
+  const [known] = await ctx.db.select().from(checkouts).where(eq(checkouts.id, checkoutId));
+  // Without a reference, nobody was ever given the page.
+  if (!known?.reference) return null;
+  const payment = await ctx.payments.readCheckout(known.reference);
+  if (payment.status === 'failed') await failPending(ctx, eq(checkouts.id, checkoutId));
+  if (payment.status !== 'paid') return null;
+  if (payment.amountJpy !== known.amountJpy)
+    throw new Error(
+      `Checkout ${checkoutId} is for ${known.amountJpy} yen, but ${payment.amountJpy} was paid`,
+    );
+
+  const amountJpy = await ctx.db.transaction(async (tx) => {
+    const checkout = await lockCheckout(tx, checkoutId);
+    if (checkout.state !== 'paid') await sell(ctx, tx, checkout, payment.paidAt);
+    await recordReversals(tx, checkoutId, payment, ctx.clock.now());
+    return squareCheckout(ctx, tx, checkoutId);
   });
+  // The key moves on only once the last refund is in the books, so a refund whose reply was lost is not made again.
+  const key = `${checkoutId}/${payment.refunds.filter(({ ours, failed }) => ours && !failed).length}`;
+  return amountJpy > 0 ? { key, reference: known.reference, amountJpy } : null;
+}
+
+/** Catches a checkout up with the provider, and sends its buyer whatever is due back. */
+export async function settleCheckout(ctx: Context, checkoutId: string): Promise<void> {
+  const refund = await readAndApply(ctx, checkoutId);
+  if (!refund) return;
+  await ctx.payments.refund(refund);
+  await readAndApply(ctx, checkoutId);
+}
+
+export const settleLater: Job<{ checkoutId: string }> = {
+  name: 'settle-checkout',
+  // Reconciliation goes on trying after these.
+  retries: 3,
+  run: (ctx, { checkoutId }) => settleCheckout(ctx, checkoutId),
+};
+
+/** For a webhook, which books at once and leaves a refund to a job. */
+export async function refreshCheckout(ctx: Context, checkoutId: string): Promise<void> {
+  if (await readAndApply(ctx, checkoutId)) await ctx.queue.send(ctx.db, settleLater, { checkoutId });
 }

@@ -1,22 +1,38 @@
-import type { Channel } from '@surf/core/purchases';
+import type { Locale } from '@surf/core/common';
+import type { Channel, RefundReason } from '@surf/core/purchases';
 import { sql } from 'drizzle-orm';
-import { date, index, integer, numeric, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { check, date, index, integer, numeric, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
 import { users } from '../accounts/tables.ts';
 import { clips } from '../clips/tables.ts';
 
 /** One payment, for one or more purchases. Its id is the provider's `purchaseId`. */
-export const checkouts = pgTable('checkouts', {
-  id: uuid().primaryKey(),
-  buyerId: uuid()
-    .notNull()
-    .references(() => users.id),
-  amountJpy: integer().notNull(),
-  state: text({ enum: ['pending', 'paid', 'failed'] }).notNull(),
-  channel: text().$type<Channel>().notNull(),
-  url: text(),
-  createdAt: instantColumn().notNull(),
-});
+export const checkouts = pgTable(
+  'checkouts',
+  {
+    id: uuid().primaryKey(),
+    buyerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    amountJpy: integer().notNull(),
+    state: text({ enum: ['pending', 'paid', 'failed'] }).notNull(),
+    channel: text().$type<Channel>().notNull(),
+    locale: text().$type<Locale>().notNull().default('en'),
+    url: text(),
+    /** The provider's id for it. */
+    reference: text(),
+    /** What is due back to the buyer and can be sent now. */
+    owedJpy: integer().notNull().default(0),
+    createdAt: instantColumn().notNull(),
+    paidAt: instantColumn(),
+  },
+  (table) => [
+    index().on(table.buyerId, table.paidAt, table.id),
+    index('open_checkouts')
+      .on(table.createdAt)
+      .where(sql`${table.state} = 'pending' or ${table.owedJpy} > 0`),
+  ],
+);
 export type CheckoutRow = typeof checkouts.$inferSelect;
 
 export const purchases = pgTable(
@@ -30,6 +46,7 @@ export const purchases = pgTable(
       .notNull()
       .references(() => users.id),
     amountJpy: integer().notNull(),
+    /** Null until the clip is sold. Money that is sent straight back is never a sale. */
     filmerShareRate: numeric({ precision: 5, scale: 4, mode: 'number' }),
     filmerAmountJpy: integer(),
     state: text({ enum: ['pending', 'paid', 'failed', 'refunded'] }).notNull(),
@@ -41,14 +58,36 @@ export const purchases = pgTable(
       .notNull()
       .references(() => users.id),
     paidAt: instantColumn(),
+    refundReason: text().$type<RefundReason>(),
   },
   (table) => [
     uniqueIndex('one_paid_purchase')
       .on(table.clipId, table.buyerId)
       .where(sql`${table.state} = 'paid'`),
     index().on(table.checkoutId),
+    index().on(table.clipId),
     index().on(table.buyerId, table.paidAt),
+    check(
+      'share_follows_rate',
+      sql`${table.filmerAmountJpy} = floor(${table.amountJpy} * ${table.filmerShareRate})`,
+    ),
   ],
+);
+export type PurchaseRow = typeof purchases.$inferSelect;
+
+export const disputes = pgTable(
+  'disputes',
+  {
+    /** The provider's id for it. */
+    id: text().primaryKey(),
+    checkoutId: uuid()
+      .notNull()
+      .references(() => checkouts.id),
+    amountJpy: integer().notNull(),
+    state: text({ enum: ['open', 'won', 'lost'] }).notNull(),
+    createdAt: instantColumn().notNull(),
+  },
+  (table) => [index().on(table.checkoutId)],
 );
 
 export const filmerTerms = pgTable('filmer_terms', {

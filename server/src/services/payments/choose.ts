@@ -1,7 +1,29 @@
+import { z } from 'zod';
 import type { ServiceTools } from '../tools.ts';
 import type { Payments } from './payments.ts';
-import { standInPayments } from './stand-in.ts';
+import { standInPayments } from './stand-in/index.ts';
+import { stripePayments } from './stripe/index.ts';
 
-export const paymentsSettings = {};
+const commaList = z.string().transform((list) => list.split(',').map((item) => item.trim()));
 
-export const choosePayments = (_settings: object, tools: ServiceTools): Payments => standInPayments(tools);
+export const paymentsSettings = {
+  STRIPE_SECRET_KEY: z
+    .string()
+    .regex(/^[sr]k_/, { error: 'Expected a secret or restricted key' })
+    .optional(),
+  /** Stripe gives the platform's endpoint and the connected accounts' endpoint a secret each. */
+  STRIPE_WEBHOOK_SECRETS: commaList.pipe(z.array(z.string().startsWith('whsec_'))).optional(),
+  STRIPE_API_URL: z.url({ protocol: /^https?$/ }).default('https://api.stripe.com'),
+};
+type PaymentsSettings = z.output<z.ZodObject<typeof paymentsSettings>> & { SURF_MODE: string };
+
+export function choosePayments(settings: PaymentsSettings, tools: ServiceTools): Payments {
+  const { STRIPE_SECRET_KEY: key, STRIPE_WEBHOOK_SECRETS: webhookSecrets, STRIPE_API_URL: apiUrl } = settings;
+  if (key && webhookSecrets) return stripePayments({ key, webhookSecrets, apiUrl }, tools);
+  if (key || webhookSecrets || settings.SURF_MODE === 'production') {
+    throw new Error(
+      'Set both STRIPE_SECRET_KEY and STRIPE_WEBHOOK_SECRETS. Only local mode, with neither, uses the stand-in.',
+    );
+  }
+  return standInPayments(tools);
+}

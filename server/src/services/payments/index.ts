@@ -1,2 +1,3 @@
 export * from './choose.ts';
 export * from './payments.ts';
+export * as standInTables from './stand-in/tables.ts';

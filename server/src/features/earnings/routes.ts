@@ -1,0 +1,44 @@
+import { implement } from '@orpc/server';
+import { earningsContract, type Payout } from '@surf/core/earnings';
+import { and, eq } from 'drizzle-orm';
+import { newestFirst } from '../../platform/paging.ts';
+import { providerUnreachable } from '../../services/payments/index.ts';
+import { signedIn, type RequestContext } from '../request.ts';
+import { openAccountPage } from './account.ts';
+import { requestPayout } from './payouts.ts';
+import { listSales } from './sales.ts';
+import { yearStatement } from './statement.ts';
+import { summarize } from './summary.ts';
+import { payouts, type PayoutRow } from './tables.ts';
+
+const presentPayout = (payout: PayoutRow): Payout => ({
+  ...payout,
+  createdAt: payout.createdAt.toISOString(),
+});
+
+const api = implement(earningsContract).$context<RequestContext>().use(signedIn);
+
+export const routes = api.router({
+  summary: api.summary.handler(({ context: { ctx, userId } }) => summarize(ctx, userId)),
+  sales: api.sales.handler(({ context: { ctx, userId }, input }) => listSales(ctx, userId, input)),
+  statement: api.statement.handler(async ({ context: { ctx, userId, locale }, input: { year } }) => ({
+    fileName: `surf-clips-earnings-${year}.csv`,
+    csv: await yearStatement(ctx.db, userId, year, locale),
+  })),
+  payouts: api.payouts.handler(async ({ context: { ctx, userId }, input }) => {
+    const paging = newestFirst(payouts.createdAt, payouts.id, input);
+    const rows = await ctx.db
+      .select()
+      .from(payouts)
+      .where(and(eq(payouts.filmerId, userId), paging.where))
+      .orderBy(...paging.order)
+      .limit(paging.limit);
+    return paging.page(rows, (payout) => [payout.createdAt, payout.id], presentPayout);
+  }),
+  requestPayout: api.requestPayout.handler(async ({ context: { ctx, userId }, input }) =>
+    presentPayout(await requestPayout(ctx, { ...input, filmerId: userId })),
+  ),
+  setUpAccount: api.setUpAccount.handler(async ({ context: { ctx, userId }, input }) => ({
+    url: await openAccountPage(ctx, userId, input.channel).catch(providerUnreachable(ctx.log)),
+  })),
+});

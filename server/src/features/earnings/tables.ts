@@ -1,0 +1,51 @@
+import { sql } from 'drizzle-orm';
+import { boolean, check, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { instantColumn } from '../../platform/database/columns.ts';
+import { users } from '../accounts/tables.ts';
+
+export const payouts = pgTable(
+  'payouts',
+  {
+    id: uuid().primaryKey(),
+    filmerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    amountJpy: integer().notNull(),
+    state: text({ enum: ['requested', 'sent', 'failed'] }).notNull(),
+    createdAt: instantColumn().notNull(),
+    /** When a payout run let it go. From then on, only the provider can say how it ended. */
+    releasedAt: instantColumn(),
+  },
+  (table) => [
+    uniqueIndex('one_open_payout')
+      .on(table.filmerId)
+      .where(sql`${table.state} = 'requested'`),
+    index().on(table.filmerId, table.createdAt, table.id),
+    check('payout_is_positive', sql`${table.amountJpy} > 0`),
+  ],
+);
+export type PayoutRow = typeof payouts.$inferSelect;
+
+/** Bank details stay with the provider; this holds only its id for them. */
+export const payoutAccounts = pgTable('payout_accounts', {
+  filmerId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  accountId: text().notNull().unique(),
+  ready: boolean().notNull().default(false),
+  /** When the filmer was last sent to the provider's page. */
+  visitedAt: instantColumn().notNull(),
+});
+
+/** Events that have been dealt with, so that reconciliation passes over them. */
+export const providerEvents = pgTable(
+  'provider_events',
+  { id: text().primaryKey(), handledAt: instantColumn().notNull() },
+  (table) => [index().on(table.handledAt)],
+);
+
+/** One row: the provider's events have been read up to this time. */
+export const providerCursor = pgTable('provider_cursor', {
+  id: boolean().primaryKey().default(true),
+  readUntil: instantColumn().notNull(),
+});

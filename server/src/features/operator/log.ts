@@ -1,0 +1,24 @@
+import { commandRan, on } from '../feature.ts';
+import { operatorLog } from './tables.ts';
+
+/** The log outlives accounts, so it keeps no address. A failed import may also quote bytes that Postgres cannot store. */
+const storable = (text: string): string =>
+  text
+    .slice(0, 2000)
+    .replace(/[^\s"]+@[^\s"]+/g, '(address)')
+    .replaceAll('\0', '')
+    .toWellFormed();
+
+export const logCommand = on(commandRan, async (ctx, db, { usage, input, result }) => {
+  const values = Object.entries(input).map(([name, value]) => [
+    name,
+    typeof value === 'string' ? storable(value) : value,
+  ]);
+  await db.insert(operatorLog).values({
+    ranAt: ctx.clock.now(),
+    command: usage,
+    input: Object.fromEntries(values),
+    failed: result.failed ?? false,
+    summary: storable(result.summary),
+  });
+});

@@ -1,0 +1,67 @@
+import type { Page, PageQuery } from '@surf/core/common';
+import type { Checkout } from '@surf/core/purchases';
+import { and, eq, inArray, isNotNull } from 'drizzle-orm';
+import { onlyRow } from '../../platform/database/index.ts';
+import { newestFirst } from '../../platform/paging.ts';
+import { clips, type ClipRow } from '../clips/index.ts';
+import type { Context } from '../context.ts';
+import { checkouts, purchases, type CheckoutRow } from './tables.ts';
+
+export const thumbUrl = async (
+  ctx: Context,
+  clip: Pick<ClipRow, 'state' | 'thumbKey'>,
+): Promise<string | null> =>
+  clip.thumbKey && clip.state !== 'removed' ? ctx.storage.signedUrl(clip.thumbKey) : null;
+
+async function presentCheckouts(ctx: Context, rows: CheckoutRow[]): Promise<Checkout[]> {
+  const { spotId, recordedStart, state, thumbKey } = clips;
+  const lines = await ctx.db
+    .select({ purchase: purchases, clip: { spotId, recordedStart, state, thumbKey } })
+    .from(purchases)
+    .innerJoin(clips, eq(clips.id, purchases.clipId))
+    .where(
+      inArray(
+        purchases.checkoutId,
+        rows.map(({ id }) => id),
+      ),
+    )
+    .orderBy(clips.recordedStart, clips.id);
+  const presented = await Promise.all(
+    lines.map(async ({ purchase, clip }) => ({
+      ...purchase,
+      spotId: clip.spotId,
+      recordedStart: clip.recordedStart.toISOString(),
+      thumbUrl: await thumbUrl(ctx, clip),
+    })),
+  );
+  const byCheckout = Map.groupBy(presented, ({ checkoutId }) => checkoutId);
+  return rows.map((checkout) => ({
+    ...checkout,
+    checkoutUrl: checkout.url ?? '',
+    paidAt: checkout.paidAt?.toISOString() ?? null,
+    purchases: byCheckout.get(checkout.id) ?? [],
+  }));
+}
+
+export const presentCheckout = async (ctx: Context, checkout: CheckoutRow): Promise<Checkout> =>
+  onlyRow(await presentCheckouts(ctx, [checkout]));
+
+export async function listPaidCheckouts(
+  ctx: Context,
+  buyerId: string,
+  query: PageQuery,
+): Promise<Page<Checkout>> {
+  const paging = newestFirst(checkouts.paidAt, checkouts.id, query);
+  const rows = await ctx.db
+    .select()
+    .from(checkouts)
+    .where(and(eq(checkouts.buyerId, buyerId), isNotNull(checkouts.paidAt), paging.where))
+    .orderBy(...paging.order)
+    .limit(paging.limit);
+  const { items, nextCursor } = await paging.page(
+    rows,
+    (row) => [row.paidAt, row.id],
+    (row) => row,
+  );
+  return { items: await presentCheckouts(ctx, items), nextCursor };
+}
