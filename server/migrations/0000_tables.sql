@@ -1,3 +1,7 @@
+CREATE TYPE "public"."art_generation_state" AS ENUM('waiting', 'drawing', 'done', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."art_store" AS ENUM('apple', 'google', 'stand-in');--> statement-breakpoint
+CREATE TYPE "public"."art_try_pot" AS ENUM('earned', 'bought');--> statement-breakpoint
+CREATE TYPE "public"."art_try_reason" AS ENUM('purchase', 'cleanup', 'use', 'refund');--> statement-breakpoint
 CREATE TYPE "public"."clip_state" AS ENUM('uploading', 'processing', 'published', 'withdrawn', 'removed');--> statement-breakpoint
 CREATE TYPE "public"."entry_kind" AS ENUM('payment', 'repayment', 'repayment_failed', 'chargeback', 'chargeback_won', 'sale', 'refund', 'dispute', 'dispute_won', 'payout', 'payout_sent', 'payout_failed', 'payout_returned');--> statement-breakpoint
 CREATE TYPE "public"."frame_art_style" AS ENUM('ukiyo-e', 'mid-century', 'pastel', 'minimal', 'duotone');--> statement-breakpoint
@@ -33,6 +37,46 @@ CREATE TABLE "spot_alerts" (
 	CONSTRAINT "spot_alerts_user_id_spot_id_pk" PRIMARY KEY("user_id","spot_id")
 );
 --> statement-breakpoint
+CREATE TABLE "art_generations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"clip_id" uuid NOT NULL,
+	"frame_ms" integer NOT NULL,
+	"crop" text NOT NULL,
+	"style" "frame_art_style" NOT NULL,
+	"lettering" text NOT NULL,
+	"state" "art_generation_state" DEFAULT 'waiting' NOT NULL,
+	"progress" real DEFAULT 0 NOT NULL,
+	"deadline" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "art_packs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"store" "art_store" NOT NULL,
+	"transaction_id" text NOT NULL,
+	"product_id" text NOT NULL,
+	"tries" integer NOT NULL,
+	"refunded" boolean NOT NULL,
+	"as_of" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "art_packs_store_transactionId_unique" UNIQUE("store","transaction_id")
+);
+--> statement-breakpoint
+CREATE TABLE "art_try_ledger" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"delta" integer NOT NULL,
+	"reason" "art_try_reason" NOT NULL,
+	"pot" "art_try_pot" DEFAULT 'earned' NOT NULL,
+	"generation_id" uuid,
+	"pack_id" uuid,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "art_try_ledger_generationId_reason_unique" UNIQUE("generation_id","reason"),
+	CONSTRAINT "art_try_delta_not_zero" CHECK ("art_try_ledger"."delta" <> 0)
+);
+--> statement-breakpoint
 CREATE TABLE "identities" (
 	"provider" text NOT NULL,
 	"subject" text NOT NULL,
@@ -53,6 +97,15 @@ CREATE TABLE "sign_ins" (
 	"user_id" uuid NOT NULL,
 	"generation" integer DEFAULT 0 NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "cleanup_checks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"accepted" boolean NOT NULL,
+	"reason" text NOT NULL,
+	"day" date NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "clips" (
@@ -385,8 +438,14 @@ CREATE TABLE "upload_locks" (
 ALTER TABLE "announced_batches" ADD CONSTRAINT "announced_batches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spot_alerts" ADD CONSTRAINT "spot_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spot_alerts" ADD CONSTRAINT "spot_alerts_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "art_generations" ADD CONSTRAINT "art_generations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "art_generations" ADD CONSTRAINT "art_generations_clip_id_clips_id_fk" FOREIGN KEY ("clip_id") REFERENCES "public"."clips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "art_packs" ADD CONSTRAINT "art_packs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "art_try_ledger" ADD CONSTRAINT "art_try_ledger_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "art_try_ledger" ADD CONSTRAINT "art_try_ledger_pack_id_art_packs_id_fk" FOREIGN KEY ("pack_id") REFERENCES "public"."art_packs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cleanup_checks" ADD CONSTRAINT "cleanup_checks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clips" ADD CONSTRAINT "clips_filmer_id_users_id_fk" FOREIGN KEY ("filmer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clips" ADD CONSTRAINT "clips_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payout_accounts" ADD CONSTRAINT "payout_accounts_filmer_id_users_id_fk" FOREIGN KEY ("filmer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -420,8 +479,14 @@ ALTER TABLE "clip_timelines" ADD CONSTRAINT "clip_timelines_clip_id_clips_id_fk"
 ALTER TABLE "saved_frames" ADD CONSTRAINT "saved_frames_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_frames" ADD CONSTRAINT "saved_frames_clip_id_clips_id_fk" FOREIGN KEY ("clip_id") REFERENCES "public"."clips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "spot_alerts_spot_id_index" ON "spot_alerts" USING btree ("spot_id");--> statement-breakpoint
+CREATE INDEX "art_generations_user_id_index" ON "art_generations" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "art_generations_clip_id_index" ON "art_generations" USING btree ("clip_id");--> statement-breakpoint
+CREATE INDEX "art_packs_user_id_index" ON "art_packs" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "art_try_ledger_user_id_index" ON "art_try_ledger" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "cleanup_checks_user_id_index" ON "cleanup_checks" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_cleanup_a_day" ON "cleanup_checks" USING btree ("user_id","day") WHERE "cleanup_checks"."accepted";--> statement-breakpoint
 CREATE INDEX "published_clips" ON "clips" USING btree ("spot_id","recorded_start","id") WHERE "clips"."state" = 'published';--> statement-breakpoint
 CREATE INDEX "clips_filmer_id_recorded_start_id_index" ON "clips" USING btree ("filmer_id","recorded_start","id");--> statement-breakpoint
 CREATE INDEX "clips_outing_id_index" ON "clips" USING btree ("outing_id");--> statement-breakpoint

@@ -1,1 +1,2 @@
-export const artContract = {};
+export * from './contract.ts';
+export * from './packs.ts';

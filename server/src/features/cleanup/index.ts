@@ -1,3 +1,13 @@
 import type { Feature } from '../feature.ts';
+import { mountPhotoUpload, routes } from './routes.ts';
+import { cleanupChecks } from './tables.ts';
 
-export const cleanupFeature: Feature = {};
+const { userId, accepted, reason, createdAt } = cleanupChecks;
+
+export const cleanupFeature: Feature = {
+  routes,
+  mount: mountPhotoUpload,
+  data: [
+    { table: cleanupChecks, owner: userId, onDelete: 'delete', exported: { accepted, reason, createdAt } },
+  ],
+};

@@ -1,0 +1,99 @@
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** One number a pixel, row by row. */
+export interface Plane extends Size {
+  data: Float32Array;
+}
+
+export const clamp = (value: number, low = 0, high = 1): number =>
+  value < low ? low : value > high ? high : value;
+
+export const mix = (from: number, to: number, share: number): number => from + (to - from) * share;
+
+/** 0 at `from` and 1 at `to`, eased in between. */
+export function ramp(value: number, from: number, to: number): number {
+  const t = clamp((value - from) / (to - from));
+  return t * t * (3 - 2 * t);
+}
+
+/** Math.hypot is many times slower. */
+export const norm = (x: number, y: number, z = 0): number => Math.sqrt(x * x + y * y + z * z);
+
+export const at = (plane: Plane, index: number): number => plane.data[index] ?? 0;
+
+export const filled = ({ width, height }: Size, value = 0): Plane => ({
+  width,
+  height,
+  data: new Float32Array(width * height).fill(value),
+});
+
+export function planeOf(size: Size, value: (index: number, x: number, y: number) => number): Plane {
+  const plane = filled(size);
+  const { width, height, data } = plane;
+  for (let y = 0, i = 0; y < height; y++) for (let x = 0; x < width; x++, i++) data[i] = value(i, x, y);
+  return plane;
+}
+
+export const mapPlane = (plane: Plane, change: (value: number, index: number) => number): Plane =>
+  planeOf(plane, (i) => change(at(plane, i), i));
+
+/** The nearest pixel's value; the border repeats outwards. */
+export const pixel = ({ width, height, data }: Plane, x: number, y: number): number =>
+  data[(clamp(y + 0.5, 0, height - 1) | 0) * width + (clamp(x + 0.5, 0, width - 1) | 0)] ?? 0;
+
+/** The value between pixels. */
+export function sample(plane: Plane, x: number, y: number): number {
+  const { width, height } = plane;
+  const u = clamp(x, 0, width - 1.001);
+  const v = clamp(y, 0, height - 1.001);
+  const i = (v | 0) * width + (u | 0);
+  const across = u - (u | 0);
+  return mix(
+    mix(at(plane, i), at(plane, i + 1), across),
+    mix(at(plane, i + width), at(plane, i + width + 1), across),
+    v - (v | 0),
+  );
+}
+
+export function resize(plane: Plane, size: Size): Plane {
+  const [scaleX, scaleY] = [plane.width / size.width, plane.height / size.height];
+  return planeOf(size, (_, x, y) => sample(plane, (x + 0.5) * scaleX - 0.5, (y + 0.5) * scaleY - 0.5));
+}
+
+/** Averages blocks of `factor` by `factor` pixels. */
+export function shrink(plane: Plane, factor: number): Plane {
+  const size = { width: Math.floor(plane.width / factor), height: Math.floor(plane.height / factor) };
+  return planeOf(size, (_, x, y) => {
+    let sum = 0;
+    for (let v = y * factor; v < (y + 1) * factor; v++)
+      for (let u = x * factor; u < (x + 1) * factor; u++) sum += at(plane, v * plane.width + u);
+    return sum / factor ** 2;
+  });
+}
+
+export const slopeAt = (plane: Plane, x: number, y: number): Point => ({
+  x: (pixel(plane, x + 1, y) - pixel(plane, x - 1, y)) / 2,
+  y: (pixel(plane, x, y + 1) - pixel(plane, x, y - 1)) / 2,
+});
+
+/** About 20,000 of the values, ascending: enough for quantiles. */
+export function sortedValues(plane: Plane, where: (index: number) => boolean = () => true): Float32Array {
+  const values: number[] = [];
+  const stride = Math.ceil(plane.data.length / 20_000) | 1;
+  for (let i = 0; i < plane.data.length; i += stride) if (where(i)) values.push(at(plane, i));
+  return Float32Array.from(values).sort();
+}
+
+export const quantile = (sorted: Float32Array, share: number): number =>
+  sorted[Math.round(share * (sorted.length - 1))] ?? 0;
+
+export const mean = (plane: Plane): number =>
+  plane.data.reduce((sum, value) => sum + value, 0) / plane.data.length;

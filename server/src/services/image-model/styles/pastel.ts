@@ -1,0 +1,125 @@
+import { caption } from '../lettering/caption.ts';
+import { eachChannel, rgbOf, type Lab, type LabPlanes } from '../raster/colour.ts';
+import { paperTooth, scatter, seeded } from '../raster/noise.ts';
+import { norm, pixel, type Point } from '../raster/plane.ts';
+import { blur } from '../raster/smooth.ts';
+import { readFlow, streamline, type Flow } from '../scene/flow.ts';
+import { chalkFor, drawMark } from './chalk.ts';
+import type { Style } from './style.ts';
+
+const PAPER = '#F1E6D6';
+const MARGIN = 34;
+
+interface Layer {
+  radius: number;
+  spacing: number;
+  /** Strides each way from the stroke's middle. */
+  steps: number;
+  pressure: number;
+  flow: Flow;
+  colours: LabPlanes;
+  where?: (point: Point) => boolean;
+}
+
+const colourAt = ([l, a, b]: LabPlanes, { x, y }: Point): Lab => [
+  pixel(l, x, y),
+  pixel(a, x, y),
+  pixel(b, x, y),
+];
+
+/** Works from broad strokes with the side of the stick to fine ones with its tip, and draws the rider last. */
+export const pastel: Style = (scene, frame, lettering) => {
+  const { lab, rider, sky, width, height } = scene;
+  const scale = frame.width / width;
+  const random = seeded(4);
+  const tooth = paperTooth(frame, 1.7 * scale);
+  const paper = rgbOf(PAPER);
+  const rgb = new Uint8ClampedArray(3 * tooth.data.length);
+  for (let i = 0; i < rgb.length; i++)
+    rgb[i] = (paper[i % 3] ?? 0) + 26 * ((tooth.data[(i / 3) | 0] ?? 0) - 0.5);
+
+  const foot = lettering ? 0.135 * Math.min(width, height) : MARGIN;
+  const [swell, ripple] = [readFlow(scene.tone, 30), readFlow(scene.tone, 5)];
+  const [broad, medium] = [
+    eachChannel(lab, (plane) => blur(plane, 7)),
+    eachChannel(lab, (plane) => blur(plane, 2)),
+  ];
+  const contrast = ({ x, y }: Point): number => Math.abs(pixel(medium[0], x, y) - pixel(broad[0], x, y));
+  const layers: Layer[] = [
+    { radius: 10, spacing: 19, steps: 8, pressure: 0.8, flow: swell, colours: broad },
+    { radius: 4, spacing: 14, steps: 8, pressure: 0.78, flow: swell, colours: medium },
+    { radius: 1.3, spacing: 17, steps: 10, pressure: 0.8, flow: swell, colours: lab },
+    {
+      radius: 1.9,
+      spacing: 5,
+      steps: 3,
+      pressure: 0.9,
+      flow: ripple,
+      colours: medium,
+      where: (point) => contrast(point) > 0.05,
+    },
+    {
+      radius: 1.1,
+      spacing: 2.2,
+      steps: 2,
+      pressure: 1,
+      flow: ripple,
+      colours: lab,
+      where: ({ x, y }) => pixel(rider.focus, x, y) > 0.3 + random(),
+    },
+    {
+      radius: 0.9,
+      spacing: 1.6,
+      steps: 2,
+      pressure: 1.1,
+      flow: ripple,
+      colours: lab,
+      where: ({ x, y }) => pixel(rider.shape, x, y) > 0,
+    },
+  ];
+
+  for (const { radius, spacing, steps, pressure, flow, colours, where } of layers) {
+    for (const start of scatter(scene, spacing, random, where)) {
+      const ragged = 16 * random() + radius - 10;
+      const onSheet = ({ x, y }: Point): boolean =>
+        Math.min(x - MARGIN, y - MARGIN, width - MARGIN - x, height - foot - y) > ragged;
+      if (!onSheet(start)) continue;
+      const own = colourAt(colours, start);
+      const sameForm = (point: Point): boolean => {
+        const [l, a, b] = colourAt(colours, point);
+        return onSheet(point) && norm(l - own[0], a - own[1], b - own[2]) < 0.16;
+      };
+      // A hand never follows the flow exactly, and hatches an empty sky at a slant.
+      const slant = 0.22 * (random() - 0.5) - (pixel(sky.shape, start.x, start.y) > 25 && !where ? 0.3 : 0);
+      const path = streamline(
+        flow,
+        start,
+        steps * (0.6 + 0.6 * random()),
+        where ? 1.4 * radius : 5.5,
+        sameForm,
+      ).map(({ x, y }) => ({
+        x: scale * (x - slant * (y - start.y)),
+        y: scale * (y + slant * (x - start.x)),
+      }));
+      const [red, green, blue] = chalkFor(own, random);
+      const weight = pixel(rider.shape, start.x, start.y) > 0 ? 0.62 + 0.38 * Math.min(1, 2 * own[0]) : 1;
+      drawMark(
+        { rgb, tooth },
+        {
+          path,
+          colour: [red * weight, green * weight, blue * weight],
+          radius: radius * scale * (0.7 + 0.6 * random()),
+          pressure,
+        },
+        random,
+      );
+    }
+  }
+  const place = { x: width / 2, y: height - 0.56 * foot, size: 0.28 * foot, room: 0.8 * width };
+  return {
+    picture: { ...frame, rgb: new Uint8Array(rgb.buffer) },
+    overlay: lettering
+      ? caption(lettering, { ...place, ink: '#4B4E8A', weight: 'medium', tracking: 0.14 })
+      : '',
+  };
+};
