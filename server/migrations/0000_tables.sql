@@ -138,6 +138,7 @@ CREATE TABLE "clips" (
 	"copy_id" uuid,
 	"copy_bytes" integer,
 	"copy_received" boolean DEFAULT false NOT NULL,
+	"copy_failed" boolean DEFAULT false NOT NULL,
 	"wanted" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "price_in_range" CHECK ("clips"."price_jpy" between 300 and 10000)

@@ -8,8 +8,8 @@ export interface CameraTags {
   captureDate?: string;
   /** The container's creation time. It claims to be UTC, and may be local time, the end, or a later export. */
   containerMs?: number;
-  /** The first frame's time by satellite. */
-  gpsStartMs?: number;
+  /** Satellite times in order, each with its place in the clip. */
+  gpsTimes?: { atS: number; utcMs: number }[];
   /** The date inside an AVI or AVCHD stream, as zoneless ISO. */
   streamClock?: string;
   android?: boolean;
@@ -55,6 +55,17 @@ function fromDate(date = ''): FileTime | null {
   return instantAt(ms - Number(`${sign}1`) * (Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS), true);
 }
 
+/** The middle of the starts that the fixes imply. In a time-lapse they drift apart, and only an early fix is proof. */
+function fromGps(fixes: CameraTags['gpsTimes'] = []): FileTime | null {
+  const starts = fixes.map(({ atS, utcMs }) => utcMs - atS * 1000);
+  const [first] = starts;
+  if (first === undefined) return null;
+  const middle = [...starts].sort((a, b) => a - b)[Math.floor(starts.length / 2)] ?? first;
+  const steady =
+    starts.filter((start) => Math.abs(start - middle) < 5000).length > Math.max(1, starts.length / 2);
+  return steady ? instantAt(middle, true) : instantAt(first, fixes[0]?.atS === 0);
+}
+
 function fromPixelName(fileName: string): FileTime | null {
   const [, day, time, ms] = /(?:^|\/)PXL_(\d{8})_(\d{6})(\d{3})/i.exec(fileName) ?? [];
   return instantAt(digitsMs(day, time) + Number(ms), true);
@@ -95,7 +106,7 @@ function fromContainer({ containerMs = NaN, goProFirmware, localClock }: CameraT
 
 /** When a clip began: the first rule that applies, from proof down to guesses. */
 export const timeOf = (tags: CameraTags, fileName: string, timing: Timing): FileTime =>
-  instantAt(tags.gpsStartMs ?? NaN, true) ??
+  fromGps(tags.gpsTimes) ??
   fromDate(tags.captureDate) ??
   fromPixelName(fileName) ??
   fromAndroid(tags, fileName, timing) ??

@@ -1,9 +1,11 @@
 import type { Feature } from '../feature.ts';
+import { expireUploads } from './expire.ts';
 import { tidyClip } from './files.ts';
 import { processClip } from './process.ts';
 import { routes } from './routes.ts';
 import { clips } from './tables.ts';
 import { mountUploads } from './upload.ts';
+import { markWanted } from './wanted.ts';
 
 export * from './events.ts';
 export { masterDownload } from './master-download.ts';
@@ -18,7 +20,8 @@ const { id, spotId, recordedStart, priceJpy, state, fileName } = clips;
 export const clipsFeature: Feature = {
   routes,
   mount: mountUploads,
-  jobs: [processClip, tidyClip],
+  jobs: [processClip, tidyClip, expireUploads],
+  listeners: [markWanted],
   data: [
     {
       table: clips,

@@ -79,3 +79,16 @@ export const refuseClip = (ctx: Context, clipId: string, problem: ClipProblem): 
     if (problem === 'original_missing' && clip.originalReceived) return;
     await ctx.emit(tx, clipNeedsFilmer, await discardClip(ctx, tx, clip, problem));
   });
+
+/** Records what a job made, unless the clip was verified or removed meanwhile: then its files are cleared away. */
+export const commitWork = (
+  ctx: Context,
+  { id, copyId }: ClipRow,
+  changesFor: (current: ClipRow) => Partial<ClipRow>,
+): Promise<void> =>
+  ctx.db.transaction(async (tx) => {
+    const clip = await lockClip(tx, id);
+    const open = clip && clip.state !== 'removed' && !clip.masterKey;
+    const saved = open ? await saveClip(ctx, tx, clip, changesFor(clip)) : null;
+    if (!saved || saved.masterKey) await ctx.queue.send(tx, tidyClip, { id, copyId });
+  });

@@ -3,6 +3,7 @@ import { toWallClock } from '@surf/core/common';
 import { orNotFound } from '../../platform/refusal.ts';
 import type { Context } from '../context.ts';
 import { getSpot } from '../spots/index.ts';
+import { repackagedKey } from './files.ts';
 import type { ClipRow } from './tables.ts';
 
 /** The file is named for its spot and time, since the filmer's own file name is not the buyer's business. */
@@ -11,7 +12,9 @@ export async function masterDownload(
   clip: ClipRow & { masterKey: string },
 ): Promise<{ url: string; fileName: string; sizeBytes: number }> {
   const spot = await getSpot(ctx.db, clip.spotId);
-  const extension = path.extname(clip.fileName).toLowerCase() === '.mov' ? 'mov' : 'mp4';
+  const quickTime =
+    clip.masterKey !== repackagedKey(clip.id) && path.extname(clip.fileName).toLowerCase() === '.mov';
+  const extension = quickTime ? 'mov' : 'mp4';
   const fileName = `${`${spot.slug}-${toWallClock(clip.recordedStart, spot.timeZone)}`.replace(/[^a-z0-9]+/g, '-')}.${extension}`;
   return {
     url: await ctx.storage.signedUrl(clip.masterKey, { downloadAs: fileName }),

@@ -1,53 +1,49 @@
 import { availableParallelism } from 'node:os';
-import path from 'node:path';
-import { holdFor, videoProblem } from '@surf/core/clips';
-import type { Db } from '../../platform/database/index.ts';
-import { withScratchDir } from '../../platform/scratch.ts';
-import { makePreview, PREVIEW_FILES, probeVideo, VideoRejected } from '../../services/video/index.ts';
+import { and, count, eq, isNull, not, or } from 'drizzle-orm';
+import { onlyRow, type Db } from '../../platform/database/index.ts';
+import { THREADS_PER_PREVIEW } from '../../services/video/index.ts';
 import type { Context } from '../context.ts';
 import type { Job } from '../feature.ts';
-import { previewFolder, receivedKey, tidyClip, type Part } from './files.ts';
-import { lockClip, refuseClip, saveClip } from './lifecycle.ts';
-import type { ClipRow } from './tables.ts';
+import type { Part } from './files.ts';
+import { refuseClip } from './lifecycle.ts';
+import { ignoreCopy, previewCopy } from './previews.ts';
+import { clips, unverified, type ClipRow } from './tables.ts';
+import { verifyOriginal } from './verify.ts';
+
+const findUnverified = async (ctx: Context, clipId: string): Promise<ClipRow | undefined> =>
+  (
+    await ctx.db
+      .select()
+      .from(clips)
+      .where(and(eq(clips.id, clipId), unverified))
+  )[0];
 
 export const processClip: Job<{ clipId: string; part: Part }> = {
   name: 'clips.process',
-  concurrency: Math.max(1, Math.floor(availableParallelism() / 2)),
-  timeLimitS: 7200,
+  // Never just one, so that a long 4K clip does not keep everyone else waiting.
+  concurrency: Math.max(2, Math.floor(availableParallelism() / THREADS_PER_PREVIEW)),
+  timeLimitS: 6 * 3600,
   async run(ctx, { clipId, part }, signal) {
-    const key = receivedKey(clipId, part);
-    const folder = previewFolder(clipId, part);
-    try {
-      await ctx.storage.withFile(key, async (file) => {
-        const facts = await probeVideo(file);
-        const problem = videoProblem(facts);
-        if (problem) return refuseClip(ctx, clipId, problem);
-        await withScratchDir(async (dir) => {
-          await makePreview(file, facts, dir, signal);
-          for (const name of PREVIEW_FILES)
-            await ctx.storage.put(folder + name, { path: path.join(dir, name) });
-        });
-        await ctx.db.transaction(async (tx) => {
-          const clip = await lockClip(tx, clipId);
-          if (!clip || clip.state === 'removed' || clip.masterKey) return;
-          const { width, height, fps, durationS } = facts;
-          const keys = {
-            previewKey: `${folder}preview.mp4`,
-            thumbKey: `${folder}thumb.jpg`,
-            stripKey: `${folder}strip.jpg`,
-          };
-          const fileTime = { recordedStart: null, wallClock: null, timeTrusted: false };
-          const verified = { width, height, fps, masterKey: key, fileTime, hold: holdFor(clip, fileTime) };
-          await saveClip(ctx, tx, clip, { ...keys, durationS, ...(part === 'original' && verified) });
-          await ctx.queue.send(tx, tidyClip, { id: clipId, copyId: clip.copyId });
-        });
-      });
-    } catch (error) {
-      if (!(error instanceof VideoRejected)) throw error;
-      if (part === 'original') await refuseClip(ctx, clipId, 'unreadable');
-    }
+    // An original that overtakes its copy's job does that work too, which is far less than previewing itself.
+    const waiting = await findUnverified(ctx, clipId);
+    if (waiting) await previewCopy(ctx, waiting, signal);
+    const clip = waiting && part === 'original' && (await findUnverified(ctx, clipId));
+    if (clip) await verifyOriginal(ctx, clip, signal);
   },
+  giveUp: (ctx, { clipId, part }) =>
+    part === 'copy' ? ignoreCopy(ctx, clipId) : refuseClip(ctx, clipId, 'processing_failed'),
 };
 
-export const queueProcessing = (ctx: Context, tx: Db, clip: ClipRow, part: Part): Promise<void> =>
-  ctx.queue.send(tx, processClip, { clipId: clip.id, part });
+/** A job ranks by how many of its filmer's clips are already waiting, so one clip goes ahead of someone's 200th. */
+export async function queueProcessing(ctx: Context, tx: Db, clip: ClipRow, part: Part): Promise<void> {
+  const copyWaiting = and(eq(clips.copyReceived, true), not(clips.copyFailed), isNull(clips.previewKey));
+  const { backlog } = onlyRow(
+    await tx
+      .select({ backlog: count() })
+      .from(clips)
+      .where(
+        and(eq(clips.filmerId, clip.filmerId), unverified, or(eq(clips.originalReceived, true), copyWaiting)),
+      ),
+  );
+  await ctx.queue.send(tx, processClip, { clipId: clip.id, part }, { priority: clip.wanted ? 0 : -backlog });
+}

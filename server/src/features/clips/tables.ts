@@ -65,6 +65,7 @@ export const clips = pgTable(
     copyId: uuid(),
     copyBytes: integer(),
     copyReceived: boolean().notNull().default(false),
+    copyFailed: boolean().notNull().default(false),
     wanted: boolean().notNull().default(false),
     createdAt: instantColumn().notNull(),
   },

@@ -1,34 +1,51 @@
 import { execFile } from 'node:child_process';
 import { setPriority } from 'node:os';
 import { promisify } from 'node:util';
+import type { ClipProblem } from '@surf/core/clips';
+import { exiftoolPath } from 'exiftool-vendored';
 
 /** Camera containers only: a playlist or concat file could make ffmpeg read other files or URLs. */
 const CONTAINERS = 'mov,mp4,matroska,webm,mpegts,avi';
 
+/** A stream can change its size after the probe, so the decoder gets a ceiling of its own. */
+const MAX_DECODED_PIXELS = 8192 * 8192;
+
 /** The arguments that open someone's file. */
 export const untrustedInput = (file: string): string[] => [
   ...['-protocol_whitelist', 'file', '-format_whitelist', CONTAINERS],
-  ...['-i', `file:${file}`],
+  ...['-max_pixels', String(MAX_DECODED_PIXELS), '-i', `file:${file}`],
 ];
 
-/** The tool ran and turned the file down, as opposed to being stopped or missing. */
-export class VideoRejected extends Error {}
+/** The file is at fault, as opposed to the tool being stopped, missing or short of room. */
+export class VideoRejected extends Error {
+  readonly problem: ClipProblem;
+
+  constructor(detail: string, problem: ClipProblem = 'unreadable') {
+    super(detail);
+    this.problem = problem;
+  }
+}
 
 export interface RunOptions {
   timeLimitMs: number;
   signal?: AbortSignal;
 }
 
-/** Runs ffmpeg or ffprobe below the API's priority, and gives its standard output. */
+const MACHINE_FAULT = /No space left|quota exceeded|Input\/output error|Too many open files|No such file/;
+/** ffmpeg exits with this after a signal, and a shell with 126 or 127 when an interpreter is missing. */
+const NOT_A_VERDICT = [126, 127, 255];
+
+/** Runs a tool below the API's priority, and gives its standard output. */
 export async function runVideoTool(
-  tool: 'ffmpeg' | 'ffprobe',
+  tool: 'ffmpeg' | 'ffprobe' | 'exiftool',
   args: string[],
   options: RunOptions,
 ): Promise<Buffer> {
-  const running = promisify(execFile)(tool, ['-v', 'error', ...args], {
+  const [program, quiet] = tool === 'exiftool' ? [await exiftoolPath(), ['-q']] : [tool, ['-v', 'error']];
+  const running = promisify(execFile)(program, [...quiet, ...args], {
     encoding: 'buffer',
     maxBuffer: 256 * 1024 ** 2,
-    timeout: options.timeLimitMs,
+    timeout: Math.ceil(options.timeLimitMs),
     killSignal: 'SIGKILL',
     signal: options.signal,
   });
@@ -38,6 +55,8 @@ export async function runVideoTool(
     return (await running).stdout;
   } catch (error) {
     const { code, stderr } = error as { code?: unknown; stderr?: Buffer };
-    throw typeof code === 'number' ? new VideoRejected(String(stderr).slice(-500)) : error;
+    const detail = String(stderr).slice(-500);
+    const rejected = typeof code === 'number' && !NOT_A_VERDICT.includes(code) && !MACHINE_FAULT.test(detail);
+    throw rejected ? new VideoRejected(detail) : error;
   }
 }

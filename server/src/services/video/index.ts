@@ -1,3 +1,7 @@
+export { copyAgrees, type Video } from './compare.ts';
+export { displayFilters } from './display.ts';
 export * from './ffmpeg.ts';
+export { inspectVideo } from './inspect.ts';
 export * from './preview.ts';
-export * from './probe.ts';
+export { probeVideo, type VideoFacts } from './probe.ts';
+export { repackage } from './repackage.ts';

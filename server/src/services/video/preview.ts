@@ -1,72 +1,132 @@
+import { existsSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { STRIP_FRAMES } from '@surf/core/clips';
-import { runVideoTool, untrustedInput } from './ffmpeg.ts';
+import sharp from 'sharp';
+import { withScratchDir } from '../../platform/scratch.ts';
+import { BT709_TAGS, displayFilters, fitSize } from './display.ts';
+import { runVideoTool, untrustedInput, VideoRejected } from './ffmpeg.ts';
+import { listPackets, referencesSuffice } from './packets.ts';
 import type { VideoFacts } from './probe.ts';
 import { writeWatermark } from './watermark.ts';
 
 export const PREVIEW_FILES = ['preview.mp4', 'thumb.jpg', 'strip.jpg'] as const;
 
-const TO_SDR =
-  'zscale=t=linear:npl=100,format=gbrpf32le,zscale=p=bt709,tonemap=hable:desat=0,zscale=t=bt709:m=bt709:r=tv';
+/** More threads spend more CPU on each clip, so a worker runs more clips at once instead. */
+export const THREADS_PER_PREVIEW = 2;
 
-function fit({ width, height }: VideoFacts, shortSide: number): [number, number] {
-  const scale = Math.min(1, shortSide / Math.min(width, height));
-  const even = (length: number): number => Math.max(2, Math.floor((length * scale) / 2) * 2);
-  return [even(width), even(height)];
+const PREVIEW_SHORT_SIDE = 540;
+
+/** Together at most 38 kB a clip, so that a grid of 300 loads on a weak signal. */
+const STILLS = {
+  thumb: { shortSide: 270, maxBytes: 13_000 },
+  strip: { shortSide: 144, maxBytes: 25_000 },
+};
+
+/** Every second frame of 50 or 60 moves evenly, where picking 30 out of 50 would judder. */
+export function previewFps({ nominalFps }: Pick<VideoFacts, 'nominalFps'>): number {
+  const evenly = nominalFps / Math.ceil(nominalFps / 30.5);
+  return nominalFps > 30 && evenly < 23.9 ? 30 : Math.min(30, Math.max(1, evenly));
+}
+
+/** Decoding is most of the cost, so leave out what the preview would not show. */
+async function decoderShortcuts(file: string, facts: VideoFacts): Promise<string[]> {
+  const fps = previewFps(facts);
+  // Shrinking hides the block edges of a well-fed stream. In a starved one, errors build up between keyframes.
+  const hidesBlocks = Math.min(facts.width, facts.height) >= 2 * PREVIEW_SHORT_SIDE && facts.bitRate >= 8e6;
+  const hasSpareFrames =
+    facts.reordersFrames &&
+    !facts.interlaced &&
+    facts.fps > 1.9 * fps &&
+    referencesSuffice(await listPackets(file), fps);
+  return [
+    ...(hidesBlocks ? ['-skip_loop_filter', 'all'] : []),
+    ...(hasSpareFrames ? ['-skip_frame', 'noref'] : []),
+  ];
+}
+
+/** The chain from decoded frames to the preview's pictures, before the watermark. */
+export const previewFilters = (facts: VideoFacts): string =>
+  [
+    // A quarter of a frame keeps rounded times from falling on either side of a tie.
+    `setpts=PTS-STARTPTS+${(0.25 / Math.max(facts.nominalFps, 1)).toFixed(6)}/TB`,
+    // Frames are dropped before they are scaled.
+    `fps=${previewFps(facts)}`,
+    displayFilters(facts, ...fitSize(facts, PREVIEW_SHORT_SIDE)),
+  ].join(',');
+
+function filterGraph(facts: VideoFacts): string {
+  const toRgb = (shortSide: number): string =>
+    `scale=${fitSize(facts, shortSide).join(':')}:flags=area:in_color_matrix=bt709,format=rgb24`;
+  return [
+    `[0:V:0]${previewFilters(facts)}[small]`,
+    '[small][1]overlay,split[preview][stills]',
+    // The padding fills the strip when the last frame comes early.
+    `[stills]tpad=stop_mode=clone:stop_duration=1,fps=${STRIP_FRAMES / facts.durationS},split[a][b]`,
+    `[a]select='eq(n,${STRIP_FRAMES / 2 - 1})',${toRgb(STILLS.thumb.shortSide)}[thumb]`,
+    `[b]${toRgb(STILLS.strip.shortSide)},tile=${STRIP_FRAMES}x1[strip]`,
+  ].join(';');
+}
+
+function encoderOptions(facts: VideoFacts): string[] {
+  const bufferKbit = 900;
+  // The encoder may spend a full buffer on top of its rate, and the file must stay under 2 Mbit/s.
+  const maxKbps = Math.round(1950 - bufferKbit / Math.max(1, facts.durationS));
+  return [
+    ...['-c:v', 'libx264', '-threads', String(THREADS_PER_PREVIEW), '-preset', 'superfast', '-crf', '24'],
+    ...[
+      '-maxrate',
+      `${maxKbps}k`,
+      '-bufsize',
+      `${bufferKbit}k`,
+      '-g',
+      String(Math.ceil(2 * previewFps(facts))),
+    ],
+    ...[...BT709_TAGS, '-map_metadata', '-1', '-map_chapters', '-1', '-movflags', '+faststart'],
+  ];
+}
+
+/** The best of a few qualities that fits. */
+async function writeStill(picture: string, target: string, maxBytes: number): Promise<void> {
+  let jpeg = Buffer.alloc(0);
+  for (const quality of [72, 58, 44, 30]) {
+    jpeg = await sharp(picture).jpeg({ quality, mozjpeg: true }).toBuffer();
+    if (jpeg.length <= maxBytes) break;
+  }
+  await writeFile(target, jpeg);
 }
 
 /** Writes the watermarked, silent preview, its thumbnail and its strip into `dir`, from one decode. */
-export async function makePreview(
+export const makePreview = (
   file: string,
   facts: VideoFacts,
   dir: string,
   signal?: AbortSignal,
-): Promise<void> {
-  const size = fit(facts, 540);
-  const watermark = path.join(dir, 'watermark.png');
-  await writeWatermark(watermark, ...size);
-  const graph = [
-    `[0:V:0]fps=${Math.min(30, facts.fps)},scale=${size.join(':')},setsar=1,${facts.hdr ? TO_SDR : 'null'},format=yuv420p[small]`,
-    '[small][1]overlay,split=3[preview][a][b]',
-    `[a]trim=start=${facts.durationS * 0.4}[thumb]`,
-    `[b]fps=${STRIP_FRAMES / facts.durationS},scale=${fit(facts, 180).join(':')},tile=${STRIP_FRAMES}x1[strip]`,
-  ];
-  const still = (name: string): string[] => [
-    '-map',
-    `[${name}]`,
-    '-frames:v',
-    '1',
-    '-q:v',
-    '5',
-    path.join(dir, `${name}.jpg`),
-  ];
-  await runVideoTool(
-    'ffmpeg',
-    [
-      '-y',
-      ...untrustedInput(file),
-      '-i',
-      watermark,
-      '-filter_complex',
-      graph.join(';'),
-      ...[
-        '-map',
-        '[preview]',
-        '-c:v',
-        'libx264',
-        '-preset',
-        'veryfast',
-        '-crf',
-        '25',
-        '-maxrate',
-        '1600k',
-        '-bufsize',
-        '800k',
+): Promise<void> =>
+  withScratchDir(async (scratch) => {
+    const png = (name: string): string => path.join(scratch, `${name}.png`);
+    const [shortcuts] = await Promise.all([
+      decoderShortcuts(file, facts),
+      writeWatermark(png('watermark'), ...fitSize(facts, PREVIEW_SHORT_SIDE)),
+    ]);
+    const stills = Object.keys(STILLS).flatMap((name) => [
+      ...['-map', `[${name}]`, '-frames:v', '1', '-fps_mode', 'passthrough'],
+      ...['-threads', '1', '-compression_level', '1', '-update', '1', png(name)],
+    ]);
+    await runVideoTool(
+      'ffmpeg',
+      [
+        ...['-y', '-filter_complex_threads', '1', '-threads', String(THREADS_PER_PREVIEW), ...shortcuts],
+        ...[...untrustedInput(file), '-i', png('watermark'), '-filter_complex', filterGraph(facts)],
+        // A file may hold more than its header admits.
+        ...['-map', '[preview]', '-t', String(facts.durationS + 1), ...encoderOptions(facts)],
+        path.resolve(dir, 'preview.mp4'),
+        ...stills,
       ],
-      ...['-map_metadata', '-1', '-movflags', '+faststart', path.join(dir, 'preview.mp4')],
-      ...still('thumb'),
-      ...still('strip'),
-    ],
-    { timeLimitMs: 60_000 + facts.durationS * 10_000, signal },
-  );
-}
+      { timeLimitMs: 120_000 + facts.durationS * 20_000, signal },
+    );
+    for (const [name, { maxBytes }] of Object.entries(STILLS)) {
+      if (!existsSync(png(name))) throw new VideoRejected('Too few frames could be decoded');
+      await writeStill(png(name), path.join(dir, `${name}.jpg`), maxBytes);
+    }
+  });

@@ -1,56 +1,126 @@
 import { z } from 'zod';
 import { runVideoTool, untrustedInput, VideoRejected } from './ffmpeg.ts';
+import { listPackets, spanOf } from './packets.ts';
 
 export interface VideoFacts {
   /** As displayed, after rotation and pixel aspect. */
   width: number;
   height: number;
   durationS: number;
+  /** The average. */
   fps: number;
-  hdr: boolean;
+  /** The rate that the frames are timed by, which is higher than `fps` where their times are uneven. */
+  nominalFps: number;
+  hdr: 'hlg' | 'pq' | null;
+  matrix: 'bt601' | 'bt709' | 'bt2020';
+  interlaced: boolean;
+  /** `mp4` includes QuickTime. */
+  container: 'mp4' | 'mpegts' | 'avi' | 'matroska';
+  codec: string;
+  bitRate: number;
+  reordersFrames: boolean;
+  /** Those in a codec that ffmpeg knows. */
+  audioTracks: { index: number; codec: string }[];
+  /** GoPro's track of GPS and motion data. */
+  hasTelemetry: boolean;
 }
 
+const optionalNumber = z.coerce.number().optional().catch(undefined);
+
+const streamSchema = z.object({
+  index: z.number(),
+  codec_type: z.string().optional(),
+  codec_name: z.string().optional(),
+  codec_tag_string: z.string().optional(),
+  width: z.number().default(0),
+  height: z.number().default(0),
+  channels: z.number().default(0),
+  pix_fmt: z.string().optional(),
+  duration: optionalNumber,
+  avg_frame_rate: z.string().optional(),
+  r_frame_rate: z.string().optional(),
+  sample_aspect_ratio: z.string().optional(),
+  color_space: z.string().optional(),
+  color_transfer: z.string().default(''),
+  field_order: z.string().default(''),
+  has_b_frames: z.number().default(0),
+  disposition: z.object({ attached_pic: z.number() }).optional(),
+  side_data_list: z.array(z.object({ rotation: optionalNumber })).default([]),
+});
+type Stream = z.infer<typeof streamSchema>;
+
 const probeSchema = z.object({
-  format: z.object({ duration: z.coerce.number() }),
-  streams: z.tuple([
-    z.object({
-      width: z.number(),
-      height: z.number(),
-      avg_frame_rate: z.string(),
-      sample_aspect_ratio: z.string().default('1:1'),
-      color_transfer: z.string().optional(),
-      side_data_list: z.array(z.object({ rotation: z.number().optional() })).default([]),
-    }),
-  ]),
+  format: z.object({ format_name: z.string(), duration: optionalNumber, bit_rate: optionalNumber }),
+  streams: z.array(streamSchema),
 });
 
-function ratio(text: string): number {
+const HDR_TRANSFERS: Record<string, VideoFacts['hdr']> = { 'arib-std-b67': 'hlg', smpte2084: 'pq' };
+
+function ratio(text = ''): number | undefined {
   const [top = 0, bottom = 0] = text.split(/[:/]/).map(Number);
-  return top && bottom ? top / bottom : 1;
+  return top > 0 && bottom > 0 ? top / bottom : undefined;
+}
+
+/** Players take an untagged picture for BT.709 from 720 lines up. */
+function matrixOf({ color_space: space, width, height }: Stream): VideoFacts['matrix'] {
+  if (space?.startsWith('bt2020')) return 'bt2020';
+  if (space === 'bt709') return 'bt709';
+  return space === 'bt470bg' || space === 'smpte170m' || Math.min(width, height) < 720 ? 'bt601' : 'bt709';
+}
+
+function displaySize(stream: Stream): { width: number; height: number } {
+  const width = Math.max(1, Math.round(stream.width * (ratio(stream.sample_aspect_ratio) ?? 1)));
+  const sideways = stream.side_data_list.some(
+    ({ rotation = 0 }) => Math.abs(Math.round(rotation)) % 180 === 90,
+  );
+  return sideways ? { width: stream.height, height: width } : { width, height: stream.height };
+}
+
+/** MPEG-TS states no length, nor does Matroska that was written live. Cut off, Matroska states all that it had. */
+async function countedDuration(file: string, fps: number, statedS = 0): Promise<number> {
+  const { firstS, lastS } = spanOf(await listPackets(file));
+  if (statedS > lastS + 1.5) throw new VideoRejected('The frames end early', 'cut_off');
+  return lastS - firstS + 1 / fps;
 }
 
 export async function probeVideo(file: string): Promise<VideoFacts> {
-  const args = [
-    '-select_streams',
-    'V:0',
-    '-show_streams',
-    '-show_format',
-    '-of',
-    'json',
-    ...untrustedInput(file),
-  ];
+  const args = ['-show_streams', '-show_format', '-of', 'json', ...untrustedInput(file)];
   const probed = probeSchema.safeParse(
     JSON.parse(String(await runVideoTool('ffprobe', args, { timeLimitMs: 30_000 }))),
   );
-  if (!probed.success) throw new VideoRejected('No video track');
-  const [stream] = probed.data.streams;
-  const width = Math.round(stream.width * ratio(stream.sample_aspect_ratio));
-  const sideways = stream.side_data_list.some(({ rotation = 0 }) => Math.abs(rotation) % 180 === 90);
+  if (!probed.success) throw new VideoRejected(probed.error.message);
+  const { format, streams } = probed.data;
+  const audioTracks = streams.flatMap(({ index, codec_type, codec_name: codec, channels }) =>
+    codec_type === 'audio' && codec && channels > 0 ? { index, codec } : [],
+  );
+  const video = streams.find((stream) => stream.codec_type === 'video' && !stream.disposition?.attached_pic);
+  if (!video) throw new VideoRejected('No video track', audioTracks.length > 0 ? 'no_video' : 'unreadable');
+  if (!video.codec_name || !video.pix_fmt || !video.width || !video.height)
+    throw new VideoRejected('No picture');
+
+  const container =
+    (['mpegts', 'avi', 'matroska'] as const).find((name) => format.format_name.includes(name)) ?? 'mp4';
+  const fps = ratio(video.avg_frame_rate) ?? ratio(video.r_frame_rate) ?? 30;
+  const durationS = await {
+    matroska: () => countedDuration(file, fps, format.duration),
+    mpegts: () => countedDuration(file, fps),
+    avi: () => video.duration ?? format.duration,
+    mp4: () => video.duration ?? format.duration,
+  }[container]();
+  if (!durationS || !(durationS > 0)) throw new VideoRejected('No length');
   return {
-    width: sideways ? stream.height : width,
-    height: sideways ? width : stream.height,
-    durationS: probed.data.format.duration,
-    fps: ratio(stream.avg_frame_rate),
-    hdr: ['arib-std-b67', 'smpte2084'].includes(stream.color_transfer ?? ''),
+    ...displaySize(video),
+    durationS,
+    fps,
+    nominalFps: ratio(video.r_frame_rate) ?? fps,
+    hdr: HDR_TRANSFERS[video.color_transfer] ?? null,
+    matrix: matrixOf(video),
+    interlaced: /^[tb]{2}$/.test(video.field_order),
+    container,
+    codec: video.codec_name,
+    bitRate: format.bit_rate ?? 0,
+    reordersFrames: video.has_b_frames > 0,
+    audioTracks,
+    hasTelemetry: streams.some((stream) => stream.codec_tag_string === 'gpmd'),
   };
 }

@@ -1,0 +1,42 @@
+import { runVideoTool, untrustedInput } from './ffmpeg.ts';
+
+export interface Packet {
+  /** When it is shown, on the file's own clock. */
+  timeS: number;
+  key: boolean;
+}
+
+/** The frames that a file shows, in decode order, without decoding any. */
+export async function listPackets(file: string): Promise<Packet[]> {
+  const args = ['-select_streams', 'V:0', '-show_entries', 'packet=pts_time,flags', '-of', 'csv=p=0'];
+  const listing = await runVideoTool('ffprobe', [...args, ...untrustedInput(file)], { timeLimitMs: 120_000 });
+  // D marks frames that a trimmed file still holds but does not show.
+  return [...String(listing).matchAll(/^(-?[\d.]+),([K_])_/gm)].map(([, time, key]) => ({
+    timeS: Number(time),
+    key: key === 'K',
+  }));
+}
+
+/** The times of the first and the last frame shown. */
+export const spanOf = (packets: Packet[]): { firstS: number; lastS: number } => ({
+  firstS: packets.reduce((first, { timeS }) => Math.min(first, timeS), Infinity),
+  lastS: packets.reduce((last, { timeS }) => Math.max(last, timeS), -Infinity),
+});
+
+/**
+ * Whether the frames that others refer to would fill `fps` by themselves. Order gives them away: a frame
+ * can be spare only if it is shown before one decoded earlier, and nothing decoded next is shown before it.
+ */
+export function referencesSuffice(packets: Packet[], fps: number): boolean {
+  let latestS = -Infinity;
+  const kept = packets
+    .filter(({ timeS }, index) => {
+      latestS = Math.max(latestS, timeS);
+      return timeS === latestS || (packets[index + 1]?.timeS ?? Infinity) < timeS;
+    })
+    .map(({ timeS }) => timeS)
+    .sort((a, b) => a - b);
+  const stalls = kept.filter((timeS, index) => timeS - (kept[index - 1] ?? timeS) > 1.1 / fps);
+  // The last group of a stream is often cut short.
+  return kept.length < packets.length && stalls.length <= 1;
+}
