@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { copyFile, glob, link, mkdir, open, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { FileStore } from '@tus/file-store';
 import { MemoryLocker } from '@tus/server';
 import send from 'send';
 import type { Links } from '../../platform/signing.ts';
+import { DiskUploads } from './disk-uploads.ts';
 import { CACHE_CONTROL, type Storage } from './storage.ts';
 
 async function sync(file: string): Promise<void> {
@@ -53,7 +53,7 @@ export async function openDiskStorage(dir: string, links: Links): Promise<Storag
           `/media/${key}${downloadAs ? `?${new URLSearchParams({ name: downloadAs }).toString()}` : ''}`,
         ),
       ),
-    uploads: new FileStore({ directory: uploadsDir }),
+    uploads: new DiskUploads({ directory: uploadsDir }),
     // Nodes that share a volume need no shared lock: two writers put the same bytes at the same offsets.
     uploadLocker: new MemoryLocker(),
     keepUpload: (uploadId, key) =>
@@ -65,9 +65,8 @@ export async function openDiskStorage(dir: string, links: Links): Promise<Storag
         http.set({ 'Cache-Control': CACHE_CONTROL, 'Access-Control-Allow-Origin': '*' });
         http.status = 200;
         http.respond = false;
-        send(http.req, http.path.slice('/media'.length), { root: filesDir, cacheControl: false }).pipe(
-          http.res,
-        );
+        const options = { root: filesDir, cacheControl: false, highWaterMark: 512 * 1024 };
+        send(http.req, http.path.slice('/media'.length), options).pipe(http.res);
       });
     },
   };
