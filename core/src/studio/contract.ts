@@ -60,6 +60,14 @@ export const studioContract = {
     })
     .input(frameRequestSchema)
     .output(z.object({ url: z.string() })),
+  playback: oc
+    .route({
+      method: 'GET',
+      path: '/clips/{id}/playback',
+      summary: 'A 15-minute link that any player can play',
+    })
+    .input(byId)
+    .output(z.object({ url: z.string() })),
   save: oc
     .route({ method: 'POST', path: '/frames', summary: 'A link to PUT a JPEG to, which saves the frame' })
     .input(newFrameSchema)

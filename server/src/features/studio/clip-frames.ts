@@ -5,6 +5,7 @@ import { notFound } from '../../platform/refusal.ts';
 import { extractFrames, readTimeline } from '../../services/video/frames.ts';
 import { probeVideo } from '../../services/video/index.ts';
 import type { Context } from '../context.ts';
+import { withHeldFile } from './held-files.ts';
 import { clipTimelines } from './tables.ts';
 
 /** A clip that `getBoughtClip` gave. */
@@ -16,7 +17,7 @@ interface Master {
 async function describe(ctx: Context, clip: Master): Promise<typeof clipTimelines.$inferSelect> {
   const [known] = await ctx.db.select().from(clipTimelines).where(eq(clipTimelines.clipId, clip.id));
   if (known) return known;
-  const [facts, timeline] = await ctx.storage.withFile(clip.masterKey, (file) =>
+  const [facts, timeline] = await withHeldFile(ctx.storage, clip.masterKey, (file) =>
     Promise.all([probeVideo(file), readTimeline(file)]),
   );
   const row = { clipId: clip.id, facts, timeline };
@@ -29,6 +30,17 @@ export async function frameTimesMs(ctx: Context, clip: Master): Promise<number[]
   // Camcorder streams start at any time of their clock, while players count from the first frame.
   const originUs = framesUs[0] ?? 0;
   return framesUs.map((time) => (time - originUs) / 1000);
+}
+
+/** The master where every browser plays it as the frames look, and otherwise the preview. */
+export async function playbackLink(
+  ctx: Context,
+  clip: Master & { previewKey: string | null },
+): Promise<string> {
+  const { facts, timeline } = await describe(ctx, clip);
+  return ctx.storage.signedUrl(
+    (timeline.playsAnywhere && !facts.hdr ? null : clip.previewKey) ?? clip.masterKey,
+  );
 }
 
 /** A run of small JPEGs from `first` on, or that one frame at the source's size. */
@@ -45,7 +57,9 @@ export async function decodeFrames(
     size === 'full'
       ? ({ first, count: 1, width: facts.width, height: facts.height, quality: 'print' } as const)
       : ({ first, count: RUN_FRAMES, ...screenSize(facts), quality: 'screen' } as const);
-  return ctx.storage.withFile(clip.masterKey, (file) => extractFrames(file, facts, timeline, run, signal));
+  return withHeldFile(ctx.storage, clip.masterKey, (file) =>
+    extractFrames(file, facts, timeline, run, signal),
+  );
 }
 
 /** The frame that starts nearest to `frameMs`, cropped, as a JPEG at the source's resolution. */

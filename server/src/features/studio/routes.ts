@@ -4,7 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import { notFound } from '../../platform/refusal.ts';
 import { getBoughtClip } from '../purchases/index.ts';
 import { signedIn, type RequestContext } from '../request.ts';
-import { frameTimesMs } from './clip-frames.ts';
+import { frameTimesMs, playbackLink } from './clip-frames.ts';
 import { getFrame, listFrames } from './gallery.ts';
 import { deleteFrames } from './store-frame.ts';
 import { savedFrames } from './tables.ts';
@@ -20,6 +20,9 @@ export const routes = api.router({
     await getBoughtClip(ctx.db, userId, input.id);
     return { url: decodeLink(ctx, { ...input, userId }) };
   }),
+  playback: api.playback.handler(async ({ context: { ctx, userId }, input }) => ({
+    url: await playbackLink(ctx, await getBoughtClip(ctx.db, userId, input.id)),
+  })),
   save: api.save.handler(async ({ context: { ctx, userId }, input }) => {
     await getBoughtClip(ctx.db, userId, input.clipId);
     return { uploadUrl: uploadLink(ctx, userId, input) };

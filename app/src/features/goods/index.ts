@@ -1,0 +1,2 @@
+export { MakeGoods } from './make-goods';
+export { PrintSize } from './print-size';

@@ -1,0 +1,58 @@
+import type { Crop, Lettering } from '@surf/core/studio';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAccount } from '@/features/accounts';
+import { useStrings } from '@/platform/i18n';
+import { Button } from '@/ui/button';
+import { Row } from '@/ui/layout';
+import { space } from '@/ui/theme';
+import { saveFrame, type SaveRequest } from './saving/save-frame';
+import { SavedSheet } from './saving/saved-sheet';
+import { strings } from './strings';
+
+interface Props {
+  request: SaveRequest;
+  /** False until the screen shows the very frame that is wanted. */
+  exact: boolean;
+  crop: Crop;
+  lettering: Lettering;
+}
+
+export function Actions({ request, exact, crop, lettering }: Props): ReactNode {
+  const t = useStrings(strings);
+  const tries = useAccount().data?.artTries;
+  // The request is not passed as a variable: its images are only alive for the latest render.
+  const saving = useMutation({ mutationFn: () => saveFrame(request), gcTime: 0 });
+  const openArt = (): void => {
+    const { clipId, timesMs } = request.source;
+    const frameMs = Math.round(timesMs[request.index] ?? 0);
+    router.push(`/art?clipId=${clipId}&frameMs=${frameMs}&crop=${crop}&lettering=${lettering}`);
+  };
+  return (
+    <Row align="stretch">
+      <Button
+        kind="secondary"
+        icon={Sparkles}
+        label={t.art(tries)}
+        disabled={!exact}
+        onPress={openArt}
+        style={styles.button}
+      />
+      <Button
+        icon={Download}
+        label={t.saveFrame}
+        disabled={!exact || (lettering !== 'none' && !request.recipe.caption)}
+        busy={saving.isPending}
+        onPress={() => saving.mutate()}
+        style={styles.button}
+      />
+      {saving.data && <SavedSheet saved={saving.data} onClose={saving.reset} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.md } });

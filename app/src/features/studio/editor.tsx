@@ -1,0 +1,154 @@
+import type { BoughtClip } from '@surf/core/purchases';
+import { letteringSchema, nearestFrame } from '@surf/core/studio';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SaveOriginal } from '@/features/purchases';
+import { useSpot } from '@/features/spots';
+import { useStrings } from '@/platform/i18n';
+import { Button } from '@/ui/button';
+import { Segmented } from '@/ui/choices';
+import { Notice } from '@/ui/feedback';
+import { Column } from '@/ui/layout';
+import { uiStrings } from '@/ui/strings';
+import { Text } from '@/ui/text';
+import { space, useIsWide } from '@/ui/theme';
+import { Actions } from './actions';
+import type { FrameSource } from './frames/source';
+import { useStill } from './frames/use-still';
+import { CropPicker } from './pickers/crop-picker';
+import { LookPicker } from './pickers/look-picker';
+import type { Graphics } from './picture/graphics';
+import { Controls } from './scrubber/controls';
+import { Filmstrip } from './scrubber/filmstrip';
+import { useTransport } from './scrubber/use-transport';
+import { Stage } from './stage/stage';
+import { MAX_ZOOM, WHOLE } from './stage/viewport';
+import { strings } from './strings';
+import { useRecipe, type Editing } from './use-recipe';
+
+function LetteringPicker({ editing: { lettering, font, choose } }: { editing: Editing }): ReactNode {
+  const t = useStrings(strings);
+  const ui = useStrings(uiStrings);
+  const missing = lettering !== 'none' && !font.data;
+  return (
+    <Column gap="sm">
+      <Segmented
+        label={t.lettering}
+        options={letteringSchema.options.map((value) => ({ value, label: t.letterings[value] }))}
+        value={lettering}
+        onChange={(value) => choose({ lettering: value })}
+      />
+      {missing && font.isError ? (
+        <Notice tone="danger" text={t.noFont}>
+          <Button kind="secondary" label={ui.retry} onPress={() => void font.refetch()} />
+        </Notice>
+      ) : (
+        missing && (
+          <Text role="status" kind="small" color="muted" center>
+            {font.isPaused ? ui.offlineBody : t.loadingFont}
+          </Text>
+        )
+      )}
+    </Column>
+  );
+}
+
+interface Props {
+  clip: BoughtClip;
+  graphics: Graphics;
+  source: FrameSource;
+}
+
+export function Editor({ clip, graphics, source }: Props): ReactNode {
+  const window = useWindowDimensions();
+  const wide = useIsWide();
+  const sideBySide = wide || window.width > window.height;
+  const { frameMs } = useLocalSearchParams<{ frameMs?: string }>();
+  const spot = useSpot(clip.spotId);
+  const transport = useTransport(source.timesMs.length, nearestFrame(source.timesMs, Number(frameMs) || 0));
+  const still = useStill(graphics, source, transport.index, transport.motion);
+  const editing = useRecipe(graphics, clip, still.small?.image);
+  const [viewport, setViewport] = useState(WHOLE);
+  const { recipe, crop, lettering, choose, moveCrop } = editing;
+  const { index, motion, byPlayer } = transport;
+
+  const behind = still.small?.index !== index;
+  const showsPlayer = motion === 'playing' || (byPlayer && behind);
+  const exact = !behind && !showsPlayer;
+  const stageHeight = window.height * (recipe.crop.width > recipe.crop.height ? 0.32 : 0.42);
+
+  return (
+    <View style={[styles.grow, sideBySide && styles.sideBySide]}>
+      <View style={sideBySide && styles.grow}>
+        <View style={sideBySide ? styles.grow : { height: stageHeight }}>
+          <Stage
+            {...{ graphics, source, transport, still, recipe, showsPlayer, viewport, setViewport }}
+            onMoveCrop={moveCrop}
+          />
+        </View>
+        <Column gap="xs" style={[styles.scrubber, sideBySide && styles.flush]}>
+          <Filmstrip clip={clip} timesMs={source.timesMs} transport={transport} />
+          <Controls
+            transport={transport}
+            timesMs={source.timesMs}
+            shown={showsPlayer ? index : (still.small?.index ?? index)}
+            behind={behind}
+            zoom={viewport.zoom}
+            onZoom={(zoom) => setViewport({ ...viewport, zoom: Math.min(zoom, MAX_ZOOM) })}
+          />
+        </Column>
+      </View>
+      <View style={sideBySide ? styles.panel : styles.grow}>
+        <ScrollView contentContainerStyle={styles.pickers}>
+          <LookPicker
+            graphics={graphics}
+            frame={still.small?.image}
+            source={recipe.source}
+            crop={recipe.crop}
+            columns={wide ? 3 : 6}
+            value={editing.look}
+            onChange={(look) => choose({ look })}
+          />
+          <LetteringPicker editing={editing} />
+          <CropPicker
+            source={recipe.source}
+            value={editing.shape}
+            onChange={(shape) => {
+              choose({ shape });
+              setViewport(WHOLE);
+            }}
+            onMove={moveCrop}
+          />
+          <SaveOriginal clipId={clip.id} />
+        </ScrollView>
+        <View style={styles.actions}>
+          <Actions
+            request={{
+              graphics,
+              source,
+              index,
+              recipe,
+              spot,
+              full: still.full,
+              recordedStart: clip.recordedStart,
+            }}
+            exact={exact}
+            crop={crop}
+            lettering={lettering}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  sideBySide: { flexDirection: 'row', paddingLeft: space.lg, gap: space.sm },
+  scrubber: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  flush: { paddingHorizontal: 0, paddingBottom: space.md },
+  panel: { width: 372 },
+  pickers: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  actions: { paddingHorizontal: space.lg, paddingVertical: space.md },
+});

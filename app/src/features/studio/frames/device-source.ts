@@ -1,0 +1,90 @@
+import { screenSize, seekTimeS, type Size } from '@surf/core/studio';
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { createVideoPlayer, type VideoThumbnailOptions } from 'expo-video';
+import { CustomSource, EncodedPacketSink, Input, MP4, QTFF } from 'mediabunny';
+import { keptOriginal } from '@/platform/originals';
+import type { FrameSource } from './source';
+
+/** A phone seeks for every frame, so short runs show the first one sooner. */
+const RUN_FRAMES = 4;
+
+/** Reads the file's index only. */
+async function readTimesMs(file: File): Promise<number[]> {
+  const handle = file.open();
+  const read = (start: number, end: number): Uint8Array | Promise<Uint8Array> => {
+    handle.offset = start;
+    return handle.readBytes(end - start);
+  };
+  const input = new Input({
+    source: new CustomSource({ getSize: () => file.size, read }),
+    formats: [MP4, QTFF],
+  });
+  try {
+    const track = await input.getPrimaryVideoTrack();
+    if (!track) throw new Error('No video track');
+    const times: number[] = [];
+    for await (const packet of new EncodedPacketSink(track).packets(undefined, undefined, {
+      metadataOnly: true,
+    })) {
+      // A trimmed file still holds frames from before its start.
+      if (packet.timestamp >= 0) times.push(packet.timestamp * 1000);
+    }
+    return times.sort((a, b) => a - b);
+  } finally {
+    input.dispose();
+    handle.close();
+  }
+}
+
+async function decodeAt(
+  uri: string,
+  timesS: number[],
+  options?: VideoThumbnailOptions,
+): Promise<Uint8Array[]> {
+  const player = createVideoPlayer(null);
+  try {
+    await player.replaceAsync(uri);
+    const jpegs: Uint8Array[] = [];
+    for (const frame of await player.generateThumbnailsAsync(timesS, options)) {
+      // Skia cannot take the player's image, so it passes through a file.
+      const context = ImageManipulator.manipulate(frame);
+      const image = await context.renderAsync();
+      const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: options ? 0.85 : 1 });
+      const file = new File(saved.uri);
+      jpegs.push(await file.bytes());
+      file.delete();
+      for (const held of [frame, context, image]) held.release();
+    }
+    return jpegs;
+  } finally {
+    player.release();
+  }
+}
+
+/** Frames from the downloaded original, which need no signal. Null if there is none, or the phone cannot decode it. */
+export async function openDeviceSource(clip: Size & { id: string }): Promise<FrameSource | null> {
+  const uri = keptOriginal(clip.id);
+  if (!uri) return null;
+  const { width: maxWidth, height: maxHeight } = screenSize(clip);
+  try {
+    const times = await readTimesMs(new File(uri));
+    const small = (first: number, count: number): Promise<Uint8Array[]> =>
+      decodeAt(
+        uri,
+        times.slice(first, first + count).map((_, step) => seekTimeS(times, first + step)),
+        { maxWidth, maxHeight },
+      );
+    if ((await small(0, 1)).length === 0) return null;
+    return {
+      kind: 'device',
+      clipId: clip.id,
+      timesMs: times.map((time) => time - (times[0] ?? 0)),
+      runFrames: RUN_FRAMES,
+      run: (first) => small(first, RUN_FRAMES),
+      full: async (index) => (await decodeAt(uri, [seekTimeS(times, index)]))[0] ?? new Uint8Array(),
+    };
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,69 @@
+import type { Page } from '@surf/core/common';
+import type { BoughtClip } from '@surf/core/purchases';
+import { useQuery, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
+import { itemsOf, queries } from '@/platform/api';
+import { queryClient } from '@/platform/query-client';
+import { openDeviceSource } from './device-source';
+import { openServerSource } from './server-source';
+import type { FrameSource } from './source';
+
+/** Offline, a clip that was never opened is still known from the list of My clips. */
+export const useBoughtClip = (id: string): UseQueryResult<BoughtClip> =>
+  useQuery(
+    queries.purchases.myClip.queryOptions({
+      input: { id },
+      placeholderData: () =>
+        queryClient
+          .getQueriesData<InfiniteData<Page<BoughtClip>>>({
+            queryKey: queries.purchases.myClips.key({ type: 'infinite' }),
+          })
+          .flatMap(([, data]) => itemsOf(data))
+          .find((clip) => clip.id === id),
+    }),
+  );
+
+/** Frames never change, stay in memory only, and are dropped soon after they were last near. */
+const inMemory = {
+  staleTime: Infinity,
+  networkMode: 'offlineFirst',
+  structuralSharing: false,
+  meta: { transient: true },
+} as const;
+
+export const useFrameSource = (clip: BoughtClip): UseQueryResult<FrameSource> =>
+  useQuery({
+    ...inMemory,
+    gcTime: 0,
+    queryKey: ['frame source', clip.id],
+    queryFn: async () => (await openDeviceSource(clip)) ?? openServerSource(clip.id),
+  });
+
+/** The run of small frames that holds `index`. */
+export function useRun(source: FrameSource, index: number, wanted: boolean): UseQueryResult<Uint8Array[]> {
+  const first = index - (index % source.runFrames);
+  return useQuery({
+    ...inMemory,
+    gcTime: 30_000,
+    enabled: wanted && index >= 0 && index < source.timesMs.length,
+    queryKey: ['frame run', source.kind, source.clipId, first],
+    queryFn: ({ signal }) => source.run(first, signal),
+  });
+}
+
+export const useFullFrame = (
+  source: FrameSource,
+  index: number,
+  enabled: boolean,
+): UseQueryResult<Uint8Array> => useQuery({ ...fullFrame(source, index), enabled });
+
+export const fetchFullFrame = (source: FrameSource, index: number): Promise<Uint8Array> =>
+  queryClient.fetchQuery(fullFrame(source, index));
+
+const fullFrame = (source: FrameSource, index: number) => ({
+  ...inMemory,
+  networkMode: 'always' as const,
+  retry: false,
+  gcTime: 5000,
+  queryKey: ['full frame', source.kind, source.clipId, index],
+  queryFn: ({ signal }: { signal: AbortSignal }) => source.full(index, signal),
+});

@@ -1,0 +1,83 @@
+import type { SavedFrame } from '@surf/core/studio';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Images from 'lucide-react-native/icons/images';
+import { useEffect, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { byCursor, itemsOf, queries } from '@/platform/api';
+import { useStrings } from '@/platform/i18n';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/feedback';
+import { Screen } from '@/ui/screen';
+import { SignedImage } from '@/ui/signed-image';
+import { EmptyState, Loaded } from '@/ui/states';
+import { Tap } from '@/ui/tap';
+import { space, useIsWide } from '@/ui/theme';
+import { sendWaitingFrames, useUploads } from '../saving/uploads';
+import { strings } from '../strings';
+import { useFrameWords } from './frame-words';
+
+/** Frames hang whole, like prints on a wall, since a square cut would lose their lettering. */
+function Print({ frame, columns }: { frame: SavedFrame; columns: number }): ReactNode {
+  const { title, subtitle } = useFrameWords(frame);
+  const share = (side: number): `${number}%` => `${(side / Math.max(frame.width, frame.height)) * 100}%`;
+  return (
+    <Tap
+      aria-label={`${title}, ${subtitle}`}
+      onPress={() => router.push(`/frames/${frame.id}`)}
+      style={{ width: `${100 / columns}%`, padding: space.sm }}
+    >
+      <View style={styles.place}>
+        <SignedImage
+          url={frame.thumbUrl}
+          style={{ width: share(frame.width), height: share(frame.height) }}
+        />
+      </View>
+    </Tap>
+  );
+}
+
+export function GalleryScreen(): ReactNode {
+  const t = useStrings(strings);
+  const columns = useIsWide() ? 4 : 2;
+  const waiting = useUploads((uploads) => uploads.waiting.length);
+  const frames = useInfiniteQuery(
+    queries.studio.list.infiniteOptions({ ...byCursor, input: (cursor: string | undefined) => ({ cursor }) }),
+  );
+  useEffect(() => void sendWaitingFrames(), []);
+  return (
+    <Screen fill width="wide" title={t.gallery}>
+      {waiting > 0 && (
+        <View style={styles.notice}>
+          <Notice icon={CloudUpload} text={t.waiting(waiting)} />
+        </View>
+      )}
+      <Loaded query={frames}>
+        {(data) => (
+          <FlatList
+            key={columns}
+            numColumns={columns}
+            data={itemsOf(data)}
+            contentContainerStyle={styles.list}
+            onEndReached={() => void (frames.hasNextPage && !frames.isFetching && frames.fetchNextPage())}
+            renderItem={({ item }) => <Print frame={item} columns={columns} />}
+            ListEmptyComponent={
+              waiting > 0 ? undefined : (
+                <EmptyState icon={Images} title={t.empty} body={t.emptyBody}>
+                  <Button label={t.toClips} onPress={() => router.navigate('/clips')} />
+                </EmptyState>
+              )
+            }
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, padding: space.sm },
+  notice: { paddingHorizontal: space.lg },
+  place: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactNode } from 'react';
+import { MakeGoods, PrintSize } from '@/features/goods';
+import { useStrings } from '@/platform/i18n';
+import { useIsOnline } from '@/platform/query-client';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/feedback';
+import { Column } from '@/ui/layout';
+import { Sheet } from '@/ui/sheet';
+import { strings } from '../strings';
+import { OutcomeNotice } from './outcome-notice';
+import type { Saved } from './save-frame';
+import { useUploads } from './uploads';
+
+export function SavedSheet({ saved, onClose }: { saved: Saved; onClose: () => void }): ReactNode {
+  const t = useStrings(strings);
+  const online = useIsOnline();
+  const waiting = useUploads((uploads) => uploads.waiting.some(({ id }) => id === saved.id));
+  const openGallery = (): void => {
+    onClose();
+    router.push('/frames');
+  };
+  return (
+    <Sheet title={t.frameSaved} onClose={onClose}>
+      <OutcomeNotice outcome={saved.outcome} />
+      <PrintSize size={saved} />
+      <Column gap="sm">
+        {waiting && !online ? (
+          <Notice text={t.waiting(1)} />
+        ) : (
+          <MakeGoods frameId={saved.id} uploading={waiting} />
+        )}
+        <Button kind="secondary" icon={Images} label={t.openGallery} onPress={openGallery} />
+      </Column>
+    </Sheet>
+  );
+}

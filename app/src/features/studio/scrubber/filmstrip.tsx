@@ -1,0 +1,99 @@
+import { STRIP_FRAMES } from '@surf/core/clips';
+import type { BoughtClip } from '@surf/core/purchases';
+import { nearestFrame } from '@surf/core/studio';
+import { useRef, useState, type ReactNode } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
+import { useStrings } from '@/platform/i18n';
+import { SignedImage } from '@/ui/signed-image';
+import { overFootage, radius, themedStyles } from '@/ui/theme';
+import { ownsTouches } from '../stage/owns-touches';
+import { strings } from '../strings';
+import type { Transport } from './use-transport';
+
+const [HEIGHT, PICTURE_HEIGHT, HEAD] = [56, 46, 8];
+
+interface Props {
+  clip: BoughtClip;
+  timesMs: number[];
+  transport: Transport;
+}
+
+/** The whole clip at a glance, with a playhead to drag. */
+export function Filmstrip({ clip, timesMs, transport }: Props): ReactNode {
+  const styles = useStyles();
+  const t = useStrings(strings);
+  const [width, setWidth] = useState(0);
+  const pageLeft = useRef(0);
+  const { index, count } = transport;
+  const lastMs = Math.max(1, timesMs.at(-1) ?? 0);
+  const dragTo = ({ nativeEvent }: GestureResponderEvent): void =>
+    transport.drag(
+      nearestFrame(timesMs, ((nativeEvent.pageX - pageLeft.current - HEAD / 2) / (width - HEAD)) * lastMs),
+    );
+
+  // Each cell shows the middle of its frame, so that nothing is squeezed.
+  const cell = width / STRIP_FRAMES;
+  const frameWidth = Math.max(cell, (PICTURE_HEIGHT * clip.width) / clip.height);
+  const sheet = { width: frameWidth * STRIP_FRAMES, height: (frameWidth * clip.height) / clip.width };
+  return (
+    <View
+      accessible
+      role="slider"
+      tabIndex={0}
+      aria-label={t.position}
+      aria-valuemin={1}
+      aria-valuemax={count}
+      aria-valuenow={index + 1}
+      aria-valuetext={t.frameOf(index + 1, count)}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        transport.step(nativeEvent.actionName === 'increment' ? 1 : -1)
+      }
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      {...ownsTouches.props}
+      onResponderGrant={(event) => {
+        pageLeft.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
+        dragTo(event);
+      }}
+      onResponderMove={dragTo}
+      onResponderRelease={transport.rest}
+      onResponderTerminate={transport.rest}
+      style={[styles.track, ownsTouches.style]}
+    >
+      <View style={styles.strip}>
+        {Array.from({ length: STRIP_FRAMES }, (_, place) => (
+          <View key={place} style={styles.cell}>
+            <SignedImage
+              url={clip.stripUrl}
+              contentFit="fill"
+              style={{ ...sheet, marginLeft: (cell - frameWidth) / 2 - place * frameWidth }}
+            />
+          </View>
+        ))}
+      </View>
+      <View style={[styles.head, { left: ((timesMs[index] ?? 0) / lastMs) * (width - HEAD) }]} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  track: { height: HEIGHT, justifyContent: 'center', cursor: 'pointer' },
+  strip: {
+    height: PICTURE_HEIGHT,
+    flexDirection: 'row',
+    borderRadius: radius.sm,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  cell: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
+  head: {
+    position: 'absolute',
+    width: HEAD,
+    height: HEIGHT,
+    borderRadius: radius.round,
+    borderWidth: 1.5,
+    borderColor: colors.ground,
+    backgroundColor: overFootage.ink,
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,81 @@
+import { nearestFrame, seekTimeS } from '@surf/core/studio';
+import { useQuery } from '@tanstack/react-query';
+import { useEventListener } from 'expo';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
+import { queries } from '@/platform/api';
+import { keptOriginal } from '@/platform/originals';
+import type { FrameSource } from '../frames/source';
+import type { Transport } from '../scrubber/use-transport';
+
+/** A new seek cancels the last, so seeking at every move of a finger would show nothing. */
+const SEEK_EVERY_MS = 150;
+const RENEW_LINK_MS = 10 * 60_000;
+
+interface Props {
+  source: FrameSource;
+  transport: Transport;
+  style: ViewStyle;
+}
+
+function Video({ uri, source: { timesMs }, transport, style }: Props & { uri: string }): ReactNode {
+  const player = useVideoPlayer(uri, (created) => Object.assign(created, { muted: true }));
+  const { index, motion, byPlayer } = transport;
+  const playing = motion === 'playing';
+  const [wantedS, soughtAt] = [useRef(0), useRef(0)];
+
+  useEffect(() => {
+    wantedS.current = seekTimeS(timesMs, index);
+    if (playing || !byPlayer) return;
+    const seek = (): void => {
+      soughtAt.current = Date.now();
+      player.currentTime = wantedS.current;
+    };
+    const timer = setTimeout(seek, soughtAt.current + SEEK_EVERY_MS - Date.now());
+    return () => clearTimeout(timer);
+  }, [player, timesMs, index, playing, byPlayer, wantedS, soughtAt]);
+
+  useEffect(() => {
+    if (playing) {
+      player.currentTime = wantedS.current;
+      player.play();
+    } else player.pause();
+    player.timeUpdateEventInterval = playing ? 0.04 : 0;
+  }, [player, playing, wantedS]);
+
+  useEventListener(player, 'timeUpdate', ({ currentTime }) =>
+    transport.track(nearestFrame(timesMs, currentTime * 1000)),
+  );
+  useEventListener(player, 'playToEnd', () => playing && transport.step(Infinity));
+  useEventListener(player, 'statusChange', ({ status }) => playing && status === 'error' && transport.rest());
+
+  return (
+    <VideoView
+      player={player}
+      nativeControls={false}
+      playsInline
+      contentFit="fill"
+      surfaceType="textureView"
+      style={style}
+    />
+  );
+}
+
+/** Shows the clip while it plays or is dragged through. What is saved never comes from here. */
+export function Player(props: Props): ReactNode {
+  const { clipId, kind } = props.source;
+  const [kept] = useState(() => (kind === 'device' ? keptOriginal(clipId) : null));
+  const link = useQuery(
+    queries.studio.playback.queryOptions({
+      input: { id: clipId },
+      enabled: !kept,
+      staleTime: RENEW_LINK_MS,
+      refetchInterval: RENEW_LINK_MS,
+      gcTime: 0,
+      meta: { transient: true },
+    }),
+  );
+  const uri = kept ?? link.data?.url;
+  return uri ? <Video key={uri} uri={uri} {...props} /> : null;
+}

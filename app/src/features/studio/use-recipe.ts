@@ -1,0 +1,73 @@
+import type { BoughtClip } from '@surf/core/purchases';
+import {
+  cropRect,
+  letteringText,
+  placeCrop,
+  type Crop,
+  type CropShape,
+  type Lettering,
+  type Look,
+} from '@surf/core/studio';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import { useSpot } from '@/features/spots';
+import type { Graphics } from './picture/graphics';
+import { planCaption } from './picture/lettering';
+import { samplePicture, type Recipe } from './picture/paint';
+import { useLetteringFont } from './picture/queries';
+import type { SkImage } from './picture/skia-types';
+import { clamp } from './stage/viewport';
+
+interface Choices {
+  look: Look;
+  shape: CropShape;
+  position: number;
+  lettering: Lettering;
+}
+
+export interface Editing extends Choices {
+  crop: Crop;
+  recipe: Recipe;
+  font: UseQueryResult<unknown>;
+  choose: (changes: Partial<Choices>) => void;
+  moveCrop: (share: number) => void;
+}
+
+/** The user's choices, and the recipe that they make for `frame`. Screen and export get this same recipe. */
+export function useRecipe(graphics: Graphics, clip: BoughtClip, frame: SkImage | undefined): Editing {
+  const [choices, setChoices] = useState<Choices>({
+    look: 'as-shot',
+    shape: 'original',
+    position: 0.5,
+    lettering: 'none',
+  });
+  const { look, shape, position, lettering } = choices;
+  const { name, nameJa = null, timeZone } = useSpot(clip.spotId) ?? {};
+  const font = useLetteringFont(graphics, lettering !== 'none');
+  const crop = placeCrop(shape, position);
+
+  const source = useMemo(() => ({ width: clip.width, height: clip.height }), [clip.width, clip.height]);
+  const rect = useMemo(() => cropRect(source, crop), [source, crop]);
+  const text = useMemo(
+    () =>
+      name && timeZone ? letteringText({ name, nameJa, timeZone }, clip.recordedStart, lettering) : null,
+    [name, nameJa, timeZone, clip.recordedStart, lettering],
+  );
+  const recipe = useMemo(() => {
+    const plain = { source, crop: rect, look };
+    if (!text || !font.data || !frame) return plain;
+    return {
+      ...plain,
+      caption: planCaption(font.data, text, rect, samplePicture(graphics.Skia, frame, plain)),
+    };
+  }, [graphics, frame, source, rect, look, text, font.data]);
+
+  return {
+    ...choices,
+    crop,
+    recipe,
+    font,
+    choose: (changes) => setChoices((now) => ({ ...now, ...changes })),
+    moveCrop: (share) => setChoices((now) => ({ ...now, position: clamp(now.position + share, 0, 1) })),
+  };
+}
