@@ -11,8 +11,12 @@ export const refreshAccount = (): Promise<void> =>
 
 type Changes = Parameters<typeof api.accounts.update>[0];
 
-export const useUpdateAccount = (): UseMutationResult<Account, Error, Changes> =>
+/** `quiet` leaves a failure to the caller, with no toast. */
+export const useUpdateAccount = ({ quiet = false } = {}): UseMutationResult<Account, Error, Changes> =>
   useMutation({
     mutationFn: (changes: Changes) => api.accounts.update(changes),
     onSuccess: (account) => queryClient.setQueryData(queries.accounts.me.queryKey(), account),
+    meta: { showsOwnError: quiet },
+    // One at a time, so that an earlier answer cannot replace a later one.
+    scope: { id: 'account' },
   });

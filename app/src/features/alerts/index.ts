@@ -1,3 +1,1 @@
-import type { ReactNode } from 'react';
-
-export const SpotAlertToggle = (_props: { spotId: string }): ReactNode => null;
+export { SpotAlertToggle } from './spot-alert-toggle';

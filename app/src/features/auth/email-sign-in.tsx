@@ -51,10 +51,12 @@ type UseCode = (proof: { email: string; code: string }) => Promise<unknown>;
 
 function CodeStep({
   email,
+  action,
   onCode,
   onBack,
 }: {
   email: string;
+  action: string | undefined;
   onCode: UseCode;
   onBack: () => void;
 }): ReactNode {
@@ -68,7 +70,8 @@ function CodeStep({
   const resend = useMutation(
     queries.auth.requestCode.mutationOptions({ onSuccess: () => showToast(t.resent) }),
   );
-  const submit = (): void => void form.handleSubmit(({ code }) => verify.mutate({ email, code }))();
+  const submit = (): void =>
+    void form.handleSubmit(({ code }) => verify.isPending || verify.mutate({ email, code }))();
   return (
     <Column gap="md">
       {methods.data?.codeInTerminal && <Notice text={t.inTerminal} />}
@@ -85,7 +88,7 @@ function CodeStep({
         onChangeText={(code) => codeSchema.safeParse(code).success && submit()}
         onSubmitEditing={submit}
       />
-      <Button label={t.signIn} busy={verify.isPending} onPress={submit} />
+      <Button label={action ?? t.signIn} busy={verify.isPending} onPress={submit} />
       <Row justify="space-between" wrap>
         <Button kind="plain" label={t.resend} onPress={() => resend.mutate({ email })} />
         <Button kind="plain" label={t.otherAddress} onPress={onBack} />
@@ -96,11 +99,17 @@ function CodeStep({
 
 const signInWithCode: UseCode = async (proof) => acceptSignIn(await api.auth.verifyCode(proof));
 
-/** Asks for an address and the code sent to it. The code signs in, unless `onCode` has another use for it. */
-export function EmailSignIn({ onCode = signInWithCode }: { onCode?: UseCode }): ReactNode {
+/** Asks for an address and the code sent to it. The code signs in, unless `onCode` has another use for it, named by `action`. */
+export function EmailSignIn({
+  onCode = signInWithCode,
+  action,
+}: {
+  onCode?: UseCode;
+  action?: string;
+}): ReactNode {
   const [email, setEmail] = useState<string | null>(null);
   return email ? (
-    <CodeStep email={email} onCode={onCode} onBack={() => setEmail(null)} />
+    <CodeStep email={email} action={action} onCode={onCode} onBack={() => setEmail(null)} />
   ) : (
     <AddressStep onSent={setEmail} />
   );

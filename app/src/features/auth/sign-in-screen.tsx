@@ -1,12 +1,15 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '@/platform/i18n';
-import { Column } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Seascape } from '@/ui/seascape';
+import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
-import { space, themedStyles, useIsWide } from '@/ui/theme';
+import { space, TARGET, themedStyles, useIsWide } from '@/ui/theme';
 import { EmailSignIn } from './email-sign-in';
+import { ProviderButtons } from './provider-buttons';
 import { strings } from './strings';
 
 export function SignInScreen(): ReactNode {
@@ -36,6 +39,21 @@ export function SignInScreen(): ReactNode {
             <Text color="muted">{t.pitch}</Text>
           </Column>
           <EmailSignIn />
+          <ProviderButtons />
+          <Column align="center">
+            <Text kind="small" color="muted" center>
+              {t.agreement}
+            </Text>
+            <Row gap="lg" justify="center" wrap>
+              {(['terms', 'privacy'] as const).map((page) => (
+                <Tap key={page} role="link" onPress={() => router.push(`/legal/${page}`)} style={styles.link}>
+                  <Text kind="label" color="sea">
+                    {t[page]}
+                  </Text>
+                </Tap>
+              ))}
+            </Row>
+          </Column>
         </Column>
       </ScrollView>
     </KeyboardAvoidingView>
@@ -49,5 +67,6 @@ const useStyles = themedStyles((colors) => ({
   picture: { flex: 1, minHeight: 220 },
   cover: { position: 'absolute', inset: 0 },
   form: { padding: space.xl },
+  link: { minHeight: TARGET, justifyContent: 'center' },
   wideForm: { width: 480, padding: space.xxl },
 }));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
-
-export const ForecastChip = (_props: { spotId: string }): ReactNode => null;
-export const SpotForecast = (_props: { spotId: string }): ReactNode => null;
+export { ForecastChip } from './forecast-chip';
+export { useForecast } from './queries';
+export { SpotForecast } from './spot-forecast';
+export { WindArrow } from './wind-arrow';

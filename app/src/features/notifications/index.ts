@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
-
-export const PushRegistration = (): ReactNode => null;
-export const InboxButton = (): ReactNode => null;
+export { InboxButton } from './inbox-button';
+export { askForPush } from './push-permission';
+export { PushPrompt } from './push-prompt';
+export { PushRegistration } from './push-registration';

@@ -1,0 +1,1 @@
+export { PrintOrdersScreen as default } from '@/features/profile/print-orders-screen';

@@ -1,0 +1,1 @@
+export { SignInMethodsScreen as default } from '@/features/auth/sign-in-methods-screen';

@@ -1,0 +1,43 @@
+import { hasForecast } from '@surf/core/forecasts';
+import Bell from 'lucide-react-native/icons/bell';
+import Wind from 'lucide-react-native/icons/wind';
+import { useState, type ReactNode } from 'react';
+import { useSpot } from '@/features/spots';
+import { useLocale, useStrings } from '@/platform/i18n';
+import { Column } from '@/ui/layout';
+import { ListRow, SwitchRow } from '@/ui/list-row';
+import { AlertSheet } from './alert-sheet';
+import { describeRule } from './describe-rule';
+import { newAlert, saveAlert, useAlerts } from './queries';
+import { strings } from './strings';
+
+/** Absent for a spot with no forecast, and until the person's alerts are known, lest it overwrite one. */
+export function SpotAlertToggle({ spotId }: { spotId: string }): ReactNode {
+  const t = useStrings(strings);
+  const locale = useLocale();
+  const spot = useSpot(spotId);
+  const alerts = useAlerts().data;
+  const [editing, setEditing] = useState(false);
+  if (!spot || !hasForecast(spot) || !alerts) return null;
+  const alert = alerts.find((each) => each.spotId === spotId) ?? newAlert(spotId);
+  return (
+    <Column>
+      <SwitchRow
+        icon={Bell}
+        title={t.spotAlert}
+        detail={t.timing}
+        value={alert.enabled}
+        onChange={(enabled) => saveAlert({ ...alert, enabled })}
+      />
+      {alert.enabled && (
+        <ListRow
+          icon={Wind}
+          title={t.conditions}
+          detail={describeRule(alert, locale)}
+          onPress={() => setEditing(true)}
+        />
+      )}
+      {editing && <AlertSheet alert={alert} onClose={() => setEditing(false)} />}
+    </Column>
+  );
+}

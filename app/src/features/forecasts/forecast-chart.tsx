@@ -1,0 +1,79 @@
+import type { Forecast } from '@surf/core/forecasts';
+import { useMemo, useState, type ReactNode } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
+import { useStrings } from '@/platform/i18n';
+import { themedStyles } from '@/ui/theme';
+import { AXIS_HEIGHT, ChartDrawing, PLOT_TOP } from './chart-drawing';
+import { layOutColumns } from './chart-layout';
+import { strings } from './strings';
+
+interface Props {
+  forecast: Forecast;
+  chosen: number;
+  /** The chosen hour in words, for screen readers. */
+  description: string;
+  onChoose: (index: number) => void;
+}
+
+const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1, PageDown: -6, PageUp: 6 };
+
+/** The chart as a slider over its hours: by touch, arrow keys or a screen reader's swipe. */
+export function ForecastChart({
+  forecast: { hours, timeZone },
+  chosen,
+  description,
+  onChoose,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const t = useStrings(strings);
+  const [width, setWidth] = useState(0);
+  const columns = useMemo(() => layOutColumns(hours, timeZone, width), [hours, timeZone, width]);
+  const choose = (index: number): void => onChoose(Math.min(hours.length - 1, Math.max(0, index)));
+  const touch = ({ nativeEvent }: GestureResponderEvent): void =>
+    choose(columns.filter(({ left }) => left <= nativeEvent.locationX).length - 1);
+  const keyboard = {
+    onKeyDown: ({ nativeEvent }: { nativeEvent: { key: string } }) =>
+      choose(chosen + (KEY_STEPS[nativeEvent.key] ?? 0)),
+  };
+  return (
+    <View
+      {...keyboard}
+      accessible
+      role="slider"
+      tabIndex={0}
+      aria-label={t.chart}
+      aria-valuemin={0}
+      aria-valuemax={hours.length - 1}
+      aria-valuenow={chosen}
+      aria-valuetext={description}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        choose(chosen + (nativeEvent.actionName === 'increment' ? 1 : -1))
+      }
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={touch}
+      onResponderMove={touch}
+      style={styles.chart}
+    >
+      {width > 0 && (
+        <View aria-hidden style={styles.drawing}>
+          <ChartDrawing columns={columns} width={width} timeZone={timeZone} />
+          <View style={[styles.cursor, { left: (columns[chosen]?.x ?? 0) - 1 }]} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  chart: { minHeight: 262, userSelect: 'none' },
+  drawing: { pointerEvents: 'none' },
+  cursor: {
+    position: 'absolute',
+    top: PLOT_TOP,
+    bottom: AXIS_HEIGHT,
+    width: 2,
+    backgroundColor: colors.accent,
+  },
+}));

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStrings } from '@/platform/i18n';
+import { Badge } from '@/ui/feedback';
+import { Tap } from '@/ui/tap';
+import { Text } from '@/ui/text';
+import { radius, space, TARGET, themedStyles, useColors } from '@/ui/theme';
+import { describeHour } from './describe-hour';
+import { useForecast } from './queries';
+import { strings } from './strings';
+import { WindArrow } from './wind-arrow';
+
+/** The wind now, leading to the spot. It is absent where there is no forecast. */
+export function ForecastChip({ spotId }: { spotId: string }): ReactNode {
+  const t = useStrings(strings);
+  const styles = useStyles();
+  const { sea } = useColors();
+  const forecast = useForecast(spotId).data;
+  const hour = forecast?.hours[0];
+  if (!hour) return null;
+  const current = forecast.state !== 'out_of_date';
+  return (
+    <Tap onPress={() => router.push(`/spots/${spotId}`)} style={styles.target}>
+      <View style={styles.chip}>
+        {current && hour.windFromDeg !== null && (
+          <WindArrow fromDeg={hour.windFromDeg} size={18} color={sea} />
+        )}
+        <Text kind="label" style={styles.words}>
+          {current ? describeHour(t, hour) : t.chipOutOfDate}
+        </Text>
+        {forecast.state === 'sample' && (
+          <View>
+            <Badge label={t.sample} />
+          </View>
+        )}
+      </View>
+    </Tap>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  target: { minHeight: TARGET, maxWidth: '100%', alignSelf: 'flex-start', justifyContent: 'center' },
+  chip: {
+    minHeight: 38,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.round,
+    backgroundColor: colors.sunken,
+  },
+  words: { flexShrink: 1 },
+}));

@@ -1,0 +1,126 @@
+import type { Forecast, ForecastHour } from '@surf/core/forecasts';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { openPage } from '@/platform/browser';
+import { useFormat } from '@/platform/format';
+import { useStrings } from '@/platform/i18n';
+import { Badge, Notice, Stat } from '@/ui/feedback';
+import { Column, Row, Section } from '@/ui/layout';
+import { Loaded } from '@/ui/states';
+import { Tap } from '@/ui/tap';
+import { Text } from '@/ui/text';
+import { TARGET, useColors } from '@/ui/theme';
+import { describeHour } from './describe-hour';
+import { ForecastChart } from './forecast-chart';
+import { useForecast } from './queries';
+import { strings } from './strings';
+import { WindArrow } from './wind-arrow';
+
+const CREDIT_PAGES = {
+  'met-norway': 'https://api.met.no/doc/License',
+  'open-meteo': 'https://open-meteo.com/',
+};
+
+function Readout({ hour, when, withSea }: { hour: ForecastHour; when: string; withSea: boolean }): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const { sea } = useColors();
+  const shown = (value: number | null, unit: string, digits = 0): string =>
+    value === null ? '–' : `${format.number(Number(value.toFixed(digits)) || 0, digits)}${unit}`;
+  return (
+    <Column gap="sm">
+      <Row align="flex-end" justify="space-between" wrap>
+        <Column>
+          <Text kind="label" color="muted">
+            {when}
+          </Text>
+          <Row>
+            <Text kind="figure">
+              {Math.round(hour.windKt)}
+              <Text kind="title"> {t.kt}</Text>
+            </Text>
+            {hour.windFromDeg !== null && (
+              <>
+                <WindArrow fromDeg={hour.windFromDeg} size={30} color={sea} />
+                <Text kind="strong">{t.from(hour.windFromDeg)}</Text>
+              </>
+            )}
+          </Row>
+        </Column>
+        <Text kind="figure">{shown(hour.airC, '°')}</Text>
+      </Row>
+      {withSea && (
+        <Row justify="space-between" wrap>
+          <Stat label={t.waves} value={shown(hour.waveM, ' m', 1)} />
+          <Stat label={t.period} value={shown(hour.wavePeriodS, t.seconds)} />
+          <Stat label={t.seaLevel} value={shown(hour.seaLevelM, ' m', 1)} />
+          <Stat label={t.water} value={shown(hour.waterC, '°')} />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+function Provenance({ forecast: { state, issuedAt, origins, timeZone } }: { forecast: Forecast }): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  return (
+    <Column>
+      <Text kind="small" color="muted">
+        {state === 'sample' ? t.sampleBody : issuedAt && t.issued(format.dayAndTime(issuedAt, timeZone))}
+      </Text>
+      {origins
+        .filter((origin) => origin === 'met-norway' || origin === 'open-meteo')
+        .map((origin) => (
+          <Tap
+            key={origin}
+            role="link"
+            onPress={() => void openPage(CREDIT_PAGES[origin])}
+            style={{ minHeight: TARGET, justifyContent: 'center' }}
+          >
+            <Text kind="small" color="sea">
+              {t.credits[origin]}
+            </Text>
+          </Tap>
+        ))}
+    </Column>
+  );
+}
+
+function ForecastSection({ forecast }: { forecast: Forecast }): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const [chosenTime, setChosenTime] = useState<string>();
+  const { state, hours, origins, timeZone } = forecast;
+  const chosen = Math.max(
+    0,
+    hours.findIndex(({ time }) => time === chosenTime),
+  );
+  const hour = hours[chosen];
+  if (state === 'unavailable') return <Notice tone="muted" title={t.unavailable} text={t.unavailableBody} />;
+  if (!hour) return <Notice tone="muted" title={t.missing} text={t.missingBody} />;
+  const isNow = chosen === 0 && state !== 'out_of_date' && new Date(hour.time) <= new Date();
+  const when = isNow ? t.now : format.dayAndTime(hour.time, timeZone);
+  const badge = state === 'sample' && (
+    <View>
+      <Badge tone="warning" label={t.sample} />
+    </View>
+  );
+  return (
+    <Section title={t.forecast} action={badge}>
+      {state === 'out_of_date' && <Notice tone="warning" title={t.outOfDate} text={t.outOfDateBody} />}
+      <Readout hour={hour} when={when} withSea={origins.includes('open-meteo')} />
+      <ForecastChart
+        forecast={forecast}
+        chosen={chosen}
+        description={`${when}, ${describeHour(t, hour)}`}
+        onChoose={(index) => setChosenTime(hours[index]?.time)}
+      />
+      <Provenance forecast={forecast} />
+    </Section>
+  );
+}
+
+export function SpotForecast({ spotId }: { spotId: string }): ReactNode {
+  return <Loaded query={useForecast(spotId)}>{(forecast) => <ForecastSection forecast={forecast} />}</Loaded>;
+}
