@@ -1,3 +1,1 @@
-import type { ReactNode } from 'react';
-
-export const UploadRunner = (): ReactNode => null;
+export { UploadRunner } from './queue/upload-runner';

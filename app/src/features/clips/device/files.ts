@@ -1,0 +1,54 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { newId } from '@/platform/new-id';
+import { onSignOut } from '@/platform/store';
+
+/** A file on this device. It is plain data, so that the queue can save it. */
+export interface LocalFile {
+  uri: string;
+  name: string;
+  size: number;
+}
+
+/** The most that an upload holds in memory. */
+export const CHUNK_BYTES: number = 4 * 1024 ** 2;
+
+const keptFolder = (): Directory => new Directory(Paths.document, 'uploads');
+onSignOut(() => keptFolder().exists && keptFolder().delete());
+
+// iOS moves the app's folder at each update, so a kept file is named from inside it.
+const nativeFile = ({ uri }: LocalFile): File =>
+  uri.includes(':') ? new File(uri) : new File(keptFolder(), uri);
+
+export const fileUrl = (file: LocalFile): string => nativeFile(file).uri;
+
+export const isAvailable = (file: LocalFile): boolean => nativeFile(file).exists;
+
+/** Moves the picker's duplicate out of the cache, which the system may empty before it is sent. */
+export async function keepFile(file: LocalFile): Promise<LocalFile> {
+  const kept = { ...file, uri: `${newId()}${Paths.extname(file.uri)}` };
+  keptFolder().create({ idempotent: true });
+  await nativeFile(file).move(nativeFile(kept));
+  return kept;
+}
+
+/** Deletes the app's duplicate. The photo library's own file is never touched. */
+export function discardFile(file: LocalFile): void {
+  if (isAvailable(file)) nativeFile(file).delete();
+}
+
+/** Goes through a handle, because `File.slice()` loads the whole file. */
+export async function readRange(file: LocalFile, start: number, end: number): Promise<Uint8Array> {
+  const handle = nativeFile(file).open(FileMode.ReadOnly);
+  try {
+    handle.offset = start;
+    return await handle.readBytes(end - start);
+  } finally {
+    handle.close();
+  }
+}
+
+/** A range as a request's body. tus reads its length from `size`. */
+export async function rangeBody(file: LocalFile, start: number, end: number): Promise<{ size: number }> {
+  const bytes = await readRange(file, start, end);
+  return Object.assign(bytes, { size: bytes.length });
+}

@@ -1,0 +1,8 @@
+import { readFootage, type Footage } from '@surf/core/footage';
+import type { LocalFile } from './device/files';
+import { sourceOf } from './device/source';
+
+export { makeThumbnail } from './device/thumbnail';
+export { runQueue } from './queue/run-queue';
+
+export const inspectFile = (file: LocalFile): Promise<Footage> => readFootage(sourceOf(file), file.name);

@@ -1,0 +1,75 @@
+import { onlineManager } from '@tanstack/react-query';
+import { watchMobileData } from '../device/network';
+import { stayAwake } from '../device/stay-awake';
+import { Scheduler } from './scheduler';
+import { pollServer, refreshOutings } from './server-state';
+import { NO_PROGRESS, useProgress, useQueue } from './store';
+
+const TICK_MS = 250;
+const POLL_MS = 1500;
+/** Every so many polls ask about all clips, which catches those cancelled on another screen or device. */
+const FULL_POLL_EVERY = 10;
+/** One failure is not worth a message. */
+const FAILURES_TO_MENTION = 2;
+
+/** Runs the upload queue until the returned function is called. */
+export function runQueue(): () => void {
+  let onMobileData: boolean | null = null;
+  const wantsWifi = (): boolean => useQueue.getState().wifiOnly && onMobileData !== false;
+  const scheduler = new Scheduler(() => {
+    const [online, going] = [onlineManager.isOnline(), !useQueue.getState().paused];
+    return { create: online, encode: going, send: online && going && !wantsWifi() };
+  });
+
+  let letSleep: (() => void) | null = null;
+  function tick(): void {
+    scheduler.plan();
+    const clips = scheduler.progress();
+    const times = Object.values(clips).flatMap(({ secondsLeft }) => secondsLeft ?? []);
+    const failing = scheduler.backoff.failures >= FAILURES_TO_MENTION ? 'server' : null;
+    useProgress.setState({
+      clips,
+      secondsLeft: times.length > 0 ? Math.max(...times) : null,
+      waitingFor: !onlineManager.isOnline() ? 'signal' : wantsWifi() ? 'wifi' : failing,
+    });
+    const { paused, entries } = useQueue.getState();
+    const moving = entries.some(
+      (entry) => !entry.paused && (clips[entry.clip.id]?.activity ?? 'missing') !== 'missing',
+    );
+    if (moving && !paused && !wantsWifi()) letSleep ??= stayAwake();
+    else {
+      letSleep?.();
+      letSleep = null;
+    }
+  }
+
+  let polls = 0;
+  let polling = false;
+  function poll(): void {
+    if (polling || !onlineManager.isOnline()) return;
+    polling = true;
+    // A poll that fails is simply followed by the next.
+    void pollServer(polls++ % FULL_POLL_EVERY === 0)
+      .catch(() => {})
+      .finally(() => (polling = false));
+  }
+
+  const timers = [setInterval(tick, TICK_MS), setInterval(poll, POLL_MS)];
+  const stops = [
+    useQueue.subscribe(() => queueMicrotask(() => scheduler.plan())),
+    onlineManager.subscribe(() => scheduler.retryNow()),
+    watchMobileData((now) => {
+      onMobileData = now;
+      scheduler.plan();
+    }),
+  ];
+  tick();
+  return () => {
+    timers.forEach(clearInterval);
+    for (const stop of stops) stop();
+    scheduler.stop();
+    letSleep?.();
+    useProgress.setState(NO_PROGRESS);
+    refreshOutings();
+  };
+}

@@ -1,0 +1,65 @@
+import type { ClipProblem, NewClip } from '@surf/core/clips';
+import type { FootageVideo } from '@surf/core/footage';
+import { create } from 'zustand';
+import { accountStore } from '@/platform/store';
+import type { LocalFile } from '../device/files';
+
+/** One clip in the upload queue. */
+export interface Entry {
+  clip: NewClip;
+  file: LocalFile;
+  video: FootageVideo | null;
+  /** `new` until the server knows of the clip, and `checking` from its last byte until it is verified. */
+  stage: 'new' | 'sending' | 'checking' | 'verified' | 'failed';
+  sentBytes: number;
+  copySent?: boolean;
+  watchable?: boolean;
+  wanted?: boolean;
+  paused?: boolean;
+  /** Why it failed. A refusal that is not about the file is kept in the server's words. */
+  problem?: ClipProblem;
+  refusal?: string;
+}
+
+interface Queue {
+  entries: Entry[];
+  /** Files that were chosen along with these and will not reach the server. */
+  leftOut: number;
+  paused: boolean;
+  wifiOnly: boolean;
+}
+
+export const useQueue = accountStore<Queue>('uploads', {
+  entries: [],
+  leftOut: 0,
+  paused: false,
+  wifiOnly: false,
+});
+
+export const isUnsent = ({ stage }: Entry): boolean => stage === 'new' || stage === 'sending';
+export const isOpen = (entry: Entry): boolean => isUnsent(entry) || entry.stage === 'checking';
+
+export const findEntry = (id: string): Entry | undefined =>
+  useQueue.getState().entries.find(({ clip }) => clip.id === id);
+
+export const changeEntry = (id: string, changes: Partial<Entry>): void =>
+  useQueue.setState(({ entries }) => ({
+    entries: entries.map((entry) => (entry.clip.id === id ? { ...entry, ...changes } : entry)),
+  }));
+
+export interface ClipProgress {
+  activity: 'waiting' | 'copying' | 'sendingCopy' | 'sending' | 'retrying' | 'missing';
+  sentBytes: number;
+  secondsLeft: number | null;
+}
+
+interface Progress {
+  clips: Record<string, ClipProgress>;
+  secondsLeft: number | null;
+  waitingFor: 'signal' | 'wifi' | 'server' | null;
+}
+
+export const NO_PROGRESS: Progress = { clips: {}, secondsLeft: null, waitingFor: null };
+
+/** What changes too often to be saved. */
+export const useProgress = create<Progress>(() => NO_PROGRESS);

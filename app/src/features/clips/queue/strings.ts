@@ -1,0 +1,110 @@
+import { ORIGINAL_DUE_HOURS } from '@surf/core/clips';
+import { defineStrings } from '@/platform/i18n';
+
+const minutes = (seconds: number): number => Math.round(seconds / 60);
+
+export const strings = defineStrings({
+  en: {
+    uploading: 'Uploading',
+    verifying: 'Verifying',
+    paused: 'Paused',
+    stopped: 'Some clips did not upload',
+    waitingFor: {
+      signal: 'Waiting for a signal',
+      wifi: 'Waiting for Wi-Fi',
+      server: 'Cannot reach the server; retrying',
+    },
+    watchable: 'Watchable',
+    verified: 'Verified',
+    timeLeft: 'Time left',
+    duration: (seconds: number) =>
+      seconds < 60
+        ? `${Math.ceil(seconds)} s`
+        : minutes(seconds) < 60
+          ? `${minutes(seconds)} min`
+          : `${Math.floor(minutes(seconds) / 60)} h ${minutes(seconds) % 60} min`,
+    left: (time: string) => `${time} left`,
+    keepCard: `Keep the card until every original is verified. A clip whose original takes over ${ORIGINAL_DUE_HOURS} hours is unlisted.`,
+    pauseAll: 'Pause all',
+    resumeAll: 'Resume all',
+    cancelAll: 'Cancel the rest',
+    cancelTitle: 'Cancel the remaining uploads?',
+    cancelBody: 'Clips whose originals have not arrived are unlisted. Your own files stay as they are.',
+    showAll: (count: number) => `Show all ${count}`,
+    queue: 'Upload queue',
+    missingTitle: 'Choose the files again',
+    missingBody: (count: number) =>
+      `${count === 1 ? '1 upload is' : `${count} uploads are`} waiting. Choose the same folder or videos, and they carry on where they stopped.`,
+    sameFolder: 'Choose the same folder',
+    sameVideos: 'Choose the same videos',
+    doneTitle: 'Uploaded and verified',
+    safe: 'It is safe to erase the card.',
+    safeExcept: (count: number) =>
+      `These clips are safe to erase. ${count === 1 ? '1 other file was' : `${count} other files were`} left out, so keep what you need before you erase the card.`,
+    done: 'Done',
+    activity: {
+      waiting: 'Waiting',
+      copying: 'Making a preview',
+      sendingCopy: 'Sending the preview',
+      sending: 'Sending the original',
+      retrying: 'Trying again shortly',
+      missing: 'Needs its file',
+    },
+    wanted: 'A surfer is waiting',
+    pause: (name: string) => `Pause ${name}`,
+    resume: (name: string) => `Resume ${name}`,
+    retry: (name: string) => `Retry ${name}`,
+    cancel: (name: string) => `Cancel ${name}`,
+  },
+  ja: {
+    uploading: 'アップロード中',
+    verifying: '検証中',
+    paused: '一時停止中',
+    stopped: 'アップロードできなかったクリップがあります',
+    waitingFor: {
+      signal: '電波が戻るのを待っています',
+      wifi: 'Wi-Fi接続を待っています',
+      server: 'サーバーに再接続しています',
+    },
+    watchable: '視聴できる',
+    verified: '検証済み',
+    timeLeft: '残り時間',
+    duration: (seconds) =>
+      seconds < 60
+        ? `${Math.ceil(seconds)}秒`
+        : minutes(seconds) < 60
+          ? `${minutes(seconds)}分`
+          : `${Math.floor(minutes(seconds) / 60)}時間${minutes(seconds) % 60}分`,
+    left: (time) => `残り${time}`,
+    keepCard: `すべて検証済みになるまで、カードを消去しないでください。元の動画が${ORIGINAL_DUE_HOURS}時間以内に届かないクリップは非公開になります。`,
+    pauseAll: 'すべて一時停止',
+    resumeAll: 'すべて再開',
+    cancelAll: '残りを取り消す',
+    cancelTitle: '残りのアップロードを取り消しますか？',
+    cancelBody: '元の動画が届いていないクリップは非公開になります。お手元のファイルはそのまま残ります。',
+    showAll: (count) => `${count}本すべて表示`,
+    queue: 'アップロード状況',
+    missingTitle: 'ファイルをもう一度選んでください',
+    missingBody: (count) => `${count}本が待機中です。同じフォルダか動画を選ぶと、続きから再開します。`,
+    sameFolder: '同じフォルダを選ぶ',
+    sameVideos: '同じ動画を選ぶ',
+    doneTitle: 'アップロードと検証が完了しました',
+    safe: 'カードを消去しても大丈夫です。',
+    safeExcept: (count) =>
+      `これらのクリップは消去しても大丈夫です。ほかの${count}件はアップロードされていないため、必要なら消去の前に保存してください。`,
+    done: '完了',
+    activity: {
+      waiting: '待機中',
+      copying: 'プレビューを作成中',
+      sendingCopy: 'プレビューを送信中',
+      sending: '元の動画を送信中',
+      retrying: 'まもなく再試行します',
+      missing: 'ファイルが必要です',
+    },
+    wanted: '購入待ちの人がいます',
+    pause: (name) => `${name}を一時停止`,
+    resume: (name) => `${name}を再開`,
+    retry: (name) => `${name}を再試行`,
+    cancel: (name) => `${name}を取り消す`,
+  },
+});

@@ -1,0 +1,30 @@
+import { useEffect, type ReactNode } from 'react';
+import { useIsOnline } from '@/platform/query-client';
+import { loadEngine } from '../load-engine';
+import { isOpen, useQueue } from './store';
+
+/** Works through the upload queue on every screen, for as long as it holds anything unfinished. */
+export function UploadRunner(): ReactNode {
+  const hasWork = useQueue(({ entries }) => entries.some(isOpen));
+  // Going offline must not stop the queue, but coming back retries an engine that failed to load.
+  const online = useIsOnline();
+  useEffect(() => {
+    if (hasWork) start();
+  }, [hasWork, online]);
+  useEffect(() => (hasWork ? stop : undefined), [hasWork]);
+  return null;
+}
+
+let running: Promise<(() => void) | null> | null = null;
+
+function start(): void {
+  running ??= loadEngine().then(
+    ({ runQueue }) => runQueue(),
+    () => (running = null),
+  );
+}
+
+function stop(): void {
+  void running?.then((stopQueue) => stopQueue?.());
+  running = null;
+}

@@ -1,0 +1,112 @@
+import { instantOf } from '@surf/core/batch';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState, type ReactNode } from 'react';
+import {
+  ClockSheet,
+  PriceField,
+  TimeWarning,
+  useSurfersOut,
+  type EditableClip,
+  type OnMove,
+} from '@/features/outings';
+import { useSpot } from '@/features/spots';
+import { useFormat } from '@/platform/format';
+import { useStrings } from '@/platform/i18n';
+import { Button, IconButton } from '@/ui/button';
+import { Notice } from '@/ui/feedback';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { useIsWide } from '@/ui/theme';
+import { changeOuting, type DraftOuting } from './draft';
+import { timeQuestion } from './publish';
+import { SpotChoice } from './spot-choice';
+import { strings } from './strings';
+
+interface Props {
+  outing: DraftOuting;
+  clips: EditableClip[];
+  onMove: OnMove;
+}
+
+/** What the clips of one outing share: when, where and for how much. */
+export function OutingHeader({ outing, clips, onMove }: Props): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const wide = useIsWide();
+  const spot = useSpot(outing.spotId);
+  const [correcting, setCorrecting] = useState(false);
+  const timeZone = clips[0]?.timeZone;
+  const starts = clips.flatMap((clip) => (clip.stamp ? instantOf(clip.stamp, clip.timeZone) : []));
+  const [first, last] = [starts[0], starts.at(-1)];
+  const surfers = useSurfersOut(outing.spotId, starts);
+  const question = timeQuestion(outing);
+
+  const accept = (): void => changeOuting(outing.id, { timeAccepted: true });
+  const correct = (): void => setCorrecting(true);
+  const acceptGuess = question === 'guess' && (
+    <Button kind="secondary" label={t.timeIsRight} onPress={accept} />
+  );
+  const correctClock = <Button kind="plain" label={t.correctClock} onPress={correct} />;
+  const asking =
+    question === 'guess' && first ? (
+      <Notice
+        icon={Clock}
+        tone="warning"
+        title={t.guessTitle(format.time(first, timeZone))}
+        text={t.guessBody}
+      >
+        {acceptGuess}
+        {correctClock}
+      </Notice>
+    ) : question === 'unknown' ? (
+      <Notice icon={Clock} tone="warning" title={t.unknownTitle} text={t.unknownBody}>
+        <Button kind="secondary" label={t.setTime} onPress={correct} />
+        <Button kind="plain" label={t.later} onPress={accept} />
+      </Notice>
+    ) : (
+      starts.length < clips.length && <Notice icon={Clock} text={t.laterBody} />
+    );
+  const span =
+    first && last && [...new Set([first, last].map((time) => format.time(time, timeZone)))].join(' – ');
+  const facts = [span, t.clips(clips.length), surfers !== undefined && t.surfersOut(surfers)];
+  const Fields = wide ? Row : Column;
+
+  return (
+    <Column gap="md">
+      <Row>
+        <Column grow>
+          <Text kind="title" role="heading" aria-level={2}>
+            {first ? format.day(first, timeZone) : t.noTime}
+          </Text>
+          <Text kind="small" color="muted">
+            {facts.filter(Boolean).join(' · ')}
+          </Text>
+        </Column>
+        {!question && (
+          <IconButton
+            kind="secondary"
+            icon={Clock}
+            label={first ? t.correctClock : t.setTime}
+            onPress={correct}
+          />
+        )}
+      </Row>
+      <Fields gap="md" align={wide ? 'flex-start' : 'stretch'}>
+        <Column grow={wide}>
+          <SpotChoice spotId={outing.spotId} onChange={(spotId) => changeOuting(outing.id, { spotId })} />
+        </Column>
+        <Column grow={wide}>
+          <PriceField value={outing.price} onChange={(price) => changeOuting(outing.id, { price })} />
+        </Column>
+      </Fields>
+      {/* A time means little until the spot gives it a zone. */}
+      {spot && (
+        <TimeWarning clips={clips} spot={spot} onMove={onMove} otherwise={asking}>
+          {correctClock}
+          {question === 'guess' && <Button kind="plain" label={t.timeIsRight} onPress={accept} />}
+        </TimeWarning>
+      )}
+      {correcting && <ClockSheet clips={clips} onMove={onMove} onClose={() => setCorrecting(false)} />}
+    </Column>
+  );
+}

@@ -1,0 +1,93 @@
+import { useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { contentWidth, space, useIsWide } from '@/ui/theme';
+import { ClipTile } from './clip-tile';
+import type { EditableClip } from './editable-clip';
+
+export interface GridSection {
+  key: string;
+  header: ReactNode;
+  clips: EditableClip[];
+}
+
+export interface Selection {
+  ids: ReadonlySet<string>;
+  set: (ids: string[]) => void;
+}
+
+export function useSelection(): Selection {
+  const [ids, setIds] = useState<ReadonlySet<string>>(new Set());
+  return { ids, set: (chosen) => setIds(new Set(chosen)) };
+}
+
+type GridRow = { key: string; header: ReactNode } | { key: string; clips: (EditableClip | undefined)[] };
+
+function rowsOf({ key, header, clips }: GridSection, columns: number): GridRow[] {
+  const rows = Array.from({ length: Math.ceil(clips.length / columns) }, (_, row) => ({
+    key: `${key}/${row}`,
+    clips: Array.from({ length: columns }, (_, column) => clips[row * columns + column]),
+  }));
+  return [{ key, header }, ...rows];
+}
+
+/** Numbers the stacks in the order in which they first appear. A stack of one is no stack. */
+function riderNumbers(clips: EditableClip[]): Map<string | null, number> {
+  const stackIds = clips.flatMap(({ stackId }) => stackId ?? []);
+  const stacks = [...new Set(stackIds)].filter((id) => stackIds.indexOf(id) !== stackIds.lastIndexOf(id));
+  return new Map(stacks.map((id, index) => [id, index + 1]));
+}
+
+const TILE_WIDTH = { phone: 125, wide: 190 };
+
+/** Clips under their headers, to be selected. Only the rows near the screen exist, so only they ask for pictures. */
+export function ClipGrid({
+  sections,
+  selection,
+}: {
+  sections: GridSection[];
+  selection: Selection;
+}): ReactNode {
+  const wide = useIsWide();
+  const width = Math.min(useWindowDimensions().width, contentWidth.wide);
+  const columns = Math.max(2, Math.floor(width / (wide ? TILE_WIDTH.wide : TILE_WIDTH.phone)));
+  const riders = riderNumbers(sections.flatMap(({ clips }) => clips));
+  const toggle = (id: string): void =>
+    selection.set(
+      selection.ids.has(id) ? [...selection.ids].filter((each) => each !== id) : [...selection.ids, id],
+    );
+  return (
+    <FlatList
+      data={sections.flatMap((section) => rowsOf(section, columns))}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={6}
+      windowSize={3}
+      renderItem={({ item }) =>
+        'header' in item ? (
+          <View style={styles.header}>{item.header}</View>
+        ) : (
+          <View style={[styles.row, wide && styles.inset]}>
+            {item.clips.map((clip, column) => (
+              <View key={clip?.id ?? column} style={styles.cell}>
+                {clip && (
+                  <ClipTile
+                    clip={clip}
+                    rider={riders.get(clip.stackId)}
+                    selected={selection.ids.has(clip.id)}
+                    onPress={() => toggle(clip.id)}
+                  />
+                )}
+              </View>
+            ))}
+          </View>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  row: { flexDirection: 'row', gap: 2 },
+  inset: { paddingHorizontal: space.lg },
+  cell: { flex: 1, minWidth: 0 },
+});

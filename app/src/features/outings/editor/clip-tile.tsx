@@ -1,0 +1,90 @@
+import { instantOf } from '@surf/core/batch';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useFormat } from '@/platform/format';
+import { useStrings } from '@/platform/i18n';
+import { Badge } from '@/ui/feedback';
+import { Column, Row } from '@/ui/layout';
+import { Tap } from '@/ui/tap';
+import { Text } from '@/ui/text';
+import { overFootage, radius, space, themedStyles, useColors } from '@/ui/theme';
+import { ClipPicture } from './clip-picture';
+import type { EditableClip } from './editable-clip';
+import { strings } from './strings';
+
+interface Props {
+  clip: EditableClip;
+  /** Its stack's number, counted from 1. */
+  rider: number | undefined;
+  selected: boolean;
+  onPress: () => void;
+}
+
+export function ClipTile({ clip, rider, selected, onPress }: Props): ReactNode {
+  const t = useStrings(strings);
+  const styles = useStyles();
+  const colors = useColors();
+  const format = useFormat();
+  const time = clip.stamp ? format.time(instantOf(clip.stamp, clip.timeZone), clip.timeZone) : t.noTime;
+  const label = [clip.fileName, time, rider && t.rider(rider), clip.badge?.label, clip.caption];
+  return (
+    <Tap
+      role="checkbox"
+      aria-checked={selected}
+      aria-label={label.filter(Boolean).join(', ')}
+      onPress={onPress}
+    >
+      <ClipPicture>
+        {clip.picture}
+        <View style={[styles.cover, selected && styles.chosen]}>
+          <Row justify="space-between" align="flex-start">
+            <View style={styles.shrink}>{rider ? <Badge onFootage label={t.rider(rider)} /> : null}</View>
+            <View style={[styles.tick, selected && styles.ticked]}>
+              {selected && <Check size={14} strokeWidth={3} color={colors.onSea} />}
+            </View>
+          </Row>
+          <Row justify="space-between">
+            <Badge onFootage label={time} />
+          </Row>
+        </View>
+      </ClipPicture>
+      <Column style={styles.caption}>
+        {clip.badge && (
+          <Text kind="label" color={clip.badge.tone}>
+            {clip.badge.label}
+          </Text>
+        )}
+        <Text kind="tiny" color="muted" numberOfLines={2}>
+          {clip.caption ??
+            [clip.durationS > 0 && format.length(clip.durationS), clip.fileName].filter(Boolean).join(' · ')}
+        </Text>
+      </Column>
+    </Tap>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  cover: {
+    position: 'absolute',
+    inset: 0,
+    padding: 2,
+    borderWidth: 3,
+    borderColor: 'transparent',
+    justifyContent: 'space-between',
+  },
+  chosen: { borderColor: colors.sea, backgroundColor: `${colors.sea}33` },
+  shrink: { flexShrink: 1 },
+  tick: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    borderWidth: 1.5,
+    borderColor: overFootage.ink,
+    backgroundColor: `${overFootage.ground}40`,
+  },
+  ticked: { backgroundColor: colors.sea },
+  caption: { paddingHorizontal: space.xs, paddingTop: space.xs, paddingBottom: space.sm },
+}));

@@ -1,0 +1,16 @@
+import type { Movable } from '@surf/core/batch';
+import type { ReactNode } from 'react';
+import type { Tone } from '@/ui/feedback';
+
+/** A clip as the grid and its sheets need it, whether it is still on the device or already on the server. */
+export interface EditableClip extends Movable {
+  fileName: string;
+  timeZone: string;
+  spotId: string | null;
+  priceJpy: number | null;
+  stackId: string | null;
+  /** Fills its parent; nothing where there is no picture yet. */
+  picture: ReactNode;
+  badge?: { label: string; tone: Tone };
+  caption?: string;
+}

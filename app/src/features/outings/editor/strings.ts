@@ -1,0 +1,76 @@
+import { MAX_PRICE_JPY, MIN_PRICE_JPY } from '@surf/core/clips';
+import { formatYen } from '@surf/core/common';
+import { defineStrings } from '@/platform/i18n';
+
+const [lowest, highest] = [formatYen(MIN_PRICE_JPY), formatYen(MAX_PRICE_JPY)];
+const clips = (count: number): string => (count === 1 ? '1 clip' : `${count} clips`);
+
+export const strings = defineStrings({
+  en: {
+    noTime: 'No time',
+    rider: (number: number) => `Rider ${number}`,
+    selected: (count: number) => `${count} selected`,
+    selectAll: 'Select all',
+    deselect: 'Clear the selection',
+    sameRider: 'Same rider',
+    sameAsPrevious: 'Same rider as previous',
+    unstack: 'Unstack',
+    price: 'Price',
+    spot: 'Spot',
+    time: 'Time',
+    pricePerClip: 'Price per clip (¥)',
+    priceRange: `Enter a price from ${lowest} to ${highest}.`,
+    youKeep: (yen: string, percent: number) => `You keep ${yen} of each sale (${percent}%)`,
+    applyTo: (count: number) => `Apply to ${clips(count)}`,
+    whenWasIt: 'When was this clip filmed?',
+    nowSays: (time: string) => `Now set to ${time}`,
+    date: 'Date',
+    localTime: 'Time at the spot',
+    badTime: 'Enter a date and a time.',
+    hours: (signed: string) => `${signed} h`,
+    scope: 'Clips to move',
+    wholeOuting: 'The whole outing',
+    onlySelected: 'Only the selected',
+    keepGaps: 'The other clips move with it and keep their spacing.',
+    move: (count: number) => `Set the time of ${clips(count)}`,
+    night: 'It was dark at this spot then',
+    future: 'These times are in the future',
+    clockMayBeOff: "The camera's clock is probably off. Clips at the wrong time reach no surfer.",
+    startAt: (time: string, signed: string) => `Start at ${time} (${signed} h)`,
+  },
+  ja: {
+    noTime: '時刻なし',
+    rider: (number) => `サーファー${number}`,
+    selected: (count) => `${count}本を選択中`,
+    selectAll: 'すべて選択',
+    deselect: '選択を解除',
+    sameRider: '同じサーファー',
+    sameAsPrevious: '前のクリップと同じ人',
+    unstack: 'まとめを解除',
+    price: '価格',
+    spot: 'ポイント',
+    time: '時刻',
+    pricePerClip: '1本の価格（円）',
+    priceRange: `${lowest}〜${highest}の範囲で入力してください。`,
+    youKeep: (yen, percent) => `1本売れるごとに${yen}の収益（${percent}%）`,
+    applyTo: (count) => `${count}本に適用`,
+    whenWasIt: 'このクリップの撮影日時は？',
+    nowSays: (time) => `現在の設定：${time}`,
+    date: '日付',
+    localTime: '現地の時刻',
+    badTime: '日付と時刻を入力してください。',
+    hours: (signed) => `${signed}時間`,
+    scope: '変更するクリップ',
+    wholeOuting: 'この撮影すべて',
+    onlySelected: '選択した分だけ',
+    keepGaps: 'ほかのクリップも、間隔を保ったまま一緒にずれます。',
+    move: (count) => `${count}本の時刻を設定`,
+    night: 'このポイントでは夜の時間帯です',
+    future: '撮影日時が未来になっています',
+    clockMayBeOff: 'カメラの時計がずれているようです。時刻が違うと、サーファーにクリップが届きません。',
+    startAt: (time, signed) => `${time}開始に直す（${signed}時間）`,
+  },
+});
+
+/** `+9` or `−5.5`. */
+export const signedHours = (ms: number): string => `${ms < 0 ? '−' : '+'}${Math.abs(ms) / 3_600_000}`;

@@ -1,0 +1,52 @@
+import { instantOf, likelyShiftsMs, shiftStamp, timeWarning } from '@surf/core/batch';
+import { plusMs } from '@surf/core/common';
+import type { Spot } from '@surf/core/spots';
+import Moon from 'lucide-react-native/icons/moon';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useFormat } from '@/platform/format';
+import { useStrings } from '@/platform/i18n';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/feedback';
+import type { OnMove } from './clock-sheet';
+import type { EditableClip } from './editable-clip';
+import { signedHours, strings } from './strings';
+
+interface Props {
+  clips: EditableClip[];
+  spot: Spot | undefined;
+  onMove: OnMove;
+  /** More buttons for the warning. */
+  children?: ReactNode;
+  /** Shown when there is nothing to warn of. */
+  otherwise?: ReactNode;
+}
+
+/** Warns of times at night or in the future, and offers the usual cause's correction as one tap. */
+export function TimeWarning({ clips, spot, onMove, children, otherwise }: Props): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const starts = clips.flatMap(({ stamp, timeZone }) => (stamp ? instantOf(stamp, timeZone) : []));
+  const warning = timeWarning(starts, spot, new Date());
+  const first = clips.find(({ stamp }) => stamp);
+  if (!warning || !first?.stamp) return otherwise;
+  const { id, stamp, timeZone } = first;
+  return (
+    <Notice
+      tone="warning"
+      icon={warning === 'night' ? Moon : TriangleAlert}
+      title={t[warning]}
+      text={t.clockMayBeOff}
+    >
+      {(spot ? likelyShiftsMs(starts, spot, new Date()) : []).map((ms) => (
+        <Button
+          key={ms}
+          kind="secondary"
+          label={t.startAt(format.time(plusMs(instantOf(stamp, timeZone), ms), timeZone), signedHours(ms))}
+          onPress={() => onMove(clips, { clipId: id, wallClock: shiftStamp(stamp, ms, timeZone) })}
+        />
+      ))}
+      {children}
+    </Notice>
+  );
+}

@@ -1,0 +1,98 @@
+import type { Outing } from '@surf/core/outings';
+import { router, useFocusEffect } from 'expo-router';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import { useCallback, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSpot } from '@/features/spots';
+import { itemsOf } from '@/platform/api';
+import { useFormat } from '@/platform/format';
+import { useStrings } from '@/platform/i18n';
+import { Button } from '@/ui/button';
+import { Badge } from '@/ui/feedback';
+import { Column, Row, Section } from '@/ui/layout';
+import { SignedImage } from '@/ui/signed-image';
+import { EmptyState, Loaded } from '@/ui/states';
+import { Tap } from '@/ui/tap';
+import { Text } from '@/ui/text';
+import { radius, space } from '@/ui/theme';
+import { ClipPicture } from './editor/clip-picture';
+import { useOutings } from './queries';
+import { strings } from './strings';
+
+const countTones = { held: 'warning', removed: 'danger', pending: 'sea', withdrawn: 'muted' } as const;
+const countNames = Object.keys(countTones) as (keyof typeof countTones)[];
+
+function OutingRow({ outing }: { outing: Outing }): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const spot = useSpot(outing.spotId);
+  const facts = [
+    t.clips(outing.clipCount),
+    t.surfersMatched(outing.surfers),
+    outing.sales > 0 && t.sold(outing.sales),
+  ];
+  return (
+    <Tap role="link" onPress={() => router.push(`/outings/${outing.id}`)} style={styles.row}>
+      <Row style={styles.strip}>
+        {(outing.thumbUrls.length > 0 ? outing.thumbUrls : [null]).map((url, index) => (
+          <ClipPicture key={index} style={styles.picture}>
+            {url && <SignedImage url={url} style={StyleSheet.absoluteFill} />}
+          </ClipPicture>
+        ))}
+      </Row>
+      <Row align="flex-start">
+        <Column grow>
+          <Text kind="strong">{spot?.label}</Text>
+          <Text kind="small" color="muted">
+            {format.dayAndTime(outing.startAt, spot?.timeZone)}
+          </Text>
+          <Text kind="small" color="muted">
+            {facts.filter(Boolean).join(' · ')}
+          </Text>
+        </Column>
+        {outing.earnedJpy > 0 && <Text kind="title">{format.yen(outing.earnedJpy)}</Text>}
+      </Row>
+      <Row wrap gap="xs">
+        {countNames
+          .filter((name) => outing.counts[name] > 0)
+          .map((name) => (
+            <Badge key={name} tone={countTones[name]} label={t.counts[name](outing.counts[name])} />
+          ))}
+      </Row>
+    </Tap>
+  );
+}
+
+export function OutingList(): ReactNode {
+  const t = useStrings(strings);
+  const outings = useOutings();
+  const { refetch } = outings;
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  return (
+    <Section title={t.myUploads}>
+      <Loaded query={outings}>
+        {(data) =>
+          itemsOf(data).length === 0 ? (
+            <EmptyState icon={Clapperboard} title={t.none} body={t.noneBody} />
+          ) : (
+            itemsOf(data).map((outing) => <OutingRow key={outing.id} outing={outing} />)
+          )
+        }
+      </Loaded>
+      {outings.hasNextPage && (
+        <Button
+          kind="plain"
+          label={t.more}
+          busy={outings.isFetchingNextPage}
+          onPress={() => void outings.fetchNextPage()}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: space.sm, paddingBottom: space.sm },
+  strip: { gap: 2, borderRadius: radius.md, overflow: 'hidden' },
+  picture: { flex: 1, height: 116, aspectRatio: 'auto' },
+});

@@ -1,0 +1,97 @@
+import { instantOf } from '@surf/core/batch';
+import { clipHolds, clipProblems, startOf, type ClipHold, type ClipProblem } from '@surf/core/clips';
+import type { OutingClip } from '@surf/core/outings';
+import Clock from 'lucide-react-native/icons/clock';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useFormat } from '@/platform/format';
+import { useLocale, useStrings } from '@/platform/i18n';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/feedback';
+import type { Edit } from './queries';
+import { strings } from './strings';
+
+const NAMES_SHOWN = 3;
+
+interface Props {
+  clips: OutingClip[];
+  timeZone: string;
+  onEdit: (edit: Edit) => void;
+  onSetTime: (ids: string[]) => void;
+}
+
+/** Held clips with no time in the file are asked about apart from those that have one to offer. */
+function heldGroups(clips: OutingClip[], timeZone: string): { hold: ClipHold; held: OutingClip[] }[] {
+  const hasTime = ({ fileTime }: OutingClip): boolean => Boolean(fileTime && startOf(fileTime, timeZone));
+  return (Object.keys(clipHolds) as ClipHold[]).flatMap((hold) =>
+    [true, false].map((timed) => ({
+      hold,
+      held: clips.filter((clip) => clip.hold === hold && hasTime(clip) === timed),
+    })),
+  );
+}
+
+/** Why clips of an outing are not published, and the way forward for each cause. */
+export function OutingNotices({ clips, timeZone, onEdit, onSetTime }: Props): ReactNode {
+  const t = useStrings(strings);
+  const locale = useLocale();
+  const format = useFormat();
+
+  const holds = heldGroups(clips, timeZone).map(({ hold, held }) => {
+    const [first] = held;
+    if (!first) return null;
+    const ids = held.map(({ id }) => id);
+    const fileStart = first.fileTime && startOf(first.fileTime, timeZone);
+    return (
+      <Notice
+        key={first.id}
+        tone="warning"
+        icon={Clock}
+        title={t.waiting(held.length)}
+        text={clipHolds[hold][locale]}
+      >
+        {fileStart && (
+          <Button
+            kind="secondary"
+            label={t.useFileTime(format.dayAndTime(fileStart, timeZone))}
+            onPress={() => onEdit({ ids, time: { kind: 'useFile' } })}
+          />
+        )}
+        {hold === 'time_differs' && (
+          <Button
+            kind="plain"
+            label={t.keepTime(format.dayAndTime(instantOf(first.recordedStart, timeZone), timeZone))}
+            onPress={() => onEdit({ ids, time: { kind: 'keep' } })}
+          />
+        )}
+        <Button kind={fileStart ? 'plain' : 'secondary'} label={t.setTime} onPress={() => onSetTime(ids)} />
+      </Notice>
+    );
+  });
+
+  const failures = (Object.keys(clipProblems) as ClipProblem[]).map((problem) => {
+    const failed = clips.filter((clip) => clip.problem === problem);
+    if (failed.length === 0) return null;
+    const names = failed.slice(0, NAMES_SHOWN).map(({ fileName }) => fileName);
+    if (failed.length > NAMES_SHOWN) names.push(t.andMore(failed.length - NAMES_SHOWN));
+    return (
+      <Notice
+        key={problem}
+        tone="danger"
+        icon={TriangleAlert}
+        title={names.join(', ')}
+        text={clipProblems[problem][locale]}
+      >
+        {problem !== 'taken_down' && (
+          <Button
+            kind="plain"
+            label={t.clear}
+            onPress={() => onEdit({ ids: failed.map(({ id }) => id), cancel: true })}
+          />
+        )}
+      </Notice>
+    );
+  });
+
+  return [...holds, ...failures];
+}
