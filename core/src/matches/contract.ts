@@ -25,7 +25,7 @@ export const matchSchema = offerSchema.extend({
 });
 export type Match = z.infer<typeof matchSchema>;
 
-const day = z.iso.date().refine((date) => date >= '1990' && date < '2100', {
+export const daySchema = z.iso.date().refine((date) => date >= '1990' && date < '2100', {
   error: 'Expected a day between 1990 and 2099',
 });
 
@@ -64,6 +64,6 @@ export const matchesContract = {
     .output(z.object({ days: z.array(z.string()) })),
   spotClips: oc
     .route({ method: 'GET', path: '/spots/{id}/clips', summary: "One day's clips, in the spot's zone" })
-    .input(pageQuery.extend({ id, day }))
+    .input(pageQuery.extend({ id, day: daySchema }))
     .output(pageOf(offerSchema)),
 };

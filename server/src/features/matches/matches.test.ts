@@ -124,7 +124,7 @@ describe('the match rule', () => {
     const spotIds = [home.id, near.id, far.id];
     const isNear = (a: string, b: string) => a !== b && a !== far.id && b !== far.id;
 
-    for (const { surfed, filmed, limit } of fc.sample(layout, { seed: 7, numRuns: 6 })) {
+    for (const { surfed, filmed, limit } of await fc.sample(layout, { seed: 7, numRuns: 6 })) {
       midnight = plusMs(midnight, DAY_MS);
       const who = await server.person();
       const logged = surfed.map(([{ spot, slot }, length]) => ({

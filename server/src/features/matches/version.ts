@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { onlyRow } from '../../platform/database/index.ts';
 import { clips } from '../clips/index.ts';
 import type { Context } from '../context.ts';
+import { purchases } from '../purchases/index.ts';
 import { sessions } from '../sessions/index.ts';
 import { spots } from '../spots/index.ts';
 import { BAND_DEGREES } from './near-misses.ts';
@@ -10,7 +11,7 @@ import { isPublished, overlaps } from './rule.ts';
 const WATCHED_SESSIONS = 3;
 
 /**
- * A digest of the surfer's sessions, and of the clips in and around the latest ones.
+ * A digest of the surfer's sessions and purchases, and of the clips in and around the latest ones.
  * It may change when the lists have not, which costs only a fetch.
  */
 export async function matchesVersion({ db, clock }: Context, userId: string): Promise<string> {
@@ -19,6 +20,8 @@ export async function matchesVersion({ db, clock }: Context, userId: string): Pr
   const { rows } = await db.execute<{ version: string }>(sql`
     select md5(concat(
       (select sum(hashtext(concat(spot_id, start_at, end_at))) from ${sessions} where user_id = ${userId}),
+      ' ',
+      (select count(*) from ${purchases} where buyer_id = ${userId} and state = 'paid'),
       ' ',
       (select sum(footage.digest)
         from (

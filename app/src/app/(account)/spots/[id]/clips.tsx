@@ -1,0 +1,1 @@
+export { SpotClipsScreen as default } from '@/features/matches/spot-clips-screen';

@@ -1,0 +1,1 @@
+export { SharedOutingScreen as default } from '@/features/sharing/shared-outing-screen';

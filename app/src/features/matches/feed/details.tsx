@@ -1,0 +1,170 @@
+import { isForSale, tileVerdict, totalJpy, type Offer, type Tile, type Verdict } from '@surf/core/matches';
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { BuyButton } from '@/features/purchases';
+import { useSpot } from '@/features/spots';
+import { useFormat } from '@/platform/format';
+import { useStrings } from '@/platform/i18n';
+import { useIsSignedIn } from '@/platform/sign-in-state';
+import { Button, IconButton } from '@/ui/button';
+import { Badge, Notice } from '@/ui/feedback';
+import { useFilmerName } from '@/ui/filmer-name';
+import { Column, Row } from '@/ui/layout';
+import { SignedImage } from '@/ui/signed-image';
+import { Tap } from '@/ui/tap';
+import { Text } from '@/ui/text';
+import { radius, space, TARGET, themedStyles } from '@/ui/theme';
+import { strings } from '../strings';
+import { feedStrings } from './strings';
+
+export function StackRow({
+  tile,
+  clip,
+  onChoose,
+}: {
+  tile: Tile;
+  clip: Offer;
+  onChoose: (id: string) => void;
+}): ReactNode {
+  const styles = useStyles();
+  const t = useStrings(feedStrings);
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.stack}
+    >
+      {tile.clips.map(({ id, thumbUrl }, index) => (
+        <Tap
+          key={id}
+          role="radio"
+          aria-checked={id === clip.id}
+          aria-label={t.clipOf(index + 1, tile.clips.length)}
+          onPress={() => onChoose(id)}
+          style={[styles.member, id === clip.id && styles.chosenMember]}
+        >
+          <SignedImage url={thumbUrl} style={styles.grow} />
+        </Tap>
+      ))}
+    </ScrollView>
+  );
+}
+
+export function ClipFacts({ tile, clip }: { tile: Tile; clip: Offer }): ReactNode {
+  const styles = useStyles();
+  const t = { ...useStrings(strings), ...useStrings(feedStrings) };
+  const format = useFormat();
+  const filmer = useFilmerName()(clip.filmer);
+  const spot = useSpot(clip.spotId);
+  const verdict = tileVerdict(tile);
+  return (
+    <Column>
+      <Row>
+        <Text kind="title" numberOfLines={1} style={styles.shrink}>
+          {filmer}
+        </Text>
+        {verdict && (
+          <Column>
+            <Badge tone={verdict === 'me' ? 'good' : 'muted'} label={verdict === 'me' ? t.me : t.notMe} />
+          </Column>
+        )}
+        <Text kind="title" style={styles.price}>
+          {format.yen(clip.priceJpy)}
+        </Text>
+      </Row>
+      <Text kind="small" color="muted">
+        {[spot?.label, format.dayAndTime(clip.recordedStart, spot?.timeZone)].filter(Boolean).join(' · ')}
+      </Text>
+      <Text kind="small" color="muted">
+        {t.original(
+          `${clip.width} × ${clip.height}`,
+          format.number(clip.fps, 2),
+          format.length(clip.durationS),
+        )}
+      </Text>
+    </Column>
+  );
+}
+
+export function VerdictButtons({
+  onDecide,
+  onUndo,
+}: {
+  onDecide: (verdict: Verdict) => void;
+  onUndo: (() => void) | null;
+}): ReactNode {
+  const styles = useStyles();
+  const t = { ...useStrings(strings), ...useStrings(feedStrings) };
+  return (
+    <Row>
+      <Button
+        kind="secondary"
+        icon={X}
+        label={t.notMe}
+        onPress={() => onDecide('not_me')}
+        style={styles.verdict}
+      />
+      <IconButton icon={Undo2} label={t.undo} disabled={!onUndo} onPress={() => onUndo?.()} />
+      <Button
+        kind="secondary"
+        icon={Check}
+        label={t.me}
+        onPress={() => onDecide('me')}
+        style={styles.verdict}
+      />
+    </Row>
+  );
+}
+
+/** Buys the whole tile, or says why it cannot be bought. */
+export function BuyTile({
+  tile,
+  clip,
+  onReview,
+}: {
+  tile: Tile;
+  clip: Offer;
+  onReview: () => void;
+}): ReactNode {
+  const t = { ...useStrings(strings), ...useStrings(feedStrings) };
+  const format = useFormat();
+  const signedIn = useIsSignedIn();
+  const ready = tile.clips.filter((each) => isForSale(each) && each.buyable);
+  if (clip.own) return <Button kind="secondary" disabled label={t.own} />;
+  if (clip.owned)
+    return <Button kind="secondary" label={t.openStudio} onPress={() => router.push(`/studio/${clip.id}`)} />;
+  if (ready.length === 0) {
+    return (
+      <Notice
+        icon={Hourglass}
+        title={t.uploading}
+        text={clip.verdict === 'me' ? t.willTell : t.uploadingHint}
+      />
+    );
+  }
+  if (signedIn && tile.clips.length === 1) return <BuyButton clips={ready} />;
+  return <Button label={t.buyFor(ready.length, format.yen(totalJpy(ready)))} onPress={onReview} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  price: { marginLeft: 'auto' },
+  verdict: { flex: 1, minHeight: 56, paddingHorizontal: space.xs },
+  stack: { gap: space.xs },
+  member: {
+    width: 72,
+    height: TARGET,
+    overflow: 'hidden',
+    borderRadius: radius.sm,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  chosenMember: { borderColor: colors.ink },
+}));

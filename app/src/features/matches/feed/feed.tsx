@@ -1,0 +1,77 @@
+import { basketOf, toTiles, type Offer } from '@surf/core/matches';
+import type { QueryKey } from '@tanstack/react-query';
+import { router, useIsFocused, useNavigation } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { isRefusal } from '@/platform/errors';
+import { useStrings } from '@/platform/i18n';
+import { Button, IconButton } from '@/ui/button';
+import { EmptyState, Loaded } from '@/ui/states';
+import { ForcedScheme, overFootage, space } from '@/ui/theme';
+import { useOfferList } from '../offers';
+import { Sorter } from './sorter';
+import { useFeedSource } from './source';
+import { feedStrings } from './strings';
+
+export interface FeedProps {
+  clipId: string;
+  fetchClip: (id: string) => Promise<Offer>;
+  /** Where the clip is cached when it was opened by a link rather than from a grid. */
+  queryKey: QueryKey;
+  /** Where Close leads when there is nothing to go back to. */
+  home: string;
+}
+
+function LoneClip({ clipId, fetchClip, queryKey, onClose }: FeedProps & { onClose: () => void }): ReactNode {
+  const t = useStrings(feedStrings);
+  const list = useOfferList({
+    key: queryKey,
+    fetchPage: async () => ({ items: [await fetchClip(clipId)], nextCursor: null }),
+    keepPrevious: true,
+  });
+  const { data: clips, loadMore } = list;
+  const source = useMemo(
+    () => clips?.[0] && { order: [clips[0].id], tiles: toTiles(clips), basket: basketOf(clips), loadMore },
+    [clips, loadMore],
+  );
+  const refused = isRefusal(list.error);
+  if (source && !refused)
+    return <Sorter source={source} startKey={clipId} fetchClip={fetchClip} onClose={onClose} />;
+  const gone = (
+    <EmptyState icon={VideoOff} title={t.gone} body={t.goneBody}>
+      <Button kind="secondary" label={t.back} onPress={onClose} />
+    </EmptyState>
+  );
+  return (
+    <>
+      <IconButton icon={X} label={t.close} onPress={onClose} style={{ margin: space.xs }} />
+      {refused ? gone : <Loaded query={list}>{() => gone}</Loaded>}
+    </>
+  );
+}
+
+/** The full-screen feed: the clips of the grid that opened it, or the one clip of a link. */
+export function Feed(props: FeedProps): ReactNode {
+  const { source } = useFeedSource();
+  const [fromGrid] = useState(() => source?.order.includes(props.clipId));
+  const focused = useIsFocused();
+  const navigation = useNavigation();
+  // A swipe to the right means Me here, not back.
+  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
+  const close = (): void => (router.canGoBack() ? router.back() : router.replace(props.home));
+  return (
+    <ForcedScheme value="dark">
+      {focused && <StatusBar style="light" />}
+      <SafeAreaView role="main" style={{ flex: 1, backgroundColor: overFootage.ground }}>
+        {fromGrid && source ? (
+          <Sorter source={source} startKey={props.clipId} fetchClip={props.fetchClip} onClose={close} />
+        ) : (
+          <LoneClip {...props} onClose={close} />
+        )}
+      </SafeAreaView>
+    </ForcedScheme>
+  );
+}

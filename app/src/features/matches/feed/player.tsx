@@ -1,0 +1,120 @@
+import { MINUTE_MS } from '@surf/core/common';
+import type { Offer } from '@surf/core/matches';
+import { useEventListener } from 'expo';
+import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ActivityIndicator, Animated, StyleSheet, View } from 'react-native';
+import { isRefusal } from '@/platform/errors';
+import { useStrings } from '@/platform/i18n';
+import { Button } from '@/ui/button';
+import { SignedImage } from '@/ui/signed-image';
+import { EmptyState } from '@/ui/states';
+import { overFootage } from '@/ui/theme';
+import { bufferAhead } from './desktop';
+import { Scrubber } from './scrubber';
+import { feedStrings } from './strings';
+import type { Gestures } from './use-gestures';
+
+const SLOW_RATE = 0.25;
+
+export interface PlayerProps {
+  clip: Offer;
+  /** False for the neighbours, which load but do not play. */
+  current: boolean;
+  paused: boolean;
+  slow: boolean;
+  lens: Pick<Gestures, 'scale' | 'pan'>;
+  /** Gives the clip with fresh links. */
+  fetchClip: (id: string) => Promise<Offer>;
+}
+
+const silentLoop = (player: VideoPlayer): void =>
+  void Object.assign(player, { loop: true, muted: true, audioMixingMode: 'mixWithOthers' });
+
+function Video({
+  links,
+  onError,
+  clip,
+  current,
+  paused,
+  slow,
+  lens,
+}: PlayerProps & { links: Offer; onError: () => void }): ReactNode {
+  const player = useVideoPlayer(links.previewUrl, silentLoop);
+  const view = useRef<VideoView>(null);
+  const [ready, setReady] = useState(false);
+  useEventListener(player, 'statusChange', ({ status }) => {
+    setReady(status === 'readyToPlay');
+    if (status === 'error') onError();
+  });
+  useEffect(() => bufferAhead(view.current), []);
+  useEffect(() => void (player.playbackRate = slow ? SLOW_RATE : 1), [player, slow]);
+  useEffect(() => (current && !paused ? player.play() : player.pause()), [player, current, paused]);
+
+  const zoom = { transform: [...lens.pan.getTranslateTransform(), { scale: lens.scale }] };
+  return (
+    <>
+      <Animated.View pointerEvents="none" style={[StyleSheet.absoluteFill, current && zoom]}>
+        <SignedImage url={links.thumbUrl} contentFit="contain" style={[styles.layer, styles.clear]} />
+        <VideoView
+          ref={view}
+          player={player}
+          nativeControls={false}
+          playsInline
+          contentFit="contain"
+          // Android's default surface ignores transforms.
+          surfaceType="textureView"
+          style={styles.layer}
+        />
+      </Animated.View>
+      {current && !ready && (
+        <ActivityIndicator aria-hidden size="large" color={overFootage.ink} style={StyleSheet.absoluteFill} />
+      )}
+      {current && <Scrubber player={player} durationS={clip.durationS} />}
+    </>
+  );
+}
+
+/** A preview with no controls of the platform's, so none that downloads. A failure first tries a fresh link. */
+export function Player(props: PlayerProps): ReactNode {
+  const t = useStrings(feedStrings);
+  const [attempt, setAttempt] = useState({ number: 0, links: props.clip, at: 0 });
+  const [problem, setProblem] = useState<'failed' | 'gone' | null>(null);
+  const [renewing, setRenewing] = useState(false);
+
+  const renew = (): void => {
+    setRenewing(true);
+    void props
+      .fetchClip(props.clip.id)
+      .then((links) => {
+        setAttempt(({ number }) => ({ number: number + 1, links, at: Date.now() }));
+        setProblem(null);
+      })
+      .catch((error: unknown) => setProblem(isRefusal(error) ? 'gone' : 'failed'))
+      .finally(() => setRenewing(false));
+  };
+
+  if (!problem) {
+    const onError = (): void => (Date.now() - attempt.at > MINUTE_MS ? renew() : setProblem('failed'));
+    return <Video key={attempt.number} {...props} links={attempt.links} onError={onError} />;
+  }
+  if (!props.current) return null;
+  return (
+    <View role="alert" style={StyleSheet.absoluteFill}>
+      {problem === 'gone' ? (
+        <EmptyState icon={VideoOff} title={t.gone} body={t.goneBody} />
+      ) : (
+        <EmptyState icon={WifiOff} title={t.failed} body={t.failedBody}>
+          <Button kind="secondary" label={t.retry} busy={renewing} onPress={renew} />
+        </EmptyState>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', width: '100%', height: '100%' },
+  clear: { backgroundColor: 'transparent' },
+});

@@ -1,0 +1,198 @@
+import { isForSale, totalJpy, type Offer, type Verdict } from '@surf/core/matches';
+import { useIsFocused } from 'expo-router';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Flag from 'lucide-react-native/icons/flag';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Snail from 'lucide-react-native/icons/snail';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ReportOrBlock } from '@/features/safety';
+import { useFormat } from '@/platform/format';
+import { useStrings } from '@/platform/i18n';
+import { Button, IconButton } from '@/ui/button';
+import { Chip } from '@/ui/choices';
+import { Column, Row } from '@/ui/layout';
+import { Sheet } from '@/ui/sheet';
+import { EmptyState } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { space, useIsWide } from '@/ui/theme';
+import { BasketSheet } from '../basket';
+import { SignInFirst } from '../sign-in-first';
+import { strings } from '../strings';
+import { useDesktopInput } from './desktop';
+import { BuyTile, ClipFacts, StackRow, VerdictButtons } from './details';
+import type { FeedSource } from './source';
+import { Stage } from './stage';
+import { feedStrings } from './strings';
+import { useGestures } from './use-gestures';
+import { useSorting } from './use-sorting';
+
+const BUTTON_ZOOM = 2.5;
+
+interface Props {
+  source: FeedSource;
+  startKey: string;
+  fetchClip: (id: string) => Promise<Offer>;
+  onClose: () => void;
+}
+
+export function Sorter({ source, startKey, fetchClip, onClose }: Props): ReactNode {
+  const t = { ...useStrings(strings), ...useStrings(feedStrings) };
+  const format = useFormat();
+  const wide = useIsWide();
+  const window = useWindowDimensions();
+  const sideBySide = window.width > window.height * 1.2;
+  const sorting = useSorting(source, startKey);
+  const { tiles, index } = sorting;
+  const [memberId, setMemberId] = useState<string | null>(null);
+  const [paused, setPaused] = useState(false);
+  const [slow, setSlow] = useState(false);
+  const [sheet, setSheet] = useState<'basket' | 'tile' | 'report' | null>(null);
+  const [room, setRoom] = useState({ width: 0, height: 0 });
+  const focused = useIsFocused();
+  const tile = tiles[index];
+  const clip = tile?.clips.find(({ id }) => id === memberId) ?? tile?.cover;
+
+  const fit = clip ? Math.min(room.width / clip.width, room.height / clip.height) : 0;
+  const gestures = useGestures({
+    room,
+    picture: { width: (clip?.width ?? 0) * fit, height: (clip?.height ?? 0) * fit },
+    onTap: () => setPaused(!paused),
+    onSwipe: (swipe) =>
+      ({ right: () => decide('me'), left: () => decide('not_me'), up: () => move(1), down: () => move(-1) })[
+        swipe
+      ](),
+  });
+  function turnPage(by: 1 | -1, change: () => void): void {
+    if (index + by < 0 || index + by > tiles.length) return gestures.settle(0);
+    change();
+    setPaused(false);
+    gestures.zoomBy(0);
+    gestures.settle(by * room.height);
+  }
+  const move = (by: 1 | -1): void => turnPage(by, () => sorting.move(by));
+  const decide = (verdict: Verdict): void => turnPage(1, () => sorting.decide(verdict));
+  const toggleZoom = (): void => gestures.zoomBy(gestures.zoomed ? 0 : BUTTON_ZOOM);
+
+  const toBuy = sheet === 'tile' ? (tile?.clips.filter(isForSale) ?? []) : source.basket;
+  if (sheet && (sheet === 'report' ? !clip : toBuy.length === 0)) setSheet(null);
+  const shortcuts = {
+    arrowright: () => decide('me'),
+    arrowleft: () => decide('not_me'),
+    arrowdown: () => move(1),
+    arrowup: () => move(-1),
+    z: sorting.undo,
+    s: () => setSlow(!slow),
+    ' ': () => setPaused(!paused),
+    escape: onClose,
+  };
+  useDesktopInput(focused && !sheet ? { shortcuts, zoomBy: gestures.zoomBy } : null);
+
+  const basketLabel = `${t.basket} · ${t.clipCount(source.basket.length)} · ${format.yen(totalJpy(source.basket))}`;
+  const end = (
+    <EmptyState icon={CheckCheck} title={t.end} body={t.endBody}>
+      {source.basket.length > 0 && <Button label={basketLabel} onPress={() => setSheet('basket')} />}
+      <Button kind="secondary" label={t.back} onPress={onClose} />
+      {sorting.undo && <Button kind="plain" icon={Undo2} label={t.undo} onPress={sorting.undo} />}
+    </EmptyState>
+  );
+  return (
+    <>
+      <Row gap="xs" style={styles.header}>
+        <IconButton icon={X} label={t.close} onPress={onClose} />
+        <Text kind="strong" role="heading" aria-level={1} aria-live="polite" style={styles.grow}>
+          {tile && tiles.length > 1 ? `${index + 1} / ${tiles.length}` : t.preview}
+        </Text>
+        {tile && source.basket.length > 0 && (
+          <Chip icon={ShoppingBasket} label={basketLabel} onPress={() => setSheet('basket')} />
+        )}
+        {clip && !clip.own && <IconButton icon={Flag} label={t.report} onPress={() => setSheet('report')} />}
+      </Row>
+      <View style={[styles.grow, sideBySide && styles.row]}>
+        <Stage
+          {...{ tiles, index, clip, gestures, slow, fetchClip, end }}
+          paused={paused || !focused}
+          height={room.height}
+          onLayout={setRoom}
+        />
+        {tile && clip && (
+          <ScrollView
+            style={[styles.panel, sideBySide && styles.side]}
+            contentContainerStyle={styles.controls}
+          >
+            <Row gap="xs">
+              <IconButton
+                icon={paused ? Play : Pause}
+                label={paused ? t.play : t.pause}
+                onPress={() => setPaused(!paused)}
+              />
+              <IconButton
+                icon={Snail}
+                label={t.slow}
+                role="switch"
+                aria-checked={slow}
+                kind={slow ? 'primary' : undefined}
+                onPress={() => setSlow(!slow)}
+              />
+              <IconButton
+                icon={ZoomIn}
+                label={t.zoom}
+                role="switch"
+                aria-checked={gestures.zoomed}
+                kind={gestures.zoomed ? 'primary' : undefined}
+                onPress={toggleZoom}
+              />
+              <Column grow />
+              <IconButton
+                icon={ChevronUp}
+                label={t.previous}
+                disabled={index === 0}
+                onPress={() => move(-1)}
+              />
+              <IconButton icon={ChevronDown} label={t.next} onPress={() => move(1)} />
+            </Row>
+            {tile.clips.length > 1 && (
+              <View>
+                <StackRow tile={tile} clip={clip} onChoose={setMemberId} />
+              </View>
+            )}
+            <ClipFacts tile={tile} clip={clip} />
+            {!clip.own && <VerdictButtons onDecide={decide} onUndo={sorting.undo} />}
+            <BuyTile tile={tile} clip={clip} onReview={() => setSheet('tile')} />
+            {!sorting.undo && !clip.own && (
+              <Text kind="tiny" color="muted" center>
+                {wide ? t.keys : t.swipes}
+              </Text>
+            )}
+          </ScrollView>
+        )}
+      </View>
+      {(sheet === 'basket' || sheet === 'tile') && (
+        <BasketSheet clips={toBuy} onClose={() => setSheet(null)} />
+      )}
+      {sheet === 'report' && clip && (
+        <Sheet title={t.report} onClose={() => setSheet(null)}>
+          <SignInFirst reason={t.signInToReport}>
+            <ReportOrBlock clip={clip} onDone={() => setSheet(null)} />
+          </SignInFirst>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  row: { flexDirection: 'row' },
+  header: { minHeight: 56, paddingHorizontal: space.xs },
+  panel: { flexGrow: 0, width: '100%', maxWidth: 560, alignSelf: 'center' },
+  side: { width: 340, maxHeight: '100%' },
+  controls: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
+});

@@ -1,0 +1,104 @@
+import type { Offer, Tile } from '@surf/core/matches';
+import type { ReactNode } from 'react';
+import { Animated, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { useStrings } from '@/platform/i18n';
+import { Text } from '@/ui/text';
+import { overFootage, palettes, radius, space } from '@/ui/theme';
+import { strings } from '../strings';
+import { Player, type PlayerProps } from './player';
+import { SWIPE_DISTANCE, type Gestures } from './use-gestures';
+
+/** The pages kept loaded, counted from the current one. */
+const NEIGHBOURS = [-1, 0, 1, 2];
+
+interface Props extends Pick<PlayerProps, 'paused' | 'slow' | 'fetchClip'> {
+  tiles: Tile[];
+  index: number;
+  /** The current tile's clip on show. */
+  clip: Offer | undefined;
+  gestures: Gestures;
+  height: number;
+  onLayout: (layout: LayoutRectangle) => void;
+  /** Shown after the last tile. */
+  end: ReactNode;
+}
+
+function Stamp({ drag, side }: { drag: Animated.Value; side: 1 | -1 }): ReactNode {
+  const t = useStrings(strings);
+  const opacity = Animated.multiply(drag, side).interpolate({
+    inputRange: [12, SWIPE_DISTANCE],
+    outputRange: [0, 1],
+    extrapolate: 'clamp',
+  });
+  return (
+    <Animated.View
+      aria-hidden
+      pointerEvents="none"
+      style={[styles.stamp, side > 0 ? styles.me : styles.notMe, { opacity }]}
+    >
+      <Text kind="display" style={{ color: overFootage.ground }}>
+        {side > 0 ? t.me : t.notMe}
+      </Text>
+    </Animated.View>
+  );
+}
+
+/** The current preview between its neighbours, which wait off screen, loaded. */
+export function Stage({
+  tiles,
+  index,
+  clip,
+  gestures,
+  height,
+  onLayout,
+  end,
+  ...playback
+}: Props): ReactNode {
+  const { drag } = gestures;
+  return (
+    <View
+      testID="feed-stage"
+      {...gestures.handlers}
+      onLayout={({ nativeEvent }) => onLayout(nativeEvent.layout)}
+      style={styles.stage}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, { transform: drag.getTranslateTransform() }]}>
+        {NEIGHBOURS.map((step) => {
+          const shown = step === 0 ? clip : tiles[index + step]?.cover;
+          return (
+            shown && (
+              <View
+                key={shown.id}
+                testID={step === 0 ? 'current-preview' : undefined}
+                aria-hidden={step !== 0}
+                style={[styles.page, { top: step * (height || 9999) }]}
+              >
+                <Player clip={shown} current={step === 0} lens={gestures} {...playback} />
+              </View>
+            )
+          );
+        })}
+        {!clip && end}
+      </Animated.View>
+      {clip && <Stamp drag={drag.x} side={1} />}
+      {clip && <Stamp drag={drag.x} side={-1} />}
+    </View>
+  );
+}
+
+/** Keeps a browser from scrolling or zooming the page itself. */
+const ownsTouches: object = { touchAction: 'none', userSelect: 'none' };
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, minHeight: 160, overflow: 'hidden', ...ownsTouches },
+  page: { position: 'absolute', width: '100%', height: '100%', overflow: 'hidden' },
+  stamp: {
+    position: 'absolute',
+    top: space.xl,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderRadius: radius.md,
+  },
+  me: { left: space.xl, backgroundColor: palettes.dark.accent, transform: [{ rotate: '-6deg' }] },
+  notMe: { right: space.xl, backgroundColor: palettes.dark.muted, transform: [{ rotate: '6deg' }] },
+});

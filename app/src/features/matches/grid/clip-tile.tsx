@@ -1,0 +1,181 @@
+import { tileVerdict, totalJpy, type Offer, type Tile } from '@surf/core/matches';
+import { LinearGradient } from 'expo-linear-gradient';
+import Check from 'lucide-react-native/icons/check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Layers from 'lucide-react-native/icons/layers';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { memo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '@/platform/format';
+import { useStrings } from '@/platform/i18n';
+import { useFilmerName } from '@/ui/filmer-name';
+import { Tap } from '@/ui/tap';
+import { Text } from '@/ui/text';
+import { overFootage, palettes, radius, space, TARGET, themedStyles } from '@/ui/theme';
+import { judge } from '../offers';
+import { strings } from '../strings';
+import { Strip } from './strip';
+
+/** Narrower tiles leave the filmer's name to screen readers. */
+const ROOMY_WIDTH = 160;
+
+interface Frame {
+  width: number;
+  height: number;
+  moving: boolean;
+}
+
+/** Fills the tile with the strip. It keeps its first link, as each refresh signs a new one, unless that fails. */
+function MovingPicture({ clip, width, height, moving }: Frame & { clip: Offer }): ReactNode {
+  const [link, setLink] = useState({ url: clip.stripUrl, failed: false });
+  if (link.failed && link.url !== clip.stripUrl) setLink({ url: clip.stripUrl, failed: false });
+  const shape = clip.width / clip.height || 16 / 9;
+  const frameWidth = Math.ceil(Math.max(width, height * shape)) + 2;
+  const frameHeight = frameWidth / shape;
+  return (
+    <View style={{ position: 'absolute', left: (width - frameWidth) / 2, top: (height - frameHeight) / 2 }}>
+      <Strip
+        url={link.url}
+        width={frameWidth}
+        height={frameHeight}
+        moving={moving}
+        onError={() => setLink({ ...link, failed: true })}
+      />
+    </View>
+  );
+}
+
+function VerdictButton({ tile, name }: { tile: Tile; name: string }): ReactNode {
+  const styles = useStyles();
+  const t = useStrings(strings);
+  const verdict = tileVerdict(tile);
+  const folded = verdict === 'not_me';
+  return (
+    <Tap
+      role={folded ? 'button' : 'checkbox'}
+      aria-checked={folded ? undefined : verdict === 'me'}
+      aria-label={`${folded ? t.bringBack : t.me}: ${name}`}
+      onPress={() => judge(tile.clips, verdict ? null : 'me')}
+      style={styles.corner}
+    >
+      <View style={[styles.ring, verdict === 'me' && styles.chosenRing]}>
+        {verdict === 'me' && <Check size={16} strokeWidth={3.5} color={palettes.dark.onAccent} />}
+        {folded && <Undo2 size={15} strokeWidth={2.5} color={overFootage.ink} />}
+      </View>
+    </Tap>
+  );
+}
+
+interface Props extends Frame {
+  tile: Tile;
+  timeZone: string | undefined;
+  onOpen: (tile: Tile) => void;
+}
+
+export const ClipTile = memo(function ClipTile({ tile, timeZone, onOpen, ...frame }: Props): ReactNode {
+  const styles = useStyles();
+  const t = useStrings(strings);
+  const format = useFormat();
+  const { cover, clips } = tile;
+  const filmer = useFilmerName()(cover.filmer);
+  const time = format.time(cover.recordedStart, timeZone);
+  const unbought = clips.filter((clip) => !clip.owned);
+  const price = unbought.length > 0 ? format.yen(totalJpy(unbought)) : t.owned;
+  const waits = unbought.some((clip) => !clip.buyable);
+  const verdict = tileVerdict(tile);
+  const name = `${time}, ${filmer}`;
+  const label = [name, price, clips.length > 1 && t.stackOf(clips.length), waits && t.uploading];
+  const caption = {
+    kind: frame.width < ROOMY_WIDTH ? 'tiny' : 'label',
+    numberOfLines: 1,
+    maxFontSizeMultiplier: 1.3,
+  } as const;
+  return (
+    <>
+      <Tap aria-label={label.filter(Boolean).join(', ')} onPress={() => onOpen(tile)} style={styles.tile}>
+        <MovingPicture clip={cover} {...frame} />
+        {verdict === 'not_me' && <View style={styles.veil} />}
+        <LinearGradient
+          colors={[`${overFootage.ground}00`, `${overFootage.ground}D0`]}
+          style={styles.caption}
+        >
+          <View style={styles.facts}>
+            {frame.width >= ROOMY_WIDTH && (
+              <Text {...caption} kind="tiny" style={styles.ink}>
+                {filmer}
+              </Text>
+            )}
+            <Text {...caption} style={styles.ink}>
+              {time}
+            </Text>
+          </View>
+          {waits && <Hourglass size={13} color={overFootage.ink} style={styles.hourglass} />}
+          <Text {...caption} style={styles.ink}>
+            {price}
+          </Text>
+        </LinearGradient>
+        {clips.length > 1 && (
+          <View style={styles.stack}>
+            <Layers size={13} color={overFootage.ink} />
+            <Text {...caption} style={styles.ink}>
+              {clips.length}
+            </Text>
+          </View>
+        )}
+        {verdict === 'me' && unbought.length > 0 && <View style={styles.chosenFrame} />}
+      </Tap>
+      {!cover.own && (unbought.length > 0 || verdict === 'not_me') && (
+        <VerdictButton tile={tile} name={name} />
+      )}
+    </>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  tile: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: colors.sunken },
+  veil: { ...StyleSheet.absoluteFill, backgroundColor: `${overFootage.ground}70` },
+  chosenFrame: { ...StyleSheet.absoluteFill, borderWidth: 3, borderColor: palettes.dark.accent },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: space.xs,
+    paddingHorizontal: 7,
+    paddingTop: space.lg,
+    paddingBottom: 5,
+  },
+  facts: { flex: 1 },
+  ink: { color: overFootage.ink, fontVariant: ['tabular-nums'] },
+  hourglass: { marginBottom: 2 },
+  stack: {
+    position: 'absolute',
+    top: 7,
+    left: 7,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: radius.sm,
+    backgroundColor: overFootage.scrim,
+  },
+  corner: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: TARGET,
+    height: TARGET,
+    alignItems: 'flex-end',
+    padding: 7,
+  },
+  ring: {
+    width: 25,
+    height: 25,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    borderWidth: 1.5,
+    borderColor: overFootage.ink,
+    backgroundColor: `${overFootage.ground}50`,
+  },
+  chosenRing: { backgroundColor: palettes.dark.accent },
+}));

@@ -1,0 +1,104 @@
+import { timeSlots, type Offer, type Tile } from '@surf/core/matches';
+import Clock from 'lucide-react-native/icons/clock';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useFormat } from '@/platform/format';
+import { useStrings } from '@/platform/i18n';
+import { IconButton } from '@/ui/button';
+import { Chip } from '@/ui/choices';
+import { useFilmerName } from '@/ui/filmer-name';
+import { Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Sheet } from '@/ui/sheet';
+import { SignedImage } from '@/ui/signed-image';
+import { radius, space } from '@/ui/theme';
+import { strings } from '../strings';
+import { tilesOf, type Entry } from './entries';
+
+interface Props {
+  entries: Entry[];
+  /** The entry at the top of the screen. */
+  place: Entry | undefined;
+  onJump: (tile: Tile) => void;
+  filmers: Offer['filmer'][];
+  filmerId: string | null;
+  onFilmer: (filmerId: string | null) => void;
+  /** Null at the smallest or largest size. */
+  onSmaller: (() => void) | null;
+  onLarger: (() => void) | null;
+}
+
+function TimeJump({
+  entries,
+  place,
+  onJump,
+}: Pick<Props, 'entries' | 'onJump'> & { place: Entry }): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const [open, setOpen] = useState(false);
+  const { key, timeZone, heading } = place.group;
+  const label = place.kind === 'tile' ? format.time(place.tile.cover.recordedStart, timeZone) : t.time;
+  const jump = (tile: Tile): void => {
+    setOpen(false);
+    onJump(tile);
+  };
+  return (
+    <>
+      <Chip icon={Clock} label={label} onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet title={heading ? `${t.jump} · ${heading.title}` : t.jump} onClose={() => setOpen(false)}>
+          <View>
+            {timeSlots(tilesOf(entries.filter(({ group }) => group.key === key))).map((slot) => (
+              <ListRow
+                key={slot.first.key}
+                leading={<SignedImage url={slot.first.cover.thumbUrl} style={styles.thumb} />}
+                title={format.time(slot.startAt, timeZone)}
+                detail={t.clipCount(slot.clipCount)}
+                onPress={() => jump(slot.first)}
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function Toolbar({
+  place,
+  filmers,
+  filmerId,
+  onFilmer,
+  onSmaller,
+  onLarger,
+  ...jump
+}: Props): ReactNode {
+  const t = useStrings(strings);
+  const nameOf = useFilmerName();
+  return (
+    <Row style={styles.toolbar}>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+        {place && <TimeJump place={place} {...jump} />}
+        {filmers.length > 1 &&
+          filmers.map((filmer) => (
+            <Chip
+              key={filmer.id}
+              label={nameOf(filmer)}
+              selected={filmer.id === filmerId}
+              onPress={() => onFilmer(filmer.id === filmerId ? null : filmer.id)}
+            />
+          ))}
+      </ScrollView>
+      <IconButton icon={ZoomOut} label={t.smaller} disabled={!onSmaller} onPress={() => onSmaller?.()} />
+      <IconButton icon={ZoomIn} label={t.larger} disabled={!onLarger} onPress={() => onLarger?.()} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { gap: 0, paddingRight: space.xs },
+  chips: { gap: space.sm, paddingLeft: space.lg, paddingRight: space.sm },
+  thumb: { width: 78, height: 52, borderRadius: radius.sm },
+});

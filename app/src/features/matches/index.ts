@@ -1,0 +1,2 @@
+export { Feed, Gallery, preloadViewers } from './lazy';
+export { useOfferList } from './offers';

@@ -1,0 +1,111 @@
+import type { Match } from '@surf/core/matches';
+import { MAX_CHECKOUT_CLIPS } from '@surf/core/purchases';
+import { spotName } from '@surf/core/spots';
+import { useQuery } from '@tanstack/react-query';
+import { router, useIsFocused } from 'expo-router';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import { useCallback, useMemo, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { DemoOffer } from '@/features/demo';
+import { useSpots } from '@/features/spots';
+import { api, queries } from '@/platform/api';
+import { useFormat } from '@/platform/format';
+import { useLocale, useStrings } from '@/platform/i18n';
+import { Button } from '@/ui/button';
+import { EmptyState, Loaded } from '@/ui/states';
+import type { Group } from './grid/entries';
+import { Gallery } from './lazy';
+import { useOfferList, type OfferList } from './offers';
+import { strings } from './strings';
+
+const POLL_MS = 5000;
+
+/** Joins two lists that run newest session first. Near misses wait until the matches have reached their session. */
+function useGroups(matches: OfferList<Match>, nearMisses: OfferList<Match>): Group[] {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const locale = useLocale();
+  const spots = useSpots().data;
+  return useMemo(() => {
+    const reached = matches.complete ? '' : (matches.data?.at(-1)?.sessionStartAt ?? '');
+    const sessions = new Map<string, { first: Match; clips: Match[]; nearMisses: Match[] }>();
+    const add = (part: 'clips' | 'nearMisses', clip: Match): void => {
+      const session = sessions.get(clip.sessionId) ?? { first: clip, clips: [], nearMisses: [] };
+      session[part].push(clip);
+      sessions.set(clip.sessionId, session);
+    };
+    // A clip can move between two pages' fetches, and then comes twice.
+    const once = (clips: Match[] = []): Match[] => [
+      ...new Map(clips.map((clip) => [clip.id, clip])).values(),
+    ];
+    for (const clip of once(matches.data)) add('clips', clip);
+    for (const clip of once(nearMisses.data)) if (clip.sessionStartAt >= reached) add('nearMisses', clip);
+
+    return [...sessions.values()]
+      .sort((a, b) => b.first.sessionStartAt.localeCompare(a.first.sessionStartAt))
+      .map(({ first: { sessionId, sessionSpotId, sessionStartAt, sessionEndAt }, ...parts }) => {
+        const spot = spots?.find(({ id }) => id === sessionSpotId);
+        const timeZone = spot?.timeZone;
+        const until = sessionEndAt ? format.time(sessionEndAt, timeZone) : t.now;
+        const detail = `${format.dayAndTime(sessionStartAt, timeZone)} – ${until}`;
+        return {
+          ...parts,
+          key: sessionId,
+          timeZone,
+          heading: { title: spot ? spotName(spot, locale) : t.clips, detail },
+        };
+      });
+  }, [matches.data, matches.complete, nearMisses.data, spots, locale, format, t]);
+}
+
+export function MightBeYou(): ReactNode {
+  const t = useStrings(strings);
+  const focused = useIsFocused();
+  const version = useQuery(
+    queries.matches.version.queryOptions({
+      enabled: focused,
+      refetchInterval: POLL_MS,
+      meta: { transient: true },
+      gcTime: 0,
+    }),
+  ).data?.version;
+  const live = { version, stored: true };
+  const matches = useOfferList({
+    ...live,
+    key: queries.matches.list.key(),
+    fetchPage: (page) => api.matches.list(page),
+  });
+  const nearMisses = useOfferList({
+    ...live,
+    key: queries.matches.nearMisses.key(),
+    fetchPage: (page) => api.matches.nearMisses(page),
+  });
+  const picks = useOfferList({
+    ...live,
+    key: queries.matches.picks.key(),
+    fetchPage: () => api.matches.picks({ limit: MAX_CHECKOUT_CLIPS }),
+  });
+  const groups = useGroups(matches, nearMisses);
+  const [moreMatches, moreNearMisses] = [matches.loadMore, nearMisses.loadMore];
+  const loadMore = useCallback(() => {
+    moreMatches();
+    moreNearMisses();
+  }, [moreMatches, moreNearMisses]);
+
+  return (
+    <Loaded query={matches}>
+      {() =>
+        groups.length > 0 || picks.data?.length ? (
+          <Gallery groups={groups} picks={picks.data} loadMore={loadMore} />
+        ) : (
+          <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+            <EmptyState icon={CirclePlay} title={t.empty} body={t.emptyBody}>
+              <DemoOffer />
+              <Button kind="secondary" label={t.addSession} onPress={() => router.push('/sessions/new')} />
+            </EmptyState>
+          </ScrollView>
+        )
+      }
+    </Loaded>
+  );
+}

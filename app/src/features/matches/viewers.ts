@@ -1,0 +1,2 @@
+export { Feed } from './feed/feed';
+export { Gallery } from './grid/gallery';

@@ -1,0 +1,2 @@
+export { useIsHidden } from './hidden';
+export { ReportOrBlock, ReportPurchase } from './report';

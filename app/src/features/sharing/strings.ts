@@ -1,0 +1,47 @@
+import { defineStrings } from '@/platform/i18n';
+
+export const strings = defineStrings({
+  en: {
+    share: 'Share this outing',
+    scan: 'Scan to find your ride',
+    qr: 'QR code of the link',
+    send: 'Send the link',
+    copy: 'Copy the link',
+    copied: 'Link copied',
+    print: 'Printable card',
+    enabled: 'Link is on',
+    enabledDetail:
+      'Anyone with it can watch the watermarked clips and buy them. Search engines are told not to list it.',
+    off: 'The link is off',
+    offBody: 'The link and printed cards show nothing until you turn it back on.',
+    appName: 'Surf Clips',
+    summary: (day: string, filmer: string, count: number) =>
+      `${day} · ${filmer} · ${count} ${count === 1 ? 'clip' : 'clips'}`,
+    invitation: 'Find your ride, tick it, and get the original with no watermark.',
+    openApp: 'Open the app',
+    gone: 'These clips are not available',
+    goneBody: 'The filmer has turned the link off, or has no clips on sale from this outing.',
+    home: 'Go to Surf Clips',
+  },
+  ja: {
+    share: 'この撮影をシェア',
+    scan: 'スキャンして自分のライドを探そう',
+    qr: 'リンクのQRコード',
+    send: 'リンクを送る',
+    copy: 'リンクをコピー',
+    copied: 'リンクをコピーしました',
+    print: '印刷用カード',
+    enabled: 'リンクを公開',
+    enabledDetail:
+      'リンクを知っている人は、透かし入りのクリップを見て購入できます。検索エンジンには掲載しないよう指定しています。',
+    off: 'リンクは停止中です',
+    offBody: '再び公開するまで、リンクや印刷済みのカードからは何も表示されません。',
+    appName: 'Surf Clips',
+    summary: (day, filmer, count) => `${day} · ${filmer} · ${count}本`,
+    invitation: '自分のライドを選ぶと、透かしなしのオリジナルを購入できます。',
+    openApp: 'アプリで開く',
+    gone: 'クリップを表示できません',
+    goneBody: '撮影者がリンクを停止したか、販売中のクリップがありません。',
+    home: 'Surf Clipsを開く',
+  },
+});
