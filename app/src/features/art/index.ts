@@ -1,3 +1,2 @@
-import type { ReactNode } from 'react';
-
-export const PackRecovery = (): ReactNode => null;
+export { PackRecovery } from './pack-recovery';
+export { refreshTries } from './queries';

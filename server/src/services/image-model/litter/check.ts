@@ -14,7 +14,7 @@ const RULES: [LitterReason, (photo: Measures) => boolean][] = [
   ['blurred', ({ sharpness }) => sharpness < 0.36],
   ['screenshot', ({ flat }) => flat > 0.33],
   ['portrait', ({ face }) => face > 0.03],
-  ['scenery', ({ sky, loneObject }) => sky > 0.5 && loneObject < 0.1],
+  ['scenery', ({ sky, bands, loneObject }) => (sky > 0.5 || bands > 0.5) && loneObject < 0.1],
   ['no_litter', ({ object }) => object < 0.17],
 ];
 

@@ -26,7 +26,9 @@ export interface Measures {
   face: number;
   /** The share of the top of the photo that is open sky. */
   sky: number;
-  /** How far the most striking thing stands out from the ground around it. */
+  /** The share of the colour's variation that comes from level bands, such as sky, sea and sand. */
+  bands: number;
+  /** How far the most striking thing below the top quarter stands out from the ground around it. */
   object: number;
   /** The same in the foreground, counted only where the ground is otherwise plain, as sand is. */
   loneObject: number;
@@ -85,6 +87,19 @@ function skyShare([l, , b]: LabPlanes, edges: Plane): number {
   );
 }
 
+function bandShare(lab: LabPlanes): number {
+  let [between, total] = [0, 1e-9];
+  for (const plane of lab) {
+    const { width, height, data } = plane;
+    const overall = mean(plane);
+    total += mean(mapPlane(plane, (value) => (value - overall) ** 2));
+    for (let y = 0; y < height; y++)
+      between +=
+        (mean({ width, height: 1, data: data.subarray(y * width, (y + 1) * width) }) - overall) ** 2 / height;
+  }
+  return between / total;
+}
+
 /** How much each spot differs from what lies on both sides of it. Level bands, such as a horizon, do not. */
 function spotContrast(lab: LabPlanes): Plane {
   const [l, a, b] = eachChannel(lab, (plane) => blur(plane, 2));
@@ -104,7 +119,7 @@ export function measure(picture: Picture): Measures {
   const tones = sortedValues(l);
   const edges = slopes(l);
   const contrast = spotContrast(lab);
-  const spots = sortedValues(contrast);
+  const spots = sortedValues(contrast, (i) => i > 0.25 * contrast.data.length);
   const nearSpots = sortedValues(contrast, (i) => i > 0.45 * contrast.data.length);
   return {
     brightest: quantile(tones, 0.995),
@@ -113,6 +128,7 @@ export function measure(picture: Picture): Measures {
     sharpness: 1 - peak(slopes(blur(l, 2))) / (peak(edges) + 1e-6),
     face: faceShare(lab),
     sky: skyShare(lab, edges),
+    bands: bandShare(lab),
     object: quantile(spots, 0.998) - quantile(spots, 0.5),
     loneObject: quantile(nearSpots, 0.998) - 8 * quantile(nearSpots, 0.5),
   };

@@ -2,6 +2,7 @@ import { eachChannel, type LabPlanes } from '../raster/colour.ts';
 import {
   at,
   clamp,
+  filled,
   mapPlane,
   norm,
   planeOf,
@@ -12,13 +13,16 @@ import {
   sortedValues,
   type Plane,
   type Point,
+  type Size,
 } from '../raster/plane.ts';
-import { above, boundsOf, eachArea, type Shape } from '../raster/shape.ts';
+import { above, emptyShape, type Shape } from '../raster/shape.ts';
 import { blur } from '../raster/smooth.ts';
+import { assemble, patchesOf, spanOf, type Patch } from './figure.ts';
 
 const CELL = 6;
 /** How far a pixel must stand out to be part of a figure, in a frame of full contrast. */
 const LEVEL = 0.17;
+const LEAST_WORTH = 0.5;
 
 export interface Rider {
   /** The silhouette, with any other clear figures. Empty when nobody stands out. */
@@ -45,9 +49,7 @@ function backdrop(plane: Plane): Plane {
 }
 
 /** How much each pixel looks like a wetsuit, skin or a bright board: darker or redder than its row. Foam is neither. */
-function standsOut(lab: LabPlanes): Plane {
-  const [l, a, b] = lab;
-  const [backL, backA, backB] = eachChannel(lab, backdrop);
+function standsOut([l, a, b]: LabPlanes, [backL, backA, backB]: LabPlanes): Plane {
   return blur(
     planeOf(l, (i) => {
       const darker = Math.max(0, at(backL, i) - at(l, i)) / (at(backL, i) + 0.12);
@@ -60,67 +62,73 @@ function standsOut(lab: LabPlanes): Plane {
   );
 }
 
-interface Figure extends Point {
-  pixels: Int32Array;
-  span: number;
-  worth: number;
+/** Patches of any other colour than their row, if they are as even as cloth or a board. Spray is not. */
+function solidPatches(lab: LabPlanes, back: LabPlanes): Patch[] {
+  const [l, a, b] = lab;
+  const [backL, backA, backB] = back;
+  const unlike = planeOf(l, (i) =>
+    norm(at(l, i) - at(backL, i), 2 * (at(a, i) - at(backA, i)), 2 * (at(b, i) - at(backB, i))),
+  );
+  const isEven = ({ pixels }: Patch): boolean =>
+    pixels.filter((i) => Math.abs(at(unlike, i + 1) - at(unlike, i - l.width)) < 0.012).length >
+    0.45 * pixels.length;
+  const side = (lighter: boolean): Plane =>
+    mapPlane(unlike, (value, i) => (at(l, i) > at(backL, i) === lighter ? value : 0));
+  return [...patchesOf(side(true), 0.2, 0.4), ...patchesOf(side(false), 0.13, 0.4)].filter(isEven);
 }
 
 /** A figure is strong, upright or compact, and away from the frame's edge; the shadow of a wave is long and low. */
-function measure(pixels: Int32Array, strength: Plane): Figure {
-  const { width, height } = strength;
-  const { left, right, top, bottom, wide, tall } = boundsOf(pixels, width);
-  const [x, y] = [(left + right) / 2, (top + bottom) / 2];
-  const total = pixels.reduce((sum, i) => sum + at(strength, i), 0);
-  const worth =
-    (total / pixels.length) *
+function worthOf(patch: Patch, { width, height }: Size): number {
+  const { left, right, top, bottom, wide, tall, pixels, strength } = patch;
+  return (
+    strength *
     Math.min(pixels.length, 4000) ** 0.4 *
     ramp(wide / tall, 3.2, 1.2) *
     ramp(pixels.length / (wide * tall), 0.1, 0.3) *
-    ramp(norm(x / width - 0.5, y / height - 0.5), 0.62, 0.2) *
-    (Math.min(left, top, width - 1 - right) < 3 ? 0.3 : 1);
-  return { pixels: pixels.slice(), x, y, span: Math.max(wide, tall), worth };
-}
-
-function figuresIn(strength: Plane, level: number): Figure[] {
-  const figures: Figure[] = [];
-  // Blurring joins a head or an arm to its body.
-  const joined = blur(
-    mapPlane(strength, (value) => Number(value > level)),
-    2.5,
+    ramp(norm((left + right) / 2 / width - 0.5, (top + bottom) / 2 / height - 0.5), 0.62, 0.2) *
+    (Math.min(left, top, width - 1 - right) < 3 ? 0.3 : 1)
   );
-  eachArea(
-    mapPlane(joined, (value) => Number(value > 0.3)),
-    (pixels, inside) => {
-      if (inside && pixels.length > 60) figures.push(measure(pixels, strength));
-    },
-  );
-  return figures.sort((first, second) => second.worth - first.worth);
 }
 
 export function findRider(lab: LabPlanes): Rider {
-  const strength = standsOut(lab);
+  const [l] = lab;
+  const back = eachChannel(lab, backdrop);
+  const strength = standsOut(lab, back);
   // Grey footage holds its rider at a lower contrast.
-  const tones = sortedValues(lab[0]);
+  const tones = sortedValues(l);
   const level = LEVEL * clamp((quantile(tones, 0.995) - quantile(tones, 0.003)) / 0.7, 0.5, 1);
-  const figures = figuresIn(strength, level);
-  const main = figures[0];
-  const kept = planeOf(strength, () => 0);
-  for (const figure of figures.slice(0, 4))
-    if (main && figure.worth > Math.max(0.5, 0.6 * main.worth))
-      for (const i of figure.pixels) kept.data[i] = 1;
-  const body = blur(
-    mapPlane(kept, (inside, i) => inside * ramp(at(strength, i), 0.5 * level, 1.3 * level)),
-    1,
+  const patches = patchesOf(strength, level, 2.5).sort(
+    (first, second) => worthOf(second, l) - worthOf(first, l),
   );
-  const span = main?.span ?? 100;
+  const [main] = patches;
+  const mask = filled(l);
+  if (!main || worthOf(main, l) < LEAST_WORTH) {
+    const centre = { x: l.width / 2, y: l.height / 2 };
+    return { shape: emptyShape(l), centre, span: l.height / 3, focus: mask, glow: mask };
+  }
+
+  const others = patches
+    .slice(1, 4)
+    .filter((patch) => worthOf(patch, l) > 0.6 * worthOf(main, l) && patch.strength > 0.8 * main.strength);
+  const { bounds, parts } = assemble(main, [
+    ...patches.filter((patch) => patch.strength > 1.3 * level),
+    ...solidPatches(lab, back),
+  ]);
+  const soft = new Set(patches);
+  for (const patch of [main, ...others, ...parts]) {
+    for (const i of patch.pixels)
+      mask.data[i] = Math.max(
+        at(mask, i),
+        soft.has(patch) ? ramp(at(strength, i), 0.5 * level, 1.3 * level) : 1,
+      );
+  }
+  const span = spanOf(bounds);
+  const centre = { x: (bounds.left + bounds.right) / 2, y: (bounds.top + bounds.bottom) / 2 };
   return {
-    shape: above(body, 0.5),
-    centre: main ? { x: main.x, y: main.y } : { x: strength.width / 2, y: strength.height / 2 },
+    shape: above(blur(mask, 1.1), 0.5),
+    centre,
     span,
-    glow: planeOf(strength, (_, x, y) =>
-      main ? ramp(norm(0.7 * (x - main.x), y - main.y), 60 + 1.3 * span, 0) : 0,
-    ),
-    focus: mapPlane(blur(kept, Math.min(40, 8 + span / 6)), (near) => ramp(near, 0.01, 0.16)),
+    focus: mapPlane(blur(mask, Math.min(40, 8 + span / 6)), (near) => ramp(near, 0.005, 0.12)),
+    glow: planeOf(l, (_, x, y) => ramp(norm(0.7 * (x - centre.x), y - centre.y), 60 + 1.3 * span, 0)),
   };
 }

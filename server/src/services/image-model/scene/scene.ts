@@ -59,7 +59,7 @@ export function simplify({ tone, lab, rider }: Scene, reach: number): { forms: P
   // Lighter water around the rider sets off a dark wetsuit.
   const lifted = mapPlane(
     tone,
-    (value, i) => value + 0.45 * (value - at(broad, i)) + 0.16 * at(rider.glow, i) * (1 - value),
+    (value, i) => value + 0.45 * (value - at(broad, i)) + 0.1 * at(rider.glow, i) * (1 - value),
   );
   const flat = smoothWithinEdges(lifted, lab, reach, 0.45);
   const fine = blur(lifted, 1.6);

@@ -12,7 +12,7 @@ import {
   shrink,
   type Plane,
 } from '../raster/plane.ts';
-import { emptyShape, type Shape } from '../raster/shape.ts';
+import type { Shape } from '../raster/shape.ts';
 import { blur } from '../raster/smooth.ts';
 
 const CELL = 4;
@@ -65,16 +65,19 @@ export function findSky(lab: LabPlanes): Sky {
   }
   let row = 0;
   for (let y = 0; y < height; y++) if (pixel(totals, width - 1, y) > pixel(totals, width - 1, row)) row = y;
-  if (pixel(totals, width - 1, row) < LEAST_SCORE * width) return { shape: emptyShape(lab[0]), depth: 0 };
-
+  const score = pixel(totals, width - 1, row) / width;
   const rows = new Float32Array(width);
   for (let x = width - 1; x >= 0; row = bestBefore(x--, row)) rows[x] = row * CELL;
+  const depth = rows.reduce((sum, y) => sum + y, 0) / width;
+  // A thin pale strip along the top is more often spray than sky.
+  if (score < LEAST_SCORE || depth < 0.11 * lab[0].height) return { shape: filled(lab[0], -lab[0].height), depth: 0 };
+
   const line = blur(
     planeOf({ width, height: 2 }, (_, x) => rows[x] ?? 0),
     4,
   );
   return {
     shape: planeOf(lab[0], (_, x, y) => sample(line, x / CELL, 0) - y),
-    depth: rows.reduce((sum, y) => sum + y, 0) / width,
+    depth,
   };
 }

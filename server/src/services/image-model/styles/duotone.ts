@@ -56,7 +56,8 @@ export const duotone: Style = (scene, frame, lettering) => {
   const broad = blur(base, 110);
   const graded = mapPlane(spread(base), (value, i) => {
     const clarity = 1.35 + 0.5 * at(scene.rider.focus, i);
-    const dodge = 0.3 * at(scene.rider.glow, i) * (1 - value) * ramp(at(scene.rider.shape, i), 1, -1);
+    const inside = ramp(at(scene.rider.shape, i), -1, 1);
+    const dodge = mix(0.3 * at(scene.rider.glow, i), -0.9 * value, inside) * (1 - value);
     return value + dodge + 0.25 * (at(base, i) - at(broad, i)) + clarity * (at(light, i) - at(base, i));
   });
   const scale = scene.width / width;

@@ -1,5 +1,5 @@
 import type { Plate } from '../raster/press.ts';
-import { at, mapPlane, quantile, sortedValues } from '../raster/plane.ts';
+import { at, clamp, mapPlane, quantile, sortedValues } from '../raster/plane.ts';
 import { above, grow, overlap } from '../raster/shape.ts';
 import { blur } from '../raster/smooth.ts';
 import { warmth, type Scene } from '../scene/scene.ts';
@@ -16,8 +16,8 @@ export function figurePlates(scene: Scene, inks: Inks): Plate[] {
   const { shape } = scene.rider;
   const light = blur(scene.lab[0], 0.9);
   const tones = sortedValues(light, (i) => at(shape, i) > 0);
-  const inner = grow(shape, -0.8);
-  const lit = overlap(inner, above(light, Math.max(quantile(tones, 0.55), quantile(tones, 0.1) + 0.1)));
+  const inner = grow(shape, -1.2);
+  const lit = overlap(inner, above(light, clamp(quantile(tones, 0.6), quantile(tones, 0.1) + 0.1, 0.45)));
   const halo = above(
     blur(
       mapPlane(shape, (depth) => Number(depth > 0)),
@@ -29,6 +29,7 @@ export function figurePlates(scene: Scene, inks: Inks): Plate[] {
     { ink: inks.halo, shape: halo },
     { ink: inks.body, shape: grow(shape, 0.4) },
     { ink: inks.light, shape: lit },
-    { ink: inks.skin, shape: overlap(lit, above(blur(warmth(scene), 1.2), 0.018)) },
+    { ink: inks.halo, shape: overlap(inner, above(light, 0.8)) },
+    { ink: inks.skin, shape: overlap(lit, above(blur(warmth(scene), 1.2), 0.025)) },
   ];
 }

@@ -4,6 +4,7 @@ import { print, type Plate } from '../raster/press.ts';
 import { cut, disc, inset, overlap, type Shape } from '../raster/shape.ts';
 import { blur } from '../raster/smooth.ts';
 import { inkLevels, simplify, warmth, type Scene } from '../scene/scene.ts';
+import { skylineForms } from '../scene/skyline-forms.ts';
 import { figurePlates } from './figure.ts';
 import type { Style } from './style.ts';
 
@@ -25,12 +26,7 @@ function skyPlates(scene: Scene, lift: number): Plate[] {
     scene,
     (_, x, y) => (Math.sin(14 * Math.atan2(y - sun.y, x - sun.x)) * norm(x - sun.x, y - sun.y)) / 14,
   );
-  const light = blur(scene.lab[0], 5);
-  const around = blur(light, 60);
-  const clouds = cut(scene, (i) => at(light, i) > at(around, i) + 0.05 && at(shape, i) > 30, {
-    speck: 1500,
-    rounding: 5,
-  });
+  const { clouds, land } = skylineForms(scene);
   const glare = planeOf(scene, (_, x, y) => 0.5 * ramp(norm(x - sun.x, y - sun.y), 1000, 0));
   return [
     { ink: INK.gold, shape, slip: SLIP.gold },
@@ -42,8 +38,13 @@ function skyPlates(scene: Scene, lift: number): Plate[] {
       screen: { pitch: PITCH, angle: 0.26 },
     },
     { ink: INK.paper, shape: overlap(shape, rays), density: glare },
-    { ink: INK.paper, shape: overlap(shape, clouds) },
-    { ink: INK.red, shape: overlap(shape, disc(scene, sun, radius)), slip: SLIP.red },
+    { ink: INK.paper, shape: clouds },
+    {
+      ink: INK.red,
+      shape: overlap(shape, disc(scene, sun, depth - lift > 100 ? radius : -9)),
+      slip: SLIP.red,
+    },
+    { ink: INK.navy, shape: land },
   ];
 }
 
@@ -57,7 +58,7 @@ export const midCentury: Style = (scene, frame, lettering) => {
     band + MARGIN,
   );
   const sea = mapPlane(scene.sky.shape, (depth) => -depth);
-  const [deep = 0, middle = 0, white = 0] = inkLevels(forms, sea, 4);
+  const [darkest = 0, deep = 0, middle = 0, white = 0] = inkLevels(forms, sea, 5);
   const seaWhere = (test: (index: number) => boolean): Shape =>
     overlap(sea, cut(scene, test, { speck: 700, rounding: 2.8 }));
   const water = seaWhere((i) => at(forms, i) < white);
@@ -77,8 +78,8 @@ export const midCentury: Style = (scene, frame, lettering) => {
     { ink: INK.teal, shape: water, slip: SLIP.teal },
     {
       ink: INK.paper,
-      shape: water,
-      density: shade(middle, white, 0.3),
+      shape: seaWhere((i) => at(forms, i) > middle && at(forms, i) < white),
+      density: shade(2 * middle - white, white, 0.4),
       screen: { pitch: PITCH, angle: 1.3 },
     },
     { ink: INK.gold, shape: seaWhere((i) => at(warm, i) > 0.055), slip: SLIP.gold },
@@ -86,11 +87,11 @@ export const midCentury: Style = (scene, frame, lettering) => {
     {
       ink: INK.navy,
       shape: sea,
-      density: shade((middle + deep) / 2 + 0.03, deep, 0.4),
+      density: shade((deep + middle) / 2, darkest, 0.45),
       screen: { pitch: PITCH, angle: 0.79 },
     },
-    { ink: INK.navy, shape: seaWhere((i) => at(forms, i) < deep) },
-    ...figurePlates(scene, { halo: INK.paper, body: INK.navy, light: INK.red, skin: INK.gold }),
+    { ink: INK.navy, shape: seaWhere((i) => at(forms, i) < (2 * darkest + deep) / 3) },
+    ...figurePlates(scene, { halo: INK.paper, body: INK.navy, light: INK.teal, skin: INK.red }),
   ];
   const picture = print(frame, { colour: INK.paper, grain: 0.12 }, [
     ...plates.map(({ slip = { x: 0, y: 0 }, ...plate }) => ({

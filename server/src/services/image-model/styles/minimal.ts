@@ -15,7 +15,7 @@ export const minimal: Style = (scene, frame, lettering) => {
   const short = Math.min(width, height);
   const radius = short * (lettering && width > 0.9 * height ? 0.35 : 0.39);
   const centre = { x: width / 2, y: height / 2 - (lettering ? 0.06 * short : 0) };
-  const seen = clamp(1.7 * rider.span, 0.22 * short, 0.5 * short);
+  const seen = clamp(1.7 * rider.span, 0.3 * short, 0.5 * short);
   const zoom = radius / seen;
   const from = {
     x: clamp(rider.centre.x, seen, width - seen),
@@ -63,7 +63,7 @@ export const minimal: Style = (scene, frame, lettering) => {
     above(
       blur(
         mapPlane(framed(rider.shape), (depth) => clamp(depth + 0.5)),
-        1.2 * zoom,
+        0.8 * zoom,
       ),
       0.45,
     ),

@@ -5,6 +5,7 @@ import { print, type Plate } from '../raster/press.ts';
 import { cut, inset, overlap, union, without, type Shape } from '../raster/shape.ts';
 import { blur } from '../raster/smooth.ts';
 import { inkLevels, simplify, warmth, type Scene } from '../scene/scene.ts';
+import { skylineForms } from '../scene/skyline-forms.ts';
 import { figurePlates } from './figure.ts';
 import type { Style } from './style.ts';
 import { currentLines, withClaws } from './woodblock-marks.ts';
@@ -33,12 +34,7 @@ const keyLine = (shape: Shape, weight: number): Shape =>
 function skyPlates(scene: Scene): Plate[] {
   const { shape, depth } = scene.sky;
   if (depth === 0) return [];
-  const light = blur(scene.lab[0], 4);
-  const around = blur(light, 60);
-  const clouds = overlap(
-    shape,
-    cut(scene, (i) => at(light, i) > at(around, i) + 0.035 && at(shape, i) > 30, { speck: 900, rounding: 4 }),
-  );
+  const { clouds, land } = skylineForms(scene);
   const wiped = (fade: (share: number) => number): Plate['density'] =>
     planeOf(scene, (_, x, y) => fade(y / depth + 0.07 * (noise(x / 260, y / 5) - 0.5)));
   return [
@@ -47,6 +43,8 @@ function skyPlates(scene: Scene): Plate[] {
     { ink: INK.paper, shape: clouds },
     { ink: INK.sky, shape, density: wiped((share) => 0.85 * ramp(share, 0.5, 0.02)) },
     { ink: INK.prussian, shape, density: wiped((share) => ramp(share, 0.3, -0.02)) },
+    { ink: INK.blue, shape: land, density: wiped((share) => 0.55 + 0.45 * ramp(share, 1, 0.7)) },
+    { ink: INK.key, shape: keyLine(land, 0.8) },
   ];
 }
 

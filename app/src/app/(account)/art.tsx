@@ -1,0 +1,1 @@
+export { ArtScreen as default } from '@/features/art/art-screen';

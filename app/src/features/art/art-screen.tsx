@@ -1,0 +1,126 @@
+import { artSourceSchema, type ArtSource, type ArtStyle } from '@surf/core/art';
+import { letteringSchema, type Lettering } from '@surf/core/studio';
+import { Image } from 'expo-image';
+import { router, useLocalSearchParams } from 'expo-router';
+import Palette from 'lucide-react-native/icons/palette';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { errorCode, errorMessage } from '@/platform/errors';
+import { useStrings } from '@/platform/i18n';
+import { Button } from '@/ui/button';
+import { Chip, Segmented } from '@/ui/choices';
+import { Notice, ProgressBar } from '@/ui/feedback';
+import { Column, Row } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { EmptyState, Loaded } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { overFootage, radius, space, useIsWide } from '@/ui/theme';
+import { MoreTriesSheet } from './more-tries-sheet';
+import { useSource, useTries } from './queries';
+import { artStrings } from './strings';
+import { StylePicker } from './style-picker';
+import { useGeneration } from './use-generation';
+
+function Composer({ source, firstLettering }: { source: ArtSource; firstLettering: Lettering }): ReactNode {
+  const t = useStrings(artStrings);
+  const wide = useIsWide();
+  const [style, setStyle] = useState<ArtStyle>('ukiyo-e');
+  const [lettering, setLettering] = useState(firstLettering);
+  const [offering, setOffering] = useState(false);
+  const frame = useSource(source);
+  const tries = useTries().data;
+  const left = tries && tries.earned + tries.bought;
+  const { start, progress, failed, error } = useGeneration();
+  const running = progress !== null;
+
+  const generate = (): void =>
+    start({ ...source, style, lettering }, (refusal) => setOffering(errorCode(refusal) === 'no_tries'));
+
+  const action = (
+    <Column gap="sm">
+      {failed && <Notice tone="danger" title={t.notUsed} text={t.failed} />}
+      {error && errorCode(error) !== 'no_tries' && <Notice tone="danger" text={errorMessage(error)} />}
+      {running && <ProgressBar label={t.drawing} fraction={progress} />}
+      <Button
+        large
+        icon={Palette}
+        label={running ? t.drawing : t.generate}
+        busy={running}
+        disabled={!frame.data}
+        onPress={generate}
+      />
+      <Text kind="small" color="muted" center>
+        {running ? t.mayLeave : t.cost}
+      </Text>
+    </Column>
+  );
+
+  return (
+    <Screen
+      title={t.title}
+      width={wide ? 'wide' : 'narrow'}
+      actions={
+        left !== undefined && (
+          <View style={{ paddingRight: space.md }}>
+            <Chip icon={Plus} label={t.left(left)} onPress={() => setOffering(true)} />
+          </View>
+        )
+      }
+      footer={!wide && frame.data && action}
+    >
+      <Loaded query={frame}>
+        {({ imageUrl }) => (
+          <Row
+            gap={wide ? 'xl' : 'md'}
+            align={wide ? 'flex-start' : 'stretch'}
+            style={!wide && { flexDirection: 'column' }}
+          >
+            <Image
+              alt={t.yourFrame}
+              source={{ uri: imageUrl }}
+              contentFit="contain"
+              style={[
+                { backgroundColor: overFootage.ground, borderRadius: radius.md },
+                wide ? { flex: 1, aspectRatio: 1.15 } : { width: '100%', aspectRatio: 16 / 9 },
+              ]}
+            />
+            <Column gap="md" style={wide && { width: 400 }}>
+              <StylePicker value={style} disabled={running} onChange={setStyle} />
+              <Segmented
+                label={t.lettering}
+                options={letteringSchema.options.map((value) => ({ value, label: t.scripts[value] }))}
+                value={lettering}
+                onChange={setLettering}
+              />
+              {wide && action}
+              <Text kind="small" color="muted">
+                {t.aboutModel}
+              </Text>
+            </Column>
+          </Row>
+        )}
+      </Loaded>
+      {offering && (
+        <MoreTriesSheet left={left ?? 0} stores={tries?.stores ?? []} onClose={() => setOffering(false)} />
+      )}
+    </Screen>
+  );
+}
+
+export function ArtScreen(): ReactNode {
+  const t = useStrings(artStrings);
+  const params = useLocalSearchParams();
+  const source = artSourceSchema.safeParse({ ...params, frameMs: Number(params.frameMs) }).data;
+  if (source)
+    return (
+      <Composer source={source} firstLettering={letteringSchema.catch('none').parse(params.lettering)} />
+    );
+  return (
+    <Screen title={t.title}>
+      <EmptyState icon={Palette} title={t.noFrame} body={t.noFrameBody}>
+        <Button label={t.openClips} onPress={() => router.replace('/clips')} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+import type * as Native from './device-store';
+
+export const deviceStore: typeof Native.deviceStore = null;

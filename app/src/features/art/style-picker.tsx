@@ -1,0 +1,70 @@
+import { ART_STYLES, type ArtStyle } from '@surf/core/art';
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStrings } from '@/platform/i18n';
+import { Row } from '@/ui/layout';
+import { Tap } from '@/ui/tap';
+import { Text } from '@/ui/text';
+import { radius, space, themedStyles } from '@/ui/theme';
+import duotone from '../../../assets/art/duotone.jpg';
+import midCentury from '../../../assets/art/mid-century.jpg';
+import minimal from '../../../assets/art/minimal.jpg';
+import pastel from '../../../assets/art/pastel.jpg';
+import ukiyoE from '../../../assets/art/ukiyo-e.jpg';
+import { artStrings } from './strings';
+
+const samples: Record<ArtStyle, number> = {
+  'ukiyo-e': ukiyoE,
+  'mid-century': midCentury,
+  pastel,
+  minimal,
+  duotone,
+};
+
+interface Props {
+  value: ArtStyle;
+  disabled: boolean;
+  onChange: (style: ArtStyle) => void;
+}
+
+/** Two rows of three: the five styles, then what the chosen one is. */
+export function StylePicker({ value, disabled, onChange }: Props): ReactNode {
+  const t = useStrings(artStrings);
+  const styles = useStyles();
+  return (
+    <Row role="radiogroup" aria-label={t.style} align="flex-start" wrap style={styles.grid}>
+      {ART_STYLES.map((style) => (
+        <Tap
+          key={style}
+          role="radio"
+          aria-checked={style === value}
+          disabled={disabled}
+          onPress={() => onChange(style)}
+          style={styles.cell}
+        >
+          <View style={[styles.ring, style === value && styles.chosen]}>
+            <Image alt="" source={samples[style]} style={styles.sample} />
+          </View>
+          <Text kind="label" center color={style === value ? 'ink' : 'muted'}>
+            {t.styles[style].name}
+          </Text>
+        </Tap>
+      ))}
+      <View style={[styles.cell, styles.about]}>
+        <Text kind="small" color="muted" aria-live="polite">
+          {t.styles[value].about}
+        </Text>
+      </View>
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  grid: { columnGap: 0, justifyContent: 'space-between' },
+  cell: { width: '32.5%', gap: 2 },
+  about: { padding: space.xs },
+  ring: { padding: 2, borderWidth: 3, borderRadius: radius.md, borderColor: 'transparent' },
+  chosen: { borderColor: colors.sea },
+  sample: { width: '100%', aspectRatio: 1, borderRadius: radius.md - 5 },
+}));

@@ -1,0 +1,34 @@
+import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { takePhoto } from './camera';
+
+jest.mock('expo-image-picker', () => ({
+  launchCameraAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: { manipulate: jest.fn() },
+}));
+
+test('a small copy is sent, and neither it nor the original stays on the phone', async () => {
+  const [shot, small] = [new File(Paths.cache, 'shot.jpg'), new File(Paths.cache, 'small.jpg')];
+  await shot.write('large');
+  await small.write('small');
+  const resize = jest.fn(() => ({ renderAsync: async () => ({ saveAsync: async () => small }) }));
+  ImageManipulator.manipulate.mockReturnValue({ resize });
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  launchCameraAsync.mockResolvedValue({ assets: [{ uri: shot.uri, width: 3000, height: 4000 }] });
+  expect(String.fromCharCode(...(await takePhoto()))).toBe('small');
+  expect(resize).toHaveBeenCalledWith({ width: 960 });
+  expect([shot.exists, small.exists]).toEqual([false, false]);
+});
+
+test('a refused permission is told apart from a closed camera', async () => {
+  requestCameraPermissionsAsync
+    .mockResolvedValueOnce({ granted: false })
+    .mockResolvedValueOnce({ granted: true });
+  launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
+  expect([await takePhoto(), await takePhoto()]).toEqual(['denied', 'cancelled']);
+});

@@ -1,0 +1,95 @@
+import { CLEANUP_TRIES } from '@surf/core/cleanup';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import Camera from 'lucide-react-native/icons/camera';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { refreshTries } from '@/features/art';
+import { queries } from '@/platform/api';
+import { errorMessage, isRefusal } from '@/platform/errors';
+import { useFormat } from '@/platform/format';
+import { useStrings } from '@/platform/i18n';
+import { newId } from '@/platform/new-id';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/feedback';
+import { Column, Row } from '@/ui/layout';
+import { goBack, Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { takePhoto } from './camera';
+import { sendPhoto } from './send-photo';
+import { ShorePicture } from './shore-picture';
+import { cleanupStrings } from './strings';
+
+export function CleanupScreen(): ReactNode {
+  const t = useStrings(cleanupStrings);
+  const format = useFormat();
+  const today = useQuery(queries.cleanup.today.queryOptions({ meta: { transient: true } }));
+  // With `gcTime: 0` the photo leaves memory with the screen.
+  const options = { gcTime: 0, meta: { showsOwnError: true } };
+  const check = useMutation({
+    ...options,
+    mutationFn: sendPhoto,
+    onSettled: () => void Promise.all([today.refetch(), refreshTries()]),
+  });
+  const camera = useMutation({
+    ...options,
+    mutationFn: takePhoto,
+    onSuccess: (bytes) => typeof bytes !== 'string' && check.mutate({ id: newId(), bytes }),
+  });
+  const nextAt = today.data?.nextAt;
+
+  if (check.data?.accepted || nextAt) {
+    return (
+      <Screen title={t.title} footer={<Button large label={t.done} onPress={goBack} />}>
+        <ShorePicture clean />
+        <Column gap="sm" role="status">
+          <Text kind="display">{check.data?.accepted ? check.data.message : t.doneToday}</Text>
+          <Text color="muted">{t.thanks}</Text>
+          {nextAt ? <Text color="muted">{t.next(format.dayAndTime(nextAt))}</Text> : null}
+        </Column>
+      </Screen>
+    );
+  }
+
+  const unsent = check.error && !isRefusal(check.error) ? check.variables : undefined;
+  const footer = (
+    <>
+      {camera.data === 'denied' && (
+        <Notice tone="warning" text={t.denied}>
+          <Button kind="secondary" label={t.openSettings} onPress={() => void Linking.openSettings()} />
+        </Notice>
+      )}
+      {camera.error && <Notice tone="danger" text={t.unreadable} />}
+      {check.data && <Notice tone="warning" title={t.notAccepted} text={check.data.message} />}
+      {check.error && (
+        <Notice tone="danger" text={errorMessage(check.error)}>
+          {unsent && <Button kind="secondary" label={t.sendAgain} onPress={() => check.mutate(unsent)} />}
+        </Notice>
+      )}
+      <Button
+        large
+        icon={Camera}
+        label={check.isPending ? t.checking : t.takePhoto}
+        busy={check.isPending}
+        onPress={() => camera.mutate()}
+      />
+    </>
+  );
+  return (
+    <Screen title={t.title} footer={footer}>
+      <ShorePicture clean={false} />
+      <Column gap="md">
+        <Text kind="display">{t.pitch(CLEANUP_TRIES)}</Text>
+        {t.steps.map((step, index) => (
+          <Row key={step} gap="md" align="flex-start">
+            <Text kind="strong" color="sea">
+              {index + 1}
+            </Text>
+            <Text style={{ flex: 1 }}>{step}</Text>
+          </Row>
+        ))}
+      </Column>
+      <Notice icon={ShieldCheck} text={t.privacy} />
+    </Screen>
+  );
+}

@@ -1,0 +1,148 @@
+import { randomUUID } from 'node:crypto';
+import { eq, sql } from 'drizzle-orm';
+import { afterAll, afterEach, beforeAll, beforeEach, expect, test, vi } from 'vitest';
+import { artistsOf } from '../../../test/art.ts';
+import { startServer } from '../../../test/server.ts';
+import { builtInModel } from '../../services/image-model/index.ts';
+import { users } from '../accounts/index.ts';
+import { auditTries } from './audit.ts';
+import { drawArt } from './draw.ts';
+import { artTryLedger } from './tables.ts';
+
+let server, clipId, artist;
+beforeAll(async () => {
+  server = await startServer();
+  ({ clipId, artist } = await artistsOf(server));
+});
+afterAll(() => server.stop());
+
+const useModel = (stylize) => (server.ctx.imageModel = { ...builtInModel, stylize });
+beforeEach(() => void useModel(async (frame) => frame));
+afterEach(async () => {
+  server.clock.set(null);
+  expect(await mismatches()).toEqual([]);
+});
+
+async function mismatches() {
+  const found = [];
+  await auditTries(server.ctx.db, (text) => found.push(text));
+  return found;
+}
+const generate = (person, changes = {}) =>
+  person.api.art.generate({ id: randomUUID(), clipId, frameMs: 400, style: 'minimal', ...changes });
+const stateOf = async (person, id) => (await person.api.art.generation({ id })).state;
+const triesOf = async (person) => (await person.api.accounts.me()).artTries;
+
+/** A generation whose model has started and waits to be let go. */
+async function stalled(person) {
+  const [started, release] = [Promise.withResolvers(), Promise.withResolvers()];
+  useModel(async (frame, _style, _lettering, { onProgress }) => {
+    onProgress(0.5);
+    started.resolve();
+    await release.promise;
+    return frame;
+  });
+  const { id } = await generate(person);
+  await started.promise;
+  return { id, finish: () => (release.resolve(), server.idle()) };
+}
+
+test('one try draws the cropped frame with its lettering, however often the request is sent', async () => {
+  const person = await artist(2);
+  const stylize = vi.fn(async (frame) => frame);
+  useModel(stylize);
+  const order = { id: randomUUID(), crop: 'square', lettering: 'ja', style: 'pastel' };
+  await Promise.all([generate(person, order), generate(person, order)]);
+  await server.idle();
+  expect(await generate(person, order)).toMatchObject({ state: 'done', progress: 1 });
+  expect(stylize.mock.calls.map((call) => call.slice(1, 3))).toMatchObject([
+    ['pastel', { script: 'ja', date: '2025年5月17日' }],
+  ]);
+  expect(await person.api.studio.get({ id: order.id })).toMatchObject({
+    artStyle: 'pastel',
+    lettered: true,
+    width: 180,
+    height: 180,
+  });
+  expect(await triesOf(person)).toBe(1);
+});
+
+test('50 concurrent generations on 3 tries yield exactly 3', async () => {
+  const person = await artist(3);
+  const results = await Promise.allSettled(Array.from({ length: 50 }, () => generate(person)));
+  await server.idle();
+  expect(results.filter(({ reason }) => reason?.code === 'no_tries')).toHaveLength(47);
+  expect((await person.api.studio.list({})).items).toHaveLength(3);
+  expect(await triesOf(person)).toBe(0);
+});
+
+test('earned tries go first, and a failure puts the try back where it came from', async () => {
+  const person = await artist(1);
+  await person.api.art.redeem(
+    await person.api.art.testPurchase({ id: randomUUID(), productId: 'art_tries_5' }),
+  );
+  await generate(person);
+  await server.idle();
+  expect(await person.api.art.tries()).toMatchObject({ earned: 0, bought: 5 });
+  useModel(() => Promise.reject(new Error('The model broke')));
+  const { id } = await generate(person);
+  await server.idle();
+  expect(await stateOf(person, id)).toBe('failed');
+  expect(await person.api.art.tries()).toMatchObject({ earned: 0, bought: 5 });
+});
+
+test('past 60 s the try comes back once, and a late picture is not kept', async () => {
+  const person = await artist(1);
+  server.clock.set(new Date());
+  const { id, finish } = await stalled(person);
+  await expect
+    .poll(() => person.api.art.generation({ id }))
+    .toMatchObject({ state: 'drawing', progress: 0.5 });
+  server.clock.advance(60_000);
+  expect(await stateOf(person, id)).toBe('drawing');
+  server.clock.advance(1);
+  expect(await Promise.all([stateOf(person, id), stateOf(person, id)])).toEqual(['failed', 'failed']);
+  await finish();
+  expect(await triesOf(person)).toBe(1);
+  expect((await person.api.studio.list({})).items).toEqual([]);
+});
+
+test('when the queue gives a job up for dead, the try comes back once', async () => {
+  const person = await artist(1);
+  const { id, finish } = await stalled(person);
+  const { rows } = await server.ctx.db.execute(
+    sql`select id from pgboss.job where name = ${drawArt.name} and state = 'active'`,
+  );
+  await server.ctx.queue.boss.fail(drawArt.name, rows[0].id);
+  await expect.poll(() => stateOf(person, id), { timeout: 20_000 }).toBe('failed');
+  await drawArt.giveUp(server.ctx, { id });
+  await finish();
+  expect(await triesOf(person)).toBe(1);
+});
+
+test('only a buyer can generate, and only the owner sees a generation', async () => {
+  const [owner, other] = [await artist(1), await artist(1)];
+  const { id } = await generate(owner);
+  await expect(generate(await server.person())).rejects.toMatchObject({ status: 404 });
+  await expect(stateOf(other, id)).rejects.toMatchObject({ status: 404 });
+  await expect(generate(other, { id })).rejects.toMatchObject({ status: 404 });
+  expect(await triesOf(other)).toBe(1);
+  await server.idle();
+});
+
+test('the database refuses an overdrawn pot and any rewriting, and the audit sees a changed balance', async () => {
+  const { id: userId } = await artist(2);
+  const { db } = server.ctx;
+  const why = (statement) => statement.catch((error) => error.cause.message);
+  expect(await why(db.insert(artTryLedger).values({ userId, delta: -3, reason: 'use' }))).toMatch(
+    'art_tries_not_negative',
+  );
+  expect(
+    await why(db.insert(artTryLedger).values({ userId, delta: -1, reason: 'use', pot: 'bought' })),
+  ).toMatch('no bought tries');
+  expect(await why(db.update(artTryLedger).set({ delta: 9 }))).toMatch('append-only');
+  expect(await why(db.delete(artTryLedger))).toMatch('append-only');
+  await db.update(users).set({ artTries: 7 }).where(eq(users.id, userId));
+  expect(await mismatches()).toEqual([`Account ${userId} shows 7 art tries, but its ledger holds 2`]);
+  await db.update(users).set({ artTries: 2 }).where(eq(users.id, userId));
+});

@@ -1,0 +1,52 @@
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import {
+  ground,
+  HORIZON,
+  LITTER,
+  litterPhoto,
+  photoOf,
+  SAND,
+  sceneryPhoto,
+} from '../../../../test/photos.ts';
+import { checkLitter } from './check.ts';
+
+const portrait = (skin) => () =>
+  photoOf(
+    `${ground('#5b7565')}<rect x="170" y="330" width="300" height="150" fill="#223"/><ellipse cx="320" cy="210" rx="95" ry="125" fill="${skin}"/>`,
+  );
+
+test.each([
+  ['litter on sand', 'litter', litterPhoto],
+  ['litter with the sea behind it', 'litter', () => photoOf(SAND + HORIZON + LITTER)],
+  [
+    'litter in a hand',
+    'litter',
+    () =>
+      photoOf(`${ground('#666')}<rect x="240" y="180" width="130" height="300" fill="#d9a283"/>${LITTER}`),
+  ],
+  [
+    'a photo at night',
+    'dark',
+    async () =>
+      sharp(await litterPhoto())
+        .linear(0.12)
+        .toBuffer(),
+  ],
+  ['a covered lens', 'blank', () => photoOf(ground('#b44'), 4)],
+  [
+    'a photo out of focus',
+    'blurred',
+    async () =>
+      sharp(await litterPhoto())
+        .blur(12)
+        .toBuffer(),
+  ],
+  ['a screenshot', 'screenshot', () => photoOf(ground('#fff') + LITTER, 0)],
+  ['a light face', 'portrait', portrait('#e8b9a0')],
+  ['a dark face', 'portrait', portrait('#6b4432')],
+  ['an empty beach', 'scenery', sceneryPhoto],
+  ['bare sand', 'no_litter', () => photoOf(SAND, 90)],
+])('%s gives "%s"', async (_name, reason, photo) => {
+  expect(await checkLitter(await photo())).toEqual({ accepted: reason === 'litter', reason });
+});
