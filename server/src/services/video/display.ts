@@ -1,9 +1,19 @@
 import type { VideoFacts } from './probe.ts';
 
-/** Expressions that turn a signal, held in `ld(0)` from 0 to 1, into nits on a 1,000-nit display (ITU-R BT.2100). */
-const TO_NITS = {
-  hlg: '1000*pow(if(lte(ld(0),0.5),ld(0)*ld(0)/3,(exp((ld(0)-0.55991073)/0.17883277)+0.28466892)/12),1.2)',
-  pq: '10000*pow(max(st(1,pow(ld(0),1/78.84375))-0.8359375,0)/(18.8515625-18.6875*ld(1)),1/0.1593017578)',
+/**
+ * By ITU-R BT.2100. `toLinear` turns a signal from 0 to 1, held in `ld(0)`, into light from 0 to 1,
+ * and that light to the power of `gamma` is the share of a 1,000-nit display's peak.
+ */
+const TRANSFERS = {
+  hlg: {
+    toLinear: 'if(lte(ld(0),0.5),ld(0)*ld(0)/3,(exp((ld(0)-0.55991073)/0.17883277)+0.28466892)/12)',
+    gamma: 1.2,
+  },
+  pq: {
+    toLinear:
+      '10*pow(max(st(1,pow(ld(0),1/78.84375))-0.8359375,0)/(18.8515625-18.6875*ld(1)),1/0.1593017578)',
+    gamma: 1,
+  },
 };
 
 /** Puts HDR's mid grey of 26 nits where SDR has it. */
@@ -19,13 +29,13 @@ const curve = (expression: string): string =>
 
 /**
  * Two look-up tables around a matrix, all in integers: every ffmpeg build has these filters, while many lack zscale.
- * The first table ends in Reinhard's curve, which reaches white at the display's peak.
+ * The second table holds Reinhard's curve, which reaches white at the display's peak.
  */
-const toneMap = (transfer: 'hlg' | 'pq'): string[] => [
+const toneMap = ({ toLinear, gamma }: (typeof TRANSFERS)['hlg']): string[] => [
   'format=gbrp16le',
-  curve(`st(2,${TO_NITS[transfer]}/${NITS_PER_UNIT})*(1+ld(2)/${PEAK ** 2})/(1+ld(2))`),
+  curve(toLinear),
   `colorchannelmixer=${BT2020_TO_BT709}`,
-  curve('pow(ld(0),1/2.4)'),
+  curve(`pow(st(1,${PEAK}*pow(ld(0),${gamma}))*(1+ld(1)/${PEAK ** 2})/(1+ld(1)),1/2.4)`),
 ];
 
 /**
@@ -45,7 +55,9 @@ export function displayFilters(facts: VideoFacts, width: number, height: number)
   ];
   return [
     ...(facts.interlaced ? ['yadif'] : []),
-    ...(facts.hdr ? [...shrinkHdr, ...toneMap(facts.hdr), `scale=${toBt709}`] : [`${scale}:${toBt709}`]),
+    ...(facts.hdr
+      ? [...shrinkHdr, ...toneMap(TRANSFERS[facts.hdr]), `scale=${toBt709}`]
+      : [`${scale}:${toBt709}`]),
     'format=yuv420p',
     'setsar=1',
     'setparams=range=tv:color_primaries=bt709:color_trc=bt709:colorspace=bt709',

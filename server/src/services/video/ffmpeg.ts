@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { setPriority } from 'node:os';
+import { constants, setPriority } from 'node:os';
 import { promisify } from 'node:util';
 import type { ClipProblem } from '@surf/core/clips';
 import { exiftoolPath } from 'exiftool-vendored';
@@ -50,7 +50,7 @@ export async function runVideoTool(
     signal: options.signal,
   });
   running.child.stdin?.end();
-  if (running.child.pid) setPriority(running.child.pid, 19);
+  if (running.child.pid) setPriority(running.child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
   try {
     return (await running).stdout;
   } catch (error) {

@@ -68,7 +68,7 @@ function filterGraph(facts: VideoFacts): string {
   ].join(';');
 }
 
-function encoderOptions(facts: VideoFacts): string[] {
+export function previewEncoder(facts: VideoFacts): string[] {
   const bufferKbit = 900;
   // The encoder may spend a full buffer on top of its rate, and the file must stay under 2 Mbit/s.
   const maxKbps = Math.round(1950 - bufferKbit / Math.max(1, facts.durationS));
@@ -119,7 +119,7 @@ export const makePreview = (
         ...['-y', '-filter_complex_threads', '1', '-threads', String(THREADS_PER_PREVIEW), ...shortcuts],
         ...[...untrustedInput(file), '-i', png('watermark'), '-filter_complex', filterGraph(facts)],
         // A file may hold more than its header admits.
-        ...['-map', '[preview]', '-t', String(facts.durationS + 1), ...encoderOptions(facts)],
+        ...['-map', '[preview]', '-t', String(facts.durationS + 1), ...previewEncoder(facts)],
         path.resolve(dir, 'preview.mp4'),
         ...stills,
       ],
