@@ -15,7 +15,7 @@ import { Button } from '@/ui/button';
 import { awaitCheckout } from './delivery';
 import { strings } from './strings';
 
-/** Buys these clips in one checkout, at the total shown. */
+/** Buys these clips in one checkout, at the total shown. The payment page shows the terms of sale. */
 export function BuyButton({ clips }: { clips: ClipCard[] }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();

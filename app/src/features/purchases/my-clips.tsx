@@ -2,34 +2,52 @@ import type { BoughtClip } from '@surf/core/purchases';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Film from 'lucide-react-native/icons/film';
+import Images from 'lucide-react-native/icons/images';
+import Receipt from 'lucide-react-native/icons/receipt-japanese-yen';
 import type { ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useSpot } from '@/features/spots';
 import { byCursor, itemsOf, queries } from '@/platform/api';
 import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
-import { Column } from '@/ui/layout';
+import { Button } from '@/ui/button';
+import { Chip } from '@/ui/choices';
+import { Badge } from '@/ui/feedback';
+import { Column, Row } from '@/ui/layout';
 import { SignedImage } from '@/ui/signed-image';
 import { EmptyState, Loaded } from '@/ui/states';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
 import { radius, space, useIsWide } from '@/ui/theme';
-import { SaveOriginal } from './save-original';
+import { useDeliveries } from './delivery';
+import { SaveIcon, SaveOriginal } from './save-original';
 import { strings } from './strings';
 
 function BoughtTile({ clip, columns }: { clip: BoughtClip; columns: number }): ReactNode {
+  const t = useStrings(strings);
   const format = useFormat();
   const spot = useSpot(clip.spotId);
+  const hasNews = useDeliveries((all) => all[clip.id] !== undefined && all[clip.id]?.state !== 'saved');
+  const when = format.dayAndTime(clip.recordedStart, spot?.timeZone);
   return (
-    <Column gap="sm" style={{ flex: 1 / columns, padding: space.sm }}>
-      <Tap onPress={() => router.push(`/studio/${clip.id}`)} style={{ gap: space.xs }}>
-        <SignedImage url={clip.thumbUrl} style={{ aspectRatio: 16 / 9, borderRadius: radius.md }} />
-        <Text kind="strong">{spot?.label}</Text>
-        <Text kind="small" color="muted">
-          {format.dayAndTime(clip.recordedStart, spot?.timeZone)}
-        </Text>
+    <Column gap="xs" style={[styles.tile, { width: `${100 / columns}%` }]}>
+      <Tap aria-label={`${t.openStudio}: ${spot?.label ?? ''} ${when}`} onPress={() => router.push(`/studio/${clip.id}`)}>
+        <SignedImage url={clip.thumbUrl} style={styles.picture} />
+        <Row gap="xs" style={styles.facts}>
+          <Badge onFootage label={format.length(clip.durationS)} />
+          <Badge onFootage label={`${clip.width}×${clip.height}`} />
+        </Row>
       </Tap>
-      <SaveOriginal clipId={clip.id} />
+      <Row>
+        <Column grow>
+          <Text kind="strong">{spot?.label}</Text>
+          <Text kind="small" color="muted" numberOfLines={1}>
+            {[when, clip.filmer.name].filter(Boolean).join(' · ')}
+          </Text>
+        </Column>
+        {!hasNews && <SaveIcon clipId={clip.id} />}
+      </Row>
+      {hasNews && <SaveOriginal clipId={clip.id} />}
     </Column>
   );
 }
@@ -50,12 +68,30 @@ export function MyClips(): ReactNode {
           key={columns}
           numColumns={columns}
           data={itemsOf(data)}
-          contentContainerStyle={{ flexGrow: 1, padding: space.sm }}
+          contentContainerStyle={styles.list}
           onEndReached={() => void (clips.hasNextPage && clips.fetchNextPage())}
-          ListEmptyComponent={<EmptyState icon={Film} title={t.empty} body={t.emptyBody} />}
           renderItem={({ item }) => <BoughtTile clip={item} columns={columns} />}
+          ListHeaderComponent={
+            <Row wrap style={styles.links}>
+              <Chip icon={Images} label={t.frames} onPress={() => router.push('/frames')} />
+              <Chip icon={Receipt} label={t.history} onPress={() => router.push('/purchases')} />
+            </Row>
+          }
+          ListEmptyComponent={
+            <EmptyState icon={Film} title={t.empty} body={t.emptyBody}>
+              <Button kind="secondary" label={t.findClips} onPress={() => router.setParams({ show: 'matches' })} />
+            </EmptyState>
+          }
         />
       )}
     </Loaded>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, paddingHorizontal: space.sm, paddingBottom: space.lg },
+  links: { paddingHorizontal: space.sm },
+  tile: { padding: space.sm },
+  picture: { aspectRatio: 16 / 9, borderRadius: radius.md },
+  facts: { position: 'absolute', left: space.sm, bottom: space.sm },
+});

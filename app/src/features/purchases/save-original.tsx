@@ -1,42 +1,63 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
-import { Linking, Platform } from 'react-native';
+import { ActivityIndicator, Linking, Platform } from 'react-native';
 import { useStrings } from '@/platform/i18n';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { Notice, ProgressBar } from '@/ui/feedback';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { deliver, useDeliveries } from './delivery';
+import { TARGET, useColors } from '@/ui/theme';
+import { deliver, isUnderWay, useDeliveries, type Delivery } from './delivery';
 import { strings } from './strings';
+
+const PROBLEMS = ['denied', 'failed', 'interrupted'] as const;
+type Problem = (typeof PROBLEMS)[number];
+
+export const problemOf = (delivery: Delivery | undefined): Problem | undefined =>
+  PROBLEMS.find((problem) => problem === delivery?.state);
+
+export function DeliveryProblem({ problem, onRetry }: { problem: Problem; onRetry: () => void }): ReactNode {
+  const t = useStrings(strings);
+  return (
+    <Notice tone="warning" text={{ denied: t.denied, failed: t.notSaved, interrupted: t.notDownloaded }[problem]}>
+      {problem === 'denied' && (
+        <Button kind="secondary" label={t.settings} onPress={() => void Linking.openSettings()} />
+      )}
+      <Button kind="secondary" label={t.retry} onPress={onRetry} />
+    </Notice>
+  );
+}
 
 /** The download of one bought clip: its button, its progress, or how it ended. */
 export function SaveOriginal({ clipId }: { clipId: string }): ReactNode {
   const t = useStrings(strings);
   const delivery = useDeliveries((all) => all[clipId]);
   const start = (): void => void deliver(clipId);
+  const problem = problemOf(delivery);
   if (!delivery) return <Button kind="secondary" icon={Download} label={t.download} onPress={start} />;
-  if (delivery.state === 'downloading') {
-    return (
-      <Column gap="sm">
-        <Text kind="small" color="muted">
-          {t.downloading}
-        </Text>
-        <ProgressBar label={t.downloading} fraction={delivery.fraction} />
-      </Column>
-    );
-  }
+  if (problem) return <DeliveryProblem problem={problem} onRetry={start} />;
   if (delivery.state === 'saved')
     return <Notice tone="good" icon={CircleCheck} text={Platform.OS === 'web' ? t.downloaded : t.saved} />;
   return (
-    <Notice
-      tone="warning"
-      text={{ denied: t.denied, failed: t.notSaved, interrupted: t.notDownloaded }[delivery.state]}
-    >
-      {delivery.state === 'denied' && (
-        <Button kind="secondary" label={t.settings} onPress={() => void Linking.openSettings()} />
-      )}
-      <Button kind="secondary" label={t.retry} onPress={start} />
-    </Notice>
+    <Column gap="sm">
+      <Text kind="small" color="muted">
+        {t.downloading}
+      </Text>
+      <ProgressBar label={t.downloading} fraction={delivery.state === 'downloading' ? delivery.fraction : 0} />
+    </Column>
   );
+}
+
+/** The same in the room of an icon, for lists. A saved clip can be downloaded again. */
+export function SaveIcon({ clipId }: { clipId: string }): ReactNode {
+  const t = useStrings(strings);
+  const { sea } = useColors();
+  const delivery = useDeliveries((all) => all[clipId]);
+  if (isUnderWay(delivery))
+    return <ActivityIndicator aria-label={t.downloading} color={sea} style={{ width: TARGET, height: TARGET }} />;
+  const [icon, label] =
+    delivery?.state === 'saved' ? [CircleCheck, t.downloadAgain] : delivery ? [RotateCw, t.retry] : [Download, t.download];
+  return <IconButton kind="plain" icon={icon} label={label} onPress={() => void deliver(clipId)} />;
 }

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { EarningsScreen as default } from '@/features/earnings/earnings-screen';

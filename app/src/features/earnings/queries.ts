@@ -1,0 +1,19 @@
+import { channelSchema } from '@surf/core/purchases';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { Platform } from 'react-native';
+import { api, queries } from '@/platform/api';
+import { visitAndReturn } from '@/platform/browser';
+import { queryClient } from '@/platform/query-client';
+
+export const refreshEarnings = (): Promise<void> =>
+  queryClient.invalidateQueries({ queryKey: queries.earnings.key() });
+
+/** Visits the provider's page for the payout account. */
+export const useAccountPage = (): UseMutationResult<void, Error, void> =>
+  useMutation({
+    async mutationFn() {
+      const { url } = await api.earnings.setUpAccount({ channel: channelSchema.parse(Platform.OS) });
+      await visitAndReturn(url);
+      await refreshEarnings();
+    },
+  });

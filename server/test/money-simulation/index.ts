@@ -1,0 +1,78 @@
+import { HOUR_MS } from '@surf/core/common';
+import { sql } from 'drizzle-orm';
+import { reconcile, runPayouts } from '../../src/features/earnings/index.ts';
+import { Refusal } from '../../src/platform/refusal.ts';
+import { startServer } from '../server.ts';
+import { compareWithProvider } from './compare.ts';
+import { join, operations, publish } from './operations.ts';
+import { Crash, openWorld, type Fault, type World } from './world.ts';
+
+export interface Outcome {
+  /** What the audit and the comparison with the provider found. */
+  mismatches: string[];
+  /** The number and the sum of the entries of each kind. One seed always gives the same. */
+  books: Record<string, { entries: number; jpy: number }>;
+}
+
+const isExpected = (error: unknown): boolean =>
+  error instanceof Crash || error instanceof Refusal || String(error).includes('The stand-in cannot refund');
+
+async function play(world: World, count: number): Promise<void> {
+  for (let person = 0; person < 30; person++) await join(world, person < 5 ? world.filmers : world.buyers);
+  for (let clip = 0; clip < 10; clip++) await publish(world);
+  const deck = Object.entries(operations).flatMap(([name, [weight, run]]) => Array.from({ length: weight }, () => ({ name, run })));
+  for (let step = 1; step <= count; step++) {
+    const operation = world.dice.pick(deck);
+    try {
+      await operation?.run(world);
+    } catch (cause) {
+      if (!isExpected(cause)) throw new Error(`Step ${step}, ${operation?.name}, failed`, { cause });
+    }
+    // Years pass in minutes here, so autovacuum would leave the planner with statistics of empty tables.
+    if (step % 5000 === 1000) await world.ctx.db.execute(sql`vacuum analyze`);
+  }
+}
+
+/** Undelivered webhooks are never delivered: what they said has to be found by reconciliation. */
+async function calmDown(world: World): Promise<void> {
+  world.crashRate = 0;
+  for (const job of world.jobs.splice(0)) await job();
+  world.pass(HOUR_MS);
+  await reconcile(world.ctx);
+  await runPayouts(world.ctx, { dryRun: false });
+}
+
+/** Plays `count` operations on a new server, through the functions behind the routes, jobs and commands. */
+export async function simulateMoney(seed: number, count: number, fault?: Fault): Promise<Outcome> {
+  const server = await startServer({ EARNINGS_HOLD_DAYS: '1', LOG_LEVEL: 'silent' });
+  try {
+    const { db } = server.ctx;
+    const world = await openWorld(server, seed, fault);
+    await play(world, count);
+    await calmDown(world);
+    const audit = await server.command('audit');
+    const found = audit.rows?.map(({ mismatch }) => String(mismatch)) ?? [audit.summary];
+    const { rows } = await db.execute<{ kind: string; entries: number; jpy: number }>(sql`
+      select kind, count(*)::int as entries, sum(greatest(abs(cash_jpy), abs(filmer_jpy)))::float as jpy
+      from ledger_entries group by kind order by kind`);
+    return {
+      mismatches: [...found, ...(await compareWithProvider(db))],
+      books: Object.fromEntries(rows.map(({ kind, ...sums }) => [kind, sums])),
+    };
+  } finally {
+    await server.stop();
+  }
+}
+
+/** The planted fault: a payout that is tried again goes out under a new id, as if its idempotency key were lost. */
+export const forgetPayoutIds = (): Fault => {
+  const tried = new Set<string>();
+  return (payments) => ({
+    readPayout: () => Promise.resolve(null),
+    sendPayout(request) {
+      const payoutId = tried.has(request.payoutId) ? crypto.randomUUID() : request.payoutId;
+      tried.add(request.payoutId);
+      return payments.sendPayout({ ...request, payoutId });
+    },
+  });
+};

@@ -1,0 +1,130 @@
+import { HOUR_MS, MINUTE_MS } from '@surf/core/common';
+import { and, eq, inArray } from 'drizzle-orm';
+import { users } from '../../src/features/accounts/index.ts';
+import { clips, type ClipRow } from '../../src/features/clips/index.ts';
+import { openAccountPage } from '../../src/features/earnings/account.ts';
+import { reconcile, runPayouts } from '../../src/features/earnings/index.ts';
+import { requestPayout } from '../../src/features/earnings/payouts.ts';
+import { handleEvent } from '../../src/features/earnings/provider-events.ts';
+import { balanceOf } from '../../src/features/ledger/index.ts';
+import { deleteAccount } from '../../src/features/profile/delete-account.ts';
+import { startCheckout } from '../../src/features/purchases/checkout.ts';
+import { purchases, refundPurchases, takeDownClip } from '../../src/features/purchases/index.ts';
+import type { Webhook } from '../../src/services/payments/stand-in/index.ts';
+import type { World } from './world.ts';
+
+type Operation = (world: World) => Promise<unknown> | void;
+
+/** Skips the step while there is nothing to do it to. */
+const to =
+  <Item>(choose: (world: World) => Item | undefined, work: (world: World, item: Item) => Promise<unknown>): Operation =>
+  async (world) => {
+    const item = choose(world);
+    if (item !== undefined) await work(world, item);
+  };
+
+const aClip = ({ dice, clips }: World): World['clips'][number] | undefined => dice.pick(clips, 30);
+const aFilmer = ({ dice, filmers }: World): string | undefined => dice.pick(filmers);
+const aPayment = ({ dice, paid }: World): string | undefined => dice.pick(paid, 400);
+const aPrice = ({ dice }: World): number => 300 + dice.below(9701);
+
+export async function join({ ctx, dice }: World, group: string[]): Promise<void> {
+  const id = dice.uuid();
+  await ctx.db.insert(users).values({ id, createdAt: ctx.clock.now() });
+  group.push(id);
+}
+
+export const publish = to(aFilmer, async (world, filmerId) =>
+  world.clips.push(await world.stock(filmerId, aPrice(world), { id: world.dice.uuid() })),
+);
+
+export async function deliver({ ctx }: World, { body, headers }: Webhook): Promise<void> {
+  const event = await ctx.payments.readWebhook(Buffer.from(body), headers);
+  if (event) await handleEvent(ctx, event);
+}
+
+const editClip = ({ ctx }: World, id: string, changes: Partial<ClipRow>): Promise<unknown> =>
+  ctx.db.update(clips).set(changes).where(and(eq(clips.id, id), inArray(clips.state, ['published', 'withdrawn'])));
+
+async function buy(world: World, buyerId: string): Promise<void> {
+  const { ctx, dice } = world;
+  const basket = [...new Set(Array.from({ length: 1 + dice.below(3) }, () => aClip(world) ?? []).flat())];
+  const order = {
+    clipIds: basket.map(({ id }) => id),
+    amountJpy: basket.reduce((sum, { priceJpy }) => sum + priceJpy, 0),
+    channel: 'web',
+    locale: 'ja',
+  } as const;
+  // A second tab on the same basket leads to a double payment.
+  for (const id of dice.chance(0.1) ? [dice.uuid(), dice.uuid()] : [dice.uuid()]) {
+    const start = (): Promise<unknown> => startCheckout(ctx, buyerId, { ...order, id });
+    await start().catch(start);
+    world.unpaid.push(id);
+  }
+}
+
+const leave = (group: 'buyers' | 'filmers'): Operation =>
+  to(
+    (world) => world.dice.take(world[group]),
+    async (world, userId) => {
+      await deleteAccount(world.ctx, userId);
+      await join(world, world[group]);
+    },
+  );
+
+/** Each with its weight. The provider refuses some, and so does the server. */
+export const operations: Record<string, [number, Operation]> = {
+  publish: [50, publish],
+  editPrice: [30, to(aClip, (world, clip) => editClip(world, clip.id, { priceJpy: (clip.priceJpy = aPrice(world)) }))],
+  withdraw: [10, to(aClip, (world, { id }) => editClip(world, id, { state: world.dice.chance(0.5) ? 'withdrawn' : 'published' }))],
+  removeClip: [5, to(aClip, ({ ctx }, { id }) => ctx.db.transaction((tx) => takeDownClip(ctx, tx, id)))],
+  buy: [150, to(({ dice, buyers }) => dice.pick(buyers), buy)],
+  pay: [110, to(({ dice, unpaid }) => dice.take(unpaid), ({ bank, paid }, id) => bank.pay(id, 'paid').then(() => paid.push(id)))],
+  decline: [15, to(({ dice, unpaid }) => dice.pick(unpaid), ({ bank }, id) => bank.pay(id, 'failed'))],
+  abandon: [10, ({ dice, unpaid }) => void dice.take(unpaid)],
+  webhook: [190, to(({ dice, webhooks }) => dice.take(webhooks), deliver)],
+  repeatWebhook: [50, to(({ dice, webhooks }) => dice.pick(webhooks), deliver)],
+  loseWebhook: [30, ({ dice, webhooks }) => void dice.take(webhooks)],
+  job: [30, to(({ dice, jobs }) => dice.take(jobs), (_world, job) => job())],
+  refundCheckout: [8, to(aPayment, ({ ctx }, id) => refundPurchases(ctx, id))],
+  refundPurchase: [
+    12,
+    to(aPayment, async ({ ctx, dice }, checkoutId) => {
+      const lines = await ctx.db.select().from(purchases).where(eq(purchases.checkoutId, checkoutId)).orderBy(purchases.clipId);
+      await refundPurchases(ctx, dice.pick(lines)?.id ?? checkoutId);
+    }),
+  ],
+  dashboardRefund: [
+    8,
+    to(aPayment, async (world, id) => {
+      const payment = await world.ctx.payments.readCheckout(id);
+      if (payment.status !== 'paid') return;
+      const amountJpy = world.dice.chance(0.5) ? payment.amountJpy : 1 + world.dice.below(payment.amountJpy);
+      await world.bank.refund(id, { id: world.dice.uuid(), amountJpy, ours: false });
+    }),
+  ],
+  dispute: [8, to(aPayment, ({ bank, disputed }, id) => bank.dispute(id, 'open').then(() => disputed.push(id)))],
+  endDispute: [7, to(({ dice, disputed }) => dice.take(disputed), ({ bank, dice }, id) => bank.dispute(id, dice.chance(0.5) ? 'won' : 'lost'))],
+  setUpAccount: [
+    20,
+    to(aFilmer, async ({ ctx, bank, dice }, filmerId) => {
+      await openAccountPage(ctx, filmerId, 'web');
+      await bank.setUpAccount(filmerId, dice.chance(0.8) ? 'open' : 'closed');
+    }),
+  ],
+  requestPayout: [
+    50,
+    to(aFilmer, async ({ ctx, dice, payouts }, filmerId) => {
+      const { availableJpy } = await balanceOf(ctx.db, filmerId, ctx.clock.now());
+      const amountJpy = availableJpy + (dice.pick([0, 0, 0, 1, -1000]) ?? 0);
+      payouts.push((await requestPayout(ctx, { id: dice.uuid(), filmerId, amountJpy })).id);
+    }),
+  ],
+  runPayouts: [15, ({ ctx }) => runPayouts(ctx, { dryRun: false })],
+  returnPayout: [3, to(({ dice, payouts }) => dice.pick(payouts, 10), ({ bank }, id) => bank.returnPayout(id))],
+  deleteBuyer: [3, leave('buyers')],
+  deleteFilmer: [2, leave('filmers')],
+  reconcile: [15, ({ ctx }) => reconcile(ctx)],
+  minutesPass: [30, (world) => world.pass(world.dice.below(20) * MINUTE_MS)],
+  hoursPass: [10, (world) => world.pass(world.dice.below(36) * HOUR_MS)],
+};
