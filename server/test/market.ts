@@ -16,7 +16,13 @@ export async function openStock(
   return async (filmerId, priceJpy, changes) => {
     const now = ctx.clock.now();
     const times = { recordedStart: now, recordedEnd: now, createdAt: now };
-    const file = { masterKey, previewKey: masterKey, fileName: 'ride.mp4', sizeBytes: 8, originalReceived: true };
+    const file = {
+      masterKey,
+      previewKey: masterKey,
+      fileName: 'ride.mp4',
+      sizeBytes: 8,
+      originalReceived: true,
+    };
     const ids = { id: randomUUID(), outingId: randomUUID(), filmerId, spotId };
     const clip = { ...ids, ...times, ...file, priceJpy, state: 'published' as const, ...changes };
     return onlyRow(await ctx.db.insert(clips).values(clip).returning());
@@ -27,6 +33,9 @@ export async function openStock(
 export const submit = (url: string, fields: Record<string, string>): Promise<Response> =>
   fetch(url, { method: 'POST', body: new URLSearchParams(fields), redirect: 'manual' });
 
-export async function setUpPayouts(filmer: Pick<Person, 'api'>, bank: 'open' | 'closed' = 'open'): Promise<void> {
+export async function setUpPayouts(
+  filmer: Pick<Person, 'api'>,
+  bank: 'open' | 'closed' = 'open',
+): Promise<void> {
   await submit((await filmer.api.earnings.setUpAccount({})).url, { bank });
 }

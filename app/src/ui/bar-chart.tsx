@@ -26,18 +26,34 @@ export function BarChart({ label, bars, chosen, onChoose }: Props): ReactNode {
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <View aria-hidden pointerEvents="none" style={[styles.plot, { borderColor: line }]}>
         <Suspense>
-          {width > 0 && <Bars values={bars.map(({ value }) => value)} chosen={chosen} width={width} height={HEIGHT} />}
+          {width > 0 && (
+            <Bars values={bars.map(({ value }) => value)} chosen={chosen} width={width} height={HEIGHT} />
+          )}
         </Suspense>
       </View>
       <View role={onChoose ? 'radiogroup' : 'group'} aria-label={label} style={styles.columns}>
         {bars.map(({ tick, description }, index) => {
           const caption = (
-            <Text kind="tiny" color="muted" center numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.tick}>
+            <Text
+              kind="tiny"
+              color="muted"
+              center
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+              style={styles.tick}
+            >
               {tick}
             </Text>
           );
           return onChoose ? (
-            <Tap key={index} role="radio" aria-label={description} aria-checked={index === chosen} onPress={() => onChoose(index)} style={styles.column}>
+            <Tap
+              key={index}
+              role="radio"
+              aria-label={description}
+              aria-checked={index === chosen}
+              onPress={() => onChoose(index)}
+              style={styles.column}
+            >
               {caption}
             </Tap>
           ) : (
@@ -52,7 +68,15 @@ export function BarChart({ label, bars, chosen, onChoose }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  plot: { position: 'absolute', top: 0, left: 0, right: 0, height: HEIGHT + 1, overflow: 'hidden', borderBottomWidth: 1 },
+  plot: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: HEIGHT + 1,
+    overflow: 'hidden',
+    borderBottomWidth: 1,
+  },
   columns: { flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center', paddingTop: HEIGHT + space.xs },
   tick: { minWidth: 48, minHeight: 15 },

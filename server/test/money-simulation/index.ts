@@ -4,7 +4,7 @@ import { reconcile, runPayouts } from '../../src/features/earnings/index.ts';
 import { Refusal } from '../../src/platform/refusal.ts';
 import { startServer } from '../server.ts';
 import { compareWithProvider } from './compare.ts';
-import { join, operations, publish } from './operations.ts';
+import { deck, join, publish } from './operations.ts';
 import { Crash, openWorld, type Fault, type World } from './world.ts';
 
 export interface Outcome {
@@ -20,7 +20,6 @@ const isExpected = (error: unknown): boolean =>
 async function play(world: World, count: number): Promise<void> {
   for (let person = 0; person < 30; person++) await join(world, person < 5 ? world.filmers : world.buyers);
   for (let clip = 0; clip < 10; clip++) await publish(world);
-  const deck = Object.entries(operations).flatMap(([name, [weight, run]]) => Array.from({ length: weight }, () => ({ name, run })));
   for (let step = 1; step <= count; step++) {
     const operation = world.dice.pick(deck);
     try {

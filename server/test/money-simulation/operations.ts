@@ -17,7 +17,10 @@ type Operation = (world: World) => Promise<unknown> | void;
 
 /** Skips the step while there is nothing to do it to. */
 const to =
-  <Item>(choose: (world: World) => Item | undefined, work: (world: World, item: Item) => Promise<unknown>): Operation =>
+  <Item>(
+    choose: (world: World) => Item | undefined,
+    work: (world: World, item: Item) => Promise<unknown>,
+  ): Operation =>
   async (world) => {
     const item = choose(world);
     if (item !== undefined) await work(world, item);
@@ -44,7 +47,10 @@ export async function deliver({ ctx }: World, { body, headers }: Webhook): Promi
 }
 
 const editClip = ({ ctx }: World, id: string, changes: Partial<ClipRow>): Promise<unknown> =>
-  ctx.db.update(clips).set(changes).where(and(eq(clips.id, id), inArray(clips.state, ['published', 'withdrawn'])));
+  ctx.db
+    .update(clips)
+    .set(changes)
+    .where(and(eq(clips.id, id), inArray(clips.state, ['published', 'withdrawn'])));
 
 async function buy(world: World, buyerId: string): Promise<void> {
   const { ctx, dice } = world;
@@ -73,24 +79,54 @@ const leave = (group: 'buyers' | 'filmers'): Operation =>
   );
 
 /** Each with its weight. The provider refuses some, and so does the server. */
-export const operations: Record<string, [number, Operation]> = {
+const operations: Record<string, [number, Operation]> = {
   publish: [50, publish],
-  editPrice: [30, to(aClip, (world, clip) => editClip(world, clip.id, { priceJpy: (clip.priceJpy = aPrice(world)) }))],
-  withdraw: [10, to(aClip, (world, { id }) => editClip(world, id, { state: world.dice.chance(0.5) ? 'withdrawn' : 'published' }))],
+  editPrice: [
+    30,
+    to(aClip, (world, clip) => editClip(world, clip.id, { priceJpy: (clip.priceJpy = aPrice(world)) })),
+  ],
+  withdraw: [
+    10,
+    to(aClip, (world, { id }) =>
+      editClip(world, id, { state: world.dice.chance(0.5) ? 'withdrawn' : 'published' }),
+    ),
+  ],
   removeClip: [5, to(aClip, ({ ctx }, { id }) => ctx.db.transaction((tx) => takeDownClip(ctx, tx, id)))],
   buy: [150, to(({ dice, buyers }) => dice.pick(buyers), buy)],
-  pay: [110, to(({ dice, unpaid }) => dice.take(unpaid), ({ bank, paid }, id) => bank.pay(id, 'paid').then(() => paid.push(id)))],
-  decline: [15, to(({ dice, unpaid }) => dice.pick(unpaid), ({ bank }, id) => bank.pay(id, 'failed'))],
+  pay: [
+    110,
+    to(
+      ({ dice, unpaid }) => dice.take(unpaid),
+      ({ bank, paid }, id) => bank.pay(id, 'paid').then(() => paid.push(id)),
+    ),
+  ],
+  decline: [
+    15,
+    to(
+      ({ dice, unpaid }) => dice.pick(unpaid),
+      ({ bank }, id) => bank.pay(id, 'failed'),
+    ),
+  ],
   abandon: [10, ({ dice, unpaid }) => void dice.take(unpaid)],
   webhook: [190, to(({ dice, webhooks }) => dice.take(webhooks), deliver)],
   repeatWebhook: [50, to(({ dice, webhooks }) => dice.pick(webhooks), deliver)],
   loseWebhook: [30, ({ dice, webhooks }) => void dice.take(webhooks)],
-  job: [30, to(({ dice, jobs }) => dice.take(jobs), (_world, job) => job())],
+  job: [
+    30,
+    to(
+      ({ dice, jobs }) => dice.take(jobs),
+      (_world, job) => job(),
+    ),
+  ],
   refundCheckout: [8, to(aPayment, ({ ctx }, id) => refundPurchases(ctx, id))],
   refundPurchase: [
     12,
     to(aPayment, async ({ ctx, dice }, checkoutId) => {
-      const lines = await ctx.db.select().from(purchases).where(eq(purchases.checkoutId, checkoutId)).orderBy(purchases.clipId);
+      const lines = await ctx.db
+        .select()
+        .from(purchases)
+        .where(eq(purchases.checkoutId, checkoutId))
+        .orderBy(purchases.clipId);
       await refundPurchases(ctx, dice.pick(lines)?.id ?? checkoutId);
     }),
   ],
@@ -103,8 +139,17 @@ export const operations: Record<string, [number, Operation]> = {
       await world.bank.refund(id, { id: world.dice.uuid(), amountJpy, ours: false });
     }),
   ],
-  dispute: [8, to(aPayment, ({ bank, disputed }, id) => bank.dispute(id, 'open').then(() => disputed.push(id)))],
-  endDispute: [7, to(({ dice, disputed }) => dice.take(disputed), ({ bank, dice }, id) => bank.dispute(id, dice.chance(0.5) ? 'won' : 'lost'))],
+  dispute: [
+    8,
+    to(aPayment, ({ bank, disputed }, id) => bank.dispute(id, 'open').then(() => disputed.push(id))),
+  ],
+  endDispute: [
+    7,
+    to(
+      ({ dice, disputed }) => dice.take(disputed),
+      ({ bank, dice }, id) => bank.dispute(id, dice.chance(0.5) ? 'won' : 'lost'),
+    ),
+  ],
   setUpAccount: [
     20,
     to(aFilmer, async ({ ctx, bank, dice }, filmerId) => {
@@ -121,10 +166,21 @@ export const operations: Record<string, [number, Operation]> = {
     }),
   ],
   runPayouts: [15, ({ ctx }) => runPayouts(ctx, { dryRun: false })],
-  returnPayout: [3, to(({ dice, payouts }) => dice.pick(payouts, 10), ({ bank }, id) => bank.returnPayout(id))],
+  returnPayout: [
+    3,
+    to(
+      ({ dice, payouts }) => dice.pick(payouts, 10),
+      ({ bank }, id) => bank.returnPayout(id),
+    ),
+  ],
   deleteBuyer: [3, leave('buyers')],
   deleteFilmer: [2, leave('filmers')],
   reconcile: [15, ({ ctx }) => reconcile(ctx)],
   minutesPass: [30, (world) => world.pass(world.dice.below(20) * MINUTE_MS)],
   hoursPass: [10, (world) => world.pass(world.dice.below(36) * HOUR_MS)],
 };
+
+/** Every operation, as many times as its weight. */
+export const deck = Object.entries(operations).flatMap(([name, [weight, run]]) =>
+  Array.from({ length: weight }, () => ({ name, run })),
+);

@@ -82,7 +82,8 @@ export async function openWorld({ ctx }: TestServer, seed: number, fault?: Fault
     ...ctx.queue,
     send(_db, job, data) {
       // Mail, pushes and file clean-up move no money.
-      if (job.name === 'settle-checkout') world.jobs.push(() => job.run(ctx, data, new AbortController().signal));
+      if (job.name === 'settle-checkout')
+        world.jobs.push(() => job.run(ctx, data, new AbortController().signal));
       return Promise.resolve();
     },
   };
@@ -93,7 +94,17 @@ export async function openWorld({ ctx }: TestServer, seed: number, fault?: Fault
     stock: await openStock(ctx),
     pass: (ms) => void (now = plusMs(now, ms)),
     crashRate: 0.1,
-    ...{ webhooks: [], jobs: [], buyers: [], filmers: [], clips: [], unpaid: [], paid: [], disputed: [], payouts: [] },
+    ...{
+      webhooks: [],
+      jobs: [],
+      buyers: [],
+      filmers: [],
+      clips: [],
+      unpaid: [],
+      paid: [],
+      disputed: [],
+      payouts: [],
+    },
   };
   return world;
 }

@@ -49,7 +49,11 @@ function PayoutAction({ earnings }: { earnings: Earnings }): ReactNode {
     const started = payoutAccount === 'incomplete';
     return (
       <Column gap="sm">
-        <Button label={started ? t.finishSetUp : t.setUp} busy={accountPage.isPending} onPress={() => accountPage.mutate()} />
+        <Button
+          label={started ? t.finishSetUp : t.setUp}
+          busy={accountPage.isPending}
+          onPress={() => accountPage.mutate()}
+        />
         <Hint text={started ? t.checking : t.setUpHint} />
       </Column>
     );
@@ -58,7 +62,12 @@ function PayoutAction({ earnings }: { earnings: Earnings }): ReactNode {
   const enough = availableJpy >= minPayoutJpy;
   return (
     <Column gap="sm">
-      <Button kind={enough ? 'primary' : 'secondary'} label={t.request} disabled={!enough} onPress={() => setAsking(true)} />
+      <Button
+        kind={enough ? 'primary' : 'secondary'}
+        label={t.request}
+        disabled={!enough}
+        onPress={() => setAsking(true)}
+      />
       {!enough && <Hint text={t.belowMinimum(format.yen(minPayoutJpy))} />}
       {asking && enough && <RequestSheet amountJpy={availableJpy} onClose={() => setAsking(false)} />}
     </Column>

@@ -57,10 +57,20 @@ export function Details({ earnings }: { earnings: Earnings }): ReactNode {
     <Column>
       <ListRow icon={Percent} title={t.rate(rateBp / 100)} detail={terms.filter(Boolean).join('\n')} />
       {payoutAccount === 'ready' && (
-        <ListRow icon={Landmark} title={t.account} detail={t.accountReady} onPress={() => accountPage.mutate()} />
+        <ListRow
+          icon={Landmark}
+          title={t.account}
+          detail={t.accountReady}
+          onPress={() => accountPage.mutate()}
+        />
       )}
       {years.length > 0 && (
-        <ListRow icon={FileSpreadsheet} title={t.statement} detail={t.statementHint} onPress={() => setChoosingYear(true)} />
+        <ListRow
+          icon={FileSpreadsheet}
+          title={t.statement}
+          detail={t.statementHint}
+          onPress={() => setChoosingYear(true)}
+        />
       )}
       {choosingYear && <StatementSheet years={years} onClose={() => setChoosingYear(false)} />}
     </Column>

@@ -27,7 +27,11 @@ export function SaleRow({ sale }: { sale: Sale }): ReactNode {
       detail={`${format.day(sale.paidAt, JST)}\n${t.shareOf(sale.rateBp / 100, format.yen(sale.priceJpy))}`}
       trailing={
         <Column align="flex-end" gap="xs">
-          <Text kind="strong" color={reversed ? 'muted' : 'ink'} style={reversed && { textDecorationLine: 'line-through' }}>
+          <Text
+            kind="strong"
+            color={reversed ? 'muted' : 'ink'}
+            style={reversed && { textDecorationLine: 'line-through' }}
+          >
             {format.yen(sale.shareJpy)}
           </Text>
           {reversed && <Badge tone={state === 'disputed' ? 'warning' : 'muted'} label={t[state]} />}

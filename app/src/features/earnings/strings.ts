@@ -25,7 +25,8 @@ export const strings = defineStrings({
     statement: 'Yearly statement',
     statementHint: 'CSV for your tax return',
     statementOf: (year: number) => `Download ${year}`,
-    statementBody: 'Every sale, refund, fee and payout of the calendar year, in Japan time. It opens in Excel.',
+    statementBody:
+      'Every sale, refund, fee and payout of the calendar year, in Japan time. It opens in Excel.',
     chart: 'Earnings by week',
     thisWeek: 'This week',
     weekOf: (day: string) => `Week of ${day}`,

@@ -39,14 +39,22 @@ function Paid({ checkout }: { checkout: Checkout }): ReactNode {
         <Column gap="md">
           <SignedImage url={only.thumbUrl} style={{ aspectRatio: 16 / 9, borderRadius: radius.md }} />
           <SaveOriginal clipId={only.clipId} />
-          <Button kind="secondary" label={t.openStudio} onPress={() => router.push(`/studio/${only.clipId}`)} />
+          <Button
+            kind="secondary"
+            label={t.openStudio}
+            onPress={() => router.push(`/studio/${only.clipId}`)}
+          />
         </Column>
       )}
       {paid.length > 1 && <SaveAll purchases={paid} />}
       {refunded.length > 0 && (
         <Section title={t.notKept}>
           {refunded.map((purchase) => (
-            <PurchaseRow key={purchase.id} purchase={purchase} trailing={<Text>{format.yen(purchase.amountJpy)}</Text>} />
+            <PurchaseRow
+              key={purchase.id}
+              purchase={purchase}
+              trailing={<Text>{format.yen(purchase.amountJpy)}</Text>}
+            />
           ))}
         </Section>
       )}

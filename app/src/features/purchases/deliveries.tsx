@@ -15,7 +15,8 @@ function CheckoutWatcher({ id }: { id: string }): ReactNode {
   const onItsScreen = usePathname() === path;
   useEffect(() => {
     const count = checkout ? followCheckout(checkout) : 0;
-    if (count > 0 && !onItsScreen) showToast(t.arrived(count), { label: t.view, run: () => router.navigate(path) });
+    if (count > 0 && !onItsScreen)
+      showToast(t.arrived(count), { label: t.view, run: () => router.navigate(path) });
   }, [checkout, onItsScreen, path, t]);
   return null;
 }

@@ -35,7 +35,9 @@ async function save(clipId: string): Promise<void> {
   const progress = (fraction: number): void => report(clipId, { state: 'downloading', fraction });
   progress(0);
   try {
-    report(clipId, { state: await saveOriginal(clipId, () => api.purchases.download({ id: clipId }), progress) });
+    report(clipId, {
+      state: await saveOriginal(clipId, () => api.purchases.download({ id: clipId }), progress),
+    });
   } catch (error) {
     report(clipId, { state: 'interrupted' });
     if (!isRefusal(error)) return;

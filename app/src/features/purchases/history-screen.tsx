@@ -36,7 +36,10 @@ function Order({ checkout: { id, amountJpy, paidAt, purchases } }: { checkout: C
           key={purchase.id}
           purchase={purchase}
           trailing={
-            <Text color="muted" style={purchase.state === 'refunded' && { textDecorationLine: 'line-through' }}>
+            <Text
+              color="muted"
+              style={purchase.state === 'refunded' && { textDecorationLine: 'line-through' }}
+            >
               {format.yen(purchase.amountJpy)}
             </Text>
           }

@@ -31,7 +31,10 @@ function BoughtTile({ clip, columns }: { clip: BoughtClip; columns: number }): R
   const when = format.dayAndTime(clip.recordedStart, spot?.timeZone);
   return (
     <Column gap="xs" style={[styles.tile, { width: `${100 / columns}%` }]}>
-      <Tap aria-label={`${t.openStudio}: ${spot?.label ?? ''} ${when}`} onPress={() => router.push(`/studio/${clip.id}`)}>
+      <Tap
+        aria-label={`${t.openStudio}: ${spot?.label ?? ''} ${when}`}
+        onPress={() => router.push(`/studio/${clip.id}`)}
+      >
         <SignedImage url={clip.thumbUrl} style={styles.picture} />
         <Row gap="xs" style={styles.facts}>
           <Badge onFootage label={format.length(clip.durationS)} />
@@ -79,7 +82,11 @@ export function MyClips(): ReactNode {
           }
           ListEmptyComponent={
             <EmptyState icon={Film} title={t.empty} body={t.emptyBody}>
-              <Button kind="secondary" label={t.findClips} onPress={() => router.setParams({ show: 'matches' })} />
+              <Button
+                kind="secondary"
+                label={t.findClips}
+                onPress={() => router.setParams({ show: 'matches' })}
+              />
             </EmptyState>
           }
         />

@@ -13,7 +13,10 @@ export function PurchaseRow({ purchase, trailing }: { purchase: Purchase; traili
   const format = useFormat();
   const spot = useSpot(purchase.spotId);
   const { thumbUrl, recordedStart, refundReason } = purchase;
-  const details = [format.dayAndTime(recordedStart, spot?.timeZone), refundReason && t.refunded[refundReason]];
+  const details = [
+    format.dayAndTime(recordedStart, spot?.timeZone),
+    refundReason && t.refunded[refundReason],
+  ];
   return (
     <ListRow
       leading={<SignedImage url={thumbUrl} style={{ width: 80, height: 56, borderRadius: radius.sm }} />}

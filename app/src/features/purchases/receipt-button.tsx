@@ -13,5 +13,13 @@ export function ReceiptButton({ checkoutId }: { checkoutId: string }): ReactNode
   const open = useMutation({
     mutationFn: async () => visitAndReturn((await api.purchases.receipt({ id: checkoutId })).url),
   });
-  return <Button kind="plain" icon={Receipt} label={t.receipt} busy={open.isPending} onPress={() => open.mutate()} />;
+  return (
+    <Button
+      kind="plain"
+      icon={Receipt}
+      label={t.receipt}
+      busy={open.isPending}
+      onPress={() => open.mutate()}
+    />
+  );
 }

@@ -48,7 +48,11 @@ export function SaveAll({ purchases }: { purchases: Purchase[] }): ReactNode {
       <OverallProgress clipIds={purchases.map(({ clipId }) => clipId)} />
       <Column>
         {purchases.map((purchase) => (
-          <PurchaseRow key={purchase.id} purchase={purchase} trailing={<SaveIcon clipId={purchase.clipId} />} />
+          <PurchaseRow
+            key={purchase.id}
+            purchase={purchase}
+            trailing={<SaveIcon clipId={purchase.clipId} />}
+          />
         ))}
       </Column>
     </Column>

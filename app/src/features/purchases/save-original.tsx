@@ -21,7 +21,10 @@ export const problemOf = (delivery: Delivery | undefined): Problem | undefined =
 export function DeliveryProblem({ problem, onRetry }: { problem: Problem; onRetry: () => void }): ReactNode {
   const t = useStrings(strings);
   return (
-    <Notice tone="warning" text={{ denied: t.denied, failed: t.notSaved, interrupted: t.notDownloaded }[problem]}>
+    <Notice
+      tone="warning"
+      text={{ denied: t.denied, failed: t.notSaved, interrupted: t.notDownloaded }[problem]}
+    >
       {problem === 'denied' && (
         <Button kind="secondary" label={t.settings} onPress={() => void Linking.openSettings()} />
       )}
@@ -45,7 +48,10 @@ export function SaveOriginal({ clipId }: { clipId: string }): ReactNode {
       <Text kind="small" color="muted">
         {t.downloading}
       </Text>
-      <ProgressBar label={t.downloading} fraction={delivery.state === 'downloading' ? delivery.fraction : 0} />
+      <ProgressBar
+        label={t.downloading}
+        fraction={delivery.state === 'downloading' ? delivery.fraction : 0}
+      />
     </Column>
   );
 }
@@ -56,8 +62,14 @@ export function SaveIcon({ clipId }: { clipId: string }): ReactNode {
   const { sea } = useColors();
   const delivery = useDeliveries((all) => all[clipId]);
   if (isUnderWay(delivery))
-    return <ActivityIndicator aria-label={t.downloading} color={sea} style={{ width: TARGET, height: TARGET }} />;
+    return (
+      <ActivityIndicator aria-label={t.downloading} color={sea} style={{ width: TARGET, height: TARGET }} />
+    );
   const [icon, label] =
-    delivery?.state === 'saved' ? [CircleCheck, t.downloadAgain] : delivery ? [RotateCw, t.retry] : [Download, t.download];
+    delivery?.state === 'saved'
+      ? [CircleCheck, t.downloadAgain]
+      : delivery
+        ? [RotateCw, t.retry]
+        : [Download, t.download];
   return <IconButton kind="plain" icon={icon} label={label} onPress={() => void deliver(clipId)} />;
 }

@@ -29,7 +29,8 @@ export const strings = defineStrings({
     view: 'View',
     savedSoFar: (saved: number, count: number) => `${saved} of ${count} saved`,
     allowSeveral: 'If your browser asks, allow it to download several files.',
-    downloadAll: (count: number) => (count === 1 ? 'Download the last original' : `Download ${count} originals`),
+    downloadAll: (count: number) =>
+      count === 1 ? 'Download the last original' : `Download ${count} originals`,
     downloadAgain: 'Saved. Download again',
     openStudio: 'Open in Frame studio',
     frames: 'Saved frames',
