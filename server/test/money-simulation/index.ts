@@ -63,7 +63,10 @@ export async function simulateMoney(seed: number, count: number, fault?: Fault):
   }
 }
 
-/** The planted fault: a payout that is tried again goes out under a new id, as if its idempotency key were lost. */
+/** A planted fault: reconciliation never hears of the events whose webhooks were lost. */
+export const overlookMissedEvents: Fault = () => ({ eventsSince: () => Promise.resolve([]) });
+
+/** A planted fault: a payout that is tried again goes out under a new id, as if its idempotency key were lost. */
 export const forgetPayoutIds = (): Fault => {
   const tried = new Set<string>();
   return (payments) => ({

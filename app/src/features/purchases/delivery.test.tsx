@@ -2,11 +2,14 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { keptOriginal } from '@/platform/originals';
-import { deliver, useOwed } from './delivery';
+import { awaitCheckout, deliver, followCheckout, useOwed } from './delivery';
+import { SaveAll } from './save-all';
 import { SaveOriginal } from './save-original';
 
 jest.mock('expo-media-library', () => ({ Asset: { create: jest.fn() }, requestPermissionsAsync: jest.fn() }));
+jest.mock('@/features/spots', () => ({ useSpot: () => undefined }));
 jest.mock('@/platform/api', () => ({
+  queries: new Proxy({}, { get: (_queries, feature) => ({ key: () => [feature] }) }),
   api: {
     purchases: {
       download: async () => ({ url: 'http://localhost/master', fileName: 'ride.mp4', sizeBytes: 8 }),
@@ -55,4 +58,24 @@ test('a download that was cut off is not kept, and is still owed', async () => {
   await act(() => deliver(clipId));
   expect(keptOriginal(clipId)).toBeNull();
   expect(useOwed.getState().clipIds).toContain(clipId);
+});
+
+test('a checkout that fails and is then paid saves all its clips, once, with overall progress', async () => {
+  const id = crypto.randomUUID();
+  const purchases = [1, 2, 3].map(() => {
+    const own = crypto.randomUUID();
+    return { id: own, clipId: own, state: 'paid', recordedStart: '2027-01-06T00:00:00Z', thumbUrl: null };
+  });
+  let finishSecond;
+  Asset.create.mockResolvedValueOnce().mockReturnValueOnce(new Promise((resolve) => (finishSecond = resolve)));
+  await render(<SaveAll purchases={purchases} />);
+  awaitCheckout(id);
+  const counts = await act(() =>
+    ['failed', 'paid', 'paid'].map((state) => followCheckout({ id, state, purchases })),
+  );
+  expect(counts).toEqual([0, 3, 0]);
+  expect(await screen.findByText('1 of 3 saved')).toBeTruthy();
+  await act(finishSecond);
+  expect(await screen.findByText('Saved to your camera roll')).toBeTruthy();
+  expect(Asset.create).toHaveBeenCalledTimes(3);
 });

@@ -3,7 +3,7 @@ import type { DisputeState, Payment, Payments } from '../payments.ts';
 
 const secondsOf = (time: Date): number => Math.floor(time.getTime() / 1000);
 
-export const idOf = (object: string | { id: string } | null): string | null =>
+const idOf = (object: string | { id: string } | null): string | null =>
   typeof object === 'string' ? object : (object?.id ?? null);
 
 /** Inquiries (`warning_…`) and prevented disputes take no money, so they are left out. */

@@ -1,7 +1,7 @@
 import Stripe from 'stripe';
+import { z } from 'zod';
 import type { ServiceTools } from '../../tools.ts';
 import { badSignature, type PaymentEvent, type Payments } from '../payments.ts';
-import { idOf } from './checkouts.ts';
 
 /** The platform's endpoint subscribes to these, and the connected accounts' endpoint to `account.updated`. */
 const PLATFORM_EVENTS: Stripe.Event.Type[] = [
@@ -19,33 +19,29 @@ const PLATFORM_EVENTS: Stripe.Event.Type[] = [
 ];
 const TOLERANCE_S = 300;
 
+/** An endpoint may be pinned to an older API version than the SDK, so only fields that all versions have are read. */
+const eventObject = z.object({
+  id: z.string().optional(),
+  metadata: z.record(z.string(), z.string()).nullish(),
+  payment_intent: z.string().nullish(),
+});
+
 export function stripeEvents(
   stripe: Stripe,
   secrets: string[],
-  { clock }: ServiceTools,
+  { clock }: Pick<ServiceTools, 'clock'>,
 ): Pick<Payments, 'readWebhook' | 'eventsSince'> {
-  async function translate({ id: eventId, data }: Stripe.Event): Promise<PaymentEvent | null> {
+  async function translate({ id: eventId, type, data }: Stripe.Event): Promise<PaymentEvent | null> {
     const about = (subject: PaymentEvent['subject'], id: string | undefined): PaymentEvent | null =>
       id ? { eventId, subject, id } : null;
-    const { object } = data;
-    switch (object.object) {
-      case 'checkout.session':
-        return about('checkout', object.metadata?.purchaseId);
-      case 'charge':
-      case 'refund':
-      case 'dispute': {
-        const intentId = idOf(object.payment_intent);
-        if (!intentId) return null;
-        const sessions = await stripe.checkout.sessions.list({ payment_intent: intentId, limit: 1 });
-        return about('checkout', sessions.data[0]?.metadata?.purchaseId);
-      }
-      case 'transfer':
-        return about('payout', object.metadata.payoutId);
-      case 'account':
-        return about('account', object.id);
-      default:
-        return null;
-    }
+    const { id, metadata, payment_intent: intentId } = eventObject.parse(data.object);
+    if (type === 'account.updated') return about('account', id);
+    if (!PLATFORM_EVENTS.includes(type)) return null;
+    if (type.startsWith('checkout.')) return about('checkout', metadata?.purchaseId);
+    if (type.startsWith('transfer.')) return about('payout', metadata?.payoutId);
+    if (!intentId) return null;
+    const sessions = await stripe.checkout.sessions.list({ payment_intent: intentId, limit: 1 });
+    return about('checkout', sessions.data[0]?.metadata?.purchaseId);
   }
 
   function verify(body: Buffer, header: string): Stripe.Event {

@@ -14,7 +14,7 @@ interface StripeSettings {
 /** Stripe Connect with separate charges and transfers. Yen has no minor unit, so amounts pass unchanged. */
 export function stripePayments(
   { key, webhookSecrets, apiUrl }: StripeSettings,
-  tools: ServiceTools,
+  tools: Pick<ServiceTools, 'clock' | 'log'>,
 ): Payments {
   const { protocol, hostname, port } = new URL(apiUrl);
   const stripe = new Stripe(key, {

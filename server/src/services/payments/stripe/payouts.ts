@@ -11,7 +11,7 @@ const isReady = (account: Stripe.Account): boolean =>
   account.payouts_enabled && account.capabilities?.transfers === 'active';
 
 /** A payout is a transfer to the filmer's Express account, which Stripe pays to their bank on its own schedule. */
-export function stripePayouts(stripe: Stripe, { log }: ServiceTools): Payouts {
+export function stripePayouts(stripe: Stripe, { log }: Pick<ServiceTools, 'log'>): Payouts {
   async function readPayout(payoutId: string): Promise<PayoutStatus | null> {
     const [transfer] = (await stripe.transfers.list({ transfer_group: payoutId, limit: 1 })).data;
     if (!transfer) return null;
