@@ -3,7 +3,10 @@ import { buyClips, pay, publishClip } from '../server/test/actions.ts';
 import { openStock } from '../server/test/market.ts';
 import { expect, openAs, test } from './support/test.ts';
 
-test('acceptance 7: shares are 85% and 75%, and the filmer goes on to a sent payout', async ({ page, server }) => {
+test('acceptance 7: shares are 85% and 75%, and the filmer goes on to a sent payout', async ({
+  page,
+  server,
+}) => {
   server.clock.set('2026-11-01T10:00:00+09:00');
   const [filmer, buyer, stock] = [await server.person(), await server.person(), await openStock(server.ctx)];
   await filmer.api.accounts.update({ isFilmer: true });
@@ -13,7 +16,9 @@ test('acceptance 7: shares are 85% and 75%, and the filmer goes on to a sent pay
 
   await openAs(page, server, filmer);
   await page.getByRole('tab', { name: 'Earnings' }).click();
-  await expect(page.getByRole('main').filter({ hasText: 'Available' })).toContainText(/75% of ¥2,000¥1,500.*85% of ¥4,000¥3,400/s);
+  await expect(page.getByRole('main').filter({ hasText: 'Available' })).toContainText(
+    /75% of ¥2,000¥1,500.*85% of ¥4,000¥3,400/s,
+  );
   await expect(page.getByText('You keep 75% of each sale')).toBeVisible();
   await expect(page.getByRole('radio', { name: 'This week, ¥1,500, 1 sale' })).toBeChecked();
 
@@ -31,14 +36,24 @@ test('acceptance 7: shares are 85% and 75%, and the filmer goes on to a sent pay
   await page.getByRole('button', { name: 'Yearly statement' }).click();
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Download 2027' }).click();
-  expect(await readFile(await (await download).path(), 'utf8')).toMatch(/^\uFEFF.*Total,,,,2000,500,1500,3400/s);
+  expect(await readFile(await (await download).path(), 'utf8')).toMatch(
+    /^\uFEFF.*Total,,,,2000,500,1500,3400/s,
+  );
 });
 
-test('a payment made late, with the app closed, is delivered at the next opening', async ({ page, server }) => {
+test('a payment made late, with the app closed, is delivered at the next opening', async ({
+  page,
+  server,
+}) => {
   const [filmer, buyer] = [await server.person(), await server.person()];
   const spotId = (await server.spot()).id;
   const clip = await publishClip(filmer, { spotId, recordedStart: '2026-03-03T08:00:00+09:00' });
-  await buyer.api.sessions.add({ id: crypto.randomUUID(), spotId, startAt: '2026-03-03T07:30:00+09:00', endAt: '2026-03-03T09:00:00+09:00' });
+  await buyer.api.sessions.add({
+    id: crypto.randomUUID(),
+    spotId,
+    startAt: '2026-03-03T07:30:00+09:00',
+    endAt: '2026-03-03T09:00:00+09:00',
+  });
   await openAs(page, server, buyer, `/preview/${clip.id}`);
   await page.getByRole('button', { name: 'Buy for' }).click();
   await expect(page.getByText('Total for 1 clip, tax included')).toBeVisible();

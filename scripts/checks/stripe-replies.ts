@@ -12,7 +12,9 @@ import { startStripe } from '../../server/test/stripe/index.ts';
 
 type Sample = Record<string, unknown>;
 const sample = <Shape>(name: string): Shape =>
-  JSON.parse(readFileSync(path.join(String(process.argv[2]), 'service-replies/stripe', name), 'utf8')) as Shape;
+  JSON.parse(
+    readFileSync(path.join(String(process.argv[2]), 'service-replies/stripe', name), 'utf8'),
+  ) as Shape;
 
 const stripe = await startStripe();
 try {
@@ -38,7 +40,8 @@ try {
     const theirs = resources[ours.object] ?? {};
     for (const [field, value] of Object.entries(ours)) {
       assert.ok(field in theirs, `Stripe's ${ours.object} has no ${field}`);
-      if (value !== null && theirs[field] !== null) assert.equal(typeof value, typeof theirs[field], `${ours.object}.${field}`);
+      if (value !== null && theirs[field] !== null)
+        assert.equal(typeof value, typeof theirs[field], `${ours.object}.${field}`);
     }
   }
 
@@ -54,7 +57,11 @@ try {
   const session = sample<Sample>('checkout.session.completed.data.json').object;
   const charge = sample<Sample>('charge.refunded.data.json').object;
   const ourPayment = { payment_intent: intents[0]?.id };
-  for (const foreign of [resources.event ?? {}, wrap('checkout.session.completed', session), wrap('charge.refunded', charge)])
+  for (const foreign of [
+    resources.event ?? {},
+    wrap('checkout.session.completed', session),
+    wrap('charge.refunded', charge),
+  ])
     assert.equal(await read(foreign), null);
   for (const event of [
     wrap('checkout.session.completed', session, { metadata: { purchaseId } }),
@@ -65,7 +72,9 @@ try {
   ])
     assert.partialDeepStrictEqual(await read(event), { subject: 'checkout', id: purchaseId });
 
-  const updated = sample<{ account: string; data: { object: (typeof accounts)[number] } }>('account.updated.event.json');
+  const updated = sample<{ account: string; data: { object: (typeof accounts)[number] } }>(
+    'account.updated.event.json',
+  );
   assert.partialDeepStrictEqual(await read(updated), { subject: 'account', id: updated.account });
   accounts.push(updated.data.object);
   assert.equal(await payments.isAccountReady(updated.account), true);

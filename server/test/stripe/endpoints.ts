@@ -9,7 +9,11 @@ const matching = (params: URLSearchParams, name: RegExp): string[] =>
   [...params].filter(([key]) => name.test(key)).map(([, value]) => value);
 
 const metadataOf = (params: URLSearchParams): Record<string, string> =>
-  Object.fromEntries([...params].filter(([key]) => key.startsWith('metadata[')).map(([key, value]) => [key.slice(9, -1), value]));
+  Object.fromEntries(
+    [...params]
+      .filter(([key]) => key.startsWith('metadata['))
+      .map(([key, value]) => [key.slice(9, -1), value]),
+  );
 
 const ofIntent = (items: { payment_intent: unknown }[], params: URLSearchParams): object =>
   list(items.filter((item) => item.payment_intent === params.get('payment_intent')));
@@ -20,10 +24,25 @@ function insist(condition: boolean, message: string): void {
 
 export function createRefund(books: StripeBooks, intentId: unknown, amount: number, metadata = {}): object {
   const charge = byId(books.charges, byId(books.intents, intentId).latest_charge);
-  const earlier = books.refunds.filter((refund) => refund.payment_intent === intentId && refund.status !== 'failed');
-  insist(amount + sum(earlier.map((refund) => refund.amount)) <= charge.amount, 'The refund is greater than the unrefunded amount');
-  insist(books.disputes.every((dispute) => dispute.payment_intent !== intentId || dispute.status === 'won'), 'The charge is disputed');
-  const refund: StripeObjects['refund'] = { id: newId('re'), object: 'refund', amount, status: 'succeeded', metadata, payment_intent: charge.payment_intent };
+  const earlier = books.refunds.filter(
+    (refund) => refund.payment_intent === intentId && refund.status !== 'failed',
+  );
+  insist(
+    amount + sum(earlier.map((refund) => refund.amount)) <= charge.amount,
+    'The refund is greater than the unrefunded amount',
+  );
+  insist(
+    books.disputes.every((dispute) => dispute.payment_intent !== intentId || dispute.status === 'won'),
+    'The charge is disputed',
+  );
+  const refund: StripeObjects['refund'] = {
+    id: newId('re'),
+    object: 'refund',
+    amount,
+    status: 'succeeded',
+    metadata,
+    payment_intent: charge.payment_intent,
+  };
   books.refunds.push(refund);
   books.announce('charge.refunded', charge);
   return refund;
@@ -33,13 +52,27 @@ const createSession: Endpoint = (books, params) => {
   const amounts = matching(params, /\[unit_amount\]$/).map(Number);
   const lifetimeS = Number(params.get('expires_at')) - nowS();
   insist(amounts.length > 0 && amounts.length <= 100, 'A session has 1 to 100 lines');
-  insist(matching(params, /\[currency\]$/).every((currency) => currency === 'jpy'), 'This account sells in yen');
+  insist(
+    matching(params, /\[currency\]$/).every((currency) => currency === 'jpy'),
+    'This account sells in yen',
+  );
   insist(lifetimeS >= 30 * 60 && lifetimeS <= 24 * 3600, 'expires_at must be 30 minutes to 24 hours ahead');
   insist(String(params.get('custom_text[submit][message]')).length <= 1200, 'The message is too long');
   const id = newId('cs');
   const session: StripeObjects['session'] = {
-    ...{ id, object: 'checkout.session', url: `https://checkout.example/${id}`, status: 'open', payment_status: 'unpaid' },
-    ...{ payment_intent: null, amount_total: sum(amounts), metadata: metadataOf(params), expires_at: nowS() + lifetimeS },
+    ...{
+      id,
+      object: 'checkout.session',
+      url: `https://checkout.example/${id}`,
+      status: 'open',
+      payment_status: 'unpaid',
+    },
+    ...{
+      payment_intent: null,
+      amount_total: sum(amounts),
+      metadata: metadataOf(params),
+      expires_at: nowS() + lifetimeS,
+    },
   };
   books.sessions.push(session);
   return session;
@@ -47,7 +80,8 @@ const createSession: Endpoint = (books, params) => {
 
 const readSession: Endpoint = (books, params, id) => {
   const session = byId(books.sessions, id);
-  if (!session.payment_intent || !matching(params, /^expand/).includes('payment_intent.latest_charge')) return session;
+  if (!session.payment_intent || !matching(params, /^expand/).includes('payment_intent.latest_charge'))
+    return session;
   const intent = byId(books.intents, session.payment_intent);
   const charge = books.charges.find((candidate) => candidate.id === intent.latest_charge) ?? null;
   return { ...session, payment_intent: { ...intent, latest_charge: charge } };
@@ -56,7 +90,10 @@ const readSession: Endpoint = (books, params, id) => {
 const createTransfer: Endpoint = (books, params) => {
   const account = byId(books.accounts, params.get('destination'));
   insist(params.get('currency') === 'jpy', 'This account holds yen');
-  insist(account.payouts_enabled && !books.closedAccounts.has(account.id), 'The destination cannot receive transfers');
+  insist(
+    account.payouts_enabled && !books.closedAccounts.has(account.id),
+    'The destination cannot receive transfers',
+  );
   const transfer: StripeObjects['transfer'] = {
     ...{ id: newId('tr'), object: 'transfer', amount: Number(params.get('amount')), destination: account.id },
     ...{ transfer_group: params.get('transfer_group'), metadata: metadataOf(params), reversed: false },
@@ -68,7 +105,13 @@ const createTransfer: Endpoint = (books, params) => {
 
 const createAccount: Endpoint = (books, params) => {
   const capabilities = { transfers: 'inactive' } as const;
-  books.accounts.push({ id: newId('acct'), object: 'account', payouts_enabled: false, capabilities, metadata: metadataOf(params) });
+  books.accounts.push({
+    id: newId('acct'),
+    object: 'account',
+    payouts_enabled: false,
+    capabilities,
+    metadata: metadataOf(params),
+  });
   return books.accounts.at(-1) ?? {};
 };
 
@@ -82,11 +125,20 @@ export const endpoints: Record<string, Endpoint | undefined> = {
   'GET /v1/disputes': (books, params): object => ofIntent(books.disputes, params),
   'POST /v1/accounts': createAccount,
   'GET /v1/accounts/:id': (books, _params, id): object => byId(books.accounts, id),
-  'POST /v1/accounts/:id/login_links': (_books, _params, id): object => ({ url: `https://connect.example/express/${id}` }),
-  'POST /v1/account_links': (_books, params): object => ({ url: `https://connect.example/setup/${params.get('account')}` }),
+  'POST /v1/accounts/:id/login_links': (_books, _params, id): object => ({
+    url: `https://connect.example/express/${id}`,
+  }),
+  'POST /v1/account_links': (_books, params): object => ({
+    url: `https://connect.example/setup/${params.get('account')}`,
+  }),
   'POST /v1/transfers': createTransfer,
   'GET /v1/transfers': (books, params): object =>
     list(books.transfers.filter((transfer) => transfer.transfer_group === params.get('transfer_group'))),
   'GET /v1/events': (books, params): object =>
-    list(books.events.filter(({ created, type }) => created >= Number(params.get('created[gte]')) && matching(params, /^types/).includes(type))),
+    list(
+      books.events.filter(
+        ({ created, type }) =>
+          created >= Number(params.get('created[gte]')) && matching(params, /^types/).includes(type),
+      ),
+    ),
 };

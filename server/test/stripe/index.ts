@@ -6,7 +6,15 @@ import { text } from 'node:stream/consumers';
 import type { Bank } from '../../src/services/payments/stand-in/bank.ts';
 import type { Webhook } from '../../src/services/payments/stand-in/index.ts';
 import { createRefund, endpoints } from './endpoints.ts';
-import { byId, emptyBooks, newId, nowS, StripeRefusal, type StripeBooks, type StripeObjects } from './objects.ts';
+import {
+  byId,
+  emptyBooks,
+  newId,
+  nowS,
+  StripeRefusal,
+  type StripeBooks,
+  type StripeObjects,
+} from './objects.ts';
 
 const KEY = 'sk_test_loopback';
 const SECRETS = { platform: 'whsec_platform', connect: 'whsec_connect' };
@@ -33,20 +41,48 @@ function outsiders(books: StripeBooks): LoopbackStripe['bank'] {
   return {
     pay: act((purchaseId, outcome) => {
       const session = sessionOf(purchaseId);
-      if (outcome === 'failed') return books.announce('checkout.session.expired', Object.assign(session, { status: 'expired' }));
+      if (outcome === 'failed')
+        return books.announce('checkout.session.expired', Object.assign(session, { status: 'expired' }));
       const [intentId, chargeId] = [newId('pi'), newId('ch')];
       const amount = session.amount_total ?? 0;
-      books.intents.push({ id: intentId, object: 'payment_intent', status: 'succeeded', latest_charge: chargeId });
-      books.charges.push({ id: chargeId, object: 'charge', amount, currency: 'jpy', created: nowS(), payment_intent: intentId });
-      Object.assign(session, { status: 'complete', payment_status: 'paid', payment_intent: intentId, url: null });
+      books.intents.push({
+        id: intentId,
+        object: 'payment_intent',
+        status: 'succeeded',
+        latest_charge: chargeId,
+      });
+      books.charges.push({
+        id: chargeId,
+        object: 'charge',
+        amount,
+        currency: 'jpy',
+        created: nowS(),
+        payment_intent: intentId,
+      });
+      Object.assign(session, {
+        status: 'complete',
+        payment_status: 'paid',
+        payment_intent: intentId,
+        url: null,
+      });
       books.announce('checkout.session.completed', session);
     }),
-    refund: act((purchaseId, { amountJpy }) => createRefund(books, sessionOf(purchaseId).payment_intent, amountJpy)),
+    refund: act((purchaseId, { amountJpy }) =>
+      createRefund(books, sessionOf(purchaseId).payment_intent, amountJpy),
+    ),
     dispute: act((purchaseId, state) => {
       const { payment_intent, amount_total } = sessionOf(purchaseId);
       if (state === 'open')
-        books.disputes.push({ id: newId('dp'), object: 'dispute', amount: amount_total ?? 0, status: 'needs_response', payment_intent });
-      for (const dispute of books.disputes.filter((candidate) => candidate.payment_intent === payment_intent)) {
+        books.disputes.push({
+          id: newId('dp'),
+          object: 'dispute',
+          amount: amount_total ?? 0,
+          status: 'needs_response',
+          payment_intent,
+        });
+      for (const dispute of books.disputes.filter(
+        (candidate) => candidate.payment_intent === payment_intent,
+      )) {
         if (state !== 'open') dispute.status = state;
         books.announce(state === 'open' ? 'charge.dispute.created' : 'charge.dispute.closed', dispute);
       }
@@ -77,8 +113,14 @@ export async function startStripe(): Promise<LoopbackStripe> {
     try {
       if (request.headers.authorization !== `Bearer ${KEY}`) throw new StripeRefusal('Invalid API key', 401);
       if (!endpoint) throw new StripeRefusal(`Unrecognized request URL ${pathname}`, 404);
-      if (earlier && earlier.body !== body) throw new StripeRefusal('The key had other parameters', 400, 'idempotency_error');
-      return earlier?.reply ?? [200, JSON.stringify(endpoint(books, body ? new URLSearchParams(body) : searchParams, id))];
+      if (earlier && earlier.body !== body)
+        throw new StripeRefusal('The key had other parameters', 400, 'idempotency_error');
+      return (
+        earlier?.reply ?? [
+          200,
+          JSON.stringify(endpoint(books, body ? new URLSearchParams(body) : searchParams, id)),
+        ]
+      );
     } catch (error) {
       const { status = 500, type = 'api_error', message } = error as Partial<StripeRefusal>;
       return [status, JSON.stringify({ error: { type, message } })];
@@ -99,7 +141,11 @@ export async function startStripe(): Promise<LoopbackStripe> {
   return {
     books,
     bank: outsiders(books),
-    settings: { key: KEY, webhookSecrets: Object.values(SECRETS), apiUrl: `http://127.0.0.1:${(server.address() as AddressInfo).port}` },
+    settings: {
+      key: KEY,
+      webhookSecrets: Object.values(SECRETS),
+      apiUrl: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    },
     webhookFor(event, signedAtS = nowS()) {
       const body = JSON.stringify(event);
       const secret = body.includes('"account.updated"') ? SECRETS.connect : SECRETS.platform;

@@ -3,12 +3,26 @@ import type Stripe from 'stripe';
 
 /** The fields that the loopback server answers with. The SDK's types check their names and values. */
 export interface StripeObjects {
-  session: Pick<Stripe.Checkout.Session, 'id' | 'object' | 'url' | 'status' | 'payment_status' | 'payment_intent' | 'amount_total' | 'metadata' | 'expires_at'>;
+  session: Pick<
+    Stripe.Checkout.Session,
+    | 'id'
+    | 'object'
+    | 'url'
+    | 'status'
+    | 'payment_status'
+    | 'payment_intent'
+    | 'amount_total'
+    | 'metadata'
+    | 'expires_at'
+  >;
   intent: Pick<Stripe.PaymentIntent, 'id' | 'object' | 'status' | 'latest_charge'>;
   charge: Pick<Stripe.Charge, 'id' | 'object' | 'amount' | 'currency' | 'created' | 'payment_intent'>;
   refund: Pick<Stripe.Refund, 'id' | 'object' | 'amount' | 'status' | 'metadata' | 'payment_intent'>;
   dispute: Pick<Stripe.Dispute, 'id' | 'object' | 'amount' | 'status' | 'payment_intent'>;
-  transfer: Pick<Stripe.Transfer, 'id' | 'object' | 'amount' | 'destination' | 'transfer_group' | 'metadata' | 'reversed'>;
+  transfer: Pick<
+    Stripe.Transfer,
+    'id' | 'object' | 'amount' | 'destination' | 'transfer_group' | 'metadata' | 'reversed'
+  >;
   account: Pick<Stripe.Account, 'id' | 'object' | 'payouts_enabled' | 'capabilities' | 'metadata'>;
   event: Pick<Stripe.Event, 'id' | 'object' | 'type' | 'created'> & { data: { object: { object: string } } };
 }
@@ -24,10 +38,25 @@ export const nowS = (): number => Math.floor(Date.now() / 1000);
 
 export function emptyBooks(): StripeBooks {
   const books: StripeBooks = {
-    ...{ sessions: [], intents: [], charges: [], refunds: [], disputes: [], transfers: [], accounts: [], events: [] },
+    ...{
+      sessions: [],
+      intents: [],
+      charges: [],
+      refunds: [],
+      disputes: [],
+      transfers: [],
+      accounts: [],
+      events: [],
+    },
     closedAccounts: new Set(),
     announce(type, object) {
-      books.events.push({ id: newId('evt'), object: 'event', type, created: nowS(), data: { object: structuredClone(object) } });
+      books.events.push({
+        id: newId('evt'),
+        object: 'event',
+        type,
+        created: nowS(),
+        data: { object: structuredClone(object) },
+      });
     },
   };
   return books;

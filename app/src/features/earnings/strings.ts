@@ -47,7 +47,7 @@ export const strings = defineStrings({
     noPayoutsBody: 'Each payout you request is listed here with its state.',
   },
   ja: {
-    earnings: '収益',
+    earnings: '売上',
     available: '振込可能額',
     earned: '累計収益',
     onHold: '確定待ち',

@@ -67,7 +67,9 @@ test('a checkout that fails and is then paid saves all its clips, once, with ove
     return { id: own, clipId: own, state: 'paid', recordedStart: '2027-01-06T00:00:00Z', thumbUrl: null };
   });
   let finishSecond;
-  Asset.create.mockResolvedValueOnce().mockReturnValueOnce(new Promise((resolve) => (finishSecond = resolve)));
+  Asset.create
+    .mockResolvedValueOnce()
+    .mockReturnValueOnce(new Promise((resolve) => (finishSecond = resolve)));
   await render(<SaveAll purchases={purchases} />);
   awaitCheckout(id);
   const counts = await act(() =>

@@ -11,7 +11,7 @@ export const strings = defineStrings({
     failed: 'The payment did not go through',
     failedBody: 'You were not charged.',
     backToClips: 'Back to clips',
-    paid: (count: number) => (count === 1 ? 'It’s yours' : `All ${count} are yours`),
+    paid: (count: number) => ['It’s yours', 'Both are yours'][count - 1] ?? `All ${count} are yours`,
     openMyClips: 'Open My clips',
     download: 'Download original',
     downloading: 'Downloading',

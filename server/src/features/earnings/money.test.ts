@@ -36,7 +36,8 @@ const earnings = (who = filmer) => who.api.earnings.summary();
 const sell = async (priceJpy) => buyClips(buyer, await stock(filmer.id, priceJpy));
 const read = ({ id }) => buyer.api.purchases.checkout({ id });
 const canDownload = (id) => buyer.api.purchases.download({ id }).then(Boolean, () => false);
-const refundsOf = async ({ id }) => (await server.ctx.payments.readCheckout(id)).refunds.map(({ amountJpy }) => amountJpy);
+const refundsOf = async ({ id }) =>
+  (await server.ctx.payments.readCheckout(id)).refunds.map(({ amountJpy }) => amountJpy);
 const request = (amountJpy, id = randomUUID()) => filmer.api.earnings.requestPayout({ id, amountJpy });
 const deliver = (webhook) => fetch(`${server.url}/webhooks/payments`, { method: 'POST', ...webhook });
 const inbox = async () => (await filmer.api.notifications.list({})).items.map(({ body }) => body);
@@ -53,12 +54,27 @@ async function readyToBePaid(bank) {
 describe('a payment', () => {
   test('for two filmers gives each their share, held for 14 days', async () => {
     const other = await server.person();
-    expect(await earnings()).toMatchObject({ earnedJpy: 0, rateBp: 7500, rateUntil: null, payoutAccount: 'none' });
-    await buyClips(buyer, await stock(filmer.id, 999), await stock(filmer.id, 301), await stock(other.id, 2000));
+    expect(await earnings()).toMatchObject({
+      earnedJpy: 0,
+      rateBp: 7500,
+      rateUntil: null,
+      payoutAccount: 'none',
+    });
+    await buyClips(
+      buyer,
+      await stock(filmer.id, 999),
+      await stock(filmer.id, 301),
+      await stock(other.id, 2000),
+    );
     expect(await inbox()).toEqual(['Your share is ¥974.']);
     expect((await earnings(other)).weeks.at(-1)).toEqual({ start: '2027-02-01', earnedJpy: 1500, sales: 1 });
     server.clock.advance(14 * DAY_MS - 1);
-    expect(await earnings()).toMatchObject({ earnedJpy: 974, onHoldJpy: 974, availableJpy: 0, unpaidJpy: 974 });
+    expect(await earnings()).toMatchObject({
+      earnedJpy: 974,
+      onHoldJpy: 974,
+      availableJpy: 0,
+      unpaidJpy: 974,
+    });
     server.clock.advance(1);
     expect(await earnings()).toMatchObject({ onHoldJpy: 0, availableJpy: 974 });
     const first = await filmer.api.earnings.sales({ limit: 1 });
@@ -68,7 +84,9 @@ describe('a payment', () => {
 
   test('is refused for a changed price, one’s own clip or a clip already owned', async () => {
     const clip = await stock(filmer.id, 1000);
-    await expect(openCheckout(buyer, { ...clip, priceJpy: 900 })).rejects.toMatchObject({ code: 'price_changed' });
+    await expect(openCheckout(buyer, { ...clip, priceJpy: 900 })).rejects.toMatchObject({
+      code: 'price_changed',
+    });
     await expect(openCheckout(filmer, clip)).rejects.toMatchObject({ code: 'own_clip' });
     await buyClips(buyer, clip);
     await expect(openCheckout(buyer, clip)).rejects.toMatchObject({ code: 'already_owned' });
@@ -77,7 +95,10 @@ describe('a payment', () => {
   test('expires after 30 minutes, and is honoured when it comes later with its webhook lost', async () => {
     const clip = await stock(filmer.id, 1000);
     const checkout = await openCheckout(buyer, clip);
-    for (const [waitMs, state] of [[30 * MINUTE_MS - 1, 'pending'], [1, 'failed']]) {
+    for (const [waitMs, state] of [
+      [30 * MINUTE_MS - 1, 'pending'],
+      [1, 'failed'],
+    ]) {
       server.clock.advance(waitMs);
       await server.command('reconcile');
       expect((await read(checkout)).purchases).toMatchObject([{ state }]);
@@ -112,44 +133,74 @@ describe('a payment', () => {
       server.clock.advance(1000);
     }
     await Promise.all(withheld.toReversed().map(deliver));
-    expect(await server.ctx.db.select().from(filmerTerms).where(eq(filmerTerms.filmerId, filmer.id))).toMatchObject([{ firstSaleAt }]);
+    expect(
+      await server.ctx.db.select().from(filmerTerms).where(eq(filmerTerms.filmerId, filmer.id)),
+    ).toMatchObject([{ firstSaleAt }]);
   });
 
   test('for a removed clip goes back, whether it came before or after', async () => {
     const [gone, kept] = [await stock(filmer.id, 1000), await stock(filmer.id, 2000)];
-    const [before, after] = [await buyClips(buyer, gone, kept), await openCheckout(await server.person(), gone)];
+    const [before, after] = [
+      await buyClips(buyer, gone, kept),
+      await openCheckout(await server.person(), gone),
+    ];
     expect(await server.command('clips remove <id>', { id: gone.id })).toMatchObject({ failed: false });
     await pay(after);
     await server.idle();
     expect([await refundsOf(before), await refundsOf(after)]).toEqual([[1000], [1000]]);
-    expect([await canDownload(gone.id), await canDownload(kept.id), (await earnings()).earnedJpy]).toEqual([false, true, 1500]);
+    expect([await canDownload(gone.id), await canDownload(kept.id), (await earnings()).earnedJpy]).toEqual([
+      false,
+      true,
+      1500,
+    ]);
   });
 
   test('refunded in the dashboard ends access only when all of it is', async () => {
     const { id, purchases } = await sell(1000);
-    for (const [amountJpy, access, earnedJpy] of [[400, true, 750], [600, false, 0]]) {
+    for (const [amountJpy, access, earnedJpy] of [
+      [400, true, 750],
+      [600, false, 0],
+    ]) {
       await quietBank.refund(id, { id: randomUUID(), amountJpy, ours: false });
       await deliver(withheld.at(-1));
-      expect([await canDownload(purchases[0].clipId), (await earnings()).earnedJpy]).toEqual([access, earnedJpy]);
+      expect([await canDownload(purchases[0].clipId), (await earnings()).earnedJpy]).toEqual([
+        access,
+        earnedJpy,
+      ]);
     }
   });
 
-  test.each([['won', true, 750], ['lost', false, 0]])('under dispute is withheld until it is %s', async (dispute, access, earnedJpy) => {
+  test.each([
+    ['won', true, 750],
+    ['lost', false, 0],
+  ])('under dispute is withheld until it is %s', async (dispute, access, earnedJpy) => {
     const { checkoutUrl, purchases } = await sell(1000);
     await submit(checkoutUrl, { dispute: 'open' });
     expect([await canDownload(purchases[0].clipId), (await earnings()).earnedJpy]).toEqual([true, 0]);
     expect((await filmer.api.earnings.sales({})).items).toMatchObject([{ state: 'disputed' }]);
     await submit(checkoutUrl, { dispute });
-    expect([await canDownload(purchases[0].clipId), (await earnings()).earnedJpy]).toEqual([access, earnedJpy]);
+    expect([await canDownload(purchases[0].clipId), (await earnings()).earnedJpy]).toEqual([
+      access,
+      earnedJpy,
+    ]);
   });
 
   test('from a phone records its channel and returns to the app', async () => {
     const clipIds = [(await stock(filmer.id, 1000)).id];
-    const checkout = await buyer.api.purchases.startCheckout({ id: randomUUID(), clipIds, amountJpy: 1000, channel: 'ios' });
+    const checkout = await buyer.api.purchases.startCheckout({
+      id: randomUUID(),
+      clipIds,
+      amountJpy: 1000,
+      channel: 'ios',
+    });
     const back = await fetch((await pay(checkout)).headers.get('location'), { redirect: 'manual' });
     expect(back.headers.get('location')).toBe(`surfclips://checkout/${checkout.id}`);
-    expect((await server.command('show <view>', { view: 'sales', find: checkout.id })).rows).toMatchObject([{ channel: 'ios' }]);
-    await expect(filmer.api.purchases.receipt({ id: checkout.id })).rejects.toMatchObject({ code: 'not_found' });
+    expect((await server.command('show <view>', { view: 'sales', find: checkout.id })).rows).toMatchObject([
+      { channel: 'ios' },
+    ]);
+    await expect(filmer.api.purchases.receipt({ id: checkout.id })).rejects.toMatchObject({
+      code: 'not_found',
+    });
   });
 });
 
@@ -168,18 +219,30 @@ describe('a payout', () => {
     const made = (await times(50, () => request(7500))).filter(({ status }) => status === 'fulfilled');
     expect(made).toHaveLength(1);
     expect(await request(7500, made[0].value.id)).toEqual(made[0].value);
-    expect((await server.command('payouts run', { dryRun: true })).rows).toMatchObject([{ outcome: 'would send' }]);
+    expect((await server.command('payouts run', { dryRun: true })).rows).toMatchObject([
+      { outcome: 'would send' },
+    ]);
     expect(await earnings()).toMatchObject({ availableJpy: 0, payingOutJpy: 7500, paidOutJpy: 0 });
     await times(2, () => server.command('payouts run'));
-    expect(await earnings()).toMatchObject({ availableJpy: 0, payingOutJpy: 0, paidOutJpy: 7500, unpaidJpy: 0 });
-    const sent = await server.ctx.db.execute(sql`select amount_jpy from stand_in_payouts where account_id = ${filmer.id}`);
+    expect(await earnings()).toMatchObject({
+      availableJpy: 0,
+      payingOutJpy: 0,
+      paidOutJpy: 7500,
+      unpaidJpy: 0,
+    });
+    const sent = await server.ctx.db.execute(
+      sql`select amount_jpy from stand_in_payouts where account_id = ${filmer.id}`,
+    );
     expect(sent.rows).toEqual([{ amount_jpy: 7500 }]);
   });
 
   test('that fails returns to the balance', async () => {
     await readyToBePaid('closed');
     await request(7500);
-    expect(await server.command('payouts run')).toMatchObject({ failed: true, rows: [{ outcome: 'failed' }] });
+    expect(await server.command('payouts run')).toMatchObject({
+      failed: true,
+      rows: [{ outcome: 'failed' }],
+    });
     expect((await earnings()).availableJpy).toBe(7500);
     expect((await filmer.api.earnings.payouts({})).items).toMatchObject([{ state: 'failed' }]);
   });
@@ -213,7 +276,11 @@ describe('a payout', () => {
 });
 
 describe('the books', () => {
-  const reason = (statement) => server.ctx.db.execute(sql.raw(statement)).then(() => 'accepted', ({ cause }) => cause.message);
+  const reason = (statement) =>
+    server.ctx.db.execute(sql.raw(statement)).then(
+      () => 'accepted',
+      ({ cause }) => cause.message,
+    );
 
   test('are guarded by the database', async () => {
     const { id, purchases } = await sell(1000);
@@ -245,10 +312,19 @@ describe('the books', () => {
       ['purchases', `id = '${purchaseId}'`, `state = 'refunded'`, `state = 'paid'`, purchaseId],
       ['checkouts', `id = '${id}'`, 'amount_jpy = 999', 'amount_jpy = 1000', id],
       ['filmer_days', `filmer_id = '${filmer.id}'`, 'earned_jpy = 751', 'earned_jpy = 750', filmer.id],
-      ['clips', `id = '${clipId}'`, `master_key = master_key || 'x'`, `master_key = rtrim(master_key, 'x')`, clipId],
+      [
+        'clips',
+        `id = '${clipId}'`,
+        `master_key = master_key || 'x'`,
+        `master_key = rtrim(master_key, 'x')`,
+        clipId,
+      ],
     ]) {
       await reason(`update ${table} set ${wrong} where ${where}`);
-      expect(await server.command('audit')).toMatchObject({ failed: true, rows: [{ mismatch: expect.stringContaining(named) }] });
+      expect(await server.command('audit')).toMatchObject({
+        failed: true,
+        rows: [{ mismatch: expect.stringContaining(named) }],
+      });
       await reason(`update ${table} set ${right} where ${where}`);
     }
   });
@@ -257,7 +333,10 @@ describe('the books', () => {
 test('an imported first sale gives later sales 85%, and the command is logged', async () => {
   await sell(1000);
   const file = path.join(server.ctx.settings.SURF_DATA_DIR, 'first-sales.csv');
-  const run = async (csv) => (await writeFile(file, csv), server.command('first-sale import <file>', { file }));
+  const run = async (csv) => (
+    await writeFile(file, csv),
+    server.command('first-sale import <file>', { file })
+  );
   const good = `\uFEFFメールアドレス,初回販売日\r\n${filmer.email},2026/12/31 23:59\r\n`;
   expect((await run(`${good}nobody@example.com,2026/11/1`)).summary).toMatch(/Nothing was imported.\nLine 3/);
   expect((await earnings()).rateBp).toBe(7500);
@@ -284,7 +363,9 @@ test('names stay text in the statement, the pages and the mail', async () => {
     expect(page).toContain('&lt;script&gt;');
     expect(page).not.toMatch(/<script>|<b>/);
   }
-  expect(paymentPage).toMatch(/Total for 1 clip, tax included[^]*Payment:[^]*Delivery:[^]*Cancellation[^]*legal\/notice/);
+  expect(paymentPage).toMatch(
+    /Total for 1 clip, tax included[^]*Payment:[^]*Delivery:[^]*Cancellation[^]*legal\/notice/,
+  );
   expect(receipt).toContain('Refunded: ¥1,000');
   await server.idle();
   expect(server.mailbox.filter(({ to }) => to === buyer.email)).toEqual([

@@ -6,7 +6,9 @@ const [SEED, OPERATIONS] = [1, 700];
 test('after crashes and unruly webhooks the audit is clean, and the books equal the provider’s', async () => {
   const { mismatches, books } = await simulateMoney(SEED, OPERATIONS);
   expect(mismatches).toEqual([]);
-  expect(Object.keys(books)).toEqual(expect.arrayContaining(['sale', 'refund', 'repayment', 'dispute', 'payout_sent']));
+  expect(Object.keys(books)).toEqual(
+    expect.arrayContaining(['sale', 'refund', 'repayment', 'dispute', 'payout_sent']),
+  );
 }, 240_000);
 
 test('the simulation catches a server that overlooks lost webhooks', async () => {

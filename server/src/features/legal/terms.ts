@@ -33,7 +33,7 @@ export function terms(settings: Settings): Section[] {
       heading: { en: 'Earnings and payouts', ja: '収益と振込' },
       text: {
         en: `Filmers keep ${percent}% of each sale, rounded down to the yen, unless Earnings shows another rate. A share becomes available ${holdDays} days after the sale, and payouts start at ${minimum}. A refund or chargeback takes the share back, out of later earnings if it was already paid out. Filmers report their own taxes.`,
-        ja: `撮影者の収益は販売価格の${percent}%（1円未満切り捨て）です。収益画面に別の料率が表示されている場合はそれに従います。収益は販売の${holdDays}日後に確定し、${minimum}から振込を申請できます。返金やチャージバックがあった場合は収益から差し引き、振込済みのときは以後の収益と相殺します。税務申告は撮影者ご自身で行ってください。`,
+        ja: `撮影者の収益は販売価格の${percent}%（1円未満切り捨て）です。売上タブに別の料率が表示されている場合はそれに従います。収益は販売の${holdDays}日後に確定し、${minimum}から振込を申請できます。返金やチャージバックがあった場合は収益から差し引き、振込済みのときは以後の収益と相殺します。税務申告は撮影者ご自身で行ってください。`,
       },
     },
     {

@@ -73,7 +73,13 @@ describe.each(['the stand-in', 'Stripe'])('%s keeps the contract', (name) => {
     await bank.pay(other.id, 'failed');
     expect(await payments.readCheckout(other.reference)).toEqual({ status: 'failed' });
     await bank.pay(id, 'paid');
-    expect(await payments.readCheckout(reference)).toEqual({ status: 'paid', paidAt: expect.any(Date), amountJpy: 1500, refunds: [], disputes: [] });
+    expect(await payments.readCheckout(reference)).toEqual({
+      status: 'paid',
+      paidAt: expect.any(Date),
+      amountJpy: 1500,
+      refunds: [],
+      disputes: [],
+    });
   });
 
   test('an event comes by signed webhook, and can be found again', async () => {
@@ -83,8 +89,13 @@ describe.each(['the stand-in', 'Stripe'])('%s keeps the contract', (name) => {
     expect(await payments.eventsSince(plusMs(new Date(), -HOUR_MS))).toContainEqual(event);
     expect(await payments.eventsSince(plusMs(new Date(), HOUR_MS))).toEqual([]);
     const { body, headers } = lastWebhook();
-    for (const delivery of [[body, {}], [body.replace(id, randomUUID()), headers]])
-      await expect(payments.readWebhook(Buffer.from(delivery[0]), delivery[1])).rejects.toMatchObject({ code: 'bad_signature' });
+    for (const delivery of [
+      [body, {}],
+      [body.replace(id, randomUUID()), headers],
+    ])
+      await expect(payments.readWebhook(Buffer.from(delivery[0]), delivery[1])).rejects.toMatchObject({
+        code: 'bad_signature',
+      });
   });
 
   test('one key refunds once, and never more than was paid', async () => {
@@ -114,36 +125,57 @@ describe.each(['the stand-in', 'Stripe'])('%s keeps the contract', (name) => {
     const filmerId = randomUUID();
     const id = await payments.createAccount(filmerId);
     expect(await payments.createAccount(filmerId)).toBe(id);
-    expect([await payments.accountPage(id, server.url), await payments.isAccountReady(id)]).toEqual([expect.stringContaining(id), false]);
+    expect([await payments.accountPage(id, server.url), await payments.isAccountReady(id)]).toEqual([
+      expect.stringContaining(id),
+      false,
+    ]);
     await bank.setUpAccount(id, 'open');
     expect(await lastEvent()).toMatchObject({ subject: 'account', id });
-    expect([await payments.accountPage(id, server.url), await payments.isAccountReady(id)]).toEqual([expect.stringContaining(id), true]);
+    expect([await payments.accountPage(id, server.url), await payments.isAccountReady(id)]).toEqual([
+      expect.stringContaining(id),
+      true,
+    ]);
   });
 
   test('a payout is sent, refused or returned, and says the same when sent again', async () => {
-    const payout = { payoutId: randomUUID(), accountId: await readyAccount(providers[name]), amountJpy: 3000 };
+    const payout = {
+      payoutId: randomUUID(),
+      accountId: await readyAccount(providers[name]),
+      amountJpy: 3000,
+    };
     expect(await payments.readPayout(payout.payoutId)).toBeNull();
     expect([await payments.sendPayout(payout), await payments.sendPayout(payout)]).toEqual(['sent', 'sent']);
     await bank.returnPayout(payout.payoutId);
     expect(await lastEvent()).toMatchObject({ subject: 'payout', id: payout.payoutId });
-    expect([await payments.readPayout(payout.payoutId), await payments.sendPayout(payout)]).toEqual(['returned', 'returned']);
+    expect([await payments.readPayout(payout.payoutId), await payments.sendPayout(payout)]).toEqual([
+      'returned',
+      'returned',
+    ]);
     const accountId = await readyAccount(providers[name], 'closed');
     expect(await payments.sendPayout({ payoutId: randomUUID(), accountId, amountJpy: 3000 })).toBe('refused');
   });
 });
 
 describe('Stripe', () => {
-  const post = (event, signedAtS) => fetch(`${server.url}/webhooks/payments`, { method: 'POST', ...stripe.webhookFor(event, signedAtS) });
+  const post = (event, signedAtS) =>
+    fetch(`${server.url}/webhooks/payments`, { method: 'POST', ...stripe.webhookFor(event, signedAtS) });
   const postLast = () => post(stripe.books.events.at(-1));
 
   test('a sale, a refund that fails and a payout whose reply is lost, through the whole server', async () => {
-    const [filmer, buyer, stock] = [await server.person(), await server.person(), await openStock(server.ctx)];
+    const [filmer, buyer, stock] = [
+      await server.person(),
+      await server.person(),
+      await openStock(server.ctx),
+    ];
     const checkout = await openCheckout(buyer, await stock(filmer.id, 8000), await stock(filmer.id, 1000));
     await stripe.bank.pay(checkout.id, 'paid');
     await postLast();
-    await server.command('refund <id>', { id: checkout.purchases.find(({ amountJpy }) => amountJpy === 1000).id });
+    await server.command('refund <id>', {
+      id: checkout.purchases.find(({ amountJpy }) => amountJpy === 1000).id,
+    });
     await server.idle();
-    const owed = async () => (await server.command('show <view>', { view: 'books' })).rows[0].owed_to_buyers_jpy;
+    const owed = async () =>
+      (await server.command('show <view>', { view: 'books' })).rows[0].owed_to_buyers_jpy;
     expect([stripe.books.refunds.at(-1).amount, await owed()]).toEqual([1000, 0]);
     stripe.books.announce('refund.failed', Object.assign(stripe.books.refunds.at(-1), { status: 'failed' }));
     await postLast();
@@ -160,7 +192,9 @@ describe('Stripe', () => {
     stripe.forgetIdempotencyKeys();
     await server.command('payouts run');
     await server.command('reconcile');
-    expect(stripe.books.transfers.filter((transfer) => transfer.transfer_group === id)).toMatchObject([{ amount: 6000 }]);
+    expect(stripe.books.transfers.filter((transfer) => transfer.transfer_group === id)).toMatchObject([
+      { amount: 6000 },
+    ]);
     expect([(await filmer.api.earnings.summary()).paidOutJpy, await owed()]).toEqual([6000, 0]);
     expect(await server.command('audit')).toMatchObject({ rows: [], failed: false });
   });
@@ -177,9 +211,17 @@ describe('Stripe', () => {
   });
 
   test('an old signature is refused, and an event about something else is taken and ignored', async () => {
-    const event = (object) => ({ id: randomUUID(), object: 'event', type: 'checkout.session.completed', data: { object } });
+    const event = (object) => ({
+      id: randomUUID(),
+      object: 'event',
+      type: 'checkout.session.completed',
+      data: { object },
+    });
     expect((await post(event({ object: 'plan' }), Math.floor(Date.now() / 1000) - 400)).status).toBe(400);
-    for (const object of [{ object: 'plan' }, { object: 'checkout.session', metadata: { purchaseId: 'order-7' } }])
+    for (const object of [
+      { object: 'plan' },
+      { object: 'checkout.session', metadata: { purchaseId: 'order-7' } },
+    ])
       expect((await post(event(object))).status).toBe(200);
   });
 });
