@@ -7,7 +7,7 @@ export type Log = Logger;
 export function describeError(error: unknown): object {
   if (error instanceof DrizzleQueryError) return { query: error.query, ...describeError(error.cause) };
   const { name, message, stack, code, cause } = (
-    error instanceof Error ? error : { message: JSON.stringify(error) }
+    typeof error === 'string' ? { message: error } : Object(error)
   ) as NodeJS.ErrnoException;
   const withoutQueries = (text?: string): string | undefined =>
     text?.replace(/(https?:\/\/[^\s?]+)\?\S+/g, '$1');

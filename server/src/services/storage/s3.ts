@@ -23,9 +23,12 @@ interface S3Options {
 
 export function openS3Storage(
   { bucket: Bucket, region, endpoint, publicEndpoint = endpoint }: S3Options,
-  { db, clock }: ServiceTools,
+  { db, clock, log }: ServiceTools,
 ): Storage {
+  const ignore = (): void => undefined;
   const config = {
+    // Left alone, the SDK writes its warnings to the console. Its other lines hold whole requests.
+    logger: { debug: ignore, info: ignore, error: ignore, warn: (message: string) => log.warn(message) },
     region,
     endpoint,
     forcePathStyle: Boolean(endpoint),
