@@ -32,7 +32,7 @@ export const strings = defineStrings({
     removeBody: 'It will no longer open this account. Signing in with it would start a new, empty one.',
   },
   ja: {
-    headline: 'あの一本、誰かが撮っている。',
+    headline: 'あの一本、\n誰かが撮っている。',
     pitch: '海に入る前にチェックイン。上がるころには、あなたのライディングが届いています。',
     email: 'メールアドレス',
     emailInvalid: 'name@example.com の形式で入力してください。',

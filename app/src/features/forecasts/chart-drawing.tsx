@@ -22,7 +22,10 @@ const LANES = [
   { key: 'seaLevelM', name: 'seaLevel', unit: 'm', digits: 1, minRange: 1, color: 'good' },
 ] as const;
 
-const fontFamily = Platform.select({ web: 'system-ui, sans-serif' });
+// In a browser, SVG text would otherwise be set in a serif face.
+const fontFamily = Platform.select({
+  web: '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+});
 
 function Label(props: TextProps): ReactNode {
   const { muted } = useColors();
@@ -64,14 +67,14 @@ export const ChartDrawing = memo(function ChartDrawing({ columns, width, timeZon
       {dayStarts.map(({ hour, left }, index) => (
         <Fragment key={hour.time}>
           {index > 0 && <Line x1={left} x2={left} y1={2} y2={bottom} stroke={colors.line} />}
-          {(dayStarts[index + 1]?.left ?? width) - left > 56 && (
+          {(dayStarts[index + 1]?.left ?? width) - left > 72 && (
             <Label x={left + 5} y={15} fontSize={13} fontWeight="700" fill={colors.ink}>
-              {format.custom(hour.time, { weekday: 'short', day: 'numeric', timeZone })}
+              {format.custom(hour.time, { weekday: 'short', month: 'numeric', day: 'numeric', timeZone })}
             </Label>
           )}
         </Fragment>
       ))}
-      <Label x={5} y={PLOT_TOP + 15}>
+      <Label x={12} y={PLOT_TOP + 15}>
         {t.windKt}
       </Label>
       {columns.map(({ hour, x, width: room }) => {
@@ -103,7 +106,7 @@ export const ChartDrawing = memo(function ChartDrawing({ columns, width, timeZon
         return (
           <Fragment key={key}>
             <Line x1={0} x2={width} y1={top} y2={top} stroke={colors.line} />
-            <Label x={5} y={top + 15}>{`${t[name]} ${unit}`}</Label>
+            <Label x={12} y={top + 15}>{`${t[name]} ${unit}`}</Label>
             <Path d={path} fill="none" stroke={colors[color]} strokeWidth={2} strokeLinejoin="round" />
             {far.map(({ hour: { time, [key]: value }, x }) =>
               value === null ? null : (

@@ -2,8 +2,8 @@ import type { ForecastHour } from '@surf/core/forecasts';
 import type { strings } from './strings';
 
 /** `8 kt from SW · 21°C` */
-export const describeHour = (
-  t: (typeof strings)['en'],
-  { windKt, windFromDeg, airC }: ForecastHour,
-): string =>
-  `${Math.round(windKt)} ${t.kt}${windFromDeg === null ? '' : ` ${t.from(windFromDeg)}`}${airC === null ? '' : ` · ${Math.round(airC)}°C`}`;
+export function describeHour(t: (typeof strings)['en'], { windKt, windFromDeg, airC }: ForecastHour): string {
+  const speed = `${Math.round(windKt)} ${t.kt}`;
+  const wind = windFromDeg === null ? speed : t.wind(speed, t.from(windFromDeg));
+  return airC === null ? wind : `${wind} · ${Math.round(airC)}°C`;
+}

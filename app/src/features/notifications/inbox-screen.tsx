@@ -5,6 +5,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
+import JapaneseYen from 'lucide-react-native/icons/japanese-yen';
 import Video from 'lucide-react-native/icons/video';
 import Wind from 'lucide-react-native/icons/wind';
 import type { ReactNode } from 'react';
@@ -27,6 +28,9 @@ import { strings } from './strings';
 const ICONS: Record<string, LucideIcon> = {
   clip_matched: CirclePlay,
   spot_alert: Wind,
+  clip_buyable: CirclePlay,
+  sale: JapaneseYen,
+  payout: JapaneseYen,
   clip_needs_filmer: Video,
 };
 

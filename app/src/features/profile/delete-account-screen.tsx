@@ -1,3 +1,4 @@
+import type { Earnings } from '@surf/core/earnings';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
@@ -40,11 +41,12 @@ function Points({
   ));
 }
 
-function Consequences({ unpaidJpy }: { unpaidJpy: number }): ReactNode {
+function Consequences({ earnings: { unpaidJpy, payoutAccount } }: { earnings: Earnings }): ReactNode {
   const t = useStrings(strings);
   const colors = useColors();
   const format = useFormat();
   const unpaid = unpaidJpy > 0 && format.yen(unpaidJpy);
+  const payable = payoutAccount === 'ready';
   const [confirming, setConfirming] = useState(false);
   const deletion = useMutation(
     queries.profile.deleteAccount.mutationOptions({
@@ -58,8 +60,13 @@ function Consequences({ unpaidJpy }: { unpaidJpy: number }): ReactNode {
   return (
     <>
       {unpaid && (
-        <Notice tone="warning" icon={JapaneseYen} title={t.unpaid(unpaid)} text={t.unpaidBody}>
-          <Button kind="secondary" label={t.openEarnings} onPress={() => router.navigate('/earnings')} />
+        <Notice
+          tone="warning"
+          icon={JapaneseYen}
+          title={t.unpaid(unpaid)}
+          text={payable ? t.unpaidBodyWithAccount : t.unpaidBody}
+        >
+          <Button label={t.openEarnings} onPress={() => router.navigate('/earnings')} />
         </Notice>
       )}
       <Section title={t.goes}>
@@ -73,7 +80,7 @@ function Consequences({ unpaidJpy }: { unpaidJpy: number }): ReactNode {
       {confirming && (
         <ConfirmSheet
           title={t.sure}
-          body={unpaid ? t.sureUnpaid(unpaid) : t.sureBody}
+          body={unpaid && !payable ? t.sureUnpaid(unpaid) : t.sureBody}
           action={t.deleteForGood}
           busy={deletion.isPending}
           onConfirm={() => deletion.mutate(undefined)}
@@ -94,7 +101,7 @@ export function DeleteAccountScreen(): ReactNode {
   };
   return (
     <Screen title={t.deleteAccount}>
-      <Loaded query={current}>{(money) => <Consequences unpaidJpy={money.unpaidJpy} />}</Loaded>
+      <Loaded query={current}>{(fresh) => <Consequences earnings={fresh} />}</Loaded>
     </Screen>
   );
 }

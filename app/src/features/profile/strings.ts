@@ -64,7 +64,9 @@ export const strings = defineStrings({
       'Clips that you sold, for their buyers only',
     ],
     unpaid: (amount: string) => `${amount} has not been paid out`,
-    unpaidBody: 'Ask for a payout and wait for it to arrive. Once the account is gone, we cannot pay you.',
+    unpaidBody: 'Set up a payout account first. Without one we cannot pay you once this account is gone.',
+    unpaidBodyWithAccount:
+      'We will send it to your payout account after its hold, but cannot reach you if that fails. It is safer to be paid first.',
     openEarnings: 'Open Earnings',
     deleteForGood: 'Delete for good',
     sure: 'Delete your account?',
@@ -120,7 +122,9 @@ export const strings = defineStrings({
     stays: '残るもの',
     staysList: ['販売と購入の記録（匿名化されます）', '販売済みのクリップ（購入者のみ閲覧できます）'],
     unpaid: (amount: string) => `未受け取りの売上が${amount}あります`,
-    unpaidBody: '先に振込を申請し、入金をご確認ください。削除後はお支払いできません。',
+    unpaidBody: '先に受取口座を登録してください。未登録のまま削除すると、お支払いできません。',
+    unpaidBodyWithAccount:
+      '保留期間の終了後に登録口座へお振込みしますが、失敗した場合はご連絡できません。入金を確認してからの削除をおすすめします。',
     openEarnings: '売上を確認',
     deleteForGood: '完全に削除する',
     sure: 'アカウントを削除しますか？',

@@ -1,6 +1,6 @@
 import { JST, localDay, type Locale } from '@surf/core/common';
 import { spotName } from '@surf/core/spots';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import { clipListed, clipNeedsFilmer, clips } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { on, type Job, type Listener } from '../feature.ts';
@@ -78,7 +78,15 @@ export const announceToSession: Job<{ sessionId: string }> = {
 };
 
 export const clipListeners: Listener[] = [
-  on(clipListed, (ctx, tx, clip) => ctx.queue.send(tx, announceClip, { clipId: clip.id })),
+  on(clipListed, async (ctx, tx, { id, outingId }) => {
+    // A batch's first clip brings most of its news, so it goes ahead of the long tail of other batches.
+    const [sibling] = await tx
+      .select({ id: clips.id })
+      .from(clips)
+      .where(and(eq(clips.outingId, outingId), eq(clips.state, 'published'), ne(clips.id, id)))
+      .limit(1);
+    await ctx.queue.send(tx, announceClip, { clipId: id }, { priority: sibling ? 0 : 1 });
+  }),
   on(sessionSaved, (ctx, tx, session) => ctx.queue.send(tx, announceToSession, { sessionId: session.id })),
   on(clipNeedsFilmer, (ctx, tx, clip) =>
     notify(ctx, tx, {

@@ -13,14 +13,14 @@ export interface Reading {
   sea_surface_temperature?: number | null;
 }
 
-export interface Edition {
+interface Edition {
   issuedAt: Date;
   /** In time order. */
   readings: Reading[];
   lastModified: string | null;
 }
 
-export interface FeedReply {
+interface FeedReply {
   /** Null when nothing has changed. */
   edition: Edition | null;
   /** The feed must not be asked about this place again before then. */

@@ -3,7 +3,7 @@ import type { PushData } from '@surf/core/notifications';
 /** Expo takes this many messages in one request. */
 export const PUSHES_AT_ONCE = 100;
 
-export interface Push {
+interface Push {
   token: string;
   title: string;
   body: string;
