@@ -44,7 +44,9 @@ function OutingRow({ outing }: { outing: Outing }): ReactNode {
         <Column grow>
           <Text kind="strong">{spot?.label}</Text>
           <Text kind="small" color="muted">
-            {format.dayAndTime(outing.startAt, spot?.timeZone)}
+            {outing.counts.held === outing.clipCount
+              ? t.noTime
+              : format.dayAndTime(outing.startAt, spot?.timeZone)}
           </Text>
           <Text kind="small" color="muted">
             {facts.filter(Boolean).join(' · ')}

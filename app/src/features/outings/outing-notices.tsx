@@ -52,7 +52,6 @@ export function OutingNotices({ clips, timeZone, onEdit, onSetTime }: Props): Re
       >
         {fileStart && (
           <Button
-            kind="secondary"
             label={t.useFileTime(format.dayAndTime(fileStart, timeZone))}
             onPress={() => onEdit({ ids, time: { kind: 'useFile' } })}
           />
@@ -64,7 +63,7 @@ export function OutingNotices({ clips, timeZone, onEdit, onSetTime }: Props): Re
             onPress={() => onEdit({ ids, time: { kind: 'keep' } })}
           />
         )}
-        <Button kind={fileStart ? 'plain' : 'secondary'} label={t.setTime} onPress={() => onSetTime(ids)} />
+        <Button kind={fileStart ? 'plain' : 'primary'} label={t.setTime} onPress={() => onSetTime(ids)} />
       </Notice>
     );
   });

@@ -103,7 +103,13 @@ function OutingDetails({ outing, clips }: { outing: Outing; clips: OutingClip[] 
     );
   const span = `${format.dayAndTime(outing.startAt, spot?.timeZone)} – ${format.time(outing.endAt, spot?.timeZone)}`;
   return (
-    <Screen fill width="wide" title={spot?.label ?? t.myUploads} subtitle={span} footer={footer}>
+    <Screen
+      fill
+      width="wide"
+      title={spot?.label ?? t.myUploads}
+      subtitle={outing.counts.held === outing.clipCount ? t.noTime : span}
+      footer={footer}
+    >
       <ClipGrid sections={[{ key: outing.id, header, clips: tiles }]} selection={selection} />
       {timing && (
         <ClockSheet

@@ -16,7 +16,7 @@ import { Button, IconButton } from '@/ui/button';
 import { Notice } from '@/ui/feedback';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { useIsWide } from '@/ui/theme';
+
 import { changeOuting, type DraftOuting } from './draft';
 import { timeQuestion } from './publish';
 import { SpotChoice } from './spot-choice';
@@ -32,7 +32,7 @@ interface Props {
 export function OutingHeader({ outing, clips, onMove }: Props): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
-  const wide = useIsWide();
+
   const spot = useSpot(outing.spotId);
   const [correcting, setCorrecting] = useState(false);
   const timeZone = clips[0]?.timeZone;
@@ -43,9 +43,7 @@ export function OutingHeader({ outing, clips, onMove }: Props): ReactNode {
 
   const accept = (): void => changeOuting(outing.id, { timeAccepted: true });
   const correct = (): void => setCorrecting(true);
-  const acceptGuess = question === 'guess' && (
-    <Button kind="secondary" label={t.timeIsRight} onPress={accept} />
-  );
+  const acceptGuess = question === 'guess' && <Button label={t.timeIsRight} onPress={accept} />;
   const correctClock = <Button kind="plain" label={t.correctClock} onPress={correct} />;
   const asking =
     question === 'guess' && first ? (
@@ -60,7 +58,7 @@ export function OutingHeader({ outing, clips, onMove }: Props): ReactNode {
       </Notice>
     ) : question === 'unknown' ? (
       <Notice icon={Clock} tone="warning" title={t.unknownTitle} text={t.unknownBody}>
-        <Button kind="secondary" label={t.setTime} onPress={correct} />
+        <Button label={t.setTime} onPress={correct} />
         <Button kind="plain" label={t.later} onPress={accept} />
       </Notice>
     ) : (
@@ -68,8 +66,6 @@ export function OutingHeader({ outing, clips, onMove }: Props): ReactNode {
     );
   const span =
     first && last && [...new Set([first, last].map((time) => format.time(time, timeZone)))].join(' – ');
-  const facts = [span, t.clips(clips.length), surfers !== undefined && t.surfersOut(surfers)];
-  const Fields = wide ? Row : Column;
 
   return (
     <Column gap="md">
@@ -79,8 +75,13 @@ export function OutingHeader({ outing, clips, onMove }: Props): ReactNode {
             {first ? format.day(first, timeZone) : t.noTime}
           </Text>
           <Text kind="small" color="muted">
-            {facts.filter(Boolean).join(' · ')}
+            {[span, t.clips(clips.length)].filter(Boolean).join(' · ')}
           </Text>
+          {surfers !== undefined && (
+            <Text kind="label" color="sea">
+              {t.surfersOut(surfers)}
+            </Text>
+          )}
         </Column>
         {!question && (
           <IconButton
@@ -91,14 +92,14 @@ export function OutingHeader({ outing, clips, onMove }: Props): ReactNode {
           />
         )}
       </Row>
-      <Fields gap="md" align={wide ? 'flex-start' : 'stretch'}>
-        <Column grow={wide}>
+      <Row gap="md" align="flex-start">
+        <Column grow>
           <SpotChoice spotId={outing.spotId} onChange={(spotId) => changeOuting(outing.id, { spotId })} />
         </Column>
-        <Column grow={wide}>
+        <Column grow>
           <PriceField value={outing.price} onChange={(price) => changeOuting(outing.id, { price })} />
         </Column>
-      </Fields>
+      </Row>
       {/* A time means little until the spot gives it a zone. */}
       {spot && (
         <TimeWarning clips={clips} spot={spot} onMove={onMove} otherwise={asking}>

@@ -90,7 +90,8 @@ export function ReviewScreen({ intake }: { intake: Intake }): ReactNode {
     return { key: outing.id, clips, header: <OutingHeader outing={outing} clips={clips} onMove={move} /> };
   });
   const files = outings.flatMap(({ clips }) => clips.map(({ file }) => file));
-  const needed = outings.map(stillNeeded).find(Boolean);
+  const unready = outings.findIndex((outing) => stillNeeded(outing));
+  const needed = outings[unready] && stillNeeded(outings[unready]);
   const top = (
     <Column gap="sm">
       <ReadingProgress />
@@ -126,6 +127,7 @@ export function ReviewScreen({ intake }: { intake: Intake }): ReactNode {
       <>
         {(needed || files.length > 1) && (
           <Text kind="small" color={needed ? 'warning' : 'muted'} center role="status">
+            {needed && outings.length > 1 && t.inOuting(unready + 1, outings.length)}
             {needed ? t.needs[needed] : t.stackHint}
           </Text>
         )}

@@ -11,6 +11,7 @@ import { useLocale, useStrings } from '@/platform/i18n';
 import { currentPosition } from '@/platform/position';
 import { Chip } from '@/ui/choices';
 import { Column, Row } from '@/ui/layout';
+import { useDraft } from './draft';
 import { strings } from './strings';
 
 const RECENT_SPOTS = 2;
@@ -26,7 +27,8 @@ export function SpotChoice({
   const t = useStrings(strings);
   const locale = useLocale();
   const spots = useSpots().data ?? [];
-  const recentIds = new Set(itemsOf(useOutings().data).map((outing) => outing.spotId));
+  const outings = [...useDraft((draft) => draft.outings), ...itemsOf(useOutings().data)];
+  const recentIds = new Set(outings.flatMap((outing) => outing.spotId ?? []));
   const recent = [...recentIds]
     .slice(0, RECENT_SPOTS)
     .flatMap((id) => spots.find((spot) => spot.id === id) ?? []);

@@ -44,9 +44,7 @@ export function ClipTile({ clip, rider, selected, onPress }: Props): ReactNode {
               {selected && <Check size={14} strokeWidth={3} color={colors.onSea} />}
             </View>
           </Row>
-          <Row justify="space-between">
-            <Badge onFootage label={time} />
-          </Row>
+          <Badge onFootage label={time} />
         </View>
       </ClipPicture>
       <Column style={styles.caption}>
