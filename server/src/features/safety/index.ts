@@ -1,13 +1,23 @@
-import type { Feature } from '../feature.ts';
+import { eq } from 'drizzle-orm';
+import { accountDeleted } from '../accounts/index.ts';
+import { on, type Feature } from '../feature.ts';
+import { reviewCommands } from './review.ts';
 import { routes } from './routes.ts';
 import { blocks, reports } from './tables.ts';
 
 export { visibleTo } from './visible.ts';
 
+const forgetAccount = on(accountDeleted, async (_ctx, tx, { userId }) => {
+  await tx.update(reports).set({ note: '' }).where(eq(reports.reporterId, userId));
+  await tx.delete(blocks).where(eq(blocks.filmerId, userId));
+});
+
 const { clipId, reason, note, state, createdAt } = reports;
 
 export const safetyFeature: Feature = {
   routes,
+  commands: reviewCommands,
+  listeners: [forgetAccount],
   data: [
     {
       table: reports,

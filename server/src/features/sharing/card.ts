@@ -40,7 +40,7 @@ export function renderCard(outing: OutingSummary, { url, qr }: Share): string {
         }
         .card .call {
           color: #b93d0a;
-          font-size: 20px;
+          font-size: 19px;
           font-weight: 700;
         }
         .card small,
@@ -68,7 +68,7 @@ export function renderCard(outing: OutingSummary, { url, qr }: Share): string {
         >
           <path d="${qr.path}" />
         </svg>
-        <p class="call" lang="ja">あなたのライド、映っているかも</p>
+        <p class="call" lang="ja">あなたのライドが見つかるかも</p>
         <p class="call" lang="en">Scan to find your ride</p>
         <p><small>${url}</small></p>
       </div>

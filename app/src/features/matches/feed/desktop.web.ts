@@ -32,6 +32,8 @@ export const bufferAhead: typeof Native.bufferAhead = (view) => {
   const video = view?.nativeRef.current as HTMLVideoElement | undefined;
   if (!video) return;
   video.preload = 'auto';
+  // expo-video starts listening only after the element has begun to load, and can miss how that ended.
+  if (video.error || video.readyState >= video.HAVE_FUTURE_DATA) video.load();
   return () => {
     video.onerror = null;
     video.removeAttribute('src');

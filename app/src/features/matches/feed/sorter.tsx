@@ -7,7 +7,6 @@ import Flag from 'lucide-react-native/icons/flag';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import Snail from 'lucide-react-native/icons/snail';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
@@ -134,14 +133,6 @@ export function Sorter({ source, startKey, fetchClip, onClose }: Props): ReactNo
                 onPress={() => setPaused(!paused)}
               />
               <IconButton
-                icon={Snail}
-                label={t.slow}
-                role="switch"
-                aria-checked={slow}
-                kind={slow ? 'primary' : undefined}
-                onPress={() => setSlow(!slow)}
-              />
-              <IconButton
                 icon={ZoomIn}
                 label={t.zoom}
                 role="switch"
@@ -149,6 +140,7 @@ export function Sorter({ source, startKey, fetchClip, onClose }: Props): ReactNo
                 kind={gestures.zoomed ? 'primary' : undefined}
                 onPress={toggleZoom}
               />
+              <Chip label={t.slow} selected={slow} onPress={() => setSlow(!slow)} />
               <Column grow />
               <IconButton
                 icon={ChevronUp}
@@ -164,9 +156,10 @@ export function Sorter({ source, startKey, fetchClip, onClose }: Props): ReactNo
               </View>
             )}
             <ClipFacts tile={tile} clip={clip} />
-            {!clip.own && <VerdictButtons onDecide={decide} onUndo={sorting.undo} />}
             <BuyTile tile={tile} clip={clip} onReview={() => setSheet('tile')} />
-            {!sorting.undo && !clip.own && (
+            {/* Last, so that they stay under the thumb whatever the rows above them hold. */}
+            {!clip.own && <VerdictButtons onDecide={decide} onUndo={sorting.undo} />}
+            {!clip.own && (
               <Text kind="tiny" color="muted" center>
                 {wide ? t.keys : t.swipes}
               </Text>
@@ -193,6 +186,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   header: { minHeight: 56, paddingHorizontal: space.xs },
   panel: { flexGrow: 0, width: '100%', maxWidth: 560, alignSelf: 'center' },
-  side: { width: 340, maxHeight: '100%' },
+  side: { width: 340, maxHeight: '100%', alignSelf: 'flex-end' },
   controls: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
 });

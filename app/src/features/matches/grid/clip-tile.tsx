@@ -18,6 +18,8 @@ import { Strip } from './strip';
 
 /** Narrower tiles leave the filmer's name to screen readers. */
 const ROOMY_WIDTH = 160;
+/** Keeps the caption legible over white water. */
+const SHADE = [`${overFootage.ground}00`, `${overFootage.ground}8C`, `${overFootage.ground}C0`] as const;
 
 interface Frame {
   width: number;
@@ -95,10 +97,7 @@ export const ClipTile = memo(function ClipTile({ tile, timeZone, onOpen, ...fram
       <Tap aria-label={label.filter(Boolean).join(', ')} onPress={() => onOpen(tile)} style={styles.tile}>
         <MovingPicture clip={cover} {...frame} />
         {verdict === 'not_me' && <View style={styles.veil} />}
-        <LinearGradient
-          colors={[`${overFootage.ground}00`, `${overFootage.ground}D0`]}
-          style={styles.caption}
-        >
+        <LinearGradient colors={SHADE} style={styles.caption}>
           <View style={styles.facts}>
             {frame.width >= ROOMY_WIDTH && (
               <Text {...caption} kind="tiny" style={styles.ink}>

@@ -1,0 +1,105 @@
+import { toTiles } from '@surf/core/matches';
+import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useOutbox } from '@/platform/outbox';
+import { queryClient } from '@/platform/query-client';
+import { Player } from './feed/player';
+import { ClipTile } from './grid/clip-tile';
+import { toEntries } from './grid/entries';
+import { keepPlace, layOut } from './grid/layout';
+import { useOfferList } from './offers';
+
+const mockPlayers = new Map();
+jest.mock('expo-video', () => ({
+  VideoView: 'VideoView',
+  useVideoPlayer(url, setUp) {
+    if (!mockPlayers.has(url)) {
+      const player = { currentTime: 0, play: jest.fn(), pause: jest.fn() };
+      player.addListener = (name, listener) => ((player[name] = listener), { remove() {} });
+      setUp(player);
+      mockPlayers.set(url, player);
+    }
+    return mockPlayers.get(url);
+  },
+}));
+
+const clip = (id, changes = {}) => ({
+  ...{ id, filmer: { id: 'a', name: '', isDemo: true }, recordedStart: '2026-06-01T23:00:00.000Z' },
+  ...{
+    width: 1920,
+    height: 1080,
+    durationS: 10,
+    priceJpy: 1000,
+    stackId: null,
+    verdict: null,
+    buyable: true,
+  },
+  ...{ previewUrl: `preview-${id}`, thumbUrl: 'thumb', stripUrl: 'strip', ...changes },
+});
+const entriesOf = (clips, nearMisses = [], unfolded = []) =>
+  toEntries([{ key: 's', clips, nearMisses }], { filmerId: null, unfolded });
+
+afterEach(() => queryClient.clear());
+
+test('stacks are per filmer; sold clips sink, near misses follow, and Not me folds away', () => {
+  const clips = [
+    clip('1', { stackId: 'x' }),
+    clip('2', { verdict: 'not_me' }),
+    clip('3', { stackId: 'x', verdict: 'not_me' }),
+    clip('4', { stackId: 'x', filmer: { id: 'b' } }),
+    clip('5', { unlikely: true }),
+  ];
+  const keys = (unfolded) => entriesOf(clips, [clip('6')], unfolded).map(({ key }) => key);
+  const folded = ['1', '4', 'unlikely s', '5', 'nearMisses s', '6', 'fold s'];
+  expect(keys([])).toEqual(folded);
+  expect(keys(['s'])).toEqual([...folded, '2']);
+});
+
+test('the tile at the top stays there when clips arrive above it or tiles grow', () => {
+  const clips = Array.from({ length: 40 }, (_, n) => clip(`c${n}`));
+  const cells = (list, columns) => layOut(entriesOf(list), 390, columns, 1);
+  const topOf = (laid) => laid.find(({ entry }) => entry.key === 'c20').top;
+  const before = cells(clips, 2);
+  for (const after of [cells([clip('a'), clip('b'), clip('c'), ...clips], 2), cells(clips, 1)])
+    expect(keepPlace(before, after, topOf(before) + 30)).toBe(topOf(after) + 30);
+});
+
+test('one Me takes a whole stack at once, and waits in the outbox while offline', async () => {
+  const fetchPage = async () => ({
+    items: [clip('1', { stackId: 'x' }), clip('2', { stackId: 'x' })],
+    nextCursor: null,
+  });
+  function Tiles() {
+    const { data = [] } = useOfferList({ key: ['stack'], fetchPage, stored: true });
+    return toTiles(data).map((tile) => (
+      <ClipTile key={tile.key} tile={tile} timeZone="Asia/Tokyo" width={194} height={129} moving />
+    ));
+  }
+  await render(
+    <QueryClientProvider client={queryClient}>
+      <Tiles />
+    </QueryClientProvider>,
+  );
+  await screen.findByLabelText(/Filmer \(demo\), ¥2,000, 2 clips of one rider/);
+  await act(() => onlineManager.setOnline(false));
+  await fireEvent.press(screen.getByRole('checkbox'));
+  expect(screen.getByRole('checkbox')).toBeChecked();
+  expect(useOutbox.getState().waiting).toMatchObject([
+    { route: 'matches.judge', input: { clipIds: ['1', '2'], verdict: 'me' } },
+  ]);
+});
+
+test('a preview that fails gets one fresh link by itself, and then offers Retry', async () => {
+  const { Animated } = require('react-native');
+  const lens = { scale: new Animated.Value(1), pan: new Animated.ValueXY() };
+  const fetchClip = jest.fn(async () => clip('1', { previewUrl: `fresh-${fetchClip.mock.calls.length}` }));
+  const fail = (url) => act(async () => mockPlayers.get(url).statusChange({ status: 'error' }));
+  await render(<Player clip={clip('1')} current slow paused={false} lens={lens} fetchClip={fetchClip} />);
+  expect(mockPlayers.get('preview-1')).toMatchObject({ muted: true, loop: true, playbackRate: 0.25 });
+
+  await fail('preview-1');
+  expect(mockPlayers.get('fresh-1').play).toHaveBeenCalled();
+  await fail('fresh-1');
+  await fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  expect(mockPlayers.get('fresh-2').play).toHaveBeenCalled();
+});
