@@ -4,6 +4,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants } from 'node:zlib';
+import { addServiceWorker } from './build-service-worker.ts';
 import { root, run } from './run.ts';
 
 const outDir = path.join(root, 'app/dist/web');
@@ -46,6 +47,7 @@ export async function buildWeb(): Promise<void> {
   console.log('Building the web app…');
   await run('expo', ['export', '--platform', 'web', '--output-dir', outDir], { cwd: path.join(root, 'app') });
   await addAssets();
+  await addServiceWorker(outDir);
   await Promise.all(
     globSync('**/*.{js,mjs,css,json,geojson,wasm,ttf,svg}', { cwd: outDir }).map((file) =>
       compress(path.join(outDir, file)),

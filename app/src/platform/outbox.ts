@@ -1,12 +1,16 @@
-import type { ApiClient } from '@surf/core/contract';
-import { onlineManager } from '@tanstack/react-query';
+import { ORPCError } from '@orpc/client';
+import type { AnyContractProcedure } from '@orpc/contract';
+import { contract, type ApiClient } from '@surf/core/contract';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { create } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { api, queries } from './api';
-import { isRefusal } from './errors';
+import { errorMessage, isRefusal } from './errors';
 import { newId } from './new-id';
 import { queryClient } from './query-client';
 import { isSignedIn } from './sign-in-state';
-import { accountStore } from './store';
+import { accountStorage, onSignOut } from './store';
+import { showToast } from './toast';
 
 type Feature = keyof ApiClient;
 type Inputs = {
@@ -28,50 +32,131 @@ export interface Write {
   /** The features whose queries are stale once it has arrived. */
   refresh: Feature[];
 }
+export type RefusedWrite = Write & { reason: string };
 
-export const useOutbox = accountStore<{ waiting: Write[]; refused: (Write & { reason: string })[] }>(
-  'outbox',
-  { waiting: [], refused: [] },
-);
+export const isWriteTo = <R extends Route>(write: Write, route: R): write is Write & { input: InputOf<R> } =>
+  write.route === route;
 
-const RETRY_MS = 5000;
-let flushing: Promise<void> | null = null;
-let retry: ReturnType<typeof setTimeout> | undefined;
-
-async function send(write: Write): Promise<void> {
-  const [feature, procedure] = write.route.split('.') as [Feature, string];
-  let refused: (Write & { reason: string })[] = [];
-  try {
-    await (api[feature] as unknown as Record<string, (input: unknown) => Promise<unknown>>)[procedure]?.(
-      write.input,
-    );
-    // The write stays listed until the lists hold it, so that nothing flickers.
-    await Promise.all(
-      write.refresh.map((name) => queryClient.invalidateQueries({ queryKey: queries[name].key() })),
-    );
-  } catch (error) {
-    if (!isRefusal(error)) throw error;
-    refused = [{ ...write, reason: error.message }];
-  }
-  useOutbox.setState((state) => ({
-    waiting: state.waiting.filter(({ id }) => id !== write.id),
-    refused: [...state.refused, ...refused],
-  }));
+interface Outbox {
+  waiting: Write[];
+  refused: RefusedWrite[];
 }
 
+const KEY = 'outbox';
+const EMPTY: Outbox = { waiting: [], refused: [] };
+const SEND_LIMIT_MS = 20_000;
+const [FIRST_RETRY_MS, LONGEST_RETRY_MS] = [1000, 60_000];
+/** A write that crashes the server this often is shown as refused, so that it cannot hold up the rest for ever. */
+const MAX_SERVER_ERRORS = 8;
+
+const stored = (): Outbox => ({
+  ...EMPTY,
+  ...(JSON.parse(accountStorage.getItem(KEY) ?? '{}') as Partial<Outbox>),
+});
+
+export const useOutbox = create<Outbox>(stored);
+onSignOut(() => useOutbox.setState(EMPTY));
+
+/** Takes up what another browser tab has queued or sent. */
+export function reloadOutbox(): void {
+  if (JSON.stringify(stored()) !== JSON.stringify(useOutbox.getState())) useOutbox.setState(stored());
+}
+
+/** Starts from what is stored rather than from memory, since browser tabs share one outbox. */
+function change(update: (outbox: Outbox) => Partial<Outbox>): void {
+  const outbox = stored();
+  const next = { ...outbox, ...update(outbox) };
+  accountStorage.setItem(KEY, JSON.stringify(next));
+  useOutbox.setState(next);
+}
+
+const without = <W extends Write>(writes: W[], id: string): W[] => writes.filter((write) => write.id !== id);
+
+type ByName<Value> = Record<string, Record<string, Value | undefined> | undefined>;
+type Call = (input: unknown, options: { signal: AbortSignal }) => Promise<unknown>;
+
+async function call({ route, input }: Write, signal: AbortSignal): Promise<void> {
+  const [feature = '', name = ''] = route.split('.');
+  const procedure = (contract as ByName<AnyContractProcedure>)[feature]?.[name];
+  // Queued by an earlier release, whose route is gone.
+  if (!procedure) throw new ORPCError('NOT_FOUND');
+  try {
+    await (api as unknown as ByName<Call>)[feature]?.[name]?.(input, { signal });
+  } catch (error) {
+    const alreadyGone =
+      isRefusal(error) && error.status === 404 && procedure['~orpc'].route.method === 'DELETE';
+    if (!alreadyGone) throw error;
+  }
+}
+
+/** Rejects if the signal is lost first: the write then stays queued, and so stays in view. */
+async function refresh(features: Feature[]): Promise<void> {
+  await Promise.all(
+    features.map(async (feature) => {
+      const queryKey = queries[feature].key();
+      // A first load that is still on its way would not be restarted, and may predate the write.
+      await queryClient.cancelQueries({ queryKey, type: 'active' });
+      await queryClient.invalidateQueries({ queryKey }, { throwOnError: true }).catch((error: unknown) => {
+        if (!(error instanceof ORPCError)) throw error;
+      });
+    }),
+  );
+}
+
+let failures = 0;
+let serverErrors = 0;
+
+/** The reason if the server turns the write down. Rejects when it is worth sending again. */
+async function deliver(write: Write): Promise<string | null> {
+  // On a weak signal a request can hang for minutes.
+  const limit = new AbortController();
+  const timer = setTimeout(() => limit.abort(), SEND_LIMIT_MS);
+  try {
+    await call(write, limit.signal);
+  } catch (error) {
+    const crashed = error instanceof ORPCError && error.status === 500;
+    if (isRefusal(error) || (crashed && ++serverErrors >= MAX_SERVER_ERRORS)) return errorMessage(error);
+    throw error;
+  } finally {
+    clearTimeout(timer);
+  }
+  await refresh(write.refresh);
+  return null;
+}
+
+async function send(write: Write): Promise<void> {
+  const reason = await deliver(write);
+  failures = serverErrors = 0;
+  // Signing out, or another tab, may have taken it meanwhile.
+  if (!stored().waiting.some(({ id }) => id === write.id)) return reloadOutbox();
+  change(({ waiting, refused }) => ({
+    waiting: without(waiting, write.id),
+    refused: reason === null ? refused : [...refused, { ...write, reason }],
+  }));
+  if (reason !== null) showToast(`${write.label}: ${reason}`);
+}
+
+let turn: Promise<void> = Promise.resolve();
+let retry: ReturnType<typeof setTimeout> | undefined;
+
 async function sendAll(): Promise<void> {
-  for (let next; (next = useOutbox.getState().waiting[0]) && isSignedIn();) await send(next);
+  clearTimeout(retry);
+  try {
+    for (let next; isSignedIn() && onlineManager.isOnline() && (next = stored().waiting[0]);)
+      await send(next);
+  } catch {
+    retry = setTimeout(
+      () => void flushOutbox(),
+      Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures++),
+    );
+  }
 }
 
 /** Sends what is waiting, in order. Never rejects: after a network failure it tries again later. */
-export function flushOutbox(): Promise<void> {
-  clearTimeout(retry);
-  flushing ??= sendAll()
-    .catch(() => void (retry = setTimeout(() => void flushOutbox(), RETRY_MS)))
-    .finally(() => (flushing = null));
-  return flushing;
-}
+export const flushOutbox = (): Promise<void> => (turn = turn.then(sendAll));
+
 onlineManager.subscribe((online) => void (online && flushOutbox()));
+focusManager.subscribe((focused) => void (focused && flushOutbox()));
 
 /** Saves a write on the device and sends it when it can. The route must be safe to repeat. */
 export function queueWrite<R extends Route>(
@@ -79,17 +164,23 @@ export function queueWrite<R extends Route>(
   input: InputOf<R>,
   options: Pick<Write, 'label' | 'refresh'>,
 ): void {
-  useOutbox.setState((state) => ({ waiting: [...state.waiting, { id: newId(), route, input, ...options }] }));
+  change(({ waiting }) => ({ waiting: [...waiting, { id: newId(), route, input, ...options }] }));
   void flushOutbox();
 }
 
 /** The inputs still waiting for a route, for showing them as if they had arrived. */
 export const useWaiting = <R extends Route>(route: R): InputOf<R>[] =>
   useOutbox(
-    useShallow((state) =>
-      state.waiting.filter((write) => write.route === route).map((write) => write.input as InputOf<R>),
-    ),
+    useShallow((state) => state.waiting.flatMap((write) => (isWriteTo(write, route) ? [write.input] : []))),
   );
 
 export const dismissRefused = (id: string): void =>
-  useOutbox.setState((state) => ({ refused: state.refused.filter((write) => write.id !== id) }));
+  change(({ refused }) => ({ refused: without(refused, id) }));
+
+export function retryRefused(id: string): void {
+  change(({ waiting, refused }) => ({
+    waiting: [...waiting, ...refused.filter((write) => write.id === id).map(({ reason, ...write }) => write)],
+    refused: without(refused, id),
+  }));
+  void flushOutbox();
+}

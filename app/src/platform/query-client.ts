@@ -5,13 +5,14 @@ import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { watchConnection } from './connectivity';
 import { errorMessage, isRefusal } from './errors';
+import { serializeWithinBudget } from './offline-cache';
 import { accountStorage, onSignOut } from './store';
 import { showToast } from './toast';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    /** `transient` keeps a query out of the offline cache. */
-    queryMeta: { transient?: boolean };
+    /** `transient` keeps a query out of the offline cache, and `essential` makes it the last to be left out. */
+    queryMeta: { transient?: boolean; essential?: boolean };
     /** A failed mutation shows a toast, unless its screen shows the error itself. */
     mutationMeta: { showsOwnError?: boolean };
   }
@@ -42,7 +43,11 @@ onSignOut(() => queryClient.clear());
 
 /** Keeps the last answer of every query readable offline. */
 export const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
-  persister: createAsyncStoragePersister({ storage: accountStorage, throttleTime: 500 }),
+  persister: createAsyncStoragePersister({
+    storage: accountStorage,
+    throttleTime: 500,
+    serialize: serializeWithinBudget,
+  }),
   maxAge: Infinity,
   dehydrateOptions: {
     shouldDehydrateQuery: (query) => query.state.data !== undefined && !query.meta?.transient,

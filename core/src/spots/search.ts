@@ -16,7 +16,7 @@ const fold = (text: string): string =>
     .replace(/u+/g, 'u');
 
 /** The spots whose names or region hold every word. Names that start with the first word come first. */
-export function searchSpots(spots: readonly Spot[], query: string): Spot[] {
+export function searchSpots<S extends Spot>(spots: readonly S[], query: string): S[] {
   const words = query.split(/\s+/).map(fold).filter(Boolean);
   const [first] = words;
   if (!first) return [...spots];

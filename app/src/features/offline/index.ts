@@ -1,4 +1,2 @@
-import type { ReactNode } from 'react';
-
-export const OfflineSupport = (): ReactNode => null;
-export const RefusedWrites = (): ReactNode => null;
+export { OfflineSupport } from './offline-support';
+export { RefusedWrites } from './refused-writes';

@@ -1,3 +1,2 @@
-import type { ReactNode } from 'react';
-
-export const SessionWatcher = (): ReactNode => null;
+export { useSessions, useSurfDays, type LoggedSession } from './queries';
+export { SessionWatcher } from './session-watcher';

@@ -17,11 +17,28 @@ async function fetchAllSpots(): Promise<Spot[]> {
 
 /** The whole list is kept on the device, so that check-in and search work offline. */
 export const useSpots = (): UseQueryResult<Spot[]> =>
-  useQuery({ queryKey: queries.spots.key({ type: 'query' }), queryFn: fetchAllSpots, staleTime: HOUR_MS });
+  useQuery({
+    queryKey: queries.spots.key({ type: 'query' }),
+    queryFn: fetchAllSpots,
+    staleTime: HOUR_MS,
+    meta: { essential: true },
+  });
+
+export type NamedSpot = Spot & { label: string };
 
 /** A spot, with `label` as its name in the user's language. */
-export function useSpot(spotId: string | null | undefined): (Spot & { label: string }) | undefined {
+export function useSpot(spotId: string | null | undefined): NamedSpot | undefined {
   const locale = useLocale();
-  const spot = useSpots().data?.find(({ id }) => id === spotId);
+  const { data: spots } = useSpots();
+  const listed = spots?.find(({ id }) => id === spotId);
+  // The operator may have added it since the list was fetched.
+  const { data: added } = useQuery(
+    queries.spots.get.queryOptions({
+      input: { id: spotId ?? '' },
+      enabled: Boolean(spotId && spots && !listed),
+      staleTime: HOUR_MS,
+    }),
+  );
+  const spot = listed ?? added;
   return spot && { ...spot, label: spotName(spot, locale) };
 }

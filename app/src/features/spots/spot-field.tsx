@@ -1,14 +1,14 @@
-import { searchSpots, spotName, spotRegion, type Spot } from '@surf/core/spots';
+import type { Spot } from '@surf/core/spots';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
-import { useLocale, useStrings } from '@/platform/i18n';
-import { Field, TextField, useFieldStyles } from '@/ui/field';
-import { ListRow } from '@/ui/list-row';
+import { useStrings } from '@/platform/i18n';
+import { Field, useFieldStyles } from '@/ui/field';
 import { Sheet } from '@/ui/sheet';
-import { Loaded } from '@/ui/states';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
-import { useSpot, useSpots } from './queries';
+import { useColors } from '@/ui/theme';
+import { useSpot } from './queries';
+import { SpotList, SpotSearch } from './spot-list';
 import { strings } from './strings';
 
 interface Props {
@@ -20,9 +20,8 @@ interface Props {
 /** Shows the chosen spot, and opens a search to change it. */
 export function SpotField({ spotId, error, onChange }: Props): ReactNode {
   const t = useStrings(strings);
-  const locale = useLocale();
   const styles = useFieldStyles();
-  const spots = useSpots();
+  const colors = useColors();
   const chosen = useSpot(spotId);
   const [search, setSearch] = useState<string | null>(null);
   const choose = (spot: Spot): void => {
@@ -31,27 +30,19 @@ export function SpotField({ spotId, error, onChange }: Props): ReactNode {
   };
   return (
     <Field label={t.spot} error={error}>
-      <Tap onPress={() => setSearch('')} style={[styles.box, { justifyContent: 'center' }]}>
-        <Text color={chosen ? 'ink' : 'muted'}>{chosen?.label ?? t.choose}</Text>
+      <Tap
+        onPress={() => setSearch('')}
+        style={[styles.box, error ? styles.wrong : null, { flexDirection: 'row', alignItems: 'center' }]}
+      >
+        <Text color={chosen ? 'ink' : 'muted'} style={{ flex: 1 }}>
+          {chosen?.label ?? t.choose}
+        </Text>
+        <ChevronDown size={20} color={colors.muted} />
       </Tap>
       {search !== null && (
         <Sheet fill title={t.choose} onClose={() => setSearch(null)}>
-          <TextField label={t.search} value={search} onChangeText={setSearch} autoFocus />
-          <Loaded query={spots}>
-            {(all) => (
-              <FlatList
-                data={searchSpots(all, search)}
-                keyboardShouldPersistTaps="handled"
-                renderItem={({ item }) => (
-                  <ListRow
-                    title={spotName(item, locale)}
-                    detail={spotRegion(item, locale)}
-                    onPress={() => choose(item)}
-                  />
-                )}
-              />
-            )}
-          </Loaded>
+          <SpotSearch value={search} onChange={setSearch} autoFocus />
+          <SpotList search={search} from={chosen} onChoose={choose} />
         </Sheet>
       )}
     </Field>

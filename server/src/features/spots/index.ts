@@ -1,4 +1,5 @@
 import type { Feature } from '../feature.ts';
+import { spotCommands } from './commands.ts';
 import { routes } from './routes.ts';
 import { loadStarterSpots } from './starter-list.ts';
 import { suggestionsCommand } from './suggestions.ts';
@@ -12,7 +13,7 @@ const { spotId, name, lat, lon, note, createdAt } = spotSuggestions;
 export const spotsFeature: Feature = {
   routes,
   prepare: loadStarterSpots,
-  commands: [suggestionsCommand],
+  commands: [...spotCommands, suggestionsCommand],
   data: [
     { table: spots, onDelete: { keep: 'Names nobody' } },
     {

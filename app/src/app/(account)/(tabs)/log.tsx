@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { LogScreen as default } from '@/features/log/log-screen';

@@ -1,0 +1,137 @@
+import { FIRST_LOG_YEAR, type YearInReview } from '@surf/core/log';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Share from 'lucide-react-native/icons/share';
+import Waves from 'lucide-react-native/icons/waves';
+import { useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type Svg from 'react-native-svg';
+import { useSpot } from '@/features/spots';
+import { queries } from '@/platform/api';
+import { useFormat } from '@/platform/format';
+import { useStrings } from '@/platform/i18n';
+import { shareFile } from '@/platform/share-file';
+import { showToast } from '@/platform/toast';
+import { Button, IconButton } from '@/ui/button';
+import { Stat } from '@/ui/feedback';
+import { Column, Row, Section } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Screen } from '@/ui/screen';
+import { EmptyState, Loaded } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { radius, useIsWide } from '@/ui/theme';
+import { MonthChart } from './month-chart';
+import { strings } from './strings';
+import { svgToPng } from './svg-to-png';
+import { CARD, YearCard } from './year-card';
+
+function TopSpot({
+  rank,
+  spotId,
+  sessions,
+  hours,
+}: YearInReview['topSpots'][number] & { rank: number }): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  return (
+    <ListRow
+      leading={
+        <Text kind="title" color="sea" center style={{ minWidth: 24 }}>
+          {rank}
+        </Text>
+      }
+      title={useSpot(spotId)?.label ?? ''}
+      detail={`${t.sessionCount(sessions)} · ${t.hourCount(format.number(hours, 1))}`}
+      onPress={() => router.push(`/spots/${spotId}`)}
+    />
+  );
+}
+
+function ShareCard({ review }: { review: YearInReview }): ReactNode {
+  const t = useStrings(strings);
+  const card = useRef<Svg>(null);
+  const share = useMutation({
+    async mutationFn() {
+      if (card.current)
+        await shareFile(`surf-${review.year}.png`, 'image/png', await svgToPng(card.current, CARD));
+    },
+    meta: { showsOwnError: true },
+    onError: () => showToast(t.shareFailed),
+  });
+  return (
+    <Column gap="md">
+      <View
+        role="img"
+        aria-label={`${t.cardTitle}: ${t.sessionCount(review.sessions)}, ${t.hourCount(review.hours.toFixed(0))}`}
+        style={{ aspectRatio: CARD.width / CARD.height, borderRadius: radius.lg, overflow: 'hidden' }}
+      >
+        <YearCard ref={card} review={review} />
+      </View>
+      <Button icon={Share} label={t.share} busy={share.isPending} onPress={() => share.mutate()} />
+    </Column>
+  );
+}
+
+function Review({ review }: { review: YearInReview }): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const wide = useIsWide();
+  if (review.sessions === 0)
+    return <EmptyState icon={Waves} title={t.emptyYear(review.year)} body={t.emptyYearBody} />;
+  return (
+    <Column gap={wide ? 'xxl' : 'xl'} style={wide && { flexDirection: 'row' }}>
+      <View style={wide && { width: 420 }}>
+        <ShareCard review={review} />
+      </View>
+      <Column gap="xl" grow={wide}>
+        <Row wrap gap="lg" justify="space-between">
+          <Stat label={t.days} value={format.number(review.days)} />
+          <Stat label={t.longestStreak} value={t.weekCount(review.longestStreak)} />
+          <Stat label={t.clipsBought} value={format.number(review.clipsBought)} />
+        </Row>
+        <MonthChart key={review.year} months={review.months} />
+        <Section title={t.topSpots}>
+          <View>
+            {review.topSpots.map((spot, index) => (
+              <TopSpot key={spot.spotId} rank={index + 1} {...spot} />
+            ))}
+          </View>
+        </Section>
+      </Column>
+    </Column>
+  );
+}
+
+export function YearScreen(): ReactNode {
+  const t = useStrings(strings);
+  const thisYear = new Date().getFullYear();
+  const year = Number(useLocalSearchParams<{ year: string }>().year) || thisYear;
+  const review = useQuery(queries.log.year.queryOptions({ input: { year } }));
+  const show = (other: number): void => router.setParams({ year: String(other) });
+  return (
+    <Screen
+      title={t.yearTitle(year)}
+      width={useIsWide() ? 'wide' : 'narrow'}
+      actions={
+        <>
+          <IconButton
+            icon={ChevronLeft}
+            label={t.earlierYear}
+            disabled={year <= FIRST_LOG_YEAR}
+            onPress={() => show(year - 1)}
+          />
+          <IconButton
+            icon={ChevronRight}
+            label={t.laterYear}
+            disabled={year >= thisYear}
+            onPress={() => show(year + 1)}
+          />
+        </>
+      }
+    >
+      <Loaded query={review}>{(data) => <Review review={data} />}</Loaded>
+    </Screen>
+  );
+}

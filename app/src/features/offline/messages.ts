@@ -1,0 +1,2 @@
+/** From a page to the service worker, at sign-out. */
+export const FORGET_PICTURES = 'forget pictures';

@@ -1,0 +1,156 @@
+import { userText } from '@surf/core/common';
+import { logDay } from '@surf/core/log';
+import {
+  fromClockTimes,
+  manualSessionProblem,
+  MAX_SESSION_NOTE,
+  sessionProblems,
+  type ClockTimes,
+  type ManualSession,
+  type Session,
+} from '@surf/core/sessions';
+import { useNavigation, usePreventRemove } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useState, type ReactNode } from 'react';
+import { SpotField, useSpot } from '@/features/spots';
+import { deviceTimeZone } from '@/platform/time-zone';
+import { useLocale, useStrings } from '@/platform/i18n';
+import { Button, IconButton } from '@/ui/button';
+import { ConfirmSheet } from '@/ui/confirm-sheet';
+import { Notice } from '@/ui/feedback';
+import { TextField } from '@/ui/field';
+import { goBack, Screen } from '@/ui/screen';
+import { uiStrings } from '@/ui/strings';
+import { useSessions } from './queries';
+import { RatingField } from './rating-field';
+import { strings } from './strings';
+import { TimesField } from './times-field';
+import { removeSession } from './writes';
+
+export interface Draft {
+  spotId: string | null;
+  times: ClockTimes;
+  rating: number | null;
+  note: string;
+}
+
+interface Props {
+  /** The session being edited, if it is not a new one. */
+  session?: Session;
+  initial: Draft;
+  onSave: (session: Omit<ManualSession, 'id'>, samePlaceAndTime: boolean) => void;
+}
+
+const same = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
+
+export function SessionForm({ session, initial, onSave }: Props): ReactNode {
+  const t = useStrings(strings);
+  const ui = useStrings(uiStrings);
+  const locale = useLocale();
+  const navigation = useNavigation();
+  const [opened] = useState(initial);
+  const [draft, setDraft] = useState(initial);
+  const [step, setStep] = useState<'editing' | 'refused' | 'deleting' | 'done'>('editing');
+  const [leave, setLeave] = useState<(() => void) | null>(null);
+  const set = (part: Partial<Draft>): void => setDraft({ ...draft, ...part });
+  const { spotId, times, rating, note } = draft;
+  const timeZone = useSpot(spotId)?.timeZone ?? deviceTimeZone();
+  const { sessions } = useSessions();
+
+  usePreventRemove(step !== 'done' && !same(draft, opened), ({ data }) =>
+    setLeave(() => () => navigation.dispatch(data.action)),
+  );
+  useEffect(() => void (step === 'done' && goBack()), [step]);
+
+  // The form shows minutes, so times that were not touched are passed on as they are, seconds and all.
+  const untouched = session && spotId === opened.spotId && same(times, opened.times);
+  const complete = logDay.safeParse(times.day).success && times.start !== '' && times.end !== '';
+  const span = complete ? fromClockTimes(times, timeZone) : null;
+  const problem = span && !untouched ? manualSessionProblem(span.startAt, span.endAt, new Date()) : null;
+  const timesError = span ? problem && sessionProblems[problem][locale] : t.timeMissing;
+  const noteError = userText(MAX_SESSION_NOTE).safeParse(note).success ? null : t.noteWrong;
+  const overlaps =
+    span &&
+    !untouched &&
+    sessions.some(
+      ({ id, startAt, endAt }) =>
+        id !== session?.id && new Date(startAt) < span.endAt && (!endAt || new Date(endAt) > span.startAt),
+    );
+
+  const save = (): void => {
+    if (!spotId || !span || timesError || noteError) return setStep('refused');
+    onSave(
+      {
+        spotId,
+        startAt: span.startAt.toISOString(),
+        endAt: span.endAt.toISOString(),
+        rating,
+        note: note.trim(),
+      },
+      untouched === true,
+    );
+    setStep('done');
+  };
+
+  return (
+    <Screen
+      title={session ? t.editSession : t.addSession}
+      actions={
+        session && <IconButton icon={Trash} label={t.deleteSession} onPress={() => setStep('deleting')} />
+      }
+      footer={<Button label={ui.save} disabled={step === 'done'} onPress={save} />}
+    >
+      {session?.autoClosed && <Notice tone="warning" text={t.autoClosed} />}
+      {session?.state === 'active' ? (
+        <Notice text={t.stillActive} />
+      ) : (
+        <>
+          <SpotField
+            spotId={spotId}
+            error={step === 'refused' && !spotId ? t.chooseSpot : null}
+            onChange={({ id }) => set({ spotId: id })}
+          />
+          <TimesField
+            value={times}
+            timeZone={timeZone}
+            hint={overlaps ? t.overlaps : timeZone === deviceTimeZone() ? null : t.localTime(timeZone)}
+            error={step === 'refused' ? timesError : null}
+            onChange={(changed) => set({ times: changed })}
+          />
+        </>
+      )}
+      <RatingField value={rating} onChange={(changed) => set({ rating: changed })} />
+      <TextField
+        label={t.note}
+        placeholder={t.notePrompt}
+        error={noteError}
+        value={note}
+        onChangeText={(changed) => set({ note: changed })}
+        maxLength={MAX_SESSION_NOTE}
+        multiline
+        style={{ minHeight: 96, textAlignVertical: 'top' }}
+      />
+      {session && step === 'deleting' && (
+        <ConfirmSheet
+          title={t.deleteTitle}
+          body={t.deleteBody}
+          action={t.delete}
+          onConfirm={() => {
+            removeSession(session.id);
+            setStep('done');
+          }}
+          onClose={() => setStep('editing')}
+        />
+      )}
+      {leave && (
+        <ConfirmSheet
+          title={t.discardTitle}
+          body={t.discardBody}
+          action={t.discard}
+          onConfirm={leave}
+          onClose={() => setLeave(null)}
+        />
+      )}
+    </Screen>
+  );
+}

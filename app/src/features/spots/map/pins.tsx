@@ -1,0 +1,100 @@
+import { spotName, type Pin, type Spot } from '@surf/core/spots';
+import Waves from 'lucide-react-native/icons/waves';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLocale, useStrings } from '@/platform/i18n';
+import { Tap } from '@/ui/tap';
+import { Text } from '@/ui/text';
+import { radius, TARGET, themedStyles, useColors } from '@/ui/theme';
+import { strings } from '../strings';
+
+interface Props {
+  pin: Pin<Spot>;
+  /** The spot that the surfer is at. */
+  current: boolean;
+  onPress: () => void;
+}
+
+export function SpotPin({ pin: { spot, count, named }, current, onPress }: Props): ReactNode {
+  const t = useStrings(strings);
+  const styles = useStyles();
+  const colors = useColors();
+  const name = spotName(spot, useLocale());
+  const ink = current ? 'onAccent' : 'onSea';
+  return (
+    <View style={styles.frame}>
+      <Tap aria-label={count > 1 ? t.cluster(name, count - 1) : name} onPress={onPress} style={styles.target}>
+        <View style={[styles.disc, current && styles.current]}>
+          {count > 1 ? (
+            <Text kind="label" color={ink} allowFontScaling={false}>
+              {count}
+            </Text>
+          ) : (
+            <Waves size={16} strokeWidth={2.4} color={colors[ink]} />
+          )}
+        </View>
+      </Tap>
+      {named && (
+        <Text aria-hidden kind="tiny" numberOfLines={1} allowFontScaling={false} style={styles.name}>
+          {name}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function YouAreHere(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="img" aria-label={useStrings(strings).you} style={styles.halo}>
+      <View style={styles.dot} />
+    </View>
+  );
+}
+
+const LOCATION_BLUE = '#1A73E8';
+const centred = { alignItems: 'center', justifyContent: 'center' } as const;
+
+const useStyles = themedStyles((colors) => ({
+  // Large enough to hold the name, since a phone's map clips a marker to its own box.
+  frame: { ...centred, width: 112, height: 76, pointerEvents: 'box-none' },
+  target: { ...centred, width: TARGET, height: TARGET },
+  disc: {
+    ...centred,
+    width: 32,
+    height: 32,
+    borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.sea,
+    boxShadow: '0 1px 4px rgba(4, 14, 19, 0.35)',
+  },
+  current: { backgroundColor: colors.accent },
+  name: {
+    position: 'absolute',
+    bottom: 2,
+    maxWidth: 104,
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    fontWeight: '700',
+    borderRadius: radius.sm,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+  halo: {
+    ...centred,
+    width: 52,
+    height: 52,
+    borderRadius: radius.round,
+    backgroundColor: `${LOCATION_BLUE}30`,
+    pointerEvents: 'none',
+  },
+  dot: {
+    width: 18,
+    height: 18,
+    borderRadius: radius.round,
+    borderWidth: 3,
+    borderColor: '#FFFFFF',
+    backgroundColor: LOCATION_BLUE,
+  },
+}));

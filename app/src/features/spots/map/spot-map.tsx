@@ -1,0 +1,180 @@
+import { HOUR_MS, type Position } from '@surf/core/common';
+import { offsetFrom, placePins, spotsNear, type Camera, type Size, type Spot } from '@surf/core/spots';
+import { useQuery } from '@tanstack/react-query';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { Component, lazy, Suspense, useMemo, useState, type ReactNode } from 'react';
+import { Linking, Platform, View } from 'react-native';
+import { queries } from '@/platform/api';
+import { useStrings } from '@/platform/i18n';
+import { IconButton } from '@/ui/button';
+import { Loaded, Loading } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { radius, space, themedStyles, useScheme } from '@/ui/theme';
+import { useSpots } from '../queries';
+import { strings } from '../strings';
+import { coastInks, maxZoom, MIN_ZOOM, type Marker } from './engine';
+import { SpotPin, YouAreHere } from './pins';
+
+const BaseMap = lazy(() => import('./base-map'));
+
+const JAPAN: Camera = { lat: 35.5, lon: 136.5, zoom: 3.6 };
+const BEACH_ZOOM = 11.8;
+
+/** As close as still shows the nearest spot. */
+function cameraOn(here: Position, spots: Spot[], { width, height }: Size): Camera {
+  const [nearest = here] = spotsNear(spots, here, Infinity);
+  const { x, y } = offsetFrom({ ...here, zoom: 0 }, nearest);
+  const fitting = Math.log2(0.35 / Math.max(Math.abs(x) / width, Math.abs(y) / height));
+  return { lat: here.lat, lon: here.lon, zoom: Math.max(MIN_ZOOM, Math.min(BEACH_ZOOM, fitting)) };
+}
+
+/** Catches a map that cannot start: no WebGL, or its code never arrived. */
+class FailureBoundary extends Component<{ onFail: () => void; children: ReactNode }, { failed: boolean }> {
+  override state = { failed: false };
+  static getDerivedStateFromError = (): { failed: boolean } => ({ failed: true });
+  override componentDidCatch(): void {
+    this.props.onFail();
+  }
+  override render(): ReactNode {
+    return this.state.failed ? null : this.props.children;
+  }
+}
+
+interface Props {
+  here: Position | null;
+  currentSpotId?: string;
+  onChoose: (spot: Spot) => void;
+  onFail: () => void;
+}
+
+function PinnedMap({
+  spots,
+  size,
+  mapboxToken,
+  here,
+  currentSpotId,
+  onChoose,
+  onFail,
+}: Props & { spots: Spot[]; size: Size; mapboxToken: string | null }): ReactNode {
+  const t = useStrings(strings);
+  const styles = useStyles();
+  const home = (): Camera => (here ? cameraOn(here, spots, size) : JAPAN);
+  const [target, setTarget] = useState(home);
+  const [view, setView] = useState(target);
+  const goTo = ({ lat, lon }: Position, zoom: number): void => {
+    const camera = { lat, lon, zoom: Math.max(MIN_ZOOM, Math.min(maxZoom(mapboxToken), zoom)) };
+    setTarget(camera);
+    setView(camera);
+  };
+  const goHome = (): void => goTo(home(), home().zoom);
+
+  // The map follows the first fix and each new spot, and otherwise stays where it was dragged.
+  const anchor = here && (currentSpotId ?? 'here');
+  const [followed, setFollowed] = useState(anchor);
+  if (anchor !== followed) {
+    setFollowed(anchor);
+    goHome();
+  }
+
+  const pins = useMemo(() => {
+    const later = (spot: Spot): number => Number(spot.id !== currentSpotId);
+    return placePins(
+      [...spots].sort((a, b) => later(a) - later(b)),
+      view,
+      size,
+    );
+  }, [spots, currentSpotId, view, size]);
+  const markers = pins.map((pin): Marker => {
+    const { id, lat, lon } = pin.spot;
+    const spread = pin.count > 1 && view.zoom < maxZoom(mapboxToken);
+    const press = (): void => (spread ? goTo(pin.spot, view.zoom + 2) : onChoose(pin.spot));
+    return {
+      key: id,
+      lat,
+      lon,
+      content: <SpotPin pin={pin} current={id === currentSpotId} onPress={press} />,
+    };
+  });
+  const you = here ? [{ key: 'you', lat: here.lat, lon: here.lon, content: <YouAreHere /> }] : [];
+
+  return (
+    <FailureBoundary onFail={onFail}>
+      <Suspense fallback={<Loading />}>
+        <BaseMap
+          {...{ mapboxToken, target, view, size, onFail }}
+          label={t.map}
+          markers={[...you, ...markers]}
+          onRest={setView}
+        />
+        <View style={styles.controls}>
+          <IconButton icon={Plus} label={t.zoomIn} onPress={() => goTo(view, view.zoom + 1)} />
+          <IconButton icon={Minus} label={t.zoomOut} onPress={() => goTo(view, view.zoom - 1)} />
+          {here && <IconButton icon={LocateFixed} label={t.showMe} onPress={goHome} />}
+        </View>
+        {/* Mapbox's own SDK shows its credit itself. */}
+        {(!mapboxToken || Platform.OS === 'web') && (
+          <Text
+            kind="tiny"
+            color="muted"
+            role="link"
+            onPress={() =>
+              void Linking.openURL(
+                mapboxToken ? 'https://www.mapbox.com/about/maps' : 'https://www.openstreetmap.org/copyright',
+              )
+            }
+            style={styles.credit}
+          >
+            {mapboxToken && '© Mapbox '}© OpenStreetMap
+          </Text>
+        )}
+      </Suspense>
+    </FailureBoundary>
+  );
+}
+
+/** Fills its parent with the spots around the surfer. */
+export function SpotMap(props: Props): ReactNode {
+  const styles = useStyles();
+  const spots = useSpots();
+  const settings = useQuery(queries.spots.map.queryOptions({ staleTime: HOUR_MS }));
+  const [size, setSize] = useState<Size | null>(null);
+  return (
+    <View
+      style={[styles.map, { backgroundColor: coastInks[useScheme()].sea }]}
+      // A tab that is hidden is laid out at no size.
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setSize(layout)}
+    >
+      <Loaded query={spots}>
+        {(all) =>
+          size &&
+          !settings.isLoading && (
+            <PinnedMap {...props} spots={all} size={size} mapboxToken={settings.data?.mapboxToken ?? null} />
+          )
+        }
+      </Loaded>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  map: { flex: 1, overflow: 'hidden' },
+  controls: {
+    position: 'absolute',
+    top: space.md,
+    right: space.md,
+    borderRadius: radius.md,
+    backgroundColor: colors.surface,
+    boxShadow: '0 1px 6px rgba(4, 14, 19, 0.25)',
+  },
+  credit: {
+    position: 'absolute',
+    left: space.sm,
+    bottom: space.sm,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: radius.sm,
+    backgroundColor: colors.surface,
+  },
+}));

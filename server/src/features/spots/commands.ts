@@ -1,0 +1,111 @@
+import { readFile } from 'node:fs/promises';
+import { distanceM } from '@surf/core/common';
+import { searchSpots } from '@surf/core/spots';
+import { eq } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Command } from '../feature.ts';
+import { applyImport, planImport, type Change } from './import.ts';
+import { misplaced, pinAt, positionInput, readSpots, spotInput, toSpot } from './spot-input.ts';
+import { spots, type SpotRow } from './tables.ts';
+
+const shown = ({
+  slug,
+  name,
+  nameJa,
+  region,
+  regionJa,
+  countryCode,
+  lat,
+  lon,
+}: Omit<SpotRow, 'id'>): Record<string, unknown> => ({
+  slug,
+  name,
+  nameJa,
+  region,
+  regionJa,
+  countryCode,
+  lat,
+  lon,
+});
+
+const positionOptions = {
+  '--lat <degrees>': 'Latitude, negative in the south',
+  '--lon <degrees>': 'Longitude, negative in the west',
+};
+
+function requireInCountry(spot: Parameters<typeof misplaced>[0]): void {
+  const problem = misplaced(spot);
+  if (problem) throw new Error(problem);
+}
+
+const list: Command = {
+  usage: 'spots list [search]',
+  description: 'List the spots, or those whose name or region matches',
+  async run({ db }, input) {
+    const { search } = z.object({ search: z.string().default('') }).parse(input);
+    const found = searchSpots(await db.select().from(spots).orderBy(spots.slug), search);
+    return {
+      summary: `Spots: ${found.length}.`,
+      rows: found.map((spot) => ({ ...shown(spot), id: spot.id })),
+    };
+  },
+};
+
+const add: Command = {
+  usage: 'spots add <name>',
+  description: 'Add a spot. Its time zone follows from its position',
+  options: {
+    ...positionOptions,
+    '--country-code <code>': 'Two letters, such as JP',
+    '--region <name>': 'The prefecture or state',
+    '--name-ja <name>': 'The name in Japanese (optional)',
+    '--region-ja <name>': 'The region in Japanese (optional)',
+    '--slug <slug>': 'Its name in commands and imports (made from the others if left out)',
+  },
+  async run({ db }, input) {
+    const spot = toSpot(spotInput.parse(input));
+    requireInCountry(spot);
+    const [added] = await db.insert(spots).values(spot).onConflictDoNothing().returning();
+    if (!added) throw new Error(`${spot.slug} exists already. Use spots move, or give another --slug.`);
+    return { summary: `Added ${added.slug}.`, rows: [{ ...shown(added), id: added.id }] };
+  },
+};
+
+const move: Command = {
+  usage: 'spots move <slug>',
+  description: "Move a spot's pin. Its sessions and clips stay with it",
+  options: positionOptions,
+  async run({ db }, input) {
+    const { slug, ...position } = positionInput.extend({ slug: z.string() }).parse(input);
+    const [spot] = await db.select().from(spots).where(eq(spots.slug, slug));
+    if (!spot) throw new Error(`There is no spot ${slug}. spots list shows the slugs.`);
+    requireInCountry({ ...spot, ...position });
+    await db.update(spots).set(pinAt(position)).where(eq(spots.id, spot.id));
+    return {
+      summary: `Moved ${slug} by ${Math.round(distanceM(spot, position))} m, from ${spot.lat}, ${spot.lon}.`,
+      rows: [shown({ ...spot, ...position })],
+    };
+  },
+};
+
+const importFile: Command = {
+  usage: 'spots import <file>',
+  description:
+    'Add and update spots from CSV: name, region, country_code, lat, lon, and optionally slug, name_ja, region_ja',
+  options: { '--dry-run': 'Show what would change, and change nothing' },
+  async run({ db }, input) {
+    const { file, dryRun } = z.object({ file: z.string(), dryRun: z.boolean().default(false) }).parse(input);
+    const changes = await planImport(db, readSpots(await readFile(file)));
+    if (!dryRun) await applyImport(db, changes);
+    const count = (kind: Change['kind']): string =>
+      `${changes.filter((change) => change.kind === kind).length} ${kind}`;
+    return {
+      summary: `${dryRun ? 'Dry run: ' : ''}${count('added')}, ${count('changed')}, ${count('unchanged')}.`,
+      rows: changes
+        .filter(({ kind }) => kind !== 'unchanged')
+        .map(({ kind, spot }) => ({ change: kind, ...shown(spot) })),
+    };
+  },
+};
+
+export const spotCommands = [list, add, move, importFile];
