@@ -97,6 +97,8 @@ export async function advancePayout(ctx: Context, tx: Db, id: string, status: Pa
     failed: { sent: [], refused: [], returned: [] },
   } as const;
   const kinds = steps[payout.state][status];
+  if (payout.state === 'failed' && status === 'sent')
+    ctx.log.error({ payoutId: id }, 'the provider sent a payout that the books have as failed');
   if (kinds.length === 0) return;
   await post(
     tx,
