@@ -9,8 +9,8 @@ import { orNotFound } from '../server/src/platform/refusal.ts';
 import { builtInModel } from '../server/src/services/image-model/index.ts';
 
 const dir = path.resolve(import.meta.dirname, '../app/assets/art');
-const frame = await sharp(Buffer.from(drawScene(orNotFound(TAKES[5]), 2)))
-  .resize(720, 720)
+const frame = await sharp(Buffer.from(drawScene(orNotFound(TAKES[8]), 3)))
+  .resize(864, 720)
   .png()
   .toBuffer();
 

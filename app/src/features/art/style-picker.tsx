@@ -3,7 +3,6 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '@/platform/i18n';
-import { Row } from '@/ui/layout';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
@@ -33,7 +32,7 @@ export function StylePicker({ value, disabled, onChange }: Props): ReactNode {
   const t = useStrings(artStrings);
   const styles = useStyles();
   return (
-    <Row role="radiogroup" aria-label={t.style} align="flex-start" wrap style={styles.grid}>
+    <View role="radiogroup" aria-label={t.style} style={styles.grid}>
       {ART_STYLES.map((style) => (
         <Tap
           key={style}
@@ -56,15 +55,15 @@ export function StylePicker({ value, disabled, onChange }: Props): ReactNode {
           {t.styles[value].about}
         </Text>
       </View>
-    </Row>
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  grid: { columnGap: 0, justifyContent: 'space-between' },
-  cell: { width: '32.5%', gap: 2 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
+  cell: { width: '33.33%', gap: 2 },
   about: { padding: space.xs },
   ring: { padding: 2, borderWidth: 3, borderRadius: radius.md, borderColor: 'transparent' },
   chosen: { borderColor: colors.sea },
-  sample: { width: '100%', aspectRatio: 1, borderRadius: radius.md - 5 },
+  sample: { width: '100%', aspectRatio: 1.2, borderRadius: radius.md - 5 },
 }));

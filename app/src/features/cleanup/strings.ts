@@ -24,7 +24,7 @@ export const cleanupStrings = defineStrings({
   },
   ja: {
     title: 'ビーチクリーン',
-    pitch: (tries) => `ごみを拾って${tries}回分もらおう`,
+    pitch: (tries) => `ごみ拾いで${tries}回分`,
     steps: [
       '浜のごみを集めます。鋭いものや正体のわからないものには触れないでください。',
       '地面に置いて、真上から近づいて撮影します。',

@@ -1,4 +1,4 @@
-import { parentPort, workerData } from 'node:worker_threads';
+import { parentPort } from 'node:worker_threads';
 import type { ArtStyle } from '@surf/core/art';
 import type { LetteringText } from '@surf/core/studio';
 import type { Picture } from './raster/colour.ts';
@@ -29,8 +29,9 @@ const styles: Record<ArtStyle, Style> = {
   duotone,
 };
 
-const { frame, study, style, lettering } = workerData as Commission;
-const scene = readScene(study);
-parentPort?.postMessage(0.5 satisfies Report);
-const artwork = styles[style](scene, frame, lettering);
-parentPort?.postMessage(artwork satisfies Report, [artwork.picture.rgb.buffer as ArrayBuffer]);
+parentPort?.once('message', ({ frame, study, style, lettering }: Commission) => {
+  const scene = readScene(study);
+  parentPort?.postMessage(0.5 satisfies Report);
+  const artwork = styles[style](scene, frame, lettering);
+  parentPort?.postMessage(artwork satisfies Report, [artwork.picture.rgb.buffer as ArrayBuffer]);
+});

@@ -75,7 +75,7 @@ export function setDown(text: string, setting: Setting): Line {
     // `vert` turns the long vowel mark and brackets.
     font.layout(letter.replace('-', '・'), ['vert']).glyphs.map((glyph) => {
       pen += em * (letter === ' ' ? 0.4 : letter < '\u3000' ? 0.92 : 1.08);
-      return `<path transform="translate(${-glyph.advanceWidth / 2} ${0.14 * em - pen})" d="${glyph.path.toSVG()}"/>`;
+      return `<path transform="translate(${-glyph.advanceWidth / 2} ${(letter < '\u3000' ? 0.08 : 0.16) * em - pen})" d="${glyph.path.toSVG()}"/>`;
     }),
   );
   return lineOf(outlines.join(''), pen / em, setting);

@@ -29,11 +29,10 @@ export const norm = (x: number, y: number, z = 0): number => Math.sqrt(x * x + y
 
 export const at = (plane: Plane, index: number): number => plane.data[index] ?? 0;
 
-export const filled = ({ width, height }: Size, value = 0): Plane => ({
-  width,
-  height,
-  data: new Float32Array(width * height).fill(value),
-});
+export function filled({ width, height }: Size, value = 0): Plane {
+  const data = new Float32Array(width * height);
+  return { width, height, data: value === 0 ? data : data.fill(value) };
+}
 
 export function planeOf(size: Size, value: (index: number, x: number, y: number) => number): Plane {
   const plane = filled(size);
@@ -42,8 +41,14 @@ export function planeOf(size: Size, value: (index: number, x: number, y: number)
   return plane;
 }
 
-export const mapPlane = (plane: Plane, change: (value: number, index: number) => number): Plane =>
-  planeOf(plane, (i) => change(at(plane, i), i));
+export function mapPlane(
+  { width, height, data }: Plane,
+  change: (value: number, index: number) => number,
+): Plane {
+  const changed = new Float32Array(data.length);
+  for (let i = 0; i < data.length; i++) changed[i] = change(data[i] ?? 0, i);
+  return { width, height, data: changed };
+}
 
 /** The nearest pixel's value; the border repeats outwards. */
 export const pixel = ({ width, height, data }: Plane, x: number, y: number): number =>
@@ -65,7 +70,11 @@ export function sample(plane: Plane, x: number, y: number): number {
 
 export function resize(plane: Plane, size: Size): Plane {
   const [scaleX, scaleY] = [plane.width / size.width, plane.height / size.height];
-  return planeOf(size, (_, x, y) => sample(plane, (x + 0.5) * scaleX - 0.5, (y + 0.5) * scaleY - 0.5));
+  const resized = filled(size);
+  for (let y = 0, i = 0; y < size.height; y++)
+    for (let x = 0; x < size.width; x++)
+      resized.data[i++] = sample(plane, (x + 0.5) * scaleX - 0.5, (y + 0.5) * scaleY - 0.5);
+  return resized;
 }
 
 /** Averages blocks of `factor` by `factor` pixels. */

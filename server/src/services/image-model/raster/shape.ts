@@ -7,12 +7,17 @@ export type Shape = Plane;
 const FAR = 12;
 
 export const emptyShape = (size: Size): Shape => filled(size, -FAR);
-export const union = (first: Shape, second: Shape): Shape =>
-  mapPlane(first, (d, i) => Math.max(d, at(second, i)));
-export const overlap = (first: Shape, second: Shape): Shape =>
-  mapPlane(first, (d, i) => Math.min(d, at(second, i)));
-export const without = (first: Shape, second: Shape): Shape =>
-  mapPlane(first, (d, i) => Math.min(d, -at(second, i)));
+
+/** With `sign` -1, the overlap with everything outside `second`. */
+export function overlap(first: Shape, second: Shape, sign = 1): Shape {
+  const data = first.data.slice();
+  for (let i = 0; i < data.length; i++)
+    if (sign * at(second, i) < (data[i] ?? 0)) data[i] = sign * at(second, i);
+  return { ...first, data };
+}
+
+export const without = (first: Shape, second: Shape): Shape => overlap(first, second, -1);
+
 export const grow = (shape: Shape, pixels: number): Shape => mapPlane(shape, (d) => d + pixels);
 
 export const disc = (size: Size, centre: Point, radius: number): Shape =>
@@ -24,11 +29,15 @@ export const inset = (size: Size, margin: number): Shape =>
 /** Where a smooth plane exceeds `level`. */
 export function above(plane: Plane, level: number): Shape {
   const { width, height } = plane;
-  return planeOf(plane, (i, x, y) => {
-    const across = at(plane, x < width - 1 ? i + 1 : i) - at(plane, x > 0 ? i - 1 : i);
-    const down = at(plane, y < height - 1 ? i + width : i) - at(plane, y > 0 ? i - width : i);
-    return clamp((2 * (at(plane, i) - level)) / (norm(across, down) + 1e-6), -FAR, FAR);
-  });
+  const shape = filled(plane);
+  for (let y = 0, i = 0; y < height; y++) {
+    for (let x = 0; x < width; x++, i++) {
+      const across = at(plane, x < width - 1 ? i + 1 : i) - at(plane, x > 0 ? i - 1 : i);
+      const down = at(plane, y < height - 1 ? i + width : i) - at(plane, y > 0 ? i - width : i);
+      shape.data[i] = clamp((2 * (at(plane, i) - level)) / (norm(across, down) + 1e-6), -FAR, FAR);
+    }
+  }
+  return shape;
 }
 
 /** Calls `visit` with the pixels of each connected area of one value. The list is reused between calls. */

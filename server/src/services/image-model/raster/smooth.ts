@@ -1,34 +1,31 @@
 import { at, filled, mapPlane, norm, planeOf, resize, shrink, type Plane } from './plane.ts';
 
+/** Rows are filtered this many at a time, so that the processor need not wait for each result before the next. */
+const BAND = 8;
+
 /** Runs a one-pole filter both ways along every row, then every column. A pixel's weight ties it to the one before. */
-function sweep({ width, height, data }: Plane, alongRows: Float32Array, alongColumns: Float32Array): void {
-  for (let start = 0; start < data.length; start += width) {
-    let carried = data[start] ?? 0;
-    for (let i = start + 1; i < start + width; i++) {
-      const own = data[i] ?? 0;
-      data[i] = carried = own + (alongRows[i] ?? 0) * (carried - own);
-    }
-    for (let i = start + width - 2; i >= start; i--) {
-      const own = data[i] ?? 0;
-      data[i] = carried = own + (alongRows[i + 1] ?? 0) * (carried - own);
-    }
-  }
-  for (let i = width; i < data.length; i++) {
+function sweep({ width, data }: Plane, alongRows: Float32Array, alongColumns: Float32Array): void {
+  const pull = (i: number, towards: number, weight = 0): void => {
     const own = data[i] ?? 0;
-    data[i] = own + (alongColumns[i] ?? 0) * ((data[i - width] ?? 0) - own);
+    data[i] = own + weight * ((data[towards] ?? 0) - own);
+  };
+  for (let start = 0; start < data.length; start += BAND * width) {
+    const end = Math.min(data.length, start + BAND * width);
+    for (let x = 1; x < width; x++) for (let i = start + x; i < end; i += width) pull(i, i - 1, alongRows[i]);
+    for (let x = width - 2; x >= 0; x--)
+      for (let i = start + x; i < end; i += width) pull(i, i + 1, alongRows[i + 1]);
   }
-  for (let i = (height - 1) * width - 1; i >= 0; i--) {
-    const own = data[i] ?? 0;
-    data[i] = own + (alongColumns[i + width] ?? 0) * ((data[i + width] ?? 0) - own);
-  }
+  for (let i = width; i < data.length; i++) pull(i, i - width, alongColumns[i]);
+  for (let i = data.length - width - 1; i >= 0; i--) pull(i, i + width, alongColumns[i + width]);
 }
 
 const copy = (plane: Plane): Plane => ({ ...plane, data: plane.data.slice() });
 
 /** Close to a Gaussian blur, at a cost that does not grow with `sigma`. */
 export function blur(plane: Plane, sigma: number): Plane {
-  if (sigma >= 12 && Math.min(plane.width, plane.height) >= 16)
-    return resize(blur(shrink(plane, 4), sigma / 4), plane);
+  const factor = Math.min(6, Math.floor(sigma / 2.5));
+  if (factor > 1 && Math.min(plane.width, plane.height) >= 16)
+    return resize(blur(shrink(plane, factor), sigma / factor), plane);
   const sweeps = 2;
   const variance = sigma ** 2 / sweeps;
   const weights = filled(plane, (variance + 1 - Math.sqrt(2 * variance + 1)) / variance).data;

@@ -16,7 +16,7 @@ import { comb, readFlow, type Flow } from './flow.ts';
 import { findRider, type Rider } from './rider.ts';
 import { findSky, type Sky } from './sky.ts';
 
-/** What the styles know of a frame. It always has about a million pixels, so their lengths suit any frame. */
+/** What the styles know of a frame. It always has the same number of pixels, so their lengths suit any frame. */
 export interface Scene extends Size {
   /** The frame's colours, with its lightness stretched to the full range. */
   lab: LabPlanes;

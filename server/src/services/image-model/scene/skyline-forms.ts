@@ -17,23 +17,26 @@ function rowMedians({ width, height, data }: Plane): Float32Array {
 export function skylineForms(scene: Scene): { clouds: Shape; land: Shape } {
   const sky = scene.sky.shape;
   const light = blur(scene.lab[0], 2);
-  const beside = rowMedians(light);
-  const dark = planeOf(scene, (i, _x, y) =>
-    Number(at(sky, i) > -3 && at(light, i) < (beside[y] ?? 0) - 0.13),
-  );
+  // Low hills can fill a whole row, so the rows a little higher count as sky too.
+  const beside = rowMedians(light).map((own, y, rows) => Math.max(own, rows[y - FOOT] ?? 0));
+  const dark = planeOf(scene, (i, _x, y) => Number(at(sky, i) > 0 && at(light, i) < (beside[y] ?? 0) - 0.13));
   const standing = mapPlane(dark, () => 0);
   const { width } = scene;
   const warm = warmth(scene);
   const isLand = (pixels: Int32Array): boolean => {
     const ridge = pixels.filter((i) => at(dark, i - width) === 0);
-    const crisp = ridge.filter((i) => at(light, i - 4 * width) - at(light, i + 4 * width) > 0.08 && at(warm, i + 4 * width) < 0.06);
-    return crisp.length > 0.5 * ridge.length && pixels.some((i) => at(sky, i) < FOOT) && pixels.some((i) => at(sky, i) > FOOT);
+    const crisp = ridge.filter(
+      (i) => at(light, i - 4 * width) - at(light, i + 4 * width) > 0.08 && at(warm, i + 4 * width) < 0.06,
+    );
+    return (
+      crisp.length > 0.5 * ridge.length &&
+      pixels.some((i) => at(sky, i) < FOOT) &&
+      pixels.some((i) => at(sky, i) > FOOT)
+    );
   };
   eachArea(dark, (pixels, isDark) => {
     if (isDark && isLand(pixels)) for (const i of pixels) standing.data[i] = 1;
   });
-  // Near the skyline low hills fill the row, so nothing is darker than it: carry the land on down.
-  for (let i = width; i < standing.data.length; i++) if (at(sky, i) < FOOT && at(standing, i - width) > 0) standing.data[i] = 1;
   const [soft, around] = [blur(light, 4), blur(light, 60)];
   const clouds = cut(scene, (i) => at(soft, i) > at(around, i) + 0.045 && at(sky, i) > 30, {
     speck: 1000,

@@ -1,6 +1,6 @@
 import { rgbOf, toLab, toRgb, type Lab, type Rgb } from '../raster/colour.ts';
 import type { Random } from '../raster/noise.ts';
-import { mix, norm, ramp, type Plane, type Point } from '../raster/plane.ts';
+import { clamp, mix, norm, ramp, type Plane, type Point } from '../raster/plane.ts';
 
 const STICKS = [
   ...['#2E3264', '#454A8C', '#3C6E9E', '#2F8496', '#6C6FB5', '#5B9BD0', '#4DB3B8', '#7FD1C7'],
@@ -54,17 +54,19 @@ export function drawMark(
     const length = norm(to.x - from.x, to.y - from.y);
     const dx = (to.x - from.x) / length;
     const dy = (to.y - from.y) / length;
-    for (let along = 0; along < length; along += 0.9) {
+    for (let along = 0; along < length; along += 1) {
       const press = Math.min(
         1,
         0.35 + 1.1 * Math.sin((Math.PI * (step + along / length)) / (path.length - 1)),
       );
+      const edgeX = from.x + dx * along + dy * radius;
+      const edgeY = from.y + dy * along - dx * radius;
       for (let lane = 0; lane < streaks.length; lane++) {
-        const x = (from.x + dx * along - dy * (lane - radius)) | 0;
-        const y = (from.y + dy * along + dx * (lane - radius)) | 0;
+        const x = (edgeX - dy * lane) | 0;
+        const y = (edgeY + dx * lane) | 0;
         if (x < 0 || y < 0 || x >= width || y >= height) continue;
         const i = y * width + x;
-        const amount = Math.min(0.85, 3 * ((streaks[lane] ?? 0) * press + (data[i] ?? 0) - 1));
+        const amount = clamp(3 * ((streaks[lane] ?? 0) * press + (data[i] ?? 0) - 1), 0, 0.85);
         if (amount <= 0) continue;
         rgb[3 * i] = mix(rgb[3 * i] ?? 0, red, amount);
         rgb[3 * i + 1] = mix(rgb[3 * i + 1] ?? 0, green, amount);

@@ -21,7 +21,7 @@ export function figurePlates(scene: Scene, inks: Inks): Plate[] {
   const halo = above(
     blur(
       mapPlane(shape, (depth) => Number(depth > 0)),
-      2.2,
+      2.6,
     ),
     0.13,
   );

@@ -53,7 +53,7 @@ export const midCentury: Style = (scene, frame, lettering) => {
   const band = bandHeight(scene, lettering);
   // The picture moves up as far as the band would otherwise cover the rider.
   const lift = clamp(
-    scene.rider.centre.y + scene.rider.span / 2 + 50 - (scene.height - MARGIN - band),
+    scene.rider.centre.y + scene.rider.span / 2 + 25 - (scene.height - MARGIN - band),
     0,
     band + MARGIN,
   );
@@ -69,7 +69,8 @@ export const midCentury: Style = (scene, frame, lettering) => {
   const plates: Plate[] = [
     ...skyPlates(scene, lift),
     {
-      ink: INK.teal,
+      // With no sky for it, the gold shades the foam.
+      ink: scene.sky.depth > 0 ? INK.teal : INK.gold,
       shape: sea,
       slip: SLIP.teal,
       density: shade(white + 0.16, white, 0.25),
@@ -79,7 +80,7 @@ export const midCentury: Style = (scene, frame, lettering) => {
     {
       ink: INK.paper,
       shape: seaWhere((i) => at(forms, i) > middle && at(forms, i) < white),
-      density: shade(2 * middle - white, white, 0.4),
+      density: shade(2 * middle - white, white, 0.5),
       screen: { pitch: PITCH, angle: 1.3 },
     },
     { ink: INK.gold, shape: seaWhere((i) => at(warm, i) > 0.055), slip: SLIP.gold },
@@ -87,11 +88,11 @@ export const midCentury: Style = (scene, frame, lettering) => {
     {
       ink: INK.navy,
       shape: sea,
-      density: shade((deep + middle) / 2, darkest, 0.45),
+      density: shade(deep, darkest, 0.42),
       screen: { pitch: PITCH, angle: 0.79 },
     },
-    { ink: INK.navy, shape: seaWhere((i) => at(forms, i) < (2 * darkest + deep) / 3) },
-    ...figurePlates(scene, { halo: INK.paper, body: INK.navy, light: INK.teal, skin: INK.red }),
+    { ink: INK.navy, shape: seaWhere((i) => at(forms, i) < darkest) },
+    ...figurePlates(scene, { halo: INK.paper, body: INK.navy, light: INK.red, skin: INK.red }),
   ];
   const picture = print(frame, { colour: INK.paper, grain: 0.12 }, [
     ...plates.map(({ slip = { x: 0, y: 0 }, ...plate }) => ({

@@ -1,5 +1,5 @@
 import { caption } from '../lettering/caption.ts';
-import { at, clamp, mapPlane, planeOf, sample, type Plane } from '../raster/plane.ts';
+import { at, clamp, mapPlane, mix, norm, planeOf, sample, type Plane } from '../raster/plane.ts';
 import { print } from '../raster/press.ts';
 import { above, cut, disc, grow, overlap, without, type Shape } from '../raster/shape.ts';
 import { blur } from '../raster/smooth.ts';
@@ -44,7 +44,12 @@ export const minimal: Style = (scene, frame, lettering) => {
   const tone = framed(
     mapPlane(scene.tone, (value, i) => (at(open, i) ? value : at(sum, i) / (at(weight, i) + 1e-4))),
   );
-  const forms = comb(blur(tone, 13), readFlow(tone, 70), 60);
+  const combed = comb(blur(tone, 13), readFlow(tone, 70), 60);
+  // The forms run straight out through the rim, so that nothing beyond it leaves a sliver inside.
+  const forms = planeOf(scene, (_, x, y) => {
+    const inwards = Math.min(1, (0.98 * radius) / (norm(x - centre.x, y - centre.y) + 1));
+    return sample(combed, mix(centre.x, x, inwards), mix(centre.y, y, inwards));
+  });
 
   const window = disc(scene, centre, radius);
   const sky = mapPlane(framed(scene.sky.shape), (depth) => depth * zoom);

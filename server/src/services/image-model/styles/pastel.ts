@@ -1,7 +1,7 @@
 import { caption } from '../lettering/caption.ts';
 import { eachChannel, rgbOf, type Lab, type LabPlanes } from '../raster/colour.ts';
 import { paperTooth, scatter, seeded } from '../raster/noise.ts';
-import { norm, pixel, type Point } from '../raster/plane.ts';
+import { clamp, norm, pixel, type Point } from '../raster/plane.ts';
 import { blur } from '../raster/smooth.ts';
 import { readFlow, streamline, type Flow } from '../scene/flow.ts';
 import { chalkFor, drawMark } from './chalk.ts';
@@ -39,6 +39,8 @@ export const pastel: Style = (scene, frame, lettering) => {
     rgb[i] = (paper[i % 3] ?? 0) + 26 * ((tooth.data[(i / 3) | 0] ?? 0) - 0.5);
 
   const foot = lettering ? 0.135 * Math.min(width, height) : MARGIN;
+  // The picture moves up as far as the caption would otherwise cut off the rider.
+  const lift = clamp(rider.centre.y + rider.span / 2 + 20 - (height - foot), 0, foot);
   const [swell, ripple] = [readFlow(scene.tone, 30), readFlow(scene.tone, 5)];
   const [broad, medium] = [
     eachChannel(lab, (plane) => blur(plane, 7)),
@@ -46,8 +48,8 @@ export const pastel: Style = (scene, frame, lettering) => {
   ];
   const contrast = ({ x, y }: Point): number => Math.abs(pixel(medium[0], x, y) - pixel(broad[0], x, y));
   const layers: Layer[] = [
-    { radius: 10, spacing: 19, steps: 8, pressure: 0.8, flow: swell, colours: broad },
-    { radius: 4, spacing: 14, steps: 8, pressure: 0.78, flow: swell, colours: medium },
+    { radius: 10, spacing: 22, steps: 8, pressure: 0.8, flow: swell, colours: broad },
+    { radius: 4, spacing: 16, steps: 8, pressure: 0.78, flow: swell, colours: medium },
     { radius: 1.3, spacing: 17, steps: 10, pressure: 0.8, flow: swell, colours: lab },
     {
       radius: 1.9,
@@ -82,7 +84,7 @@ export const pastel: Style = (scene, frame, lettering) => {
     for (const start of scatter(scene, spacing, random, where)) {
       const ragged = 16 * random() + radius - 10;
       const onSheet = ({ x, y }: Point): boolean =>
-        Math.min(x - MARGIN, y - MARGIN, width - MARGIN - x, height - foot - y) > ragged;
+        Math.min(x - MARGIN, y - lift - MARGIN, width - MARGIN - x, height + lift - foot - y) > ragged;
       if (!onSheet(start)) continue;
       const own = colourAt(colours, start);
       const sameForm = (point: Point): boolean => {
@@ -99,7 +101,7 @@ export const pastel: Style = (scene, frame, lettering) => {
         sameForm,
       ).map(({ x, y }) => ({
         x: scale * (x - slant * (y - start.y)),
-        y: scale * (y + slant * (x - start.x)),
+        y: scale * (y - lift + slant * (x - start.x)),
       }));
       const [red, green, blue] = chalkFor(own, random);
       const weight = pixel(rider.shape, start.x, start.y) > 0 ? 0.62 + 0.38 * Math.min(1, 2 * own[0]) : 1;

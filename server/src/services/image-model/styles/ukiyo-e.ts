@@ -2,7 +2,7 @@ import { cartouche } from '../lettering/cartouche.ts';
 import { noise } from '../raster/noise.ts';
 import { at, mapPlane, planeOf, ramp } from '../raster/plane.ts';
 import { print, type Plate } from '../raster/press.ts';
-import { cut, inset, overlap, union, without, type Shape } from '../raster/shape.ts';
+import { cut, inset, overlap, without, type Shape } from '../raster/shape.ts';
 import { blur } from '../raster/smooth.ts';
 import { inkLevels, simplify, warmth, type Scene } from '../scene/scene.ts';
 import { skylineForms } from '../scene/skyline-forms.ts';
@@ -115,6 +115,7 @@ export const ukiyoE: Style = (scene, frame, lettering) => {
     { ink: INK.prussian, shape: without(lines, prussian) },
     { ink: INK.sky, shape: overlap(lines, prussian) },
     { ink: INK.mist, shape: spray },
+    { ink: INK.key, shape: keyLine(spray, 0.9) },
     { ink: INK.paper, shape: foam },
     {
       ink: INK.sky,
@@ -125,7 +126,7 @@ export const ukiyoE: Style = (scene, frame, lettering) => {
       ),
     },
     { ink: INK.blue, shape: keyLine(foam, 0.75) },
-    { ink: INK.key, shape: union(keyLine(spray, 0.9), keyLine(sea, 0.9)) },
+    { ink: INK.key, shape: keyLine(sea, 0.9) },
     ...figurePlates(scene, { halo: INK.paper, body: INK.key, light: INK.blue, skin: INK.dawn }),
     { ink: INK.paper, shape: mapPlane(border, (depth) => -depth) },
     { ink: INK.key, shape: keyLine(border, 1.3) },

@@ -15,7 +15,11 @@ export function currentLines(water: Shape, flow: Flow, boldness: number): Shape 
     if (path.length < 14) continue;
     const weight = boldness * (0.9 + 0.9 * random() + path.length / 120);
     addStroke(lines, path, (along) => weight * Math.sin(Math.PI * along) ** 0.7);
-    addStroke(taken, path, () => 9 / boldness);
+    addStroke(
+      taken,
+      path.filter((_, step) => step % 3 === 0),
+      () => 9 / boldness,
+    );
   }
   return lines;
 }
