@@ -92,20 +92,17 @@ export function MightBeYou(): ReactNode {
     moreNearMisses();
   }, [moreMatches, moreNearMisses]);
 
+  const empty = (
+    <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+      <EmptyState icon={CirclePlay} title={t.empty} body={t.emptyBody}>
+        <DemoOffer />
+        <Button kind="secondary" label={t.addSession} onPress={() => router.push('/sessions/new')} />
+      </EmptyState>
+    </ScrollView>
+  );
   return (
     <Loaded query={matches}>
-      {() =>
-        groups.length > 0 || picks.data?.length ? (
-          <Gallery groups={groups} picks={picks.data} loadMore={loadMore} />
-        ) : (
-          <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
-            <EmptyState icon={CirclePlay} title={t.empty} body={t.emptyBody}>
-              <DemoOffer />
-              <Button kind="secondary" label={t.addSession} onPress={() => router.push('/sessions/new')} />
-            </EmptyState>
-          </ScrollView>
-        )
-      }
+      {() => <Gallery groups={groups} picks={picks.data} loadMore={loadMore} empty={empty} />}
     </Loaded>
   );
 }

@@ -4,8 +4,9 @@ import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/rea
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useIsHidden } from '@/features/safety';
 import { byCursor } from '@/platform/api';
+import { isRefusal } from '@/platform/errors';
 import { currentLocale } from '@/platform/i18n';
-import { queueWrite, useWaiting } from '@/platform/outbox';
+import { queueWrite, useOutbox, useWaiting, type InputOf } from '@/platform/outbox';
 import { accountStore } from '@/platform/store';
 import { strings } from './strings';
 
@@ -24,19 +25,29 @@ const useMarks = accountStore<{ marks: Record<string, { verdict: Verdict | null;
   },
 );
 
-function mark(changes: { clipIds: string[]; verdict: Verdict | null }[]): void {
+function mark(clipIds: string[], verdictOf: (id: string) => Verdict | null): void {
   const at = Date.now();
   const recent = Object.entries(useMarks.getState().marks).filter(([, kept]) => kept.at > at - MARKS_KEPT_MS);
-  const given = changes.flatMap(({ clipIds, verdict }) =>
-    clipIds.map((id) => [id, { verdict, at }] as const),
-  );
+  const given = clipIds.map((id) => [id, { verdict: verdictOf(id), at }] as const);
   useMarks.setState({ marks: Object.fromEntries([...recent, ...given]) });
 }
+
+// A verdict may wait long, so it dates from when it left the outbox: a page fetched before that lacks it.
+useOutbox.subscribe(({ waiting }, before) => {
+  const [first] = before.waiting;
+  if (first?.route !== 'matches.judge' || waiting.includes(first)) return;
+  const { marks } = useMarks.getState();
+  const { clipIds } = first.input as InputOf<'matches.judge'>;
+  mark(
+    clipIds.filter((id) => marks[id]),
+    (id) => marks[id]?.verdict ?? null,
+  );
+});
 
 /** Works offline, and for a visitor with no account, whose verdicts wait in the outbox until they sign in. */
 export function judge(clips: Pick<Offer, 'id'>[], verdict: Verdict | null): void {
   const input = { clipIds: clips.map((clip) => clip.id), verdict };
-  mark([input]);
+  mark(input.clipIds, () => verdict);
   queueWrite('matches.judge', input, { label: strings[currentLocale()].verdictLabel, refresh: [] });
 }
 
@@ -81,14 +92,6 @@ export function useOfferList<Clip extends Offer>(options: ListOptions<Clip>): Of
   const { marks } = useMarks();
   const waiting = useWaiting('matches.judge');
   const isHidden = useIsHidden();
-  // A verdict may have waited long, so it dates from when it left: a page fetched just before lacks it.
-  const waited = useRef(waiting);
-  if (waiting.length > 0) waited.current = waiting;
-  useEffect(() => {
-    if (waiting.length > 0 || waited.current.length === 0) return;
-    mark(waited.current);
-    waited.current = [];
-  }, [waiting]);
 
   const data = useMemo(() => {
     const unsent = new Map(waiting.flatMap(({ clipIds, verdict }) => clipIds.map((id) => [id, verdict])));
@@ -116,7 +119,7 @@ export function useOfferList<Clip extends Offer>(options: ListOptions<Clip>): Of
     return () => clearInterval(timer);
   }, [awaitsOriginal, refetch]);
 
-  const canLoadMore = hasNextPage && !isFetching;
+  const canLoadMore = hasNextPage && !isFetching && !isRefusal(query.error);
   const loadMore = useCallback(() => {
     if (canLoadMore) void fetchNextPage({ cancelRefetch: false });
   }, [canLoadMore, fetchNextPage]);

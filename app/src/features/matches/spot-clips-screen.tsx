@@ -81,13 +81,13 @@ function DayClips({ spot, day }: { spot: Spot; day: string }): ReactNode {
   return (
     <>
       <Loaded query={list}>
-        {(clips) =>
-          clips.length > 0 ? (
-            <Gallery groups={groups} loadMore={list.loadMore} />
-          ) : (
-            <EmptyState icon={VideoOff} title={t.noClipsThatDay} body={t.noClipsBody} />
-          )
-        }
+        {() => (
+          <Gallery
+            groups={groups}
+            loadMore={list.loadMore}
+            empty={<EmptyState icon={VideoOff} title={t.noClipsThatDay} body={t.noClipsBody} />}
+          />
+        )}
       </Loaded>
       <Button
         kind={list.data && basketOf(list.data).length > 0 ? 'secondary' : 'primary'}

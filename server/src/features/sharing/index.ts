@@ -1,4 +1,5 @@
 import type { Feature } from '../feature.ts';
+import { mountAppLinks } from './app-links.ts';
 import { mountSharedPages } from './pages.ts';
 import { routes } from './routes.ts';
 import { shareLinks } from './tables.ts';
@@ -7,7 +8,10 @@ const { outingId, enabled } = shareLinks;
 
 export const sharingFeature: Feature = {
   routes,
-  mount: mountSharedPages,
+  mount(router, ctx) {
+    mountSharedPages(router, ctx);
+    mountAppLinks(router, ctx.settings);
+  },
   data: [
     { table: shareLinks, owner: shareLinks.filmerId, onDelete: 'delete', exported: { outingId, enabled } },
   ],

@@ -52,7 +52,7 @@ export const pageUrl = (ctx: Context, { token }: ShareLink): string => `${ctx.pu
 
 export function presentShare(ctx: Context, link: ShareLink): Share {
   const url = pageUrl(ctx, link);
-  return { enabled: link.enabled, url, cardUrl: `${url}/card`, qr: qrCode(url) };
+  return { enabled: link.enabled, url, cardUrl: `${ctx.publicUrl}/card/${link.token}`, qr: qrCode(url) };
 }
 
 export interface OutingSummary extends SharedOuting {

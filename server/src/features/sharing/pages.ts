@@ -53,7 +53,8 @@ export function mountSharedPages(router: Router, ctx: Context): void {
     http.type = 'jpg';
     http.set('Cross-Origin-Resource-Policy', 'cross-origin');
   });
-  router.get('/o/:token/card', async (http) => {
+  // Outside /o/, which phones hand to the app.
+  router.get('/card/:token', async (http) => {
     const shared = await openShared(ctx, http);
     if (shared) http.body = renderCard(shared.outing, presentShare(ctx, shared.link));
     else http.redirect(`/o/${encodeURIComponent(http.params.token ?? '')}`);

@@ -50,7 +50,7 @@ async function surferThere(): Promise<Person> {
 }
 
 beforeAll(async () => {
-  server = await startServer();
+  server = await startServer({ APPLE_TEAM_ID: 'TEAM', APPLE_BUNDLE_ID: 'com.example.surfclips' });
   spotId = (await server.spot()).id;
   sourceId = (await publishClip(await server.person(), { spotId, recordedStart: '2024-01-01T00:00:00Z' })).id;
 });
@@ -105,14 +105,21 @@ describe('a shared outing', () => {
     expect(page).toContain('Filmed by &lt;script&gt;$&amp; &quot;Cam&quot;');
     const cover = await fetch(/og:image" content="([^"]+)"/.exec(page)[1]);
     expect((await sharp(Buffer.from(await cover.arrayBuffer())).metadata()).format).toBe('jpeg');
-    const card = await (await fetch(`${url}/card`)).text();
+    const card = await (await fetch(`${server.url}/card/${token}`)).text();
     expect(card).toContain((await filmer.api.sharing.open({ id: outingId })).qr.path);
     expect(card).not.toContain('<script>');
   });
 
+  test('is claimed for the apps that are configured', async () => {
+    expect(await (await fetch(`${server.url}/.well-known/apple-app-site-association`)).json()).toEqual({
+      applinks: { details: [{ appIDs: ['TEAM.com.example.surfclips'], components: [{ '/': '/o/*' }] }] },
+    });
+    expect((await fetch(`${server.url}/.well-known/assetlinks.json`)).status).toBe(404);
+  });
+
   async function expectNothingShown(): Promise<void> {
-    for (const path of ['', '/card', '/cover.jpg', `/${first.id}`]) {
-      const response = await fetch(url + path);
+    for (const page of [url, `${url}/cover.jpg`, `${url}/${first.id}`, `${server.url}/card/${token}`]) {
+      const response = await fetch(page);
       expect(response.status).toBe(404);
       expect(await response.text()).not.toMatch(/og:|Kugenuma/);
     }

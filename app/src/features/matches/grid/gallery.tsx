@@ -23,6 +23,8 @@ export interface GalleryProps {
   loadMore: () => void;
   /** Clips marked Me elsewhere, which join the basket. */
   picks?: Offer[];
+  /** Shown when there are no tiles. */
+  empty?: ReactNode;
   /** The feed's route, up to the clip's id. */
   feedPath?: string;
 }
@@ -36,7 +38,7 @@ function useMotionAllowed(): boolean {
 }
 
 /** The moving grid with its filters and its basket. */
-export function Gallery({ groups, loadMore, picks, feedPath = '/preview' }: GalleryProps): ReactNode {
+export function Gallery({ groups, loadMore, picks, empty, feedPath = '/preview' }: GalleryProps): ReactNode {
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const [chosenFilmerId, setFilmerId] = useState<string | null>(null);
   const [unfolded, setUnfolded] = useState<string[]>([]);
@@ -97,6 +99,14 @@ export function Gallery({ groups, loadMore, picks, feedPath = '/preview' }: Gall
   const resize = (to: number): (() => void) | null =>
     widths[to] ? () => useTileSize.setState({ size: to }) : null;
 
+  if (entries.length === 0) {
+    return (
+      <View style={{ flex: 1 }}>
+        {empty}
+        <BasketBar clips={basket} />
+      </View>
+    );
+  }
   return (
     <View style={{ flex: 1 }}>
       <Toolbar
