@@ -248,7 +248,7 @@ describe('a small copy', () => {
       fps: 15,
     });
     expect((await surfer.api.notifications.list({})).items).toMatchObject([{ kind: 'clip_buyable' }]);
-    expect(await filesOf(clip)).not.toContain('/copy.mp4');
+    expect(await filesOf(clip)).not.toContain('/copies');
   });
 
   test.each([

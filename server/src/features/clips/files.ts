@@ -1,4 +1,3 @@
-import { ERRORS } from '@tus/server';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import type { Job } from '../feature.ts';
@@ -16,8 +15,11 @@ const uploadIdOf = (clip: ClipIds, part: Part): string =>
 export const previewFolder = (clipId: string, from: Part): string =>
   from === 'copy' ? `clips/${clipId}/from-copy/` : `clips/${clipId}/`;
 
-export const receivedKey = (clipId: string, part: Part): string =>
-  `clips/${clipId}/${part === 'copy' ? 'copy' : 'master'}.mp4`;
+const copiesFolder = (clipId: string): string => `clips/${clipId}/copies/`;
+
+/** Each copy has its own key, so the one that is checked is the one that was previewed. */
+export const receivedKey = (clip: ClipIds, part: Part): string =>
+  part === 'copy' ? `${copiesFolder(clip.id)}${clip.copyId}.mp4` : `clips/${clip.id}/master.mp4`;
 
 export const repackagedKey = (clipId: string): string => `clips/${clipId}/master-repackaged.mp4`;
 
@@ -27,9 +29,10 @@ export const uploadOf = (clip: ClipRow, part: Part): { id: string; size: number;
   received: clip.originalReceived || (part === 'copy' && clip.copyReceived),
 });
 
-/** tus's stores throw these plain objects for an upload that they do not hold. */
+/** For an upload that they do not hold, tus's stores throw a plain object with a status. */
 export function ignoreMissingUpload(error: unknown): null {
-  if (error === ERRORS.FILE_NOT_FOUND || error === ERRORS.FILE_NO_LONGER_EXISTS) return null;
+  const { status_code: status } = error as { status_code?: number };
+  if (status === 404 || status === 410) return null;
   throw error;
 }
 
@@ -50,7 +53,7 @@ export const tidyClip: Job<ClipIds> = {
     const inUse = gone ? [] : [clip.masterKey, clip.previewKey];
     const candidates = gone
       ? [`clips/${id}/`]
-      : [receivedKey(id, 'original'), receivedKey(id, 'copy'), previewFolder(id, 'copy')];
+      : [receivedKey(ids, 'original'), copiesFolder(id), previewFolder(id, 'copy')];
     for (const key of candidates) {
       if (!inUse.some((used) => used?.startsWith(key))) await ctx.storage.remove(key);
     }

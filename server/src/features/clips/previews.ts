@@ -47,7 +47,7 @@ export async function ignoreCopy(ctx: Context, clipId: string): Promise<void> {
 export async function previewCopy(ctx: Context, clip: ClipRow, signal: AbortSignal): Promise<void> {
   if (!clip.copyReceived || clip.copyFailed || clip.previewKey) return;
   try {
-    await ctx.storage.withFile(receivedKey(clip.id, 'copy'), async (file) => {
+    await ctx.storage.withFile(receivedKey(clip, 'copy'), async (file) => {
       const facts = await probeVideo(file);
       if (videoProblem(facts) || facts.width * facts.height > MAX_COPY_PIXELS)
         throw new VideoRejected('Over a limit');

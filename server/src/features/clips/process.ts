@@ -1,7 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { and, count, eq, isNull, not, or } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/index.ts';
-import { THREADS_PER_PREVIEW } from '../../services/video/index.ts';
 import type { Context } from '../context.ts';
 import type { Job } from '../feature.ts';
 import type { Part } from './files.ts';
@@ -21,7 +20,7 @@ const findUnverified = async (ctx: Context, clipId: string): Promise<ClipRow | u
 export const processClip: Job<{ clipId: string; part: Part }> = {
   name: 'clips.process',
   // Never just one, so that a long 4K clip does not keep everyone else waiting.
-  concurrency: Math.max(2, Math.floor(availableParallelism() / THREADS_PER_PREVIEW)),
+  concurrency: Math.max(2, availableParallelism()),
   timeLimitS: 6 * 3600,
   async run(ctx, { clipId, part }, signal) {
     // An original that overtakes its copy's job does that work too, which is far less than previewing itself.

@@ -9,23 +9,35 @@ import { lockClip, saveClip } from './lifecycle.ts';
 import { queueProcessing } from './process.ts';
 import { clips, type ClipRow } from './tables.ts';
 
+const LOCK_WAIT_MS = 30_000;
+
 export const uploadUrl = (ctx: Context, clip: ClipRow, part: Part): string =>
   ctx.links.sign(`/uploads/${uploadOf(clip, part).id}`);
 
 /** How many bytes the store holds. The upload is opened on first use, so no crash can leave a clip without one. */
 export async function openUpload({ storage }: Context, clip: ClipRow, part: Part): Promise<number> {
   const { id, size } = uploadOf(clip, part);
-  const upload = await storage.uploads.getUpload(id).catch(ignoreMissingUpload);
-  return (upload ?? (await storage.uploads.create(new Upload({ id, size, offset: 0 })))).offset;
+  const find = (): Promise<Upload | null> => storage.uploads.getUpload(id).catch(ignoreMissingUpload);
+  const upload = await find();
+  if (upload) return upload.offset;
+  // Creating an upload empties it, so two first requests take turns.
+  const lock = storage.uploadLocker.newLock(id);
+  await lock.lock(AbortSignal.timeout(LOCK_WAIT_MS), () => undefined);
+  try {
+    return ((await find()) ?? (await storage.uploads.create(new Upload({ id, size, offset: 0 })))).offset;
+  } finally {
+    await lock.unlock();
+  }
 }
 
 /** The bytes are durable before the row changes, and the job is queued with that change. Safe to repeat. */
 export async function finishUpload(ctx: Context, uploaded: ClipRow, part: Part): Promise<void> {
   const { id, copyId } = uploaded;
-  await ctx.storage.keepUpload(uploadOf(uploaded, part).id, receivedKey(id, part));
+  await ctx.storage.keepUpload(uploadOf(uploaded, part).id, receivedKey(uploaded, part));
   await ctx.db.transaction(async (tx) => {
     const clip = await lockClip(tx, id);
-    if (!clip || clip.state === 'removed' || uploadOf(clip, part).received) {
+    const replaced = part === 'copy' && clip?.copyId !== copyId;
+    if (!clip || clip.state === 'removed' || replaced || uploadOf(clip, part).received) {
       return ctx.queue.send(tx, tidyClip, { id, copyId });
     }
     await saveClip(ctx, tx, clip, part === 'copy' ? { copyReceived: true } : { originalReceived: true });
@@ -53,10 +65,10 @@ export function mountUploads(router: Router, ctx: Context): void {
   const tus = new Server({
     path: '/uploads',
     datastore: ctx.storage.uploads,
+    locker: ctx.storage.uploadLocker,
     getFileIdFromRequest: (request) => new URL(request.url).pathname.split('/').at(-1),
     async onUploadFinish(_request, upload) {
       const { clip, part } = await findUpload(ctx, upload.id);
-      // A copy that is already being previewed must not be replaced.
       if (!uploadOf(clip, part).received) await finishUpload(ctx, clip, part);
       return {};
     },

@@ -32,7 +32,7 @@ async function previewStands(
   signal: AbortSignal,
 ): Promise<boolean> {
   if (!clip.previewKey) return false;
-  return ctx.storage.withFile(receivedKey(clip.id, 'copy'), async (file) =>
+  return ctx.storage.withFile(receivedKey(clip, 'copy'), async (file) =>
     copyAgrees(original, { file, facts: await probeVideo(file) }, signal),
   );
 }
@@ -40,17 +40,17 @@ async function previewStands(
 /** The key of what buyers get: the filmer's own bytes, unless phones cannot save their container. */
 async function storeMaster(
   ctx: Context,
-  clipId: string,
+  clip: ClipRow,
   { file, facts }: Video,
   signal: AbortSignal,
 ): Promise<string> {
-  if (facts.container === 'mp4') return receivedKey(clipId, 'original');
+  if (facts.container === 'mp4') return receivedKey(clip, 'original');
   await withScratchDir(async (dir) => {
     const target = path.join(dir, 'master.mp4');
     await repackage(file, facts, target, signal);
-    await ctx.storage.put(repackagedKey(clipId), { path: target });
+    await ctx.storage.put(repackagedKey(clip.id), { path: target });
   });
-  return repackagedKey(clipId);
+  return repackagedKey(clip.id);
 }
 
 async function verify(ctx: Context, clip: ClipRow, file: string, signal: AbortSignal): Promise<void> {
@@ -63,7 +63,7 @@ async function verify(ctx: Context, clip: ClipRow, file: string, signal: AbortSi
   const newPreview = (await previewStands(ctx, clip, original, signal))
     ? null
     : await storePreview(ctx, clip.id, 'original', original, signal);
-  const masterKey = await storeMaster(ctx, clip.id, original, signal);
+  const masterKey = await storeMaster(ctx, clip, original, signal);
   const { width, height, durationS, fps } = facts;
   await commitWork(ctx, clip, (current) => ({
     ...{ width, height, durationS, fps, masterKey, sha256, ...newPreview },
@@ -75,7 +75,7 @@ async function verify(ctx: Context, clip: ClipRow, file: string, signal: AbortSi
 /** Checks an original's bytes, limits, time and likeness to its preview. Only then can the clip be bought. */
 export async function verifyOriginal(ctx: Context, clip: ClipRow, signal: AbortSignal): Promise<void> {
   try {
-    await ctx.storage.withFile(receivedKey(clip.id, 'original'), (file) => verify(ctx, clip, file, signal));
+    await ctx.storage.withFile(receivedKey(clip, 'original'), (file) => verify(ctx, clip, file, signal));
   } catch (error) {
     if (!(error instanceof VideoRejected)) throw error;
     ctx.log.info({ err: error, clipId: clip.id }, 'original refused');

@@ -16,7 +16,7 @@ export async function resultsOf(
 ): Promise<(id: string) => Results> {
   const which = and(eq(clips.filmerId, filmerId), inArray(by, ids));
   const [surfers, sold] = await Promise.all([
-    countMatchedSurfers(ctx, by, which),
+    countMatchedSurfers(ctx, filmerId, by, which),
     ctx.db
       .select({ key: by, sales: count(), earnedJpy: sum(purchases.filmerAmountJpy).mapWith(Number) })
       .from(clips)

@@ -2,12 +2,15 @@ import { stat } from 'node:fs/promises';
 import { sizeProblem, videoProblem, type ClipProblem, type FileTime } from '@surf/core/clips';
 import type { Position } from '@surf/core/common';
 import { NO_TIME, placeOf, readHeaders, timeOf, type CameraTags } from '@surf/core/footage';
-import { FilePathSource } from 'mediabunny';
+import { FilePathSource, Logging, LogLevel } from 'mediabunny';
 import { readStreamClock, readTelemetry } from './camera-tags.ts';
 import { VideoRejected } from './ffmpeg.ts';
 import { probeVideo, type VideoFacts } from './probe.ts';
 
-export type Inspection = { time: FileTime; location: Position | null } & (
+// It would warn on the console of every track that it cannot decode, and only tags are asked of it.
+Logging.level = LogLevel.Silent;
+
+type Inspection = { time: FileTime; location: Position | null } & (
   | { problem: null; facts: VideoFacts }
   /** A file that breaks only a limit still has its facts. */
   | { problem: ClipProblem; facts: VideoFacts | null }
@@ -15,16 +18,12 @@ export type Inspection = { time: FileTime; location: Position | null } & (
 
 /** The tags that the app reads too, by the same code. */
 async function readContainerTags(file: string): Promise<CameraTags> {
-  const source = new FilePathSource(file).ref();
-  try {
-    const headers = await readHeaders(source.source);
-    if (headers.kind === 'cut-off') throw new VideoRejected('A box ends after the file', 'cut_off');
-    if (headers.kind === 'other') return {};
-    headers.input.dispose();
-    return headers.tags;
-  } finally {
-    source.free();
-  }
+  using held = new FilePathSource(file).ref();
+  const headers = await readHeaders(held.source);
+  if (headers.kind === 'cut-off') throw new VideoRejected('A box ends after the file', 'cut_off');
+  if (headers.kind === 'other') return {};
+  headers.input.dispose();
+  return headers.tags;
 }
 
 /** Everything that a file says about itself, without decoding it. `fileName` is the camera's name for it. */

@@ -12,15 +12,18 @@ import { writeWatermark } from './watermark.ts';
 
 export const PREVIEW_FILES = ['preview.mp4', 'thumb.jpg', 'strip.jpg'] as const;
 
-/** More threads spend more CPU on each clip, so a worker runs more clips at once instead. */
-export const THREADS_PER_PREVIEW = 2;
+/** Threads cost CPU, so a worker runs several clips at once instead. Only a long clip is worth hurrying. */
+const threadsFor = ({ durationS }: VideoFacts): string => (durationS > 60 ? '4' : '1');
+
+/** Searches that a steady shot of the sea does not repay. */
+const X264_SHORTCUTS = 'b-adapt=0:scenecut=0:weightp=0:weightb=0:partitions=none:chroma-me=0';
 
 const PREVIEW_SHORT_SIDE = 540;
 
-/** Together at most 38 kB a clip, so that a grid of 300 loads on a weak signal. */
+/** Together at most 40 kB a clip, so that a grid of 300 loads on a weak signal. */
 const STILLS = {
   thumb: { shortSide: 270, maxBytes: 13_000 },
-  strip: { shortSide: 144, maxBytes: 25_000 },
+  strip: { shortSide: 144, maxBytes: 27_000 },
 };
 
 /** Every second frame of 50 or 60 moves evenly, where picking 30 out of 50 would judder. */
@@ -73,7 +76,7 @@ export function previewEncoder(facts: VideoFacts): string[] {
   // The encoder may spend a full buffer on top of its rate, and the file must stay under 2 Mbit/s.
   const maxKbps = Math.round(1950 - bufferKbit / Math.max(1, facts.durationS));
   return [
-    ...['-c:v', 'libx264', '-threads', String(THREADS_PER_PREVIEW), '-preset', 'superfast', '-crf', '24'],
+    ...['-c:v', 'libx264', '-threads', threadsFor(facts), '-preset', 'superfast', '-crf', '24'],
     ...[
       '-maxrate',
       `${maxKbps}k`,
@@ -82,6 +85,7 @@ export function previewEncoder(facts: VideoFacts): string[] {
       '-g',
       String(Math.ceil(2 * previewFps(facts))),
     ],
+    ...['-x264-params', X264_SHORTCUTS],
     ...[...BT709_TAGS, '-map_metadata', '-1', '-map_chapters', '-1', '-movflags', '+faststart'],
   ];
 }
@@ -89,7 +93,7 @@ export function previewEncoder(facts: VideoFacts): string[] {
 /** The best of a few qualities that fits. */
 async function writeStill(picture: string, target: string, maxBytes: number): Promise<void> {
   let jpeg = Buffer.alloc(0);
-  for (const quality of [72, 58, 44, 30]) {
+  for (const quality of [66, 50, 39, 30]) {
     jpeg = await sharp(picture).jpeg({ quality, mozjpeg: true }).toBuffer();
     if (jpeg.length <= maxBytes) break;
   }
@@ -116,7 +120,7 @@ export const makePreview = (
     await runVideoTool(
       'ffmpeg',
       [
-        ...['-y', '-filter_complex_threads', '1', '-threads', String(THREADS_PER_PREVIEW), ...shortcuts],
+        ...['-y', '-filter_complex_threads', '1', '-threads', threadsFor(facts), ...shortcuts],
         ...[...untrustedInput(file), '-i', png('watermark'), '-filter_complex', filterGraph(facts)],
         // A file may hold more than its header admits.
         ...['-map', '[preview]', '-t', String(facts.durationS + 1), ...previewEncoder(facts)],
