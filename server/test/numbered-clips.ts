@@ -72,10 +72,11 @@ export const numberedClips = {
 
 /** Reads the number from a picture of a whole frame, of any size and in any look. */
 export async function readFrameNumber(picture: Uint8Array): Promise<number> {
-  const cells = await sharp(picture)
-    .resize(BITS, 2, { fit: 'fill', kernel: 'nearest' })
-    .greyscale()
-    .raw()
-    .toBuffer();
-  return [...cells.subarray(0, BITS)].reduce((sum, grey, bit) => sum + (grey > 127 ? 2 ** bit : 0), 0);
+  const { data, info } = await sharp(picture).greyscale().raw().toBuffer({ resolveWithObject: true });
+  const greyAt = (bit: number): number =>
+    data[
+      (Math.floor(info.height / 4) * info.width + Math.floor(((bit + 0.5) / BITS) * info.width)) *
+        info.channels
+    ] ?? 0;
+  return Array.from({ length: BITS }, (_, bit) => (greyAt(bit) > 127 ? 2 ** bit : 0)).reduce((a, b) => a + b);
 }

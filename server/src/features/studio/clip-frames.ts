@@ -1,5 +1,7 @@
+import { availableParallelism } from 'node:os';
 import { cropRect, nearestFrame, RUN_FRAMES, screenSize, type Crop } from '@surf/core/studio';
 import { eq } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { notFound } from '../../platform/refusal.ts';
 import { extractFrames, readTimeline } from '../../services/video/frames.ts';
@@ -7,6 +9,9 @@ import { probeVideo } from '../../services/video/index.ts';
 import type { Context } from '../context.ts';
 import { withHeldFile } from './held-files.ts';
 import { clipTimelines } from './tables.ts';
+
+/** A 4K decode takes some 400 MB, so requests beyond one a core wait their turn. */
+const inTurn = pLimit(availableParallelism());
 
 /** A clip that `getBoughtClip` gave. */
 interface Master {
@@ -17,10 +22,12 @@ interface Master {
 async function describe(ctx: Context, clip: Master): Promise<typeof clipTimelines.$inferSelect> {
   const [known] = await ctx.db.select().from(clipTimelines).where(eq(clipTimelines.clipId, clip.id));
   if (known) return known;
-  const [facts, timeline] = await withHeldFile(ctx.storage, clip.masterKey, (file) =>
-    Promise.all([probeVideo(file), readTimeline(file)]),
+  const row = await withHeldFile(ctx.storage, clip.masterKey, (file) =>
+    inTurn(async () => {
+      const facts = await probeVideo(file);
+      return { clipId: clip.id, facts, timeline: await readTimeline(file, facts) };
+    }),
   );
-  const row = { clipId: clip.id, facts, timeline };
   await ctx.db.insert(clipTimelines).values(row).onConflictDoNothing();
   return row;
 }
@@ -37,10 +44,9 @@ export async function playbackLink(
   ctx: Context,
   clip: Master & { previewKey: string | null },
 ): Promise<string> {
-  const { facts, timeline } = await describe(ctx, clip);
-  return ctx.storage.signedUrl(
-    (timeline.playsAnywhere && !facts.hdr ? null : clip.previewKey) ?? clip.masterKey,
-  );
+  const { codec, hdr } = (await describe(ctx, clip)).facts;
+  const playsAnywhere = codec === 'h264' && !hdr;
+  return ctx.storage.signedUrl((playsAnywhere ? null : clip.previewKey) ?? clip.masterKey);
 }
 
 /** A run of small JPEGs from `first` on, or that one frame at the source's size. */
@@ -58,7 +64,10 @@ export async function decodeFrames(
       ? ({ first, count: 1, width: facts.width, height: facts.height, quality: 'print' } as const)
       : ({ first, count: RUN_FRAMES, ...screenSize(facts), quality: 'screen' } as const);
   return withHeldFile(ctx.storage, clip.masterKey, (file) =>
-    extractFrames(file, facts, timeline, run, signal),
+    inTurn(() => {
+      signal?.throwIfAborted();
+      return extractFrames(file, facts, timeline, run, signal);
+    }),
   );
 }
 

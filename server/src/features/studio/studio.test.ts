@@ -7,7 +7,6 @@ import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest'
 import { buyClips, publishClip } from '../../../test/actions.ts';
 import { NUMBERED_SIZE, numberedClips, readFrameNumber } from '../../../test/numbered-clips.ts';
 import { startServer } from '../../../test/server.ts';
-import { accountDeleted } from '../accounts/index.ts';
 import { getBoughtClip, purchases } from '../purchases/index.ts';
 import { frameImage, storeFrame } from './index.ts';
 
@@ -148,7 +147,7 @@ describe('saved frames', () => {
     };
     await surfer.api.studio.remove({ id: one.id });
     expect([await files(one), await files(two)]).toEqual([0, 2]);
-    await server.ctx.db.transaction((tx) => server.ctx.emit(tx, accountDeleted, { userId: surfer.id }));
+    await surfer.api.profile.deleteAccount();
     expect(await files(two)).toBe(0);
   });
 });

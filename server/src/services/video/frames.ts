@@ -1,45 +1,48 @@
-import { z } from 'zod';
+import { displayFilters } from './display.ts';
 import { runVideoTool, untrustedInput, VideoRejected } from './ffmpeg.ts';
+import { listPackets, type Packet } from './packets.ts';
 import type { VideoFacts } from './probe.ts';
 
 /** Microseconds on the file's own clock, ascending. */
 export interface Timeline {
   framesUs: number[];
   keyframesUs: number[];
-  /** Plain 8-bit H.264. */
-  playsAnywhere: boolean;
+  /** Such a stream is interlaced, even where its header does not say so. */
+  inFields: boolean;
 }
 
-const packetsSchema = z.object({
-  streams: z.array(z.object({ codec_name: z.string().optional(), pix_fmt: z.string().optional() })),
-  packets: z.array(z.object({ pts_time: z.coerce.number().optional(), flags: z.string() })),
-});
+const timesUs = (packets: Packet[]): number[] =>
+  [...new Set(packets.map(({ timeS }) => Math.round(timeS * 1e6)))].sort((a, b) => a - b);
 
-/** Lists every frame without decoding any. */
-export async function readTimeline(file: string): Promise<Timeline> {
+/** Camcorders store a frame's two fields as two packets, which shows only when some are decoded. */
+async function holdsFields(file: string, facts: VideoFacts, packetsUs: number[]): Promise<boolean> {
+  if (facts.codec !== 'h264' || Math.min(facts.width, facts.height) > 1088) return false;
   const args = [
     '-select_streams',
     'V:0',
+    '-read_intervals',
+    '%+#12',
     '-show_entries',
-    'packet=pts_time,flags:stream=codec_name,pix_fmt',
-    '-of',
-    'json=c=1',
+    'frame=pts_time,interlaced_frame',
   ];
-  const listing = await runVideoTool('ffprobe', [...args, ...untrustedInput(file)], { timeLimitMs: 120_000 });
-  const { packets, streams } = packetsSchema.parse(JSON.parse(String(listing)));
-  const timesOf = (wanted: (flags: string) => boolean): number[] =>
-    [...new Set(packets.filter(({ flags }) => wanted(flags)).map((packet) => packet.pts_time))]
-      .flatMap((time) => (time === undefined ? [] : Math.round(time * 1e6)))
-      .sort((a, b) => a - b);
-  // D marks frames that a trimmed file still holds but does not show.
-  const framesUs = timesOf((flags) => !flags.includes('D'));
-  if (framesUs.length === 0) throw new VideoRejected('No frames');
+  const listing = await runVideoTool('ffprobe', [...args, '-of', 'csv=p=0', ...untrustedInput(file)], {
+    timeLimitMs: 30_000,
+  });
+  const [, second] = [...String(listing).matchAll(/^(-?[\d.]+),1/gm)].map(([, time]) =>
+    Math.round(Number(time) * 1e6),
+  );
+  return second !== undefined && second === packetsUs[2];
+}
+
+export async function readTimeline(file: string, facts: VideoFacts): Promise<Timeline> {
+  const packets = await listPackets(file);
+  if (packets.length === 0) throw new VideoRejected('No frames');
+  const packetsUs = timesUs(packets);
+  const inFields = await holdsFields(file, facts, packetsUs);
   return {
-    framesUs,
-    keyframesUs: timesOf((flags) => flags.includes('K')),
-    playsAnywhere: streams.some(
-      (stream) => stream.codec_name === 'h264' && /^yuvj?420p$/.test(stream.pix_fmt ?? ''),
-    ),
+    inFields,
+    framesUs: inFields ? packetsUs.filter((_, place) => place % 2 === 0) : packetsUs,
+    keyframesUs: timesUs(packets.filter(({ key }) => key)),
   };
 }
 
@@ -51,16 +54,13 @@ export interface FrameRun {
   quality: 'screen' | 'print';
 }
 
-const ENCODING = {
-  screen: { format: 'yuvj420p', quantiser: '4' },
-  print: { format: 'yuvj444p', quantiser: '2' },
-};
+const QUANTISERS = { screen: '4', print: '2' };
 
-/** Decodes frames by their place in the timeline, and gives them as upright sRGB JPEGs, back to back. */
+/** Decodes an MP4's frames by their place in the timeline, and gives them as upright sRGB JPEGs, back to back. */
 export function extractFrames(
   file: string,
-  _facts: VideoFacts,
-  { framesUs, keyframesUs }: Timeline,
+  facts: VideoFacts,
+  { framesUs, keyframesUs, inFields }: Timeline,
   { first, count, width, height, quality }: FrameRun,
   signal?: AbortSignal,
 ): Promise<Buffer> {
@@ -68,21 +68,28 @@ export function extractFrames(
   // Seeking to the frame itself can land on a later keyframe, where frames are stored out of order.
   const keyframeUs = keyframesUs.findLast((time) => time <= startUs) ?? 0;
   const seek = ['-seek_timestamp', '1', '-noaccurate_seek', '-ss', `${keyframeUs + 1}us`];
-  const { format, quantiser } = ENCODING[quality];
   const filters = [
+    // Deinterlacing looks at the frame before, so it comes ahead of the selection.
+    ...(facts.interlaced || inFields ? ['yadif'] : []),
     // The margin covers the rounding of times to microseconds.
     `select='gte(t,${(startUs - 10) / 1e6})'`,
-    `scale=${width}:${height}`,
+    displayFilters({ ...facts, interlaced: false }, width, height),
     // JPEG readers assume this matrix and range.
-    `scale=in_color_matrix=bt709:out_color_matrix=bt601:out_range=full,format=${format}`,
+    'scale=in_color_matrix=bt709:out_color_matrix=bt601:out_range=full,format=yuvj420p',
   ];
   return runVideoTool(
     'ffmpeg',
     [
-      ...['-copyts', ...(keyframeUs > (framesUs[0] ?? 0) ? seek : []), ...untrustedInput(file)],
+      // An MP4's header says enough, and looking further would decode a frame for nothing.
+      ...[
+        '-nofind_stream_info',
+        '-copyts',
+        ...(keyframeUs > (framesUs[0] ?? 0) ? seek : []),
+        ...untrustedInput(file),
+      ],
       ...['-map', '0:V:0', '-vf', filters.join(','), '-fps_mode', 'passthrough', '-enc_time_base', '1:60000'],
       ...['-frames:v', String(Math.min(count, framesUs.length - first))],
-      ...['-c:v', 'mjpeg', '-q:v', quantiser, '-f', 'image2pipe', 'pipe:1'],
+      ...['-c:v', 'mjpeg', '-q:v', QUANTISERS[quality], '-f', 'image2pipe', 'pipe:1'],
     ],
     { timeLimitMs: 120_000, signal },
   );

@@ -12,7 +12,8 @@ export const useBoughtClip = (id: string): UseQueryResult<BoughtClip> =>
   useQuery(
     queries.purchases.myClip.queryOptions({
       input: { id },
-      placeholderData: () =>
+      initialDataUpdatedAt: 0,
+      initialData: () =>
         queryClient
           .getQueriesData<InfiniteData<Page<BoughtClip>>>({
             queryKey: queries.purchases.myClips.key({ type: 'infinite' }),

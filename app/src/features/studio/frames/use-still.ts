@@ -5,7 +5,7 @@ import { useFullFrame, useRun } from './queries';
 import type { FrameSource } from './source';
 
 /** Someone who stays this long on a frame is likely to save it, so its full size is decoded ahead. */
-const DWELL_MS = 700;
+const DWELL_MS = 600;
 const DRAG_REST_MS = 200;
 
 export interface Decoded {
@@ -70,9 +70,9 @@ export function useStill(graphics: Graphics, source: FrameSource, index: number,
   const nearerAfter = index - first >= source.runFrames / 2 || first === 0;
   const nearer = useRun(source, nearerAfter ? after : before, resting);
   const nearerDone = nearer.isSuccess || !nearer.isEnabled;
-  const farther = useRun(source, nearerAfter ? before : after, resting && nearerDone);
   const dwelt = useRested(index, DWELL_MS);
-  const fullJpeg = useFullFrame(source, index, resting && dwelt && nearerDone && !farther.isFetching);
+  const fullJpeg = useFullFrame(source, index, resting && dwelt && nearerDone);
+  useRun(source, nearerAfter ? before : after, resting && nearerDone && !fullJpeg.isFetching);
 
   const jpeg = run.data?.[index - first];
   const [small, decodeError] = useDecoded(graphics, index, jpeg);

@@ -13,7 +13,7 @@ import { strings } from '../strings';
 const TILE: Rect = { left: 0, top: 0, width: 200, height: 200 };
 const RING = 4;
 /** Thumbnails follow once stepping pauses, so they cost a step nothing. */
-const FOLLOW_MS = 180;
+const FOLLOW_MS = 250;
 
 interface Props {
   graphics: Graphics;

@@ -16,6 +16,7 @@ export interface Placement {
 
 /** The brightest grey behind light ink, and the darkest behind dark ink, that keep a contrast above 4. */
 const LIMITS = { light: 0.46, dark: 0.56 };
+const WASH_GREYS = { light: 0.08, dark: 0.98 };
 
 function brightnesses({ pixels, width, height }: Sample, area: [number, number, number, number]): number[] {
   const [left, top, right, bottom] = area;
@@ -43,8 +44,8 @@ export function place(block: Size, picture: Size, sample: Sample): Placement {
     ]);
     const at = (share: number): number => behind[Math.floor((behind.length - 1) * share)] ?? 0.5;
     const washes = {
-      light: 1 - LIMITS.light / Math.max(LIMITS.light, at(0.9)),
-      dark: 1 - (1 - LIMITS.dark) / Math.max(1 - LIMITS.dark, 1 - at(0.1)),
+      light: at(0.9) > LIMITS.light ? (at(0.9) - LIMITS.light) / (at(0.9) - WASH_GREYS.light) : 0,
+      dark: at(0.1) < LIMITS.dark ? (LIMITS.dark - at(0.1)) / (WASH_GREYS.dark - at(0.1)) : 0,
     };
     return (['light', 'dark'] as const).map((ink) => ({
       placement: { edge, top, ink, wash: washes[ink] },
