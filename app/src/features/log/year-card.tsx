@@ -66,12 +66,12 @@ export function YearCard({ review, ref }: { review: YearInReview; ref: Ref<Svg> 
         <Text x={MARGIN - 8} y={340} fontSize={210} fill={ink.deep}>
           {review.year}
         </Text>
-        {figures.map(([label, value = ''], index) => (
+        {figures.map(([label, value], index) => (
           <G key={label} x={MARGIN + index * 330}>
             <Text y={875} fontSize={38} fontWeight="600" fill={ink.soft}>
               {label}
             </Text>
-            <Text y={990} fontSize={value.length > 3 ? 92 : 116} fill={ink.foam}>
+            <Text y={978} fontSize={96} fill={ink.foam}>
               {value}
             </Text>
           </G>

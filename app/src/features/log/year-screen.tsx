@@ -1,8 +1,6 @@
 import { FIRST_LOG_YEAR, type YearInReview } from '@surf/core/log';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Share from 'lucide-react-native/icons/share';
 import Waves from 'lucide-react-native/icons/waves';
 import { useRef, type ReactNode } from 'react';
@@ -14,14 +12,14 @@ import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
 import { shareFile } from '@/platform/share-file';
 import { showToast } from '@/platform/toast';
-import { Button, IconButton } from '@/ui/button';
+import { Button } from '@/ui/button';
 import { Stat } from '@/ui/feedback';
 import { Column, Row, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { radius, useIsWide } from '@/ui/theme';
+import { radius, space, useIsWide } from '@/ui/theme';
 import { MonthChart } from './month-chart';
 import { strings } from './strings';
 import { svgToPng } from './svg-to-png';
@@ -109,25 +107,23 @@ export function YearScreen(): ReactNode {
   const thisYear = new Date().getFullYear();
   const year = Number(useLocalSearchParams<{ year: string }>().year) || thisYear;
   const review = useQuery(queries.log.year.queryOptions({ input: { year } }));
-  const show = (other: number): void => router.setParams({ year: String(other) });
   return (
     <Screen
       title={t.yearTitle(year)}
       width={useIsWide() ? 'wide' : 'narrow'}
       actions={
         <>
-          <IconButton
-            icon={ChevronLeft}
-            label={t.earlierYear}
-            disabled={year <= FIRST_LOG_YEAR}
-            onPress={() => show(year - 1)}
-          />
-          <IconButton
-            icon={ChevronRight}
-            label={t.laterYear}
-            disabled={year >= thisYear}
-            onPress={() => show(year + 1)}
-          />
+          {[year - 1, year + 1]
+            .filter((other) => other >= FIRST_LOG_YEAR && other <= thisYear)
+            .map((other) => (
+              <Button
+                key={other}
+                kind="plain"
+                label={String(other)}
+                onPress={() => router.setParams({ year: String(other) })}
+                style={{ paddingHorizontal: space.sm }}
+              />
+            ))}
         </>
       }
     >

@@ -30,7 +30,7 @@ export function CheckInPanel({ spot, choices, here, onChoose }: CheckInProps): R
   const locale = useLocale();
   return (
     <Column gap="md">
-      <SpotHeading spot={spot} caption={`${t.youAreAt} · ${spotRegion(spot, locale)}`} />
+      <SpotHeading spot={spot} caption={spotRegion(spot, locale)} />
       {choices.length > 1 && (
         <Column role="group" aria-label={t.whichSpot}>
           <Text kind="small" color="muted">

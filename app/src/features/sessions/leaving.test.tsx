@@ -5,7 +5,7 @@ import * as TaskManager from 'expo-task-manager';
 import { useOutbox } from '@/platform/outbox';
 import { queryClient } from '@/platform/query-client';
 import { wipeAccountData } from '@/platform/store';
-import { SessionWatcher } from './session-watcher';
+import { geofenceAccessQuery, SessionWatcher } from './session-watcher';
 import { checkIn, useWatched } from './writes';
 
 jest.mock('expo-task-manager', () => ({
@@ -34,12 +34,13 @@ const checkOuts = () =>
 
 async function openApp({ background }) {
   Location.getBackgroundPermissionsAsync.mockResolvedValue({ granted: background, canAskAgain: false });
+  await queryClient.fetchQuery(geofenceAccessQuery);
   await render(
     <QueryClientProvider client={queryClient}>
       <SessionWatcher />
     </QueryClientProvider>,
   );
-  await waitFor(() => expect(queryClient.getQueryData(['geofence-access'])).toBeDefined());
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
 }
 
 let id;

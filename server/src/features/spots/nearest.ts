@@ -14,7 +14,8 @@ export async function nearestSpots(
 ): Promise<SpotRow[]> {
   // Rounded, because Postgres refuses arithmetic that underflows, as it would on a latitude of 1e-320.
   const [y, x] = [Number(lat.toFixed(7)), Number(lon.toFixed(7))];
-  const cosine = sql`sind(${spots.lat}) * sind(${y}) + cosd(${spots.lat}) * cosd(${y}) * cosd(${spots.lon} - ${x})`;
+  // The cosine of the arc to each spot. Postgres's sin and cos are quicker than sind and cosd.
+  const cosine = sql`sin(radians(${spots.lat})) * sind(${y}) + cos(radians(${spots.lat})) * cosd(${y}) * cos(radians(${spots.lon} - ${x}))`;
   const within = (radius?: number): Promise<SpotRow[]> =>
     db
       .select()

@@ -8,6 +8,7 @@ import type { SpotRow } from './tables.ts';
 const countryNames = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
 const oneLine = userText(MAX_SPOT_NAME)
   .min(1)
+  .regex(/^[\s\P{Cc}]*$/u, { error: 'It holds a control character.' })
   .transform((text) => text.replace(/\s+/g, ' ').normalize('NFC'));
 const degrees = (limit: number): z.ZodType<number> =>
   decimalCell(-limit, limit).transform((value) => Number(value.toFixed(6)));

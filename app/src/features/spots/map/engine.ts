@@ -32,7 +32,7 @@ export const mapboxStyles: Record<Scheme, string> = { light: 'mapbox/outdoors-v1
 
 export const coastInks: Record<Scheme, { sea: string; land: string; shore: string }> = {
   light: { sea: '#A9D1D6', land: '#EDE2CB', shore: '#D3E9E8' },
-  dark: { sea: '#0B3143', land: '#1D3038', shore: '#14485D' },
+  dark: { sea: '#092A3A', land: '#2B3A3C', shore: '#14485D' },
 };
 /** The shallows: a band of this many points along every coast. */
 export const SHORE_WIDTH = 14;
