@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { id, isoTime, pageOf, pageQuery } from '../common/index.ts';
 import { channelSchema } from '../purchases/index.ts';
 
-export const earningsSchema = z.object({
+const earningsSchema = z.object({
   /** The filmer's share of all sales, less refunds and disputes. It is the sum of the next four. */
   earnedJpy: z.int(),
   onHoldJpy: z.int(),
@@ -27,7 +27,7 @@ export const earningsSchema = z.object({
 });
 export type Earnings = z.infer<typeof earningsSchema>;
 
-export const saleSchema = z.object({
+const saleSchema = z.object({
   id,
   clipId: id,
   spotId: id,
@@ -41,7 +41,7 @@ export const saleSchema = z.object({
 });
 export type Sale = z.infer<typeof saleSchema>;
 
-export const payoutSchema = z.object({
+const payoutSchema = z.object({
   id,
   amountJpy: z.int(),
   state: z.enum(['requested', 'sent', 'failed']),

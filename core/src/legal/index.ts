@@ -3,10 +3,8 @@ import { z } from 'zod';
 import { localeSchema } from '../common/index.ts';
 
 export const legalPageSchema = z.enum(['notice', 'terms', 'privacy']);
-export type LegalPage = z.infer<typeof legalPageSchema>;
 
 const sectionSchema = z.object({ heading: z.string(), text: z.string() });
-export type LegalSection = z.infer<typeof sectionSchema>;
 
 export const legalContract = {
   page: oc

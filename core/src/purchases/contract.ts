@@ -5,11 +5,11 @@ import { byId, id, isoTime, pageOf, pageQuery } from '../common/index.ts';
 
 export const MAX_CHECKOUT_CLIPS = 100;
 
-export const purchaseStateSchema = z.enum(['pending', 'paid', 'failed', 'refunded']);
+const purchaseStateSchema = z.enum(['pending', 'paid', 'failed', 'refunded']);
 export const channelSchema = z.enum(['web', 'ios', 'android']);
 export type Channel = z.infer<typeof channelSchema>;
 
-export const newCheckoutSchema = z.object({
+const newCheckoutSchema = z.object({
   id,
   clipIds: z.array(id).min(1).max(MAX_CHECKOUT_CLIPS),
   /** The total that the buyer was shown. */
@@ -34,7 +34,7 @@ const purchaseSchema = z.object({
 });
 export type Purchase = z.infer<typeof purchaseSchema>;
 
-export const checkoutSchema = z.object({
+const checkoutSchema = z.object({
   id,
   state: z.enum(['pending', 'paid', 'failed']),
   amountJpy: z.int(),
@@ -44,7 +44,7 @@ export const checkoutSchema = z.object({
 });
 export type Checkout = z.infer<typeof checkoutSchema>;
 
-export const boughtClipSchema = clipCardSchema.extend({ purchaseId: id, paidAt: isoTime });
+const boughtClipSchema = clipCardSchema.extend({ purchaseId: id, paidAt: isoTime });
 export type BoughtClip = z.infer<typeof boughtClipSchema>;
 
 export const purchasesContract = {

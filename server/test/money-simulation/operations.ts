@@ -41,7 +41,7 @@ export const publish = to(aFilmer, async (world, filmerId) =>
   world.clips.push(await world.stock(filmerId, aPrice(world), { id: world.dice.uuid() })),
 );
 
-export async function deliver({ ctx }: World, { body, headers }: Webhook): Promise<void> {
+async function deliver({ ctx }: World, { body, headers }: Webhook): Promise<void> {
   const event = await ctx.payments.readWebhook(Buffer.from(body), headers);
   if (event) await handleEvent(ctx, event);
 }

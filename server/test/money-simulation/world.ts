@@ -9,7 +9,7 @@ import type { TestServer } from '../server.ts';
 
 export class Crash extends Error {}
 
-export interface Dice {
+interface Dice {
   below(limit: number): number;
   chance(share: number): boolean;
   uuid(): string;
