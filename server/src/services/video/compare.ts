@@ -1,4 +1,6 @@
 import { randomInt } from 'node:crypto';
+import path from 'node:path';
+import { withScratchDir } from '../../platform/scratch.ts';
 import { displayFilters } from './display.ts';
 import { runVideoTool, untrustedInput, VideoRejected } from './ffmpeg.ts';
 import { GRID, looksAlike } from './likeness.ts';
@@ -26,27 +28,57 @@ function sample(times: number[], count: number): number[] {
   );
 }
 
-function smallPicture({ file, facts }: Video, seek: string[], signal?: AbortSignal): Promise<Buffer> {
-  const filters = `${displayFilters(facts, 2 * GRID, 2 * GRID)},scale=${GRID}:${GRID}:flags=area:in_color_matrix=bt709`;
+const TIME_LIMIT_MS = 900_000;
+const PICTURE_BYTES = GRID * GRID * 3;
+
+/** The first `count` frames that the `pick` filters let through, as small RGB pictures back to back. */
+function smallPictures(
+  { file, facts }: Video,
+  pick: string,
+  count: number,
+  signal?: AbortSignal,
+): Promise<Buffer> {
+  const shrink = `${displayFilters(facts, 2 * GRID, 2 * GRID)},scale=${GRID}:${GRID}:flags=area:in_color_matrix=bt709`;
   return runVideoTool(
     'ffmpeg',
     [
+      ...['-filter_threads', '1', '-threads', '1', '-skip_loop_filter', 'all', ...untrustedInput(file)],
       ...[
-        '-filter_threads',
-        '1',
-        '-threads',
-        '1',
-        ...seek,
-        ...untrustedInput(file),
         '-map',
         '0:V:0',
         '-vf',
-        filters,
+        `${pick},${shrink}`,
+        '-frames:v',
+        String(count),
+        '-fps_mode',
+        'passthrough',
       ],
-      ...['-frames:v', '1', '-fps_mode', 'passthrough', '-pix_fmt', 'rgb24', '-f', 'rawvideo', 'pipe:1'],
+      ...['-pix_fmt', 'rgb24', '-f', 'rawvideo', 'pipe:1'],
     ],
-    { timeLimitMs: 120_000, signal },
+    { timeLimitMs: TIME_LIMIT_MS, signal },
   );
+}
+
+/** Copies the keyframes into a file of their own first: after a seek, a decoder reads two more before it gives one. */
+const keyframePictures = ({ file, facts }: Video, timesS: number[], signal?: AbortSignal): Promise<Buffer> =>
+  withScratchDir(async (dir) => {
+    const keyframes = path.join(dir, 'keyframes.mp4');
+    const wanted = timesS.map((timeS) => `lt(abs(pts*tb-${timeS})\\,0.001)`).join('+');
+    await runVideoTool(
+      'ffmpeg',
+      [
+        ...['-copyts', '-nofind_stream_info', ...untrustedInput(file), '-map', '0:V:0', '-c', 'copy'],
+        ...['-bsf:v', `noise=amount=0:drop=not(${wanted})`, '-use_editlist', '0', keyframes],
+      ],
+      { timeLimitMs: TIME_LIMIT_MS, signal },
+    );
+    return smallPictures({ file: keyframes, facts }, 'null', timesS.length, signal);
+  });
+
+function nearestPictures(video: Video, offsetsS: number[], signal?: AbortSignal): Promise<Buffer> {
+  const starts = offsetsS.map((offsetS) => (offsetS - 0.5 / video.facts.fps).toFixed(4));
+  const wanted = starts.map((start) => `gte(t,${start})*not(gte(prev_t,${start}))`).join('+');
+  return smallPictures(video, `setpts=PTS-STARTPTS,select='${wanted}'`, offsetsS.length, signal);
 }
 
 function sameOutline(original: VideoFacts, copy: VideoFacts): boolean {
@@ -66,31 +98,27 @@ export async function copyAgrees(original: Video, copy: Video, signal?: AbortSig
   const { firstS } = spanOf(packets);
   // The copy's last frame may come before a keyframe at the very end.
   const keyframes = packets.filter(({ key, timeS }) => key && timeS - firstS < copy.facts.durationS - 0.1);
-  const count = 4 + Math.floor(original.facts.durationS / 20);
+  const count = 3 + Math.floor(original.facts.durationS / 20);
   // A first frame alone says too little about the rest.
   if (keyframes.length < 2) return false;
   try {
-    for (const timeS of sample(
-      keyframes.map((packet) => packet.timeS),
+    const timesS = sample(
+      keyframes.map(({ timeS }) => timeS),
       count,
-    )) {
-      const toKeyframe = [
-        '-skip_frame',
-        'nokey',
-        '-seek_timestamp',
-        '1',
-        '-noaccurate_seek',
-        '-ss',
-        (timeS + 0.001).toFixed(4),
-      ];
-      const toNearestFrame = ['-ss', Math.max(0, timeS - firstS - 0.5 / copy.facts.fps).toFixed(4)];
-      const pictures = await Promise.all([
-        smallPicture(original, toKeyframe, signal),
-        smallPicture(copy, toNearestFrame, signal),
-      ]);
-      if (!looksAlike(...pictures, original.facts.hdr ? 'hdr' : 'sdr')) return false;
-    }
-    return true;
+    );
+    const [ours, theirs] = await Promise.all([
+      keyframePictures(original, timesS, signal),
+      nearestPictures(
+        copy,
+        timesS.map((timeS) => timeS - firstS),
+        signal,
+      ),
+    ]);
+    const nth = (pictures: Buffer, n: number): Buffer =>
+      pictures.subarray(n * PICTURE_BYTES, (n + 1) * PICTURE_BYTES);
+    return timesS.every((_, n) =>
+      looksAlike(nth(ours, n), nth(theirs, n), original.facts.hdr ? 'hdr' : 'sdr'),
+    );
   } catch (error) {
     if (error instanceof VideoRejected) return false;
     throw error;
