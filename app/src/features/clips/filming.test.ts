@@ -9,10 +9,12 @@ import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { Video } from 'react-native-compressor';
 import { api } from '@/platform/api';
 import { addToCameraRoll } from '@/platform/camera-roll';
+import { queueWrite } from '@/platform/outbox';
 import { createUploadServer } from '../../../test/upload-server';
 import { CHUNK_BYTES, isAvailable } from './device/files';
 import { chooseVideos, recordVideo } from './device/picker';
 import { runQueue } from './engine';
+import { cancel, retry, setPaused } from './queue/actions';
 import { useProgress, useQueue } from './queue/store';
 import { addFiles } from './review/add-files';
 import { changeOuting, useDraft } from './review/draft';
@@ -30,6 +32,7 @@ jest.mock('react-native-compressor', () => ({
 }));
 jest.mock('@/platform/api', () => ({ api: {}, queries: { outings: { key: () => ['outings'] } } }));
 jest.mock('@/platform/camera-roll', () => ({ addToCameraRoll: jest.fn() }));
+jest.mock('@/platform/outbox', () => ({ queueWrite: jest.fn() }));
 jest.mock('@/platform/position', () => ({ currentPosition: async () => ({ lat: 35.315, lon: 139.468 }) }));
 // Metro follows the package's `browser` field, and Jest does not.
 jest.mock('tus-js-client', () => jest.requireActual('tus-js-client/lib.es5/browser/index.js'));
@@ -153,4 +156,37 @@ test('with no copy the original goes directly, and one that keeps failing lets t
   stopQueue = runQueue();
   await allSent();
   expect(server.patches.filter(({ part }) => part === 'copy')).toEqual([]);
+});
+
+test('an original that a surfer wants goes before a smaller one', async () => {
+  server.refuse = ({ part }) => part === 'original';
+  await publish({ [A]: 3, [B]: 4 });
+  stopQueue = runQueue();
+  await until(() => expect(entries().map(({ copySent }) => copySent)).toEqual([true, true]));
+  useQueue.setState({ paused: true });
+  server.clips.get(entries()[1].clip.id).wanted = true;
+  await until(() => expect(entries()[1].wanted).toBe(true));
+  stopQueue();
+  server.refuse = () => false;
+  useQueue.setState({ paused: false });
+  stopQueue = runQueue();
+  await allSent();
+  expect(server.patches.find(({ part }) => part === 'original').file).toBe(B);
+});
+
+test('a paused clip waits and can be cancelled, and a damaged one is sent again as a new clip', async () => {
+  await publish({ [A]: 1, [B]: 2 });
+  const [damaged, paused] = entries().map((entry) => entry.clip.id);
+  setPaused(paused, true);
+  stopQueue = runQueue();
+  await until(() => expect(entries().map(({ stage }) => stage)).toEqual(['checking', 'sending']));
+  cancel([entries()[1]]);
+  expect(queueWrite).toHaveBeenCalledWith('clips.cancel', { ids: [paused] }, expect.anything());
+
+  Object.assign(server.clips.get(damaged), { state: 'removed', problem: 'checksum_mismatch' });
+  await until(() => expect(entries()[0].problem).toBe('checksum_mismatch'));
+  retry(entries()[0]);
+  await allSent();
+  expect(entries()[0].clip.id).not.toBe(damaged);
+  expect([server.uploads.get(paused).offset, useQueue.getState().leftOut]).toEqual([0, 1]);
 });

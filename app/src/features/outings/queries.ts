@@ -48,6 +48,8 @@ export const useOuting = (id: string): UseQueryResult<WholeOuting> =>
   useQuery({
     queryKey: queries.outings.clips.key({ input: { id }, type: 'query' }),
     queryFn: () => fetchOuting(id),
+    // A season of these would fill the browser's storage, which the upload queue needs.
+    meta: { transient: true },
     refetchInterval: ({ state }) => (state.data?.outing.counts.pending ? BUSY_POLL_MS : false),
   });
 

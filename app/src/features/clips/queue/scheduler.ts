@@ -6,10 +6,11 @@ import {
   sendingOrder,
   type Transfer,
 } from '@surf/core/batch';
+import { MAX_UNFINISHED_CLIPS } from '@surf/core/clips';
 import { ClipWork } from './clip-work';
 import { Backoff, Speedometer } from './pacing';
 import { forgetLink, uploadLink } from './server-state';
-import { isUnsent, useQueue, type ClipProgress } from './store';
+import { isOpen, isUnsent, useQueue, type ClipProgress } from './store';
 
 const CREATES_AT_ONCE = 3;
 
@@ -111,9 +112,12 @@ export class Scheduler {
 
   /** Every clip is created at once, so that My uploads can change all of them while they wait. */
   private planCreates(jobs: Job[]): void {
-    const room = CREATES_AT_ONCE - jobs.filter((job) => job.creating).length;
+    const created = useQueue.getState().entries.filter((entry) => isOpen(entry) && entry.stage !== 'new');
+    const room =
+      Math.min(CREATES_AT_ONCE, MAX_UNFINISHED_CLIPS - created.length) -
+      jobs.filter((job) => job.creating).length;
     const due = jobs.filter((job) => job.work.entry.stage === 'new' && !job.creating && !job.backoff.waiting);
-    for (const job of due.slice(0, room)) {
+    for (const job of due.slice(0, Math.max(0, room))) {
       job.creating = true;
       void this.attempt(job, uploadLink(job.work.entry), () => (job.creating = false));
     }

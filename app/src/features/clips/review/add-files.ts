@@ -12,7 +12,8 @@ import { enqueue, retry } from '../queue/actions';
 import { changeEntry, useProgress, useQueue, type Entry } from '../queue/store';
 import { addToDraft, draftClips, useDraft, type DraftClip } from './draft';
 
-const READS_AT_ONCE = 8;
+/** Reading a header is a dozen small reads in a row, so most of it is waiting. */
+const READS_AT_ONCE = 25;
 /** On a weak signal the review does not wait: the server spots a repeat at upload too. */
 const KNOWN_TIMEOUT_MS = 3000;
 
