@@ -21,7 +21,7 @@ const store = chooseStore(['apple', 'google', 'stand-in']);
 const buy = () => buyPack(store, 'art_tries_5', 'user-1');
 
 beforeEach(() => {
-  jest.resetAllMocks();
+  jest.clearAllMocks();
   iap.requestPurchase.mockResolvedValue(isApple ? purchase : [purchase]);
   api.art.redeem.mockResolvedValue({ state: 'bought', added: 5 });
 });

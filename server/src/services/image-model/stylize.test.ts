@@ -11,7 +11,7 @@ import { pastel } from './styles/pastel.ts';
 import { ukiyoE } from './styles/ukiyo-e.ts';
 import { stylize } from './stylize.ts';
 
-const size = { width: 480, height: 360 };
+const size = { width: 280, height: 210 };
 const lettering = { title: '<b>Ōarai & 大洗サンビーチ</b>', date: '2027年1月6日', script: 'ja' };
 
 let ride, frame, scene;
@@ -29,8 +29,8 @@ beforeAll(async () => {
 
 test('the scene holds the skyline and the whole rider, pale shirt included, and not the foam', () => {
   const inRider = (x, y) => scene.rider.shape.data[y * size.width + x] > 0;
-  expect(Math.abs(scene.sky.depth - 90)).toBeLessThan(6);
-  expect([inRider(300, 174), inRider(300, 200), inRider(300, 232), inRider(70, 218)]).toEqual([
+  expect(Math.abs(scene.sky.depth - 52)).toBeLessThan(6);
+  expect([inRider(175, 101), inRider(175, 117), inRider(175, 135), inRider(40, 127)]).toEqual([
     true,
     true,
     true,
@@ -55,8 +55,9 @@ test.each(Object.entries({ ukiyoE, midCentury, pastel, minimal, duotone }))(
 
 test('a blank frame still gives a picture in every style', async () => {
   const blank = { width: 200, height: 120, rgb: new Uint8Array(200 * 120 * 3) };
+  const empty = readScene(blank);
   for (const style of [ukiyoE, midCentury, pastel, minimal, duotone])
-    expect(style(readScene(blank), blank).picture.rgb.some((value) => value > 100)).toBe(true);
+    expect(style(empty, blank).picture.rgb.some((value) => value > 100)).toBe(true);
 });
 
 test('a long name is made smaller until it fits', () => {

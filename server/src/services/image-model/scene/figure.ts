@@ -41,17 +41,17 @@ function around(first: Bounds, second: Bounds): Bounds {
 /** Adds to the part that was found those that join it above and below: a head, a pale shirt, legs, a board. */
 export function assemble(core: Patch, candidates: Patch[]): { bounds: Bounds; parts: Patch[] } {
   const limit = Math.max(1.4 * spanOf(core), Math.min(11 * spanOf(core), 360));
-  // A core this small may be only the head, over a shirt that is lost in foam.
-  const gap = spanOf(core) < 75 ? 2 * spanOf(core) : 12;
   const parts = new Set<Patch>();
   let bounds: Bounds = core;
   for (let round = 0; round < 3; round++) {
-    for (const part of candidates) {
+    for (const part of candidates.filter(({ pixels }) => pixels.length > 0.06 * core.pixels.length)) {
       const whole = around(bounds, part);
+      // A small core may be only the head, over a neck that is lost in foam.
+      const gap = spanOf(core) < 75 && part.pixels.length > core.pixels.length ? spanOf(core) : 12;
       const touches = whole.tall <= bounds.tall + part.tall + gap;
       const offCentre = Math.abs(part.left + part.right - core.left - core.right) / 2;
       const inLine = offCentre < Math.max(core.wide / 2, 0.15 * whole.tall) + 0.25 * part.wide;
-      const isStreak = part.pixels.length < 0.04 * part.wide ** 2;
+      const isStreak = part.pixels.length < 0.065 * part.wide ** 2;
       if (!touches || !inLine || isStreak || spanOf(whole) > limit) continue;
       parts.add(part);
       bounds = whole;

@@ -125,7 +125,7 @@ export function findRider(lab: LabPlanes): Rider {
   const span = spanOf(bounds);
   const centre = { x: (bounds.left + bounds.right) / 2, y: (bounds.top + bounds.bottom) / 2 };
   return {
-    shape: above(blur(mask, 1.1), 0.5),
+    shape: above(blur(mask, 1.3), 0.42),
     centre,
     span,
     focus: mapPlane(blur(mask, Math.min(40, 8 + span / 6)), (near) => ramp(near, 0.005, 0.12)),
