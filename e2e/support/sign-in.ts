@@ -7,7 +7,11 @@ export async function signIn(page: Page, server: TestServer, email: string): Pro
   await page.keyboard.press('Enter');
   const field = page.locator('input[autocomplete=one-time-code]');
   await field.waitFor();
-  await field.fill(/\d{6}/.exec(server.mailbox.findLast(({ to }) => to === email)?.subject ?? '')?.[0] ?? '');
+  await field.fill(
+    /\d{6}/.exec(
+      server.mailbox.findLast(({ to, subject }) => to === email && /\d{6}/.test(subject))?.subject ?? '',
+    )?.[0] ?? '',
+  );
   await field.waitFor({ state: 'detached' });
 }
 

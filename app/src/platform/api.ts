@@ -4,6 +4,7 @@ import { createTanstackQueryUtils } from '@orpc/tanstack-query';
 import type { Page } from '@surf/core/common';
 import { contract, type ApiClient } from '@surf/core/contract';
 import { currentLocale } from './i18n';
+import { newId } from './new-id';
 import { serverUrl } from './server-url';
 import { currentTokens, dropSignIn } from './sign-in-state';
 import { withTokensLocked, writeTokens } from './token-vault';
@@ -17,8 +18,12 @@ function renewTokens(staleAccessToken: string): Promise<void> {
   renewal ??= withTokensLocked(async () => {
     const tokens = currentTokens();
     if (tokens?.accessToken !== staleAccessToken) return;
+    // Saved before it is sent: if the reply is lost, the next try is known as a repeat rather than a theft.
+    const { refreshToken, attemptId = newId() } = tokens;
+    writeTokens({ ...tokens, attemptId });
     try {
-      writeTokens(await api.auth.refresh({ refreshToken: tokens.refreshToken }));
+      const renewed = await api.auth.refresh({ refreshToken, attemptId });
+      if (currentTokens()?.refreshToken === refreshToken) writeTokens(renewed);
     } catch (error) {
       if (isUnauthorized(error)) dropSignIn();
       throw error;

@@ -1,6 +1,6 @@
 import type { Tokens } from '@surf/core/auth';
 import { accountStore, wipeAccountData } from './store';
-import { readTokens, writeTokens } from './token-vault';
+import { readTokens, writeTokens, type HeldTokens } from './token-vault';
 
 /** `userId` outlives a sign-in that the server ended, so that the same person gets their unsent writes back. */
 const useSignIn = accountStore<{ userId: string | null; signedIn: boolean }>('sign-in', {
@@ -10,7 +10,7 @@ const useSignIn = accountStore<{ userId: string | null; signedIn: boolean }>('si
 
 export const useIsSignedIn = (): boolean => useSignIn((state) => state.signedIn);
 export const isSignedIn = (): boolean => useSignIn.getState().signedIn;
-export const currentTokens = (): Tokens | null => (isSignedIn() ? readTokens() : null);
+export const currentTokens = (): HeldTokens | null => (isSignedIn() ? readTokens() : null);
 
 export async function acceptSignIn(tokens: Tokens): Promise<void> {
   const claims = (tokens.accessToken.split('.')[1] ?? '').replace(/-/g, '+').replace(/_/g, '/');

@@ -1,9 +1,9 @@
-import type { Tokens } from '@surf/core/auth';
+import type { HeldTokens } from './token-vault';
 
-export const readTokens = (): Tokens | null =>
-  JSON.parse(localStorage.getItem('tokens') ?? 'null') as Tokens | null;
+export const readTokens = (): HeldTokens | null =>
+  JSON.parse(localStorage.getItem('tokens') ?? 'null') as HeldTokens | null;
 
-export const writeTokens = (tokens: Tokens | null): void =>
+export const writeTokens = (tokens: HeldTokens | null): void =>
   localStorage.setItem('tokens', JSON.stringify(tokens));
 
 /** Two tabs that spent one refresh token would be signed out. Locks exist only on secure pages. */

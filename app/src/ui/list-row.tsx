@@ -5,7 +5,7 @@ import { Switch, View } from 'react-native';
 import { Column } from './layout';
 import { Tap } from './tap';
 import { Text } from './text';
-import { space, themedStyles, useColors } from './theme';
+import { palettes, space, themedStyles, useColors } from './theme';
 
 interface Props {
   title: string;
@@ -51,7 +51,7 @@ interface SwitchProps extends Pick<Props, 'title' | 'detail' | 'icon'> {
 export function SwitchRow({ value, onChange, ...row }: SwitchProps): ReactNode {
   const colors = useColors();
   // react-native-web colours the thumb of a switch that is on through a prop of its own.
-  const thumb = { thumbColor: colors.surface, activeThumbColor: colors.surface };
+  const thumb = { thumbColor: palettes.light.surface, activeThumbColor: palettes.light.surface };
   return (
     <ListRow
       {...row}
@@ -62,7 +62,7 @@ export function SwitchRow({ value, onChange, ...row }: SwitchProps): ReactNode {
           value={value}
           onValueChange={onChange}
           hitSlop={space.md}
-          trackColor={{ false: colors.muted, true: colors.sea }}
+          trackColor={{ false: palettes.light.muted, true: colors.accent }}
         />
       }
     />

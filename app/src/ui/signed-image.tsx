@@ -12,7 +12,7 @@ export function SignedImage({
   const cacheKey = url?.split('?')[0];
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       source={url ? { uri: url, cacheKey } : null}
       recyclingKey={cacheKey}
       {...props}

@@ -1,6 +1,6 @@
 import { oc } from '@orpc/contract';
 import { z } from 'zod';
-import { done, userText } from '../common/index.ts';
+import { done, id, userText } from '../common/index.ts';
 
 // NFKC turns the full-width letters and digits of a Japanese keyboard into plain ones.
 export const emailSchema = z.string().max(254).normalize('NFKC').trim().toLowerCase().check(z.email());
@@ -55,7 +55,10 @@ export const authContract = {
     .route({ method: 'POST', path: '/auth/identity' })
     .input(identityProofSchema)
     .output(tokensSchema),
-  refresh: oc.route({ method: 'POST', path: '/auth/refresh' }).input(refreshInput).output(tokensSchema),
+  refresh: oc
+    .route({ method: 'POST', path: '/auth/refresh' })
+    .input(refreshInput.extend({ attemptId: id.optional() }))
+    .output(tokensSchema),
   signOut: oc.route({ method: 'POST', path: '/auth/sign-out' }).input(refreshInput).output(done),
   linked: oc.route({ method: 'GET', path: '/me/sign-in-methods' }).output(linkedMethodsSchema),
   linkEmail: oc

@@ -8,6 +8,7 @@ import { SMTPServer } from 'smtp-server';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { loopbackService, type LoopbackService } from '../../../test/loopback-service.ts';
 import { apiClient, startServer, type TestServer } from '../../../test/server.ts';
+import { startSignIn } from './tokens.ts';
 import { identityProviders } from '../../services/identity/index.ts';
 import { identities } from './tables.ts';
 
@@ -157,6 +158,15 @@ describe('tokens', () => {
     await expect(as(next).accounts.me()).resolves.toHaveProperty('id');
     server.clock.advance(180 * DAY_MS);
     await refused(auth().refresh(next), 'unauthorized');
+  });
+
+  test('a device whose reply was lost can repeat its refresh, and nobody else can', async () => {
+    const { refreshToken } = await startSignIn(server.ctx, (await server.person()).id);
+    const attempt = { refreshToken, attemptId: crypto.randomUUID() };
+    const lost = await auth().refresh(attempt);
+    expect((await auth().refresh(attempt)).refreshToken).toBe(lost.refreshToken);
+    await refused(auth().refresh({ refreshToken, attemptId: crypto.randomUUID() }), 'unauthorized');
+    await refused(auth().refresh(lost), 'unauthorized');
   });
 
   test('reusing a refresh token ends its family and no other', async () => {

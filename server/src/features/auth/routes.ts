@@ -30,7 +30,9 @@ export const routes = api.router({
   verifyIdentity: api.verifyIdentity.handler(async ({ context: { ctx, locale }, input }) =>
     startSignIn(ctx, await accountForIdentity(ctx, input, locale)),
   ),
-  refresh: api.refresh.handler(({ context: { ctx }, input }) => rotateTokens(ctx, input.refreshToken)),
+  refresh: api.refresh.handler(({ context: { ctx }, input }) =>
+    rotateTokens(ctx, input.refreshToken, input.attemptId),
+  ),
   signOut: api.signOut.handler(async ({ context: { ctx }, input }) => {
     await endSignIn(ctx, input.refreshToken);
     return { ok: true };

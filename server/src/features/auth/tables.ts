@@ -33,6 +33,8 @@ export const signIns = pgTable(
       .notNull()
       .references(() => users.id),
     generation: integer().notNull().default(0),
+    /** Names the request that made this generation. */
+    attemptId: uuid(),
     expiresAt: instantColumn().notNull(),
   },
   (table) => [index().on(table.userId)],

@@ -1,8 +1,10 @@
+import { randomUUID, subtle } from 'node:crypto';
 import type { Tokens } from '@surf/core/auth';
 import { DAY_MS, MINUTE_MS, plusMs } from '@surf/core/common';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, or, sql } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
 import { onlyRow, type Db } from '../../platform/database/index.ts';
+import { onceEach } from '../../platform/once-each.ts';
 import type { Context } from '../context.ts';
 import { unauthorized } from '../request.ts';
 import { signIns } from './tables.ts';
@@ -13,13 +15,30 @@ const ACCESS = { alg: 'HS256', typ: 'at+jwt', audience: 'surf-api' };
 
 type SignIn = typeof signIns.$inferSelect;
 
+const accessKey = onceEach((ctx: Context) =>
+  subtle.importKey(
+    'raw',
+    new Uint8Array(ctx.signer('access tokens').key),
+    { name: 'HMAC', hash: 'SHA-256' },
+    false,
+    ['sign', 'verify'],
+  ),
+);
+const liveSignIn = onceEach((db: Db) =>
+  db
+    .select({ id: signIns.id })
+    .from(signIns)
+    .where(eq(signIns.id, sql.placeholder('id')))
+    .prepare('live_sign_in'),
+);
+
 async function tokensFor(ctx: Context, { id, userId, generation }: SignIn): Promise<Tokens> {
   const accessToken = await new SignJWT({ sid: id })
     .setProtectedHeader({ alg: ACCESS.alg, typ: ACCESS.typ })
     .setSubject(userId)
     .setAudience(ACCESS.audience)
     .setExpirationTime(plusMs(ctx.clock.now(), ACCESS_LIFETIME_MS))
-    .sign(ctx.signer('access tokens').key);
+    .sign(await accessKey(ctx));
   const claim = `${id}.${generation}`;
   return { accessToken, refreshToken: `${claim}.${ctx.signer('refresh tokens').sign(claim)}` };
 }
@@ -57,16 +76,29 @@ export async function endSignIn(ctx: Context, refreshToken: string): Promise<voi
   if (claim) await ctx.db.delete(signIns).where(eq(signIns.id, claim.id));
 }
 
-/** A refresh token that was already used may have been stolen, so it ends its whole family. */
-export async function rotateTokens(ctx: Context, refreshToken: string): Promise<Tokens> {
+/**
+ * A refresh token that was already used may have been stolen, so it ends its whole family. The exception is a device
+ * whose reply was lost: it repeats the `attemptId` that it made for the first try, and gets that answer again.
+ */
+export async function rotateTokens(
+  ctx: Context,
+  refreshToken: string,
+  attemptId: string = randomUUID(),
+): Promise<Tokens> {
   const claim = readRefreshToken(ctx, refreshToken);
   if (!claim) throw unauthorized();
   const now = ctx.clock.now();
+  const generation = claim.generation + 1;
+  const repeated = and(eq(signIns.generation, generation), eq(signIns.attemptId, attemptId));
   const [rotated] = await ctx.db
     .update(signIns)
-    .set({ generation: sql`${signIns.generation} + 1`, expiresAt: plusMs(now, IDLE_LIFETIME_MS) })
+    .set({ generation, attemptId, expiresAt: plusMs(now, IDLE_LIFETIME_MS) })
     .where(
-      and(eq(signIns.id, claim.id), eq(signIns.generation, claim.generation), gt(signIns.expiresAt, now)),
+      and(
+        eq(signIns.id, claim.id),
+        or(eq(signIns.generation, claim.generation), repeated),
+        gt(signIns.expiresAt, now),
+      ),
     )
     .returning();
   if (rotated) return tokensFor(ctx, rotated);
@@ -78,7 +110,7 @@ export async function rotateTokens(ctx: Context, refreshToken: string): Promise<
 export async function identify(ctx: Context, authorization: string): Promise<string | null> {
   const verified = await jwtVerify<{ sid: string }>(
     authorization.replace(/^Bearer /i, ''),
-    ctx.signer('access tokens').key,
+    await accessKey(ctx),
     {
       algorithms: [ACCESS.alg],
       typ: ACCESS.typ,
@@ -87,9 +119,6 @@ export async function identify(ctx: Context, authorization: string): Promise<str
     },
   ).catch(() => null);
   if (!verified?.payload.sub) return null;
-  const live = await ctx.db
-    .select({ id: signIns.id })
-    .from(signIns)
-    .where(eq(signIns.id, verified.payload.sid));
+  const live = await liveSignIn(ctx.db).execute({ id: verified.payload.sid });
   return live.length > 0 ? verified.payload.sub : null;
 }
