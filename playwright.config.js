@@ -11,6 +11,8 @@ export default defineConfig({
     launchOptions,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
+    // Only the offline journey needs the service worker, and it opts in.
+    serviceWorkers: 'block',
     timezoneId: 'Asia/Tokyo',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
