@@ -52,6 +52,7 @@ export function OutingNotices({ clips, timeZone, onEdit, onSetTime }: Props): Re
       >
         {fileStart && (
           <Button
+            style={{ maxWidth: '100%' }}
             label={t.useFileTime(format.dayAndTime(fileStart, timeZone))}
             onPress={() => onEdit({ ids, time: { kind: 'useFile' } })}
           />
@@ -59,6 +60,7 @@ export function OutingNotices({ clips, timeZone, onEdit, onSetTime }: Props): Re
         {hold === 'time_differs' && (
           <Button
             kind="plain"
+            style={{ maxWidth: '100%' }}
             label={t.keepTime(format.dayAndTime(instantOf(first.recordedStart, timeZone), timeZone))}
             onPress={() => onEdit({ ids, time: { kind: 'keep' } })}
           />
