@@ -69,7 +69,7 @@ function sessionPart(reach: Reach, unlikely: boolean): SQL {
       and (${boughtBy(surfer)} is false) = ${part}
       and not exists (
         select from ${sessions} ${other}
-        where ${other.userId} = ${surfer} and ${overlaps(other, now)} and ${reach.yieldsToOther}
+        where ${other.userId} = ${surfer} and ${overlaps(other, now)} and ${reach.yieldsToOther} offset 0
       )
     order by ${clips.recordedStart}, ${clips.id} limit ${rowLimit}
   )`;
@@ -78,7 +78,8 @@ function sessionPart(reach: Reach, unlikely: boolean): SQL {
 /**
  * Walks the surfer's sessions from the newest and stops when the page is full, so the cost follows the page
  * and not the tables. Lateral joins keep their left side's order; an ORDER BY here could read every session.
- * `footage` passes over a session with no clips in one index probe.
+ * `footage` passes over a session with no clips in one index probe. Each `offset 0` keeps its subquery as written,
+ * since the planner expects a handful of sessions and a surfer may have thousands.
  */
 const pageKeys = (reach: Reach): SQL => sql`(
   select sessions.*, part.* from (

@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { Router } from '@koa/router';
 import { DAY_MS, MINUTE_MS, localDay, JST, plusMs } from '@surf/core/common';
 import { eq } from 'drizzle-orm';
+import Koa from 'koa';
 import sharp from 'sharp';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { buyClips, logSession, publishClip } from '../../../test/actions.ts';
 import { copyClip } from '../../../test/clip-copies.ts';
 import { apiClient, startServer, type Person, type TestServer } from '../../../test/server.ts';
 import { clips, type ClipRow } from '../clips/index.ts';
+import { mountAppLinks } from './app-links.ts';
 
 // Sharing and safety are tested together, since hiding a clip has to reach every list and link.
 
@@ -50,7 +54,7 @@ async function surferThere(): Promise<Person> {
 }
 
 beforeAll(async () => {
-  server = await startServer({ APPLE_TEAM_ID: 'TEAM', APPLE_BUNDLE_ID: 'com.example.surfclips' });
+  server = await startServer();
   spotId = (await server.spot()).id;
   sourceId = (await publishClip(await server.person(), { spotId, recordedStart: '2024-01-01T00:00:00Z' })).id;
 });
@@ -111,10 +115,26 @@ describe('a shared outing', () => {
   });
 
   test('is claimed for the apps that are configured', async () => {
-    expect(await (await fetch(`${server.url}/.well-known/apple-app-site-association`)).json()).toEqual({
-      applinks: { details: [{ appIDs: ['TEAM.com.example.surfclips'], components: [{ '/': '/o/*' }] }] },
+    const router = new Router();
+    mountAppLinks(router, {
+      APPLE_TEAM_ID: 'T',
+      APPLE_BUNDLE_ID: 'app',
+      GOOGLE_PLAY_PACKAGE: 'app',
+      ANDROID_CERT_SHA256: 'AB',
     });
-    expect((await fetch(`${server.url}/.well-known/assetlinks.json`)).status).toBe(404);
+    await using configured = new Koa().use(router.routes()).listen(0, '127.0.0.1');
+    await once(configured, 'listening');
+    const files = {
+      'apple-app-site-association': {
+        applinks: { details: [{ appIDs: ['T.app'], components: [{ '/': '/o/*' }] }] },
+      },
+      'assetlinks.json': [{ target: { package_name: 'app', sha256_cert_fingerprints: ['AB'] } }],
+    };
+    for (const [name, body] of Object.entries(files)) {
+      const reply = await fetch(`http://127.0.0.1:${configured.address().port}/.well-known/${name}`);
+      expect(await reply.json()).toMatchObject(body);
+      expect((await fetch(`${server.url}/.well-known/${name}`)).status).toBe(404);
+    }
   });
 
   async function expectNothingShown(): Promise<void> {
