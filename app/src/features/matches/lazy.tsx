@@ -1,24 +1,33 @@
-import { lazy, Suspense, type ReactNode } from 'react';
-import { Loading } from '@/ui/states';
+import { useEffect, type ReactNode } from 'react';
+import { create } from 'zustand';
+import { ErrorState, Loading } from '@/ui/states';
 import type { FeedProps } from './feed/feed';
 import type { GalleryProps } from './grid/gallery';
 
 // Several routes show these, so imported directly they would join the script that every first visit loads.
-const load = (): Promise<typeof import('./viewers')> => import('./viewers');
-const LazyGallery = lazy(async () => ({ default: (await load()).Gallery }));
-const LazyFeed = lazy(async () => ({ default: (await load()).Feed }));
+// React.lazy is avoided because Suspense holds its fallback for 300 ms, a third of the time allowed for the first tiles.
+const useViewers = create<{ viewers?: typeof import('./viewers'); error?: unknown }>(() => ({}));
 
 /** Call when a screen opens, so that the script and the clips load side by side. */
-export const preloadViewers = (): void => void load().catch(() => undefined);
+export function preloadViewers(): void {
+  import('./viewers').then(
+    (viewers) => useViewers.setState({ viewers }),
+    (error: unknown) => useViewers.setState({ error }),
+  );
+}
 
-export const Gallery = (props: GalleryProps): ReactNode => (
-  <Suspense fallback={<Loading />}>
-    <LazyGallery {...props} />
-  </Suspense>
-);
+function Waiting(): ReactNode {
+  const { error } = useViewers();
+  useEffect(preloadViewers, []);
+  return error ? <ErrorState error={error} onRetry={preloadViewers} /> : <Loading />;
+}
 
-export const Feed = (props: FeedProps): ReactNode => (
-  <Suspense fallback={<Loading />}>
-    <LazyFeed {...props} />
-  </Suspense>
-);
+export function Gallery(props: GalleryProps): ReactNode {
+  const viewers = useViewers((state) => state.viewers);
+  return viewers ? <viewers.Gallery {...props} /> : <Waiting />;
+}
+
+export function Feed(props: FeedProps): ReactNode {
+  const viewers = useViewers((state) => state.viewers);
+  return viewers ? <viewers.Feed {...props} /> : <Waiting />;
+}

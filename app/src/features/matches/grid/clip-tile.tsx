@@ -6,6 +6,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
 import { useFilmerName } from '@/ui/filmer-name';
@@ -74,7 +75,7 @@ interface Props extends Frame {
   onOpen: (tile: Tile) => void;
 }
 
-export const ClipTile = memo(function ClipTile({ tile, timeZone, onOpen, ...frame }: Props): ReactNode {
+function TileView({ tile, timeZone, onOpen, ...frame }: Props): ReactNode {
   const styles = useStyles();
   const t = useStrings(strings);
   const format = useFormat();
@@ -128,7 +129,14 @@ export const ClipTile = memo(function ClipTile({ tile, timeZone, onOpen, ...fram
       )}
     </>
   );
-});
+}
+
+/** Tiles are made anew after every verdict, but few of their clips change. */
+export const ClipTile = memo(
+  TileView,
+  ({ tile: before, ...restBefore }, { tile, ...rest }) =>
+    shallow(before.clips, tile.clips) && shallow(restBefore, rest),
+);
 
 const useStyles = themedStyles((colors) => ({
   tile: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: colors.sunken },

@@ -1,6 +1,15 @@
 import { basketOf, toTiles, type Offer, type Tile } from '@surf/core/matches';
 import { router, useIsFocused } from 'expo-router';
-import { useCallback, useEffect, useId, useMemo, useRef, useState, type ReactNode } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useId,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { deviceStore } from '@/platform/store';
 import { BasketBar } from '../basket';
@@ -38,7 +47,15 @@ function useMotionAllowed(): boolean {
 }
 
 /** The moving grid with its filters and its basket. */
-export function Gallery({ groups, loadMore, picks, empty, feedPath = '/preview' }: GalleryProps): ReactNode {
+export function Gallery({
+  groups: latestGroups,
+  loadMore,
+  picks,
+  empty,
+  feedPath = '/preview',
+}: GalleryProps): ReactNode {
+  // A verdict in the feed changes the grid under it, which must not hold up the next preview.
+  const groups = useDeferredValue(latestGroups);
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const [chosenFilmerId, setFilmerId] = useState<string | null>(null);
   const [unfolded, setUnfolded] = useState<string[]>([]);
