@@ -167,12 +167,12 @@ test('from 300 clips, five from two filmers are picked, paid for once and receiv
   await expect(page.getByRole('radio', { name: 'Clip 2 of 2' })).toBeVisible();
   await swipe(page, 120, 0);
   await page.keyboard.press('ArrowRight');
-  await expect(button(page, 'Basket · 3 clips · ¥5,000')).toBeVisible();
+  await expect(button(page, '3 clips · ¥5,000')).toBeVisible();
   await button(page, 'Undo').click();
-  await expect(button(page, 'Basket · 2 clips · ¥4,000')).toBeVisible();
+  await expect(button(page, '2 clips · ¥4,000')).toBeVisible();
   await page.context().setOffline(true);
   await button(page, 'Me').click();
-  await expect(button(page, 'Basket · 3 clips · ¥5,000')).toBeVisible();
+  await expect(button(page, '3 clips · ¥5,000')).toBeVisible();
   await expect(page.getByRole('heading', { name: /^4 \// })).toBeVisible();
   await page.context().setOffline(false);
   await expect(page.getByRole('heading', { name: '4 / 299' })).toBeVisible();

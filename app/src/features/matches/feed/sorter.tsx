@@ -94,10 +94,12 @@ export function Sorter({ source, startKey, fetchClip, onClose }: Props): ReactNo
   };
   useDesktopInput(focused && !sheet ? { shortcuts, zoomBy: gestures.zoomBy } : null);
 
-  const basketLabel = `${t.basket} · ${t.clipCount(source.basket.length)} · ${format.yen(totalJpy(source.basket))}`;
+  const basketLabel = `${t.clipCount(source.basket.length)} · ${format.yen(totalJpy(source.basket))}`;
   const end = (
     <EmptyState icon={CheckCheck} title={t.end} body={t.endBody}>
-      {source.basket.length > 0 && <Button label={basketLabel} onPress={() => setSheet('basket')} />}
+      {source.basket.length > 0 && (
+        <Button label={`${t.basket} · ${basketLabel}`} onPress={() => setSheet('basket')} />
+      )}
       <Button kind="secondary" label={t.back} onPress={onClose} />
       {sorting.undo && <Button kind="plain" icon={Undo2} label={t.undo} onPress={sorting.undo} />}
     </EmptyState>
