@@ -271,6 +271,7 @@ CREATE TABLE "checkouts" (
 	"url" text,
 	"reference" text,
 	"owed_jpy" integer DEFAULT 0 NOT NULL,
+	"needs_squaring" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"paid_at" timestamp (3) with time zone
 );
@@ -510,7 +511,7 @@ CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USIN
 CREATE INDEX "unread_notifications" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE INDEX "print_orders_user_id_created_at_id_index" ON "print_orders" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "checkouts_buyer_id_paid_at_id_index" ON "checkouts" USING btree ("buyer_id","paid_at","id");--> statement-breakpoint
-CREATE INDEX "open_checkouts" ON "checkouts" USING btree ("created_at") WHERE "checkouts"."state" = 'pending' or "checkouts"."owed_jpy" > 0;--> statement-breakpoint
+CREATE INDEX "open_checkouts" ON "checkouts" USING btree ("created_at") WHERE "checkouts"."state" = 'pending' or "checkouts"."owed_jpy" > 0 or "checkouts"."needs_squaring";--> statement-breakpoint
 CREATE INDEX "disputes_checkout_id_index" ON "disputes" USING btree ("checkout_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_paid_purchase" ON "purchases" USING btree ("clip_id","buyer_id") WHERE "purchases"."state" = 'paid';--> statement-breakpoint
 CREATE INDEX "purchases_checkout_id_index" ON "purchases" USING btree ("checkout_id");--> statement-breakpoint

@@ -10,7 +10,7 @@ import { openStock, setUpPayouts, submit } from '../../../test/market.ts';
 import { startServer } from '../../../test/server.ts';
 import { standInPayments } from '../../services/payments/stand-in/index.ts';
 import { deleteAccount } from '../profile/delete-account.ts';
-import { filmerTerms } from '../purchases/index.ts';
+import { filmerTerms, takeDownClip } from '../purchases/index.ts';
 import { spots } from '../spots/index.ts';
 
 let server, stock, filmer, buyer, quietBank, withheld;
@@ -153,6 +153,15 @@ describe('a payment', () => {
       true,
       1500,
     ]);
+  });
+
+  test('for a removed clip goes back even when its job never runs', async () => {
+    const checkout = await sell(1000);
+    const withoutJobs = { ...server.ctx, queue: { send: async () => undefined } };
+    await server.command('reconcile');
+    await server.ctx.db.transaction((tx) => takeDownClip(withoutJobs, tx, checkout.purchases[0].clipId));
+    await server.command('reconcile');
+    expect(await refundsOf(checkout)).toEqual([1000]);
   });
 
   test('refunded in the dashboard ends access only when all of it is', async () => {

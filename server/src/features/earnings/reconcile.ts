@@ -66,7 +66,7 @@ export async function reconcile(ctx: Context): Promise<Reconciliation> {
   const openCheckouts = await db
     .select({ id: checkouts.id })
     .from(checkouts)
-    .where(or(eq(checkouts.state, 'pending'), gt(checkouts.owedJpy, 0)))
+    .where(or(eq(checkouts.state, 'pending'), gt(checkouts.owedJpy, 0), checkouts.needsSquaring))
     .orderBy(checkouts.createdAt, checkouts.id);
   await ask('checkout', openCheckouts, settleCheckout);
   await expireCheckouts(ctx);

@@ -1,10 +1,10 @@
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database/index.ts';
 import { removeClip } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { lockCheckout, settleLater } from './settle.ts';
 import { squareCheckout } from './square.ts';
-import { purchases, type PurchaseRow } from './tables.ts';
+import { checkouts, purchases, type PurchaseRow } from './tables.ts';
 
 /** Refunds a paid purchase, or every one of a checkout, and gives them. Access ends at once; a job sends the money. */
 export const refundPurchases = (ctx: Context, id: string): Promise<PurchaseRow[]> =>
@@ -33,8 +33,14 @@ export async function takeDownClip(ctx: Context, tx: Db, clipId: string): Promis
     .from(purchases)
     .where(eq(purchases.clipId, clipId))
     .orderBy(purchases.checkoutId);
-  // Unpaid checkouts are looked at too, since one may be settling at this moment.
-  for (const { checkoutId, state } of rows)
-    if (state !== 'refunded') await ctx.queue.send(tx, settleLater, { checkoutId });
+  for (const { checkoutId } of rows.filter(({ state }) => state !== 'refunded')) {
+    // The mark lets reconciliation finish what the job cannot. Updating unpaid rows too waits for a payment in flight.
+    const [marked] = await tx
+      .update(checkouts)
+      .set({ needsSquaring: sql`${checkouts.state} = 'paid'` })
+      .where(eq(checkouts.id, checkoutId))
+      .returning();
+    if (marked?.needsSquaring) await ctx.queue.send(tx, settleLater, { checkoutId });
+  }
   return rows.filter(({ state }) => state === 'paid');
 }

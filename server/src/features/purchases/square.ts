@@ -92,6 +92,6 @@ export async function squareCheckout(ctx: Context, tx: Db, checkoutId: string): 
 
   // A provider refunds nothing of a payment that is disputed or charged back.
   const owedJpy = disputed || lost ? 0 : Math.max(0, sum(entries, 'buyerJpy'));
-  await tx.update(checkouts).set({ owedJpy }).where(eq(checkouts.id, checkoutId));
+  await tx.update(checkouts).set({ owedJpy, needsSquaring: false }).where(eq(checkouts.id, checkoutId));
   return owedJpy;
 }

@@ -1,7 +1,18 @@
 import type { Locale } from '@surf/core/common';
 import type { Channel, RefundReason } from '@surf/core/purchases';
 import { sql } from 'drizzle-orm';
-import { check, date, index, integer, numeric, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  numeric,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
 import { users } from '../accounts/tables.ts';
 import { clips } from '../clips/tables.ts';
@@ -23,6 +34,8 @@ export const checkouts = pgTable(
     reference: text(),
     /** What is due back to the buyer and can be sent now. */
     owedJpy: integer().notNull().default(0),
+    /** One of its clips was removed, and the books have not followed yet. */
+    needsSquaring: boolean().notNull().default(false),
     createdAt: instantColumn().notNull(),
     paidAt: instantColumn(),
   },
@@ -30,7 +43,7 @@ export const checkouts = pgTable(
     index().on(table.buyerId, table.paidAt, table.id),
     index('open_checkouts')
       .on(table.createdAt)
-      .where(sql`${table.state} = 'pending' or ${table.owedJpy} > 0`),
+      .where(sql`${table.state} = 'pending' or ${table.owedJpy} > 0 or ${table.needsSquaring}`),
   ],
 );
 export type CheckoutRow = typeof checkouts.$inferSelect;
