@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { earningsSettings } from './features/earnings/settings.ts';
 import { legalSettings } from './features/legal/settings.ts';
 import { goodsSettings } from './features/goods/settings.ts';
+import { sharingSettings } from './features/sharing/settings.ts';
 import { spotsSettings } from './features/spots/settings.ts';
 import { identitySettings } from './services/identity/index.ts';
 import { mailSettings } from './services/mail/index.ts';
@@ -38,6 +39,7 @@ const settingsSchema = z.object({
   ...earningsSettings,
   ...legalSettings,
   ...goodsSettings,
+  ...sharingSettings,
   ...spotsSettings,
   ...identitySettings,
   ...mailSettings,
