@@ -1,6 +1,9 @@
-import type { Sharp } from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import type { Picture } from './raster/colour.ts';
 import type { Size } from './raster/plane.ts';
+
+// libvips would otherwise hold on to recent pictures: whole 4K frames, and clean-up photos.
+sharp.cache(false);
 
 /** The size of the same shape with about this many pixels. */
 export function withArea({ width, height }: Size, pixels: number): Size {
