@@ -42,7 +42,16 @@ function smallPictures(
   return runVideoTool(
     'ffmpeg',
     [
-      ...['-filter_threads', '1', '-threads', '1', '-skip_loop_filter', 'all', ...untrustedInput(file)],
+      ...[
+        '-filter_threads',
+        '1',
+        '-threads',
+        '1',
+        '-skip_loop_filter',
+        'all',
+        '-nofind_stream_info',
+        ...untrustedInput(file),
+      ],
       ...[
         '-map',
         '0:V:0',
@@ -59,20 +68,26 @@ function smallPictures(
   );
 }
 
-/** Copies the keyframes into a file of their own first: after a seek, a decoder reads two more before it gives one. */
+/**
+ * Copies each keyframe into a file of its own first. After a seek a decoder reads two more before it gives one,
+ * and distant keyframes in one file come out in the wrong order.
+ */
 const keyframePictures = ({ file, facts }: Video, timesS: number[], signal?: AbortSignal): Promise<Buffer> =>
   withScratchDir(async (dir) => {
-    const keyframes = path.join(dir, 'keyframes.mp4');
-    const wanted = timesS.map((timeS) => `lt(abs(pts*tb-${timeS})\\,0.001)`).join('+');
-    await runVideoTool(
-      'ffmpeg',
-      [
-        ...['-copyts', '-nofind_stream_info', ...untrustedInput(file), '-map', '0:V:0', '-c', 'copy'],
-        ...['-bsf:v', `noise=amount=0:drop=not(${wanted})`, '-use_editlist', '0', keyframes],
-      ],
-      { timeLimitMs: TIME_LIMIT_MS, signal },
-    );
-    return smallPictures({ file: keyframes, facts }, 'null', timesS.length, signal);
+    const fileAt = (timeS: number): string => path.join(dir, `at${timeS}.mp4`);
+    const outputs = timesS.flatMap((timeS) => [
+      ...['-map', '0:V:0', '-c', 'copy', '-bsf:v', `noise=amount=0:drop=gt(abs(pts*tb-${timeS})\\,0.001)`],
+      ...['-use_editlist', '0', fileAt(timeS)],
+    ]);
+    await runVideoTool('ffmpeg', ['-copyts', '-nofind_stream_info', ...untrustedInput(file), ...outputs], {
+      timeLimitMs: TIME_LIMIT_MS,
+      signal,
+    });
+    const pictures: Buffer[] = [];
+    for (const timeS of timesS) {
+      pictures.push(await smallPictures({ file: fileAt(timeS), facts }, 'null', 1, signal));
+    }
+    return Buffer.concat(pictures);
   });
 
 function nearestPictures(video: Video, offsetsS: number[], signal?: AbortSignal): Promise<Buffer> {
