@@ -4,9 +4,27 @@ import type { Context } from '../context.ts';
 import { clips, type ClipRow } from './tables.ts';
 
 /** Select these, with `users` joined on the clip's filmer, to present a card. */
-export const cardColumns = { clip: clips, filmer: { displayName: users.displayName, isDemo: users.isDemo } };
+export const cardColumns = {
+  clip: {
+    id: clips.id,
+    filmerId: clips.filmerId,
+    spotId: clips.spotId,
+    recordedStart: clips.recordedStart,
+    durationS: clips.durationS,
+    width: clips.width,
+    height: clips.height,
+    fps: clips.fps,
+    priceJpy: clips.priceJpy,
+    stackId: clips.stackId,
+    masterKey: clips.masterKey,
+    previewKey: clips.previewKey,
+    thumbKey: clips.thumbKey,
+    stripKey: clips.stripKey,
+  },
+  filmer: { displayName: users.displayName, isDemo: users.isDemo },
+};
 export interface CardRow {
-  clip: ClipRow;
+  clip: Pick<ClipRow, keyof typeof cardColumns.clip>;
   filmer: Pick<User, 'displayName' | 'isDemo'>;
 }
 

@@ -1,8 +1,9 @@
 import { JST, localDay, MINUTE_MS, type Locale } from '@surf/core/common';
 import { asOf, sessionLengthMs, toClockTimes } from '@surf/core/sessions';
 import { spotName, spotRegion } from '@surf/core/spots';
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import { toCsv } from '../../platform/csv.ts';
+import { orNotFound } from '../../platform/refusal.ts';
 import type { Context } from '../context.ts';
 import { presentSession, sessions } from '../sessions/index.ts';
 import { spots } from '../spots/index.ts';
@@ -39,12 +40,17 @@ export async function logCsv(
 ): Promise<{ fileName: string; csv: string }> {
   const now = clock.now();
   const found = await db
-    .select({ row: sessions, spot: spots })
+    .select()
     .from(sessions)
-    .innerJoin(spots, eq(spots.id, sessions.spotId))
     .where(eq(sessions.userId, userId))
     .orderBy(sessions.startAt, sessions.id);
-  const lines = found.map(({ row, spot }) => {
+  const visited = await db
+    .select()
+    .from(spots)
+    .where(inArray(spots.id, [...new Set(found.map(({ spotId }) => spotId))]));
+  const spotsById = new Map(visited.map((spot) => [spot.id, spot]));
+  const lines = found.map((row) => {
+    const spot = orNotFound(spotsById.get(row.spotId));
     const session = asOf(presentSession(row), now);
     const { day, start, end } = toClockTimes(session.startAt, session.endAt ?? now, spot.timeZone);
     return [

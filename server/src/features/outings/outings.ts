@@ -1,6 +1,7 @@
 import { id, instant, type Page, type PageQuery } from '@surf/core/common';
 import type { Outing } from '@surf/core/outings';
 import { and, count, desc, eq, inArray, isNotNull, isNull, min, ne, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { readCursor, toPage } from '../../platform/paging.ts';
 import { clips, notCancelled } from '../clips/index.ts';
@@ -10,6 +11,7 @@ import { resultsOf } from './results.ts';
 const countWhere = (...conditions: SQL[]): SQL<number> =>
   sql`count(*) filter (where ${and(...conditions)})`.mapWith(Number);
 
+const earliest = alias(clips, 'earliest');
 const inTimeOrder = sql`order by ${clips.recordedStart}, ${clips.id}`;
 const notHeld = isNull(clips.hold);
 
@@ -63,13 +65,24 @@ export async function listOutings(
   { cursor, limit }: PageQuery,
 ): Promise<Page<Outing>> {
   const after = readCursor(cursor, z.tuple([instant, id]));
+  // An outing's first clip stands for it, so the cost follows the page and not the filmer's whole history.
+  const isFirst = sql`${clips.id} = (
+    select ${earliest.id} from ${clips} ${earliest}
+    where ${earliest.outingId} = ${clips.outingId} and ${earliest.filmerId} = ${clips.filmerId} and ${earliest.problem} is distinct from 'cancelled'
+    order by ${earliest.recordedStart}, ${earliest.id} limit 1)`;
   const found = await ctx.db
-    .select({ id: summary.id, startAt: summary.startAt })
+    .select({ id: clips.outingId, startAt: clips.recordedStart })
     .from(clips)
-    .where(and(eq(clips.filmerId, filmerId), notCancelled))
-    .groupBy(clips.outingId)
-    .having(after ? sql`(${summary.startAt}, ${clips.outingId}) < (${after[0]}, ${after[1]})` : undefined)
-    .orderBy(desc(summary.startAt), desc(clips.outingId))
+    .where(
+      and(
+        eq(clips.filmerId, filmerId),
+        isFirst,
+        after
+          ? sql`${clips.recordedStart} <= ${after[0]} and (${clips.recordedStart}, ${clips.outingId}) < (${after[0]}, ${after[1]})`
+          : undefined,
+      ),
+    )
+    .orderBy(desc(clips.recordedStart), desc(clips.outingId))
     .limit(limit + 1);
   const page = await toPage(
     found,
