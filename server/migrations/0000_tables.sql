@@ -492,7 +492,7 @@ CREATE INDEX "cleanup_checks_user_id_index" ON "cleanup_checks" USING btree ("us
 CREATE UNIQUE INDEX "one_cleanup_a_day" ON "cleanup_checks" USING btree ("user_id","day") WHERE "cleanup_checks"."accepted";--> statement-breakpoint
 CREATE INDEX "published_clips" ON "clips" USING btree ("spot_id","recorded_start","id") WHERE "clips"."state" = 'published';--> statement-breakpoint
 CREATE INDEX "clips_filmer_id_recorded_start_id_index" ON "clips" USING btree ("filmer_id","recorded_start","id");--> statement-breakpoint
-CREATE INDEX "clips_outing_id_recorded_start_id_index" ON "clips" USING btree ("outing_id","recorded_start","id");--> statement-breakpoint
+CREATE INDEX "clips_outing_id_filmer_id_recorded_start_id_index" ON "clips" USING btree ("outing_id","filmer_id","recorded_start","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_clip_a_file" ON "clips" USING btree ("filmer_id","fingerprint") WHERE "clips"."fingerprint" is not null;--> statement-breakpoint
 CREATE INDEX "unverified_clips" ON "clips" USING btree ("filmer_id") WHERE "clips"."master_key" is null and "clips"."state" <> 'removed';--> statement-breakpoint
 CREATE UNIQUE INDEX "one_open_payout" ON "payouts" USING btree ("filmer_id") WHERE "payouts"."state" = 'requested';--> statement-breakpoint

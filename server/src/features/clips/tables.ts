@@ -74,7 +74,7 @@ export const clips = pgTable(
       .on(table.spotId, table.recordedStart, table.id)
       .where(sql`${table.state} = 'published'`),
     index().on(table.filmerId, table.recordedStart, table.id),
-    index().on(table.outingId, table.recordedStart, table.id),
+    index().on(table.outingId, table.filmerId, table.recordedStart, table.id),
     uniqueIndex('one_clip_a_file')
       .on(table.filmerId, table.fingerprint)
       .where(sql`${table.fingerprint} is not null`),

@@ -11,7 +11,7 @@ import { resultsOf } from './results.ts';
 const countWhere = (...conditions: SQL[]): SQL<number> =>
   sql`count(*) filter (where ${and(...conditions)})`.mapWith(Number);
 
-const earliest = alias(clips, 'earliest');
+const earlier = alias(clips, 'earlier');
 const inTimeOrder = sql`order by ${clips.recordedStart}, ${clips.id}`;
 const notHeld = isNull(clips.hold);
 
@@ -66,10 +66,11 @@ export async function listOutings(
 ): Promise<Page<Outing>> {
   const after = readCursor(cursor, z.tuple([instant, id]));
   // An outing's first clip stands for it, so the cost follows the page and not the filmer's whole history.
-  const isFirst = sql`${clips.id} = (
-    select ${earliest.id} from ${clips} ${earliest}
-    where ${earliest.outingId} = ${clips.outingId} and ${earliest.filmerId} = ${clips.filmerId} and ${earliest.problem} is distinct from 'cancelled'
-    order by ${earliest.recordedStart}, ${earliest.id} limit 1)`;
+  const isFirst = sql`${notCancelled} and not exists (
+    select from ${clips} ${earlier}
+    where ${earlier.outingId} = ${clips.outingId} and ${earlier.filmerId} = ${clips.filmerId}
+      and (${earlier.recordedStart}, ${earlier.id}) < (${clips.recordedStart}, ${clips.id})
+      and ${earlier.problem} is distinct from 'cancelled')`;
   const found = await ctx.db
     .select({ id: clips.outingId, startAt: clips.recordedStart })
     .from(clips)
