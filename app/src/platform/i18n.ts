@@ -3,10 +3,10 @@ import { getLocales } from 'expo-localization';
 import { deviceStore } from './store';
 
 const useLanguage = deviceStore<{ chosen: Locale | null }>('language', { chosen: null });
-const deviceLocale = (): Locale => (getLocales()[0].languageCode === 'ja' ? 'ja' : 'en');
+const deviceLocale: Locale = getLocales()[0].languageCode === 'ja' ? 'ja' : 'en';
 
-export const currentLocale = (): Locale => useLanguage.getState().chosen ?? deviceLocale();
-export const useLocale = (): Locale => useLanguage((state) => state.chosen) ?? deviceLocale();
+export const currentLocale = (): Locale => useLanguage.getState().chosen ?? deviceLocale;
+export const useLocale = (): Locale => useLanguage((state) => state.chosen) ?? deviceLocale;
 
 /** Null follows the device. */
 export const useChosenLocale = (): Locale | null => useLanguage((state) => state.chosen);

@@ -1,1 +1,2 @@
+export { useUnfinishedUploads } from './queue/store';
 export { UploadRunner } from './queue/upload-runner';

@@ -6,6 +6,7 @@ import { UploadRunner } from '@/features/clips';
 import { PushRegistration } from '@/features/notifications';
 import { Deliveries } from '@/features/purchases';
 import { SessionWatcher } from '@/features/sessions';
+import { sendWaitingFrames } from '@/features/studio';
 import { flushOutbox } from '@/platform/outbox';
 import { useIsSignedIn } from '@/platform/sign-in-state';
 
@@ -13,7 +14,9 @@ import { useIsSignedIn } from '@/platform/sign-in-state';
 export function AccountLayout(): ReactNode {
   const signedIn = useIsSignedIn();
   useEffect(() => {
-    if (signedIn) void flushOutbox();
+    if (!signedIn) return;
+    void flushOutbox();
+    void sendWaitingFrames();
   }, [signedIn]);
   if (!signedIn) return <SignInScreen />;
   return (

@@ -2,7 +2,7 @@ import type { BoughtClip } from '@surf/core/purchases';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import Images from 'lucide-react-native/icons/images';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useSpot } from '@/features/spots';
 import { isRefusal } from '@/platform/errors';
 import { useFormat } from '@/platform/format';
@@ -14,7 +14,6 @@ import { ForcedScheme } from '@/ui/theme';
 import { Editor } from './editor';
 import { useBoughtClip, useFrameSource } from './frames/queries';
 import { useGraphics } from './picture/queries';
-import { sendWaitingFrames } from './saving/uploads';
 import { strings } from './strings';
 
 function Studio({ clip }: { clip: BoughtClip }): ReactNode {
@@ -36,7 +35,6 @@ export function StudioScreen(): ReactNode {
   const focused = useIsFocused();
   const clip = useBoughtClip(useLocalSearchParams<{ clipId: string }>().clipId);
   const spot = useSpot(clip.data?.spotId);
-  useEffect(() => void sendWaitingFrames(), []);
   return (
     <ForcedScheme value="dark">
       {focused && <StatusBar style="light" />}

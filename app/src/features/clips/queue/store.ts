@@ -39,6 +39,9 @@ export const useQueue = accountStore<Queue>('uploads', {
 export const isUnsent = ({ stage }: Entry): boolean => stage === 'new' || stage === 'sending';
 export const isOpen = (entry: Entry): boolean => isUnsent(entry) || entry.stage === 'checking';
 
+/** How many clips have not left this device in full. */
+export const useUnfinishedUploads = (): number => useQueue(({ entries }) => entries.filter(isUnsent).length);
+
 export const findEntry = (id: string): Entry | undefined =>
   useQueue.getState().entries.find(({ clip }) => clip.id === id);
 

@@ -3,7 +3,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Images from 'lucide-react-native/icons/images';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { byCursor, itemsOf, queries } from '@/platform/api';
 import { useStrings } from '@/platform/i18n';
@@ -14,7 +14,7 @@ import { SignedImage } from '@/ui/signed-image';
 import { EmptyState, Loaded } from '@/ui/states';
 import { Tap } from '@/ui/tap';
 import { space, useIsWide } from '@/ui/theme';
-import { sendWaitingFrames, useUploads } from '../saving/uploads';
+import { useUploads } from '../saving/uploads';
 import { strings } from '../strings';
 import { useFrameWords } from './frame-words';
 
@@ -45,7 +45,6 @@ export function GalleryScreen(): ReactNode {
   const frames = useInfiniteQuery(
     queries.studio.list.infiniteOptions({ ...byCursor, input: (cursor: string | undefined) => ({ cursor }) }),
   );
-  useEffect(() => void sendWaitingFrames(), []);
   return (
     <Screen fill width="wide" title={t.gallery}>
       {waiting > 0 && (

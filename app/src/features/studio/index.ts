@@ -1,0 +1,1 @@
+export { sendWaitingFrames } from './saving/uploads';
