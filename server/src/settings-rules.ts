@@ -23,6 +23,9 @@ const NEEDED_IN_PRODUCTION = {
   OPERATOR_EMAIL: legalNotice,
 };
 
+/** Whoever answers at these can sign in as anyone, or call any checkout paid. */
+const FOR_TESTS_ONLY = ['APPLE_ID_URL', 'GOOGLE_KEYS_URL', 'STRIPE_API_URL'];
+
 /** A phrase or a repeated pattern, as opposed to 32 random bytes in hex or base64. */
 const isWeak = (secret: string): boolean =>
   !/^[\w+/=-]{43,}$/.test(secret) ||
@@ -34,6 +37,7 @@ function productionProblems(env: Env, demo: boolean): (string | false | undefine
     ...Object.entries(NEEDED_IN_PRODUCTION).map(
       ([name, why]) => !env[name] && `${name}: needed in production: ${why}`,
     ),
+    ...FOR_TESTS_ONLY.map((name) => env[name] && `${name}: for tests only; leave it unset in production`),
     env.SURF_SECRET &&
       isWeak(env.SURF_SECRET) &&
       `SURF_SECRET: too easy to guess; ${NEEDED_IN_PRODUCTION.SURF_SECRET}`,

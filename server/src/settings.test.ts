@@ -52,3 +52,23 @@ test.each([
 ])('production refuses the secret %s', (SURF_SECRET) => {
   expect(() => readSettings({ ...production, SURF_SECRET })).toThrow('too easy to guess');
 });
+
+test.each(['APPLE_ID_URL', 'GOOGLE_KEYS_URL', 'STRIPE_API_URL'])('production refuses another %s', (name) => {
+  expect(() => readSettings({ ...production, [name]: 'https://other.example' })).toThrow(
+    `${name}: for tests only`,
+  );
+});
+
+test.each([
+  [{ STRIPE_SECRET_KEY: 'sk_test_alone' }, 'STRIPE_WEBHOOK_SECRETS'],
+  [{ APP_STORE_APP_ID: '1' }, 'APP_STORE_ROOT_CERTS'],
+  [{ GOOGLE_PLAY_PACKAGE: 'example.surf' }, 'GOOGLE_PLAY_KEY_FILE'],
+  [{ ...production, OPERATOR_PHONE: '' }, 'OPERATOR_PHONE'],
+])('half a set of settings is refused (%#)', (env, missing) => {
+  expect(() => readSettings(env)).toThrow(`${missing}: needed`);
+});
+
+test('the Android certificate is read, for app links', () => {
+  const ANDROID_CERT_SHA256 = Array(32).fill('AB').join(':');
+  expect(readSettings({ ANDROID_CERT_SHA256 })).toMatchObject({ ANDROID_CERT_SHA256 });
+});

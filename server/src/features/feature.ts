@@ -46,9 +46,6 @@ export const commandRan: DomainEvent<{
   result: CommandResult;
 }> = { name: 'command ran' };
 
-/** `surf audit` emits this; each feature reports what it finds wrong in its own records. */
-export const auditing: DomainEvent<{ report: (mismatch: string) => void }> = { name: 'auditing' };
-
 /** Everything that one feature adds to the server. */
 export interface Feature {
   /** Implements the feature's part of the contract. */

@@ -22,3 +22,10 @@ export const users = pgTable(
   (table) => [check('art_tries_not_negative', sql`${table.artTries} >= 0`)],
 );
 export type User = typeof users.$inferSelect;
+
+/** A column that names an account. */
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- the type is drizzle's builder
+export const accountColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id);

@@ -1,14 +1,12 @@
 import type { CompassPoint } from '@surf/core/forecasts';
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables.ts';
+import { accountColumn } from '../accounts/tables.ts';
 import { spots } from '../spots/tables.ts';
 
 export const spotAlerts = pgTable(
   'spot_alerts',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: accountColumn(),
     spotId: uuid()
       .notNull()
       .references(() => spots.id, { onDelete: 'cascade' }),
@@ -24,9 +22,7 @@ export const spotAlerts = pgTable(
 export const announcedBatches = pgTable(
   'announced_batches',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: accountColumn(),
     /** A hash of the filmer and the outing, so that it names neither. */
     batch: uuid().notNull(),
   },

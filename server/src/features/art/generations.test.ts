@@ -5,7 +5,6 @@ import { artistsOf } from '../../../test/art.ts';
 import { startServer } from '../../../test/server.ts';
 import { builtInModel } from '../../services/image-model/index.ts';
 import { users } from '../accounts/index.ts';
-import { auditTries } from './audit.ts';
 import { drawArt } from './draw.ts';
 import { artTryLedger } from './tables.ts';
 
@@ -23,11 +22,7 @@ afterEach(async () => {
   expect(await mismatches()).toEqual([]);
 });
 
-async function mismatches() {
-  const found = [];
-  await auditTries(server.ctx.db, (text) => found.push(text));
-  return found;
-}
+const mismatches = async () => (await server.command('audit')).rows.map(({ mismatch }) => mismatch);
 const generate = (person, changes = {}) =>
   person.api.art.generate({ id: randomUUID(), clipId, frameMs: 400, style: 'minimal', ...changes });
 const stateOf = async (person, id) => (await person.api.art.generation({ id })).state;

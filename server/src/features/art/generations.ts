@@ -2,7 +2,7 @@ import type { NewGeneration } from '@surf/core/art';
 import { MINUTE_MS, plusMs } from '@surf/core/common';
 import { and, eq } from 'drizzle-orm';
 import { idTaken, orNotFound } from '../../platform/refusal.ts';
-import { lockUser } from '../accounts/index.ts';
+import { inTurn } from '../accounts/index.ts';
 import type { Context } from '../context.ts';
 import { getBoughtClip } from '../purchases/index.ts';
 import { savedFrames } from '../studio/index.ts';
@@ -18,8 +18,7 @@ export async function startGeneration(ctx: Context, userId: string, input: NewGe
   await getBoughtClip(ctx.db, userId, input.clipId);
   const { id } = input;
   const now = ctx.clock.now();
-  await ctx.db.transaction(async (tx) => {
-    await lockUser(tx, userId);
+  await inTurn(ctx, userId, async (tx) => {
     const [added] = await tx
       .insert(artGenerations)
       .values({ ...input, userId, createdAt: now, deadline: plusMs(now, WAIT_LIMIT_MS) })

@@ -1,4 +1,4 @@
-import { auditing, on, type Feature } from '../feature.ts';
+import type { Feature } from '../feature.ts';
 import { auditTries } from './audit.ts';
 import { drawArt } from './draw.ts';
 import { routes } from './routes.ts';
@@ -13,7 +13,7 @@ export const artFeature: Feature = {
   routes,
   mount: mountAppleNotifications,
   jobs: [drawArt, readGoogleRefunds],
-  listeners: [on(auditing, (_ctx, tx, { report }) => auditTries(tx, report))],
+  listeners: [auditTries],
   data: [
     {
       table: generations,

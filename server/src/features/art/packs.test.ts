@@ -11,7 +11,6 @@ import { withScratchDir } from '../../platform/scratch.ts';
 import { googleStore } from '../../services/receipts/google.ts';
 import { chooseReceipts } from '../../services/receipts/index.ts';
 import { deleteAccount } from '../profile/delete-account.ts';
-import { auditTries } from './audit.ts';
 import { readGoogleRefunds } from './store-news.ts';
 import { countTries, recordTries } from './tries.ts';
 
@@ -52,7 +51,7 @@ beforeAll(async () => {
   );
 });
 afterAll(async () => {
-  await auditTries(server.ctx.db, expect.fail);
+  expect((await server.command('audit')).rows).toEqual([]);
   playServer.close();
   await Promise.all([server.stop(), rm(dir, { recursive: true })]);
 });

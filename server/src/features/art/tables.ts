@@ -14,7 +14,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
-import { users } from '../accounts/tables.ts';
+import { accountColumn } from '../accounts/tables.ts';
 import { clips } from '../clips/tables.ts';
 import { frameArtStyle } from '../studio/tables.ts';
 
@@ -27,9 +27,7 @@ export const artPacks = pgTable(
   'art_packs',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: accountColumn(),
     store: artStore().notNull(),
     transactionId: text().notNull(),
     productId: text().notNull(),
@@ -48,9 +46,7 @@ export const artTryLedger = pgTable(
   'art_try_ledger',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: accountColumn(),
     delta: integer().notNull(),
     /** A `refund` gives back a failed generation's try, or takes back a pack that its store refunded. */
     reason: artTryReason().notNull(),
@@ -71,9 +67,7 @@ export const artGenerations = pgTable(
   'art_generations',
   {
     id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: accountColumn(),
     clipId: uuid()
       .notNull()
       .references(() => clips.id, { onDelete: 'cascade' }),

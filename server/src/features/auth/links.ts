@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from '../../platform/database/index.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { getUser, lockUser, users, type User } from '../accounts/index.ts';
+import { getUser, inTurn, users, type User } from '../accounts/index.ts';
 import type { Context } from '../context.ts';
 import { dropIdentities } from './apple.ts';
 import { ownerOf, provedIdentity } from './enrol.ts';
@@ -58,8 +58,7 @@ export async function linkEmail(ctx: Context, userId: string, email: string): Pr
 /** Takes the place of any other identity that the account has with the same provider. */
 export async function linkIdentity(ctx: Context, userId: string, proof: IdentityProof): Promise<void> {
   const identity = await provedIdentity(ctx, proof);
-  await ctx.db.transaction(async (tx) => {
-    await lockUser(tx, userId);
+  await inTurn(ctx, userId, async (tx) => {
     const owner = await ownerOf(tx, identity);
     if (owner === userId) return;
     if (owner) throw taken();
@@ -69,8 +68,7 @@ export async function linkIdentity(ctx: Context, userId: string, proof: Identity
 }
 
 export async function unlink(ctx: Context, userId: string, method: SignInMethod): Promise<void> {
-  const before = await ctx.db.transaction(async (tx) => {
-    const user = await lockUser(tx, userId);
+  const before = await inTurn(ctx, userId, async (tx, user) => {
     const { [method]: _leaving, ...others } = await linkedMethods(tx, userId);
     if (!Object.values(others).some(Boolean)) {
       throw new Refusal(409, 'last_method', {

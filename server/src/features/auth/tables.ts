@@ -1,6 +1,6 @@
 import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
-import { users } from '../accounts/tables.ts';
+import { accountColumn } from '../accounts/tables.ts';
 
 /** Both the address and the code are kept as keyed hashes. */
 export const signInCodes = pgTable('sign_in_codes', {
@@ -17,9 +17,7 @@ export const identities = pgTable(
     subject: text().notNull(),
     /** Apple's refresh token, encrypted. It is kept only to be revoked. */
     grant: text(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: accountColumn(),
   },
   (table) => [primaryKey({ columns: [table.provider, table.subject] }), index().on(table.userId)],
 );
@@ -29,9 +27,7 @@ export const signIns = pgTable(
   'sign_ins',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: accountColumn(),
     generation: integer().notNull().default(0),
     /** Names the request that made this generation. */
     attemptId: uuid(),

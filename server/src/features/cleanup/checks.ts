@@ -3,9 +3,9 @@ import { CLEANUP_TRIES } from '@surf/core/cleanup';
 import { DAY_MS, fromWallClock, JST, localDay, plusMs } from '@surf/core/common';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../platform/database/index.ts';
-import { idTaken, notFound, Refusal } from '../../platform/refusal.ts';
+import { idTaken, Refusal } from '../../platform/refusal.ts';
 import { MODEL_LIMIT_MS, type LitterVerdict } from '../../services/image-model/index.ts';
-import { lockUser } from '../accounts/index.ts';
+import { inTurn } from '../accounts/index.ts';
 import { recordTries } from '../art/index.ts';
 import type { Context } from '../context.ts';
 import { cleanupChecks } from './tables.ts';
@@ -63,8 +63,7 @@ export async function checkCleanup(
   const { accepted, reason } = await judge(ctx, await readPhoto());
 
   const now = ctx.clock.now();
-  return ctx.db.transaction(async (tx) => {
-    if ((await lockUser(tx, userId)).deletedAt) throw notFound();
+  return inTurn(ctx, userId, async (tx) => {
     const meanwhile = await earlierVerdict(tx, userId, id, now);
     if (meanwhile) return meanwhile;
     const added = await tx

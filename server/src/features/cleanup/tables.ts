@@ -2,16 +2,14 @@ import { sql } from 'drizzle-orm';
 import { boolean, date, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
 import type { LitterReason } from '../../services/image-model/index.ts';
-import { users } from '../accounts/tables.ts';
+import { accountColumn } from '../accounts/tables.ts';
 
 /** Verdicts only. Nothing of a photo is kept, not even a hash. */
 export const cleanupChecks = pgTable(
   'cleanup_checks',
   {
     id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: accountColumn(),
     accepted: boolean().notNull(),
     reason: text().$type<LitterReason>().notNull(),
     /** In Japan. */

@@ -11,8 +11,8 @@ import { plusMs } from '@surf/core/common';
 import { OUTING_GAP_MS } from '@surf/core/outings';
 import { and, between, count, eq, sum } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/index.ts';
-import { idTaken, notFound, orNotFound, Refusal } from '../../platform/refusal.ts';
-import { lockUser, users } from '../accounts/index.ts';
+import { idTaken, orNotFound, Refusal } from '../../platform/refusal.ts';
+import { inTurn, users } from '../accounts/index.ts';
 import type { Context } from '../context.ts';
 import { getSpot } from '../spots/index.ts';
 import { discardUpload, uploadOf } from './files.ts';
@@ -62,9 +62,7 @@ export async function createClip(ctx: Context, filmerId: string, input: NewClip)
   await getSpot(ctx.db, input.spotId);
   const recordedStart = new Date(input.recordedStart);
 
-  const clip = await ctx.db.transaction(async (tx) => {
-    const filmer = await lockUser(tx, filmerId);
-    if (filmer.deletedAt) throw notFound();
+  const clip = await inTurn(ctx, filmerId, async (tx, filmer) => {
     const known = await findKnown(tx, filmerId, input);
     if (known) return known;
     await checkRoom(tx, filmerId, input.sizeBytes);

@@ -5,7 +5,7 @@ import type { Db } from '../../platform/database/index.ts';
 import { notFound, orNotFound, Refusal } from '../../platform/refusal.ts';
 import type { Context } from '../context.ts';
 import { getSpot } from '../spots/index.ts';
-import { discardClip, saveClip } from './lifecycle.ts';
+import { discardClip, filmerStays, saveClip } from './lifecycle.ts';
 import { clips, type ClipRow } from './tables.ts';
 
 /** In id order, so that two bulk changes cannot deadlock. */
@@ -13,7 +13,7 @@ const lockOwnClips = (tx: Db, filmerId: string, ids: string[]): Promise<ClipRow[
   tx
     .select()
     .from(clips)
-    .where(and(eq(clips.filmerId, filmerId), inArray(clips.id, ids)))
+    .where(and(eq(clips.filmerId, filmerId), inArray(clips.id, ids), filmerStays))
     .orderBy(clips.id)
     .for('no key update');
 

@@ -10,5 +10,8 @@ export const clipBuyable: DomainEvent<ClipRow> = { name: 'clip buyable' };
 /** The server refused a clip, or holds it for its filmer's answer. */
 export const clipNeedsFilmer: DomainEvent<ClipRow> = { name: 'clip needs its filmer' };
 
+/** A clip is gone for good, and whatever was made from it should go too. */
+export const clipRemoved: DomainEvent<{ clipId: string }> = { name: 'clip removed' };
+
 /** A surfer marked these clips as theirs, so their originals should be uploaded first. */
 export const clipsWanted: DomainEvent<{ clipIds: string[] }> = { name: 'clips wanted' };

@@ -10,7 +10,7 @@ import { markWanted } from './wanted.ts';
 export * from './events.ts';
 export { masterDownload } from './master-download.ts';
 export { tidyClip } from './files.ts';
-export { removeClip } from './lifecycle.ts';
+export { filmerStays, removeClip } from './lifecycle.ts';
 export { cardColumns, presentCard, presentOwnClip, type CardRow } from './present.ts';
 export { publishFile } from './publish-file.ts';
 export { clips, notCancelled, type ClipRow } from './tables.ts';

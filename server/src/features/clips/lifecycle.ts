@@ -1,14 +1,27 @@
 import type { ClipProblem, ClipState } from '@surf/core/clips';
 import { plusMs } from '@surf/core/common';
-import { eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/index.ts';
+import { users } from '../accounts/index.ts';
 import type { Context } from '../context.ts';
-import { clipBuyable, clipListed, clipNeedsFilmer } from './events.ts';
+import { clipBuyable, clipListed, clipNeedsFilmer, clipRemoved } from './events.ts';
 import { tidyClip } from './files.ts';
 import { clips, type ClipRow } from './tables.ts';
 
+/**
+ * A condition on `clips` that is always true, and keeps the filmer from being deleted until the transaction ends.
+ * Deletion locks the account and then its clips, so whatever locks a clip takes the same order, or could deadlock.
+ */
+export const filmerStays = sql`exists (select from ${users} where ${users.id} = ${clips.filmerId} for key share)`;
+
 export const lockClip = async (tx: Db, clipId: string): Promise<ClipRow | undefined> =>
-  (await tx.select().from(clips).where(eq(clips.id, clipId)).for('no key update'))[0];
+  (
+    await tx
+      .select()
+      .from(clips)
+      .where(and(eq(clips.id, clipId), filmerStays))
+      .for('no key update')
+  )[0];
 
 /** Withdrawal and removal are someone's decision; the other states follow from what the server holds. */
 function stateOf(clip: ClipRow): ClipState {
@@ -68,7 +81,9 @@ export async function discardClip(
 /** Takes a clip down for everyone, buyers included, and deletes its files once `tx` commits. Safe to repeat. */
 export async function removeClip(ctx: Context, tx: Db, clipId: string): Promise<void> {
   const clip = await lockClip(tx, clipId);
-  if (clip && clip.state !== 'removed') await discardClip(ctx, tx, clip, 'taken_down');
+  if (!clip || clip.state === 'removed') return;
+  await discardClip(ctx, tx, clip, 'taken_down');
+  await ctx.emit(tx, clipRemoved, { clipId });
 }
 
 /** Turns down a clip that has not been verified, and tells its filmer. */

@@ -2,7 +2,7 @@ import { implement } from '@orpc/server';
 import { clipsContract, type OwnClip } from '@surf/core/clips';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { onlyRow } from '../../platform/database/index.ts';
-import { newestFirst } from '../../platform/paging.ts';
+import { newestRows } from '../../platform/newest-rows.ts';
 import { orNotFound, Refusal } from '../../platform/refusal.ts';
 import type { Context } from '../context.ts';
 import { signedIn, type RequestContext } from '../request.ts';
@@ -42,20 +42,14 @@ export const routes = api.router({
   get: api.get.handler(async ({ context: { ctx, userId }, input }) =>
     presentOwnClip(ctx, await ownClip(ctx, userId, input.id)),
   ),
-  list: api.list.handler(async ({ context: { ctx, userId }, input }) => {
-    const paging = newestFirst(clips.recordedStart, clips.id, input);
-    const rows = await ctx.db
-      .select()
-      .from(clips)
-      .where(and(eq(clips.filmerId, userId), notCancelled, paging.where))
-      .orderBy(...paging.order)
-      .limit(paging.limit);
-    return paging.page(
-      rows,
-      (clip) => [clip.recordedStart, clip.id],
+  list: api.list.handler(({ context: { ctx, userId }, input }) =>
+    newestRows(
+      ctx.db,
+      { from: clips, by: 'recordedStart', where: and(eq(clips.filmerId, userId), notCancelled) },
+      input,
       (clip) => presentOwnClip(ctx, clip),
-    );
-  }),
+    ),
+  ),
   status: api.status.handler(async ({ context: { ctx, userId }, input }) =>
     presentAll(ctx, await ownClips(ctx, userId, inArray(clips.id, input.ids))),
   ),

@@ -21,7 +21,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
-import { users } from '../accounts/tables.ts';
+import { accountColumn } from '../accounts/tables.ts';
 import { spots } from '../spots/tables.ts';
 
 export const clipState = pgEnum('clip_state', clipStateSchema.enum);
@@ -30,9 +30,7 @@ export const clips = pgTable(
   'clips',
   {
     id: uuid().primaryKey(),
-    filmerId: uuid()
-      .notNull()
-      .references(() => users.id),
+    filmerId: accountColumn(),
     spotId: uuid()
       .notNull()
       .references(() => spots.id),

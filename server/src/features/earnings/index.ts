@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
+import { auditBy } from '../audit.ts';
 import type { Feature } from '../feature.ts';
-import { auditBy, keptForTheBooks as onDelete } from '../ledger/index.ts';
+import { keptForTheBooks as onDelete } from '../ledger/index.ts';
 import { mountWebhook } from './provider-events.ts';
 import { reconcilePayments } from './reconcile.ts';
 import { routes } from './routes.ts';

@@ -1,15 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { writeFile } from 'node:fs/promises';
-import path from 'node:path';
 import { DAY_MS, MINUTE_MS } from '@surf/core/common';
 import { parse } from 'csv-parse/sync';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { buyClips, openCheckout, pay } from '../../../test/actions.ts';
-import { openStock, setUpPayouts, submit } from '../../../test/market.ts';
+import { openStock, submit } from '../../../test/market.ts';
 import { startServer } from '../../../test/server.ts';
 import { standInPayments } from '../../services/payments/stand-in/index.ts';
-import { deleteAccount } from '../profile/delete-account.ts';
+import { startCheckout } from '../purchases/checkout.ts';
 import { filmerTerms, takeDownClip } from '../purchases/index.ts';
 import { spots } from '../spots/index.ts';
 
@@ -38,18 +36,9 @@ const read = ({ id }) => buyer.api.purchases.checkout({ id });
 const canDownload = (id) => buyer.api.purchases.download({ id }).then(Boolean, () => false);
 const refundsOf = async ({ id }) =>
   (await server.ctx.payments.readCheckout(id)).refunds.map(({ amountJpy }) => amountJpy);
-const request = (amountJpy, id = randomUUID()) => filmer.api.earnings.requestPayout({ id, amountJpy });
 const deliver = (webhook) => fetch(`${server.url}/webhooks/payments`, { method: 'POST', ...webhook });
 const inbox = async () => (await filmer.api.notifications.list({})).items.map(({ body }) => body);
 const times = (count, work) => Promise.allSettled(Array.from({ length: count }, work));
-
-/** Leaves the filmer ¥7,500 available. */
-async function readyToBePaid(bank) {
-  const checkout = await sell(10_000);
-  await setUpPayouts(filmer, bank);
-  server.clock.advance(14 * DAY_MS);
-  return checkout;
-}
 
 describe('a payment', () => {
   test('for two filmers gives each their share, held for 14 days', async () => {
@@ -90,6 +79,13 @@ describe('a payment', () => {
     await expect(openCheckout(filmer, clip)).rejects.toMatchObject({ code: 'own_clip' });
     await buyClips(buyer, clip);
     await expect(openCheckout(buyer, clip)).rejects.toMatchObject({ code: 'already_owned' });
+  });
+
+  test('is not started for an account that was deleted while it asked', async () => {
+    const clipIds = [(await stock(filmer.id, 1000)).id];
+    await buyer.api.profile.deleteAccount();
+    const asked = { id: randomUUID(), clipIds, amountJpy: 1000, channel: 'web', locale: 'en' };
+    await expect(startCheckout(server.ctx, buyer.id, asked)).rejects.toMatchObject({ code: 'not_found' });
   });
 
   test('expires after 30 minutes, and is honoured when it comes later with its webhook lost', async () => {
@@ -211,151 +207,6 @@ describe('a payment', () => {
       code: 'not_found',
     });
   });
-});
-
-describe('a payout', () => {
-  test('needs an account, the minimum, and money that is past its hold', async () => {
-    await sell(10_000);
-    await expect(request(7500)).rejects.toMatchObject({ code: 'payout_account_needed' });
-    await setUpPayouts(filmer);
-    await expect(request(2999)).rejects.toMatchObject({ code: 'below_minimum' });
-    await expect(request(3000)).rejects.toMatchObject({ code: 'not_available' });
-  });
-
-  test('is paid once for 50 concurrent requests and two concurrent runs', async () => {
-    await readyToBePaid();
-    await filmer.accessToken();
-    const made = (await times(50, () => request(7500))).filter(({ status }) => status === 'fulfilled');
-    expect(made).toHaveLength(1);
-    expect(await request(7500, made[0].value.id)).toEqual(made[0].value);
-    expect((await server.command('payouts run', { dryRun: true })).rows).toMatchObject([
-      { outcome: 'would send' },
-    ]);
-    expect(await earnings()).toMatchObject({ availableJpy: 0, payingOutJpy: 7500, paidOutJpy: 0 });
-    await times(2, () => server.command('payouts run'));
-    expect(await earnings()).toMatchObject({
-      availableJpy: 0,
-      payingOutJpy: 0,
-      paidOutJpy: 7500,
-      unpaidJpy: 0,
-    });
-    const sent = await server.ctx.db.execute(
-      sql`select amount_jpy from stand_in_payouts where account_id = ${filmer.id}`,
-    );
-    expect(sent.rows).toEqual([{ amount_jpy: 7500 }]);
-  });
-
-  test('that fails returns to the balance', async () => {
-    await readyToBePaid('closed');
-    await request(7500);
-    expect(await server.command('payouts run')).toMatchObject({
-      failed: true,
-      rows: [{ outcome: 'failed' }],
-    });
-    expect((await earnings()).availableJpy).toBe(7500);
-    expect((await filmer.api.earnings.payouts({})).items).toMatchObject([{ state: 'failed' }]);
-  });
-
-  test('is not sent once refunds have emptied the balance', async () => {
-    const { id } = await readyToBePaid();
-    await request(7500);
-    await server.command('refund <id>', { id });
-    await server.command('payouts run');
-    expect(await earnings()).toMatchObject({ availableJpy: 0, paidOutJpy: 0 });
-  });
-
-  test('followed by a refund comes out of later earnings', async () => {
-    const { id } = await readyToBePaid();
-    await request(7500);
-    await server.command('payouts run');
-    expect((await server.command('refund <id>', { id })).summary).toBe('Purchases refunded: 1 (¥10,000).');
-    expect(await server.command('refund <id>', { id })).toMatchObject({ failed: true });
-    expect((await earnings()).availableJpy).toBe(-7500);
-    await Promise.all([sell(10_000), sell(4000)]);
-    server.clock.advance(14 * DAY_MS);
-    expect(await earnings()).toMatchObject({ earnedJpy: 10_500, availableJpy: 3000 });
-  });
-
-  test('goes unasked to a filmer who deleted their account, once', async () => {
-    await readyToBePaid();
-    await deleteAccount(server.ctx, filmer.id);
-    expect((await server.command('payouts run')).rows).toMatchObject([{ amountJpy: 7500, outcome: 'sent' }]);
-    expect((await server.command('payouts run')).rows).toEqual([]);
-  });
-});
-
-describe('the books', () => {
-  const reason = (statement) =>
-    server.ctx.db.execute(sql.raw(statement)).then(
-      () => 'accepted',
-      ({ cause }) => cause.message,
-    );
-
-  test('are guarded by the database', async () => {
-    const { id, purchases } = await sell(1000);
-    const share = (kind, buyerJpy, filmerJpy, platformJpy) => `
-      insert into ledger_entries (kind, at, buyer_jpy, filmer_jpy, platform_jpy, reference, checkout_id, purchase_id, filmer_id, available_at)
-      values ('${kind}', now(), ${buyerJpy}, ${filmerJpy}, ${platformJpy}, '${purchases[0].id}', '${id}', '${purchases[0].id}', '${filmer.id}', now())`;
-    const overdraw = `
-      with p as (insert into payouts values (gen_random_uuid(), '${filmer.id}', 751, 'requested', now()) returning *)
-      insert into ledger_entries (kind, at, filmer_jpy, payout_jpy, reference, payout_id, filmer_id)
-      select 'payout', '2099-01-01', -751, 751, id, id, filmer_id from p`;
-    for (const [statement, refusal] of [
-      ['update ledger_entries set at = now()', 'final'],
-      ['delete from ledger_entries', 'final'],
-      ['truncate ledger_entries', 'final'],
-      [`update purchases set paid_at = now() where checkout_id = '${id}'`, 'final'],
-      [share('sale', -1000, 750, 250), 'once_each'],
-      [share('refund', 1000, -750, -249), 'balanced'],
-      [share('refund', -1000, 750, 250), 'fits_its_kind'],
-      [share('refund', 1000, -700, -300), 'exactly its price'],
-      [overdraw, 'more than its filmer has available'],
-    ])
-      expect(await reason(statement)).toContain(refusal);
-  });
-
-  test('are recomputed by the audit, which names each mismatch', async () => {
-    const { id, purchases } = await sell(1000);
-    const [{ id: purchaseId, clipId }] = purchases;
-    for (const [table, where, wrong, right, named] of [
-      ['purchases', `id = '${purchaseId}'`, `state = 'refunded'`, `state = 'paid'`, purchaseId],
-      ['checkouts', `id = '${id}'`, 'amount_jpy = 999', 'amount_jpy = 1000', id],
-      ['filmer_days', `filmer_id = '${filmer.id}'`, 'earned_jpy = 751', 'earned_jpy = 750', filmer.id],
-      [
-        'clips',
-        `id = '${clipId}'`,
-        `master_key = master_key || 'x'`,
-        `master_key = rtrim(master_key, 'x')`,
-        clipId,
-      ],
-    ]) {
-      await reason(`update ${table} set ${wrong} where ${where}`);
-      expect(await server.command('audit')).toMatchObject({
-        failed: true,
-        rows: [{ mismatch: expect.stringContaining(named) }],
-      });
-      await reason(`update ${table} set ${right} where ${where}`);
-    }
-  });
-});
-
-test('an imported first sale gives later sales 85%, and the command is logged', async () => {
-  await sell(1000);
-  const file = path.join(server.ctx.settings.SURF_DATA_DIR, 'first-sales.csv');
-  const run = async (csv) => (
-    await writeFile(file, csv),
-    server.command('first-sale import <file>', { file })
-  );
-  const good = `\uFEFFメールアドレス,初回販売日\r\n${filmer.email},2026/12/31 23:59\r\n`;
-  expect((await run(`${good}nobody@example.com,2026/11/1`)).summary).toMatch(/Nothing was imported.\nLine 3/);
-  expect((await earnings()).rateBp).toBe(7500);
-  await run(good);
-  await server.command('first-sale set <filmer> <time>', { filmer: filmer.email, time: '2027-01-15' });
-  await sell(1000);
-  expect(await earnings()).toMatchObject({ earnedJpy: 1600, rateBp: 8500, rateUntil: '2027-08-31' });
-  expect((await server.command('show <view>', { view: 'commands', limit: '1' })).rows).toMatchObject([
-    { command: 'first-sale set <filmer> <time>', input: { filmer: '(address)' }, failed: false },
-  ]);
 });
 
 test('names stay text in the statement, the pages and the mail', async () => {

@@ -1,7 +1,7 @@
 import { implement } from '@orpc/server';
 import { earningsContract, type Payout } from '@surf/core/earnings';
-import { and, eq } from 'drizzle-orm';
-import { newestFirst } from '../../platform/paging.ts';
+import { eq } from 'drizzle-orm';
+import { newestRows } from '../../platform/newest-rows.ts';
 import { providerUnreachable } from '../../services/payments/index.ts';
 import { signedIn, type RequestContext } from '../request.ts';
 import { openAccountPage } from './account.ts';
@@ -25,16 +25,14 @@ export const routes = api.router({
     fileName: `surf-clips-earnings-${year}.csv`,
     csv: await yearStatement(ctx.db, userId, year, locale),
   })),
-  payouts: api.payouts.handler(async ({ context: { ctx, userId }, input }) => {
-    const paging = newestFirst(payouts.createdAt, payouts.id, input);
-    const rows = await ctx.db
-      .select()
-      .from(payouts)
-      .where(and(eq(payouts.filmerId, userId), paging.where))
-      .orderBy(...paging.order)
-      .limit(paging.limit);
-    return paging.page(rows, (payout) => [payout.createdAt, payout.id], presentPayout);
-  }),
+  payouts: api.payouts.handler(({ context: { ctx, userId }, input }) =>
+    newestRows(
+      ctx.db,
+      { from: payouts, by: 'createdAt', where: eq(payouts.filmerId, userId) },
+      input,
+      presentPayout,
+    ),
+  ),
   requestPayout: api.requestPayout.handler(async ({ context: { ctx, userId }, input }) =>
     presentPayout(await requestPayout(ctx, { ...input, filmerId: userId })),
   ),

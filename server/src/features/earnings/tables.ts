@@ -1,15 +1,13 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
-import { users } from '../accounts/tables.ts';
+import { accountColumn, users } from '../accounts/tables.ts';
 
 export const payouts = pgTable(
   'payouts',
   {
     id: uuid().primaryKey(),
-    filmerId: uuid()
-      .notNull()
-      .references(() => users.id),
+    filmerId: accountColumn(),
     amountJpy: integer().notNull(),
     state: text({ enum: ['requested', 'sent', 'failed'] }).notNull(),
     createdAt: instantColumn().notNull(),

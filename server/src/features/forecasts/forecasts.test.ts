@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS, plusMs } from '@surf/core/common';
-import { ne, notInArray } from 'drizzle-orm';
+import { eq, ne, notInArray } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { importFile, importForecast } from '../../../test/imports.ts';
 import { loopbackService, type LoopbackService, type ServiceReply } from '../../../test/loopback-service.ts';
@@ -50,6 +50,13 @@ test('until there is real data, a spot in Japan has 48 hours labelled as a sampl
   expect([state, hours.length, hours[0]?.time]).toEqual(['sample', 48, '2027-01-13T00:00:00.000Z']);
   // The sun is up from 06:50 to 16:50.
   expect(hours.filter((hour) => hour.daylight)).toHaveLength(20);
+});
+
+test('each starter spot in Japan is seeded from a file of its own', async () => {
+  const samples = await server.ctx.db.select().from(forecasts);
+  expect(new Set(samples.map(({ readings }) => JSON.stringify(readings))).size).toBe(
+    await server.ctx.db.$count(spots, eq(spots.countryCode, 'JP')),
+  );
 });
 
 test('a spot outside Japan has none, whatever its flag says', async () => {

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, notExists } from 'drizzle-orm';
 import type { Db } from '../../platform/database/index.ts';
 import type { Context, DomainEvent } from '../context.ts';
 import { spots } from '../spots/index.ts';
@@ -16,12 +16,18 @@ export async function storeForecast(db: Db, row: ForecastRow): Promise<void> {
     .onConflictDoUpdate({ target: [forecasts.spotId, forecasts.origin], set: row });
 }
 
-/** Gives the bundled sample to every spot in Japan that has no forecast at all. */
+/** Gives its bundled sample to each spot in Japan that has no forecast at all. */
 export async function storeSamples({ db, forecast, clock }: Context): Promise<void> {
-  const readings = JSON.stringify(await forecast.bundled());
-  await db.execute(sql`
-    insert into forecasts (spot_id, origin, issued_at, readings)
-    select id, 'sample', ${clock.now().toISOString()}::timestamptz, ${readings}::text::jsonb from ${spots}
-    where ${spotHasForecast} and not exists (select from forecasts where spot_id = spots.id)
-    on conflict do nothing`);
+  const anyForecast = db.select().from(forecasts).where(eq(forecasts.spotId, spots.id));
+  const bare = await db
+    .select({ id: spots.id, slug: spots.slug })
+    .from(spots)
+    .where(and(spotHasForecast, notExists(anyForecast)))
+    .orderBy(spots.id);
+  const samples = await forecast.bundled(bare.map(({ slug }) => slug));
+  const rows = bare.flatMap(({ id, slug }) => {
+    const readings = samples.get(slug);
+    return readings ? { spotId: id, origin: 'sample' as const, issuedAt: clock.now(), readings } : [];
+  });
+  if (rows.length > 0) await db.insert(forecasts).values(rows).onConflictDoNothing();
 }

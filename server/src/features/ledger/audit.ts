@@ -1,12 +1,5 @@
-import { sql, type SQL } from 'drizzle-orm';
-import { auditing, on, type Listener } from '../feature.ts';
-
-/** Adds queries to `surf audit`. Each gives one `mismatch` sentence for every fault it finds. */
-export const auditBy = (...queries: SQL[]): Listener<{ report: (mismatch: string) => void }> =>
-  on(auditing, async (_ctx, db, { report }) => {
-    for (const query of queries)
-      for (const { mismatch } of (await db.execute<{ mismatch: string }>(query)).rows) report(mismatch);
-  });
+import { sql } from 'drizzle-orm';
+import { auditBy } from '../audit.ts';
 
 export const auditLedger = auditBy(
   sql`select format('Entry %s does not balance', id) as mismatch

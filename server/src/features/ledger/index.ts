@@ -2,7 +2,6 @@ import type { Feature } from '../feature.ts';
 import { auditLedger } from './audit.ts';
 import { filmerDays, ledgerEntries } from './tables.ts';
 
-export { auditBy } from './audit.ts';
 export * from './balance.ts';
 export * from './entries.ts';
 export { filmerDays, ledgerEntries, type EntryKind } from './tables.ts';

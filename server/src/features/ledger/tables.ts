@@ -13,7 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
-import { users } from '../accounts/tables.ts';
+import { accountColumn, users } from '../accounts/tables.ts';
 
 export const entryKind = pgEnum('entry_kind', [
   'payment',
@@ -75,9 +75,7 @@ export type EntryKind = (typeof entryKind.enumValues)[number];
 export const filmerDays = pgTable(
   'filmer_days',
   {
-    filmerId: uuid()
-      .notNull()
-      .references(() => users.id),
+    filmerId: accountColumn(),
     day: date().notNull(),
     sales: integer().notNull(),
     earnedJpy: bigint({ mode: 'number' }).notNull(),

@@ -4,7 +4,6 @@ import type { Feature } from '../feature.ts';
 import type { RequestContext } from '../request.ts';
 import { notice } from './notice.ts';
 import { privacy } from './privacy.ts';
-import { legalSettings } from './settings.ts';
 import { terms } from './terms.ts';
 
 const pages = { notice, terms, privacy };
@@ -19,12 +18,4 @@ export const legalFeature: Feature = {
       })),
     })),
   }),
-  prepare({ settings }) {
-    const missing = (Object.keys(legalSettings) as (keyof typeof legalSettings)[]).filter(
-      (name) => !settings[name],
-    );
-    return settings.SURF_MODE === 'production' && missing.length > 0
-      ? Promise.reject(new Error(`The legal notice needs these settings: ${missing.join(', ')}.`))
-      : Promise.resolve();
-  },
 };

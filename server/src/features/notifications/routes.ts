@@ -1,9 +1,9 @@
 import { implement } from '@orpc/server';
 import { notificationsContract } from '@surf/core/notifications';
 import { and, eq, not, or } from 'drizzle-orm';
-import { newestFirst } from '../../platform/paging.ts';
+import { newestRows } from '../../platform/newest-rows.ts';
 import { orNotFound } from '../../platform/refusal.ts';
-import { lockUser } from '../accounts/index.ts';
+import { inTurn } from '../accounts/index.ts';
 import { findSignIn } from '../auth/index.ts';
 import { signedIn, type RequestContext } from '../request.ts';
 import { devices, notifications } from './tables.ts';
@@ -11,25 +11,19 @@ import { devices, notifications } from './tables.ts';
 const api = implement(notificationsContract).$context<RequestContext>().use(signedIn);
 
 export const routes = api.router({
-  list: api.list.handler(async ({ context: { ctx, userId, locale }, input }) => {
-    const paging = newestFirst(notifications.createdAt, notifications.id, input);
-    const rows = await ctx.db
-      .select()
-      .from(notifications)
-      .where(and(eq(notifications.userId, userId), paging.where))
-      .orderBy(...paging.order)
-      .limit(paging.limit);
-    return paging.page(
-      rows,
-      (row) => [row.createdAt, row.id],
+  list: api.list.handler(({ context: { ctx, userId, locale }, input }) =>
+    newestRows(
+      ctx.db,
+      { from: notifications, by: 'createdAt', where: eq(notifications.userId, userId) },
+      input,
       (row) => ({
         ...row,
         title: row.title[locale],
         body: row.body[locale],
         createdAt: row.createdAt.toISOString(),
       }),
-    );
-  }),
+    ),
+  ),
   unread: api.unread.handler(async ({ context: { ctx, userId } }) => ({
     count: await ctx.db.$count(notifications, and(eq(notifications.userId, userId), not(notifications.read))),
   })),
@@ -42,8 +36,7 @@ export const routes = api.router({
   }),
   registerDevice: api.registerDevice.handler(
     async ({ context: { ctx, userId }, input: { pushToken, refreshToken } }) => {
-      await ctx.db.transaction(async (tx) => {
-        await lockUser(tx, userId);
+      await inTurn(ctx, userId, async (tx) => {
         const signInId = orNotFound(await findSignIn(ctx, tx, userId, refreshToken));
         // A phone belongs to whoever signed in on it last.
         await tx.delete(devices).where(or(eq(devices.pushToken, pushToken), eq(devices.signInId, signInId)));

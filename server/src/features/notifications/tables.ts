@@ -2,16 +2,14 @@ import type { Localized } from '@surf/core/common';
 import { sql } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
-import { users } from '../accounts/tables.ts';
+import { accountColumn } from '../accounts/tables.ts';
 import { signIns } from '../auth/tables.ts';
 
 export const notifications = pgTable(
   'notifications',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: accountColumn(),
     kind: text().notNull(),
     title: jsonb().$type<Localized>().notNull(),
     body: jsonb().$type<Localized>().notNull(),
@@ -37,9 +35,7 @@ export const devices = pgTable(
   'devices',
   {
     pushToken: text().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: accountColumn(),
     signInId: uuid()
       .notNull()
       .unique()

@@ -1,8 +1,9 @@
 import { userText } from '@surf/core/common';
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
+import { auditing } from '../audit.ts';
 import { reconcile } from '../earnings/index.ts';
-import { auditing, type Command } from '../feature.ts';
+import type { Command } from '../feature.ts';
 
 const audit: Command = {
   usage: 'audit',

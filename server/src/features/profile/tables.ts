@@ -1,15 +1,13 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
-import { users } from '../accounts/tables.ts';
+import { accountColumn } from '../accounts/tables.ts';
 
 /** Orders from when the app sold paper prints. Only the operator's import writes here. */
 export const printOrders = pgTable(
   'print_orders',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: accountColumn(),
     /** The order's number in the old shop. */
     reference: text().notNull().unique(),
     product: text().notNull(),

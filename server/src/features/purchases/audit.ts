@@ -1,8 +1,8 @@
 import { EARLY_RATE_BP, EARLY_RATE_UNTIL, STANDARD_RATE_BP } from '@surf/core/purchases';
 import { and, eq, exists, gt, ne, sql } from 'drizzle-orm';
+import { auditBy, auditing } from '../audit.ts';
 import { clips } from '../clips/index.ts';
-import { auditing, on } from '../feature.ts';
-import { auditBy } from '../ledger/index.ts';
+import { on } from '../feature.ts';
 import { purchases } from './tables.ts';
 
 export const auditPurchases = auditBy(

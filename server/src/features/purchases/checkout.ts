@@ -4,8 +4,8 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/index.ts';
 import { idTaken, Refusal } from '../../platform/refusal.ts';
 import { providerUnreachable } from '../../services/payments/index.ts';
-import { lockUser } from '../accounts/index.ts';
-import { clips, type ClipRow } from '../clips/index.ts';
+import { inTurn } from '../accounts/index.ts';
+import { clips, filmerStays, type ClipRow } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { ownedBy } from './access.ts';
 import { namedLines } from './lines.ts';
@@ -13,6 +13,8 @@ import { returnUrl } from './return-url.ts';
 import { checkouts, purchases, type CheckoutRow } from './tables.ts';
 
 async function clipsOnSale(tx: Db, buyerId: string, { clipIds, amountJpy }: NewCheckout): Promise<ClipRow[]> {
+  // A statement of its own, so that the next one sees what a deletion in flight has removed.
+  await tx.$count(clips, and(inArray(clips.id, clipIds), filmerStays));
   const rows = await tx
     .select({ clip: clips, owned: ownedBy(buyerId) })
     .from(clips)
@@ -77,8 +79,7 @@ export async function startCheckout(
   input: NewCheckout & { locale: Locale },
 ): Promise<CheckoutRow> {
   const { id, amountJpy, channel, locale } = input;
-  const checkout = await ctx.db.transaction(async (tx) => {
-    await lockUser(tx, buyerId);
+  const checkout = await inTurn(ctx, buyerId, async (tx) => {
     const [known] = await tx.select().from(checkouts).where(eq(checkouts.id, id));
     if (known && known.buyerId !== buyerId) throw idTaken();
     if (known) return known;

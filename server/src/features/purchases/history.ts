@@ -2,7 +2,7 @@ import type { Page, PageQuery } from '@surf/core/common';
 import type { Checkout } from '@surf/core/purchases';
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import { onlyRow } from '../../platform/database/index.ts';
-import { newestFirst } from '../../platform/paging.ts';
+import { newestRows } from '../../platform/newest-rows.ts';
 import { clips, type ClipRow } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { checkouts, purchases, type CheckoutRow } from './tables.ts';
@@ -51,16 +51,11 @@ export async function listPaidCheckouts(
   buyerId: string,
   query: PageQuery,
 ): Promise<Page<Checkout>> {
-  const paging = newestFirst(checkouts.paidAt, checkouts.id, query);
-  const rows = await ctx.db
-    .select()
-    .from(checkouts)
-    .where(and(eq(checkouts.buyerId, buyerId), isNotNull(checkouts.paidAt), paging.where))
-    .orderBy(...paging.order)
-    .limit(paging.limit);
-  const { items, nextCursor } = await paging.page(
-    rows,
-    (row) => [row.paidAt, row.id],
+  const where = and(eq(checkouts.buyerId, buyerId), isNotNull(checkouts.paidAt));
+  const { items, nextCursor } = await newestRows(
+    ctx.db,
+    { from: checkouts, by: 'paidAt', where },
+    query,
     (row) => row,
   );
   return { items: await presentCheckouts(ctx, items), nextCursor };

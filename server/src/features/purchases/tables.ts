@@ -14,7 +14,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
-import { users } from '../accounts/tables.ts';
+import { accountColumn, users } from '../accounts/tables.ts';
 import { clips } from '../clips/tables.ts';
 
 /** One payment, for one or more purchases. Its id is the provider's `purchaseId`. */
@@ -22,9 +22,7 @@ export const checkouts = pgTable(
   'checkouts',
   {
     id: uuid().primaryKey(),
-    buyerId: uuid()
-      .notNull()
-      .references(() => users.id),
+    buyerId: accountColumn(),
     amountJpy: integer().notNull(),
     state: text({ enum: ['pending', 'paid', 'failed'] }).notNull(),
     channel: text().$type<Channel>().notNull(),
@@ -55,9 +53,7 @@ export const purchases = pgTable(
     clipId: uuid()
       .notNull()
       .references(() => clips.id),
-    buyerId: uuid()
-      .notNull()
-      .references(() => users.id),
+    buyerId: accountColumn(),
     amountJpy: integer().notNull(),
     /** Null until the clip is sold. Money that is sent straight back is never a sale. */
     filmerShareRate: numeric({ precision: 5, scale: 4, mode: 'number' }),
@@ -67,9 +63,7 @@ export const purchases = pgTable(
     checkoutId: uuid()
       .notNull()
       .references(() => checkouts.id),
-    filmerId: uuid()
-      .notNull()
-      .references(() => users.id),
+    filmerId: accountColumn(),
     paidAt: instantColumn(),
     refundReason: text().$type<RefundReason>(),
   },

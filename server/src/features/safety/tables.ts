@@ -2,16 +2,14 @@ import type { ReportReason } from '@surf/core/safety';
 import { sql } from 'drizzle-orm';
 import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
-import { users } from '../accounts/tables.ts';
+import { accountColumn } from '../accounts/tables.ts';
 import { clips } from '../clips/tables.ts';
 
 export const reports = pgTable(
   'reports',
   {
     id: uuid().primaryKey(),
-    reporterId: uuid()
-      .notNull()
-      .references(() => users.id),
+    reporterId: accountColumn(),
     clipId: uuid()
       .notNull()
       .references(() => clips.id, { onDelete: 'cascade' }),
@@ -35,12 +33,8 @@ export const reports = pgTable(
 export const blocks = pgTable(
   'blocks',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
-    filmerId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: accountColumn(),
+    filmerId: accountColumn(),
     createdAt: instantColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.filmerId] })],

@@ -4,18 +4,11 @@ import { AT_SPOT_M } from '@surf/core/spots';
 import { and, desc, eq, gt, lte } from 'drizzle-orm';
 import type { Db } from '../../platform/database/index.ts';
 import { Refusal } from '../../platform/refusal.ts';
+import { inTurn } from '../accounts/index.ts';
 import type { Context } from '../context.ts';
 import type { Job } from '../feature.ts';
 import { getSpot } from '../spots/index.ts';
-import {
-  createOnce,
-  getSession,
-  inTurn,
-  presentSession,
-  refusalFor,
-  sessionEnd,
-  updateSession,
-} from './store.ts';
+import { createOnce, getSession, presentSession, refusalFor, sessionEnd, updateSession } from './store.ts';
 import { sessions, type SessionRow } from './tables.ts';
 
 function requireAtSpot(spot: Position, position: Position): void {

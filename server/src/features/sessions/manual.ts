@@ -9,17 +9,10 @@ import {
   type SessionEdit,
 } from '@surf/core/sessions';
 import type { Db } from '../../platform/database/index.ts';
+import { inTurn } from '../accounts/index.ts';
 import type { Context } from '../context.ts';
 import { getSpot } from '../spots/index.ts';
-import {
-  createOnce,
-  getSession,
-  inTurn,
-  presentSession,
-  refusalFor,
-  sessionSaved,
-  updateSession,
-} from './store.ts';
+import { createOnce, getSession, presentSession, refusalFor, sessionSaved, updateSession } from './store.ts';
 import type { SessionRow } from './tables.ts';
 
 async function validated(tx: Db, session: Session, now: Date): Promise<Session> {

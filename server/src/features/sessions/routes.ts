@@ -1,13 +1,14 @@
 import { implement } from '@orpc/server';
 import { asOf, sessionsContract, type Session } from '@surf/core/sessions';
-import { and, eq } from 'drizzle-orm';
-import { newestFirst } from '../../platform/paging.ts';
+import { eq } from 'drizzle-orm';
+import { newestRows } from '../../platform/newest-rows.ts';
 import { orNotFound } from '../../platform/refusal.ts';
+import { inTurn } from '../accounts/index.ts';
 import type { Context } from '../context.ts';
 import { signedIn, type RequestContext } from '../request.ts';
 import { checkIn, checkOut } from './check-ins.ts';
 import { addSession, editSession } from './manual.ts';
-import { getSession, inTurn, ownSession, presentSession } from './store.ts';
+import { getSession, ownSession, presentSession } from './store.ts';
 import { sessions, type SessionRow } from './tables.ts';
 
 const api = implement(sessionsContract).$context<RequestContext>().use(signedIn);
@@ -37,18 +38,9 @@ export const routes = api.router({
   get: api.get.handler(async ({ context: { ctx, userId }, input }) =>
     present(ctx, await getSession(ctx.db, userId, input.id)),
   ),
-  list: api.list.handler(async ({ context: { ctx, userId }, input }) => {
-    const paging = newestFirst(sessions.startAt, sessions.id, input);
-    const rows = await ctx.db
-      .select()
-      .from(sessions)
-      .where(and(eq(sessions.userId, userId), paging.where))
-      .orderBy(...paging.order)
-      .limit(paging.limit);
-    return paging.page(
-      rows,
-      (row) => [row.startAt, row.id],
-      (row) => present(ctx, row),
-    );
-  }),
+  list: api.list.handler(({ context: { ctx, userId }, input }) =>
+    newestRows(ctx.db, { from: sessions, by: 'startAt', where: eq(sessions.userId, userId) }, input, (row) =>
+      present(ctx, row),
+    ),
+  ),
 });

@@ -2,7 +2,7 @@ import { MAX_OPEN_SESSION_MS, sessionProblems, type Session, type SessionProblem
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/index.ts';
 import { idTaken, orNotFound, Refusal } from '../../platform/refusal.ts';
-import { lockUser } from '../accounts/index.ts';
+import { inTurn } from '../accounts/index.ts';
 import type { Context, DomainEvent } from '../context.ts';
 import { sessions, type SessionRow } from './tables.ts';
 
@@ -36,17 +36,6 @@ export const getSession = async (db: Db, userId: string, id: string): Promise<Se
 
 export const updateSession = async (tx: Db, session: Session): Promise<SessionRow> =>
   onlyRow(await tx.update(sessions).set(toColumns(session)).where(eq(sessions.id, session.id)).returning());
-
-/** One surfer's writes take turns, so each sees the sessions that the last one left. */
-export const inTurn = <Result>(
-  ctx: Context,
-  userId: string,
-  work: (tx: Db) => Promise<Result>,
-): Promise<Result> =>
-  ctx.db.transaction(async (tx) => {
-    await lockUser(tx, userId);
-    return work(tx);
-  });
 
 /** Stores what `make` gives, unless the id is known: then the stored session is the answer. */
 export function createOnce(

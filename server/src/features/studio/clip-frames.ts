@@ -11,7 +11,7 @@ import { withHeldFile } from './held-files.ts';
 import { clipTimelines } from './tables.ts';
 
 /** A 4K decode takes some 400 MB, so requests beyond one a core wait their turn. */
-const inTurn = pLimit(availableParallelism());
+const whenFree = pLimit(availableParallelism());
 
 /** A clip that `getBoughtClip` gave. */
 interface Master {
@@ -23,7 +23,7 @@ async function describe(ctx: Context, clip: Master): Promise<typeof clipTimeline
   const [known] = await ctx.db.select().from(clipTimelines).where(eq(clipTimelines.clipId, clip.id));
   if (known) return known;
   const row = await withHeldFile(ctx.storage, clip.masterKey, (file) =>
-    inTurn(async () => {
+    whenFree(async () => {
       const facts = await probeVideo(file);
       return { clipId: clip.id, facts, timeline: await readTimeline(file, facts) };
     }),
@@ -64,7 +64,7 @@ export async function decodeFrames(
       ? ({ first, count: 1, width: facts.width, height: facts.height, quality: 'print' } as const)
       : ({ first, count: RUN_FRAMES, ...screenSize(facts), quality: 'screen' } as const);
   return withHeldFile(ctx.storage, clip.masterKey, (file) =>
-    inTurn(() => {
+    whenFree(() => {
       signal?.throwIfAborted();
       return extractFrames(file, facts, timeline, run, signal);
     }),

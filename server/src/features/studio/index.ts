@@ -1,6 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { accountDeleted } from '../accounts/index.ts';
-import { auditing, on, type Feature } from '../feature.ts';
+import { auditing } from '../audit.ts';
+import { clipRemoved } from '../clips/index.ts';
+import { on, type Feature } from '../feature.ts';
 import { routes } from './routes.ts';
 import { deleteFrames, removeFrameFiles } from './store-frame.ts';
 import { clipTimelines, savedFrames } from './tables.ts';
@@ -20,6 +22,10 @@ export const studioFeature: Feature = {
   listeners: [
     on(accountDeleted, async (ctx, tx, { userId }) => {
       await deleteFrames(ctx, tx, eq(savedFrames.userId, userId));
+    }),
+    on(clipRemoved, async (ctx, tx, removed) => {
+      await deleteFrames(ctx, tx, eq(savedFrames.clipId, removed.clipId));
+      await tx.delete(clipTimelines).where(eq(clipTimelines.clipId, removed.clipId));
     }),
     on(auditing, async (ctx, tx, { report }) => {
       for (const frame of await tx.select({ id, imageKey }).from(savedFrames)) {

@@ -1,8 +1,8 @@
 import { eq, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/database/index.ts';
 import { withUntrustedImage, type ImageLimits } from '../../platform/images.ts';
-import { idTaken, notFound } from '../../platform/refusal.ts';
-import { lockUser } from '../accounts/index.ts';
+import { idTaken } from '../../platform/refusal.ts';
+import { inTurn } from '../accounts/index.ts';
 import type { Context } from '../context.ts';
 import type { Job } from '../feature.ts';
 import { savedFrames, type SavedFrameRow } from './tables.ts';
@@ -69,8 +69,7 @@ export async function storeFrame(
       ctx.storage.put(imageKey(frame.id), jpeg),
       ctx.storage.put(thumbKey(frame.id), thumb),
     ]);
-    await ctx.db.transaction(async (tx) => {
-      if ((await lockUser(tx, frame.userId)).deletedAt) throw notFound();
+    await inTurn(ctx, frame.userId, async (tx) => {
       const added = await tx
         .insert(savedFrames)
         .values({ ...frame, ...size, imageKey: imageKey(frame.id), createdAt: ctx.clock.now() })

@@ -136,8 +136,14 @@ describe('saved frames', () => {
     await expect(surfer.api.studio.get({ id: frame.id })).rejects.toMatchObject(notFound);
   });
 
-  test('deleting a frame or the account removes the files', async () => {
-    const [one, two] = [await save(), await save()];
+  test('deleting a frame, its clip or the account removes the files', async () => {
+    const reported = await publish(await numberedClips['24 fps'].make());
+    await buyClips(surfer, reported);
+    const [one, two, three] = [
+      await save(),
+      await save(),
+      await save(jpeg, { ...details(), clipId: reported.id }),
+    ];
     const files = async ({ id }) => {
       await server.idle();
       const sizes = await Promise.all(
@@ -146,7 +152,9 @@ describe('saved frames', () => {
       return sizes.filter(Boolean).length;
     };
     await surfer.api.studio.remove({ id: one.id });
-    expect([await files(one), await files(two)]).toEqual([0, 2]);
+    expect([await files(one), await files(two), await files(three)]).toEqual([0, 2, 2]);
+    await server.command('clips remove <id>', { id: reported.id });
+    expect([await files(two), await files(three)]).toEqual([2, 0]);
     await surfer.api.profile.deleteAccount();
     expect(await files(two)).toBe(0);
   });

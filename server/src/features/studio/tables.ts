@@ -3,7 +3,7 @@ import { boolean, index, integer, jsonb, pgEnum, pgTable, text, uuid } from 'dri
 import { instantColumn } from '../../platform/database/columns.ts';
 import type { Timeline } from '../../services/video/frames.ts';
 import type { VideoFacts } from '../../services/video/index.ts';
-import { users } from '../accounts/tables.ts';
+import { accountColumn } from '../accounts/tables.ts';
 import { clips } from '../clips/tables.ts';
 
 export const frameLook = pgEnum('frame_look', lookSchema.enum);
@@ -13,9 +13,7 @@ export const savedFrames = pgTable(
   'saved_frames',
   {
     id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: accountColumn(),
     clipId: uuid()
       .notNull()
       .references(() => clips.id, { onDelete: 'cascade' }),

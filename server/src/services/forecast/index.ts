@@ -1,11 +1,9 @@
-import { readFile } from 'node:fs/promises';
-import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
-import { assetPath } from '../../platform/paths.ts';
 import type { ServiceTools } from '../tools.ts';
+import { readBundled } from './bundled.ts';
 import { metNorway } from './met-norway.ts';
 import { openMeteoMarine } from './open-meteo.ts';
-import type { ForecastSource, Reading } from './source.ts';
+import type { ForecastSource } from './source.ts';
 
 export { metNorwayReply } from './met-norway.ts';
 export * from './source.ts';
@@ -26,8 +24,7 @@ export function chooseForecastSource(
 ): ForecastSource {
   const { MET_NORWAY_CONTACT: contact, OPEN_METEO_KEY: key } = settings;
   return {
-    bundled: async () =>
-      parse<Reading>(await readFile(assetPath('sample-forecast.csv')), { columns: true, cast: true }),
+    bundled: readBundled,
     feeds: [
       ...(contact ? [metNorway(settings.MET_NORWAY_URL, contact, clock)] : []),
       ...(key ? [openMeteoMarine(settings.OPEN_METEO_URL, key, clock)] : []),

@@ -37,8 +37,8 @@ export interface Feed {
 export class FeedBusy extends Error {}
 
 export interface ForecastSource {
-  /** 48 made-up hours that ship with the server. */
-  bundled(): Promise<Reading[]>;
+  /** The 48 made-up hours that ship with the server, for those of these spots that have a file. */
+  bundled(slugs: string[]): Promise<Map<string, Reading[]>>;
   /** Empty until settings turn one on. */
   feeds: Feed[];
 }

@@ -15,15 +15,11 @@ export const paymentsSettings = {
   STRIPE_WEBHOOK_SECRETS: commaList.pipe(z.array(z.string().startsWith('whsec_'))).optional(),
   STRIPE_API_URL: z.url({ protocol: /^https?$/ }).default('https://api.stripe.com'),
 };
-type PaymentsSettings = z.output<z.ZodObject<typeof paymentsSettings>> & { SURF_MODE: string };
+type PaymentsSettings = z.output<z.ZodObject<typeof paymentsSettings>>;
 
 export function choosePayments(settings: PaymentsSettings, tools: ServiceTools): Payments {
   const { STRIPE_SECRET_KEY: key, STRIPE_WEBHOOK_SECRETS: webhookSecrets, STRIPE_API_URL: apiUrl } = settings;
-  if (key && webhookSecrets) return stripePayments({ key, webhookSecrets, apiUrl }, tools);
-  if (key || webhookSecrets || settings.SURF_MODE === 'production') {
-    throw new Error(
-      'Set both STRIPE_SECRET_KEY and STRIPE_WEBHOOK_SECRETS. Only local mode, with neither, uses the stand-in.',
-    );
-  }
-  return standInPayments(tools);
+  return key && webhookSecrets
+    ? stripePayments({ key, webhookSecrets, apiUrl }, tools)
+    : standInPayments(tools);
 }

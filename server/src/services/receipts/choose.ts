@@ -19,17 +19,14 @@ type Settings = z.output<z.ZodObject<typeof receiptsSettings>> & { SURF_MODE: st
 
 function apple(settings: Settings): Receipts['apple'] {
   const { APP_STORE_BUNDLE_ID: bundleId, APP_STORE_APP_ID: appId, APP_STORE_ROOT_CERTS: files } = settings;
-  if (!bundleId && !appId && !files) return undefined;
-  if (!bundleId || !appId || !files)
-    throw new Error('Set APP_STORE_BUNDLE_ID, APP_STORE_APP_ID and APP_STORE_ROOT_CERTS together.');
+  if (!bundleId || !appId || !files) return undefined;
   const rootCertificates = files.split(',').map((file) => readFileSync(file.trim()));
   return appleStore({ rootCertificates, bundleId, appId, sandbox: settings.APP_STORE_SANDBOX });
 }
 
 function google(settings: Settings, tools: ServiceTools): Receipts['google'] {
   const { GOOGLE_PLAY_PACKAGE: packageName, GOOGLE_PLAY_KEY_FILE: keyFile } = settings;
-  if (!packageName && !keyFile) return undefined;
-  if (!packageName || !keyFile) throw new Error('Set GOOGLE_PLAY_PACKAGE and GOOGLE_PLAY_KEY_FILE together.');
+  if (!packageName || !keyFile) return undefined;
   const account = z
     .object({ client_email: z.string(), private_key: z.string() })
     .parse(JSON.parse(readFileSync(keyFile, 'utf8')));

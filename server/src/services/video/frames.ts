@@ -7,41 +7,17 @@ import type { VideoFacts } from './probe.ts';
 export interface Timeline {
   framesUs: number[];
   keyframesUs: number[];
-  /** Such a stream is interlaced, even where its header does not say so. */
-  inFields: boolean;
 }
 
 const timesUs = (packets: Packet[]): number[] =>
   [...new Set(packets.map(({ timeS }) => Math.round(timeS * 1e6)))].sort((a, b) => a - b);
 
-/** Camcorders store a frame's two fields as two packets, which shows only when some are decoded. */
-async function holdsFields(file: string, facts: VideoFacts, packetsUs: number[]): Promise<boolean> {
-  if (facts.codec !== 'h264' || Math.min(facts.width, facts.height) > 1088) return false;
-  const args = [
-    '-select_streams',
-    'V:0',
-    '-read_intervals',
-    '%+#12',
-    '-show_entries',
-    'frame=pts_time,interlaced_frame',
-  ];
-  const listing = await runVideoTool('ffprobe', [...args, '-of', 'csv=p=0', ...untrustedInput(file)], {
-    timeLimitMs: 30_000,
-  });
-  const [, second] = [...String(listing).matchAll(/^(-?[\d.]+),1/gm)].map(([, time]) =>
-    Math.round(Number(time) * 1e6),
-  );
-  return second !== undefined && second === packetsUs[2];
-}
-
 export async function readTimeline(file: string, facts: VideoFacts): Promise<Timeline> {
   const packets = await listPackets(file);
   if (packets.length === 0) throw new VideoRejected('No frames');
   const packetsUs = timesUs(packets);
-  const inFields = await holdsFields(file, facts, packetsUs);
   return {
-    inFields,
-    framesUs: inFields ? packetsUs.filter((_, place) => place % 2 === 0) : packetsUs,
+    framesUs: facts.inFields ? packetsUs.filter((_, place) => place % 2 === 0) : packetsUs,
     keyframesUs: timesUs(packets.filter(({ key }) => key)),
   };
 }
@@ -60,7 +36,7 @@ const QUANTISERS = { screen: '4', print: '2' };
 export function extractFrames(
   file: string,
   facts: VideoFacts,
-  { framesUs, keyframesUs, inFields }: Timeline,
+  { framesUs, keyframesUs }: Timeline,
   { first, count, width, height, quality }: FrameRun,
   signal?: AbortSignal,
 ): Promise<Buffer> {
@@ -70,7 +46,7 @@ export function extractFrames(
   const seek = ['-seek_timestamp', '1', '-noaccurate_seek', '-ss', `${keyframeUs + 1}us`];
   const filters = [
     // Deinterlacing looks at the frame before, so it comes ahead of the selection.
-    ...(facts.interlaced || inFields ? ['yadif'] : []),
+    ...(facts.interlaced ? ['yadif'] : []),
     // The margin covers the rounding of times to microseconds.
     `select='gte(t,${(startUs - 10) / 1e6})'`,
     displayFilters({ ...facts, interlaced: false }, width, height),

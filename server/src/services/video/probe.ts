@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { runVideoTool, untrustedInput, VideoRejected } from './ffmpeg.ts';
 import { listPackets, spanOf } from './packets.ts';
+import { readScan, type Scan } from './scan.ts';
 
-export interface VideoFacts {
+export interface VideoFacts extends Scan {
   /** As displayed, after rotation and pixel aspect. */
   width: number;
   height: number;
@@ -13,7 +14,6 @@ export interface VideoFacts {
   nominalFps: number;
   hdr: 'hlg' | 'pq' | null;
   matrix: 'bt601' | 'bt709' | 'bt2020';
-  interlaced: boolean;
   /** `mp4` includes QuickTime. */
   container: 'mp4' | 'mpegts' | 'avi' | 'matroska';
   codec: string;
@@ -115,7 +115,7 @@ export async function probeVideo(file: string): Promise<VideoFacts> {
     nominalFps: ratio(video.r_frame_rate) ?? fps,
     hdr: HDR_TRANSFERS[video.color_transfer] ?? null,
     matrix: matrixOf(video),
-    interlaced: /^[tb]{2}$/.test(video.field_order),
+    ...(await readScan(file, video.codec_name, video.field_order)),
     container,
     codec: video.codec_name,
     bitRate: format.bit_rate ?? 0,
