@@ -39,7 +39,7 @@ test('acceptance 8: a bought clip in Mono is saved at source resolution, and bec
     { look: 'mono', lettered: false },
   ]);
 
-  await page.getByRole('button', { name: 'Open gallery' }).click();
+  await page.getByRole('button', { name: 'Open saved frames' }).click();
   const prints = page.getByRole('button', { name: /Kugenuma.*Mono/ });
   await expect(prints).toHaveCount(2);
   await prints.first().click();

@@ -2,7 +2,7 @@ import { createMMKV } from 'react-native-mmkv';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-export type Store<State> = UseBoundStore<StoreApi<State>>;
+export type Store<State> = UseBoundStore<StoreApi<State>> & { persist: { rehydrate(): unknown } };
 
 interface TextStorage {
   getItem(key: string): string | null;

@@ -119,7 +119,7 @@ export function ArtScreen(): ReactNode {
   return (
     <Screen title={t.title}>
       <EmptyState icon={Palette} title={t.noFrame} body={t.noFrameBody}>
-        <Button label={t.openClips} onPress={() => router.replace('/clips')} />
+        <Button label={t.openClips} onPress={() => router.replace('/clips?show=mine')} />
       </EmptyState>
     </Screen>
   );

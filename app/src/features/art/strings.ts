@@ -43,7 +43,7 @@ export const artStrings = defineStrings({
     paidNotCounted: 'Your purchase is safe. The tries will be added as soon as the server can be reached.',
     noFrame: 'Choose a frame first',
     noFrameBody: 'Open a clip that you bought, stop on your best moment and press AI art.',
-    openClips: 'Open Clips',
+    openClips: 'Open My clips',
   },
   ja: {
     title: 'AIアート',
@@ -84,6 +84,6 @@ export const artStrings = defineStrings({
     paidNotCounted: '購入は完了しています。サーバーに接続でき次第、回数を追加します。',
     noFrame: 'フレームを選んでください',
     noFrameBody: '購入したクリップを開き、お気に入りの瞬間で「AIアート」を押してください。',
-    openClips: 'クリップを開く',
+    openClips: 'マイクリップを開く',
   },
 });

@@ -3,7 +3,7 @@ import { defineStrings } from '@/platform/i18n';
 export const cleanupStrings = defineStrings({
   en: {
     title: 'Beach clean-up',
-    pitch: (tries: number) => `Pick up litter, earn ${tries} tries`,
+    pitch: (tries: number) => `Pick up litter, earn ${tries} AI art tries`,
     steps: [
       'Gather litter from the shore. Leave anything sharp or unknown.',
       'Put it on the ground and photograph it from close above.',
@@ -24,16 +24,16 @@ export const cleanupStrings = defineStrings({
   },
   ja: {
     title: 'ビーチクリーン',
-    pitch: (tries) => `ごみ拾いで${tries}回分`,
+    pitch: (tries) => `ごみを拾って、\nAIアートを${tries}回無料で`,
     steps: [
       '浜のごみを集めます。鋭いものや正体のわからないものには触れないでください。',
       '地面に置いて、真上から近づいて撮影します。',
-      'ごみ箱に捨てるか、持ち帰りましょう。承認は1日1枚までです。',
+      'ごみ箱に捨てるか、持ち帰りましょう。参加は1日1回までです。',
     ],
     privacy: '写真は自動で確認したあと、すぐに破棄されます。保存されることはありません。',
     takePhoto: '写真を撮る',
     checking: '確認しています…',
-    notAccepted: '承認されませんでした',
+    notAccepted: 'この写真は受け付けられませんでした',
     sendAgain: 'もう一度送信',
     denied: 'ごみを撮影するには、設定でカメラへのアクセスを許可してください。',
     openSettings: '設定を開く',

@@ -3,6 +3,6 @@ import type { LocalFile } from './device/files';
 import { sourceOf } from './device/source';
 
 export { makeThumbnail } from './device/thumbnail';
-export { runQueue } from './queue/run-queue';
+export { runInTurn } from './queue/run-in-turn';
 
 export const inspectFile = (file: LocalFile): Promise<Footage> => readFootage(sourceOf(file), file.name);

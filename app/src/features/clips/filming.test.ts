@@ -13,7 +13,7 @@ import { queueWrite } from '@/platform/outbox';
 import { createUploadServer } from '../../../test/upload-server';
 import { CHUNK_BYTES, isAvailable } from './device/files';
 import { chooseVideos, recordVideo } from './device/picker';
-import { runQueue } from './engine';
+import { runQueue } from './queue/run-queue';
 import { cancel, retry, setPaused } from './queue/actions';
 import { useProgress, useQueue } from './queue/store';
 import { addFiles } from './review/add-files';

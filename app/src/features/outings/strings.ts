@@ -74,7 +74,7 @@ export const strings = defineStrings({
       uploading: 'アップロード中',
       processing: '処理中',
       held: '時刻の確認待ち',
-      watchable: '元動画を待機中',
+      watchable: 'オリジナル待ち',
       published: '販売中',
       withdrawn: '公開停止',
       removed: '失敗',

@@ -45,19 +45,19 @@ export const strings = defineStrings({
     downloaded: 'Saved to your downloads',
     inCameraRoll: 'Saved to your camera roll',
     denied:
-      'Your gallery keeps the frame. To add it to the camera roll too, allow access to photos in Settings.',
+      'The frame is kept in Saved frames. To add it to the camera roll too, allow access to photos in Settings.',
     notInCameraRoll:
-      'The camera roll did not take the frame. Free some space, then save it from your gallery.',
+      'The camera roll did not take the frame. Free some space, then save it from Saved frames.',
     settings: 'Open Settings',
-    openGallery: 'Open gallery',
-    gallery: 'Gallery',
+    openGallery: 'Open saved frames',
+    gallery: 'Saved frames',
     waiting: (count: number) =>
       count === 1
-        ? '1 frame will join your gallery as soon as the signal allows.'
-        : `${count} frames will join your gallery as soon as the signal allows.`,
+        ? '1 frame will appear in Saved frames as soon as the signal allows.'
+        : `${count} frames will appear in Saved frames as soon as the signal allows.`,
     empty: 'No frames yet',
     emptyBody: 'Open a clip that you bought, stop on the best moment and save it.',
-    toClips: 'Go to clips',
+    toClips: 'Open My clips',
     savedFrame: 'Saved frame',
     download: 'Download',
     toCameraRoll: 'Save to camera roll',
@@ -118,16 +118,16 @@ export const strings = defineStrings({
     downloaded: 'ダウンロードしました',
     inCameraRoll: 'カメラロールに保存しました',
     denied:
-      'フレームはギャラリーに残ります。カメラロールにも保存するには、設定で写真へのアクセスを許可してください。',
+      'フレームは「保存したフレーム」に残ります。カメラロールにも保存するには、設定で写真へのアクセスを許可してください。',
     notInCameraRoll:
-      'カメラロールに保存できませんでした。空き容量を確認して、ギャラリーから保存してください。',
+      'カメラロールに保存できませんでした。空き容量を確認して、「保存したフレーム」から保存してください。',
     settings: '設定を開く',
-    openGallery: 'ギャラリーを開く',
-    gallery: 'ギャラリー',
-    waiting: (count) => `${count}枚のフレームは、通信でき次第ギャラリーに追加されます。`,
+    openGallery: '保存したフレームを見る',
+    gallery: '保存したフレーム',
+    waiting: (count) => `電波が戻り次第、${count}枚を「保存したフレーム」に追加します。`,
     empty: 'フレームはまだありません',
     emptyBody: '購入したクリップを開いて、最高の一瞬で止めて保存しましょう。',
-    toClips: 'クリップを見る',
+    toClips: 'マイクリップを開く',
     savedFrame: '保存したフレーム',
     download: 'ダウンロード',
     toCameraRoll: 'カメラロールに保存',

@@ -48,6 +48,8 @@ export function QueuePanel({ intake }: { intake: Intake }): ReactNode {
     );
   }
 
+  if (waitingFor === 'tab') return <Notice title={t.otherTab} text={t.otherTabBody} />;
+
   const unsent = entries.filter(isUnsent);
   const failed = entries.filter(({ stage }) => stage === 'failed');
   const counted = entries.filter(({ stage }) => stage !== 'failed');
@@ -64,7 +66,7 @@ export function QueuePanel({ intake }: { intake: Intake }): ReactNode {
   function title(): string {
     if (!entries.some(isOpen)) return t.stopped;
     if (unsent.length > 0 && idle) return t.paused;
-    if (waitingFor) return t.waitingFor[waitingFor];
+    if (waitingFor && waitingFor !== 'tab') return t.waitingFor[waitingFor];
     return unsent.length > 0 ? t.uploading : t.verifying;
   }
 

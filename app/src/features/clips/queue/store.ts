@@ -59,7 +59,7 @@ export interface ClipProgress {
 interface Progress {
   clips: Record<string, ClipProgress>;
   secondsLeft: number | null;
-  waitingFor: 'signal' | 'wifi' | 'server' | null;
+  waitingFor: 'signal' | 'wifi' | 'server' | 'tab' | null;
 }
 
 export const NO_PROGRESS: Progress = { clips: {}, secondsLeft: null, waitingFor: null };

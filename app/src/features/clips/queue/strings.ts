@@ -14,6 +14,8 @@ export const strings = defineStrings({
       wifi: 'Waiting for Wi-Fi',
       server: 'Cannot reach the server; retrying',
     },
+    otherTab: 'Uploading in another tab',
+    otherTabBody: 'Follow it there. Clips that you publish here start when it has finished.',
     watchable: 'Watchable',
     verified: 'Verified',
     timeLeft: 'Time left',
@@ -58,7 +60,7 @@ export const strings = defineStrings({
   },
   ja: {
     uploading: 'アップロード中',
-    verifying: '検証中',
+    verifying: 'ファイルを確認中',
     paused: '一時停止中',
     stopped: 'アップロードできなかったクリップがあります',
     waitingFor: {
@@ -66,8 +68,11 @@ export const strings = defineStrings({
       wifi: 'Wi-Fi接続を待っています',
       server: 'サーバーに再接続しています',
     },
-    watchable: '視聴できる',
-    verified: '検証済み',
+    otherTab: '別のタブでアップロード中です',
+    otherTabBody:
+      '進み具合はそちらのタブで確認できます。ここで公開したクリップは、そのあとにアップロードされます。',
+    watchable: 'プレビュー公開',
+    verified: '保管済み',
     timeLeft: '残り時間',
     duration: (seconds) =>
       seconds < 60
@@ -76,19 +81,19 @@ export const strings = defineStrings({
           ? `${minutes(seconds)}分`
           : `${Math.floor(minutes(seconds) / 60)}時間${minutes(seconds) % 60}分`,
     left: (time) => `残り${time}`,
-    keepCard: `すべて検証済みになるまで、カードを消去しないでください。元の動画が${ORIGINAL_DUE_HOURS}時間以内に届かないクリップは非公開になります。`,
+    keepCard: `すべて保管済みになるまで、カードを消去しないでください。オリジナルが${ORIGINAL_DUE_HOURS}時間以内に届かないクリップは非公開になります。`,
     pauseAll: 'すべて一時停止',
     resumeAll: 'すべて再開',
     cancelAll: '残りを取り消す',
     cancelTitle: '残りのアップロードを取り消しますか？',
-    cancelBody: '元の動画が届いていないクリップは非公開になります。お手元のファイルはそのまま残ります。',
+    cancelBody: 'オリジナルが届いていないクリップは非公開になります。お手元のファイルはそのまま残ります。',
     showAll: (count) => `${count}本すべて表示`,
     queue: 'アップロード状況',
     missingTitle: 'ファイルをもう一度選んでください',
     missingBody: (count) => `${count}本が待機中です。同じフォルダか動画を選ぶと、続きから再開します。`,
     sameFolder: '同じフォルダを選ぶ',
     sameVideos: '同じ動画を選ぶ',
-    doneTitle: 'アップロードと検証が完了しました',
+    doneTitle: 'アップロードが完了しました',
     safe: 'カードを消去しても大丈夫です。',
     safeExcept: (count) =>
       `これらのクリップは消去しても大丈夫です。ほかの${count}件はアップロードされていないため、必要なら消去の前に保存してください。`,
@@ -97,7 +102,7 @@ export const strings = defineStrings({
       waiting: '待機中',
       copying: 'プレビューを作成中',
       sendingCopy: 'プレビューを送信中',
-      sending: '元の動画を送信中',
+      sending: 'オリジナルを送信中',
       retrying: 'まもなく再試行します',
       missing: 'ファイルが必要です',
     },

@@ -19,7 +19,7 @@ let running: Promise<(() => void) | null> | null = null;
 
 function start(): void {
   running ??= loadEngine().then(
-    ({ runQueue }) => runQueue(),
+    ({ runInTurn }) => runInTurn(),
     () => (running = null),
   );
 }

@@ -64,7 +64,7 @@ export function GalleryScreen(): ReactNode {
             ListEmptyComponent={
               waiting > 0 ? undefined : (
                 <EmptyState icon={Images} title={t.empty} body={t.emptyBody}>
-                  <Button label={t.toClips} onPress={() => router.navigate('/clips')} />
+                  <Button label={t.toClips} onPress={() => router.navigate('/clips?show=mine')} />
                 </EmptyState>
               )
             }
