@@ -2,7 +2,7 @@ import { OpenAPIGenerator } from '@orpc/openapi';
 import { ZodToJsonSchemaConverter } from '@orpc/zod/zod4';
 import { contract } from '@surf/core/contract';
 
-export interface Schema {
+interface Schema {
   type?: string;
   format?: string;
   const?: unknown;

@@ -4,7 +4,7 @@ import { id, isoTime, localeSchema, userText } from '../common/index.ts';
 
 export const displayNameSchema = userText(40).min(1);
 
-export const accountSchema = z.object({
+const accountSchema = z.object({
   id,
   email: z.string().nullable(),
   /** Empty until the person chooses one. It is never taken from the address, since strangers see it. */

@@ -11,10 +11,10 @@ export const codeSchema = z
   .trim()
   .regex(/^\d{6}$/);
 
-export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
+const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.infer<typeof tokensSchema>;
 
-export const identityProofSchema = z.object({
+const identityProofSchema = z.object({
   provider: z.enum(['apple', 'google']),
   identityToken: z.string().max(8000),
   /** The value whose SHA-256 (hex) the app gave the provider as its nonce. Apple's tokens must carry one. */

@@ -39,7 +39,7 @@ export type OwnClip = z.infer<typeof ownClipSchema>;
 
 const sha256 = z.string().regex(/^[0-9a-f]{64}$/);
 
-export const newClipSchema = z.object({
+const newClipSchema = z.object({
   id,
   spotId: id,
   recordedStart: instant,
@@ -63,7 +63,7 @@ export type NewClip = z.infer<typeof newClipSchema>;
 
 const side = z.int().min(1).max(16_384);
 
-export const newCopySchema = z.object({
+const newCopySchema = z.object({
   id,
   /** Names one encoding. The same id resumes its upload, and a new one starts afresh. */
   copyId: id,
@@ -76,7 +76,7 @@ export type NewCopy = z.infer<typeof newCopySchema>;
 const clipIds = z.array(id).min(1).max(MAX_UNFINISHED_CLIPS);
 const listing = z.enum(['published', 'withdrawn']);
 
-export const clipChangesSchema = z.object({
+const clipChangesSchema = z.object({
   priceJpy: priceSchema.optional(),
   spotId: id.optional(),
   /** Null takes the clips out of their stack. */

@@ -3,11 +3,11 @@ import type { Localized } from '../common/index.ts';
 
 export const MIN_PRICE_JPY = 300;
 export const MAX_PRICE_JPY = 10_000;
-export const MIN_CLIP_S = 2;
+const MIN_CLIP_S = 2;
 export const MAX_CLIP_S = 600;
 export const MAX_CLIP_BYTES = 2 * 1024 ** 3;
 /** 8K, the most that a camera on a beach writes. */
-export const MAX_CLIP_PIXELS = 8192 * 4320;
+const MAX_CLIP_PIXELS = 8192 * 4320;
 /** Room for ten minutes at 3.5 Mbit/s. */
 export const MAX_COPY_BYTES = 256 * 1024 ** 2;
 /** How many clips of one filmer may await their originals, and how many bytes those may add up to. */

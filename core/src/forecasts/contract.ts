@@ -2,7 +2,7 @@ import { oc } from '@orpc/contract';
 import { z } from 'zod';
 import { id, isoTime } from '../common/index.ts';
 
-export const forecastHourSchema = z.object({
+const forecastHourSchema = z.object({
   time: isoTime,
   daylight: z.boolean(),
   windKt: z.number(),
@@ -16,10 +16,10 @@ export const forecastHourSchema = z.object({
 });
 export type ForecastHour = z.infer<typeof forecastHourSchema>;
 
-export const forecastOriginSchema = z.enum(['sample', 'import', 'met-norway', 'open-meteo']);
+const forecastOriginSchema = z.enum(['sample', 'import', 'met-norway', 'open-meteo']);
 export type ForecastOrigin = z.infer<typeof forecastOriginSchema>;
 
-export const forecastSchema = z.object({
+const forecastSchema = z.object({
   /** `unavailable` is a spot outside Japan; `missing` one that has no data yet. */
   state: z.enum(['fresh', 'sample', 'out_of_date', 'missing', 'unavailable']),
   timeZone: z.string(),

@@ -32,6 +32,8 @@ export function longestStreak(days: readonly string[]): number {
   return Math.max(0, ...runs.values());
 }
 
+export const mondayOf = (day: string): string => dayOfWeek(weekOf(day), 0);
+
 /** Monday to Sunday of the week that holds `day`. */
 export const weekAround = (day: string): string[] =>
   Array.from({ length: 7 }, (_, weekday) => dayOfWeek(weekOf(day), weekday));

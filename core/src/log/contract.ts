@@ -4,7 +4,7 @@ import { byId, id, pageOf, pageQuery } from '../common/index.ts';
 import { sessionSchema } from '../sessions/index.ts';
 
 export const FIRST_LOG_YEAR = 1989;
-export const LAST_LOG_YEAR = 2100;
+const LAST_LOG_YEAR = 2100;
 /** A clip counts as recent at its spot for this long after it was filmed. */
 export const RECENT_CLIP_DAYS = 7;
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { clipCardSchema } from '../clips/index.ts';
 import { byId, done, id, isoTime, MAX_PAGE_SIZE, pageOf, pageQuery } from '../common/index.ts';
 
-export const verdictSchema = z.enum(['me', 'not_me']);
+const verdictSchema = z.enum(['me', 'not_me']);
 export type Verdict = z.infer<typeof verdictSchema>;
 
 /** A clip on sale, and how it stands with whoever is looking. */
@@ -15,7 +15,7 @@ export const offerSchema = clipCardSchema.extend({
 });
 export type Offer = z.infer<typeof offerSchema>;
 
-export const matchSchema = offerSchema.extend({
+const matchSchema = offerSchema.extend({
   sessionId: id,
   sessionSpotId: id,
   sessionStartAt: isoTime,

@@ -2,7 +2,7 @@ import { oc } from '@orpc/contract';
 import { z } from 'zod';
 import { done, id, isoTime, pageOf, pageQuery } from '../common/index.ts';
 
-export const notificationSchema = z.object({
+const notificationSchema = z.object({
   id,
   /** `clip_matched`, `spot_alert` and so on. */
   kind: z.string(),

@@ -9,7 +9,7 @@ const surfers = z.int().nullable();
 const sales = { sales: z.int(), earnedJpy: z.int() };
 
 /** A filmer's clips from one visit. Cancelled clips count nowhere. */
-export const outingSchema = z.object({
+const outingSchema = z.object({
   id,
   /** The spot of its first clip. */
   spotId: id,
@@ -34,7 +34,7 @@ export const outingSchema = z.object({
 });
 export type Outing = z.infer<typeof outingSchema>;
 
-export const outingClipSchema = ownClipSchema.extend({ surfers, ...sales });
+const outingClipSchema = ownClipSchema.extend({ surfers, ...sales });
 export type OutingClip = z.infer<typeof outingClipSchema>;
 
 export const outingsContract = {

@@ -4,6 +4,6 @@ import { HOUR_MS } from '../common/index.ts';
 export const OUTING_GAP_MS = 3 * HOUR_MS;
 
 /** A smaller count could tell a filmer who was in the water. */
-export const MIN_SHOWN_SURFERS = 3;
+const MIN_SHOWN_SURFERS = 3;
 
 export const shownSurfers = (count: number): number | null => (count < MIN_SHOWN_SURFERS ? null : count);

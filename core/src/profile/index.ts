@@ -2,16 +2,15 @@ import { oc } from '@orpc/contract';
 import { z } from 'zod';
 import { done, id, isoTime, pageOf, pageQuery } from '../common/index.ts';
 
-export const printOrderSchema = z.object({
+const printOrderSchema = z.object({
   id,
   reference: z.string(),
   product: z.string(),
   state: z.string(),
   createdAt: isoTime,
 });
-export type PrintOrder = z.infer<typeof printOrderSchema>;
 
-export const dataExportSchema = z.object({
+const dataExportSchema = z.object({
   exportedAt: isoTime,
   /** Rows by table. */
   data: z.record(z.string(), z.array(z.record(z.string(), z.unknown()))),

@@ -14,7 +14,7 @@ export const reportReasonSchema = z.enum([
 ]);
 export type ReportReason = z.infer<typeof reportReasonSchema>;
 
-export const newReportSchema = z.object({
+const newReportSchema = z.object({
   id,
   clipId: id,
   reason: reportReasonSchema,
@@ -23,7 +23,6 @@ export const newReportSchema = z.object({
 export type NewReport = z.output<typeof newReportSchema>;
 
 const blockedFilmerSchema = z.object({ id, name: z.string(), isDemo: z.boolean(), blockedAt: isoTime });
-export type BlockedFilmer = z.infer<typeof blockedFilmerSchema>;
 
 export const safetyContract = {
   report: oc

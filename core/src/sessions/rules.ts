@@ -3,7 +3,7 @@ import { distanceM, HOUR_MS, MINUTE_MS, type Localized, type Position } from '..
 export const MAX_OPEN_SESSION_MS = 4 * HOUR_MS;
 export const MAX_MANUAL_SESSION_MS = 12 * HOUR_MS;
 /** How far ahead of the server a device's clock may run. */
-export const CLOCK_SKEW_MS = 5 * MINUTE_MS;
+const CLOCK_SKEW_MS = 5 * MINUTE_MS;
 /** A session closes once the surfer is this far from its spot. */
 export const LEAVE_RADIUS_M = 2000;
 

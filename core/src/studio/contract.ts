@@ -23,7 +23,7 @@ export const newFrameSchema = z.object({
 });
 export type NewFrame = z.infer<typeof newFrameSchema>;
 
-export const savedFrameSchema = newFrameSchema.extend({
+const savedFrameSchema = newFrameSchema.extend({
   artStyle: artStyleSchema.nullable(),
   width: z.int(),
   height: z.int(),

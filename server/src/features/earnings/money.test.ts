@@ -8,7 +8,7 @@ import { openStock, submit } from '../../../test/market.ts';
 import { startServer } from '../../../test/server.ts';
 import { standInPayments } from '../../services/payments/stand-in/index.ts';
 import { startCheckout } from '../purchases/checkout.ts';
-import { filmerTerms, takeDownClip } from '../purchases/index.ts';
+import { expireCheckouts, filmerTerms, takeDownClip } from '../purchases/index.ts';
 import { spots } from '../spots/index.ts';
 
 let server, stock, filmer, buyer, quietBank, withheld;
@@ -86,6 +86,15 @@ describe('a payment', () => {
     await buyer.api.profile.deleteAccount();
     const asked = { id: randomUUID(), clipIds, amountJpy: 1000, channel: 'web', locale: 'en' };
     await expect(startCheckout(server.ctx, buyer.id, asked)).rejects.toMatchObject({ code: 'not_found' });
+  });
+
+  test('is refused while a hundred others are unpaid', async () => {
+    const clip = await stock(filmer.id, 1000);
+    await times(100, () => openCheckout(buyer, clip));
+    await expect(openCheckout(buyer, clip)).rejects.toMatchObject({ code: 'too_many_checkouts' });
+    server.clock.advance(30 * MINUTE_MS);
+    await expireCheckouts(server.ctx);
+    expect(await openCheckout(buyer, clip)).toMatchObject({ state: 'pending' });
   });
 
   test('expires after 30 minutes, and is honoured when it comes later with its webhook lost', async () => {

@@ -39,7 +39,7 @@ const words: Record<Locale, { header: string[]; total: string; kinds: Partial<Re
       header: [
         '日時',
         '区分',
-        'スポット',
+        'ポイント',
         'ファイル名',
         '料率（%）',
         '売上（円）',

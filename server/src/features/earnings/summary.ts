@@ -1,5 +1,6 @@
 import { DAY_MS, JST, localDay, plusMs } from '@surf/core/common';
 import type { Earnings } from '@surf/core/earnings';
+import { mondayOf } from '@surf/core/log';
 import { EARLY_RATE_BP, EARLY_RATE_UNTIL, shareRateBp } from '@surf/core/purchases';
 import { and, desc, eq, gte, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database/index.ts';
@@ -11,9 +12,7 @@ import { findPayoutAccount } from './account.ts';
 const CHART_WEEKS = 12;
 
 async function recentWeeks(db: Db, filmerId: string, now: Date): Promise<Earnings['weeks']> {
-  const today = new Date(localDay(now, JST));
-  const daysBack = (weeksAgo: number): number => ((today.getUTCDay() + 6) % 7) + 7 * weeksAgo;
-  const monday = (weeksAgo: number): string => localDay(plusMs(today, -daysBack(weeksAgo) * DAY_MS), 'UTC');
+  const monday = (weeksAgo: number): string => mondayOf(localDay(plusMs(now, -7 * weeksAgo * DAY_MS), JST));
   const week = sql<string>`to_char(date_trunc('week', ${filmerDays.day}::timestamp), 'YYYY-MM-DD')`;
   const rows = await db
     .select({ start: week, earnedJpy: total(filmerDays.earnedJpy), sales: total(filmerDays.sales) })

@@ -6,7 +6,7 @@ export const privacy = (settings: Settings): Section[] => [
     heading: { en: 'What we keep, and why', ja: '取得する情報と利用目的' },
     text: {
       en: 'Your e-mail address or sign-in identity, your name, your sessions (spot and time), the clips you upload or buy, your saved frames, your alerts and your device’s push token. We use them to match clips, deliver purchases, pay filmers, notify you and keep the service safe.',
-      ja: 'メールアドレスまたはログイン情報、表示名、セッション（スポットと時刻）、アップロード・購入したクリップ、保存したフレーム、アラート、端末のプッシュ通知用トークンを取得します。クリップの照合、商品の提供、撮影者への支払い、通知、不正利用の防止に利用します。',
+      ja: 'メールアドレスまたはログイン情報、表示名、セッション（ポイントと時刻）、アップロード・購入したクリップ、保存したフレーム、アラート、端末のプッシュ通知用トークンを取得します。クリップの照合、商品の提供、撮影者への支払い、通知、不正利用の防止に利用します。',
     },
   },
   {
@@ -20,7 +20,7 @@ export const privacy = (settings: Settings): Section[] => [
     heading: { en: 'What others see', ja: 'ほかの利用者に表示される情報' },
     text: {
       en: 'Nobody is told that you were in the water or that you bought a clip; filmers see only counts. A filmer’s name, and each clip’s spot, time and silent preview, are shown to surfers and to anyone with a shared link. Buyers receive the original file, with its sound and whatever the camera recorded in it, such as its position.',
-      ja: 'あなたが海に入っていたことやクリップを購入したことは、ほかの利用者には知らされません。撮影者に表示されるのは人数や件数のみです。撮影者の表示名と、クリップのスポット・時刻・無音のプレビューは、サーファーと共有リンクを知っている方に表示されます。購入者には、音声や撮影位置などカメラが記録した情報を含むオリジナルファイルを提供します。',
+      ja: 'あなたが海に入っていたことやクリップを購入したことは、ほかの利用者には知らされません。撮影者に表示されるのは人数や件数のみです。撮影者の表示名と、クリップのポイント・時刻・無音のプレビューは、サーファーと共有リンクを知っている方に表示されます。購入者には、音声や撮影位置などカメラが記録した情報を含むオリジナルファイルを提供します。',
     },
   },
   {
@@ -34,7 +34,7 @@ export const privacy = (settings: Settings): Section[] => [
     heading: { en: 'Your data', ja: '開示・訂正・削除' },
     text: {
       en: 'In Profile you can export your data or delete your account. Deletion removes your sessions, frames and unsold clips. Sales records are kept without your name or address, and buyers keep the clips they bought. For anything else, write to us.',
-      ja: 'プロフィールからデータの書き出しとアカウントの削除ができます。削除すると、セッション、フレーム、未販売のクリップは消去されます。販売記録は氏名やメールアドレスを除いて保管し、購入済みのクリップは購入者が引き続き利用できます。その他のご請求は下記までご連絡ください。',
+      ja: 'マイページからデータの書き出しとアカウントの削除ができます。削除すると、セッション、フレーム、未販売のクリップは消去されます。販売記録は氏名やメールアドレスを除いて保管し、購入済みのクリップは購入者が引き続き利用できます。その他のご請求は下記までご連絡ください。',
     },
   },
   contact(settings),

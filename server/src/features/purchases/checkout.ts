@@ -12,6 +12,18 @@ import { namedLines } from './lines.ts';
 import { returnUrl } from './return-url.ts';
 import { checkouts, purchases, type CheckoutRow } from './tables.ts';
 
+/** Reconciliation asks the provider about each of these every minute. */
+const MAX_UNPAID_CHECKOUTS = 100;
+
+async function checkRoom(tx: Db, buyerId: string): Promise<void> {
+  const unpaid = and(eq(checkouts.buyerId, buyerId), eq(checkouts.state, 'pending'));
+  if ((await tx.$count(checkouts, unpaid)) < MAX_UNPAID_CHECKOUTS) return;
+  throw new Refusal(429, 'too_many_checkouts', {
+    en: 'Too many of your checkouts are unpaid. Try again in 30 minutes.',
+    ja: 'お支払いが済んでいないご注文が多すぎます。30分後にもう一度お試しください。',
+  });
+}
+
 async function clipsOnSale(tx: Db, buyerId: string, { clipIds, amountJpy }: NewCheckout): Promise<ClipRow[]> {
   // A statement of its own, so that the next one sees what a deletion in flight has removed.
   await tx.$count(clips, and(inArray(clips.id, clipIds), filmerStays));
@@ -83,6 +95,7 @@ export async function startCheckout(
     const [known] = await tx.select().from(checkouts).where(eq(checkouts.id, id));
     if (known && known.buyerId !== buyerId) throw idTaken();
     if (known) return known;
+    await checkRoom(tx, buyerId);
     const wanted = await clipsOnSale(tx, buyerId, input);
     const pending = { buyerId, state: 'pending', createdAt: ctx.clock.now() } as const;
     const created = onlyRow(

@@ -15,7 +15,7 @@ export interface StorePurchase {
   asOf: Date;
 }
 
-export interface StoreCheck {
+interface StoreCheck {
   verify(receipt: Receipt): Promise<StorePurchase>;
 }
 

@@ -4,7 +4,7 @@ import type { DataStore, Locker } from '@tus/server';
 
 export const CACHE_CONTROL = 'private, max-age=900';
 
-export interface LinkOptions {
+interface LinkOptions {
   /** Makes the link a download under this name. */
   downloadAs?: string;
 }

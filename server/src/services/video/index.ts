@@ -1,5 +1,5 @@
 export { copyAgrees, type Video } from './compare.ts';
-export { displayFilters } from './display.ts';
+
 export * from './ffmpeg.ts';
 export { inspectVideo } from './inspect.ts';
 export * from './preview.ts';

@@ -3,7 +3,7 @@ import { openSync, type Font } from 'fontkit';
 import type { Point } from '../raster/plane.ts';
 
 const FILES = { medium: '500Medium', black: '900Black' };
-export type Weight = keyof typeof FILES;
+type Weight = keyof typeof FILES;
 
 const fonts = new Map<Weight, Font>();
 
