@@ -4,7 +4,7 @@ import { users } from '../../src/features/accounts/index.ts';
 import { clips, type ClipRow } from '../../src/features/clips/index.ts';
 import { openAccountPage } from '../../src/features/earnings/account.ts';
 import { reconcile, runPayouts } from '../../src/features/earnings/index.ts';
-import { requestPayout } from '../../src/features/earnings/payouts.ts';
+import { requestPayout } from '../../src/features/earnings/payout-request.ts';
 import { handleEvent } from '../../src/features/earnings/provider-events.ts';
 import { balanceOf } from '../../src/features/ledger/index.ts';
 import { deleteAccount } from '../../src/features/profile/delete-account.ts';

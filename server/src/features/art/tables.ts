@@ -15,7 +15,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
 import { accountColumn } from '../accounts/tables.ts';
-import { clips } from '../clips/tables.ts';
+import { clipColumn } from '../clips/tables.ts';
 import { frameArtStyle } from '../studio/tables.ts';
 
 export const artTryReason = pgEnum('art_try_reason', ['purchase', 'cleanup', 'use', 'refund']);
@@ -68,9 +68,7 @@ export const artGenerations = pgTable(
   {
     id: uuid().primaryKey(),
     userId: accountColumn(),
-    clipId: uuid()
-      .notNull()
-      .references(() => clips.id, { onDelete: 'cascade' }),
+    clipId: clipColumn(),
     frameMs: integer().notNull(),
     crop: text().$type<Crop>().notNull(),
     style: frameArtStyle().notNull(),

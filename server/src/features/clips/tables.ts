@@ -84,6 +84,13 @@ export const clips = pgTable(
 );
 export type ClipRow = typeof clips.$inferSelect;
 
+/** A column that names a clip, for rows that go when it does. */
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- the type is drizzle's builder
+export const clipColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => clips.id, { onDelete: 'cascade' });
+
 /** Spelt like the index `unverified_clips`, so that queries use it. */
 export const unverified = sql`(${clips.masterKey} is null and ${clips.state} <> 'removed')`;
 export const awaitsOriginal = sql`(${unverified} and not ${clips.originalReceived})`;

@@ -4,7 +4,8 @@ import { onlyRow } from '../../platform/database/index.ts';
 import { users } from '../accounts/index.ts';
 import type { Context } from '../context.ts';
 import { balanceOf, filmerDays, lockFilmers } from '../ledger/index.ts';
-import { advancePayout, openPayout, sendPayout } from './payouts.ts';
+import { openPayout } from './payout-request.ts';
+import { advancePayout, sendPayout } from './payouts.ts';
 import { payoutAccounts, payouts, type PayoutRow } from './tables.ts';
 
 export type RunLine = {

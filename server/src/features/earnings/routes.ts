@@ -5,7 +5,7 @@ import { newestRows } from '../../platform/newest-rows.ts';
 import { providerUnreachable } from '../../services/payments/index.ts';
 import { signedIn, type RequestContext } from '../request.ts';
 import { openAccountPage } from './account.ts';
-import { requestPayout } from './payouts.ts';
+import { requestPayout } from './payout-request.ts';
 import { listSales } from './sales.ts';
 import { yearStatement } from './statement.ts';
 import { summarize } from './summary.ts';

@@ -3,16 +3,14 @@ import { sql } from 'drizzle-orm';
 import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
 import { accountColumn } from '../accounts/tables.ts';
-import { clips } from '../clips/tables.ts';
+import { clipColumn } from '../clips/tables.ts';
 
 export const reports = pgTable(
   'reports',
   {
     id: uuid().primaryKey(),
     reporterId: accountColumn(),
-    clipId: uuid()
-      .notNull()
-      .references(() => clips.id, { onDelete: 'cascade' }),
+    clipId: clipColumn(),
     reason: text().$type<ReportReason>().notNull(),
     note: text().notNull(),
     state: text({ enum: ['open', 'dismissed', 'upheld'] }).notNull(),

@@ -4,7 +4,7 @@ import { instantColumn } from '../../platform/database/columns.ts';
 import type { Timeline } from '../../services/video/frames.ts';
 import type { VideoFacts } from '../../services/video/index.ts';
 import { accountColumn } from '../accounts/tables.ts';
-import { clips } from '../clips/tables.ts';
+import { clipColumn, clips } from '../clips/tables.ts';
 
 export const frameLook = pgEnum('frame_look', lookSchema.enum);
 export const frameArtStyle = pgEnum('frame_art_style', artStyleSchema.enum);
@@ -14,9 +14,7 @@ export const savedFrames = pgTable(
   {
     id: uuid().primaryKey(),
     userId: accountColumn(),
-    clipId: uuid()
-      .notNull()
-      .references(() => clips.id, { onDelete: 'cascade' }),
+    clipId: clipColumn(),
     frameMs: integer().notNull(),
     look: frameLook().notNull(),
     artStyle: frameArtStyle(),
