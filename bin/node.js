@@ -5,7 +5,7 @@ import path from 'node:path';
 /** Runs a script on the Node that this package depends on, since the system's may be as old as 20. */
 export function runOnBundledNode(script, args) {
   const binDir = path.join(path.dirname(createRequire(import.meta.url).resolve('node/package.json')), 'bin');
-  const child = spawn(path.join(binDir, 'node'), ['--enable-source-maps', script, ...args], {
+  const child = spawn(path.join(binDir, 'node'), [script, ...args], {
     stdio: 'inherit',
     env: { ...process.env, PATH: binDir + path.delimiter + process.env.PATH },
   });

@@ -1,16 +1,23 @@
 import { Command } from 'commander';
-import { addFootageCommands } from './cli/footage.ts';
-import { addImageCommands } from './cli/image.ts';
-import { addOperatorCommands } from './cli/operator.ts';
-import { addRestore } from './cli/restore.ts';
-import { addServe } from './cli/serve.ts';
+
+type AddCommands = (program: Command) => void;
+
+const server = async (): Promise<AddCommands[]> => [
+  (await import('./cli/serve.ts')).addServe,
+  (await import('./cli/operator.ts')).addOperatorCommands,
+  (await import('./cli/restore.ts')).addRestore,
+];
+const footage = async (): Promise<AddCommands[]> => [(await import('./cli/footage.ts')).addFootageCommands];
+const images = async (): Promise<AddCommands[]> => [(await import('./cli/image.ts')).addImageCommands];
+
+// Loading the server takes longer than these commands take to run.
+const standalone = new Map(
+  Object.entries({ inspect: footage, preview: footage, art: images, litter: images }),
+);
+const alone = standalone.get(process.argv[2] ?? '');
 
 const program = new Command('surf').description('The Surf Clips server and its tools');
-addServe(program);
-addFootageCommands(program);
-addImageCommands(program);
-addOperatorCommands(program);
-addRestore(program);
+for (const load of alone ? [alone] : [server, footage, images]) for (const add of await load()) add(program);
 
 try {
   await program.parseAsync();

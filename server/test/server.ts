@@ -19,6 +19,7 @@ import { readSettings } from '../src/settings.ts';
 import { runCommand } from '../src/wiring/commands.ts';
 import { serve } from '../src/wiring/serve.ts';
 import { createDatabase } from './database.ts';
+import { copyEmptyDatabase } from './embedded-template.ts';
 
 export interface Person {
   id: string;
@@ -57,6 +58,7 @@ export const apiClient = (url: string, token?: () => Promise<string> | string): 
 export async function startServer(env: Record<string, string> = {}, log?: Log): Promise<TestServer> {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'surf-test-'));
   const database = process.env.TEST_DATABASE_URL ? await createDatabase(process.env.TEST_DATABASE_URL) : null;
+  if (!database && !env.SURF_DATA_DIR) await copyEmptyDatabase(path.join(dataDir, 'database'));
   const mailbox: Message[] = [];
   let fixedTime: Date | null = null;
   const now = (): Date => fixedTime ?? new Date();

@@ -170,8 +170,11 @@ describe('the order of the queue', () => {
   test('the uplink is never idle while anything is unsent', () => {
     const states = fc.constantFrom<Unsent['copy']>('possible', 'making', 'ready', 'sent', 'none');
     const queues = fc.array(fc.tuple(fc.nat(2000), states, fc.boolean()), { minLength: 1 });
-    for (const queue of fc.sample(queues, { seed: 1, numRuns: 200 })) {
-      expect(nextTransfers(queue.map((clip, index) => unsent(String(index), ...clip)))).not.toEqual([]);
-    }
+    fc.assert(
+      fc.property(queues, (queue) => {
+        expect(nextTransfers(queue.map((clip, index) => unsent(String(index), ...clip)))).not.toEqual([]);
+      }),
+      { seed: 1, numRuns: 200 },
+    );
   });
 });

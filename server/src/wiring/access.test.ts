@@ -63,11 +63,14 @@ const OWNER_ONLY = {
   'sessions.checkIn': (its) => ({ id: its.sessionId, spotId: its.spotId, lat: 35.315, lon: 139.468, at }),
   ...each('purchases.checkout purchases.receipt', (its) => ({ id: its.checkoutId })),
   'purchases.startCheckout': (its) => ({ id: its.checkoutId, clipIds: [its.boughtId], amountJpy: 1000 }),
-  ...each('purchases.myClip purchases.download studio.frameTimes studio.frameLink', (its) => ({
-    id: its.boughtId,
-    index: 0,
-    size: 'full',
-  })),
+  ...each(
+    'purchases.myClip purchases.download studio.frameTimes studio.frameLink studio.playback',
+    (its) => ({
+      id: its.boughtId,
+      index: 0,
+      size: 'full',
+    }),
+  ),
   ...each('studio.save art.source art.generate', (its) => ({
     id: randomUUID(),
     clipId: its.boughtId,

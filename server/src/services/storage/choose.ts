@@ -1,7 +1,9 @@
+import { MemoryLocker } from '@tus/server';
 import { z } from 'zod';
 import type { ServiceTools } from '../tools.ts';
 import { openDiskStorage } from './disk.ts';
 import type { Storage } from './storage.ts';
+import { databaseLocker } from './upload-locker.ts';
 
 /** Credentials come from the AWS SDK's usual sources, such as AWS_ACCESS_KEY_ID or the machine's role. */
 export const storageSettings = {
@@ -11,7 +13,10 @@ export const storageSettings = {
   /** Where devices reach the store, if that differs from S3_ENDPOINT. */
   S3_PUBLIC_ENDPOINT: z.url({ protocol: /^https?$/ }).optional(),
 };
-type StorageSettings = z.output<z.ZodObject<typeof storageSettings>> & { SURF_DATA_DIR: string };
+type StorageSettings = z.output<z.ZodObject<typeof storageSettings>> & {
+  SURF_DATA_DIR: string;
+  DATABASE_URL?: string;
+};
 
 export async function chooseStorage(settings: StorageSettings, tools: ServiceTools): Promise<Storage> {
   const {
@@ -20,7 +25,12 @@ export async function chooseStorage(settings: StorageSettings, tools: ServiceToo
     S3_ENDPOINT: endpoint,
     S3_PUBLIC_ENDPOINT: publicEndpoint,
   } = settings;
-  if (!bucket) return openDiskStorage(settings.SURF_DATA_DIR, tools.links);
+  if (!bucket)
+    return openDiskStorage(
+      settings.SURF_DATA_DIR,
+      tools.links,
+      settings.DATABASE_URL ? databaseLocker(tools.db) : new MemoryLocker(),
+    );
   // The AWS SDK is slow to load, so only those who use it wait for it.
   const { openS3Storage } = await import('./s3.ts');
   return openS3Storage({ bucket, region, endpoint, publicEndpoint }, tools);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { copyFile, glob, link, mkdir, open, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { MemoryLocker } from '@tus/server';
+import type { Locker } from '@tus/server';
 import send from 'send';
 import type { Links } from '../../platform/signing.ts';
 import { DiskUploads } from './disk-uploads.ts';
@@ -27,7 +27,7 @@ async function writeDurably(target: string, write: (draft: string) => Promise<vo
   }
 }
 
-export async function openDiskStorage(dir: string, links: Links): Promise<Storage> {
+export async function openDiskStorage(dir: string, links: Links, uploadLocker: Locker): Promise<Storage> {
   const [filesDir, uploadsDir] = [path.join(dir, 'files'), path.join(dir, 'uploads')];
   await mkdir(uploadsDir, { recursive: true });
   const pathOf = (key: string): string => path.join(filesDir, key);
@@ -54,8 +54,7 @@ export async function openDiskStorage(dir: string, links: Links): Promise<Storag
         ),
       ),
     uploads: new DiskUploads({ directory: uploadsDir }),
-    // Nodes that share a volume need no shared lock: two writers put the same bytes at the same offsets.
-    uploadLocker: new MemoryLocker(),
+    uploadLocker,
     keepUpload: (uploadId, key) =>
       writeDurably(pathOf(key), (draft) => link(path.join(uploadsDir, uploadId), draft)),
     mount(router) {
