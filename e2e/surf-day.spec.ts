@@ -80,7 +80,7 @@ test('acceptance 2: check in at a known spot, check out, and the log lists it', 
   await button(page, 'Save').click();
 
   await openTab(page, 'Log');
-  await expect(page.getByRole('listitem')).toHaveText(/Yuigahama.*Waist high/);
+  await expect(page.getByRole('article')).toHaveText(/Yuigahama.*Waist high/);
   await expect(page.getByText('1 week')).toBeVisible();
   await expect
     .poll(() => savedSessions(surfer))
@@ -129,7 +129,7 @@ test.describe(() => {
     await expect(page.getByText('Saved on this device')).toBeVisible();
     const queuedBy = new Date().toISOString();
     await page.goto(`${server.url}/log`);
-    await expect(page.getByRole('listitem').first()).toHaveText(/Namiita.*In the water.*Waiting to sync/);
+    await expect(page.getByRole('article').first()).toHaveText(/Namiita.*In the water.*Waiting to sync/);
     await thumbLoads();
     expect(await savedSessions(surfer)).toHaveLength(1);
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Tap } from './tap';
 import { Text } from './text';
-import { radius, space, TARGET, themedStyles, useColors } from './theme';
+import { radius, space, TARGET, themedStyles, useColors, useIsCramped } from './theme';
 
 interface SegmentedProps<Value> {
   label: string;
@@ -15,15 +15,16 @@ interface SegmentedProps<Value> {
 /** One of two to four options, all in view. */
 export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>): ReactNode {
   const styles = useStyles();
+  const across = !useIsCramped();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, across && styles.across]}>
       {options.map((option) => (
         <Tap
           key={option.label}
           role="radio"
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
-          style={[styles.segment, option.value === value && styles.chosenSegment]}
+          style={[styles.segment, across && styles.share, option.value === value && styles.chosenSegment]}
         >
           <Text kind="small" center color={option.value === value ? 'ink' : 'muted'} style={styles.bold}>
             {option.label}
@@ -64,9 +65,10 @@ export function Chip({ label, icon: Icon, selected, onPress }: ChipProps): React
 }
 
 const useStyles = themedStyles((colors) => ({
-  track: { flexDirection: 'row', borderRadius: radius.md, backgroundColor: colors.sunken },
+  across: { flexDirection: 'row' },
+  share: { flex: 1 },
+  track: { borderRadius: radius.md, backgroundColor: colors.sunken },
   segment: {
-    flex: 1,
     minHeight: TARGET,
     paddingHorizontal: space.sm,
     justifyContent: 'center',
@@ -76,7 +78,7 @@ const useStyles = themedStyles((colors) => ({
   },
   chosenSegment: { backgroundColor: colors.surface },
   bold: { fontWeight: '700', flexShrink: 1 },
-  chipTarget: { minHeight: TARGET, maxWidth: '100%', justifyContent: 'center' },
+  chipTarget: { minHeight: TARGET, maxWidth: '100%', flexShrink: 1, justifyContent: 'center' },
   chip: {
     minHeight: 38,
     flexDirection: 'row',

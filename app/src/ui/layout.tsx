@@ -49,7 +49,7 @@ export function Section({
 }): ReactNode {
   return (
     <Column gap="sm">
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <Text kind="title" role="heading" aria-level={2} style={{ flexShrink: 1 }}>
           {title}
         </Text>

@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Switch, View } from 'react-native';
+import { Platform, Switch, View } from 'react-native';
 import { Column } from './layout';
 import { Tap } from './tap';
 import { Text } from './text';
-import { palettes, space, themedStyles, useColors } from './theme';
+import { palettes, space, themedStyles, useColors, useIsCramped } from './theme';
 
 interface Props {
   title: string;
@@ -19,10 +19,12 @@ interface Props {
 export function ListRow({ title, detail, icon: Icon, leading, trailing, onPress }: Props): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const cramped = useIsCramped();
+  const row = [styles.row, cramped && styles.wrapped];
   const content = (
     <>
-      {Icon ? <Icon size={22} color={colors.sea} /> : leading}
-      <Column grow>
+      {Icon ? !cramped && <Icon size={22} color={colors.sea} /> : leading}
+      <Column grow style={cramped && styles.words}>
         <Text kind="strong">{title}</Text>
         {detail ? (
           <Text kind="small" color="muted">
@@ -31,15 +33,15 @@ export function ListRow({ title, detail, icon: Icon, leading, trailing, onPress 
         ) : null}
       </Column>
       {trailing}
-      {onPress && <ChevronRight size={20} color={colors.muted} />}
+      {onPress && !cramped && <ChevronRight size={20} color={colors.muted} />}
     </>
   );
   return onPress ? (
-    <Tap onPress={onPress} style={styles.row}>
+    <Tap onPress={onPress} style={row}>
       {content}
     </Tap>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <View style={row}>{content}</View>
   );
 }
 
@@ -61,6 +63,7 @@ export function SwitchRow({ value, onChange, ...row }: SwitchProps): ReactNode {
           aria-label={row.title}
           value={value}
           onValueChange={onChange}
+          style={styles.toggle}
           hitSlop={space.md}
           trackColor={{ false: palettes.light.muted, true: colors.accent }}
         />
@@ -70,6 +73,10 @@ export function SwitchRow({ value, onChange, ...row }: SwitchProps): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
+  // The web's switch is 20 points high unless it is given a size.
+  toggle: Platform.OS === 'web' ? { width: 52, height: 28 } : {},
+  wrapped: { flexWrap: 'wrap', rowGap: space.xs },
+  words: { minWidth: '60%' },
   row: {
     minHeight: 60,
     paddingVertical: space.sm,

@@ -6,11 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '@/platform/i18n';
 import { useIsOnline } from '@/platform/query-client';
 import { IconButton } from './button';
-import { Badge } from './feedback';
 import { Column, Row } from './layout';
 import { uiStrings } from './strings';
 import { Text } from './text';
-import { contentWidth, space, themedStyles } from './theme';
+import { contentWidth, space, themedStyles, useIsCramped } from './theme';
 
 /** Goes back, or home when this screen was opened from a link. */
 export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
@@ -44,6 +43,7 @@ export function Screen({
   const t = useStrings(uiStrings);
   const insets = useSafeAreaInsets();
   const online = useIsOnline();
+  const cramped = useIsCramped();
   const column = { width: '100%', maxWidth: contentWidth[width], alignSelf: 'center' } as const;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -59,10 +59,20 @@ export function Screen({
           },
         ]}
       >
-        <Row gap="xs" style={[column, styles.header, tab && styles.tabHeader]}>
+        {!online && (
+          <Text kind="label" color="warning" center role="status" style={styles.offline}>
+            {t.offline}
+          </Text>
+        )}
+        <Row
+          gap="xs"
+          wrap={cramped}
+          justify="flex-end"
+          style={[column, styles.header, tab && styles.tabHeader]}
+        >
           {!tab && <IconButton icon={ChevronLeft} label={t.back} onPress={goBack} />}
-          <Column grow>
-            <Text kind={tab ? 'display' : 'title'} role="heading" aria-level={1}>
+          <Column grow style={styles.titles}>
+            <Text kind={cramped ? 'strong' : tab ? 'display' : 'title'} role="heading" aria-level={1}>
               {title}
             </Text>
             {subtitle ? (
@@ -71,11 +81,6 @@ export function Screen({
               </Text>
             ) : null}
           </Column>
-          {!online && (
-            <View role="status" style={styles.offline}>
-              <Badge tone="warning" label={t.offline} />
-            </View>
-          )}
           {actions}
         </Row>
         {fill ? (
@@ -103,7 +108,8 @@ const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   header: { minHeight: 60, paddingHorizontal: space.xs, paddingVertical: space.xs },
   tabHeader: { minHeight: 68, paddingLeft: space.lg, paddingTop: space.md },
-  offline: { paddingHorizontal: space.sm },
+  titles: { minWidth: 64 },
+  offline: { padding: space.xs, backgroundColor: `${colors.warning}1F` },
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: space.xl, padding: space.lg, paddingTop: space.sm },
   footer: {

@@ -11,6 +11,7 @@ const inks = {
     deep: '#0D4F63',
     near: '#0B2F3D',
     foam: '#FFFDF8',
+    rider: '#0B2F3D',
   },
   dark: {
     sky: '#0E2A38',
@@ -20,6 +21,7 @@ const inks = {
     deep: '#124B60',
     near: '#092532',
     foam: '#DDEBEC',
+    rider: '#FF8A5C',
   },
 };
 
@@ -51,13 +53,13 @@ export function Seascape(): ReactNode {
       <Path d="M190 248c20 1 42 6 60 14-22 2-46-3-60-14z" fill={ink.foam} />
       <Path
         d="M206 250l7-13-1-12 14 12-1 17M212 225l9-17M221 209l-15-1-10 5M221 209l12 7 12 1"
-        stroke={ink.near}
+        stroke={ink.rider}
         strokeWidth="5.5"
         strokeLinecap="round"
         strokeLinejoin="round"
         fill="none"
       />
-      <Circle cx="226" cy="198" r="5.5" fill={ink.near} />
+      <Circle cx="226" cy="198" r="5.5" fill={ink.rider} />
     </Svg>
   );
 }

@@ -1,14 +1,25 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
-export interface TapProps extends Omit<PressableProps, 'style'> {
+export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
+  onPress?: () => void;
 }
+
+/** The key that each role answers to in a browser, and that react-native-web leaves unhandled. */
+const KEYS: Record<string, string> = { checkbox: ' ', radio: ' ', switch: ' ', tab: ' ', link: 'Enter' };
 
 /** Anything that can be pressed, and shows it. */
 export function Tap({ style, role = 'button', ...props }: TapProps): ReactNode {
+  const pressByKey: PressableProps['onKeyDown'] = (event) => {
+    if (event.nativeEvent.key !== KEYS[role] || props.disabled) return;
+    event.preventDefault();
+    event.stopPropagation();
+    if (!event.nativeEvent.repeat) props.onPress?.();
+  };
   return (
     <Pressable
+      onKeyDown={Platform.OS === 'web' ? pressByKey : undefined}
       {...props}
       role={role}
       style={({ pressed }) => [style, pressed && { opacity: 0.65 }, props.disabled && { opacity: 0.45 }]}

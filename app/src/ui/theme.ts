@@ -82,6 +82,12 @@ export const useColors = (): Colors => palettes[useScheme()];
 
 export const useIsWide = (): boolean => useWindowDimensions().width >= 900;
 
+/** With large text or a zoomed page, rows give up their ornaments and stack. */
+export function useIsCramped(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < 280;
+}
+
 /** Makes a hook that gives the styles for the current scheme. */
 export function themedStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   build: (colors: Colors) => Styles,

@@ -62,7 +62,7 @@ function SpotAlerts({ alerts }: { alerts: SpotAlert[] }): ReactNode {
           ))}
         </Column>
       )}
-      <SpotField spotId={null} error={abroad ? t.japanOnly : null} onChange={add} />
+      <SpotField spotId={null} label={t.add} error={abroad ? t.japanOnly : null} onChange={add} />
       {editing && (
         <AlertSheet
           alert={existing ?? newAlert(editing)}

@@ -23,6 +23,7 @@ export const strings = defineStrings({
       hours === 0
         ? 'No daylight hour of this forecast fits.'
         : `${hours} daylight ${hours === 1 ? 'hour of this forecast fits' : 'hours of this forecast fit'}.`,
+    add: 'Add an alert',
     save: 'Save alert',
     remove: 'Remove alert',
     none: 'No spot alerts yet',
@@ -55,6 +56,7 @@ export const strings = defineStrings({
       hours === 0
         ? '今の予報には、条件に合う日中の時間帯がありません。'
         : `今の予報では、日中の${hours}時間が条件に合います。`,
+    add: 'アラートを追加',
     save: 'アラートを保存',
     remove: 'アラートを削除',
     none: 'アラートはまだありません',
@@ -62,7 +64,7 @@ export const strings = defineStrings({
     japanOnly: 'アラートは国内のポイントでのみ設定できます。',
     newClips: '新着クリップ',
     mail: 'メールで受け取る',
-    mailBody: 'プッシュ通知が届かないときにお送りします。',
+    mailBody: 'プッシュ通知が届かないときに送ります。',
     mailNeedsAddress: '先に「ログイン方法」でメールアドレスを追加してください。',
   },
 });

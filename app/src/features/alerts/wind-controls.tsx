@@ -26,8 +26,8 @@ export function KnotStepper({ label, value, start, max, onChange }: StepperProps
   const t = useStrings(strings);
   const styles = useStyles();
   return (
-    <Row role="group" aria-label={label}>
-      <Text kind="strong" style={styles.grow}>
+    <Row wrap gap="xs" role="group" aria-label={label}>
+      <Text kind="strong" style={styles.name}>
         {label}
       </Text>
       <IconButton
@@ -111,14 +111,17 @@ export function CompassRose({
 
 const useStyles = themedStyles((colors) => ({
   grow: { flex: 1 },
-  knots: { minWidth: 72, fontVariant: ['tabular-nums'] },
+  name: { flex: 1, minWidth: 120 },
+  knots: { minWidth: 58, fontVariant: ['tabular-nums'] },
   point: {
     flex: 1,
     minHeight: TARGET,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.xs,
+    columnGap: space.xs,
     borderRadius: radius.md,
     backgroundColor: colors.sunken,
   },

@@ -66,7 +66,7 @@ const useStyles = themedStyles((colors) => ({
   sideBySide: { flexDirection: 'row' },
   picture: { flex: 1, minHeight: 220 },
   cover: { position: 'absolute', inset: 0 },
-  form: { padding: space.xl },
+  form: { width: '100%', maxWidth: 480, alignSelf: 'center', padding: space.xl },
   link: { minHeight: TARGET, justifyContent: 'center' },
-  wideForm: { width: 480, padding: space.xxl },
+  wideForm: { padding: space.xxl },
 }));

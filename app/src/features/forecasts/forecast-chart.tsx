@@ -2,6 +2,7 @@ import type { Forecast } from '@surf/core/forecasts';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { useStrings } from '@/platform/i18n';
+import { sliderProps } from '@/ui/slider';
 import { themedStyles } from '@/ui/theme';
 import { AXIS_HEIGHT, ChartDrawing, PLOT_TOP } from './chart-drawing';
 import { layOutColumns } from './chart-layout';
@@ -14,8 +15,6 @@ interface Props {
   description: string;
   onChoose: (index: number) => void;
 }
-
-const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1, PageDown: -6, PageUp: 6 };
 
 /** The chart as a slider over its hours: by touch, arrow keys or a screen reader's swipe. */
 export function ForecastChart({
@@ -31,25 +30,13 @@ export function ForecastChart({
   const choose = (index: number): void => onChoose(Math.min(hours.length - 1, Math.max(0, index)));
   const touch = ({ nativeEvent }: GestureResponderEvent): void =>
     choose(columns.filter(({ left }) => left <= nativeEvent.locationX).length - 1);
-  const keyboard = {
-    onKeyDown: ({ nativeEvent }: { nativeEvent: { key: string } }) =>
-      choose(chosen + (KEY_STEPS[nativeEvent.key] ?? 0)),
-  };
   return (
     <View
-      {...keyboard}
-      accessible
-      role="slider"
-      tabIndex={0}
-      aria-label={t.chart}
+      {...sliderProps(t.chart, (steps) => choose(chosen + steps))}
       aria-valuemin={0}
       aria-valuemax={hours.length - 1}
       aria-valuenow={chosen}
       aria-valuetext={description}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) =>
-        choose(chosen + (nativeEvent.actionName === 'increment' ? 1 : -1))
-      }
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderGrant={touch}

@@ -30,11 +30,11 @@ function Readout({ hour, when, withSea }: { hour: ForecastHour; when: string; wi
   return (
     <Column gap="sm">
       <Row align="flex-end" justify="space-between" wrap>
-        <Column>
+        <Column style={{ flexShrink: 1 }}>
           <Text kind="label" color="muted">
             {when}
           </Text>
-          <Row>
+          <Row wrap>
             <Text kind="figure">
               {Math.round(hour.windKt)}
               <Text kind="title"> {t.kt}</Text>

@@ -41,7 +41,13 @@ export function Calendar({ days, today, chosen, open, onChoose }: Props): ReactN
       >
         <View style={[styles.ring, day === today && styles.today, day === chosen && styles.chosen]}>
           <View style={[styles.disc, lit && styles.lit]}>
-            <Text kind={lit ? 'label' : 'small'} color={lit ? 'onSea' : 'ink'} maxFontSizeMultiplier={1.3}>
+            <Text
+              style={styles.number}
+              center
+              kind={lit ? 'label' : 'small'}
+              color={lit ? 'onSea' : 'ink'}
+              maxFontSizeMultiplier={1.3}
+            >
               {Number(day.slice(8))}
             </Text>
           </View>
@@ -78,7 +84,7 @@ export function Calendar({ days, today, chosen, open, onChoose }: Props): ReactN
       <View aria-hidden style={[styles.week, styles.weekdays]}>
         {weekAround(today).map((day) => (
           <Text key={day} kind="tiny" color="muted" center style={styles.weekday}>
-            {format.custom(day, { weekday: 'short', timeZone: 'UTC' })}
+            {format.custom(day, { weekday: 'narrow', timeZone: 'UTC' })}
           </Text>
         ))}
       </View>
@@ -98,9 +104,17 @@ const useStyles = themedStyles((colors) => ({
   weekdays: { paddingTop: 6 },
   weekday: { flex: 1 },
   cell: { ...centred, flex: 1, minHeight: TARGET },
-  ring: { padding: 2, borderRadius: radius.round, borderWidth: 2, borderColor: 'transparent' },
+  ring: {
+    width: '100%',
+    maxWidth: 42,
+    padding: 2,
+    borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
   today: { borderColor: colors.line },
   chosen: { borderColor: colors.accent },
-  disc: { ...centred, width: 34, height: 34, borderRadius: radius.round },
+  disc: { ...centred, height: 34, borderRadius: radius.round },
+  number: { minWidth: 24 },
   lit: { backgroundColor: colors.sea },
 }));

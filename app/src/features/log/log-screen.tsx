@@ -4,7 +4,7 @@ import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
 import Waves from 'lucide-react-native/icons/waves';
 import { useCallback, useState, type ReactNode } from 'react';
-import { FlatList, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { RefusedWrites } from '@/features/offline';
 import { useSessions } from '@/features/sessions';
 import { api } from '@/platform/api';
@@ -13,6 +13,7 @@ import { useStrings } from '@/platform/i18n';
 import { shareFile } from '@/platform/share-file';
 import { Button, IconButton } from '@/ui/button';
 import { Column, Row, Section } from '@/ui/layout';
+import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
 import { space, useIsWide } from '@/ui/theme';
@@ -31,7 +32,7 @@ export function LogScreen(): ReactNode {
   const wide = useIsWide();
   const [day, setDay] = useState<string>();
   const { sessions, query } = useSessions(day);
-  const { refetch, hasNextPage, isFetching, fetchNextPage } = query;
+  const { refetch } = query;
   const csv = useMutation({ mutationFn: exportCsv });
   // Clips arrive long after their session, while this tab stays mounted.
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
@@ -39,11 +40,10 @@ export function LogScreen(): ReactNode {
   const summary = <LogSummary day={day} onChooseDay={setDay} />;
 
   const list = (
-    <FlatList
+    <PagedList
+      query={query}
       data={sessions}
       renderItem={({ item }) => <SessionRow session={item} />}
-      contentContainerStyle={styles.content}
-      onEndReached={() => void (hasNextPage && !isFetching && fetchNextPage())}
       ListHeaderComponent={
         <Column gap="md">
           <RefusedWrites />
@@ -66,17 +66,6 @@ export function LogScreen(): ReactNode {
             </EmptyState>
           )}
         </Loaded>
-      }
-      ListFooterComponent={
-        hasNextPage ? (
-          <Button
-            kind="plain"
-            label={t.loadMore}
-            busy={query.isFetchingNextPage}
-            disabled={query.isPaused}
-            onPress={() => void fetchNextPage()}
-          />
-        ) : undefined
       }
     />
   );

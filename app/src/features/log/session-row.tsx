@@ -26,12 +26,12 @@ export function SessionRow({ session }: { session: LoggedSession }): ReactNode {
   const minutes = Math.round(sessionLengthMs(session, new Date()) / MINUTE_MS);
   const clock = (time: string): string => format.time(time, spot?.timeZone);
   return (
-    <Column role="listitem" gap="md" style={styles.row}>
+    <Column role="article" gap="md" style={styles.row}>
       <Tap onPress={() => router.push(`/sessions/${session.id}`)} style={styles.facts}>
         <Text kind="small" color="muted">
           {format.day(startAt, spot?.timeZone)} · {clock(startAt)}–{endAt && clock(endAt)}
         </Text>
-        <Row align="baseline" justify="space-between">
+        <Row wrap align="baseline" justify="space-between">
           <Text kind="title" style={styles.name}>
             {spot?.label}
           </Text>

@@ -19,7 +19,7 @@ import { Sheet } from '@/ui/sheet';
 import { SignedImage } from '@/ui/signed-image';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
-import { radius, space, themedStyles, useColors } from '@/ui/theme';
+import { radius, space, themedStyles, useColors, useIsCramped } from '@/ui/theme';
 import { judge } from './offers';
 import { SignInFirst } from './sign-in-first';
 import { strings } from './strings';
@@ -72,17 +72,20 @@ export function BasketBar({ clips }: { clips: Offer[] }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
   const colors = useColors();
+  const cramped = useIsCramped();
   const [open, setOpen] = useState(false);
   if (open && clips.length === 0) setOpen(false);
   if (clips.length === 0) return null;
   return (
     <View pointerEvents="box-none" style={styles.dock}>
       <Tap onPress={() => setOpen(true)} style={styles.bar}>
-        <Row style={styles.faces}>
-          {clips.slice(-3).map((clip) => (
-            <SignedImage key={clip.id} url={clip.thumbUrl} style={styles.face} />
-          ))}
-        </Row>
+        {!cramped && (
+          <Row style={styles.faces}>
+            {clips.slice(-3).map((clip) => (
+              <SignedImage key={clip.id} url={clip.thumbUrl} style={styles.face} />
+            ))}
+          </Row>
+        )}
         <Column grow>
           <Text kind="strong" color="onAccent">
             {t.basket} · {t.clipCount(clips.length)}
@@ -91,7 +94,7 @@ export function BasketBar({ clips }: { clips: Offer[] }): ReactNode {
         <Text kind="strong" color="onAccent">
           {format.yen(totalJpy(clips))}
         </Text>
-        <ChevronRight size={20} color={colors.onAccent} />
+        {!cramped && <ChevronRight size={20} color={colors.onAccent} />}
       </Tap>
       {open && <BasketSheet clips={clips} onClose={() => setOpen(false)} />}
     </View>

@@ -3,7 +3,6 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MyClips } from '@/features/purchases';
 import { useStrings } from '@/platform/i18n';
-import { useIsOnline } from '@/platform/query-client';
 import { Segmented } from '@/ui/choices';
 import { Screen } from '@/ui/screen';
 import { space } from '@/ui/theme';
@@ -11,15 +10,15 @@ import { preloadViewers } from './lazy';
 import { MightBeYou } from './might-be-you';
 import { strings } from './strings';
 
-/** The room that the title and the switch need side by side, and that the offline badge adds. */
-const HEADER_WIDTH = { online: 388, offline: 540 };
+/** The room that the title and the switch need side by side. */
+const HEADER_WIDTH = 388;
 
 /** `/clips` is Might be you, and `/clips?show=mine` is My clips. */
 export function ClipsScreen(): ReactNode {
   const t = useStrings(strings);
   const show = useLocalSearchParams<{ show?: string }>().show === 'mine' ? 'mine' : 'matches';
   const { width, fontScale } = useWindowDimensions();
-  const inHeader = width / fontScale >= HEADER_WIDTH[useIsOnline() ? 'online' : 'offline'];
+  const inHeader = width / fontScale >= HEADER_WIDTH;
   useEffect(preloadViewers, []);
   const listSwitch = (
     <View style={inHeader ? [styles.beside, { width: 236 * fontScale }] : styles.below}>

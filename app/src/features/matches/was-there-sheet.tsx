@@ -9,8 +9,8 @@ import { newId } from '@/platform/new-id';
 import { queueWrite } from '@/platform/outbox';
 import { showToast } from '@/platform/toast';
 import { Button } from '@/ui/button';
-import { ClockField } from '@/ui/clock-field';
-import { Column, Row } from '@/ui/layout';
+import { ClockSpanField } from '@/ui/clock-span-field';
+import { Notice } from '@/ui/feedback';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { strings } from './strings';
@@ -50,25 +50,8 @@ export function WasThereSheet({ spot, day, first, onClose }: Props): ReactNode {
   return (
     <Sheet title={t.wasThere} onClose={onClose}>
       <Text color="muted">{t.wasThereBody}</Text>
-      <Row gap="md" align="flex-start">
-        <Column grow>
-          <ClockField
-            mode="time"
-            label={t.from}
-            value={times.start}
-            onChange={(start) => setTimes({ ...times, start })}
-          />
-        </Column>
-        <Column grow>
-          <ClockField
-            mode="time"
-            label={t.until}
-            error={error}
-            value={times.end}
-            onChange={(end) => setTimes({ ...times, end })}
-          />
-        </Column>
-      </Row>
+      <ClockSpanField value={times} onChange={(part) => setTimes({ ...times, ...part })} />
+      {error ? <Notice tone="danger" text={error} /> : null}
       <Button label={t.addToLog} onPress={add} />
     </Sheet>
   );

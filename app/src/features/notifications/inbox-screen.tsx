@@ -9,13 +9,14 @@ import JapaneseYen from 'lucide-react-native/icons/japanese-yen';
 import Video from 'lucide-react-native/icons/video';
 import Wind from 'lucide-react-native/icons/wind';
 import type { ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { byCursor, itemsOf, queries } from '@/platform/api';
 import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
 import { useWaiting } from '@/platform/outbox';
 import { Button, IconButton } from '@/ui/button';
 import { Column } from '@/ui/layout';
+import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
 import { Tap } from '@/ui/tap';
@@ -61,7 +62,6 @@ function Entry({ entry }: { entry: Notification }): ReactNode {
 
 export function InboxScreen(): ReactNode {
   const t = useStrings(strings);
-  const styles = useStyles();
   const inbox = useInfiniteQuery(
     queries.notifications.list.infiniteOptions({
       ...byCursor,
@@ -78,11 +78,10 @@ export function InboxScreen(): ReactNode {
     <Screen fill title={t.inbox} actions={entries.some(({ read }) => !read) && markAll}>
       <Loaded query={inbox}>
         {() => (
-          <FlatList
+          <PagedList
+            query={inbox}
             data={entries}
             renderItem={({ item }) => <Entry entry={item} />}
-            onEndReached={() => void (inbox.hasNextPage && inbox.fetchNextPage())}
-            contentContainerStyle={styles.list}
             ListHeaderComponent={PushPrompt}
             ListEmptyComponent={
               <EmptyState icon={Bell} title={t.empty} body={t.emptyBody}>
@@ -97,7 +96,6 @@ export function InboxScreen(): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  list: { flexGrow: 1, paddingHorizontal: space.lg, paddingBottom: space.lg },
   entry: {
     flexDirection: 'row',
     alignItems: 'flex-start',

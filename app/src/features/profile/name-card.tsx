@@ -14,6 +14,7 @@ import { Button, IconButton } from '@/ui/button';
 import { FormField } from '@/ui/field';
 import { Column, Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
+import { uiStrings } from '@/ui/strings';
 import { Text } from '@/ui/text';
 import { radius, themedStyles, useColors } from '@/ui/theme';
 import { strings } from './strings';
@@ -40,7 +41,7 @@ function NameSheet({ displayName, onClose }: { displayName: string; onClose: () 
         autoFocus
         onSubmitEditing={submit}
       />
-      <Button label={t.save} busy={update.isPending} onPress={submit} />
+      <Button label={useStrings(uiStrings).save} busy={update.isPending} onPress={submit} />
     </Sheet>
   );
 }
@@ -53,7 +54,7 @@ export function NameCard({ account: { displayName, email, createdAt } }: { accou
   const [editing, setEditing] = useState(false);
   const [initial] = displayName;
   return (
-    <Row gap="lg">
+    <Row wrap gap="lg">
       <View aria-hidden style={styles.avatar}>
         {initial ? (
           <Text kind="display" color="onSea" allowFontScaling={false}>
@@ -63,7 +64,7 @@ export function NameCard({ account: { displayName, email, createdAt } }: { accou
           <User size={32} color={onSea} />
         )}
       </View>
-      <Column grow>
+      <Column grow style={{ minWidth: 150 }}>
         <Text kind="title" color={displayName ? 'ink' : 'muted'}>
           {displayName || t.noName}
         </Text>

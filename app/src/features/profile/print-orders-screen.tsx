@@ -3,16 +3,16 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { byCursor, itemsOf, queries } from '@/platform/api';
 import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
 import { Badge, Notice } from '@/ui/feedback';
 import { ListRow } from '@/ui/list-row';
+import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
-import { space } from '@/ui/theme';
 import { strings } from './strings';
 
 export function PrintOrdersScreen(): ReactNode {
@@ -29,10 +29,9 @@ export function PrintOrdersScreen(): ReactNode {
     <Screen fill title={t.printOrders}>
       <Loaded query={orders}>
         {() => (
-          <FlatList
+          <PagedList
+            query={orders}
             data={items}
-            onEndReached={() => void (orders.hasNextPage && orders.fetchNextPage())}
-            contentContainerStyle={{ flexGrow: 1, paddingHorizontal: space.lg, paddingBottom: space.lg }}
             ListHeaderComponent={items.length > 0 ? <Notice text={t.printsEnded} /> : undefined}
             ListEmptyComponent={
               <EmptyState icon={Printer} title={t.noPrintOrders} body={t.printsEnded}>

@@ -55,7 +55,7 @@ export function HomeScreen(): ReactNode {
       ) : (
         spots && <AwayPanel whereabouts={whereabouts} nearest={byDistance[0]} />
       )}
-      {!active && <DemoOffer />}
+      {!active && <DemoOffer kind={spot ? 'secondary' : 'primary'} />}
     </>
   );
   const list = (

@@ -32,7 +32,7 @@ export function RatingField({
               aria-label={t.stars(rating)}
               aria-checked={rating === value}
               onPress={() => onChange(rating === value ? null : rating)}
-              style={{ width: TARGET, height: TARGET, justifyContent: 'center' }}
+              style={{ width: TARGET, height: TARGET, flexShrink: 1, justifyContent: 'center' }}
             >
               <Star
                 size={32}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useStrings } from '@/platform/i18n';
 import { Chip } from '@/ui/choices';
 import { ClockField } from '@/ui/clock-field';
+import { ClockSpanField } from '@/ui/clock-span-field';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { strings } from './strings';
@@ -42,19 +43,7 @@ export function TimesField({ value, timeZone, hint, error, onChange }: Props): R
         </Row>
       </Column>
       <Column gap="xs">
-        <Row align="flex-start" gap="md">
-          <Column grow>
-            <ClockField
-              mode="time"
-              label={t.start}
-              value={value.start}
-              onChange={(start) => set({ start })}
-            />
-          </Column>
-          <Column grow>
-            <ClockField mode="time" label={t.end} value={value.end} onChange={(end) => set({ end })} />
-          </Column>
-        </Row>
+        <ClockSpanField value={value} onChange={set} />
         {value.start !== '' && (
           <Row wrap>
             {USUAL_HOURS.map((hours) => {

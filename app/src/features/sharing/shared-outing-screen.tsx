@@ -18,7 +18,7 @@ import { useFilmerName } from '@/ui/filmer-name';
 import { Column, Row } from '@/ui/layout';
 import { EmptyState, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { contentWidth, space, themedStyles } from '@/ui/theme';
+import { contentWidth, space, themedStyles, useIsCramped } from '@/ui/theme';
 import { strings } from './strings';
 
 const POLL_MS = 15_000;
@@ -31,10 +31,11 @@ function Masthead({ outing, token }: { outing: SharedOuting; token: string }): R
   const styles = useStyles();
   const t = useStrings(strings);
   const format = useFormat();
+  const cramped = useIsCramped();
   const filmer = useFilmerName()(outing.filmer);
   return (
     <Column style={styles.masthead}>
-      <Row justify="space-between" style={styles.links}>
+      <Row wrap justify="space-between" style={styles.links}>
         <Button kind="plain" role="link" label={t.appName} onPress={() => router.navigate('/')} />
         {inPhoneBrowser() && (
           <Button
@@ -45,15 +46,17 @@ function Masthead({ outing, token }: { outing: SharedOuting; token: string }): R
           />
         )}
       </Row>
-      <Text kind="display" role="heading" aria-level={1}>
+      <Text kind={cramped ? 'title' : 'display'} role="heading" aria-level={1}>
         {spotName(outing.spot, useLocale())}
       </Text>
       <Text kind="strong">
         {t.summary(format.day(outing.startAt, outing.spot.timeZone), filmer, outing.clipCount)}
       </Text>
-      <Text kind="small" color="muted">
-        {t.invitation}
-      </Text>
+      {!cramped && (
+        <Text kind="small" color="muted">
+          {t.invitation}
+        </Text>
+      )}
     </Column>
   );
 }

@@ -25,7 +25,7 @@ export const strings = defineStrings({
   },
   ja: {
     share: 'この撮影をシェア',
-    scan: 'スキャンして自分のライドを探そう',
+    scan: 'スキャンして自分のライディングを探そう',
     qr: 'リンクのQRコード',
     send: 'リンクを送る',
     copy: 'リンクをコピー',
@@ -38,7 +38,7 @@ export const strings = defineStrings({
     offBody: '再び公開するまで、リンクや印刷済みのカードからは何も表示されません。',
     appName: 'Surf Clips',
     summary: (day, filmer, count) => `${day} · ${filmer} · ${count}本`,
-    invitation: '自分のライドを選ぶと、透かしなしのオリジナルを購入できます。',
+    invitation: '自分のライディングを選ぶと、透かしなしのオリジナルを購入できます。',
     openApp: 'アプリで開く',
     gone: 'クリップを表示できません',
     goneBody: '撮影者がリンクを停止したか、販売中のクリップがありません。',

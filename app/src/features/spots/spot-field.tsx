@@ -13,12 +13,13 @@ import { strings } from './strings';
 
 interface Props {
   spotId: string | null;
+  label?: string;
   error?: string | null;
   onChange: (spot: Spot) => void;
 }
 
 /** Shows the chosen spot, and opens a search to change it. */
-export function SpotField({ spotId, error, onChange }: Props): ReactNode {
+export function SpotField({ spotId, label, error, onChange }: Props): ReactNode {
   const t = useStrings(strings);
   const styles = useFieldStyles();
   const colors = useColors();
@@ -29,7 +30,7 @@ export function SpotField({ spotId, error, onChange }: Props): ReactNode {
     onChange(spot);
   };
   return (
-    <Field label={t.spot} error={error}>
+    <Field label={label ?? t.spot} error={error}>
       <Tap
         onPress={() => setSearch('')}
         style={[styles.box, error ? styles.wrong : null, { flexDirection: 'row', alignItems: 'center' }]}

@@ -65,7 +65,7 @@ export function ClipFacts({ tile, clip }: { tile: Tile; clip: Offer }): ReactNod
   const verdict = tileVerdict(tile);
   return (
     <Column>
-      <Row>
+      <Row wrap style={{ rowGap: 0 }}>
         <Text kind="title" numberOfLines={1} style={styles.shrink}>
           {filmer}
         </Text>
@@ -102,7 +102,7 @@ export function VerdictButtons({
   const styles = useStyles();
   const t = { ...useStrings(strings), ...useStrings(feedStrings) };
   return (
-    <Row>
+    <Row wrap justify="center">
       <Button
         kind="secondary"
         icon={X}
@@ -156,7 +156,7 @@ const useStyles = themedStyles((colors) => ({
   grow: { flex: 1 },
   shrink: { flexShrink: 1 },
   price: { marginLeft: 'auto' },
-  verdict: { flex: 1, minHeight: 56, paddingHorizontal: space.xs },
+  verdict: { flex: 1, minWidth: 104, minHeight: 56, paddingHorizontal: space.xs },
   stack: { gap: space.xs },
   member: {
     width: 72,

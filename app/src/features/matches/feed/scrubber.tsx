@@ -2,6 +2,7 @@ import type { VideoPlayer } from 'expo-video';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useStrings } from '@/platform/i18n';
+import { sliderProps } from '@/ui/slider';
 import { overFootage, radius, space, TARGET } from '@/ui/theme';
 import { feedStrings } from './strings';
 
@@ -28,16 +29,10 @@ export function Scrubber({ player, durationS }: { player: VideoPlayer; durationS
   const share = Math.min(1, timeS / durationS);
   return (
     <View
-      accessible
-      role="slider"
-      aria-label={t.position}
+      {...sliderProps(t.position, (steps) => seek(share + steps * STEP_SHARE))}
       aria-valuemin={0}
       aria-valuemax={Math.round(durationS)}
       aria-valuenow={Math.round(timeS)}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) =>
-        seek(share + (nativeEvent.actionName === 'increment' ? STEP_SHARE : -STEP_SHARE))
-      }
       onLayout={({ nativeEvent }) => (width.current = nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderGrant={seekToTouch}

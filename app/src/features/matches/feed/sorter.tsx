@@ -21,7 +21,7 @@ import { Column, Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { space, useIsWide } from '@/ui/theme';
+import { space, useIsCramped, useIsWide } from '@/ui/theme';
 import { BasketSheet } from '../basket';
 import { SignInFirst } from '../sign-in-first';
 import { strings } from '../strings';
@@ -46,6 +46,7 @@ export function Sorter({ source, startKey, fetchClip, onClose }: Props): ReactNo
   const t = { ...useStrings(strings), ...useStrings(feedStrings) };
   const format = useFormat();
   const wide = useIsWide();
+  const BasketControl = useIsCramped() ? IconButton : Chip;
   const window = useWindowDimensions();
   const sideBySide = window.width > window.height * 1.2;
   const sorting = useSorting(source, startKey);
@@ -108,11 +109,11 @@ export function Sorter({ source, startKey, fetchClip, onClose }: Props): ReactNo
     <>
       <Row gap="xs" style={styles.header}>
         <IconButton icon={X} label={t.close} onPress={onClose} />
-        <Text kind="strong" role="heading" aria-level={1} aria-live="polite" style={styles.grow}>
+        <Text kind="strong" role="heading" aria-level={1} aria-live="polite" numberOfLines={1} style={styles.grow}>
           {tile && tiles.length > 1 ? `${index + 1} / ${tiles.length}` : t.preview}
         </Text>
         {tile && source.basket.length > 0 && (
-          <Chip icon={ShoppingBasket} label={basketLabel} onPress={() => setSheet('basket')} />
+          <BasketControl icon={ShoppingBasket} label={basketLabel} onPress={() => setSheet('basket')} />
         )}
         {clip && !clip.own && <IconButton icon={Flag} label={t.report} onPress={() => setSheet('report')} />}
       </Row>
@@ -128,7 +129,7 @@ export function Sorter({ source, startKey, fetchClip, onClose }: Props): ReactNo
             style={[styles.panel, sideBySide && styles.side]}
             contentContainerStyle={styles.controls}
           >
-            <Row gap="xs">
+            <Row gap="xs" wrap>
               <IconButton
                 icon={paused ? Play : Pause}
                 label={paused ? t.play : t.pause}

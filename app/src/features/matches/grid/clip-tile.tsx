@@ -87,9 +87,11 @@ function TileView({ tile, timeZone, onOpen, ...frame }: Props): ReactNode {
   const waits = unbought.some((clip) => !clip.buyable);
   const verdict = tileVerdict(tile);
   const name = `${time}, ${filmer}`;
-  const label = [name, price, clips.length > 1 && t.stackOf(clips.length), waits && t.uploading];
+  const roomy = frame.width >= ROOMY_WIDTH;
+  // Voice control needs the label to start with the caption's words, in their order.
+  const label = [time, roomy && filmer, price, clips.length > 1 && t.stackOf(clips.length), !roomy && filmer, waits && t.uploading];
   const caption = {
-    kind: frame.width < ROOMY_WIDTH ? 'tiny' : 'label',
+    kind: roomy ? 'label' : 'tiny',
     numberOfLines: 1,
     maxFontSizeMultiplier: 1.3,
   } as const;
@@ -100,14 +102,14 @@ function TileView({ tile, timeZone, onOpen, ...frame }: Props): ReactNode {
         {verdict === 'not_me' && <View style={styles.veil} />}
         <LinearGradient colors={SHADE} style={styles.caption}>
           <View style={styles.facts}>
-            {frame.width >= ROOMY_WIDTH && (
+            <Text {...caption} style={styles.ink}>
+              {time}
+            </Text>
+            {roomy && (
               <Text {...caption} kind="tiny" style={styles.ink}>
                 {filmer}
               </Text>
             )}
-            <Text {...caption} style={styles.ink}>
-              {time}
-            </Text>
           </View>
           {waits && <Hourglass size={13} color={overFootage.ink} style={styles.hourglass} />}
           <Text {...caption} style={styles.ink}>
@@ -150,7 +152,7 @@ const useStyles = themedStyles((colors) => ({
     paddingTop: space.lg,
     paddingBottom: 5,
   },
-  facts: { flex: 1 },
+  facts: { flex: 1, flexDirection: 'column-reverse' },
   ink: { color: overFootage.ink, fontVariant: ['tabular-nums'] },
   hourglass: { marginBottom: 2 },
   stack: {

@@ -1,4 +1,5 @@
 import { timeSlots, type Offer, type Tile } from '@surf/core/matches';
+import { LinearGradient } from 'expo-linear-gradient';
 import Clock from 'lucide-react-native/icons/clock';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
@@ -13,7 +14,7 @@ import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { SignedImage } from '@/ui/signed-image';
-import { radius, space } from '@/ui/theme';
+import { radius, space, TARGET, useColors } from '@/ui/theme';
 import { strings } from '../strings';
 import { tilesOf, type Entry } from './entries';
 
@@ -76,6 +77,7 @@ export function Toolbar({
   ...jump
 }: Props): ReactNode {
   const t = useStrings(strings);
+  const { ground } = useColors();
   const nameOf = useFilmerName();
   return (
     <Row style={styles.toolbar}>
@@ -91,6 +93,7 @@ export function Toolbar({
             />
           ))}
       </ScrollView>
+      <LinearGradient colors={[`${ground}00`, ground]} start={[0, 0]} end={[1, 0]} style={styles.fade} />
       <IconButton icon={ZoomOut} label={t.smaller} disabled={!onSmaller} onPress={() => onSmaller?.()} />
       <IconButton icon={ZoomIn} label={t.larger} disabled={!onLarger} onPress={() => onLarger?.()} />
     </Row>
@@ -99,6 +102,7 @@ export function Toolbar({
 
 const styles = StyleSheet.create({
   toolbar: { gap: 0, paddingRight: space.xs },
-  chips: { gap: space.sm, paddingLeft: space.lg, paddingRight: space.sm },
+  chips: { gap: space.sm, paddingLeft: space.lg, paddingRight: space.xl },
+  fade: { width: space.xl, height: TARGET, marginLeft: -space.xl, pointerEvents: 'none' },
   thumb: { width: 78, height: 52, borderRadius: radius.sm },
 });

@@ -5,15 +5,15 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { Component, lazy, Suspense, useMemo, useState, type ReactNode } from 'react';
-import { Linking, Platform, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { queries } from '@/platform/api';
 import { useStrings } from '@/platform/i18n';
 import { IconButton } from '@/ui/button';
 import { Loaded, Loading } from '@/ui/states';
-import { Text } from '@/ui/text';
 import { radius, space, themedStyles, useScheme } from '@/ui/theme';
 import { useSpots } from '../queries';
 import { strings } from '../strings';
+import { MapCredits } from './credits';
 import { coastInks, maxZoom, MIN_ZOOM, type Marker } from './engine';
 import { SpotPin, YouAreHere } from './pins';
 
@@ -108,27 +108,13 @@ function PinnedMap({
           markers={[...you, ...markers]}
           onRest={setView}
         />
-        <View style={styles.controls}>
+        <View style={[styles.controls, size.height < 180 && styles.lowControls]}>
           <IconButton icon={Plus} label={t.zoomIn} onPress={() => goTo(view, view.zoom + 1)} />
           <IconButton icon={Minus} label={t.zoomOut} onPress={() => goTo(view, view.zoom - 1)} />
           {here && <IconButton icon={LocateFixed} label={t.showMe} onPress={goHome} />}
         </View>
         {/* Mapbox's own SDK shows its credit itself. */}
-        {(!mapboxToken || Platform.OS === 'web') && (
-          <Text
-            kind="tiny"
-            color="muted"
-            role="link"
-            onPress={() =>
-              void Linking.openURL(
-                mapboxToken ? 'https://www.mapbox.com/about/maps' : 'https://www.openstreetmap.org/copyright',
-              )
-            }
-            style={styles.credit}
-          >
-            {mapboxToken && '© Mapbox '}© OpenStreetMap
-          </Text>
-        )}
+        {(!mapboxToken || Platform.OS === 'web') && <MapCredits mapbox={mapboxToken !== null} />}
       </Suspense>
     </FailureBoundary>
   );
@@ -168,13 +154,5 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: '0 1px 6px rgba(4, 14, 19, 0.25)',
   },
-  credit: {
-    position: 'absolute',
-    left: space.sm,
-    bottom: space.sm,
-    paddingHorizontal: 6,
-    paddingVertical: 2,
-    borderRadius: radius.sm,
-    backgroundColor: colors.surface,
-  },
+  lowControls: { flexDirection: 'row', top: space.xs },
 }));
