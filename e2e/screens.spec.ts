@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { logSession, publishClip } from '../server/test/actions.ts';
 import { expectAccessible } from './support/a11y.ts';
-import { expect, signIn, test } from './support/test.ts';
+import { expect, openAs, signIn, test } from './support/test.ts';
 
 test('a surfer’s screens pass axe, survive 200% zoom and work from the keyboard', async ({
   page,
@@ -107,4 +107,18 @@ test('a surfer’s screens pass axe, survive 200% zoom and work from the keyboar
       await back();
     }
   });
+});
+
+test('a bad link and a script that never arrives each offer a way on', async ({ page, server }) => {
+  await openAs(page, server, await server.person(), '/spots/mistyped');
+  await expect(page.getByText('This link leads nowhere')).toBeVisible();
+  await page.getByRole('button', { name: 'Go back' }).click();
+
+  await page.route('**/log-*.js', (route) => route.abort());
+  await page.getByRole('tab', { name: 'Log' }).click();
+  await expect(page.getByText('That did not load')).toBeVisible();
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await page.getByRole('tab', { name: 'Log' }).click();
+  await expect(page.getByText('No sessions yet')).toBeVisible();
 });

@@ -1,1 +1,2 @@
+export { ScreenFailed as ErrorBoundary } from '@/features/offline';
 export { RootLayout as default } from '@/features/shell/root-layout';

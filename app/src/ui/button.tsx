@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Tap, type TapProps } from './tap';
 import { Text } from './text';
-import { radius, space, TARGET, useColors, type Colors } from './theme';
+import { radius, space, TARGET, useColors, useIsCramped, type Colors } from './theme';
 
 const kinds = {
   /** The screen's one obvious action. */
@@ -32,6 +32,7 @@ export function Button({
   ...props
 }: Props): ReactNode {
   const colors = useColors();
+  const cramped = useIsCramped();
   const { fill, ink } = kinds[kind];
   return (
     <Tap
@@ -45,7 +46,7 @@ export function Button({
       ) : (
         Icon && <Icon size={large ? 24 : 20} color={colors[ink]} />
       )}
-      <Text kind={large ? 'title' : 'strong'} color={ink} center style={styles.label}>
+      <Text kind={large && !cramped ? 'title' : 'strong'} color={ink} center style={styles.label}>
         {label}
       </Text>
     </Tap>

@@ -51,6 +51,7 @@ interface SwitchProps extends Pick<Props, 'title' | 'detail' | 'icon'> {
 }
 
 export function SwitchRow({ value, onChange, ...row }: SwitchProps): ReactNode {
+  const styles = useStyles();
   const colors = useColors();
   // react-native-web colours the thumb of a switch that is on through a prop of its own.
   const thumb = { thumbColor: palettes.light.surface, activeThumbColor: palettes.light.surface };

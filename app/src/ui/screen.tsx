@@ -9,7 +9,7 @@ import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { uiStrings } from './strings';
 import { Text } from './text';
-import { contentWidth, space, themedStyles, useIsCramped } from './theme';
+import { contentWidth, space, TARGET, themedStyles, useIsCramped } from './theme';
 
 /** Goes back, or home when this screen was opened from a link. */
 export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
@@ -108,7 +108,7 @@ const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   header: { minHeight: 60, paddingHorizontal: space.xs, paddingVertical: space.xs },
   tabHeader: { minHeight: 68, paddingLeft: space.lg, paddingTop: space.md },
-  titles: { minWidth: 64 },
+  titles: { minWidth: TARGET },
   offline: { padding: space.xs, backgroundColor: `${colors.warning}1F` },
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: space.xl, padding: space.lg, paddingTop: space.sm },

@@ -1,12 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Compass from 'lucide-react-native/icons/compass';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { errorMessage } from '@/platform/errors';
+import { errorMessage, isRefusal } from '@/platform/errors';
 import { useStrings } from '@/platform/i18n';
 import { Button } from './button';
 import { Column } from './layout';
+import { goBack } from './screen';
 import { uiStrings } from './strings';
 import { Text } from './text';
 import { radius, space, themedStyles, useColors } from './theme';
@@ -58,6 +60,18 @@ export function Loading(): ReactNode {
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactNode {
   const t = useStrings(uiStrings);
+  // The link is at fault, so trying again cannot help.
+  if (isRefusal(error) && (error.status === 404 || error.code === 'invalid_input')) {
+    return (
+      <EmptyState
+        icon={Compass}
+        title={t.missing}
+        body={error.code === 'invalid_input' ? t.missingBody : error.message}
+      >
+        <Button kind="secondary" label={t.goBack} onPress={goBack} />
+      </EmptyState>
+    );
+  }
   return (
     <EmptyState icon={TriangleAlert} title={t.failed} body={errorMessage(error)}>
       <Button kind="secondary" label={t.retry} onPress={() => void onRetry()} />

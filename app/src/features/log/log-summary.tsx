@@ -12,7 +12,7 @@ import { useNow } from '@/platform/use-now';
 import { Chip } from '@/ui/choices';
 import { Card, Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { space, useColors, useIsWide } from '@/ui/theme';
+import { space, useColors, useIsCramped, useIsWide } from '@/ui/theme';
 import { Calendar } from './calendar';
 import { strings } from './strings';
 
@@ -26,6 +26,7 @@ export function LogSummary({ day, onChooseDay }: Props): ReactNode {
   const t = useStrings(strings);
   const colors = useColors();
   const wide = useIsWide();
+  const cramped = useIsCramped();
   const days = useSurfDays();
   const today = localDay(useNow(MINUTE_MS), deviceTimeZone());
   const [open, setOpen] = useState(false);
@@ -50,12 +51,14 @@ export function LogSummary({ day, onChooseDay }: Props): ReactNode {
               {surfedThisWeek ? t.streakSafe : weeks > 0 ? t.streakWaiting : t.streakNone}
             </Text>
           </Column>
-          <Flame
-            size={52}
-            strokeWidth={1.4}
-            color={weeks > 0 ? colors.accent : colors.line}
-            fill={surfedThisWeek ? colors.accent : 'none'}
-          />
+          {!cramped && (
+            <Flame
+              size={52}
+              strokeWidth={1.4}
+              color={weeks > 0 ? colors.accent : colors.line}
+              fill={surfedThisWeek ? colors.accent : 'none'}
+            />
+          )}
         </Row>
         <Calendar days={days} today={today} chosen={day} open={open || wide} onChoose={choose} />
       </Card>

@@ -77,7 +77,11 @@ function Review({ review }: { review: YearInReview }): ReactNode {
   const format = useFormat();
   const wide = useIsWide();
   if (review.sessions === 0)
-    return <EmptyState icon={Waves} title={t.emptyYear(review.year)} body={t.emptyYearBody} />;
+    return (
+      <EmptyState icon={Waves} title={t.emptyYear(review.year)} body={t.emptyYearBody}>
+        <Button label={t.addSession} onPress={() => router.push('/sessions/new')} />
+      </EmptyState>
+    );
   return (
     <Column gap={wide ? 'xxl' : 'xl'} style={wide && { flexDirection: 'row' }}>
       <View style={wide && { width: 420 }}>
@@ -105,7 +109,8 @@ function Review({ review }: { review: YearInReview }): ReactNode {
 export function YearScreen(): ReactNode {
   const t = useStrings(strings);
   const thisYear = new Date().getFullYear();
-  const year = Number(useLocalSearchParams<{ year: string }>().year) || thisYear;
+  const asked = Math.round(Number(useLocalSearchParams<{ year: string }>().year));
+  const year = asked >= FIRST_LOG_YEAR && asked <= thisYear + 1 ? asked : thisYear;
   const review = useQuery(queries.log.year.queryOptions({ input: { year } }));
   return (
     <Screen

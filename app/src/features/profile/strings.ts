@@ -43,7 +43,8 @@ export const strings = defineStrings({
     unsentTitle: 'Not everything has been sent',
     unsentBody: (count: number) =>
       `${count === 1 ? '1 change is' : `${count} changes are`} still only on this device, and signing out discards what is unsent. Get a signal first to lose nothing.`,
-    uploadsBody: (count: number) => `${count === 1 ? '1 clip has' : `${count} clips have`} not finished uploading. Signing out stops the uploads, so keep the files.`,
+    uploadsBody: (count: number) =>
+      `${count === 1 ? '1 clip has' : `${count} clips have`} not finished uploading. Signing out stops the uploads, so keep the files.`,
     allSent: 'Everything has now been sent.',
     signOutAnyway: 'Discard and sign out',
     printsEnded: 'Ordering prints in the app has ended. Open a saved frame and choose Make goods instead.',
@@ -104,7 +105,8 @@ export const strings = defineStrings({
     unsentTitle: '未送信のデータがあります',
     unsentBody: (count: number) =>
       `${count}件の変更がこの端末にだけ保存されています。ログアウトすると失われます。電波の届く場所で送信してからログアウトしてください。`,
-    uploadsBody: (count: number) => `アップロードが終わっていないクリップが${count}本あります。ログアウトすると中断されるため、元のファイルは消さないでください。`,
+    uploadsBody: (count: number) =>
+      `アップロードが終わっていないクリップが${count}本あります。ログアウトすると中断されるため、元のファイルは消さないでください。`,
     allSent: 'すべて送信されました。',
     signOutAnyway: '破棄してログアウト',
     printsEnded: 'アプリ内でのプリント注文は終了しました。保存したフレームからグッズを作成できます。',

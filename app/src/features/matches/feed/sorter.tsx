@@ -109,7 +109,14 @@ export function Sorter({ source, startKey, fetchClip, onClose }: Props): ReactNo
     <>
       <Row gap="xs" style={styles.header}>
         <IconButton icon={X} label={t.close} onPress={onClose} />
-        <Text kind="strong" role="heading" aria-level={1} aria-live="polite" numberOfLines={1} style={styles.grow}>
+        <Text
+          kind="strong"
+          role="heading"
+          aria-level={1}
+          aria-live="polite"
+          numberOfLines={1}
+          style={styles.grow}
+        >
           {tile && tiles.length > 1 ? `${index + 1} / ${tiles.length}` : t.preview}
         </Text>
         {tile && source.basket.length > 0 && (

@@ -89,7 +89,14 @@ function TileView({ tile, timeZone, onOpen, ...frame }: Props): ReactNode {
   const name = `${time}, ${filmer}`;
   const roomy = frame.width >= ROOMY_WIDTH;
   // Voice control needs the label to start with the caption's words, in their order.
-  const label = [time, roomy && filmer, price, clips.length > 1 && t.stackOf(clips.length), !roomy && filmer, waits && t.uploading];
+  const label = [
+    time,
+    roomy && filmer,
+    price,
+    clips.length > 1 && t.stackOf(clips.length),
+    !roomy && filmer,
+    waits && t.uploading,
+  ];
   const caption = {
     kind: roomy ? 'label' : 'tiny',
     numberOfLines: 1,
