@@ -1,6 +1,6 @@
 import { sampleVideo } from '../server/test/videos.ts';
 import { buyAndSave, chooseVideos, FILMER, findAndPreview, publishReviewed } from './support/main-job.ts';
-import { openAs, test } from './support/test.ts';
+import { expect, openAs, test } from './support/test.ts';
 
 test('acceptance 6: a checked-in surfer finds a new clip, pays in the browser and gets the uploaded file', async ({
   page,
@@ -23,6 +23,7 @@ test('acceptance 6: a checked-in surfer finds a new clip, pays in the browser an
   await openAs(filming, server, await server.person(FILMER), '/film');
   await chooseVideos(filming, file);
   await publishReviewed(filming);
+  await expect(filming.getByRole('tab', { name: 'Earnings' })).toBeVisible();
   await filming.close();
 
   await findAndPreview(page);

@@ -25,6 +25,11 @@
       #root {
         display: flex;
       }
+      /* Japanese has no spaces, so lines would otherwise break in the middle of a word. */
+      :lang(ja) {
+        word-break: auto-phrase;
+        line-break: strict;
+      }
       :focus-visible {
         outline: 2px solid light-dark(#0d4f63, #7cc4d6);
         outline-offset: 2px;

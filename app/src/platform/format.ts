@@ -32,7 +32,8 @@ function createFormat(locale: Locale): Format {
     day: 'numeric',
     year: new Date(time).getFullYear() === new Date().getFullYear() ? undefined : 'numeric',
   });
-  const yen = new Intl.NumberFormat(locale, { style: 'currency', currency: 'JPY' });
+  // Japanese would give the full-width ￥, where the server's messages and the stores write ¥.
+  const yen = new Intl.NumberFormat('en', { style: 'currency', currency: 'JPY' });
   const number = (value: number, maximumFractionDigits = 0): string =>
     value.toLocaleString(locale, { maximumFractionDigits });
   const twoDigits = (value: number): string => String(Math.floor(value)).padStart(2, '0');

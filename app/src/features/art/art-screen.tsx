@@ -6,10 +6,11 @@ import Palette from 'lucide-react-native/icons/palette';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { LetteringChoice } from '@/features/studio';
 import { errorCode, errorMessage } from '@/platform/errors';
 import { useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
-import { Chip, Segmented } from '@/ui/choices';
+import { Chip } from '@/ui/choices';
 import { Notice, ProgressBar } from '@/ui/feedback';
 import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
@@ -87,12 +88,7 @@ function Composer({ source, firstLettering }: { source: ArtSource; firstLetterin
             />
             <Column gap="md" style={wide && { width: 400 }}>
               <StylePicker value={style} disabled={running} onChange={setStyle} />
-              <Segmented
-                label={t.lettering}
-                options={letteringSchema.options.map((value) => ({ value, label: t.scripts[value] }))}
-                value={lettering}
-                onChange={setLettering}
-              />
+              <LetteringChoice value={lettering} onChange={setLettering} />
               {wide && action}
               <Text kind="small" color="muted">
                 {t.aboutModel}

@@ -7,15 +7,13 @@ export const artStrings = defineStrings({
     title: 'AI art',
     yourFrame: 'Your frame',
     style: 'Style',
-    styles: {
-      'ukiyo-e': { name: 'Ukiyo-e', about: 'A woodblock print in Prussian blue, with curling foam.' },
-      'mid-century': { name: 'Mid-century', about: 'A travel poster in bold inks and halftone dots.' },
-      pastel: { name: 'Pastel', about: 'Chalk strokes that follow the water, on rough paper.' },
-      minimal: { name: 'Minimal', about: 'A few clean shapes, with you as the accent.' },
-      duotone: { name: 'Duotone', about: 'Indigo and apricot ink, with every detail kept.' },
+    aboutStyle: {
+      'ukiyo-e': 'A woodblock print in Prussian blue, with curling foam.',
+      'mid-century': 'A travel poster in bold inks and halftone dots.',
+      pastel: 'Chalk strokes that follow the water, on rough paper.',
+      minimal: 'A few clean shapes, with you as the accent.',
+      duotone: 'Indigo and apricot ink, with every detail kept.',
     },
-    lettering: 'Lettering',
-    scripts: { none: 'No lettering', ja: 'Japanese', latin: 'Latin' },
     aboutModel:
       'The built-in model is an image filter. It redraws your frame by fixed rules, so the same frame and style always give the same picture.',
     generate: 'Generate',
@@ -49,15 +47,13 @@ export const artStrings = defineStrings({
     title: 'AIアート',
     yourFrame: '選んだフレーム',
     style: 'スタイル',
-    styles: {
-      'ukiyo-e': { name: '浮世絵', about: 'ベロ藍の海と、砕ける波頭の木版画。' },
-      'mid-century': { name: 'ミッドセンチュリー', about: '大胆な色と網点の、レトロな観光ポスター。' },
-      pastel: { name: 'パステル', about: '水の流れをなぞる、やわらかなタッチ。' },
-      minimal: { name: 'ミニマル', about: 'シンプルな形と余白。主役はあなた。' },
-      duotone: { name: 'デュオトーン', about: '藍とあんず色の2色で、細部まで再現。' },
+    aboutStyle: {
+      'ukiyo-e': 'ベロ藍の海と、砕ける波頭の木版画。',
+      'mid-century': '大胆な色と網点の、レトロな観光ポスター。',
+      pastel: '水の流れをなぞる、やわらかなタッチ。',
+      minimal: 'シンプルな形と余白。主役はあなた。',
+      duotone: '藍とあんず色の2色で、細部まで再現。',
     },
-    lettering: '文字入れ',
-    scripts: { none: '文字なし', ja: '日本語', latin: 'ローマ字' },
     aboutModel:
       '内蔵モデルは画像フィルターです。決まった手順で描き直すため、同じフレームとスタイルからは毎回同じ絵ができます。',
     generate: '生成する',

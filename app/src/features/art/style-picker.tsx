@@ -2,6 +2,7 @@ import { ART_STYLES, type ArtStyle } from '@surf/core/art';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStyleNames } from '@/features/studio';
 import { useStrings } from '@/platform/i18n';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
@@ -30,6 +31,7 @@ interface Props {
 /** Two rows of three: the five styles, then what the chosen one is. */
 export function StylePicker({ value, disabled, onChange }: Props): ReactNode {
   const t = useStrings(artStrings);
+  const names = useStyleNames();
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={t.style} style={styles.grid}>
@@ -46,13 +48,13 @@ export function StylePicker({ value, disabled, onChange }: Props): ReactNode {
             <Image alt="" source={samples[style]} style={styles.sample} />
           </View>
           <Text kind="label" center color={style === value ? 'ink' : 'muted'}>
-            {t.styles[style].name}
+            {names[style]}
           </Text>
         </Tap>
       ))}
       <View style={[styles.cell, styles.about]}>
         <Text kind="small" color="muted" aria-live="polite">
-          {t.styles[value].about}
+          {t.aboutStyle[value]}
         </Text>
       </View>
     </View>

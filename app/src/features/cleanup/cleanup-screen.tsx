@@ -3,7 +3,6 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { refreshTries } from '@/features/art';
 import { queries } from '@/platform/api';
 import { errorMessage, isRefusal } from '@/platform/errors';
@@ -14,6 +13,7 @@ import { Button } from '@/ui/button';
 import { Notice } from '@/ui/feedback';
 import { Column, Row } from '@/ui/layout';
 import { goBack, Screen } from '@/ui/screen';
+import { SettingsButton } from '@/ui/settings-button';
 import { Text } from '@/ui/text';
 import { takePhoto } from './camera';
 import { sendPhoto } from './send-photo';
@@ -56,7 +56,7 @@ export function CleanupScreen(): ReactNode {
     <>
       {camera.data === 'denied' && (
         <Notice tone="warning" text={t.denied}>
-          <Button kind="secondary" label={t.openSettings} onPress={() => void Linking.openSettings()} />
+          <SettingsButton />
         </Notice>
       )}
       {camera.error && <Notice tone="danger" text={t.unreadable} />}

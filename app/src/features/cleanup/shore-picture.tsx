@@ -17,7 +17,14 @@ export function ShorePicture({ clean }: { clean: boolean }): ReactNode {
   return (
     <View
       aria-hidden
-      style={{ width: '100%', aspectRatio: 360 / 220, borderRadius: radius.lg, overflow: 'hidden' }}
+      style={{
+        width: '100%',
+        maxWidth: 420,
+        alignSelf: 'center',
+        aspectRatio: 360 / 220,
+        borderRadius: radius.lg,
+        overflow: 'hidden',
+      }}
     >
       <Svg width="100%" height="100%" viewBox="0 0 360 220">
         <Rect width={360} height={220} fill={INK.sand} />

@@ -3,7 +3,7 @@ import { defineStrings } from '@/platform/i18n';
 export const cleanupStrings = defineStrings({
   en: {
     title: 'Beach clean-up',
-    pitch: (tries: number) => `Pick up litter, earn ${tries} AI art tries`,
+    pitch: (tries: number) => `Pick up litter,\nearn ${tries} AI art tries`,
     steps: [
       'Gather litter from the shore. Leave anything sharp or unknown.',
       'Put it on the ground and photograph it from close above.',
@@ -15,7 +15,6 @@ export const cleanupStrings = defineStrings({
     notAccepted: 'Not accepted',
     sendAgain: 'Send again',
     denied: 'Allow the camera in Settings to photograph your litter.',
-    openSettings: 'Open Settings',
     unreadable: 'That photo could not be opened. Take another.',
     doneToday: 'Done for today',
     thanks: 'Thank you for leaving the beach cleaner.',
@@ -24,7 +23,7 @@ export const cleanupStrings = defineStrings({
   },
   ja: {
     title: 'ビーチクリーン',
-    pitch: (tries) => `ごみを拾って、\nAIアートを${tries}回無料で`,
+    pitch: (tries) => `ごみを拾うと、\nAIアートが${tries}回無料に`,
     steps: [
       '浜のごみを集めます。鋭いものや正体のわからないものには触れないでください。',
       '地面に置いて、真上から近づいて撮影します。',
@@ -36,7 +35,6 @@ export const cleanupStrings = defineStrings({
     notAccepted: 'この写真は受け付けられませんでした',
     sendAgain: 'もう一度送信',
     denied: 'ごみを撮影するには、設定でカメラへのアクセスを許可してください。',
-    openSettings: '設定を開く',
     unreadable: '写真を開けませんでした。もう一度撮影してください。',
     doneToday: '今日の分は完了です',
     thanks: 'ビーチをきれいにしてくれて、ありがとうございます。',

@@ -35,13 +35,13 @@ export function Chooser({ intake, quiet }: { intake: Intake; quiet: boolean }): 
   const t = useStrings(strings);
   const styles = useStyles();
   return (
-    <View style={[styles.card, intake.hovering && styles.hovered]}>
+    <View style={[!quiet && styles.card, intake.hovering && styles.hovered]}>
       {!quiet && (
         <View style={styles.picture}>
           <Seascape />
         </View>
       )}
-      <Column gap="sm" style={styles.body}>
+      <Column gap="sm" style={!quiet && styles.body}>
         {!quiet && (
           <Column gap="xs" style={styles.words}>
             <Text kind="title">

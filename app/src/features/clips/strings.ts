@@ -15,7 +15,6 @@ export const strings = defineStrings({
     noVideos: 'There were no videos among those files.',
     resumed: (count: number) => (count === 1 ? 'Resuming 1 upload' : `Resuming ${count} uploads`),
     noCamera: 'Allow the camera in Settings to record here.',
-    openSettings: 'Open Settings',
     wifiOnly: 'Upload on Wi-Fi only',
   },
   ja: {
@@ -31,7 +30,6 @@ export const strings = defineStrings({
     noVideos: '選んだファイルの中に動画がありませんでした。',
     resumed: (count) => `${count}本のアップロードを再開します`,
     noCamera: 'ここで撮影するには、設定でカメラを許可してください。',
-    openSettings: '設定を開く',
     wifiOnly: 'Wi-Fi接続時のみアップロード',
   },
 });

@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 import { useSpots } from '@/features/spots';
 import { useStrings } from '@/platform/i18n';
 import { showToast } from '@/platform/toast';
+import { openSettingsLabel } from '@/ui/settings-button';
 import { watchDrops, type PickedFile } from './device/picker';
 import { loadEngine } from './load-engine';
 import { addFiles } from './review/add-files';
@@ -21,6 +22,7 @@ export interface Intake {
 /** The way in for files, from a picker, the camera or a drop anywhere on the page. */
 export function useIntake(): Intake {
   const t = useStrings(strings);
+  const openSettings = useStrings(openSettingsLabel);
   const spots = useSpots();
   const [hovering, setHovering] = useState(false);
   const { mutate: take, isPending: busy } = useMutation({
@@ -28,7 +30,7 @@ export function useIntake(): Intake {
     async mutationFn(picking: Promise<PickedFile[] | 'denied'>) {
       const files = await picking;
       if (files === 'denied')
-        return showToast(t.noCamera, { label: t.openSettings, run: () => void Linking.openSettings() });
+        return showToast(t.noCamera, { label: openSettings, run: () => void Linking.openSettings() });
       if (files.length === 0) return;
       const { videos, resumed } = await addFiles(files, spots.data ?? (await spots.refetch()).data ?? []);
       if (videos === 0) showToast(t.noVideos);

@@ -1,5 +1,6 @@
 import type { Outing } from '@surf/core/outings';
 import { router, useFocusEffect } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import { useCallback, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,7 +15,7 @@ import { SignedImage } from '@/ui/signed-image';
 import { EmptyState, Loaded } from '@/ui/states';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
-import { radius, space } from '@/ui/theme';
+import { radius, space, useColors } from '@/ui/theme';
 import { ClipPicture } from './editor/clip-picture';
 import { useOutings } from './queries';
 import { strings } from './strings';
@@ -25,6 +26,7 @@ const countNames = Object.keys(countTones) as (keyof typeof countTones)[];
 function OutingRow({ outing }: { outing: Outing }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
+  const colors = useColors();
   const spot = useSpot(outing.spotId);
   const facts = [
     t.clips(outing.clipCount),
@@ -40,7 +42,7 @@ function OutingRow({ outing }: { outing: Outing }): ReactNode {
           </ClipPicture>
         ))}
       </Row>
-      <Row align="flex-start">
+      <Row>
         <Column grow>
           <Text kind="strong">{spot?.label}</Text>
           <Text kind="small" color="muted">
@@ -53,6 +55,7 @@ function OutingRow({ outing }: { outing: Outing }): ReactNode {
           </Text>
         </Column>
         {outing.earnedJpy > 0 && <Text kind="title">{format.yen(outing.earnedJpy)}</Text>}
+        <ChevronRight size={20} color={colors.muted} />
       </Row>
       <Row wrap gap="xs">
         {countNames

@@ -38,6 +38,9 @@ function Paid({ checkout }: { checkout: Checkout }): ReactNode {
       {only && (
         <Column gap="md">
           <SignedImage url={only.thumbUrl} style={{ aspectRatio: 16 / 9, borderRadius: radius.md }} />
+          <Text kind="small" color="muted">
+            {t.noWatermark}
+          </Text>
           <SaveOriginal clipId={only.clipId} />
           <Button
             kind="secondary"

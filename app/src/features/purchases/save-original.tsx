@@ -2,11 +2,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Linking, Platform } from 'react-native';
+import { ActivityIndicator, Platform } from 'react-native';
 import { useStrings } from '@/platform/i18n';
 import { Button, IconButton } from '@/ui/button';
 import { Notice, ProgressBar } from '@/ui/feedback';
 import { Column } from '@/ui/layout';
+import { SettingsButton } from '@/ui/settings-button';
 import { Text } from '@/ui/text';
 import { TARGET, useColors } from '@/ui/theme';
 import { deliver, isUnderWay, useDeliveries, type Delivery } from './delivery';
@@ -25,9 +26,7 @@ export function DeliveryProblem({ problem, onRetry }: { problem: Problem; onRetr
       tone="warning"
       text={{ denied: t.denied, failed: t.notSaved, interrupted: t.notDownloaded }[problem]}
     >
-      {problem === 'denied' && (
-        <Button kind="secondary" label={t.settings} onPress={() => void Linking.openSettings()} />
-      )}
+      {problem === 'denied' && <SettingsButton />}
       <Button kind="secondary" label={t.retry} onPress={onRetry} />
     </Notice>
   );

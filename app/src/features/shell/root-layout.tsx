@@ -6,20 +6,25 @@ import { Platform } from 'react-native';
 import { OfflineSupport } from '@/features/offline';
 import { useLocale } from '@/platform/i18n';
 import { persistOptions, queryClient } from '@/platform/query-client';
+import { ForcedScheme, useScheme } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast-host';
 
 export function RootLayout(): ReactNode {
   const locale = useLocale();
+  // react-native-web's hook misses a change if its parent renders first, so the scheme is read once, here at the top.
+  const scheme = useScheme();
   useEffect(() => {
     // Browsers choose Japanese glyph shapes, and screen readers their voice, by this.
     if (Platform.OS === 'web') document.documentElement.lang = locale;
   }, [locale]);
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-      <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false }} />
-      <ToastHost />
-      <OfflineSupport />
+      <ForcedScheme value={scheme}>
+        <StatusBar style="auto" />
+        <Stack screenOptions={{ headerShown: false }} />
+        <ToastHost />
+        <OfflineSupport />
+      </ForcedScheme>
     </PersistQueryClientProvider>
   );
 }

@@ -1,5 +1,5 @@
 import type { BoughtClip } from '@surf/core/purchases';
-import { letteringSchema, nearestFrame } from '@surf/core/studio';
+import { nearestFrame } from '@surf/core/studio';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -7,7 +7,6 @@ import { SaveOriginal } from '@/features/purchases';
 import { useSpot } from '@/features/spots';
 import { useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
-import { Segmented } from '@/ui/choices';
 import { Notice } from '@/ui/feedback';
 import { Column } from '@/ui/layout';
 import { uiStrings } from '@/ui/strings';
@@ -17,6 +16,7 @@ import { Actions } from './actions';
 import type { FrameSource } from './frames/source';
 import { useStill } from './frames/use-still';
 import { CropPicker } from './pickers/crop-picker';
+import { LetteringChoice } from './pickers/lettering-choice';
 import { LookPicker } from './pickers/look-picker';
 import type { Graphics } from './picture/graphics';
 import { Controls } from './scrubber/controls';
@@ -33,12 +33,7 @@ function LetteringPicker({ editing: { lettering, font, choose } }: { editing: Ed
   const missing = lettering !== 'none' && !font.data;
   return (
     <Column gap="sm">
-      <Segmented
-        label={t.lettering}
-        options={letteringSchema.options.map((value) => ({ value, label: t.letterings[value] }))}
-        value={lettering}
-        onChange={(value) => choose({ lettering: value })}
-      />
+      <LetteringChoice value={lettering} onChange={(value) => choose({ lettering: value })} />
       {missing && font.isError ? (
         <Notice tone="danger" text={t.noFont}>
           <Button kind="secondary" label={ui.retry} onPress={() => void font.refetch()} />

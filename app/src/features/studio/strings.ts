@@ -1,4 +1,5 @@
-import { defineStrings } from '@/platform/i18n';
+import type { ArtStyle } from '@surf/core/art';
+import { defineStrings, useStrings } from '@/platform/i18n';
 
 export const strings = defineStrings({
   en: {
@@ -48,7 +49,6 @@ export const strings = defineStrings({
       'The frame is kept in Saved frames. To add it to the camera roll too, allow access to photos in Settings.',
     notInCameraRoll:
       'The camera roll did not take the frame. Free some space, then save it from Saved frames.',
-    settings: 'Open Settings',
     openGallery: 'Open saved frames',
     gallery: 'Saved frames',
     waiting: (count: number) =>
@@ -113,7 +113,7 @@ export const strings = defineStrings({
     loadingFont: 'フォントを読み込み中…',
     noFont: 'フォントを読み込めませんでした。',
     art: (tries) => (tries === undefined ? 'AIアート' : `AIアート 残り${tries}回`),
-    saveFrame: '保存する',
+    saveFrame: 'フレーム保存',
     frameSaved: 'フレームを保存しました',
     downloaded: 'ダウンロードしました',
     inCameraRoll: 'カメラロールに保存しました',
@@ -121,12 +121,11 @@ export const strings = defineStrings({
       'フレームは「保存したフレーム」に残ります。カメラロールにも保存するには、設定で写真へのアクセスを許可してください。',
     notInCameraRoll:
       'カメラロールに保存できませんでした。空き容量を確認して、「保存したフレーム」から保存してください。',
-    settings: '設定を開く',
     openGallery: '保存したフレームを見る',
     gallery: '保存したフレーム',
     waiting: (count) => `電波が戻り次第、${count}枚を「保存したフレーム」に追加します。`,
     empty: 'フレームはまだありません',
-    emptyBody: '購入したクリップを開いて、最高の一瞬で止めて保存しましょう。',
+    emptyBody: '購入したクリップを開いて、お気に入りの一瞬を保存しましょう。',
     toClips: 'マイクリップを開く',
     savedFrame: '保存したフレーム',
     download: 'ダウンロード',
@@ -138,3 +137,5 @@ export const strings = defineStrings({
     deleteBody: '注文中のものを含め、ストアはこの画像を取得できなくなります。端末に保存した画像は残ります。',
   },
 });
+
+export const useStyleNames = (): Record<ArtStyle, string> => useStrings(strings).styles;

@@ -1,4 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
+import { refreshAccount } from '@/features/accounts';
 import { useIsOnline } from '@/platform/query-client';
 import { loadEngine } from '../load-engine';
 import { isOpen, useQueue } from './store';
@@ -12,6 +13,12 @@ export function UploadRunner(): ReactNode {
     if (hasWork) start();
   }, [hasWork, online]);
   useEffect(() => (hasWork ? stop : undefined), [hasWork]);
+
+  // A first clip makes its owner a filmer, which adds the Earnings tab.
+  const created = useQueue(({ entries }) =>
+    entries.some(({ stage }) => stage !== 'new' && stage !== 'failed'),
+  );
+  useEffect(() => void (created && refreshAccount()), [created]);
   return null;
 }
 

@@ -42,10 +42,10 @@ export const strings = defineStrings({
     dismiss: 'Dismiss',
   },
   ja: {
-    review: '確認',
+    review: '公開前の確認',
     clips: (count) => `${count}本`,
     addMore: '動画を追加',
-    discard: '選択を破棄',
+    discard: 'すべて破棄',
     discardTitle: '選んだ動画を破棄しますか？',
     discardBody: 'まだ何もアップロードされていません。お手元のファイルはそのまま残ります。',
     publish: (count) => `${count}本を公開する`,

@@ -86,7 +86,7 @@ export function ClipGrid({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  header: { maxWidth: contentWidth.narrow, paddingHorizontal: space.lg, paddingVertical: space.sm },
   row: { flexDirection: 'row', gap: 2 },
   inset: { paddingHorizontal: space.lg },
   cell: { flex: 1, minWidth: 0 },

@@ -13,7 +13,8 @@ import { Screen } from '@/ui/screen';
 import { SignedImage } from '@/ui/signed-image';
 import { EmptyState, Loaded } from '@/ui/states';
 import { Tap } from '@/ui/tap';
-import { space, useIsWide } from '@/ui/theme';
+import { Text } from '@/ui/text';
+import { radius, space, useColors, useIsWide } from '@/ui/theme';
 import { useUploads } from '../saving/uploads';
 import { strings } from '../strings';
 import { useFrameWords } from './frame-words';
@@ -21,6 +22,7 @@ import { useFrameWords } from './frame-words';
 /** Frames hang whole, like prints on a wall, since a square cut would lose their lettering. */
 function Print({ frame, columns }: { frame: SavedFrame; columns: number }): ReactNode {
   const { title, subtitle } = useFrameWords(frame);
+  const { sunken } = useColors();
   const share = (side: number): `${number}%` => `${(side / Math.max(frame.width, frame.height)) * 100}%`;
   return (
     <Tap
@@ -28,12 +30,18 @@ function Print({ frame, columns }: { frame: SavedFrame; columns: number }): Reac
       onPress={() => router.push(`/frames/${frame.id}`)}
       style={{ width: `${100 / columns}%`, padding: space.sm }}
     >
-      <View style={styles.place}>
+      <View style={[styles.mount, { backgroundColor: sunken }]}>
         <SignedImage
           url={frame.thumbUrl}
           style={{ width: share(frame.width), height: share(frame.height) }}
         />
       </View>
+      <Text kind="label" numberOfLines={1}>
+        {title}
+      </Text>
+      <Text kind="tiny" color="muted">
+        {subtitle}
+      </Text>
     </Tap>
   );
 }
@@ -78,5 +86,12 @@ export function GalleryScreen(): ReactNode {
 const styles = StyleSheet.create({
   list: { flexGrow: 1, padding: space.sm },
   notice: { paddingHorizontal: space.lg },
-  place: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center' },
+  mount: {
+    aspectRatio: 1,
+    padding: space.sm,
+    marginBottom: space.xs,
+    borderRadius: radius.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

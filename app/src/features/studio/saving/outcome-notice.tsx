@@ -1,10 +1,10 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import type { SaveOutcome } from '@/platform/camera-roll';
 import { useStrings } from '@/platform/i18n';
-import { Button } from '@/ui/button';
 import { Notice } from '@/ui/feedback';
+import { SettingsButton } from '@/ui/settings-button';
 import { strings } from '../strings';
 
 export function OutcomeNotice({ outcome }: { outcome: SaveOutcome }): ReactNode {
@@ -15,9 +15,7 @@ export function OutcomeNotice({ outcome }: { outcome: SaveOutcome }): ReactNode 
     );
   return (
     <Notice tone="warning" text={outcome === 'denied' ? t.denied : t.notInCameraRoll}>
-      {outcome === 'denied' && (
-        <Button kind="secondary" label={t.settings} onPress={() => void Linking.openSettings()} />
-      )}
+      {outcome === 'denied' && <SettingsButton />}
     </Notice>
   );
 }
