@@ -1,5 +1,8 @@
 import { DAY_MS, fromWallClock } from '@surf/core/common';
-import { format, isValid, parse } from 'date-fns';
+// The package's index takes a second to load.
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
 import { z } from 'zod';
 
 const plain = (text: string): string =>
