@@ -1,10 +1,14 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest, withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
 
 // docs/phones.md explains these variables.
 const env = process.env as Record<string, string | undefined>;
+const isExport = (process.argv as string[]).includes('export');
 const appId = env.SURF_APP_ID ?? 'com.example.surfclips';
 const server = new URL(env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:3000');
 const isSecure = server.protocol === 'https:';
+if (env.EAS_BUILD_PROFILE === 'production' && !(isSecure && env.SURF_APP_ID))
+  throw new Error('A store build needs SURF_APP_ID and an https EXPO_PUBLIC_SERVER_URL');
 const googleScheme = env.GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.');
 
 const purposes = {
@@ -31,6 +35,31 @@ const purposes = {
   },
 };
 
+/** iOS looks this one up by expo-location's own key. */
+const fullAccuracy = {
+  en: 'Checking in needs your precise location, to tell which spot you are at.',
+  ja: 'どのポイントにいるかを判定してチェックインするために、正確な位置情報を使います。',
+};
+
+const iosStrings = (locale: 'en' | 'ja') => ({
+  ios: { ...purposes[locale], ExpoLocationFullAccuracy: fullAccuracy[locale] },
+});
+
+/** A geofence wakes the app with no background mode, and App Review refuses modes that go unused. */
+const withoutBackgroundModes: ConfigPlugin = (config) =>
+  withInfoPlist(config, (plist) => {
+    delete plist.modResults.UIBackgroundModes;
+    return plist;
+  });
+
+/** Android refuses plain http in a release build unless the manifest allows it. */
+const withServerScheme: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (manifest) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults);
+    application.$['android:usesCleartextTraffic'] = isSecure ? 'false' : 'true';
+    return manifest;
+  });
+
 const config: ExpoConfig = {
   name: 'Surf Clips',
   slug: 'surf-clips',
@@ -38,7 +67,7 @@ const config: ExpoConfig = {
   version: '0.1.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  locales: { en: { ios: purposes.en }, ja: { ios: purposes.ja } },
+  locales: { en: iosStrings('en'), ja: iosStrings('ja') },
   extra: env.EAS_PROJECT_ID ? { eas: { projectId: env.EAS_PROJECT_ID } } : {},
   ios: {
     bundleIdentifier: appId,
@@ -46,7 +75,7 @@ const config: ExpoConfig = {
     usesAppleSignIn: true,
     associatedDomains: isSecure ? [`applinks:${server.host}`] : [],
     config: { usesNonExemptEncryption: false },
-    infoPlist: purposes.en,
+    infoPlist: { ...purposes.en, NSAppTransportSecurity: { NSAllowsArbitraryLoads: !isSecure } },
   },
   android: {
     package: appId,
@@ -58,14 +87,18 @@ const config: ExpoConfig = {
             action: 'VIEW',
             autoVerify: true,
             category: ['BROWSABLE', 'DEFAULT'],
-            data: [{ scheme: 'https', host: server.host, pathPrefix: '/o/' }],
+            data: [{ scheme: 'https', host: server.hostname, pathPrefix: '/o/' }],
           },
         ]
       : [],
     // Libraries and the template ask for these. The system's picker and camera need none of them.
-    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_MEDIA_VISUAL_USER_SELECTED', 'RECORD_AUDIO'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'READ_MEDIA_VISUAL_USER_SELECTED',
+      'RECORD_AUDIO',
+      'SYSTEM_ALERT_WINDOW',
+      'VIBRATE',
+    ].map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './public/icon-192.png' },
   plugins: [
@@ -83,17 +116,19 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        isIosBackgroundLocationEnabled: true,
+        locationFullAccuracyPermission: fullAccuracy.en,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
       },
     ],
-    ['expo-media-library', { isAccessMediaLocationEnabled: true, granularPermissions: [] }],
+    // With media location declared, the library asks for it at every save, and a refusal stops the save.
+    ['expo-media-library', { granularPermissions: [] }],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-notifications', { color: '#0D4F63' }],
-    'expo-iap',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#0D4F63' }],
+    // It changes only the native projects, and prints its settings whenever it is loaded.
+    ...(isExport ? [] : ['expo-iap']),
     '@rnmapbox/maps',
     ...(googleScheme
       ? [['@react-native-google-signin/google-signin', { iosUrlScheme: googleScheme }] as [string, object]]
@@ -101,4 +136,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withoutBackgroundModes(withServerScheme(config));

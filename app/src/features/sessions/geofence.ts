@@ -21,6 +21,8 @@ onSignOut(stopGeofence);
 // The system may start the app with no screen just to run this, so the entry file imports this module.
 TaskManager.defineTask<Crossing>(TASK, async ({ data, error }) => {
   if (error || data.eventType !== Location.GeofencingEventType.Exit) return;
+  // iOS also reports an exit when it can no longer tell where the phone is.
+  if (data.region.state === Location.GeofencingRegionState.Unknown) return;
   const { session } = useWatched.getState();
   // A late event may be about an earlier session's fence.
   if (session && session.id !== data.region.identifier) return;

@@ -96,6 +96,12 @@ test('a device that did not check in does not follow its position', async () => 
   expect(Location.startGeofencingAsync).not.toHaveBeenCalled();
 });
 
+test('a phone that has lost its position is not taken to have left', async () => {
+  const region = { identifier: id, state: Location.GeofencingRegionState.Unknown };
+  await task({ data: { eventType: Exit, region }, error: null });
+  expect(checkOuts()).toEqual([]);
+});
+
 test('signing out takes the fence down', async () => {
   await wipeAccountData();
   expect(TaskManager.unregisterTaskAsync).toHaveBeenCalledWith(taskName);

@@ -61,12 +61,21 @@ jest.mock('expo-router', () => ({
   useFocusEffect: () => {},
 }));
 jest.mock('expo-video', () => ({
-  createVideoPlayer: () => ({
-    replaceAsync: async () => {},
-    generateThumbnailsAsync: async (times, size) =>
-      times.map((timeS) => ({ timeS, width: size?.maxWidth, height: size?.maxHeight, release() {} })),
-    release() {},
-  }),
+  createVideoPlayer() {
+    let loaded = false;
+    return {
+      // As on iOS, the file arrives a moment after the call has resolved.
+      replaceAsync: async () => void setTimeout(() => (loaded = true)),
+      generateThumbnailsAsync: async (times, size) =>
+        (loaded ? times : []).map((timeS) => ({
+          timeS,
+          width: size?.maxWidth,
+          height: size?.maxHeight,
+          release() {},
+        })),
+      release() {},
+    };
+  },
 }));
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },

@@ -1,20 +1,27 @@
 import { screenSize, seekTimeS, type Size } from '@surf/core/studio';
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { createVideoPlayer, type VideoThumbnailOptions } from 'expo-video';
+import {
+  createVideoPlayer,
+  type VideoPlayer,
+  type VideoThumbnail,
+  type VideoThumbnailOptions,
+} from 'expo-video';
 import { CustomSource, EncodedPacketSink, Input, MP4, QTFF } from 'mediabunny';
 import { keptOriginal } from '@/platform/originals';
 import type { FrameSource } from './source';
 
 /** A phone seeks for every frame, so short runs show the first one sooner. */
 const RUN_FRAMES = 4;
+const [LOAD_TRIES, LOAD_WAIT_MS] = [40, 50];
 
 /** Reads the file's index only. */
 async function readTimesMs(file: File): Promise<number[]> {
-  const handle = file.open();
-  const read = (start: number, end: number): Uint8Array | Promise<Uint8Array> => {
+  const handle = file.open(FileMode.ReadOnly);
+  // mediabunny reads two ranges at once, and a handle has one position, so each read ends before the next starts.
+  const read = (start: number, end: number): Uint8Array => {
     handle.offset = start;
-    return handle.readBytes(end - start);
+    return handle.readBytesSync(end - start);
   };
   const input = new Input({
     source: new CustomSource({ getSize: () => file.size, read }),
@@ -37,6 +44,20 @@ async function readTimesMs(file: File): Promise<number[]> {
   }
 }
 
+/** On iOS `replaceAsync` resolves before the player has the file, and until then it gives no frames. */
+async function framesAt(
+  player: VideoPlayer,
+  timesS: number[],
+  options?: VideoThumbnailOptions,
+): Promise<VideoThumbnail[]> {
+  for (let tries = 0; tries < LOAD_TRIES; tries++) {
+    const frames = await player.generateThumbnailsAsync(timesS, options);
+    if (frames.length === timesS.length) return frames;
+    await new Promise((resolve) => setTimeout(resolve, LOAD_WAIT_MS));
+  }
+  throw new Error('The player did not load the clip');
+}
+
 async function decodeAt(
   uri: string,
   timesS: number[],
@@ -46,7 +67,7 @@ async function decodeAt(
   try {
     await player.replaceAsync(uri);
     const jpegs: Uint8Array[] = [];
-    for (const frame of await player.generateThumbnailsAsync(timesS, options)) {
+    for (const frame of await framesAt(player, timesS, options)) {
       // Skia cannot take the player's image, so it passes through a file.
       const context = ImageManipulator.manipulate(frame);
       const image = await context.renderAsync();

@@ -14,7 +14,8 @@ export const loadGraphics = (): Promise<Graphics> =>
   Promise.resolve({
     Skia: Skia as unknown as SkiaApi,
     decode(jpeg) {
-      const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(jpeg));
+      // Native Skia reads a view's whole buffer from its start, and a run's frames share one buffer.
+      const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(jpeg.slice()));
       return image ? Promise.resolve(image) : Promise.reject(new Error('The frame is not a picture'));
     },
     encode: (image, quality) =>
