@@ -75,7 +75,13 @@ const config: ExpoConfig = {
     usesAppleSignIn: true,
     associatedDomains: isSecure ? [`applinks:${server.host}`] : [],
     config: { usesNonExemptEncryption: false },
-    infoPlist: { ...purposes.en, NSAppTransportSecurity: { NSAllowsArbitraryLoads: !isSecure } },
+    infoPlist: {
+      ...purposes.en,
+      // A development build loads its code from the local network.
+      NSAppTransportSecurity: isSecure
+        ? { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true }
+        : { NSAllowsArbitraryLoads: true },
+    },
   },
   android: {
     package: appId,

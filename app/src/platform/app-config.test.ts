@@ -71,8 +71,11 @@ if (Platform.OS === 'ios') {
     );
   });
 
-  test("the app speaks only https, and opens its own links and the server's", () => {
-    expect(native.infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false });
+  test("the app needs https on the internet, and opens its own links and the server's", () => {
+    expect(native.infoPlist.NSAppTransportSecurity).toEqual({
+      NSAllowsArbitraryLoads: false,
+      NSAllowsLocalNetworking: true,
+    });
     expect(native.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain(APP_SCHEME);
     expect(native.entitlements).toEqual({
       'aps-environment': expect.any(String),
@@ -97,7 +100,7 @@ if (Platform.OS === 'ios') {
     expect([...merged].map((name) => name.replace('android.permission.', '')).sort()).toEqual(needed);
   });
 
-  test("the app speaks only https, and opens its own links and the server's", () => {
+  test("the app needs https on the internet, and opens its own links and the server's", () => {
     const [application] = native.manifest.manifest.application;
     expect(application.$['android:usesCleartextTraffic']).toBe('false');
     const links = application.activity[0]['intent-filter']
