@@ -78,7 +78,7 @@ function Composer({ source, firstLettering }: { source: ArtSource; firstLetterin
             style={!wide && { flexDirection: 'column' }}
           >
             <Image
-              alt={t.yourFrame}
+              accessibilityLabel={t.yourFrame}
               source={{ uri: imageUrl }}
               contentFit="contain"
               style={[

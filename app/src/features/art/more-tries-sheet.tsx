@@ -41,7 +41,7 @@ function Packs({ store, onBought }: { store: PackStore; onBought: () => void }):
       <Loaded query={offers}>
         {(list) =>
           list.map(({ productId, tries, price }) => (
-            <Row key={productId} justify="space-between">
+            <Row key={productId} wrap justify="space-between">
               <Text kind="title">{t.tries(tries)}</Text>
               <Button
                 label={t.buyFor(price)}

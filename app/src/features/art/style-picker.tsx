@@ -6,7 +6,7 @@ import { useStyleNames } from '@/features/studio';
 import { useStrings } from '@/platform/i18n';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
-import { radius, space, themedStyles } from '@/ui/theme';
+import { radius, space, themedStyles, useIsCramped } from '@/ui/theme';
 import duotone from '../../../assets/art/duotone.jpg';
 import midCentury from '../../../assets/art/mid-century.jpg';
 import minimal from '../../../assets/art/minimal.jpg';
@@ -33,6 +33,7 @@ export function StylePicker({ value, disabled, onChange }: Props): ReactNode {
   const t = useStrings(artStrings);
   const names = useStyleNames();
   const styles = useStyles();
+  const cell = { width: useIsCramped() ? '50%' : '33.33%', gap: 2 } as const;
   return (
     <View role="radiogroup" aria-label={t.style} style={styles.grid}>
       {ART_STYLES.map((style) => (
@@ -42,17 +43,17 @@ export function StylePicker({ value, disabled, onChange }: Props): ReactNode {
           aria-checked={style === value}
           disabled={disabled}
           onPress={() => onChange(style)}
-          style={styles.cell}
+          style={cell}
         >
           <View style={[styles.ring, style === value && styles.chosen]}>
-            <Image alt="" source={samples[style]} style={styles.sample} />
+            <Image accessibilityLabel="" source={samples[style]} style={styles.sample} />
           </View>
           <Text kind="label" center color={style === value ? 'ink' : 'muted'}>
             {names[style]}
           </Text>
         </Tap>
       ))}
-      <View style={[styles.cell, styles.about]}>
+      <View style={[cell, styles.about]}>
         <Text kind="small" color="muted" aria-live="polite">
           {t.aboutStyle[value]}
         </Text>
@@ -63,7 +64,6 @@ export function StylePicker({ value, disabled, onChange }: Props): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
-  cell: { width: '33.33%', gap: 2 },
   about: { padding: space.xs },
   ring: { padding: 2, borderWidth: 3, borderRadius: radius.md, borderColor: 'transparent' },
   chosen: { borderColor: colors.sea },

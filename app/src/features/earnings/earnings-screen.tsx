@@ -5,12 +5,13 @@ import { router, useFocusEffect } from 'expo-router';
 import JapaneseYen from 'lucide-react-native/icons/japanese-yen';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useCallback, useState, type ReactNode } from 'react';
-import { FlatList, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { byCursor, itemsOf, queries } from '@/platform/api';
 import { useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
 import { Segmented } from '@/ui/choices';
 import { Column, Row } from '@/ui/layout';
+import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
 import { space, useIsWide } from '@/ui/theme';
@@ -39,13 +40,12 @@ function Activity({ header }: { header?: ReactNode }): ReactNode {
       <EmptyState icon={Landmark} title={t.noPayouts} body={t.noPayoutsBody} />
     );
   return (
-    <FlatList
-      tabIndex={0}
+    <PagedList
+      query={list}
       style={styles.pane}
       contentContainerStyle={styles.content}
       data={itemsOf<Sale | Payout>(list.data)}
       renderItem={({ item }) => ('shareJpy' in item ? <SaleRow sale={item} /> : <PayoutRow payout={item} />)}
-      onEndReached={() => void (list.hasNextPage && !list.isFetching && list.fetchNextPage())}
       ListEmptyComponent={<Loaded<{ pages: Page<unknown>[] }> query={list}>{() => empty}</Loaded>}
       ListHeaderComponent={
         <Column gap="xl" style={{ paddingBottom: space.sm }}>

@@ -4,12 +4,12 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Receipt from 'lucide-react-native/icons/receipt-japanese-yen';
 import type { ReactNode } from 'react';
-import { FlatList } from 'react-native';
 import { byCursor, itemsOf, queries } from '@/platform/api';
 import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
+import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
@@ -61,10 +61,10 @@ export function HistoryScreen(): ReactNode {
     <Screen fill title={t.history}>
       <Loaded query={history}>
         {(data) => (
-          <FlatList
+          <PagedList
+            query={history}
             data={itemsOf(data)}
             contentContainerStyle={{ flexGrow: 1, gap: space.xl, padding: space.lg }}
-            onEndReached={() => void (history.hasNextPage && history.fetchNextPage())}
             renderItem={({ item }) => <Order checkout={item} />}
             ListEmptyComponent={
               <EmptyState icon={Receipt} title={t.noHistory} body={t.noHistoryBody}>

@@ -5,7 +5,7 @@ import Film from 'lucide-react-native/icons/film';
 import Images from 'lucide-react-native/icons/images';
 import Receipt from 'lucide-react-native/icons/receipt-japanese-yen';
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSpot } from '@/features/spots';
 import { byCursor, itemsOf, queries } from '@/platform/api';
 import { useFormat } from '@/platform/format';
@@ -14,6 +14,7 @@ import { Button } from '@/ui/button';
 import { Chip } from '@/ui/choices';
 import { Badge } from '@/ui/feedback';
 import { Column, Row } from '@/ui/layout';
+import { PagedList } from '@/ui/paged-list';
 import { SignedImage } from '@/ui/signed-image';
 import { EmptyState, Loaded } from '@/ui/states';
 import { Tap } from '@/ui/tap';
@@ -29,16 +30,18 @@ function BoughtTile({ clip, columns }: { clip: BoughtClip; columns: number }): R
   const spot = useSpot(clip.spotId);
   const hasNews = useDeliveries((all) => all[clip.id] !== undefined && all[clip.id]?.state !== 'saved');
   const when = format.dayAndTime(clip.recordedStart, spot?.timeZone);
+  const facts = [format.length(clip.durationS), `${clip.width}×${clip.height}`];
   return (
     <Column gap="xs" style={[styles.tile, { width: `${100 / columns}%` }]}>
       <Tap
-        aria-label={`${t.openStudio}: ${spot?.label ?? ''} ${when}`}
+        aria-label={`${t.openStudio}: ${spot?.label ?? ''} ${when}, ${facts.join(' ')}`}
         onPress={() => router.push(`/studio/${clip.id}`)}
       >
         <SignedImage url={clip.thumbUrl} style={styles.picture} />
         <Row gap="xs" style={styles.facts}>
-          <Badge onFootage label={format.length(clip.durationS)} />
-          <Badge onFootage label={`${clip.width}×${clip.height}`} />
+          {facts.map((fact) => (
+            <Badge key={fact} onFootage label={fact} />
+          ))}
         </Row>
       </Tap>
       <Row>
@@ -67,12 +70,12 @@ export function MyClips(): ReactNode {
   return (
     <Loaded query={clips}>
       {(data) => (
-        <FlatList
+        <PagedList
+          query={clips}
           key={columns}
           numColumns={columns}
           data={itemsOf(data)}
           contentContainerStyle={styles.list}
-          onEndReached={() => void (clips.hasNextPage && clips.fetchNextPage())}
           renderItem={({ item }) => <BoughtTile clip={item} columns={columns} />}
           ListHeaderComponent={
             <Row wrap style={styles.links}>

@@ -33,7 +33,7 @@ export function Actions({ request, exact, crop, lettering }: Props): ReactNode {
     router.push(`/art?clipId=${clipId}&frameMs=${frameMs}&crop=${crop}&lettering=${lettering}`);
   };
   return (
-    <Row align="stretch">
+    <Row wrap align="stretch">
       <Button
         kind="secondary"
         icon={Sparkles}

@@ -11,7 +11,7 @@ import { Notice } from '@/ui/feedback';
 import { Column } from '@/ui/layout';
 import { uiStrings } from '@/ui/strings';
 import { Text } from '@/ui/text';
-import { space, useIsWide } from '@/ui/theme';
+import { space, useIsCramped, useIsWide } from '@/ui/theme';
 import { Actions } from './actions';
 import type { FrameSource } from './frames/source';
 import { useStill } from './frames/use-still';
@@ -59,6 +59,9 @@ export function Editor({ clip, graphics, source }: Props): ReactNode {
   const window = useWindowDimensions();
   const wide = useIsWide();
   const sideBySide = wide || window.width > window.height;
+  const cramped = useIsCramped() && !sideBySide;
+  // The editor fits the screen, except with large text, where all of it scrolls.
+  const fit = !cramped && styles.grow;
   const { frameMs } = useLocalSearchParams<{ frameMs?: string }>();
   const spot = useSpot(clip.spotId);
   const transport = useTransport(source.timesMs.length, nearestFrame(source.timesMs, Number(frameMs) || 0));
@@ -74,7 +77,7 @@ export function Editor({ clip, graphics, source }: Props): ReactNode {
   const stageHeight = window.height * (recipe.crop.width > recipe.crop.height ? 0.32 : 0.42);
 
   return (
-    <View style={[styles.grow, sideBySide && styles.sideBySide]}>
+    <ScrollView bounces={false} contentContainerStyle={[fit, sideBySide && styles.sideBySide]}>
       <View style={sideBySide && styles.grow}>
         <View style={sideBySide ? styles.grow : { height: stageHeight }}>
           <Stage
@@ -94,14 +97,14 @@ export function Editor({ clip, graphics, source }: Props): ReactNode {
           />
         </Column>
       </View>
-      <View style={sideBySide ? styles.panel : styles.grow}>
+      <View style={sideBySide ? styles.panel : fit}>
         <ScrollView contentContainerStyle={styles.pickers}>
           <LookPicker
             graphics={graphics}
             frame={still.small?.image}
             source={recipe.source}
             crop={recipe.crop}
-            columns={wide ? 3 : 6}
+            columns={wide || cramped ? 3 : 6}
             value={editing.look}
             onChange={(look) => choose({ look })}
           />
@@ -134,7 +137,7 @@ export function Editor({ clip, graphics, source }: Props): ReactNode {
           />
         </View>
       </View>
-    </View>
+    </ScrollView>
   );
 }
 

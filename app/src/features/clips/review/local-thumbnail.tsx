@@ -26,5 +26,5 @@ export function LocalThumbnail({ file }: { file: LocalFile }): ReactNode {
     gcTime: 300_000,
     meta: { transient: true },
   });
-  return uri ? <Image alt="" source={{ uri }} style={StyleSheet.absoluteFill} /> : null;
+  return uri ? <Image accessibilityLabel="" source={{ uri }} style={StyleSheet.absoluteFill} /> : null;
 }

@@ -59,7 +59,7 @@ export function OutingHeader({ outing, clips, onMove }: Props): ReactNode {
     ) : question === 'unknown' ? (
       <Notice icon={Clock} tone="warning" title={t.unknownTitle} text={t.unknownBody}>
         <Button label={t.setTime} onPress={correct} />
-        <Button kind="plain" label={t.later} onPress={accept} />
+        <Button kind="plain" style={{ maxWidth: '100%' }} label={t.later} onPress={accept} />
       </Notice>
     ) : (
       starts.length < clips.length && <Notice icon={Clock} text={t.laterBody} />
@@ -92,11 +92,11 @@ export function OutingHeader({ outing, clips, onMove }: Props): ReactNode {
           />
         )}
       </Row>
-      <Row gap="md" align="flex-start">
-        <Column grow>
+      <Row wrap gap="md" align="flex-start">
+        <Column grow style={{ minWidth: 140 }}>
           <SpotChoice spotId={outing.spotId} onChange={(spotId) => changeOuting(outing.id, { spotId })} />
         </Column>
-        <Column grow>
+        <Column grow style={{ minWidth: 140 }}>
           <PriceField value={outing.price} onChange={(price) => changeOuting(outing.id, { price })} />
         </Column>
       </Row>

@@ -54,20 +54,20 @@ export function ClockSheet({ clips, outing = clips, onMove, onClose }: Props): R
   };
   return (
     <Sheet title={t.whenWasIt} onClose={onClose}>
-      <Row gap="md">
+      <Row wrap gap="md">
         <ClipPicture style={{ width: 112, borderRadius: radius.sm }}>{named.picture}</ClipPicture>
-        <Column grow>
+        <Column grow style={{ minWidth: 140 }}>
           <Text kind="strong">{named.fileName}</Text>
           <Text kind="small" color="muted">
             {start ? t.nowSays(format.dayAndTime(start, timeZone)) : t.noTime}
           </Text>
         </Column>
       </Row>
-      <Row align="flex-start">
-        <Column grow>
+      <Row wrap align="flex-start">
+        <Column grow style={{ minWidth: 140 }}>
           <ClockField mode="date" label={t.date} value={day} onChange={setDay} />
         </Column>
-        <Column grow>
+        <Column grow style={{ minWidth: 140 }}>
           <ClockField
             mode="time"
             label={t.localTime}

@@ -7,6 +7,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Ungroup from 'lucide-react-native/icons/ungroup';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SpotField } from '@/features/spots';
 import { useStrings } from '@/platform/i18n';
 import { newId } from '@/platform/new-id';
@@ -15,6 +16,7 @@ import { Chip } from '@/ui/choices';
 import { Column, Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { space, useIsCramped } from '@/ui/theme';
 import type { Selection } from './clip-grid';
 import { ClockSheet, type OnMove } from './clock-sheet';
 import type { EditableClip } from './editable-clip';
@@ -36,6 +38,8 @@ interface Props {
 /** What can be done to the selected clips, the same before and after publishing. */
 export function SelectionBar({ outings, selection, onChange, onMove, children }: Props): ReactNode {
   const t = useStrings(strings);
+  // With large text, wrapped chips would leave no room for the clips.
+  const cramped = useIsCramped();
   const [sheet, setSheet] = useState<'price' | 'spot' | 'time' | null>(null);
   const [price, setPrice] = useState('');
   const chosen = outings.flat().filter(({ id }) => selection.ids.has(id));
@@ -71,6 +75,13 @@ export function SelectionBar({ outings, selection, onChange, onMove, children }:
     setPrice(String(first?.priceJpy ?? ''));
     setSheet('price');
   };
+  const selectAll = (
+    <Button
+      kind="plain"
+      label={t.selectAll}
+      onPress={() => selection.set(outings.flat().map(({ id }) => id))}
+    />
+  );
 
   return (
     <Column>
@@ -79,13 +90,10 @@ export function SelectionBar({ outings, selection, onChange, onMove, children }:
         <Text kind="strong" role="status" style={{ flex: 1 }}>
           {t.selected(selection.ids.size)}
         </Text>
-        <Button
-          kind="plain"
-          label={t.selectAll}
-          onPress={() => selection.set(outings.flat().map(({ id }) => id))}
-        />
+        {!cramped && selectAll}
       </Row>
-      <Row wrap style={{ rowGap: 0 }}>
+      <ScrollView horizontal={cramped} contentContainerStyle={[styles.chips, !cramped && styles.wrapped]}>
+        {cramped && selectAll}
         {riders.length > 1 && inOneOuting && !stacked && (
           <Chip icon={Layers} label={previous ? t.sameAsPrevious : t.sameRider} onPress={stack} />
         )}
@@ -100,7 +108,7 @@ export function SelectionBar({ outings, selection, onChange, onMove, children }:
           </>
         )}
         {children}
-      </Row>
+      </ScrollView>
       {sheet === 'price' && (
         <Sheet title={t.price} onClose={close}>
           <PriceField value={price} onChange={setPrice} />
@@ -122,3 +130,8 @@ export function SelectionBar({ outings, selection, onChange, onMove, children }:
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
+  wrapped: { flexWrap: 'wrap' },
+});

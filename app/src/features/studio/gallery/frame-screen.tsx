@@ -47,7 +47,7 @@ function Frame({ frame }: { frame: SavedFrame }): ReactNode {
             url={frame.imageUrl}
             placeholder={{ uri: frame.thumbUrl }}
             placeholderContentFit="cover"
-            alt={t.savedFrame}
+            accessibilityLabel={t.savedFrame}
             style={StyleSheet.absoluteFill}
           />
         </View>

@@ -4,11 +4,12 @@ import { router } from 'expo-router';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { byCursor, itemsOf, queries } from '@/platform/api';
 import { useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/feedback';
+import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { SignedImage } from '@/ui/signed-image';
 import { EmptyState, Loaded } from '@/ui/states';
@@ -62,12 +63,12 @@ export function GalleryScreen(): ReactNode {
       )}
       <Loaded query={frames}>
         {(data) => (
-          <FlatList
+          <PagedList
+            query={frames}
             key={columns}
             numColumns={columns}
             data={itemsOf(data)}
             contentContainerStyle={styles.list}
-            onEndReached={() => void (frames.hasNextPage && !frames.isFetching && frames.fetchNextPage())}
             renderItem={({ item }) => <Print frame={item} columns={columns} />}
             ListEmptyComponent={
               waiting > 0 ? undefined : (

@@ -10,7 +10,7 @@ import { IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
-import { radius, space, themedStyles } from '@/ui/theme';
+import { radius, space, TARGET, themedStyles } from '@/ui/theme';
 import { strings } from '../strings';
 
 const GLYPH = 26;
@@ -30,7 +30,7 @@ export function CropPicker({ source, value, onChange, onMove }: Props): ReactNod
   const sideways = chosen.width < source.width;
   return (
     <Column>
-      <Row role="radiogroup" aria-label={t.crop} gap="xs" align="stretch">
+      <Row wrap role="radiogroup" aria-label={t.crop} gap="xs" align="stretch">
         {cropShapes.map((shape) => {
           const { width, height } = cropRect(source, shape);
           const scale = GLYPH / Math.max(width, height);
@@ -82,6 +82,7 @@ export function CropPicker({ source, value, onChange, onMove }: Props): ReactNod
 const useStyles = themedStyles((colors) => ({
   option: {
     flex: 1,
+    minWidth: TARGET,
     alignItems: 'center',
     gap: space.xs,
     paddingVertical: space.sm,

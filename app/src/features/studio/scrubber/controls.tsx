@@ -62,7 +62,7 @@ export function Controls({ transport, timesMs, shown, behind, zoom, onZoom }: Pr
   const closest = zoom >= MAX_ZOOM;
   useStepKeys(transport.step, behind);
   return (
-    <Row justify="space-between" gap="xs">
+    <Row wrap justify="space-between" gap="xs">
       <IconButton
         icon={playing ? Pause : Play}
         label={playing ? t.pause : t.play}
@@ -91,7 +91,7 @@ export function Controls({ transport, timesMs, shown, behind, zoom, onZoom }: Pr
 }
 
 const styles = StyleSheet.create({
-  middle: { flex: 1, maxWidth: 230 },
+  middle: { flex: 1, minWidth: 160, maxWidth: 230 },
   counter: { flex: 1 },
   figures: { fontVariant: ['tabular-nums'] },
 });
