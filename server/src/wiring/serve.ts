@@ -9,7 +9,8 @@ import { createHttpApp } from './http.ts';
 /** Starts the API with the web app, the workers, or both. Closing lets requests and jobs finish first. */
 export async function serve(settings: Settings, overrides?: Overrides): Promise<OpenContext> {
   // A 2 GB upload on a weak signal outlasts Node's five-minute limit on a request; silence still ends it.
-  const server = createServer({ requestTimeout: 0 }).setTimeout(120_000);
+  // Idle connections outlast a load balancer's, or it would now and then send a request down one that is closing.
+  const server = createServer({ requestTimeout: 0, keepAliveTimeout: 100_000 }).setTimeout(120_000);
   const starting = (_request: IncomingMessage, response: ServerResponse): unknown =>
     response.writeHead(503, { 'Retry-After': 1 }).end();
   server.on('request', starting);
