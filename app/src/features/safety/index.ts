@@ -1,2 +1,2 @@
 export { useIsHidden } from './hidden';
-export { ReportOrBlock, ReportPurchase } from './report';
+export { ReportOrBlock } from './report';
