@@ -20,6 +20,7 @@ await Promise.all([
     await step('server types', () => run('tsc', []));
     await step('app types', () => run('tsc', ['-p', 'app']));
     await step('import rules', () => run('depcruise', ['core/src', 'server/src', 'app/src']));
+    await step('unused code', () => run('knip', ['--no-progress']));
   })(),
 ]);
 await Promise.all([

@@ -54,5 +54,5 @@ function createFormat(locale: Locale): Format {
   };
 }
 
-export const formats: Record<Locale, Format> = { en: createFormat('en'), ja: createFormat('ja') };
+const formats: Record<Locale, Format> = { en: createFormat('en'), ja: createFormat('ja') };
 export const useFormat = (): Format => formats[useLocale()];

@@ -17,7 +17,7 @@ export interface JobSpec<Ctx, Data> {
   timeLimitS?: number;
 }
 
-export interface SendOptions {
+interface SendOptions {
   /** Higher runs first. */
   priority?: number;
   delayS?: number;

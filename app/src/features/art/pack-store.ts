@@ -6,7 +6,7 @@ export interface Unfinished {
   finish(): Promise<void>;
 }
 
-export interface Offer {
+interface Offer {
   productId: ProductId;
   tries: number;
   price: string;

@@ -1,4 +1,4 @@
-export { ClipGrid, useSelection, type GridSection } from './editor/clip-grid';
+export { ClipGrid, useSelection } from './editor/clip-grid';
 export { ClockSheet, type OnMove } from './editor/clock-sheet';
 export type { EditableClip } from './editor/editable-clip';
 export { PriceField } from './editor/price-field';

@@ -27,7 +27,7 @@ import { strings } from './strings';
 import { TimesField } from './times-field';
 import { removeSession } from './writes';
 
-export interface Draft {
+interface Draft {
   spotId: string | null;
   times: ClockTimes;
   rating: number | null;

@@ -8,7 +8,7 @@ import {
   type PanResponderGestureState,
 } from 'react-native';
 
-export type Swipe = 'left' | 'right' | 'up' | 'down';
+type Swipe = 'left' | 'right' | 'up' | 'down';
 
 const MAX_ZOOM = 5;
 const SLOP = 8;

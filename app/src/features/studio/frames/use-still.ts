@@ -8,7 +8,7 @@ import type { FrameSource } from './source';
 const DWELL_MS = 600;
 const DRAG_REST_MS = 200;
 
-export interface Decoded {
+interface Decoded {
   index: number;
   image: SkImage;
 }
