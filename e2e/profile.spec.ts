@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { buyClips, publishClip } from '../server/test/actions.ts';
 import { importFile } from '../server/test/imports.ts';
+import { dropOnPage, tinyClip, writeStamped } from './support/card.ts';
 import { expect, openAs, signIn, test } from './support/test.ts';
 
 test('name, role, address, print orders, export, language and sign-out', async ({
@@ -49,6 +50,25 @@ test('name, role, address, print orders, export, language and sign-out', async (
   await expect(page.getByText('1件の変更がこの端末にだけ保存されています')).toBeVisible();
   await press('破棄してログアウト');
   await expect(page.locator('input[autocomplete=email]')).toBeVisible();
+});
+
+test('signing out warns of unfinished uploads', async ({ page, context, server }) => {
+  const spot = await server.spot('jp-hokkaido-hamaatsuma');
+  const file = test.info().outputPath('ride.mp4');
+  await writeStamped(await readFile(await tinyClip()), file, new Date('2025-06-07T10:00:00+09:00'));
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: spot.lat, longitude: spot.lon });
+  await context.route('**/uploads/**', (route) => route.abort());
+  await openAs(page, server, await server.person('Beach camera'), '/film');
+  await page.getByText('Nothing published yet').waitFor();
+  await dropOnPage(page, file);
+  await page.getByRole('button', { name: 'Where I am now' }).click();
+  await page.getByRole('button', { name: 'The time is right' }).click();
+  await page.getByRole('button', { name: 'Publish 1 clip' }).click();
+  await page.getByRole('heading', { name: 'Review' }).waitFor({ state: 'hidden' });
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByText('1 clip has not finished uploading')).toBeVisible();
 });
 
 test('deleting an account points out unpaid earnings first', async ({ page, server }) => {

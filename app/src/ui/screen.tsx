@@ -106,7 +106,7 @@ export function Screen({
 
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
-  header: { minHeight: 60, paddingHorizontal: space.xs, paddingVertical: space.xs },
+  header: { minHeight: 60, paddingHorizontal: space.xs, paddingTop: space.sm, paddingBottom: space.xs },
   tabHeader: { minHeight: 68, paddingLeft: space.lg, paddingTop: space.md },
   titles: { minWidth: TARGET },
   offline: { padding: space.xs, backgroundColor: `${colors.warning}1F` },

@@ -7,7 +7,7 @@ import { IconButton } from './button';
 import { Row } from './layout';
 import { uiStrings } from './strings';
 import { Text } from './text';
-import { overFootage, radius, space, themedStyles, useIsWide } from './theme';
+import { overFootage, radius, space, themedStyles, useIsCramped, useIsWide } from './theme';
 import { ToastHost } from './toast-host';
 
 interface Props {
@@ -23,6 +23,7 @@ export function Sheet({ title, onClose, fill, children }: Props): ReactNode {
   const styles = useStyles();
   const t = useStrings(uiStrings);
   const wide = useIsWide();
+  const cramped = useIsCramped();
   const { bottom } = useSafeAreaInsets();
   return (
     <Modal transparent animationType="fade" aria-label={title} onRequestClose={onClose}>
@@ -34,7 +35,7 @@ export function Sheet({ title, onClose, fill, children }: Props): ReactNode {
         />
         <View style={[styles.sheet, wide && styles.dialog, fill && styles.tall, { paddingBottom: bottom }]}>
           <Row style={styles.header}>
-            <Text kind="title" role="heading" aria-level={2} style={styles.grow}>
+            <Text kind={cramped ? 'strong' : 'title'} role="heading" aria-level={2} style={styles.grow}>
               {title}
             </Text>
             <IconButton icon={X} label={t.close} onPress={onClose} />

@@ -7,7 +7,7 @@ import { useLocale } from '@/platform/i18n';
 import { Row } from '@/ui/layout';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
-import { TARGET, useColors } from '@/ui/theme';
+import { TARGET, useColors, useIsCramped } from '@/ui/theme';
 
 export const openSpot = ({ id }: Spot): void => router.push(`/spots/${id}`);
 
@@ -22,6 +22,7 @@ export function SpotHeading({
   live?: boolean;
 }): ReactNode {
   const colors = useColors();
+  const cramped = useIsCramped();
   return (
     <Row wrap justify="space-between">
       <Tap onPress={() => openSpot(spot)} style={{ minHeight: TARGET, flexShrink: 1 }}>
@@ -29,7 +30,7 @@ export function SpotHeading({
           {caption}
         </Text>
         <Row gap="xs">
-          <Text kind="display" style={{ flexShrink: 1 }}>
+          <Text kind={cramped ? 'title' : 'display'} style={{ flexShrink: 1 }}>
             {spotName(spot, useLocale())}
           </Text>
           <ChevronRight size={22} color={colors.muted} />

@@ -39,7 +39,7 @@ function QrCard({ url, qr }: Share): ReactNode {
       <Text kind="title" center style={{ color: palettes.light.ink }}>
         {t.scan}
       </Text>
-      <Text kind="small" center selectable style={{ color: palettes.light.muted }}>
+      <Text kind="small" center selectable style={{ maxWidth: '100%', color: palettes.light.muted }}>
         {url}
       </Text>
     </Column>

@@ -23,7 +23,7 @@ export function SpotPin({ pin: { spot, count, named }, current, onPress }: Props
   const ink = current ? 'onAccent' : 'onSea';
   return (
     <View style={styles.frame}>
-      <Tap aria-label={count > 1 ? t.cluster(name, count - 1) : name} onPress={onPress} style={styles.target}>
+      <Tap aria-label={count > 1 ? t.cluster(name, count) : name} onPress={onPress} style={styles.target}>
         <View style={[styles.disc, current && styles.current]}>
           {count > 1 ? (
             <Text kind="label" color={ink} allowFontScaling={false}>
