@@ -34,7 +34,7 @@ export function SpotPin({ pin: { spot, count, named }, current, onPress }: Props
           )}
         </View>
       </Tap>
-      {named && (
+      {named && (count === 1 || current) && (
         <Text aria-hidden kind="tiny" numberOfLines={1} allowFontScaling={false} style={styles.name}>
           {name}
         </Text>
