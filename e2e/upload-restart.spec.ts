@@ -12,6 +12,7 @@ test('one tab runs the queue, and it resumes where a killed server left off', as
   page,
   context,
 }, info) => {
+  test.slow(true, 'It starts a server twice');
   const file = await sampleVideo({
     size: '640x360',
     tags: {

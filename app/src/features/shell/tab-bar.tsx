@@ -12,7 +12,7 @@ import { useAccount } from '@/features/accounts';
 import { useStrings } from '@/platform/i18n';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
-import { radius, space, TARGET, themedStyles, useColors, useIsWide } from '@/ui/theme';
+import { radius, space, TARGET, themedStyles, useColors, useIsCramped, useIsWide } from '@/ui/theme';
 import { strings } from './strings';
 
 export const TABS = [
@@ -30,6 +30,8 @@ export function TabBar({ current }: { current: string | undefined }): ReactNode 
   const colors = useColors();
   const t = useStrings(strings);
   const wide = useIsWide();
+  // Six names do not fit across a zoomed page, and their first letters say less than the icons.
+  const cramped = useIsCramped() && !wide;
   const { bottom } = useSafeAreaInsets();
   const isFilmer = useAccount().data?.isFilmer;
   return (
@@ -46,19 +48,22 @@ export function TabBar({ current }: { current: string | undefined }): ReactNode 
             <Tap
               key={name}
               role="tab"
+              aria-label={t.tabs[name]}
               aria-selected={name === current}
               onPress={() => router.navigate(href)}
               style={wide ? [styles.railTab, name === current && styles.currentRailTab] : styles.barTab}
             >
               <Icon size={24} color={colors[color]} strokeWidth={name === current ? 2.3 : 1.8} />
-              <Text
-                kind={wide ? 'strong' : 'tiny'}
-                color={color}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-              >
-                {t.tabs[name]}
-              </Text>
+              {!cramped && (
+                <Text
+                  kind={wide ? 'strong' : 'tiny'}
+                  color={color}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.2}
+                >
+                  {t.tabs[name]}
+                </Text>
+              )}
             </Tap>
           );
         })}
