@@ -6,7 +6,7 @@ import { contract, type ApiClient } from '@surf/core/contract';
 import { currentLocale } from './i18n';
 import { newId } from './new-id';
 import { serverUrl } from './server-url';
-import { currentTokens, dropSignIn } from './sign-in-state';
+import { currentTokens, dropSignIn, isSignedIn } from './sign-in-state';
 import { withTokensLocked, writeTokens } from './token-vault';
 
 const isUnauthorized = (error: unknown): boolean => error instanceof ORPCError && error.status === 401;
@@ -47,6 +47,8 @@ const link = new OpenAPILink(contract, {
       try {
         return await next();
       } catch (error) {
+        // A phone restored from a backup has the app's data but not the keychain's tokens.
+        if (isUnauthorized(error) && isSignedIn() && !currentTokens()) dropSignIn();
         if (!sent || !isUnauthorized(error) || path.join('.') === 'auth.refresh') throw error;
         await renewTokens(sent.accessToken);
         return next();

@@ -32,7 +32,7 @@ export function createHttpApp(ctx: Context): Koa<RequestState> {
   if (SURF_ROLE === 'worker') return app;
 
   const router = new Router();
-  for (const service of [ctx.storage, ctx.payments, ctx.receipts]) service.mount?.(router);
+  for (const service of [ctx.storage, ctx.payments]) service.mount?.(router);
   for (const feature of features) feature.mount?.(router, ctx);
   app.use(requestLimit(ctx)).use(jsonApi(ctx)).use(router.routes()).use(webApp());
   return app;

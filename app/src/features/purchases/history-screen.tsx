@@ -4,6 +4,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Receipt from 'lucide-react-native/icons/receipt-japanese-yen';
 import type { ReactNode } from 'react';
+import { ReportPurchase } from '@/features/safety';
 import { byCursor, itemsOf, queries } from '@/platform/api';
 import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
@@ -36,12 +37,15 @@ function Order({ checkout: { id, amountJpy, paidAt, purchases } }: { checkout: C
           key={purchase.id}
           purchase={purchase}
           trailing={
-            <Text
-              color="muted"
-              style={purchase.state === 'refunded' && { textDecorationLine: 'line-through' }}
-            >
-              {format.yen(purchase.amountJpy)}
-            </Text>
+            <>
+              <Text
+                color="muted"
+                style={purchase.state === 'refunded' && { textDecorationLine: 'line-through' }}
+              >
+                {format.yen(purchase.amountJpy)}
+              </Text>
+              {purchase.state === 'paid' && <ReportPurchase clipId={purchase.clipId} />}
+            </>
           }
         />
       ))}

@@ -1,2 +1,2 @@
 export { useIsHidden } from './hidden';
-export { ReportOrBlock } from './report';
+export { ReportOrBlock, ReportPurchase } from './report';

@@ -8,10 +8,11 @@ import { useStrings } from '@/platform/i18n';
 import { newId } from '@/platform/new-id';
 import { queueWrite } from '@/platform/outbox';
 import { showToast } from '@/platform/toast';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { TextField } from '@/ui/field';
 import { useFilmerName } from '@/ui/filmer-name';
 import { ListRow } from '@/ui/list-row';
+import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { CLIP_LISTS, setBlocked } from './hidden';
 import { strings } from './strings';
@@ -89,5 +90,22 @@ export function ReportOrBlock({
         ))}
       <ListRow icon={Ban} title={t.block(name)} detail={t.blockDetail} onPress={block} />
     </View>
+  );
+}
+
+/** For wherever a bought clip is shown, withdrawn or not. */
+export function ReportPurchase({ clipId }: { clipId: string }): ReactNode {
+  const t = useStrings(strings);
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  return (
+    <>
+      <IconButton icon={Flag} label={t.purchaseProblem} onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet title={t.purchaseProblem} onClose={close}>
+          <NoteStep clipId={clipId} reason="purchase_problem" onDone={close} />
+        </Sheet>
+      )}
+    </>
   );
 }

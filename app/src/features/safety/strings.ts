@@ -4,6 +4,7 @@ import { defineStrings } from '@/platform/i18n';
 export const strings = defineStrings({
   en: {
     report: 'Report or block',
+    purchaseProblem: 'Report a problem',
     reasons: {
       purchase_problem: 'A problem with my purchase',
       remove_me: 'This is me. Please remove it',
@@ -31,6 +32,7 @@ export const strings = defineStrings({
   },
   ja: {
     report: '報告・ブロック',
+    purchaseProblem: '問題を報告',
     reasons: {
       purchase_problem: '購入に問題がある',
       remove_me: '自分が映っているので削除してほしい',

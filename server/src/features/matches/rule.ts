@@ -2,10 +2,9 @@ import { MAX_CLIP_S } from '@surf/core/clips';
 import { MATCH_PADDING_MS } from '@surf/core/matches';
 import { MAX_MANUAL_SESSION_MS, MAX_OPEN_SESSION_MS } from '@surf/core/sessions';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { interval } from '../../platform/database/index.ts';
 import { clips } from '../clips/index.ts';
 import { sessions } from '../sessions/index.ts';
-
-const interval = (ms: number): SQL => sql.raw(`interval '${ms} ms'`);
 
 /** Written out rather than bound, so that a prepared statement can use the index of published clips. */
 export const isPublished = sql`${clips.state} = 'published'`;

@@ -4,6 +4,7 @@ import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Db } from '../../platform/database/index.ts';
+import { onceEach } from '../../platform/once-each.ts';
 import { readCursor, toPage } from '../../platform/paging.ts';
 import { users } from '../accounts/index.ts';
 import { clips } from '../clips/index.ts';
@@ -118,10 +119,8 @@ const prepare = (db: Db, reach: Reach) =>
 type Lister = (ctx: Context, userId: string, query: PageQuery, inputs?: object) => Promise<Page<Match>>;
 
 function lister(reach: Reach): Lister {
-  const statements = new WeakMap<Db, ReturnType<typeof prepare>>();
+  const statementFor = onceEach((db: Db) => prepare(db, reach));
   return async (ctx, userId, { cursor, limit }, inputs) => {
-    const statement = statements.get(ctx.db) ?? prepare(ctx.db, reach);
-    statements.set(ctx.db, statement);
     const [sessionStart, sessionId, unlikely, clipStart, clipId] = readCursor(cursor, cursorSchema) ?? [
       'infinity',
       NO_ID,
@@ -129,7 +128,7 @@ function lister(reach: Reach): Lister {
       '-infinity',
       NO_ID,
     ];
-    const rows = await statement.execute({
+    const rows = await statementFor(ctx.db).execute({
       ...inputs,
       ...{ sessionStart, sessionId, unlikely, clipStart, clipId },
       userId,

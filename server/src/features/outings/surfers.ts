@@ -1,11 +1,10 @@
 import { MATCH_PADDING_MS } from '@surf/core/matches';
 import { MAX_MANUAL_SESSION_MS } from '@surf/core/sessions';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { interval } from '../../platform/database/index.ts';
 import { clips } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { sessionEnd, sessions } from '../sessions/index.ts';
-
-const interval = (ms: number): SQL => sql.raw(`interval '${ms} ms'`);
 
 const padded = (start: SQLWrapper, end: SQLWrapper): SQL =>
   sql`tstzrange(${start} - ${interval(MATCH_PADDING_MS)}, ${end} + ${interval(MATCH_PADDING_MS)}, '[]')`;

@@ -1,4 +1,3 @@
-import type { Router } from '@koa/router';
 import type { Receipt, Store } from '@surf/core/art';
 import { Refusal } from '../../platform/refusal.ts';
 
@@ -32,7 +31,6 @@ export interface Receipts {
   'stand-in'?: StoreCheck & {
     sell(order: { transactionId: string; productId: Receipt['productId']; buyerId: string }): Receipt;
   };
-  mount?(router: Router): void;
 }
 
 export const badReceipt = (): Refusal =>

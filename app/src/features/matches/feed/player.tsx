@@ -50,8 +50,12 @@ function Video({
     if (status === 'error') onError();
   });
   useEffect(() => bufferAhead(view.current), []);
-  useEffect(() => void (player.playbackRate = slow ? SLOW_RATE : 1), [player, slow]);
-  useEffect(() => (current && !paused ? player.play() : player.pause()), [player, current, paused]);
+  useEffect(() => {
+    // On iOS, setting the rate starts playback, so the pause must follow it.
+    player.playbackRate = slow ? SLOW_RATE : 1;
+    if (current && !paused) player.play();
+    else player.pause();
+  }, [player, slow, current, paused]);
 
   const zoom = { transform: [...lens.pan.getTranslateTransform(), { scale: lens.scale }] };
   return (
