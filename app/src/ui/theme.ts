@@ -1,12 +1,13 @@
 import { createContext, useContext } from 'react';
 import {
+  Appearance,
   StyleSheet,
-  useColorScheme,
   useWindowDimensions,
   type ImageStyle,
   type TextStyle,
   type ViewStyle,
 } from 'react-native';
+import { create } from 'zustand';
 
 const light = {
   ground: '#F6F1E7',
@@ -73,9 +74,14 @@ export const typeScale = {
 /** Wrap a screen in `<ForcedScheme value="dark">` where footage fills it. */
 export const ForcedScheme = createContext<Scheme | null>(null);
 
+// One subscription for the whole app. On the web, useColorScheme subscribes again at every render and can miss a change.
+const systemScheme = (): Scheme => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+const useSystemScheme = create<Scheme>(systemScheme);
+Appearance.addChangeListener(() => useSystemScheme.setState(systemScheme(), true));
+
 export function useScheme(): Scheme {
-  const system = useColorScheme();
-  return useContext(ForcedScheme) ?? (system === 'dark' ? 'dark' : 'light');
+  const system = useSystemScheme();
+  return useContext(ForcedScheme) ?? system;
 }
 
 export const useColors = (): Colors => palettes[useScheme()];

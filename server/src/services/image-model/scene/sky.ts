@@ -70,7 +70,8 @@ export function findSky(lab: LabPlanes): Sky {
   for (let x = width - 1; x >= 0; row = bestBefore(x--, row)) rows[x] = row * CELL;
   const depth = rows.reduce((sum, y) => sum + y, 0) / width;
   // A thin pale strip along the top is more often spray than sky.
-  if (score < LEAST_SCORE || depth < 0.11 * lab[0].height) return { shape: filled(lab[0], -lab[0].height), depth: 0 };
+  if (score < LEAST_SCORE || depth < 0.11 * lab[0].height)
+    return { shape: filled(lab[0], -lab[0].height), depth: 0 };
 
   const line = blur(
     planeOf({ width, height: 2 }, (_, x) => rows[x] ?? 0),
