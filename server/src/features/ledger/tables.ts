@@ -33,7 +33,7 @@ export const entryKind = pgEnum('entry_kind', [
 
 /**
  * One row is one balanced entry: the change in cash at the provider equals the change in
- * whose it is. 0060_ledger.sql adds the rules that span rows, and forbids edits.
+ * whose it is. 0002_ledger.sql adds the rules that span rows, and forbids edits.
  */
 export const ledgerEntries = pgTable(
   'ledger_entries',
