@@ -68,6 +68,7 @@ for (const name of kinds) {
       ]);
       expect(await sharp(saved).metadata()).toMatchObject(NUMBERED_SIZE);
       await page.getByRole('button', { name: 'Close' }).click();
+      await expect(page.getByRole('dialog')).toBeHidden();
       return index;
     }
     expect(await expectAgreement()).toBe(0);

@@ -1,12 +1,13 @@
 import { once } from 'node:events';
-import { rm } from 'node:fs/promises';
-import { createConnection, createServer } from 'node:net';
+import { rm, symlink } from 'node:fs/promises';
+import { createServer, Socket } from 'node:net';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { finished } from 'node:stream/promises';
 import { ZodError, z } from 'zod';
 import type { Context } from '../features/context.ts';
 import { commandRan, type CommandResult } from '../features/feature.ts';
+import { withScratchDir } from '../platform/scratch.ts';
 import type { Settings } from '../settings.ts';
 import { openContext } from './context.ts';
 import { features } from './features.ts';
@@ -18,8 +19,15 @@ export interface Invocation {
 
 export const commands = features.flatMap((feature) => feature.commands ?? []);
 
-/** A socket file inside the private data folder, so commands are out of the network's reach. */
-const socketPath = (settings: Settings): string => path.join(settings.SURF_DATA_DIR, 'operator.sock');
+/**
+ * A socket file inside the private data folder, so commands are out of the network's reach.
+ * A socket's address holds about 100 bytes, so the folder is reached through a short link.
+ */
+const withSocketPath = <T>(settings: Settings, work: (file: string) => Promise<T>): Promise<T> =>
+  withScratchDir(async (dir) => {
+    await symlink(path.resolve(settings.SURF_DATA_DIR), path.join(dir, 'data'));
+    return work(path.join(dir, 'data/operator.sock'));
+  });
 
 export async function runCommand(ctx: Context, { usage, input }: Invocation): Promise<CommandResult> {
   const command = commands.find((candidate) => candidate.usage === usage);
@@ -44,16 +52,20 @@ export async function acceptCommands(ctx: Context): Promise<() => void> {
         () => socket.destroy(),
       );
   });
-  await rm(socketPath(ctx.settings), { force: true });
-  await once(server.listen(socketPath(ctx.settings)), 'listening');
+  await withSocketPath(ctx.settings, async (file) => {
+    await rm(file, { force: true });
+    await once(server.listen(file), 'listening');
+  });
   return () => server.close();
 }
 
 export async function dispatchCommand(settings: Settings, invocation: Invocation): Promise<CommandResult> {
-  const socket = createConnection(socketPath(settings));
-  const serverIsUp = await once(socket, 'connect').then(
-    () => true,
-    () => false,
+  const socket = new Socket();
+  const serverIsUp = await withSocketPath(settings, (file) =>
+    once(socket.connect(file), 'connect').then(
+      () => true,
+      () => false,
+    ),
   );
   if (serverIsUp)
     return JSON.parse(String(await buffer(socket.end(JSON.stringify(invocation))))) as CommandResult;
