@@ -49,9 +49,11 @@ export function extractFrames(
     ...(facts.interlaced ? ['yadif'] : []),
     // The margin covers the rounding of times to microseconds.
     `select='gte(t,${(startUs - 10) / 1e6})'`,
-    displayFilters({ ...facts, interlaced: false }, width, height),
+    // Told that the picture is BT.709 already, it leaves the matrix alone, which is then changed only once.
+    displayFilters({ ...facts, interlaced: false, matrix: 'bt709' }, width, height),
     // JPEG readers assume this matrix and range.
-    'scale=in_color_matrix=bt709:out_color_matrix=bt601:out_range=full,format=yuvj420p',
+    `scale=in_color_matrix=${facts.hdr ? 'bt709' : facts.matrix}:out_color_matrix=bt601:out_range=full`,
+    'format=yuvj420p',
   ];
   return runVideoTool(
     'ffmpeg',
