@@ -42,9 +42,12 @@ export const stylize: ImageModel['stylize'] = async (file, style, lettering, wat
   watch.onProgress?.(0.9);
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size.width}" height="${size.height}"
     viewBox="0 0 ${scene.width} ${scene.height}" preserveAspectRatio="none">${overlay}</svg>`;
-  return sharp(picture.rgb, { raw: { width: picture.width, height: picture.height, channels: 3 } })
-    .resize({ ...size, fit: 'fill' })
-    .composite(overlay ? [{ input: Buffer.from(svg) }] : [])
-    .jpeg({ quality: 92, chromaSubsampling: '4:4:4' })
-    .toBuffer();
+  return (
+    sharp(picture.rgb, { raw: { width: picture.width, height: picture.height, channels: 3 } })
+      .resize({ ...size, fit: 'fill' })
+      .composite(overlay ? [{ input: Buffer.from(svg) }] : [])
+      // Optimised coding would save 2% of the bytes for four times the time.
+      .jpeg({ quality: 92, chromaSubsampling: '4:4:4', optimiseCoding: false })
+      .toBuffer()
+  );
 };

@@ -20,6 +20,17 @@ export function rgbOf(hex: string): Rgb {
   return [value >> 16, (value >> 8) & 255, value & 255];
 }
 
+/** A colour in one whole number, 0xRRGGBB, whose channels can be mixed all at once. */
+export const pack = ([red, green, blue]: Rgb): number => (red << 16) | (green << 8) | blue;
+
+/** Lays `ink` over `under`, both packed. `amount` is a whole number up to 256. */
+export function blend(under: number, ink: number, amount: number): number {
+  const rest = 256 - amount;
+  const redBlue = Math.imul(under & 0xff00ff, rest) + Math.imul(ink & 0xff00ff, amount) + 0x800080;
+  const green = Math.imul(under & 0xff00, rest) + Math.imul(ink & 0xff00, amount) + 0x8000;
+  return ((redBlue >>> 8) & 0xff00ff) | ((green >>> 8) & 0xff00);
+}
+
 export function toLab(rgb: Rgb): Lab {
   const r = LINEAR[rgb[0]] ?? 0;
   const g = LINEAR[rgb[1]] ?? 0;

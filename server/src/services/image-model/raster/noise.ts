@@ -1,4 +1,4 @@
-import { filled, mix, planeOf, type Plane, type Point, type Size } from './plane.ts';
+import { mix, type Point, type Size } from './plane.ts';
 
 /** The same number from 0 to 1 for the same whole numbers, so that a frame always gives the same picture. */
 export function hash(x: number, y: number): number {
@@ -27,27 +27,6 @@ export function noise(x: number, y: number): number {
     mix(hash(column, row + 1), hash(column + 1, row + 1), across),
     v * v * (3 - 2 * v),
   );
-}
-
-/** The grain of paper, from 0 to 1, with bumps about `grain` pixels wide. */
-export function paperTooth(size: Size, grain: number): Plane {
-  const side = 701;
-  const tile = planeOf(
-    { width: side, height: side },
-    (_, x, y) =>
-      0.55 * noise((0.8 * x + 0.6 * y) / grain, (0.8 * y - 0.6 * x) / grain) +
-      0.3 * noise(x / grain / 0.55 + 900, y / grain / 0.55) +
-      0.15 * noise(x / grain / 2.7, y / grain / 2.1 + 900),
-  );
-  const tooth = filled(size);
-  for (let y = 0; y < size.height; y++) {
-    for (let x = 0; x < size.width; x += side) {
-      // Each column of tiles starts on another row, or the repeat would show.
-      const start = (((y + x * 0.37) % side) | 0) * side;
-      tooth.data.set(tile.data.subarray(start, start + Math.min(side, size.width - x)), y * size.width + x);
-    }
-  }
-  return tooth;
 }
 
 /** One point in each cell of a grid, in shuffled order. */

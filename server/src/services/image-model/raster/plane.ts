@@ -8,6 +8,8 @@ export interface Point {
   y: number;
 }
 
+export interface Box extends Point, Size {}
+
 /** One number a pixel, row by row. */
 export interface Plane extends Size {
   data: Float32Array;
@@ -33,6 +35,8 @@ export function filled({ width, height }: Size, value = 0): Plane {
   const data = new Float32Array(width * height);
   return { width, height, data: value === 0 ? data : data.fill(value) };
 }
+
+export const copy = (plane: Plane): Plane => ({ ...plane, data: plane.data.slice() });
 
 export function planeOf(size: Size, value: (index: number, x: number, y: number) => number): Plane {
   const plane = filled(size);
@@ -68,24 +72,46 @@ export function sample(plane: Plane, x: number, y: number): number {
   );
 }
 
+/** Reads the plane as if it were of another size, a row at a time. The row is reused between calls. */
+export function rowsAt({ width, height, data }: Plane, size: Size): (y: number) => Float32Array {
+  const places = Float32Array.from({ length: size.width }, (_, x) =>
+    clamp(((x + 0.5) * width) / size.width - 0.5, 0, width - 1.001),
+  );
+  const [between, row] = [new Float32Array(width), new Float32Array(size.width)];
+  return (y) => {
+    const v = clamp(((y + 0.5) * height) / size.height - 0.5, 0, height - 1.001);
+    for (let x = 0, i = (v | 0) * width; x < width; x++, i++)
+      between[x] = mix(data[i] ?? 0, data[i + width] ?? 0, v - (v | 0));
+    for (let x = 0; x < row.length; x++) {
+      const u = places[x] ?? 0;
+      row[x] = mix(between[u | 0] ?? 0, between[(u | 0) + 1] ?? 0, u - (u | 0));
+    }
+    return row;
+  };
+}
+
 export function resize(plane: Plane, size: Size): Plane {
-  const [scaleX, scaleY] = [plane.width / size.width, plane.height / size.height];
-  const resized = filled(size);
-  for (let y = 0, i = 0; y < size.height; y++)
-    for (let x = 0; x < size.width; x++)
-      resized.data[i++] = sample(plane, (x + 0.5) * scaleX - 0.5, (y + 0.5) * scaleY - 0.5);
+  const [resized, rowAt] = [filled(size), rowsAt(plane, size)];
+  for (let y = 0; y < size.height; y++) resized.data.set(rowAt(y), y * size.width);
   return resized;
 }
 
 /** Averages blocks of `factor` by `factor` pixels. */
 export function shrink(plane: Plane, factor: number): Plane {
-  const size = { width: Math.floor(plane.width / factor), height: Math.floor(plane.height / factor) };
-  return planeOf(size, (_, x, y) => {
-    let sum = 0;
-    for (let v = y * factor; v < (y + 1) * factor; v++)
-      for (let u = x * factor; u < (x + 1) * factor; u++) sum += at(plane, v * plane.width + u);
-    return sum / factor ** 2;
+  const small = filled({
+    width: Math.floor(plane.width / factor),
+    height: Math.floor(plane.height / factor),
   });
+  const share = 1 / factor ** 2;
+  for (let y = 0; y < small.height * factor; y++) {
+    const start = Math.floor(y / factor) * small.width;
+    for (let j = start, i = y * plane.width; j < start + small.width; j++) {
+      let sum = 0;
+      for (const end = i + factor; i < end; i++) sum += at(plane, i);
+      small.data[j] = at(small, j) + share * sum;
+    }
+  }
+  return small;
 }
 
 export const slopeAt = (plane: Plane, x: number, y: number): Point => ({

@@ -1,17 +1,19 @@
-import { rgbOf, type Picture, type Rgb } from './colour.ts';
-import { paperTooth } from './noise.ts';
-import { clamp, mix, norm, type Plane, type Point, type Size } from './plane.ts';
+import { blend, pack, rgbOf, type Picture } from './colour.ts';
+import { clamp, mix, norm, type Box, type Plane, type Point, type Size } from './plane.ts';
 import type { Shape } from './shape.ts';
+import { blankSheet, pictureOf, toothAt, type Sheet } from './sheet.ts';
 
-/** One ink's pass over the paper. Lengths are in the planes' pixels. */
+/** One ink's pass over the paper. Lengths are in the layout's pixels. */
 export interface Plate {
   ink: string;
   shape: Shape;
-  /** How much ink lies inside the shape, from 0 to 1. */
+  /** How much ink lies inside the shape, from 0 to 1. The same size as the shape. */
   density?: Plane;
   /** Prints the density as dots this far apart, on a grid turned by `angle` radians. */
   screen?: { pitch: number; angle: number };
-  /** How far the plate is out of register; across, in whole pixels. */
+  /** The part of the layout that the shape is stretched over; all of it, unless given. */
+  box?: Box;
+  /** How far the plate is out of register. */
   slip?: Point;
 }
 
@@ -21,39 +23,50 @@ export interface Paper {
   grain: number;
 }
 
-/**
- * One row of the print. A cell is the stretch between two of the planes' pixels. Inks are laid from the top one
- * down, so that a cell which is already covered costs nothing: at 4K that is most of the work.
- */
-interface Row {
-  y: number;
-  /** The first pixel of each cell, and how far across its cell each pixel lies. */
-  cellStarts: Int32Array;
-  across: Float32Array;
-  covered: Uint8Array;
-  tooth: Float32Array;
-  /** The colour so far, and how much of what lies beneath still shows. */
-  colour: Float32Array;
-  showing: Float32Array;
+/** A cell lies between four of a shape's pixels. Most are bare or solid, and only the rest are worked pixel by pixel. */
+const [BARE, SOLID, MIXED] = [0, 1, 2];
+
+/** A plate in the sheet's own pixels. */
+interface Roller {
+  ink: number;
+  depths: Float32Array;
+  densities: Float32Array | undefined;
+  /** The shape's width, and the sheet's pixels to one of its own. */
+  stride: number;
+  scale: number;
+  /** For each column of the sheet, its place along the shape's row. */
+  places: Float32Array;
+  /** The sheet's first column in each cell. */
+  columns: Int32Array;
+  pitch: number;
+  cos: number;
+  sin: number;
 }
 
-/** The plane's values along row `y` of the print. */
-function readRow(
-  { width, height, data }: Plane,
-  y: number,
-  rows: number,
-  slip: Point,
-  into: Float32Array,
-): void {
-  const v = clamp(((y + 0.5) * height) / rows - 0.5 - slip.y, 0, height - 1.001);
-  const start = (v | 0) * width;
-  const down = v - (v | 0);
-  const shift = Math.round(slip.x);
-  for (let x = 0; x < width; x++) {
-    const i = start + Math.max(0, Math.min(width - 1, x - shift));
-    into[x] = mix(data[i] ?? 0, data[i + width] ?? 0, down);
+/** Sorts the cells of the row that starts at `start`, and gives each run's kind, first column and end in turn. */
+function runsOf({ depths, densities, stride, scale, columns }: Roller, start: number): number[] {
+  const runs: number[] = [];
+  const edge = 1 / scale;
+  let [kind, from] = [BARE, 0];
+  for (let cell = 0, i = start, before = BARE; cell < stride; cell++, i++) {
+    const top = depths[i] ?? 0;
+    const bottom = depths[i + stride] ?? 0;
+    let side = top < -edge && bottom < -edge ? BARE : top > edge && bottom > edge ? SOLID : MIXED;
+    if (densities && side !== BARE)
+      side = (densities[i] ?? 0) + (densities[i + stride] ?? 0) < 0.004 ? BARE : MIXED;
+    const next = side === before ? side : MIXED;
+    before = side;
+    if (cell === 0 || next === kind) continue;
+    if (kind !== BARE) runs.push(kind, from, columns[cell - 1] ?? 0);
+    kind = next;
+    from = columns[cell - 1] ?? 0;
   }
+  if (kind !== BARE) runs.push(kind, from, columns[stride - 1] ?? 0);
+  return runs;
 }
+
+const between = (data: Float32Array, i: number, stride: number, down: number): number =>
+  mix(data[i] ?? 0, data[i + stride] ?? 0, down);
 
 /** How far inside its halftone dot a point of the screen's grid is, in pitches. */
 function insideDot(u: number, v: number, density: number): number {
@@ -61,86 +74,77 @@ function insideDot(u: number, v: number, density: number): number {
   return radius - norm(u - Math.floor(u) - 0.5, v - Math.floor(v) - 0.5);
 }
 
-function inkRoller(
-  { ink, shape, density, screen, slip = { x: 0, y: 0 } }: Plate,
-  size: Size,
-): (row: Row) => void {
-  const scale = size.width / shape.width;
-  const [red, green, blue] = rgbOf(ink);
-  const depths = new Float32Array(shape.width);
-  const densities = new Float32Array(shape.width).fill(1);
-  const pitch = (screen?.pitch ?? 0) * scale;
-  const cos = screen ? Math.cos(screen.angle) / pitch : 0;
-  const sin = screen ? Math.sin(screen.angle) / pitch : 0;
-  return ({ y, cellStarts, across, covered, tooth, colour, showing }) => {
-    readRow(shape, y, size.height, slip, depths);
-    if (density) readRow(density, y, size.height, slip, densities);
-    for (let cell = 0; cell < depths.length - 1; cell++) {
-      if (covered[cell] === 1) continue;
-      const left = (depths[cell] ?? 0) * scale;
-      const right = (depths[cell + 1] ?? 0) * scale;
-      const leftInk = densities[cell] ?? 0;
-      const rightInk = densities[cell + 1] ?? 0;
-      if ((left < -1 && right < -1) || leftInk + rightInk < 0.01) continue;
-      if (!density && left > 1 && right > 1) covered[cell] = 1;
-      for (let x = cellStarts[cell] ?? 0, end = cellStarts[cell + 1] ?? 0; x < end; x++) {
-        const t = across[x] ?? 0;
-        // The tooth, which averages a half, both centres the edge and roughens it.
-        const bump = tooth[x] ?? 0;
-        let amount = mix(leftInk, rightInk, t);
-        if (pitch > 0)
-          amount = clamp(insideDot(x * cos + y * sin, y * cos - x * sin, amount) * pitch + bump - 0.3);
-        amount *= clamp(mix(left, right, t) + bump) * (showing[x] ?? 0);
-        showing[x] = (showing[x] ?? 0) - amount;
-        colour[3 * x] = (colour[3 * x] ?? 0) + red * amount;
-        colour[3 * x + 1] = (colour[3 * x + 1] ?? 0) + green * amount;
-        colour[3 * x + 2] = (colour[3 * x + 2] ?? 0) + blue * amount;
-      }
-    }
-  };
-}
-
-function blankRow(width: number, planeWidth: number): Row {
-  const cellStarts = new Int32Array(planeWidth).fill(width);
-  const across = new Float32Array(width);
-  for (let x = width - 1; x >= 0; x--) {
-    const u = clamp(((x + 0.5) * planeWidth) / width - 0.5, 0, planeWidth - 1.001);
-    cellStarts.fill(x, 0, (u | 0) + 1);
-    across[x] = u - (u | 0);
-  }
-  const [colour, showing] = [new Float32Array(3 * width), new Float32Array(width)];
-  return { y: 0, cellStarts, across, covered: new Uint8Array(planeWidth), tooth: showing, colour, showing };
-}
-
-function finishRow(
-  { tooth, colour, showing }: Row,
-  paper: Rgb,
-  grain: number,
-  into: Uint8ClampedArray,
+/** Inks part of row `y` of the sheet, which lies at `v` among the shape's rows. */
+function inkPixels(
+  { width, pixels, tooth }: Sheet,
+  roller: Roller,
+  y: number,
+  v: number,
+  from: number,
+  to: number,
 ): void {
-  for (let x = 0; x < showing.length; x++) {
-    const bump = ((tooth[x] ?? 0) - 0.5) * grain;
-    for (let c = 0; c < 3; c++) {
-      const value = (colour[3 * x + c] ?? 0) + (paper[c] ?? 0) * (showing[x] ?? 0);
-      into[3 * x + c] = value + bump * (300 - value);
+  const { ink, depths, densities, stride, scale, places, columns, pitch, cos, sin } = roller;
+  const down = v - (v | 0);
+  for (let x = from, cell = (places[from] ?? 0) | 0; x < to; cell++) {
+    const i = (v | 0) * stride + cell;
+    const left = scale * between(depths, i, stride, down);
+    const right = scale * between(depths, i + 1, stride, down);
+    const leftInk = densities ? between(densities, i, stride, down) : 1;
+    const rightInk = densities ? between(densities, i + 1, stride, down) : 1;
+    for (const end = columns[cell + 1] ?? to; x < end; x++) {
+      const across = (places[x] ?? 0) - cell;
+      // The tooth, which averages a half, both centres the edge and roughens it.
+      const bump = toothAt(tooth, x, y) * (1 / 255);
+      let amount = mix(leftInk, rightInk, across);
+      if (pitch > 0)
+        amount = clamp(insideDot(x * cos + y * sin, y * cos - x * sin, amount) * pitch + bump - 0.3);
+      amount *= clamp(mix(left, right, across) + bump);
+      pixels[y * width + x] = blend(pixels[y * width + x] ?? 0, ink, (256 * amount) | 0);
     }
   }
 }
 
-/** Prints the plates, each over the one before, at any size. */
-export function print({ width, height }: Size, paper: Paper, plates: Plate[]): Picture {
-  const rollers = plates.map((plate) => inkRoller(plate, { width, height })).reverse();
-  const tooth = paperTooth({ width, height }, Math.max(1.3, Math.sqrt(width * height) / 1100)).data;
-  const row = blankRow(width, plates[0]?.shape.width ?? width);
-  const paperColour = rgbOf(paper.colour);
-  const rgb = new Uint8ClampedArray(3 * width * height);
-  for (row.y = 0; row.y < height; row.y++) {
-    row.tooth = tooth.subarray(row.y * width, (row.y + 1) * width);
-    row.covered.fill(0);
-    row.colour.fill(0);
-    row.showing.fill(1);
-    for (const roll of rollers) roll(row);
-    finishRow(row, paperColour, paper.grain, rgb.subarray(3 * width * row.y));
+function roll(sheet: Sheet, layout: Size, plate: Plate): void {
+  const { shape, screen, box = { ...layout, x: 0, y: 0 }, slip = { x: 0, y: 0 } } = plate;
+  const [zoomX, zoomY] = [sheet.width / layout.width, sheet.height / layout.height];
+  const [left, top] = [zoomX * (box.x + slip.x), zoomY * (box.y + slip.y)];
+  const [wide, tall] = [zoomX * box.width, zoomY * box.height];
+  const [first, end] = [Math.max(0, Math.round(left)), Math.min(sheet.width, Math.round(left + wide))];
+  const places = new Float32Array(sheet.width);
+  const columns = new Int32Array(shape.width).fill(end);
+  for (let x = end - 1; x >= first; x--) {
+    places[x] = clamp(((x + 0.5 - left) * shape.width) / wide - 0.5, 0, shape.width - 1.001);
+    columns.fill(x, 0, ((places[x] ?? 0) | 0) + 1);
   }
-  return { width, height, rgb: new Uint8Array(rgb.buffer) };
+  const pitch = (screen?.pitch ?? 0) * zoomX;
+  const roller: Roller = {
+    ink: pack(rgbOf(plate.ink)),
+    depths: shape.data,
+    densities: plate.density?.data,
+    stride: shape.width,
+    scale: wide / shape.width,
+    places,
+    columns,
+    pitch,
+    cos: screen ? Math.cos(screen.angle) / pitch : 0,
+    sin: screen ? Math.sin(screen.angle) / pitch : 0,
+  };
+  let [row, runs] = [-1, [] as number[]];
+  for (let y = Math.max(0, Math.round(top)); y < Math.min(sheet.height, Math.round(top + tall)); y++) {
+    const v = clamp(((y + 0.5 - top) * shape.height) / tall - 0.5, 0, shape.height - 1.001);
+    if ((v | 0) !== row) [row, runs] = [v | 0, runsOf(roller, (v | 0) * shape.width)];
+    for (let run = 0; run < runs.length; run += 3) {
+      const from = runs[run + 1] ?? 0;
+      const to = runs[run + 2] ?? 0;
+      if (runs[run] === SOLID) sheet.pixels.fill(roller.ink, y * sheet.width + from, y * sheet.width + to);
+      else inkPixels(sheet, roller, y, v, from, to);
+    }
+  }
+}
+
+/** Prints the plates, each over the one before, with their layout stretched to `size`. */
+export function print(size: Size, layout: Size, paper: Paper, plates: Plate[]): Picture {
+  const sheet = blankSheet(size, paper.colour, Math.max(1.3, Math.sqrt(size.width * size.height) / 1100));
+  for (const plate of plates) roll(sheet, { width: layout.width, height: layout.height }, plate);
+  return pictureOf(sheet, paper.grain);
 }

@@ -1,4 +1,15 @@
-import { at, clamp, filled, mapPlane, norm, planeOf, type Plane, type Point, type Size } from './plane.ts';
+import {
+  at,
+  clamp,
+  copy,
+  filled,
+  mapPlane,
+  norm,
+  planeOf,
+  type Plane,
+  type Point,
+  type Size,
+} from './plane.ts';
 import { blur } from './smooth.ts';
 
 /** Near an outline, the distance to it in pixels: positive inside. Enlarged to any size, its edge stays sharp. */
@@ -34,10 +45,18 @@ export function above(plane: Plane, level: number): Shape {
     for (let x = 0; x < width; x++, i++) {
       const across = at(plane, x < width - 1 ? i + 1 : i) - at(plane, x > 0 ? i - 1 : i);
       const down = at(plane, y < height - 1 ? i + width : i) - at(plane, y > 0 ? i - width : i);
-      shape.data[i] = clamp((2 * (at(plane, i) - level)) / (norm(across, down) + 1e-6), -FAR, FAR);
+      const rise = 2 * (at(plane, i) - level);
+      const isFar = rise * rise > FAR * FAR * (across * across + down * down);
+      shape.data[i] = isFar ? (rise > 0 ? FAR : -FAR) : rise / (norm(across, down) + 1e-9);
     }
   }
   return shape;
+}
+
+/** Notes where each run of `value` starts. */
+function seedRuns(data: Float32Array, value: number, from: number, to: number, seeds: number[]): void {
+  for (let i = from; i < to; i++)
+    if (data[i] === value && (i === from || data[i - 1] !== value)) seeds.push(i);
 }
 
 /** Calls `visit` with the pixels of each connected area of one value. The list is reused between calls. */
@@ -45,24 +64,20 @@ export function eachArea(mask: Plane, visit: (pixels: Int32Array, value: number)
   const { width, data } = mask;
   const seen = new Uint8Array(data.length);
   const found = new Int32Array(data.length);
-  let count = 0;
-  let value = 0;
-  const add = (i: number): void => {
-    if (seen[i] === 1 || data[i] !== value) return;
-    seen[i] = 1;
-    found[count++] = i;
-  };
-  for (let start = 0; start < data.length; start++) {
-    if (seen[start] === 1) continue;
-    count = 0;
-    value = data[start] ?? 0;
-    add(start);
-    for (let next = 0; next < count; next++) {
-      const i = found[next] ?? 0;
-      if (i % width > 0) add(i - 1);
-      if (i % width < width - 1) add(i + 1);
-      if (i >= width) add(i - width);
-      if (i + width < data.length) add(i + width);
+  const seeds: number[] = [];
+  for (let start = 0; start >= 0; start = seen.indexOf(0, start)) {
+    const value = data[start] ?? 0;
+    let count = 0;
+    for (let seed: number | undefined = start; seed !== undefined; seed = seeds.pop()) {
+      if (seen[seed] === 1) continue;
+      const rowStart = seed - (seed % width);
+      let [from, to] = [seed, seed + 1];
+      while (from > rowStart && data[from - 1] === value) from--;
+      while (to < rowStart + width && data[to] === value) to++;
+      seen.fill(1, from, to);
+      for (let i = from; i < to; i++) found[count++] = i;
+      if (from >= width) seedRuns(data, value, from - width, to - width, seeds);
+      if (to + width <= data.length) seedRuns(data, value, from + width, to + width, seeds);
     }
     visit(found.subarray(0, count), value);
   }
@@ -90,8 +105,9 @@ interface Cut {
 
 /** The pixels that pass `test`, tidied as if cut with a knife. */
 export function cut(size: Size, test: (index: number) => boolean, { speck, rounding }: Cut): Shape {
-  const mask = planeOf(size, (i) => Number(test(i)));
-  eachArea({ ...mask, data: mask.data.slice() }, (pixels, value) => {
+  const mask = filled(size);
+  for (let i = 0; i < mask.data.length; i++) if (test(i)) mask.data[i] = 1;
+  eachArea(copy(mask), (pixels, value) => {
     if (pixels.length < speck) for (const i of pixels) mask.data[i] = 1 - value;
   });
   return above(blur(mask, rounding), 0.5);
@@ -104,10 +120,13 @@ export function addStroke(shape: Shape, path: Point[], radius: (along: number) =
     const to = path[step + 1] ?? from;
     const [dx, dy] = [to.x - from.x, to.y - from.y];
     const [start, end] = [radius(step / path.length), radius((step + 1) / path.length)];
-    const reach = Math.max(start, end) + 3 + norm(dx, dy);
-    for (let y = Math.max(0, Math.ceil(from.y - reach)); y < Math.min(height, from.y + reach); y++) {
-      for (let x = Math.max(0, Math.ceil(from.x - reach)); x < Math.min(width, from.x + reach); x++) {
-        const t = clamp(((x - from.x) * dx + (y - from.y) * dy) / (dx * dx + dy * dy + 1e-6));
+    const reach = Math.max(start, end) + 2;
+    const [left, right] = [Math.min(from.x, to.x) - reach, Math.min(width, Math.max(from.x, to.x) + reach)];
+    const [top, bottom] = [Math.min(from.y, to.y) - reach, Math.min(height, Math.max(from.y, to.y) + reach)];
+    const perLength = 1 / (dx * dx + dy * dy + 1e-6);
+    for (let y = Math.max(0, Math.ceil(top)); y < bottom; y++) {
+      for (let x = Math.max(0, Math.ceil(left)); x < right; x++) {
+        const t = clamp(((x - from.x) * dx + (y - from.y) * dy) * perLength);
         const depth = start + (end - start) * t - norm(x - from.x - t * dx, y - from.y - t * dy);
         if (depth > (data[y * width + x] ?? 0)) data[y * width + x] = depth;
       }

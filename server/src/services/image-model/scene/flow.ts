@@ -68,27 +68,33 @@ export function streamline(
   return [...follow(-1).reverse(), start, ...follow(1)];
 }
 
-/** Averages along the flow for `reach` pixels each way, which draws ragged edges out into long curves. */
+/**
+ * Averages along the flow for `reach` pixels each way, which draws ragged edges out into long curves.
+ * The plane covers the same view as the flow, at any size.
+ */
 export function comb(plane: Plane, flow: Flow, reach: number): Plane {
-  const { width, height } = plane;
+  const { width, height, data } = plane;
   const steps = 5;
   const stride = reach / steps;
-  const combed = planeOf(plane, (i, startX, startY) => {
-    const first = cellAt(flow, startX, startY);
-    let sum = at(plane, i);
+  const zoom = (CELL * flow.x.width) / width;
+  const strides = (part: Plane): Float32Array =>
+    planeOf(plane, (_, x, y) => stride * at(part, cellAt(flow, x * zoom, y * zoom))).data;
+  const [across, down] = [strides(flow.x), strides(flow.y)];
+  const combed = planeOf(plane, (start, startX, startY) => {
+    let sum = data[start] ?? 0;
     for (let sign = -1; sign <= 1; sign += 2) {
       let x = startX + 0.5;
       let y = startY + 0.5;
-      let dx = sign * at(flow.x, first);
-      let dy = sign * at(flow.y, first);
+      let dx = sign * (across[start] ?? 0);
+      let dy = sign * (down[start] ?? 0);
       for (let step = 0; step < steps; step++) {
-        x = clamp(x + dx * stride, 0, width - 1);
-        y = clamp(y + dy * stride, 0, height - 1);
-        sum += at(plane, (y | 0) * width + (x | 0));
-        const cell = cellAt(flow, x, y);
-        const turn = at(flow.x, cell) * dx + at(flow.y, cell) * dy < 0 ? -1 : 1;
-        dx = turn * at(flow.x, cell);
-        dy = turn * at(flow.y, cell);
+        x += dx;
+        y += dy;
+        const i = clamp(y | 0, 0, height - 1) * width + clamp(x | 0, 0, width - 1);
+        sum += data[i] ?? 0;
+        const turn = (across[i] ?? 0) * dx + (down[i] ?? 0) * dy < 0 ? -1 : 1;
+        dx = turn * (across[i] ?? 0);
+        dy = turn * (down[i] ?? 0);
       }
     }
     return sum / (2 * steps + 1);

@@ -1,4 +1,4 @@
-import { toLabPlanes, type LabPlanes, type Picture } from '../raster/colour.ts';
+import { eachChannel, toLabPlanes, type LabPlanes, type Picture } from '../raster/colour.ts';
 import {
   at,
   clamp,
@@ -6,6 +6,8 @@ import {
   mix,
   norm,
   quantile,
+  resize,
+  shrink,
   sortedValues,
   type Plane,
   type Size,
@@ -18,6 +20,8 @@ import { findSky, type Sky } from './sky.ts';
 
 /** What the styles know of a frame. It always has the same number of pixels, so their lengths suit any frame. */
 export interface Scene extends Size {
+  /** The frame at this size. */
+  study: Picture;
   /** The frame's colours, with its lightness stretched to the full range. */
   lab: LabPlanes;
   /** 0 in the deepest water and 1 in foam. */
@@ -42,6 +46,7 @@ export function readScene(picture: Picture): Scene {
   return {
     width: picture.width,
     height: picture.height,
+    study: picture,
     lab: stretched,
     tone: stretch(
       whiteness,
@@ -61,11 +66,14 @@ export function simplify({ tone, lab, rider }: Scene, reach: number): { forms: P
     tone,
     (value, i) => value + 0.45 * (value - at(broad, i)) + 0.1 * at(rider.glow, i) * (1 - value),
   );
-  const flat = smoothWithinEdges(lifted, lab, reach, 0.45);
+  const halved = (plane: Plane): Plane => shrink(plane, 2);
+  const flat = smoothWithinEdges(halved(lifted), eachChannel(lab, halved), reach / 2, 0.4);
   const fine = blur(lifted, 1.6);
   return {
     flow,
-    forms: mapPlane(comb(flat, flow, reach), (value, i) => mix(value, at(fine, i), 0.8 * at(rider.focus, i))),
+    forms: mapPlane(blur(resize(comb(flat, flow, reach / 2), tone), 1), (value, i) =>
+      mix(value, at(fine, i), 0.8 * at(rider.focus, i)),
+    ),
   };
 }
 

@@ -1,4 +1,4 @@
-import { at, mapPlane, planeOf, type Plane } from '../raster/plane.ts';
+import { at, filled, planeOf, type Plane } from '../raster/plane.ts';
 import { cut, eachArea, grow, overlap, type Shape } from '../raster/shape.ts';
 import { blur } from '../raster/smooth.ts';
 import { warmth, type Scene } from './scene.ts';
@@ -7,9 +7,10 @@ import { warmth, type Scene } from './scene.ts';
 const FOOT = 30;
 
 function rowMedians({ width, height, data }: Plane): Float32Array {
+  const samples = new Float32Array(width >> 3);
   return Float32Array.from(
     { length: height },
-    (_, y) => data.slice(y * width, (y + 1) * width).sort()[width >> 1] ?? 0,
+    (_, y) => samples.map((_value, x) => data[y * width + 8 * x] ?? 0).sort()[samples.length >> 1] ?? 0,
   );
 }
 
@@ -20,7 +21,7 @@ export function skylineForms(scene: Scene): { clouds: Shape; land: Shape } {
   // Low hills can fill a whole row, so the rows a little higher count as sky too.
   const beside = rowMedians(light).map((own, y, rows) => Math.max(own, rows[y - FOOT] ?? 0));
   const dark = planeOf(scene, (i, _x, y) => Number(at(sky, i) > 0 && at(light, i) < (beside[y] ?? 0) - 0.13));
-  const standing = mapPlane(dark, () => 0);
+  const standing = filled(dark);
   const { width } = scene;
   const warm = warmth(scene);
   const isLand = (pixels: Int32Array): boolean => {

@@ -1,6 +1,7 @@
-import { rgbOf, toLab, toRgb, type Lab, type Rgb } from '../raster/colour.ts';
+import { blend, pack, rgbOf, toLab, toRgb, type Lab, type Rgb } from '../raster/colour.ts';
 import type { Random } from '../raster/noise.ts';
-import { clamp, mix, norm, ramp, type Plane, type Point } from '../raster/plane.ts';
+import { clamp, mix, norm, ramp, type Point } from '../raster/plane.ts';
+import { toothAt, type Sheet } from '../raster/sheet.ts';
 
 const STICKS = [
   ...['#2E3264', '#454A8C', '#3C6E9E', '#2F8496', '#6C6FB5', '#5B9BD0', '#4DB3B8', '#7FD1C7'],
@@ -23,11 +24,6 @@ export function chalkFor([light, a, b]: Lab, random: Random): Rgb {
   return toRgb([mix(wanted[0], stick[0], 0.4), mix(wanted[1], stick[1], 0.7), mix(wanted[2], stick[2], 0.7)]);
 }
 
-export interface Sheet {
-  rgb: Uint8ClampedArray;
-  tooth: Plane;
-}
-
 export interface Mark {
   path: Point[];
   colour: Rgb;
@@ -36,42 +32,54 @@ export interface Mark {
   pressure: number;
 }
 
-/** Drags a stick across the sheet as a row of fine streaks, pressing hardest in the middle. */
-export function drawMark(
-  { rgb, tooth }: Sheet,
-  { path, colour, radius, pressure }: Mark,
-  random: Random,
+/** One straight stretch of a mark. `streaks` holds the pressure across it, a pixel apart, on the tooth's scale. */
+function drag(
+  sheet: Sheet,
+  from: Point,
+  to: Point,
+  colour: number,
+  streaks: Float32Array,
+  press: number,
+  pressAtEnd: number,
 ): void {
-  const { width, height, data } = tooth;
-  const [red, green, blue] = colour;
-  let streak = random();
-  const streaks = Float32Array.from({ length: Math.ceil(2 * radius) + 1 }, (_, lane) => {
-    streak = mix(streak, random(), 0.55);
-    return pressure * (0.72 + 0.56 * streak) * (1 - 0.5 * ((lane - radius) / radius) ** 4);
-  });
-  path.slice(1).forEach((to, step) => {
-    const from = path[step] ?? to;
-    const length = norm(to.x - from.x, to.y - from.y);
-    const dx = (to.x - from.x) / length;
-    const dy = (to.y - from.y) / length;
-    for (let along = 0; along < length; along += 1) {
-      const press = Math.min(
-        1,
-        0.35 + 1.1 * Math.sin((Math.PI * (step + along / length)) / (path.length - 1)),
-      );
-      const edgeX = from.x + dx * along + dy * radius;
-      const edgeY = from.y + dy * along - dx * radius;
-      for (let lane = 0; lane < streaks.length; lane++) {
-        const x = (edgeX - dy * lane) | 0;
-        const y = (edgeY + dx * lane) | 0;
-        if (x < 0 || y < 0 || x >= width || y >= height) continue;
-        const i = y * width + x;
-        const amount = clamp(3 * ((streaks[lane] ?? 0) * press + (data[i] ?? 0) - 1), 0, 0.85);
-        if (amount <= 0) continue;
-        rgb[3 * i] = mix(rgb[3 * i] ?? 0, red, amount);
-        rgb[3 * i + 1] = mix(rgb[3 * i + 1] ?? 0, green, amount);
-        rgb[3 * i + 2] = mix(rgb[3 * i + 2] ?? 0, blue, amount);
-      }
+  const { width, height, pixels, tooth } = sheet;
+  const length = norm(to.x - from.x, to.y - from.y);
+  const dx = (to.x - from.x) / length || 1e-6;
+  const dy = (to.y - from.y) / length || 1e-6;
+  const radius = (streaks.length - 1) / 2;
+  const reach = radius * Math.abs(dx);
+  const easing = (pressAtEnd - press) / length;
+  const bottom = Math.min(height, Math.max(from.y, to.y) + reach);
+  for (let y = Math.max(0, Math.ceil(Math.min(from.y, to.y) - reach)); y < bottom; y++) {
+    // The row crosses the stretch where it lies both between its ends and between its sides.
+    const ends = from.x + (length / 2 - (y - from.y) * dy) / dx;
+    const sides = from.x + ((y - from.y) * dx) / dy;
+    const toEnd = (length / 2 + 0.5) / Math.abs(dx);
+    const toSide = radius / Math.abs(dy);
+    const left = Math.ceil(clamp(Math.max(ends - toEnd, sides - toSide), 0, width)) | 0;
+    const right = Math.ceil(clamp(Math.min(ends + toEnd, sides + toSide), 0, width)) | 0;
+    let lane = radius + 0.5 + (y - from.y) * dx - (left - from.x) * dy;
+    let force = press + easing * ((left - from.x) * dx + (y - from.y) * dy);
+    for (let x = left; x < right; x++, lane -= dy, force += easing * dx) {
+      const amount = 3 * ((((streaks[lane | 0] ?? 0) * force) | 0) + toothAt(tooth, x, y) - 255);
+      if (amount > 0)
+        pixels[y * width + x] = blend(pixels[y * width + x] ?? 0, colour, Math.min(218, amount));
     }
-  });
+  }
+}
+
+/** Drags a stick across the sheet as a row of fine streaks, pressing hardest in the middle. */
+export function drawMark(sheet: Sheet, { path, colour, radius, pressure }: Mark, random: Random): void {
+  const streaks = new Float32Array(Math.ceil(2 * radius) + 1);
+  for (let lane = 0, streak = random(); lane < streaks.length; lane++) {
+    streak = mix(streak, random(), 0.55);
+    const offCentre = ((2 * lane + 1) / streaks.length - 1) ** 2;
+    streaks[lane] = 255 * pressure * (0.72 + 0.56 * streak) * (1 - 0.5 * offCentre * offCentre);
+  }
+  const press = (step: number): number =>
+    Math.min(1, 0.35 + 1.1 * Math.sin((Math.PI * step) / (path.length - 1)));
+  const chalk = pack(colour);
+  path
+    .slice(1)
+    .forEach((to, step) => drag(sheet, path[step] ?? to, to, chalk, streaks, press(step), press(step + 1)));
 }

@@ -1,35 +1,43 @@
 import { cornerTitle } from '../lettering/corner-title.ts';
-import { rgbOf, toLab, toRgb, type Rgb } from '../raster/colour.ts';
-import { paperTooth } from '../raster/noise.ts';
+import { pack, rgbOf, toLab, toRgb } from '../raster/colour.ts';
 import {
   at,
   clamp,
   mapPlane,
   mix,
-  planeOf,
   quantile,
   ramp,
-  sample,
+  rowsAt,
   sortedValues,
   type Plane,
 } from '../raster/plane.ts';
+import { blankSheet, pictureOf, toothAt } from '../raster/sheet.ts';
 import { blur, smoothWithinEdges } from '../raster/smooth.ts';
 import type { Style } from './style.ts';
 
 const INK = { paper: '#FFF6E6', apricot: '#FF9770', indigo: '#0D1F63' };
 const LEVELS = 64;
+/** Tones run from 0 to 255, and this much further each way; the grain adds up to `GRAIN`. */
+const SPARE = 64;
+const GRAIN = 76;
+
+/** The level of an ink for each tone with its grain. It starts at the lightness `from` and is solid at `to`. */
+const inking = (from: number, to: number): Uint8Array =>
+  Uint8Array.from({ length: 256 + 2 * SPARE + GRAIN }, (_, tone) =>
+    Math.round((LEVELS - 1) * ramp((tone - SPARE - GRAIN / 2) / 255, from, to)),
+  );
 
 /** The colour of every pair of ink amounts, mixed in Oklab so that the overprint does not turn muddy. */
-function overprints(): Rgb[] {
+function overprints(): Int32Array {
   const [paper, apricot, indigo] = [
     toLab(rgbOf(INK.paper)),
     toLab(rgbOf(INK.apricot)),
     toLab(rgbOf(INK.indigo)),
   ];
-  return Array.from({ length: LEVELS ** 2 }, (_, pair) => {
+  return Int32Array.from({ length: LEVELS ** 2 }, (_, pair) => {
     const [first, second] = [Math.floor(pair / LEVELS) / (LEVELS - 1), (pair % LEVELS) / (LEVELS - 1)];
     const channel = (c: 0 | 1 | 2): number => mix(mix(paper[c], apricot[c], first), indigo[c], second);
-    return toRgb([channel(0), channel(1), channel(2)]);
+    return pack(toRgb([channel(0), channel(1), channel(2)]));
   });
 }
 
@@ -60,21 +68,23 @@ export const duotone: Style = (scene, frame, lettering) => {
     const dodge = mix(0.3 * at(scene.rider.glow, i), -0.9 * value, inside) * (1 - value);
     return value + dodge + 0.25 * (at(base, i) - at(broad, i)) + clarity * (at(light, i) - at(base, i));
   });
-  const scale = scene.width / width;
-  const green = planeOf(frame, (i) => (frame.rgb[3 * i + 1] ?? 0) / 255);
-  const coarse = blur(green, 0.6 / scale);
-  const grain = paperTooth(frame, Math.max(1.1, 0.8 / scale));
+  // What the scene is too small to hold is the frame's green less the scene's.
+  const rowAt = rowsAt(
+    mapPlane(graded, (value, i) => 255 * value - (scene.study.rgb[3 * i + 1] ?? 0)),
+    frame,
+  );
+  const sheet = blankSheet(frame, INK.paper, Math.max(1.1, (0.8 * width) / scene.width));
+  const { pixels, tooth } = sheet;
   const colours = overprints();
-  const rgb = new Uint8Array(frame.rgb.length);
+  const [apricot, indigo] = [inking(1.08, 0.55), inking(0.8, -0.06)];
   for (let y = 0, i = 0; y < height; y++) {
+    const tones = rowAt(y);
     for (let x = 0; x < width; x++, i++) {
-      const tone =
-        sample(graded, (x + 0.5) * scale - 0.5, (y + 0.5) * scale - 0.5) + at(green, i) - at(coarse, i);
-      const apricot = ramp(tone + 0.3 * (at(grain, i) - 0.5), 1.08, 0.55);
-      const indigo = ramp(tone + 0.3 * (at(grain, grain.data.length - 1 - i) - 0.5), 0.8, -0.06);
-      const colour = colours[Math.round(apricot * (LEVELS - 1)) * LEVELS + Math.round(indigo * (LEVELS - 1))];
-      for (let c = 0; c < 3; c++) rgb[3 * i + c] = colour?.[c] ?? 0;
+      const tone = clamp(((tones[x] ?? 0) + (frame.rgb[3 * i + 1] ?? 0)) | 0, -SPARE, 255 + SPARE) + SPARE;
+      const first = apricot[tone + ((GRAIN * toothAt(tooth, x, y)) >> 8)] ?? 0;
+      const second = indigo[tone + ((GRAIN * toothAt(tooth, x + 200, y + 300)) >> 8)] ?? 0;
+      pixels[i] = colours[first * LEVELS + second] ?? 0;
     }
   }
-  return { picture: { width, height, rgb }, overlay: lettering ? cornerTitle(scene, lettering, INK) : '' };
+  return { picture: pictureOf(sheet, 0), overlay: lettering ? cornerTitle(scene, lettering, INK) : '' };
 };

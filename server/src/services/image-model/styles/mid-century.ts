@@ -22,9 +22,10 @@ function skyPlates(scene: Scene, lift: number): Plate[] {
     x: scene.width * (scene.rider.centre.x > scene.width / 2 ? 0.27 : 0.73),
     y: depth - 0.45 * radius,
   };
-  const rays = planeOf(
-    scene,
-    (_, x, y) => (Math.sin(14 * Math.atan2(y - sun.y, x - sun.x)) * norm(x - sun.x, y - sun.y)) / 14,
+  const rays = planeOf(scene, (i, x, y) =>
+    at(shape, i) < -2
+      ? -2
+      : (Math.sin(14 * Math.atan2(y - sun.y, x - sun.x)) * norm(x - sun.x, y - sun.y)) / 14,
   );
   const { clouds, land } = skylineForms(scene);
   const glare = planeOf(scene, (_, x, y) => 0.5 * ramp(norm(x - sun.x, y - sun.y), 1000, 0));
@@ -94,7 +95,7 @@ export const midCentury: Style = (scene, frame, lettering) => {
     { ink: INK.navy, shape: seaWhere((i) => at(forms, i) < darkest) },
     ...figurePlates(scene, { halo: INK.paper, body: INK.navy, light: INK.red, skin: INK.red }),
   ];
-  const picture = print(frame, { colour: INK.paper, grain: 0.12 }, [
+  const picture = print(frame, scene, { colour: INK.paper, grain: 0.12 }, [
     ...plates.map(({ slip = { x: 0, y: 0 }, ...plate }) => ({
       ...plate,
       slip: { x: slip.x, y: slip.y - lift },

@@ -74,7 +74,7 @@ export const minimal: Style = (scene, frame, lettering) => {
     ),
   );
 
-  const picture = print(frame, { colour: INK.paper, grain: 0.03 }, [
+  const picture = print(frame, scene, { colour: INK.paper, grain: 0.03 }, [
     { ink: INK.sand, shape: window },
     { ink: '#FFFDF8', shape: grow(sea, 0.5) },
     { ink: INK.pale, shape: darkerThan(white) },

@@ -1,7 +1,8 @@
 import { caption } from '../lettering/caption.ts';
-import { eachChannel, rgbOf, type Lab, type LabPlanes } from '../raster/colour.ts';
-import { paperTooth, scatter, seeded } from '../raster/noise.ts';
+import { eachChannel, type Lab, type LabPlanes } from '../raster/colour.ts';
+import { scatter, seeded } from '../raster/noise.ts';
 import { clamp, norm, pixel, type Point } from '../raster/plane.ts';
+import { blankSheet, pictureOf } from '../raster/sheet.ts';
 import { blur } from '../raster/smooth.ts';
 import { readFlow, streamline, type Flow } from '../scene/flow.ts';
 import { chalkFor, drawMark } from './chalk.ts';
@@ -32,11 +33,7 @@ export const pastel: Style = (scene, frame, lettering) => {
   const { lab, rider, sky, width, height } = scene;
   const scale = frame.width / width;
   const random = seeded(4);
-  const tooth = paperTooth(frame, 1.7 * scale);
-  const paper = rgbOf(PAPER);
-  const rgb = new Uint8ClampedArray(3 * tooth.data.length);
-  for (let i = 0; i < rgb.length; i++)
-    rgb[i] = (paper[i % 3] ?? 0) + 26 * ((tooth.data[(i / 3) | 0] ?? 0) - 0.5);
+  const sheet = blankSheet(frame, PAPER, 1.3 * scale);
 
   const foot = lettering ? 0.135 * Math.min(width, height) : MARGIN;
   // The picture moves up as far as the caption would otherwise cut off the rider.
@@ -106,7 +103,7 @@ export const pastel: Style = (scene, frame, lettering) => {
       const [red, green, blue] = chalkFor(own, random);
       const weight = pixel(rider.shape, start.x, start.y) > 0 ? 0.62 + 0.38 * Math.min(1, 2 * own[0]) : 1;
       drawMark(
-        { rgb, tooth },
+        sheet,
         {
           path,
           colour: [red * weight, green * weight, blue * weight],
@@ -119,7 +116,7 @@ export const pastel: Style = (scene, frame, lettering) => {
   }
   const place = { x: width / 2, y: height - 0.56 * foot, size: 0.28 * foot, room: 0.8 * width };
   return {
-    picture: { ...frame, rgb: new Uint8Array(rgb.buffer) },
+    picture: pictureOf(sheet, 0.1),
     overlay: lettering
       ? caption(lettering, { ...place, ink: '#4B4E8A', weight: 'medium', tracking: 0.14 })
       : '',

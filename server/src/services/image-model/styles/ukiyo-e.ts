@@ -1,6 +1,6 @@
 import { cartouche } from '../lettering/cartouche.ts';
 import { noise } from '../raster/noise.ts';
-import { at, mapPlane, planeOf, ramp } from '../raster/plane.ts';
+import { at, mapPlane, planeOf, ramp, resize } from '../raster/plane.ts';
 import { print, type Plate } from '../raster/press.ts';
 import { cut, inset, overlap, without, type Shape } from '../raster/shape.ts';
 import { blur } from '../raster/smooth.ts';
@@ -35,8 +35,11 @@ function skyPlates(scene: Scene): Plate[] {
   const { shape, depth } = scene.sky;
   if (depth === 0) return [];
   const { clouds, land } = skylineForms(scene);
-  const wiped = (fade: (share: number) => number): Plate['density'] =>
-    planeOf(scene, (_, x, y) => fade(y / depth + 0.07 * (noise(x / 260, y / 5) - 0.5)));
+  const shares = planeOf(
+    { width: scene.width >> 4, height: scene.height },
+    (_, x, y) => y / depth + 0.07 * (noise(x / 16, y / 5) - 0.5),
+  );
+  const wiped = (fade: (share: number) => number): Plate['density'] => resize(mapPlane(shares, fade), scene);
   return [
     { ink: INK.ochre, shape, density: wiped((share) => 0.35 + 0.6 * ramp(share, 0.2, 0.8)) },
     { ink: INK.dawn, shape, density: wiped((share) => 0.8 * ramp(share, 0.55, 1.1)) },
@@ -100,7 +103,7 @@ export const ukiyoE: Style = (scene, frame, lettering) => {
   );
   const border = inset(scene, MARGIN);
 
-  const picture = print(frame, { colour: INK.paper, grain: 0.2 }, [
+  const picture = print(frame, scene, { colour: INK.paper, grain: 0.2 }, [
     ...skyPlates(scene),
     { ink: INK.sky, shape: sea },
     {

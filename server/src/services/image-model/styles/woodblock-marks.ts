@@ -1,5 +1,5 @@
 import { scatter, seeded } from '../raster/noise.ts';
-import { filled, norm, pixel, slopeAt, type Plane, type Point } from '../raster/plane.ts';
+import { copy, filled, norm, pixel, slopeAt, type Plane, type Point } from '../raster/plane.ts';
 import { addStroke, emptyShape, type Shape } from '../raster/shape.ts';
 import { streamline, type Flow } from '../scene/flow.ts';
 
@@ -40,9 +40,9 @@ function hook(start: Point, heading: number, length: number, curl: number): Poin
 /** Fringes the foam with curling fingers and flecks of spray, as strongly as the water is `broken` there. */
 export function withClaws(foam: Shape, broken: Plane, seed: number): Shape {
   const random = seeded(seed);
-  const fringed = { ...foam, data: foam.data.slice() };
+  const fringed = copy(foam);
   const taken = filled(foam, -1);
-  for (const root of scatter(foam, 4, random)) {
+  for (const root of scatter(foam, 4, random, ({ x, y }) => Math.abs(pixel(foam, x, y)) < 6)) {
     const strength = pixel(broken, root.x, root.y);
     if (strength < 0.3 || Math.abs(pixel(foam, root.x, root.y) - 1) > 1 || pixel(taken, root.x, root.y) > 0)
       continue;
