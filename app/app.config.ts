@@ -108,7 +108,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './public/icon-192.png' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true, default: false } }],
+    // Screens are small, and React holds a screen that loads separately behind its fallback for 300 ms.
+    ['expo-router', { asyncRoutes: false }],
     [
       'expo-splash-screen',
       {

@@ -4,7 +4,7 @@ import { ErrorState, Loading } from '@/ui/states';
 import type { FeedProps } from './feed/feed';
 import type { GalleryProps } from './grid/gallery';
 
-// Several routes show these, so imported directly they would join the script that every first visit loads.
+// Imported directly, these would join the script that every first visit loads.
 // React.lazy is avoided because Suspense holds its fallback for 300 ms, a third of the time allowed for the first tiles.
 const useViewers = create<{ viewers?: typeof import('./viewers'); error?: unknown }>(() => ({}));
 

@@ -5,13 +5,15 @@ import { useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
+import { uiStrings } from '@/ui/strings';
 import { strings } from './strings';
 
 export function NotFoundScreen(): ReactNode {
   const t = useStrings(strings);
+  const ui = useStrings(uiStrings);
   return (
     <Screen title="Surf Clips">
-      <EmptyState icon={Compass} title={t.missing} body={t.missingBody}>
+      <EmptyState icon={Compass} title={ui.missing} body={ui.missingBody}>
         <Button label={t.goHome} onPress={() => router.replace('/')} />
       </EmptyState>
     </Screen>

@@ -10,8 +10,6 @@ export const strings = defineStrings({
       earnings: 'Earnings',
       profile: 'Profile',
     },
-    missing: 'Nothing here',
-    missingBody: 'This link leads nowhere. It may be mistyped or out of date.',
     goHome: 'Go to Home',
   },
   ja: {
@@ -23,8 +21,6 @@ export const strings = defineStrings({
       earnings: '売上',
       profile: 'マイページ',
     },
-    missing: 'ページが見つかりません',
-    missingBody: 'リンクが間違っているか、古くなっている可能性があります。',
     goHome: 'ホームへ',
   },
 });

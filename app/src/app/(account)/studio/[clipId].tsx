@@ -1,1 +1,8 @@
-export { StudioScreen as default } from '@/features/studio/studio-screen';
+import { lazy } from 'react';
+
+export { ScreenFailed as ErrorBoundary } from '@/features/offline';
+
+// Skia's drawing code is too large to come with every visit.
+export default lazy(async () => ({
+  default: (await import('@/features/studio/studio-screen')).StudioScreen,
+}));
