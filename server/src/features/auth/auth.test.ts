@@ -152,7 +152,9 @@ describe('codes', () => {
 describe('tokens', () => {
   test('an access token lasts 15 minutes, and its refresh token 180 idle days', async () => {
     const tokens = await signIn();
-    server.clock.advance(15 * MINUTE_MS + 1000);
+    server.clock.advance(14 * MINUTE_MS);
+    await expect(as(tokens).accounts.me()).resolves.toHaveProperty('id');
+    server.clock.advance(MINUTE_MS + 1000);
     await refused(as(tokens).accounts.me(), 'unauthorized');
     const next = await auth().refresh(tokens);
     await expect(as(next).accounts.me()).resolves.toHaveProperty('id');

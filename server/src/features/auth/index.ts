@@ -6,8 +6,9 @@ import { dropIdentities, revokeApple } from './apple.ts';
 import { routes } from './routes.ts';
 import { identities, signInCodes, signIns } from './tables.ts';
 
+export { identify } from './access-tokens.ts';
 export { accountForEmail } from './enrol.ts';
-export { findSignIn, identify, startSignIn } from './tokens.ts';
+export { findSignIn, startSignIn } from './tokens.ts';
 
 const forgetExpired: Job = {
   name: 'auth.forget-expired',

@@ -1,44 +1,19 @@
-import { randomUUID, subtle } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { Tokens } from '@surf/core/auth';
-import { DAY_MS, MINUTE_MS, plusMs } from '@surf/core/common';
-import { and, eq, gt, or, sql } from 'drizzle-orm';
-import { jwtVerify, SignJWT } from 'jose';
+import { DAY_MS, plusMs } from '@surf/core/common';
+import { and, eq, gt, or } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/index.ts';
-import { onceEach } from '../../platform/once-each.ts';
 import type { Context } from '../context.ts';
 import { unauthorized } from '../request.ts';
+import { signAccessToken } from './access-tokens.ts';
 import { signIns } from './tables.ts';
 
-const ACCESS_LIFETIME_MS = 15 * MINUTE_MS;
 const IDLE_LIFETIME_MS = 180 * DAY_MS;
-const ACCESS = { alg: 'HS256', typ: 'at+jwt', audience: 'surf-api' };
 
 type SignIn = typeof signIns.$inferSelect;
 
-const accessKey = onceEach((ctx: Context) =>
-  subtle.importKey(
-    'raw',
-    new Uint8Array(ctx.signer('access tokens').key),
-    { name: 'HMAC', hash: 'SHA-256' },
-    false,
-    ['sign', 'verify'],
-  ),
-);
-const liveSignIn = onceEach((db: Db) =>
-  db
-    .select({ id: signIns.id })
-    .from(signIns)
-    .where(eq(signIns.id, sql.placeholder('id')))
-    .prepare('live_sign_in'),
-);
-
 async function tokensFor(ctx: Context, { id, userId, generation }: SignIn): Promise<Tokens> {
-  const accessToken = await new SignJWT({ sid: id })
-    .setProtectedHeader({ alg: ACCESS.alg, typ: ACCESS.typ })
-    .setSubject(userId)
-    .setAudience(ACCESS.audience)
-    .setExpirationTime(plusMs(ctx.clock.now(), ACCESS_LIFETIME_MS))
-    .sign(await accessKey(ctx));
+  const accessToken = await signAccessToken(ctx, userId, id);
   const claim = `${id}.${generation}`;
   return { accessToken, refreshToken: `${claim}.${ctx.signer('refresh tokens').sign(claim)}` };
 }
@@ -104,21 +79,4 @@ export async function rotateTokens(
   if (rotated) return tokensFor(ctx, rotated);
   await endSignIn(ctx, refreshToken);
   throw unauthorized();
-}
-
-/** The account behind an `Authorization` header. The row is read each time, so signing out acts at once. */
-export async function identify(ctx: Context, authorization: string): Promise<string | null> {
-  const verified = await jwtVerify<{ sid: string }>(
-    authorization.replace(/^Bearer /i, ''),
-    await accessKey(ctx),
-    {
-      algorithms: [ACCESS.alg],
-      typ: ACCESS.typ,
-      audience: ACCESS.audience,
-      currentDate: ctx.clock.now(),
-    },
-  ).catch(() => null);
-  if (!verified?.payload.sub) return null;
-  const live = await liveSignIn(ctx.db).execute({ id: verified.payload.sid });
-  return live.length > 0 ? verified.payload.sub : null;
 }
