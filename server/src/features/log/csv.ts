@@ -1,11 +1,10 @@
-import { JST, localDay, MINUTE_MS, type Locale } from '@surf/core/common';
-import { asOf, sessionLengthMs, toClockTimes } from '@surf/core/sessions';
+import { JST, localDay, type Locale } from '@surf/core/common';
 import { spotName, spotRegion } from '@surf/core/spots';
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { toCsv } from '../../platform/csv.ts';
 import { orNotFound } from '../../platform/refusal.ts';
 import type { Context } from '../context.ts';
-import { presentSession, sessions } from '../sessions/index.ts';
+import { sessionEnd, sessions } from '../sessions/index.ts';
 import { spots } from '../spots/index.ts';
 
 const words = {
@@ -32,6 +31,10 @@ const words = {
   },
 };
 
+/** Postgres converts thousands of times several times faster than Intl does. */
+const onSpotClock = (time: SQLWrapper, pattern: string): SQL<string> =>
+  sql`to_char(${time} at time zone ${spots.timeZone}, ${pattern})`;
+
 /** Oldest first, with each spot's own clock. */
 export async function logCsv(
   { db, clock }: Context,
@@ -39,9 +42,22 @@ export async function logCsv(
   locale: Locale,
 ): Promise<{ fileName: string; csv: string }> {
   const now = clock.now();
+  const end = sessionEnd(now);
   const found = await db
-    .select()
+    .select({
+      day: onSpotClock(sessions.startAt, 'YYYY-MM-DD'),
+      start: onSpotClock(sessions.startAt, 'HH24:MI'),
+      end: sql<
+        string | null
+      >`case when ${sessions.endAt} is not null or ${end} < ${now.toISOString()} then ${onSpotClock(end, 'HH24:MI')} end`,
+      minutes: sql<number>`greatest(0, round(extract(epoch from ${end} - ${sessions.startAt}) / 60))::int`,
+      spotId: sessions.spotId,
+      rating: sessions.rating,
+      note: sessions.note,
+      source: sessions.source,
+    })
     .from(sessions)
+    .innerJoin(spots, eq(spots.id, sessions.spotId))
     .where(eq(sessions.userId, userId))
     .orderBy(sessions.startAt, sessions.id);
   const visited = await db
@@ -49,22 +65,10 @@ export async function logCsv(
     .from(spots)
     .where(inArray(spots.id, [...new Set(found.map(({ spotId }) => spotId))]));
   const spotsById = new Map(visited.map((spot) => [spot.id, spot]));
-  const lines = found.map((row) => {
-    const spot = orNotFound(spotsById.get(row.spotId));
-    const session = asOf(presentSession(row), now);
-    const { day, start, end } = toClockTimes(session.startAt, session.endAt ?? now, spot.timeZone);
-    return [
-      day,
-      start,
-      session.endAt && end,
-      Math.round(sessionLengthMs(session, now) / MINUTE_MS),
-      spotName(spot, locale),
-      spotRegion(spot, locale),
-      spot.timeZone,
-      session.rating,
-      session.note,
-      words[locale][session.source],
-    ];
+  const lines = found.map(({ day, start, end, minutes, spotId, rating, note, source }) => {
+    const spot = orNotFound(spotsById.get(spotId));
+    const place = [spotName(spot, locale), spotRegion(spot, locale), spot.timeZone];
+    return [day, start, end, minutes, ...place, rating, note, words[locale][source]];
   });
   return { fileName: `surf-log-${localDay(now, JST)}.csv`, csv: toCsv([words[locale].header, ...lines]) };
 }

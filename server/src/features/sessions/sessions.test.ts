@@ -194,4 +194,12 @@ describe('the log', () => {
       '',
     ]);
   });
+
+  test('in the CSV an active session has no end, until it has run its four hours', async () => {
+    await checkIn(hoursAgo(1));
+    const row = async () => (await surfer.api.log.csv()).csv.split('\r\n')[1];
+    expect(await row()).toMatch(/^2027-01-06,11:00,,60,/);
+    server.clock.advance(5 * HOUR_MS);
+    expect(await row()).toMatch(/^2027-01-06,11:00,15:00,240,/);
+  });
 });
