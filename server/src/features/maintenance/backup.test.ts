@@ -2,7 +2,9 @@ import { readFile, rm, writeFile } from 'node:fs/promises';
 import { mkdtempSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { startMinio } from '../../../../scripts/minio.ts';
+import { findProgram } from '../../../../scripts/system-tools.ts';
 import { buyClips, publishClip } from '../../../test/actions.ts';
 import { useEverything } from '../../../test/belongings.ts';
 import { createDatabase } from '../../../test/database.ts';
@@ -15,9 +17,9 @@ import { restore } from '../../wiring/restore.ts';
 const dir = mkdtempSync(path.join(tmpdir(), 'surf-backup-'));
 const backup = path.join(dir, 'backup');
 const SURF_SECRET = 'the same secret on the old and the new server';
-let person, its, exported, database, target, restored;
+let person, its, exported, database, minio, target, restored;
 
-// The source is always the embedded database, so on Postgres this is also the move from one to the other.
+// The source is always the embedded database and disk, so on Postgres this is also the move to Postgres and S3.
 beforeAll(async () => {
   const source = await startServer({ DATABASE_URL: '', SURF_SECRET });
   person = await source.person('Beach camera');
@@ -30,11 +32,21 @@ beforeAll(async () => {
   await source.stop();
   if (result.failed) throw new Error(result.summary);
   database = process.env.TEST_DATABASE_URL && (await createDatabase(process.env.TEST_DATABASE_URL));
-  target = { DATABASE_URL: database ? database.url : '', SURF_DATA_DIR: path.join(dir, 'data'), SURF_SECRET };
+  minio = database && findProgram('minio') ? await startMinio() : null;
+  for (const [name, value] of Object.entries(minio?.env ?? {}))
+    if (name.startsWith('AWS')) vi.stubEnv(name, value);
+  target = {
+    ...minio?.env,
+    DATABASE_URL: database ? database.url : '',
+    SURF_DATA_DIR: path.join(dir, 'data'),
+    SURF_SECRET,
+  };
 });
 afterAll(async () => {
   await restored?.stop();
   if (database) await database.drop();
+  await minio?.stop();
+  vi.unstubAllEnvs();
   await rm(dir, { recursive: true });
 });
 
