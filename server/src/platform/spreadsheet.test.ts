@@ -24,6 +24,13 @@ test.each<[string, string | Uint8Array]>([
   expect(read(file)).toEqual([{ name: '鵠沼', windSpeed: 3.5 }]);
 });
 
+test.each(['São Pedro', 'Côte des Basques', 'Pyrénées', 'Île de Ré'])(
+  'reads %s from Western Excel',
+  (name) => {
+    expect(read(Buffer.from(`name,wind_speed\r\n${name},1\r\n`, 'latin1'))).toEqual([{ name, windSpeed: 1 }]);
+  },
+);
+
 test('reads back what toCsv wrote', () => {
   const note = '=a, "b"\nc';
   expect(read(toCsv([Object.keys(schema.shape), ['x', 1, note]]))).toEqual([

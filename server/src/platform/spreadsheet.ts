@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { parse } from 'csv-parse/sync';
 import Encoding from 'encoding-japanese';
 import type { z } from 'zod';
@@ -22,9 +23,18 @@ export type Headings<Schema extends z.ZodObject> = Partial<Record<keyof Schema['
 const DELIMITERS = [',', ';', '\t', '|'];
 const PROBLEMS_SHOWN = 20;
 
-/** UTF-8 and UTF-16, and the Shift_JIS that Japanese Excel saves. */
-export const decodeText = (bytes: Uint8Array): string =>
-  Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' }).replace(/^\uFEFF/, '');
+/** Western accents also read as Shift_JIS, but as stray kanji inside Latin words: São becomes S縊. */
+const JAPANESE = /[ぁ-ヶ]|(?<!\p{L})[\p{sc=Han}\p{sc=Katakana}ﾞﾟ]+(?!\p{L})/u;
+
+/** UTF-8 and UTF-16, and what Excel saves as plain CSV: Shift_JIS in Japan and Windows-1252 in the West. */
+export function decodeText(bytes: Uint8Array): string {
+  const text = Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' }).replace(
+    /^\uFEFF/,
+    '',
+  );
+  const isUnicode = isUtf8(bytes) || bytes.includes(0);
+  return isUnicode || JAPANESE.test(text) ? text : new TextDecoder('windows-1252').decode(bytes);
+}
 
 /** Stops an import, naming what is wrong with each row. Call it before writing anything. */
 export function refuseRows(problems: string[]): void {
