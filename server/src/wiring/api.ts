@@ -1,7 +1,7 @@
 import { OpenAPIGenerator } from '@orpc/openapi';
 import { OpenAPIHandler } from '@orpc/openapi/node';
 import { ORPCError } from '@orpc/server';
-import { BodyLimitPlugin } from '@orpc/server/node';
+import { BodyLimitPlugin, CompressionPlugin } from '@orpc/server/node';
 import {
   experimental_ZodSmartCoercionPlugin as CoercionPlugin,
   ZodToJsonSchemaConverter,
@@ -33,7 +33,11 @@ export function jsonApi(ctx: Context): Middleware<RequestState> {
     Object.entries(featuresByName).map(([name, feature]) => [name, feature.routes ?? {}]),
   );
   const handler = new OpenAPIHandler<RequestContext & { state: RequestState }>(router, {
-    plugins: [new BodyLimitPlugin({ maxBodySize: MAX_BODY_BYTES }), new CoercionPlugin()],
+    plugins: [
+      new BodyLimitPlugin({ maxBodySize: MAX_BODY_BYTES }),
+      new CoercionPlugin(),
+      new CompressionPlugin(),
+    ],
     // oRPC's own refusals, of a malformed or oversized body, have upper-case codes.
     customErrorResponseBodyEncoder: (error) => ({
       ...error.toJSON(),

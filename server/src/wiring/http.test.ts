@@ -22,6 +22,15 @@ test('reports health and readiness, and describes the API', async () => {
   expect((await (await get('/api/openapi.json')).json()).paths).toHaveProperty('/check-ins');
 });
 
+test('a list is compressed for a client that accepts it, and only then', async () => {
+  const [small, plain] = [
+    await get('/api/spots', { 'accept-encoding': 'gzip' }),
+    await get('/api/spots', { 'accept-encoding': 'identity' }),
+  ];
+  expect([small, plain].map(({ headers }) => headers.get('content-encoding'))).toEqual(['gzip', null]);
+  expect(await small.json()).toEqual(await plain.json());
+});
+
 test('every reply has security headers and a request id', async () => {
   const { headers } = await get('/api/me');
   expect(headers.get('content-security-policy')).toContain("script-src 'self' 'wasm-unsafe-eval';");
