@@ -84,6 +84,10 @@ test('a surfer’s screens pass axe, survive 200% zoom and work from the keyboar
     await check(find('button', 'Previous month'));
     await press(/Tsujido.*1h 30m/);
     await check(find('radio', '4 of 5'));
+    await press('Tsujido');
+    await page.getByRole('dialog').getByRole('searchbox').fill('Nowhere');
+    await press('Suggest a missing spot');
+    await check(find('button', 'Use my position'));
     await page.goto(`${server.url}/year/2022`);
     await check(text('Top spots'));
     await back();

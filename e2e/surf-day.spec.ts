@@ -168,3 +168,23 @@ test('a refused check-in is shown, and can be added by hand', async ({ page, con
   await expect.poll(() => savedSessions(surfer)).toMatchObject([{ spotId: spot.id, source: 'manual' }]);
   await expect(page.getByText('Not saved')).toHaveCount(0);
 });
+
+test('Mapbox tiles carry its logo, and when they fail the spots are listed', async ({ page, server }) => {
+  const tile = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
+    .png()
+    .toBuffer();
+  let status = 200;
+  await page.route('**/api/map', (route) => route.fulfill({ json: { mapboxToken: 'pk.test' } }));
+  await page.route('https://api.mapbox.com/**', (route) => route.fulfill({ status, body: tile }));
+  await standAt(page, await server.spot('jp-kanagawa-tsujido'));
+  await openAs(page, server, await server.person());
+  await expect(page.locator('.maplibregl-map')).toHaveCSS('opacity', '1');
+  const logo = page.getByRole('link', { name: 'Mapbox', exact: true }).locator('img');
+  await expect(logo).toHaveJSProperty('naturalWidth', 88);
+
+  status = 503;
+  await button(page, 'Zoom in').click();
+  await expect(page.getByText('The map did not load, so here is the list.')).toBeVisible();
+  await page.getByRole('searchbox').fill('Zushi');
+  await expect(button(page, /^Zushi/)).toBeVisible();
+});

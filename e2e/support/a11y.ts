@@ -34,8 +34,8 @@ async function seriousFindings(page: Page): Promise<string[]> {
       .getAnimations()
       .every((each) => each.playState !== 'running' || each.effect?.getTiming().iterations === Infinity),
   );
-  // It gets its role only once it is in.
-  await expect(page.locator('[aria-modal]:not([role=dialog])')).toHaveCount(0);
+  // It gets its role only once it is in, and is hidden from readers under another sheet.
+  await expect(page.locator('[aria-modal]:not([role=dialog], [aria-hidden=true])')).toHaveCount(0);
   // The legacy mode saves opening a second page, which only frames from other origins need.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()

@@ -236,6 +236,7 @@ CREATE TABLE "notifications" (
 	"body" jsonb NOT NULL,
 	"path" text NOT NULL,
 	"spot_id" uuid,
+	"filmer_id" uuid,
 	"once_key" text,
 	"read" boolean DEFAULT false NOT NULL,
 	"sent" boolean DEFAULT false NOT NULL,
@@ -508,6 +509,7 @@ CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> st
 CREATE INDEX "devices_receipt_id_index" ON "devices" USING btree ("receipt_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notified_once" ON "notifications" USING btree ("user_id","once_key");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_filmer_id_index" ON "notifications" USING btree ("filmer_id") WHERE "notifications"."filmer_id" is not null;--> statement-breakpoint
 CREATE INDEX "unread_notifications" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE INDEX "print_orders_user_id_created_at_id_index" ON "print_orders" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "checkouts_buyer_id_paid_at_id_index" ON "checkouts" USING btree ("buyer_id","paid_at","id");--> statement-breakpoint

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, type ViewStyle } from 'react-native';
 import { Tap, type TapProps } from './tap';
 import { Text } from './text';
 import { radius, space, TARGET, useColors, useIsCramped, type Colors } from './theme';
@@ -12,6 +12,9 @@ const kinds = {
   plain: { fill: null, ink: 'sea' },
   danger: { fill: 'sunken', ink: 'danger' },
 } satisfies Record<string, { fill: keyof Colors | null; ink: keyof Colors }>;
+
+const hoverStyle = (fill: keyof Colors | null, colors: Colors): ViewStyle =>
+  fill ? { filter: 'brightness(0.94)' } : { backgroundColor: colors.hover };
 
 interface Props extends Omit<TapProps, 'children'> {
   label: string;
@@ -39,6 +42,7 @@ export function Button({
       {...props}
       disabled={busy === true || disabled}
       aria-busy={busy}
+      hoverStyle={hoverStyle(fill, colors)}
       style={[styles.button, fill && { backgroundColor: colors[fill] }, large && styles.large, style]}
     >
       {busy ? (
@@ -67,6 +71,7 @@ export function IconButton({
     <Tap
       {...props}
       aria-label={label}
+      hoverStyle={hoverStyle(fill, colors)}
       style={[styles.icon, fill && { backgroundColor: colors[fill] }, style]}
     >
       <Icon size={24} color={colors[ink]} />

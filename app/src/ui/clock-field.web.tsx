@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { ClockFieldProps } from './clock-field';
 import { Field } from './field';
-import { radius, space, useColors, useScheme } from './theme';
+import { fontFamily, radius, space, useColors, useScheme } from './theme';
 
 export function ClockField({ mode, value, onChange, ...field }: ClockFieldProps): ReactNode {
   const colors = useColors();
@@ -11,7 +11,8 @@ export function ClockField({ mode, value, onChange, ...field }: ClockFieldProps)
     width: '100%',
     minHeight: 52,
     paddingInline: space.md,
-    font: '17px system-ui, sans-serif',
+    fontFamily,
+    fontSize: 17,
     color: colors.ink,
     background: colors.surface,
     borderRadius: radius.md,

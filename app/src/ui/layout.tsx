@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { Text } from './text';
-import { radius, space, useColors } from './theme';
+import { radius, space, useColors, useIsWide } from './theme';
 
 interface Props extends ViewProps {
   gap?: keyof typeof space;
@@ -38,6 +38,26 @@ export function Card({ gap = 'md', style, ...props }: Props): ReactNode {
   );
 }
 
+/** Two parts of a screen: side by side on a laptop, where `shares` divides the width, and stacked on a phone. */
+export function Split({
+  shares = [1, 1],
+  children,
+}: {
+  shares?: [number, number];
+  children: [ReactNode, ReactNode];
+}): ReactNode {
+  const wide = useIsWide();
+  return (
+    <Column gap={wide ? 'xxl' : 'xl'} style={wide && { flexDirection: 'row' }}>
+      {children.map((part, index) => (
+        <Column key={index} gap="xl" style={wide && { flex: shares[index], minWidth: 0 }}>
+          {part}
+        </Column>
+      ))}
+    </Column>
+  );
+}
+
 export function Section({
   title,
   action,
@@ -45,7 +65,7 @@ export function Section({
 }: {
   title: string;
   action?: ReactNode;
-  children: ReactNode;
+  children?: ReactNode;
 }): ReactNode {
   return (
     <Column gap="sm">

@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Platform, Switch, View } from 'react-native';
+import { View } from 'react-native';
 import { Column } from './layout';
 import { Tap } from './tap';
 import { Text } from './text';
-import { palettes, space, themedStyles, useColors, useIsCramped } from './theme';
+import { space, themedStyles, useColors, useIsCramped } from './theme';
+import { Toggle } from './toggle';
 
 interface Props {
   title: string;
@@ -37,7 +38,7 @@ export function ListRow({ title, detail, icon: Icon, leading, trailing, onPress 
     </>
   );
   return onPress ? (
-    <Tap onPress={onPress} style={row}>
+    <Tap onPress={onPress} style={row} hoverStyle={styles.hovered}>
       {content}
     </Tap>
   ) : (
@@ -51,31 +52,11 @@ interface SwitchProps extends Pick<Props, 'title' | 'detail' | 'icon'> {
 }
 
 export function SwitchRow({ value, onChange, ...row }: SwitchProps): ReactNode {
-  const styles = useStyles();
-  const colors = useColors();
-  // react-native-web colours the thumb of a switch that is on through a prop of its own.
-  const thumb = { thumbColor: palettes.light.surface, activeThumbColor: palettes.light.surface };
-  return (
-    <ListRow
-      {...row}
-      trailing={
-        <Switch
-          {...thumb}
-          aria-label={row.title}
-          value={value}
-          onValueChange={onChange}
-          style={styles.toggle}
-          hitSlop={space.md}
-          trackColor={{ false: palettes.light.muted, true: colors.accent }}
-        />
-      }
-    />
-  );
+  return <ListRow {...row} trailing={<Toggle label={row.title} value={value} onChange={onChange} />} />;
 }
 
 const useStyles = themedStyles((colors) => ({
-  // The web's switch is 20 points high unless it is given a size.
-  toggle: Platform.OS === 'web' ? { width: 52, height: 28 } : {},
+  hovered: { backgroundColor: colors.hover },
   wrapped: { flexWrap: 'wrap', rowGap: space.xs },
   words: { minWidth: '60%' },
   row: {

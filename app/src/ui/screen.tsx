@@ -7,9 +7,10 @@ import { useStrings } from '@/platform/i18n';
 import { useIsOnline } from '@/platform/query-client';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
+import { usePageTitle } from './page-title';
 import { uiStrings } from './strings';
 import { Text } from './text';
-import { contentWidth, space, TARGET, themedStyles, useIsCramped } from './theme';
+import { contentWidth, space, TARGET, themedStyles, useIsCramped, useIsWide } from './theme';
 
 /** Goes back, or home when this screen was opened from a link. */
 export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
@@ -25,7 +26,8 @@ interface Props {
   footer?: ReactNode;
   /** For content that scrolls by itself or runs edge to edge: no scrolling and no padding. */
   fill?: boolean;
-  width?: keyof typeof contentWidth;
+  /** `split` is for content in a `Split`: wide only where its parts stand side by side. */
+  width?: keyof typeof contentWidth | 'split';
   children: ReactNode;
 }
 
@@ -44,7 +46,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const online = useIsOnline();
   const cramped = useIsCramped();
-  const column = { width: '100%', maxWidth: contentWidth[width], alignSelf: 'center' } as const;
+  usePageTitle(title);
+  const maxWidth = { ...contentWidth, split: contentWidth[useIsWide() ? 'wide' : 'narrow'] }[width];
+  const column = { width: '100%', maxWidth, alignSelf: 'center' } as const;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View

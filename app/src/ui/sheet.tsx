@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '@/platform/i18n';
 import { IconButton } from './button';
+import { createLayers } from './layers';
 import { Row } from './layout';
 import { uiStrings } from './strings';
 import { Text } from './text';
@@ -18,6 +19,8 @@ interface Props {
   children: ReactNode;
 }
 
+const useIsCovered = createLayers();
+
 /** A short task over the current screen: from the bottom on a phone, centred on a laptop. Open while mounted. */
 export function Sheet({ title, onClose, fill, children }: Props): ReactNode {
   const styles = useStyles();
@@ -25,8 +28,10 @@ export function Sheet({ title, onClose, fill, children }: Props): ReactNode {
   const wide = useIsWide();
   const cramped = useIsCramped();
   const { bottom } = useSafeAreaInsets();
+  // On the web a sheet under another loses its role, and would be read out as part of the page.
+  const covered = useIsCovered();
   return (
-    <Modal transparent animationType="fade" aria-label={title} onRequestClose={onClose}>
+    <Modal aria-hidden={covered} transparent animationType="fade" aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, wide && styles.centred]}>
         <View
           style={StyleSheet.absoluteFill}
@@ -64,6 +69,8 @@ const useStyles = themedStyles((colors) => ({
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
     backgroundColor: colors.ground,
+    // In the dark scheme nothing else parts it from the dimmed screen.
+    boxShadow: `0 0 0 1px ${colors.line}`,
   },
   dialog: { borderRadius: radius.lg },
   tall: { height: '86%' },

@@ -86,18 +86,19 @@ interface Loadable<Data> {
   refetch: () => unknown;
 }
 
-/** Shows a query's data, cached or fresh, or else its loading, offline or error state. */
-export function Loaded<Data>({
-  query,
-  children,
-}: {
+interface LoadedProps<Data> {
   query: Loadable<Data>;
+  /** Shown while it loads, in place of a spinner. */
+  skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
-}): ReactNode {
+}
+
+/** Shows a query's data, cached or fresh, or else its loading, offline or error state. */
+export function Loaded<Data>({ query, skeleton = <Loading />, children }: LoadedProps<Data>): ReactNode {
   const t = useStrings(uiStrings);
   if (query.data !== undefined) return children(query.data);
   if (query.isPaused) return <EmptyState icon={CloudOff} title={t.offline} body={t.offlineBody} />;
-  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Loading />;
+  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
 }
 
 const useStyles = themedStyles((colors) => ({

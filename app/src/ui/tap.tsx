@@ -3,6 +3,8 @@ import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyl
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
+  /** Added while a pointer is over it. */
+  hoverStyle?: StyleProp<ViewStyle>;
   onPress?: () => void;
 }
 
@@ -10,7 +12,7 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
 const KEYS: Record<string, string> = { checkbox: ' ', radio: ' ', switch: ' ', tab: ' ', link: 'Enter' };
 
 /** Anything that can be pressed, and shows it. */
-export function Tap({ style, role = 'button', ...props }: TapProps): ReactNode {
+export function Tap({ style, hoverStyle, role = 'button', ...props }: TapProps): ReactNode {
   const pressByKey: PressableProps['onKeyDown'] = (event) => {
     if (event.nativeEvent.key !== KEYS[role] || props.disabled) return;
     event.preventDefault();
@@ -22,7 +24,12 @@ export function Tap({ style, role = 'button', ...props }: TapProps): ReactNode {
       onKeyDown={Platform.OS === 'web' ? pressByKey : undefined}
       {...props}
       role={role}
-      style={({ pressed }) => [style, pressed && { opacity: 0.65 }, props.disabled && { opacity: 0.45 }]}
+      style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
+        style,
+        hovered && hoverStyle,
+        pressed && { opacity: 0.65 },
+        props.disabled && { opacity: 0.45 },
+      ]}
     />
   );
 }

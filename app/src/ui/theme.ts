@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import {
   Appearance,
+  Platform,
   StyleSheet,
   useWindowDimensions,
   type ImageStyle,
@@ -14,6 +15,7 @@ const light = {
   surface: '#FFFDF8',
   sunken: '#EBE3D3',
   line: '#DDD3C0',
+  hover: '#0B25300D',
   ink: '#0B2530',
   muted: '#4C5F66',
   sea: '#0D4F63',
@@ -31,6 +33,7 @@ const dark: Colors = {
   surface: '#0E242F',
   sunken: '#16323F',
   line: '#21404E',
+  hover: '#F2EDE312',
   ink: '#F2EDE3',
   muted: '#A3B6BD',
   sea: '#7CC4D6',
@@ -53,6 +56,11 @@ export const radius = { sm: 6, md: 12, lg: 20, round: 999 };
 /** The smallest touch target: for wet hands, above the platforms' 44. */
 export const TARGET = 48;
 export const contentWidth = { narrow: 640, wide: 1120 };
+
+/** React Native's own typeface on the web, for what is not its text there: SVG, and the browser's inputs. */
+export const fontFamily = Platform.select({
+  web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+});
 
 export const typeScale = {
   figure: {

@@ -1,8 +1,8 @@
-import { useEffect, useId, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { create } from 'zustand';
 import { useToast } from '@/platform/toast';
+import { createLayers } from './layers';
 import { Row } from './layout';
 import { Tap } from './tap';
 import { Text } from './text';
@@ -12,19 +12,13 @@ const SHOWN_MS = 5000;
 const dismiss = (): void => useToast.setState({ toast: null });
 
 /** A sheet covers the root's host, so it brings its own; the newest host shows the toast. */
-const useHosts = create<string[]>(() => []);
+const useIsCovered = createLayers();
 
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const id = useId();
-  const inFront = useHosts((hosts) => hosts.at(-1) === id);
-  const toast = useToast((state) => (inFront ? state.toast : null));
-
-  useEffect(() => {
-    useHosts.setState((hosts) => [...hosts, id], true);
-    return () => useHosts.setState((hosts) => hosts.filter((host) => host !== id), true);
-  }, [id]);
+  const covered = useIsCovered();
+  const toast = useToast((state) => (covered ? null : state.toast));
 
   useEffect(() => {
     if (!toast) return;

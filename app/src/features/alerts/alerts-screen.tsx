@@ -2,19 +2,21 @@ import type { SpotAlert } from '@surf/core/alerts';
 import { hasForecast } from '@surf/core/forecasts';
 import type { Spot } from '@surf/core/spots';
 import Mail from 'lucide-react-native/icons/mail';
+import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Wind from 'lucide-react-native/icons/wind';
 import { useState, type ReactNode } from 'react';
 import { useAccount, useUpdateAccount } from '@/features/accounts';
 import { PushPrompt } from '@/features/notifications';
-import { SpotField, useSpot } from '@/features/spots';
+import { SpotChooser, useSpot } from '@/features/spots';
 import { useLocale, useStrings } from '@/platform/i18n';
-import { IconButton } from '@/ui/button';
-import { Column, Row, Section } from '@/ui/layout';
+import { Button, IconButton } from '@/ui/button';
+import { Column, Section } from '@/ui/layout';
 import { ListRow, SwitchRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { Toggle } from '@/ui/toggle';
 import { AlertSheet } from './alert-sheet';
 import { describeRule } from './describe-rule';
 import { newAlert, saveAlert, useAlerts } from './queries';
@@ -25,29 +27,31 @@ function AlertRow({ alert, onEdit }: { alert: SpotAlert; onEdit: () => void }): 
   const locale = useLocale();
   const name = useSpot(alert.spotId)?.label ?? t.spotAlert;
   return (
-    <Row gap="md">
-      <IconButton kind="secondary" icon={SlidersHorizontal} label={t.conditionsAt(name)} onPress={onEdit} />
-      <Column grow>
-        <SwitchRow
-          title={name}
-          detail={describeRule(alert, locale)}
-          value={alert.enabled}
-          onChange={(enabled) => saveAlert({ ...alert, enabled })}
-        />
-      </Column>
-    </Row>
+    <ListRow
+      title={name}
+      detail={describeRule(alert, locale)}
+      trailing={
+        <>
+          <IconButton icon={SlidersHorizontal} label={t.conditionsAt(name)} onPress={onEdit} />
+          <Toggle
+            label={name}
+            value={alert.enabled}
+            onChange={(enabled) => saveAlert({ ...alert, enabled })}
+          />
+        </>
+      }
+    />
   );
 }
 
 function SpotAlerts({ alerts }: { alerts: SpotAlert[] }): ReactNode {
   const t = useStrings(strings);
   const [editing, setEditing] = useState<string | null>(null);
-  const [abroad, setAbroad] = useState(false);
+  const [choosing, setChoosing] = useState(false);
   const existing = alerts.find(({ spotId }) => spotId === editing);
-  const add = (spot: Spot): void => {
-    setAbroad(!hasForecast(spot));
-    if (hasForecast(spot)) setEditing(spot.id);
-  };
+  // It starts as a morning summary. iOS cannot open the conditions while the chooser is still closing.
+  const add = ({ id }: Spot): void =>
+    saveAlert({ ...(alerts.find(({ spotId }) => spotId === id) ?? newAlert(id)), enabled: true });
   return (
     <Column gap="lg">
       {alerts.length === 0 ? (
@@ -62,14 +66,21 @@ function SpotAlerts({ alerts }: { alerts: SpotAlert[] }): ReactNode {
           ))}
         </Column>
       )}
-      <SpotField spotId={null} label={t.add} error={abroad ? t.japanOnly : null} onChange={add} />
-      {editing && (
-        <AlertSheet
-          alert={existing ?? newAlert(editing)}
-          removable={Boolean(existing)}
-          onClose={() => setEditing(null)}
+      <Button
+        kind={alerts.length === 0 ? 'primary' : 'secondary'}
+        icon={Plus}
+        label={t.add}
+        onPress={() => setChoosing(true)}
+      />
+      {choosing && (
+        <SpotChooser
+          title={t.chooseSpot}
+          only={hasForecast}
+          onChoose={add}
+          onClose={() => setChoosing(false)}
         />
       )}
+      {existing && <AlertSheet alert={existing} removable onClose={() => setEditing(null)} />}
     </Column>
   );
 }

@@ -89,7 +89,7 @@ function CodeStep({
         onSubmitEditing={submit}
       />
       <Button label={action ?? t.signIn} busy={verify.isPending} onPress={submit} />
-      <Row justify="space-between" wrap>
+      <Row justify="center" gap="xs" wrap>
         <Button kind="plain" label={t.resend} onPress={() => resend.mutate({ email })} />
         <Button kind="plain" label={t.otherAddress} onPress={onBack} />
       </Row>

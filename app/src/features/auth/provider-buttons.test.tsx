@@ -6,9 +6,11 @@ import { signInAsync } from 'expo-apple-authentication';
 import { Platform } from 'react-native';
 import { queries } from '@/platform/api';
 import { queryClient } from '@/platform/query-client';
+import { acceptProof } from './accept-proof';
 import { proveApple, proveGoogle } from './identity-proofs';
 import { ProviderButtons } from './provider-buttons';
 
+jest.mock('./accept-proof', () => ({ acceptProof: jest.fn() }));
 jest.mock('expo-apple-authentication', () => ({
   ...jest.requireActual('expo-apple-authentication'),
   AppleAuthenticationButton: require('react-native').Pressable,
@@ -49,11 +51,12 @@ test.each([
 });
 
 test("Google's button hands over its token and leaves no Google account chosen", async () => {
-  const onProof = jest.fn();
   GoogleSignin.signIn.mockResolvedValue({ type: 'success', data: { idToken: 'token' } });
-  await show({ google }, { onProof });
+  await show({ google });
   await userEvent.press(screen.getByTestId('google-sign-in'));
-  await waitFor(() => expect(onProof).toHaveBeenCalledWith({ provider: 'google', identityToken: 'token' }));
+  await waitFor(() =>
+    expect(acceptProof).toHaveBeenCalledWith({ provider: 'google', identityToken: 'token' }),
+  );
   expect(GoogleSignin.configure).toHaveBeenCalledWith(google);
   expect(GoogleSignin.signOut).toHaveBeenCalled();
 });

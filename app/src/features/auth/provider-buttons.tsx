@@ -4,29 +4,25 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import * as Apple from 'expo-apple-authentication';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { api, queries } from '@/platform/api';
-import { acceptSignIn } from '@/platform/sign-in-state';
+import { queries } from '@/platform/api';
 import { Column } from '@/ui/layout';
 import { radius, TARGET, useScheme } from '@/ui/theme';
+import { acceptProof } from './accept-proof';
 import { proveApple, proveGoogle } from './identity-proofs';
 
 interface Props {
   /** Providers to leave out. */
   except?: Partial<Record<IdentityProof['provider'], boolean>>;
-  onProof?: (proof: IdentityProof) => Promise<unknown>;
 }
 
-const signInWithProof = async (proof: IdentityProof): Promise<void> =>
-  acceptSignIn(await api.auth.verifyIdentity(proof));
-
-/** The providers' own buttons, where the server is set up for them. A proof signs in, unless `onProof` takes it. */
-export function ProviderButtons({ except = {}, onProof = signInWithProof }: Props): ReactNode {
+/** The providers' own buttons, where the server is set up for them. */
+export function ProviderButtons({ except = {} }: Props): ReactNode {
   const dark = useScheme() === 'dark';
   const methods = useQuery(queries.auth.methods.queryOptions()).data;
   const attempt = useMutation({
     async mutationFn(prove: () => Promise<IdentityProof | null>) {
       const proof = await prove();
-      if (proof) await onProof(proof);
+      if (proof) await acceptProof(proof);
     },
   });
   const start = (prove: () => Promise<IdentityProof | null>): void =>

@@ -3,11 +3,8 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactNode } from 'react';
-import { refreshAccount } from '@/features/accounts';
 import { api, queries } from '@/platform/api';
 import { useStrings } from '@/platform/i18n';
-import { queryClient } from '@/platform/query-client';
-import { showToast } from '@/platform/toast';
 import { Button } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { Column } from '@/ui/layout';
@@ -16,6 +13,7 @@ import { Screen } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { showMethodsChanged } from './accept-proof';
 import { EmailSignIn } from './email-sign-in';
 import { ProviderButtons } from './provider-buttons';
 import { strings } from './strings';
@@ -25,11 +23,9 @@ function Methods({ linked }: { linked: LinkedMethods }): ReactNode {
   const [settingEmail, setSettingEmail] = useState(false);
   const [removing, setRemoving] = useState<SignInMethod | null>(null);
   const changed = (methods: LinkedMethods): void => {
-    queryClient.setQueryData(queries.auth.linked.queryKey(), methods);
-    void refreshAccount();
+    showMethodsChanged(methods);
     setSettingEmail(false);
     setRemoving(null);
-    showToast(t.methodsChanged);
   };
   const unlink = useMutation(queries.auth.unlink.mutationOptions({ onSuccess: changed }));
   const names = { email: t.email, apple: 'Apple', google: 'Google' };
@@ -60,10 +56,7 @@ function Methods({ linked }: { linked: LinkedMethods }): ReactNode {
       </Column>
       <Column gap="sm">
         <Button kind="secondary" label={emailAction} onPress={() => setSettingEmail(true)} />
-        <ProviderButtons
-          except={linked}
-          onProof={async (proof) => changed(await api.auth.linkIdentity(proof))}
-        />
+        <ProviderButtons except={linked} />
       </Column>
       {settingEmail && (
         <Sheet title={emailAction} onClose={() => setSettingEmail(false)}>

@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '@/platform/i18n';
 import { Column, Row } from '@/ui/layout';
 import { Seascape } from '@/ui/seascape';
-import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
-import { space, TARGET, themedStyles, useIsWide } from '@/ui/theme';
+import { TextLink } from '@/ui/text-link';
+import { space, themedStyles, useIsWide } from '@/ui/theme';
 import { EmailSignIn } from './email-sign-in';
 import { ProviderButtons } from './provider-buttons';
 import { strings } from './strings';
@@ -46,11 +46,7 @@ export function SignInScreen(): ReactNode {
             </Text>
             <Row gap="lg" justify="center" wrap>
               {(['terms', 'privacy'] as const).map((page) => (
-                <Tap key={page} role="link" onPress={() => router.push(`/legal/${page}`)} style={styles.link}>
-                  <Text kind="label" color="sea">
-                    {t[page]}
-                  </Text>
-                </Tap>
+                <TextLink key={page} label={t[page]} onPress={() => router.push(`/legal/${page}`)} />
               ))}
             </Row>
           </Column>
@@ -67,6 +63,5 @@ const useStyles = themedStyles((colors) => ({
   picture: { flex: 1, minHeight: 220 },
   cover: { position: 'absolute', inset: 0 },
   form: { width: '100%', maxWidth: 480, alignSelf: 'center', padding: space.xl },
-  link: { minHeight: TARGET, justifyContent: 'center' },
   wideForm: { padding: space.xxl },
 }));

@@ -1,9 +1,8 @@
 import { Fragment, memo, type ReactNode } from 'react';
-import { Platform } from 'react-native';
 import Svg, { Line, Path, Rect, Text as SvgText, type TextProps } from 'react-native-svg';
 import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
-import { useColors } from '@/ui/theme';
+import { fontFamily, useColors } from '@/ui/theme';
 import { curve, labelledColumns, type ChartColumn } from './chart-layout';
 import { strings } from './strings';
 import { ARROW_PATH } from './wind-arrow';
@@ -21,11 +20,6 @@ const LANES = [
   { key: 'waveM', name: 'waves', unit: 'm', digits: 1, minRange: 1, color: 'sea' },
   { key: 'seaLevelM', name: 'seaLevel', unit: 'm', digits: 1, minRange: 1, color: 'good' },
 ] as const;
-
-// In a browser, SVG text would otherwise be set in a serif face.
-const fontFamily = Platform.select({
-  web: '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
-});
 
 function Label(props: TextProps): ReactNode {
   const { muted } = useColors();

@@ -8,6 +8,9 @@ import { AXIS_HEIGHT, ChartDrawing, PLOT_TOP } from './chart-drawing';
 import { layOutColumns } from './chart-layout';
 import { strings } from './strings';
 
+/** With wind and air alone. Marine data adds lanes. */
+export const CHART_HEIGHT = 262;
+
 interface Props {
   forecast: Forecast;
   chosen: number;
@@ -54,7 +57,7 @@ export function ForecastChart({
 }
 
 const useStyles = themedStyles((colors) => ({
-  chart: { minHeight: 262, userSelect: 'none' },
+  chart: { minHeight: CHART_HEIGHT, userSelect: 'none' },
   drawing: { pointerEvents: 'none' },
   cursor: {
     position: 'absolute',

@@ -6,12 +6,13 @@ import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
 import { Badge, Notice, Stat } from '@/ui/feedback';
 import { Column, Row, Section } from '@/ui/layout';
+import { Bone, Skeleton } from '@/ui/skeleton';
 import { Loaded } from '@/ui/states';
-import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
-import { TARGET, useColors } from '@/ui/theme';
+import { TextLink } from '@/ui/text-link';
+import { space, useColors } from '@/ui/theme';
 import { describeHour } from './describe-hour';
-import { ForecastChart } from './forecast-chart';
+import { CHART_HEIGHT, ForecastChart } from './forecast-chart';
 import { useForecast } from './queries';
 import { strings } from './strings';
 import { WindArrow } from './wind-arrow';
@@ -72,16 +73,11 @@ function Provenance({ forecast: { state, issuedAt, origins, timeZone } }: { fore
       {origins
         .filter((origin) => origin === 'met-norway' || origin === 'open-meteo')
         .map((origin) => (
-          <Tap
+          <TextLink
             key={origin}
-            role="link"
+            label={t.credits[origin]}
             onPress={() => void openPage(CREDIT_PAGES[origin])}
-            style={{ minHeight: TARGET, justifyContent: 'center' }}
-          >
-            <Text kind="small" color="sea">
-              {t.credits[origin]}
-            </Text>
-          </Tap>
+          />
         ))}
     </Column>
   );
@@ -122,5 +118,17 @@ function ForecastSection({ forecast }: { forecast: Forecast }): ReactNode {
 }
 
 export function SpotForecast({ spotId }: { spotId: string }): ReactNode {
-  return <Loaded query={useForecast(spotId)}>{(forecast) => <ForecastSection forecast={forecast} />}</Loaded>;
+  const skeleton = (
+    <Skeleton style={{ gap: space.md }}>
+      <Bone width="45%" height={24} />
+      <Bone width="60%" height={64} />
+      <Bone height={CHART_HEIGHT} />
+      <Bone width="80%" height={16} />
+    </Skeleton>
+  );
+  return (
+    <Loaded query={useForecast(spotId)} skeleton={skeleton}>
+      {(forecast) => <ForecastSection forecast={forecast} />}
+    </Loaded>
+  );
 }

@@ -14,6 +14,8 @@ import { strings } from './strings';
 
 interface Props {
   days: string[];
+  /** False while `days` may lack some. */
+  known: boolean;
   today: string;
   chosen: string | undefined;
   /** A month at a time, or else just this week. */
@@ -21,7 +23,7 @@ interface Props {
   onChoose: (day: string) => void;
 }
 
-export function Calendar({ days, today, chosen, open, onChoose }: Props): ReactNode {
+export function Calendar({ days, known, today, chosen, open, onChoose }: Props): ReactNode {
   const t = useStrings(strings);
   const styles = useStyles();
   const format = useFormat();
@@ -70,7 +72,7 @@ export function Calendar({ days, today, chosen, open, onChoose }: Props): ReactN
               {format.custom(`${month}-01`, { year: 'numeric', month: 'long', timeZone: 'UTC' })}
             </Text>
             <Text kind="small" color="muted">
-              {t.daysSurfed([...surfed].filter((day) => day.startsWith(month)).length)}
+              {known ? t.daysSurfed([...surfed].filter((day) => day.startsWith(month)).length) : '–'}
             </Text>
           </Column>
           <IconButton

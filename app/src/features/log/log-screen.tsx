@@ -18,7 +18,7 @@ import { Screen } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
 import { space, useIsWide } from '@/ui/theme';
 import { LogSummary } from './log-summary';
-import { SessionRow } from './session-row';
+import { SessionRow, SessionRowsSkeleton } from './session-row';
 import { strings } from './strings';
 
 async function exportCsv(): Promise<void> {
@@ -52,14 +52,12 @@ export function LogScreen(): ReactNode {
             <Section
               title={format.day(day, 'UTC')}
               action={<Button kind="plain" label={t.showAll} onPress={() => setDay(undefined)} />}
-            >
-              {null}
-            </Section>
+            />
           )}
         </Column>
       }
       ListEmptyComponent={
-        <Loaded query={query}>
+        <Loaded query={query} skeleton={<SessionRowsSkeleton />}>
           {() => (
             <EmptyState icon={Waves} title={day ? t.emptyDay : t.empty} body={t.emptyBody}>
               <Button label={t.addSession} onPress={add} />
@@ -74,7 +72,7 @@ export function LogScreen(): ReactNode {
     <Screen
       tab
       fill
-      width={wide ? 'wide' : 'narrow'}
+      width="split"
       title={t.log}
       actions={
         sessions.length > 0 && (

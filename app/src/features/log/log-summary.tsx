@@ -27,10 +27,11 @@ export function LogSummary({ day, onChooseDay }: Props): ReactNode {
   const colors = useColors();
   const wide = useIsWide();
   const cramped = useIsCramped();
-  const days = useSurfDays();
+  const { days, known } = useSurfDays();
   const today = localDay(useNow(MINUTE_MS), deviceTimeZone());
   const [open, setOpen] = useState(false);
   const { weeks, surfedThisWeek } = weeklyStreak(days, today);
+  const encouragement = surfedThisWeek ? t.streakSafe : weeks > 0 ? t.streakWaiting : t.streakNone;
   const lastYear = (days.reduce((last, each) => (each > last ? each : last), '') || today).slice(0, 4);
   const choose = (chosen: string): void =>
     days.includes(chosen)
@@ -45,10 +46,10 @@ export function LogSummary({ day, onChooseDay }: Props): ReactNode {
               {t.streak}
             </Text>
             <Text kind="figure">
-              {weeks} <Text kind="title">{t.weeks(weeks)}</Text>
+              {known ? weeks : '–'} <Text kind="title">{t.weeks(weeks)}</Text>
             </Text>
             <Text kind="small" color="muted">
-              {surfedThisWeek ? t.streakSafe : weeks > 0 ? t.streakWaiting : t.streakNone}
+              {known ? encouragement : t.streakUnknown}
             </Text>
           </Column>
           {!cramped && (
@@ -60,7 +61,14 @@ export function LogSummary({ day, onChooseDay }: Props): ReactNode {
             />
           )}
         </Row>
-        <Calendar days={days} today={today} chosen={day} open={open || wide} onChoose={choose} />
+        <Calendar
+          known={known}
+          days={days}
+          today={today}
+          chosen={day}
+          open={open || wide}
+          onChoose={choose}
+        />
       </Card>
       <Row wrap>
         {!wide && (

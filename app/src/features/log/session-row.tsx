@@ -10,6 +10,7 @@ import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
 import { Badge } from '@/ui/feedback';
 import { Column, Row } from '@/ui/layout';
+import { Bone, Skeleton } from '@/ui/skeleton';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
 import { space, themedStyles, useColors } from '@/ui/theme';
@@ -55,8 +56,30 @@ export function SessionRow({ session }: { session: LoggedSession }): ReactNode {
         )}
         {note ? <Text numberOfLines={3}>{note}</Text> : null}
       </Tap>
-      <ThumbRow sample={session} label={t.clip} onPress={(clipId) => router.push(`/preview/${clipId}`)} />
+      <ThumbRow
+        sample={session}
+        label={t.clip}
+        onPress={(clipId) =>
+          clipId
+            ? router.push(`/preview/${clipId}`)
+            : router.navigate({ pathname: '/clips', params: { show: 'matches', session: session.id } })
+        }
+      />
     </Column>
+  );
+}
+
+export function SessionRowsSkeleton(): ReactNode {
+  const styles = useStyles();
+  return (
+    <Skeleton>
+      {[0, 1, 2].map((row) => (
+        <Column key={row} gap="md" style={styles.row}>
+          <Bone width="60%" height={16} />
+          <Bone width="40%" height={22} />
+        </Column>
+      ))}
+    </Skeleton>
   );
 }
 

@@ -1,10 +1,10 @@
 import type { YearInReview } from '@surf/core/log';
 import type { ReactNode, Ref } from 'react';
-import { Platform } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import { useSpot } from '@/features/spots';
 import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
+import { fontFamily } from '@/ui/theme';
 import { strings } from './strings';
 
 /** Four by five, as feeds show a picture whole. */
@@ -20,7 +20,6 @@ const ink = {
   foam: '#FFFDF8',
   soft: '#A9D1D6',
 };
-const fontFamily = Platform.select({ web: 'system-ui, sans-serif' });
 const MARGIN = 84;
 const SEA_LEVEL = 720;
 

@@ -1,6 +1,8 @@
 import { FIRST_LOG_YEAR, type YearInReview } from '@surf/core/log';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Share from 'lucide-react-native/icons/share';
 import Waves from 'lucide-react-native/icons/waves';
 import { useRef, type ReactNode } from 'react';
@@ -12,14 +14,14 @@ import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
 import { shareFile } from '@/platform/share-file';
 import { showToast } from '@/platform/toast';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { Stat } from '@/ui/feedback';
-import { Column, Row, Section } from '@/ui/layout';
+import { Column, Row, Section, Split } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { radius, space, useIsWide } from '@/ui/theme';
+import { radius } from '@/ui/theme';
 import { MonthChart } from './month-chart';
 import { strings } from './strings';
 import { svgToPng } from './svg-to-png';
@@ -75,7 +77,6 @@ function ShareCard({ review }: { review: YearInReview }): ReactNode {
 function Review({ review }: { review: YearInReview }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
-  const wide = useIsWide();
   if (review.sessions === 0)
     return (
       <EmptyState icon={Waves} title={t.emptyYear(review.year)} body={t.emptyYearBody}>
@@ -83,11 +84,9 @@ function Review({ review }: { review: YearInReview }): ReactNode {
       </EmptyState>
     );
   return (
-    <Column gap={wide ? 'xxl' : 'xl'} style={wide && { flexDirection: 'row' }}>
-      <View style={wide && { width: 420 }}>
-        <ShareCard review={review} />
-      </View>
-      <Column gap="xl" grow={wide}>
+    <Split shares={[2, 3]}>
+      <ShareCard review={review} />
+      <>
         <Row wrap gap="lg" justify="space-between">
           <Stat label={t.days} value={format.number(review.days)} />
           <Stat label={t.longestStreak} value={t.weekCount(review.longestStreak)} />
@@ -101,8 +100,8 @@ function Review({ review }: { review: YearInReview }): ReactNode {
             ))}
           </View>
         </Section>
-      </Column>
-    </Column>
+      </>
+    </Split>
   );
 }
 
@@ -112,23 +111,25 @@ export function YearScreen(): ReactNode {
   const asked = Math.round(Number(useLocalSearchParams<{ year: string }>().year));
   const year = asked >= FIRST_LOG_YEAR && asked <= thisYear + 1 ? asked : thisYear;
   const review = useQuery(queries.log.year.queryOptions({ input: { year } }));
+  const show = (other: number): void => router.setParams({ year: String(other) });
   return (
     <Screen
       title={t.yearTitle(year)}
-      width={useIsWide() ? 'wide' : 'narrow'}
+      width="split"
       actions={
         <>
-          {[year - 1, year + 1]
-            .filter((other) => other >= FIRST_LOG_YEAR && other <= thisYear)
-            .map((other) => (
-              <Button
-                key={other}
-                kind="plain"
-                label={String(other)}
-                onPress={() => router.setParams({ year: String(other) })}
-                style={{ paddingHorizontal: space.sm }}
-              />
-            ))}
+          <IconButton
+            icon={ChevronLeft}
+            label={t.earlierYear}
+            disabled={year <= FIRST_LOG_YEAR}
+            onPress={() => show(year - 1)}
+          />
+          <IconButton
+            icon={ChevronRight}
+            label={t.laterYear}
+            disabled={year >= thisYear}
+            onPress={() => show(year + 1)}
+          />
         </>
       }
     >

@@ -20,9 +20,9 @@ import { SignedImage } from '@/ui/signed-image';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles, useColors, useIsCramped } from '@/ui/theme';
-import { judge } from './offers';
 import { SignInFirst } from './sign-in-first';
 import { strings } from './strings';
+import { judge } from './verdicts';
 
 function BasketRow({ clip }: { clip: Offer }): ReactNode {
   const styles = useStyles();

@@ -1,2 +1,3 @@
+export { GridSkeleton } from './grid/skeleton';
 export { Feed, Gallery, preloadViewers } from './lazy';
 export { useOfferList } from './offers';

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { ErrorState, Loading } from '@/ui/states';
 import type { FeedProps } from './feed/feed';
 import type { GalleryProps } from './grid/gallery';
+import { GridSkeleton } from './grid/skeleton';
 
 // Imported directly, these would join the script that every first visit loads.
 // React.lazy is avoided because Suspense holds its fallback for 300 ms, a third of the time allowed for the first tiles.
@@ -16,18 +17,30 @@ export function preloadViewers(): void {
   );
 }
 
-function Waiting(): ReactNode {
+function Waiting({ children }: { children: ReactNode }): ReactNode {
   const { error } = useViewers();
   useEffect(preloadViewers, []);
-  return error ? <ErrorState error={error} onRetry={preloadViewers} /> : <Loading />;
+  return error ? <ErrorState error={error} onRetry={preloadViewers} /> : children;
 }
 
 export function Gallery(props: GalleryProps): ReactNode {
   const viewers = useViewers((state) => state.viewers);
-  return viewers ? <viewers.Gallery {...props} /> : <Waiting />;
+  return viewers ? (
+    <viewers.Gallery {...props} />
+  ) : (
+    <Waiting>
+      <GridSkeleton headed={props.groups.some(({ heading }) => heading)} />
+    </Waiting>
+  );
 }
 
 export function Feed(props: FeedProps): ReactNode {
   const viewers = useViewers((state) => state.viewers);
-  return viewers ? <viewers.Feed {...props} /> : <Waiting />;
+  return viewers ? (
+    <viewers.Feed {...props} />
+  ) : (
+    <Waiting>
+      <Loading />
+    </Waiting>
+  );
 }

@@ -2,11 +2,11 @@ import type { Match } from '@surf/core/matches';
 import { MAX_CHECKOUT_CLIPS } from '@surf/core/purchases';
 import { spotName } from '@surf/core/spots';
 import { useQuery } from '@tanstack/react-query';
-import { router, useIsFocused } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { DemoOffer } from '@/features/demo';
+import { DemoOffer, useDemoIsArriving } from '@/features/demo';
 import { useSpots } from '@/features/spots';
 import { api, queries } from '@/platform/api';
 import { useFormat } from '@/platform/format';
@@ -14,6 +14,7 @@ import { useLocale, useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
 import { EmptyState, Loaded } from '@/ui/states';
 import type { Group } from './grid/entries';
+import { GridSkeleton } from './grid/skeleton';
 import { Gallery } from './lazy';
 import { useOfferList, type OfferList } from './offers';
 import { strings } from './strings';
@@ -58,9 +59,14 @@ function useGroups(matches: OfferList<Match>, nearMisses: OfferList<Match>): Gro
   }, [matches.data, matches.complete, nearMisses.data, spots, locale, format, t]);
 }
 
+const forgetSession = (): void => router.setParams({ session: undefined });
+
+/** `?session=` scrolls to that session's clips. */
 export function MightBeYou(): ReactNode {
   const t = useStrings(strings);
   const focused = useIsFocused();
+  const demoIsArriving = useDemoIsArriving();
+  const { session } = useLocalSearchParams<{ session?: string }>();
   const version = useQuery(
     queries.matches.version.queryOptions({
       enabled: focused,
@@ -92,6 +98,7 @@ export function MightBeYou(): ReactNode {
     moreNearMisses();
   }, [moreMatches, moreNearMisses]);
 
+  const skeleton = <GridSkeleton headed />;
   const empty = (
     <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
       <EmptyState icon={CirclePlay} title={t.empty} body={t.emptyBody}>
@@ -101,8 +108,16 @@ export function MightBeYou(): ReactNode {
     </ScrollView>
   );
   return (
-    <Loaded query={matches}>
-      {() => <Gallery groups={groups} picks={picks.data} loadMore={loadMore} empty={empty} />}
+    <Loaded query={matches} skeleton={skeleton}>
+      {() => (
+        <Gallery
+          groups={groups}
+          picks={picks.data}
+          loadMore={loadMore}
+          empty={demoIsArriving ? skeleton : empty}
+          seek={session ? { key: session, onDone: forgetSession } : undefined}
+        />
+      )}
     </Loaded>
   );
 }

@@ -1,55 +1,17 @@
-import { DAY_MS, MINUTE_MS, type Page } from '@surf/core/common';
-import type { Offer, Verdict } from '@surf/core/matches';
+import { MINUTE_MS, type Page } from '@surf/core/common';
+import type { Offer } from '@surf/core/matches';
 import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useIsHidden } from '@/features/safety';
 import { byCursor } from '@/platform/api';
 import { isRefusal } from '@/platform/errors';
-import { currentLocale } from '@/platform/i18n';
-import { queueWrite, useOutbox, useWaiting, type InputOf } from '@/platform/outbox';
-import { accountStore } from '@/platform/store';
-import { strings } from './strings';
+import { useLatestVerdict } from './verdicts';
 
 /** A small first page puts tiles on screen sooner. */
 const PAGE_SIZE = { first: 40, later: 250 };
 /** Links last 15 minutes. */
 const RENEW_LINKS_MS = 10 * MINUTE_MS;
 const AWAIT_ORIGINAL_MS = 20_000;
-const MARKS_KEPT_MS = 7 * DAY_MS;
-
-/** Verdicts given on this device. Each overrules the pages fetched before it, so sorting fetches nothing. */
-const useMarks = accountStore<{ marks: Record<string, { verdict: Verdict | null; at: number }> }>(
-  'verdicts',
-  {
-    marks: {},
-  },
-);
-
-function mark(clipIds: string[], verdictOf: (id: string) => Verdict | null): void {
-  const at = Date.now();
-  const recent = Object.entries(useMarks.getState().marks).filter(([, kept]) => kept.at > at - MARKS_KEPT_MS);
-  const given = clipIds.map((id) => [id, { verdict: verdictOf(id), at }] as const);
-  useMarks.setState({ marks: Object.fromEntries([...recent, ...given]) });
-}
-
-// A verdict may wait long, so it dates from when it left the outbox: a page fetched before that lacks it.
-useOutbox.subscribe(({ waiting }, before) => {
-  const [first] = before.waiting;
-  if (first?.route !== 'matches.judge' || waiting.includes(first)) return;
-  const { marks } = useMarks.getState();
-  const { clipIds } = first.input as InputOf<'matches.judge'>;
-  mark(
-    clipIds.filter((id) => marks[id]),
-    (id) => marks[id]?.verdict ?? null,
-  );
-});
-
-/** Works offline, and for a visitor with no account, whose verdicts wait in the outbox until they sign in. */
-export function judge(clips: Pick<Offer, 'id'>[], verdict: Verdict | null): void {
-  const input = { clipIds: clips.map((clip) => clip.id), verdict };
-  mark(input.clipIds, () => verdict);
-  queueWrite('matches.judge', input, { label: strings[currentLocale()].verdictLabel, refresh: [] });
-}
 
 interface ListOptions<Clip> {
   key: QueryKey;
@@ -89,22 +51,15 @@ export function useOfferList<Clip extends Offer>(options: ListOptions<Clip>): Of
   });
   const { refetch, fetchNextPage, hasNextPage, isFetching } = query;
 
-  const { marks } = useMarks();
-  const waiting = useWaiting('matches.judge');
+  const withLatestVerdict = useLatestVerdict();
   const isHidden = useIsHidden();
-
-  const data = useMemo(() => {
-    const unsent = new Map(waiting.flatMap(({ clipIds, verdict }) => clipIds.map((id) => [id, verdict])));
-    return query.data?.pages.flatMap(({ items, askedAt }) =>
-      items
-        .filter((clip) => !isHidden(clip))
-        .map((clip) => {
-          const given = marks[clip.id];
-          if (unsent.has(clip.id)) return { ...clip, verdict: unsent.get(clip.id) ?? null };
-          return given && given.at >= askedAt ? { ...clip, verdict: given.verdict } : clip;
-        }),
-    );
-  }, [query.data, marks, waiting, isHidden]);
+  const data = useMemo(
+    () =>
+      query.data?.pages.flatMap(({ items, askedAt }) =>
+        items.filter((clip) => !isHidden(clip)).map((clip) => withLatestVerdict(clip, askedAt)),
+      ),
+    [query.data, withLatestVerdict, isHidden],
+  );
 
   const seenVersion = useRef(version);
   useEffect(() => {

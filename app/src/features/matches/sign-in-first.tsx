@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { EmailSignIn } from '@/features/auth';
+import { EmailSignIn, ProviderButtons } from '@/features/auth';
 import { flushOutbox } from '@/platform/outbox';
 import { useIsSignedIn } from '@/platform/sign-in-state';
 import { Text } from '@/ui/text';
@@ -15,6 +15,7 @@ export function SignInFirst({ reason, children }: { reason: string; children: Re
     <>
       <Text>{reason}</Text>
       <EmailSignIn />
+      <ProviderButtons />
     </>
   );
 }

@@ -16,8 +16,9 @@ import { Chip } from '@/ui/choices';
 import { ClockField } from '@/ui/clock-field';
 import { Screen } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
-import { EmptyState, Loaded, Loading } from '@/ui/states';
+import { EmptyState, Loaded } from '@/ui/states';
 import { space } from '@/ui/theme';
+import { GridSkeleton } from './grid/skeleton';
 import { Gallery, preloadViewers } from './lazy';
 import { useOfferList } from './offers';
 import { strings } from './strings';
@@ -80,7 +81,7 @@ function DayClips({ spot, day }: { spot: Spot; day: string }): ReactNode {
   );
   return (
     <>
-      <Loaded query={list}>
+      <Loaded query={list} skeleton={<GridSkeleton />}>
         {() => (
           <Gallery
             groups={groups}
@@ -113,9 +114,9 @@ export function SpotClipsScreen(): ReactNode {
   useEffect(preloadViewers, []);
   return (
     <Screen fill width="wide" title={spot?.label ?? t.clips} subtitle={t.spotClips}>
-      <Loaded query={listed}>
+      <Loaded query={listed} skeleton={<GridSkeleton />}>
         {({ days }) => {
-          if (!spot) return <Loading />;
+          if (!spot) return <GridSkeleton />;
           const day = chosen ?? days[0] ?? localDay(new Date(), spot.timeZone);
           return (
             <>

@@ -1,12 +1,10 @@
-import { MINUTE_MS, plusMs } from '@surf/core/common';
 import type { Offer } from '@surf/core/matches';
-import { fromClockTimes, manualSessionProblem, sessionProblems, toClockTimes } from '@surf/core/sessions';
+import { fromClockTimes, manualSessionProblem, sessionProblems } from '@surf/core/sessions';
 import type { Spot } from '@surf/core/spots';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { addSession, guessTimes } from '@/features/sessions';
 import { useLocale, useStrings } from '@/platform/i18n';
-import { newId } from '@/platform/new-id';
-import { queueWrite } from '@/platform/outbox';
 import { showToast } from '@/platform/toast';
 import { Button } from '@/ui/button';
 import { ClockSpanField } from '@/ui/clock-span-field';
@@ -14,8 +12,6 @@ import { Notice } from '@/ui/feedback';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { strings } from './strings';
-
-const USUAL_SESSION_MS = 120 * MINUTE_MS;
 
 interface Props {
   spot: Spot;
@@ -29,21 +25,19 @@ export function WasThereSheet({ spot, day, first, onClose }: Props): ReactNode {
   const t = useStrings(strings);
   const locale = useLocale();
   const [error, setError] = useState<string | null>(null);
-  const [times, setTimes] = useState(() => {
-    if (!first) return { day, start: '07:00', end: '09:00' };
-    const end = Math.min(Date.now(), plusMs(first.recordedStart, USUAL_SESSION_MS).getTime());
-    return toClockTimes(first.recordedStart, new Date(end), spot.timeZone);
-  });
+  const [times, setTimes] = useState(() => guessTimes({ day, startAt: first?.recordedStart }, spot.timeZone));
   const add = (): void => {
     const { startAt, endAt } = fromClockTimes(times, spot.timeZone);
     const problem =
       times.start && times.end ? manualSessionProblem(startAt, endAt, new Date()) : 'end_before_start';
     if (problem) return setError(sessionProblems[problem][locale]);
-    queueWrite(
-      'sessions.add',
-      { id: newId(), spotId: spot.id, startAt: startAt.toISOString(), endAt: endAt.toISOString() },
-      { label: t.addToLog, refresh: ['sessions', 'log', 'matches'] },
-    );
+    addSession({
+      spotId: spot.id,
+      startAt: startAt.toISOString(),
+      endAt: endAt.toISOString(),
+      rating: null,
+      note: '',
+    });
     showToast(t.added, { label: t.show, run: () => router.navigate('/clips') });
     onClose();
   };

@@ -1,9 +1,9 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/feedback';
+import { SettingsButton } from '@/ui/settings-button';
 import { askForPush, usePushPermission } from './push-permission';
 import { strings } from './strings';
 
@@ -15,7 +15,7 @@ export function PushPrompt(): ReactNode {
   return (
     <Notice icon={BellOff} title={t.pushOff} text={t.pushOffBody}>
       {permission === 'blocked' ? (
-        <Button kind="secondary" label={t.openSettings} onPress={() => void Linking.openSettings()} />
+        <SettingsButton />
       ) : (
         <Button kind="secondary" label={t.turnOn} onPress={() => void askForPush()} />
       )}

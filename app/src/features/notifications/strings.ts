@@ -12,7 +12,6 @@ export const strings = defineStrings({
     pushOff: 'Notifications are off',
     pushOffBody: 'Turn them on to hear the moment that a clip might be you.',
     turnOn: 'Turn on',
-    openSettings: 'Open Settings',
   },
   ja: {
     inbox: 'お知らせ',
@@ -25,6 +24,5 @@ export const strings = defineStrings({
     pushOff: '通知がオフになっています',
     pushOffBody: 'オンにすると、あなたかもしれないクリップをすぐにお知らせします。',
     turnOn: 'オンにする',
-    openSettings: '設定を開く',
   },
 });

@@ -14,10 +14,13 @@ import { Button, IconButton } from '@/ui/button';
 import { FormField } from '@/ui/field';
 import { Column, Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
+import { Bone, Skeleton } from '@/ui/skeleton';
 import { uiStrings } from '@/ui/strings';
 import { Text } from '@/ui/text';
 import { radius, themedStyles, useColors } from '@/ui/theme';
 import { strings } from './strings';
+
+const AVATAR = 68;
 
 function NameSheet({ displayName, onClose }: { displayName: string; onClose: () => void }): ReactNode {
   const t = useStrings(strings);
@@ -83,10 +86,24 @@ export function NameCard({ account: { displayName, email, createdAt } }: { accou
   );
 }
 
+export function NameCardSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <Row gap="lg">
+        <Bone width={AVATAR} height={AVATAR} borderRadius={radius.round} />
+        <Column grow gap="sm">
+          <Bone width="50%" height={20} />
+          <Bone width="70%" height={14} />
+        </Column>
+      </Row>
+    </Skeleton>
+  );
+}
+
 const useStyles = themedStyles((colors) => ({
   avatar: {
-    width: 68,
-    height: 68,
+    width: AVATAR,
+    height: AVATAR,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,

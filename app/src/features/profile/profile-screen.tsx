@@ -13,13 +13,13 @@ import { useAccount, useUpdateAccount } from '@/features/accounts';
 import { InboxButton } from '@/features/notifications';
 import { chooseLocale, useChosenLocale, useStrings } from '@/platform/i18n';
 import { Segmented } from '@/ui/choices';
-import { Column } from '@/ui/layout';
+import { Column, Split } from '@/ui/layout';
 import { ListRow, SwitchRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { ExportRow } from './export-row';
-import { NameCard } from './name-card';
+import { NameCard, NameCardSkeleton } from './name-card';
 import { SignOutButton } from './sign-out-button';
 import { strings } from './strings';
 
@@ -42,49 +42,57 @@ export function ProfileScreen(): ReactNode {
   const update = useUpdateAccount();
   const language = useChosenLocale();
   return (
-    <Screen tab title={t.profile} actions={<InboxButton />}>
-      <Loaded query={account}>{(me) => <NameCard account={me} />}</Loaded>
-      <Group title={t.yours}>
-        <ListRow icon={Receipt} title={t.purchases} onPress={open('/purchases')} />
-        <ListRow icon={Images} title={t.frames} onPress={open('/frames')} />
-        <ListRow icon={Printer} title={t.printOrders} onPress={open('/print-orders')} />
-      </Group>
-      <Group title={t.settings}>
-        {account.data && (
-          <SwitchRow
-            icon={Video}
-            title={t.filmer}
-            detail={t.filmerBody}
-            value={(update.isPending ? update.variables.isFilmer : null) ?? account.data.isFilmer}
-            onChange={(isFilmer) => update.mutate({ isFilmer })}
-          />
-        )}
-        <ListRow icon={Bell} title={t.alerts} onPress={open('/alerts')} />
-        <ListRow icon={Ban} title={t.blocked} onPress={open('/blocked')} />
-      </Group>
-      <Group title={t.language} gap="sm">
-        <Segmented<Locale | null>
-          label={t.language}
-          value={language}
-          onChange={chooseLocale}
-          options={[
-            { value: null, label: t.deviceLanguage },
-            { value: 'ja', label: '日本語' },
-            { value: 'en', label: 'English' },
-          ]}
-        />
-      </Group>
-      <Group title={t.account}>
-        <ListRow icon={KeyRound} title={t.methods} onPress={open('/sign-in-methods')} />
-        <ExportRow />
-        <ListRow icon={UserX} title={t.deleteAccount} onPress={open('/delete-account')} />
-      </Group>
-      <Group title={t.about}>
-        {Object.entries(t.legal).map(([page, title]) => (
-          <ListRow key={page} title={title} onPress={open(`/legal/${page}`)} />
-        ))}
-      </Group>
-      <SignOutButton />
+    <Screen tab width="split" title={t.profile} actions={<InboxButton />}>
+      <Split>
+        <>
+          <Loaded query={account} skeleton={<NameCardSkeleton />}>
+            {(me) => <NameCard account={me} />}
+          </Loaded>
+          <Group title={t.yours}>
+            <ListRow icon={Receipt} title={t.purchases} onPress={open('/purchases')} />
+            <ListRow icon={Images} title={t.frames} onPress={open('/frames')} />
+            <ListRow icon={Printer} title={t.printOrders} onPress={open('/print-orders')} />
+          </Group>
+          <Group title={t.settings}>
+            {account.data && (
+              <SwitchRow
+                icon={Video}
+                title={t.filmer}
+                detail={t.filmerBody}
+                value={(update.isPending ? update.variables.isFilmer : null) ?? account.data.isFilmer}
+                onChange={(isFilmer) => update.mutate({ isFilmer })}
+              />
+            )}
+            <ListRow icon={Bell} title={t.alerts} onPress={open('/alerts')} />
+            <ListRow icon={Ban} title={t.blocked} onPress={open('/blocked')} />
+          </Group>
+        </>
+        <>
+          <Group title={t.language} gap="sm">
+            <Segmented<Locale | null>
+              label={t.language}
+              value={language}
+              onChange={chooseLocale}
+              options={[
+                { value: null, label: t.deviceLanguage },
+                { value: 'ja', label: '日本語' },
+                { value: 'en', label: 'English' },
+              ]}
+            />
+          </Group>
+          <Group title={t.account}>
+            <ListRow icon={KeyRound} title={t.methods} onPress={open('/sign-in-methods')} />
+            <ExportRow />
+            <ListRow icon={UserX} title={t.deleteAccount} onPress={open('/delete-account')} />
+          </Group>
+          <Group title={t.about}>
+            {Object.entries(t.legal).map(([page, title]) => (
+              <ListRow key={page} title={title} onPress={open(`/legal/${page}`)} />
+            ))}
+          </Group>
+          <SignOutButton />
+        </>
+      </Split>
     </Screen>
   );
 }

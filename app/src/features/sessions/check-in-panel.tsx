@@ -1,17 +1,11 @@
-import { distanceM, type Position } from '@surf/core/common';
+import type { Position } from '@surf/core/common';
 import { spotName, spotRegion, type Spot } from '@surf/core/spots';
-import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Linking, Platform } from 'react-native';
-import { useFormat } from '@/platform/format';
 import { useLocale, useStrings } from '@/platform/i18n';
-import type { Whereabouts } from '@/platform/position';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/choices';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
 import { SpotHeading } from './spot-heading';
 import { strings } from './strings';
 import { checkIn } from './writes';
@@ -54,49 +48,6 @@ export function CheckInPanel({ spot, choices, here, onChoose }: CheckInProps): R
         busy={!here}
         onPress={() => here && checkIn(spot, here)}
       />
-    </Column>
-  );
-}
-
-/** Why there is no Check-in button, and what to do instead. */
-export function AwayPanel({
-  whereabouts: { status, fix },
-  nearest,
-}: {
-  whereabouts: Whereabouts;
-  nearest?: Spot;
-}): ReactNode {
-  const t = useStrings(strings);
-  const format = useFormat();
-  const colors = useColors();
-  const onPhone = Platform.OS !== 'web';
-  const km = nearest && fix ? distanceM(nearest, fix) / 1000 : null;
-  const [title, body] = {
-    locating: [t.locating],
-    found: [t.tooFar, t.tooFarBody],
-    denied: [t.denied, onPhone ? t.deniedBody : t.deniedBodyWeb],
-    unavailable: [t.unavailable, t.unavailableBody],
-  }[status];
-  return (
-    <Column gap="md">
-      {nearest && km !== null && (
-        <SpotHeading spot={nearest} caption={t.nearest(format.number(km, km < 10 ? 1 : 0))} />
-      )}
-      <Row role="status">
-        {status === 'locating' && <ActivityIndicator aria-hidden color={colors.sea} />}
-        <Column grow>
-          <Text kind="strong">{title}</Text>
-          {body ? (
-            <Text kind="small" color="muted">
-              {body}
-            </Text>
-          ) : null}
-        </Column>
-      </Row>
-      {status === 'denied' && onPhone && (
-        <Button kind="secondary" label={t.openSettings} onPress={() => void Linking.openSettings()} />
-      )}
-      <Button kind="secondary" icon={Plus} label={t.addPast} onPress={() => router.push('/sessions/new')} />
     </Column>
   );
 }

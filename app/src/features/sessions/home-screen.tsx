@@ -14,10 +14,12 @@ import { useWhereabouts } from '@/platform/position';
 import { IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
+import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles, useIsWide } from '@/ui/theme';
 import { ActivePanel } from './active-panel';
-import { AwayPanel, CheckInPanel } from './check-in-panel';
+import { AwayPanel } from './away-panel';
+import { CheckInPanel } from './check-in-panel';
 import { useActiveSession } from './queries';
 import { openSpot } from './spot-heading';
 import { strings } from './strings';
@@ -26,7 +28,8 @@ export function HomeScreen(): ReactNode {
   const t = useStrings(strings);
   const styles = useStyles();
   const wide = useIsWide();
-  const spots = useSpots().data;
+  const spotsQuery = useSpots();
+  const spots = spotsQuery.data;
   const active = useActiveSession();
   const whereabouts = useWhereabouts(useIsFocused());
   const { status, fix } = whereabouts;
@@ -53,7 +56,7 @@ export function HomeScreen(): ReactNode {
           onChoose={setChosenId}
         />
       ) : (
-        spots && <AwayPanel whereabouts={whereabouts} nearest={byDistance[0]} />
+        <AwayPanel whereabouts={whereabouts} nearest={byDistance[0]} />
       )}
       {!active && <DemoOffer kind={spot ? 'secondary' : 'primary'} />}
     </>
@@ -69,8 +72,9 @@ export function HomeScreen(): ReactNode {
       <SpotList search={search} from={fix} onChoose={openSpot} />
     </Column>
   );
-  const map = (
+  const map = spots && (
     <SpotMap
+      spots={spots}
       here={fix}
       currentSpotId={active?.spotId ?? spot?.id}
       onChoose={openSpot}
@@ -98,26 +102,30 @@ export function HomeScreen(): ReactNode {
         </>
       }
     >
-      {wide ? (
-        <Row grow align="stretch" gap="xl" style={styles.wide}>
-          <Column gap="lg" style={styles.side}>
-            <ScrollView style={styles.sidePanel} contentContainerStyle={styles.panelContent}>
-              {panel}
-            </ScrollView>
-            {showsMap && list}
-          </Column>
-          <View style={[styles.main, showsMap && styles.rounded]}>{showsMap ? map : list}</View>
-        </Row>
-      ) : (
-        <>
-          {showsMap ? map : list}
-          {!searching && (
-            <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
-              {panel}
-            </ScrollView>
-          )}
-        </>
-      )}
+      <Loaded query={spotsQuery}>
+        {() =>
+          wide ? (
+            <Row grow align="stretch" gap="xl" style={styles.wide}>
+              <Column gap="lg" style={styles.side}>
+                <ScrollView style={styles.sidePanel} contentContainerStyle={styles.panelContent}>
+                  {panel}
+                </ScrollView>
+                {showsMap && list}
+              </Column>
+              <View style={[styles.main, showsMap && styles.rounded]}>{showsMap ? map : list}</View>
+            </Row>
+          ) : (
+            <>
+              {showsMap ? map : list}
+              {!searching && (
+                <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
+                  {panel}
+                </ScrollView>
+              )}
+            </>
+          )
+        }
+      </Loaded>
     </Screen>
   );
 }

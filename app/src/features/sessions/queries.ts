@@ -55,15 +55,15 @@ function useDayOf(): (session: LogEntry) => string {
 export const useActiveSession = (): LoggedSession | undefined =>
   useSessions().sessions.find(({ state }) => state === 'active');
 
-/** Every day with a session, sent or not. */
-export function useSurfDays(): string[] {
+/** Every day with a session, sent or not. Until `known`, the server's days are missing from it. */
+export function useSurfDays(): { days: string[]; known: boolean } {
   const { data } = useQuery({
     queryKey: [['sessions', 'days'], {}],
     queryFn: ({ signal }) => api.log.days(undefined, { signal }),
     meta: { essential: true },
   });
   const dayOf = useDayOf();
-  return [...(data?.days ?? []), ...usePending(undefined).map(dayOf)];
+  return { days: [...(data?.days ?? []), ...usePending(undefined).map(dayOf)], known: data !== undefined };
 }
 
 /** A session from any part of the log that this device has seen. */

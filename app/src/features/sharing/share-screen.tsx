@@ -15,7 +15,7 @@ import { useStrings } from '@/platform/i18n';
 import { queryClient } from '@/platform/query-client';
 import { showToast } from '@/platform/toast';
 import { Button } from '@/ui/button';
-import { Column, Row } from '@/ui/layout';
+import { Column, Row, Split } from '@/ui/layout';
 import { SwitchRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
@@ -84,25 +84,25 @@ export function ShareScreen(): ReactNode {
     onSuccess: (share) => queryClient.setQueryData(link.queryKey, share),
   });
   return (
-    <Screen title={t.share}>
+    <Screen width="split" title={t.share}>
       <Loaded query={query}>
         {(share) => (
-          <>
+          <Split>
             {share.enabled ? (
-              <>
-                <QrCard {...share} />
-                <ShareActions {...share} />
-              </>
+              <QrCard {...share} />
             ) : (
               <EmptyState icon={Link2Off} title={t.off} body={t.offBody} />
             )}
-            <SwitchRow
-              title={t.enabled}
-              detail={t.enabledDetail}
-              value={toggle.isPending ? toggle.variables : share.enabled}
-              onChange={toggle.mutate}
-            />
-          </>
+            <>
+              {share.enabled && <ShareActions {...share} />}
+              <SwitchRow
+                title={t.enabled}
+                detail={t.enabledDetail}
+                value={toggle.isPending ? toggle.variables : share.enabled}
+                onChange={toggle.mutate}
+              />
+            </>
+          </Split>
         )}
       </Loaded>
     </Screen>

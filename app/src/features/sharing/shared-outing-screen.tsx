@@ -7,7 +7,7 @@ import Link2Off from 'lucide-react-native/icons/link-2-off';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Gallery, preloadViewers, useOfferList } from '@/features/matches';
+import { Gallery, GridSkeleton, preloadViewers, useOfferList } from '@/features/matches';
 import { api, queries } from '@/platform/api';
 import { isRefusal } from '@/platform/errors';
 import { useFormat } from '@/platform/format';
@@ -16,6 +16,7 @@ import { useIsSignedIn } from '@/platform/sign-in-state';
 import { Button } from '@/ui/button';
 import { useFilmerName } from '@/ui/filmer-name';
 import { Column, Row } from '@/ui/layout';
+import { usePageTitle } from '@/ui/page-title';
 import { EmptyState, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { contentWidth, space, themedStyles, useIsCramped } from '@/ui/theme';
@@ -27,27 +28,35 @@ const POLL_MS = 15_000;
 const inPhoneBrowser = (): boolean =>
   Platform.OS === 'web' && /iPhone|iPad|Android/.test(navigator.userAgent);
 
-function Masthead({ outing, token }: { outing: SharedOuting; token: string }): ReactNode {
+function WaysToTheApp({ token }: { token: string }): ReactNode {
+  const t = useStrings(strings);
+  return (
+    <Row wrap justify="space-between">
+      <Button kind="plain" role="link" label={t.appName} onPress={() => router.navigate('/')} />
+      {inPhoneBrowser() && (
+        <Button
+          kind="plain"
+          role="link"
+          label={t.openApp}
+          onPress={() => void Linking.openURL(`${APP_SCHEME}://o/${token}`)}
+        />
+      )}
+    </Row>
+  );
+}
+
+function Masthead({ outing }: { outing: SharedOuting }): ReactNode {
   const styles = useStyles();
   const t = useStrings(strings);
   const format = useFormat();
   const cramped = useIsCramped();
   const filmer = useFilmerName()(outing.filmer);
+  const name = spotName(outing.spot, useLocale());
+  usePageTitle(name);
   return (
     <Column style={styles.masthead}>
-      <Row wrap justify="space-between" style={styles.links}>
-        <Button kind="plain" role="link" label={t.appName} onPress={() => router.navigate('/')} />
-        {inPhoneBrowser() && (
-          <Button
-            kind="plain"
-            role="link"
-            label={t.openApp}
-            onPress={() => void Linking.openURL(`${APP_SCHEME}://o/${token}`)}
-          />
-        )}
-      </Row>
       <Text kind={cramped ? 'title' : 'display'} role="heading" aria-level={1}>
-        {spotName(outing.spot, useLocale())}
+        {name}
       </Text>
       <Text kind="strong">
         {t.summary(format.day(outing.startAt, outing.spot.timeZone), filmer, outing.clipCount)}
@@ -87,16 +96,17 @@ export function SharedOutingScreen(): ReactNode {
   return (
     <SafeAreaView role="main" style={styles.screen}>
       <Column style={styles.column}>
+        <WaysToTheApp token={visit.token} />
         {isRefusal(outing.error) ? (
           <EmptyState icon={Link2Off} title={t.gone} body={t.goneBody}>
             <Button kind="secondary" label={t.home} onPress={() => router.replace('/')} />
           </EmptyState>
         ) : (
-          <Loaded query={outing}>
+          <Loaded query={outing} skeleton={<GridSkeleton headed />}>
             {(shared) => (
               <>
-                <Masthead outing={shared} token={visit.token} />
-                <Loaded query={list}>
+                <Masthead outing={shared} />
+                <Loaded query={list} skeleton={<GridSkeleton />}>
                   {() => <Gallery groups={groups} loadMore={list.loadMore} feedPath={`/o/${visit.token}`} />}
                 </Loaded>
               </>
@@ -112,5 +122,4 @@ const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   column: { flex: 1, width: '100%', maxWidth: contentWidth.wide, alignSelf: 'center' },
   masthead: { paddingHorizontal: space.lg, paddingBottom: space.xs },
-  links: { marginHorizontal: -space.lg },
 }));

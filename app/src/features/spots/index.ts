@@ -1,4 +1,7 @@
-export * from './queries';
-export { SpotField } from './spot-field';
-export { SpotList, SpotSearch } from './spot-list';
+export { describeDistance } from './distance';
 export { SpotMap } from './map/spot-map';
+export * from './queries';
+export { SpotChooser } from './spot-chooser';
+export { SpotField } from './spot-field';
+export { SpotList } from './spot-list';
+export { SpotSearch } from './spot-search';

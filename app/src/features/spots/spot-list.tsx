@@ -1,78 +1,45 @@
-import { distanceM, type Position } from '@surf/core/common';
+import type { Position } from '@surf/core/common';
 import { searchSpots, spotName, spotRegion, spotsNear, type Spot } from '@surf/core/spots';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
-import { lazy, Suspense, useMemo, useState, type ReactNode } from 'react';
-import { FlatList, TextInput, View } from 'react-native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { FlatList } from 'react-native';
 import { useFormat } from '@/platform/format';
 import { useLocale, useStrings } from '@/platform/i18n';
-import { Button, IconButton } from '@/ui/button';
-import { useFieldStyles } from '@/ui/field';
+import { Button } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';
 import { EmptyState, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { space, TARGET, themedStyles, useColors } from '@/ui/theme';
+import { space } from '@/ui/theme';
+import { describeDistance } from './distance';
+import { SuggestSheet } from './lazy-suggest-sheet';
 import { useSpots } from './queries';
 import { strings } from './strings';
 
-export const SuggestSheet = lazy(() => import('./suggest-sheet'));
-
-interface SearchProps {
-  value: string;
-  onChange: (value: string) => void;
-  autoFocus?: boolean;
-}
-
-export function SpotSearch({ value, onChange, autoFocus }: SearchProps): ReactNode {
-  const t = useStrings(strings);
-  const field = useFieldStyles();
-  const styles = useStyles();
-  const colors = useColors();
-  return (
-    <View style={styles.search}>
-      <TextInput
-        role="searchbox"
-        aria-label={t.search}
-        placeholder={t.search}
-        placeholderTextColor={colors.muted}
-        value={value}
-        onChangeText={onChange}
-        autoFocus={autoFocus}
-        autoCorrect={false}
-        autoCapitalize="none"
-        enterKeyHint="search"
-        style={[field.box, field.text, styles.input]}
-      />
-      <View style={styles.lens}>
-        <Search size={20} color={colors.muted} />
-      </View>
-      {value ? (
-        <IconButton icon={X} label={t.clearSearch} onPress={() => onChange('')} style={styles.clear} />
-      ) : null}
-    </View>
-  );
-}
-
-interface RowProps {
-  spot: Spot;
+export interface SpotListProps {
+  search: string;
   /** Shows the distance from here. */
   from?: Position | null;
+  /** Lists only the spots that pass. */
+  only?: (spot: Spot) => boolean;
   onChoose: (spot: Spot) => void;
 }
 
-function SpotRow({ spot, from, onChoose }: RowProps): ReactNode {
+function SpotRow({
+  spot,
+  from,
+  onChoose,
+}: Pick<SpotListProps, 'from' | 'onChoose'> & { spot: Spot }): ReactNode {
   const locale = useLocale();
   const format = useFormat();
-  const km = from ? distanceM(spot, from) / 1000 : null;
   return (
     <ListRow
       title={spotName(spot, locale)}
       detail={spotRegion(spot, locale)}
       trailing={
-        km !== null && (
+        from && (
           <Text kind="small" color="muted">
-            {format.number(km, km < 10 ? 1 : 0)} km
+            {describeDistance(format, from, spot)}
           </Text>
         )
       }
@@ -82,19 +49,18 @@ function SpotRow({ spot, from, onChoose }: RowProps): ReactNode {
 }
 
 /** The spots that match a search: nearest first, or with no position Japan's first. */
-export function SpotList({ search, from, onChoose }: Omit<RowProps, 'spot'> & { search: string }): ReactNode {
+export function SpotList({ search, from, only, onChoose }: SpotListProps): ReactNode {
   const t = useStrings(strings);
-  const styles = useStyles();
   const spots = useSpots();
   const [suggesting, setSuggesting] = useState(false);
   const found = useMemo(() => {
-    const all = spots.data ?? [];
+    const all = spots.data?.filter((spot) => !only || only(spot)) ?? [];
     const abroad = (spot: Spot): number => Number(spot.countryCode !== 'JP');
     return searchSpots(
-      from ? spotsNear(all, from, Infinity) : [...all].sort((a, b) => abroad(a) - abroad(b)),
+      from ? spotsNear(all, from, Infinity) : all.sort((a, b) => abroad(a) - abroad(b)),
       search,
     );
-  }, [spots.data, from, search]);
+  }, [spots.data, from, only, search]);
   return (
     <Loaded query={spots}>
       {() => (
@@ -113,25 +79,15 @@ export function SpotList({ search, from, onChoose }: Omit<RowProps, 'spot'> & { 
                 icon={MapPinPlus}
                 label={t.suggestSpot}
                 onPress={() => setSuggesting(true)}
-                style={styles.suggest}
+                style={{ marginVertical: space.sm }}
               />
             }
           />
-          <Suspense>
-            {suggesting && (
-              <SuggestSheet name={found.length > 0 ? '' : search} onClose={() => setSuggesting(false)} />
-            )}
-          </Suspense>
+          {suggesting && (
+            <SuggestSheet name={found.length > 0 ? '' : search} onClose={() => setSuggesting(false)} />
+          )}
         </>
       )}
     </Loaded>
   );
 }
-
-const useStyles = themedStyles(() => ({
-  search: { justifyContent: 'center' },
-  input: { paddingLeft: 42, paddingRight: TARGET },
-  lens: { position: 'absolute', left: 14, pointerEvents: 'none' },
-  clear: { position: 'absolute', right: 0 },
-  suggest: { marginVertical: space.sm },
-}));

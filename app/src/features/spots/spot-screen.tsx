@@ -5,19 +5,19 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import MapPinPen from 'lucide-react-native/icons/map-pin-pen';
 import Navigation from 'lucide-react-native/icons/navigation';
-import { Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 import { SpotAlertToggle } from '@/features/alerts';
 import { SpotForecast } from '@/features/forecasts';
 import { queries } from '@/platform/api';
 import { useLocale, useStrings } from '@/platform/i18n';
-import { Column, Section } from '@/ui/layout';
+import { Column, Section, Split } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { ThumbRow } from '@/ui/thumb-row';
+import { SuggestSheet } from './lazy-suggest-sheet';
 import { useSpot, type NamedSpot } from './queries';
-import { SuggestSheet } from './spot-list';
 import { strings } from './strings';
 
 const directionsUrl = ({ lat, lon }: NamedSpot): string =>
@@ -46,9 +46,11 @@ function SpotDetail({ spot }: { spot: NamedSpot }): ReactNode {
   const t = useStrings(strings);
   const [suggesting, setSuggesting] = useState(false);
   return (
-    <>
-      <SpotForecast spotId={spot.id} />
-      {spot.forecastEnabled && <SpotAlertToggle spotId={spot.id} />}
+    <Split shares={[3, 2]}>
+      <>
+        <SpotForecast spotId={spot.id} />
+        <SpotAlertToggle spotId={spot.id} />
+      </>
       <Column>
         <RecentClips spotId={spot.id} />
         <ListRow
@@ -62,13 +64,11 @@ function SpotDetail({ spot }: { spot: NamedSpot }): ReactNode {
           onPress={() => void Linking.openURL(directionsUrl(spot))}
         />
         <ListRow icon={MapPinPen} title={t.suggestPin} onPress={() => setSuggesting(true)} />
-      </Column>
-      <Suspense>
         {suggesting && (
           <SuggestSheet spotId={spot.id} name={spot.name} onClose={() => setSuggesting(false)} />
         )}
-      </Suspense>
-    </>
+      </Column>
+    </Split>
   );
 }
 
@@ -79,7 +79,7 @@ export function SpotScreen(): ReactNode {
   const spot = useSpot(id);
   const lookup = useQuery(queries.spots.get.queryOptions({ input: { id }, enabled: !spot }));
   return (
-    <Screen title={spot?.label ?? t.spot} subtitle={spot && spotRegion(spot, locale)}>
+    <Screen width="split" title={spot?.label ?? t.spot} subtitle={spot && spotRegion(spot, locale)}>
       <Loaded query={{ ...lookup, data: spot }}>{(found) => <SpotDetail spot={found} />}</Loaded>
     </Screen>
   );

@@ -107,6 +107,7 @@ describe('new clips', () => {
       await surfer('12:00', '13:00'),
       await surfer(),
     ];
+    await filmer.api.accounts.update({ displayName: 'Pier camera' });
     const first = await publishClip(filmer, { spotId: spot.id, recordedStart: at('05:00') });
     await blocker.api.safety.block({ id: filmer.id });
     const list = async (count: number, outingId: string) => {
@@ -124,7 +125,7 @@ describe('new clips', () => {
         kind: 'clip_matched',
         spotId: spot.id,
         path: '/clips',
-        title: 'New clips at Kugenuma',
+        title: 'New clips at Kugenuma · Pier camera',
         body: expect.stringContaining('May 5'),
       },
     ]);
@@ -136,7 +137,10 @@ describe('new clips', () => {
     const { id } = await logSession(late, spot.id, at('07:30'), at('09:00'));
     expect(await inbox(late)).toHaveLength(1);
     await late.api.sessions.edit({ id, endAt: at('09:30') });
-    expect(await inbox(late)).toHaveLength(1);
+    expect(await inbox(late)).toMatchObject([{ title: 'New clips at Kugenuma · Pier camera' }]);
+
+    await filmer.api.profile.deleteAccount();
+    expect(await inbox(late)).toMatchObject([{ title: 'New clips at Kugenuma' }]);
   });
 
   test('a filmer hears once of a batch that has refused clips', async () => {

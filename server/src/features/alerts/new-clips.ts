@@ -26,25 +26,35 @@ async function announce(
     spotId: spot.id,
     title: { en: `New clips at ${spotName(spot, 'en')}`, ja: `${spotName(spot, 'ja')}の新着クリップ` },
     body: {
-      en: `Someone was filming while you were out on ${day('en')}. See if it is you.`,
+      en: `Filmed while you were out on ${day('en')}. See if it is you.`,
       ja: `${day('ja')}のセッション中に撮影されたクリップが届きました。あなたが映っているかもしれません。`,
     },
   };
   await ctx.db.transaction(async (tx) => {
     // Jobs for one batch run side by side; inserting in one order keeps them from deadlocking.
-    const { rows } = await tx.execute<{ user_id: string }>(sql`
-      insert into ${announcedBatches} (user_id, batch)
-      select distinct ${sessions.userId}, md5(${clips.filmerId}::text || ${clips.outingId}::text)::uuid
-      from ${clips} join ${sessions} on ${clipMatchesSession(ctx.clock.now())}
-      where ${and(which, visibleTo(sessions.userId))}
-      order by 1, 2
-      on conflict do nothing
-      returning user_id`);
-    const surfers = [...new Set(rows.map((row) => row.user_id))];
+    const { rows } = await tx.execute<{ userId: string; filmerIds: string[] }>(sql`
+      with matched as (
+        select distinct ${sessions.userId}, ${clips.filmerId},
+          md5(${clips.filmerId}::text || ${clips.outingId}::text)::uuid as batch
+        from ${clips} join ${sessions} on ${clipMatchesSession(ctx.clock.now())}
+        where ${and(which, visibleTo(sessions.userId))}
+      ), unheard as (
+        insert into ${announcedBatches} (user_id, batch)
+        select user_id, batch from matched order by 1, 2
+        on conflict do nothing
+        returning user_id, batch
+      )
+      select user_id as "userId", jsonb_agg(distinct filmer_id) as "filmerIds"
+      from unheard join matched using (user_id, batch)
+      group by user_id`);
     await notifyAll(
       ctx,
       tx,
-      surfers.map((userId) => ({ ...notice, userId })),
+      rows.map(({ userId, filmerIds }) => ({
+        ...notice,
+        userId,
+        filmerId: filmerIds.length > 1 ? null : filmerIds[0],
+      })),
     );
   });
 }

@@ -1,6 +1,7 @@
 import { DAY_MS, plusMs } from '@surf/core/common';
-import { lt } from 'drizzle-orm';
-import type { Feature, Job } from '../feature.ts';
+import { eq, lt } from 'drizzle-orm';
+import { accountDeleted } from '../accounts/index.ts';
+import { on, type Feature, type Job } from '../feature.ts';
 import { mailNotifications } from './mail.ts';
 import { pushNotifications, readReceipts } from './push.ts';
 import { routes } from './routes.ts';
@@ -23,6 +24,11 @@ export const notificationsFeature: Feature = {
   routes,
   mount: mountUnsubscribe,
   jobs: [pushNotifications, readReceipts, mailNotifications, forgetOld],
+  listeners: [
+    on(accountDeleted, async (_ctx, tx, { userId }) => {
+      await tx.update(notifications).set({ filmerId: null }).where(eq(notifications.filmerId, userId));
+    }),
+  ],
   data: [
     {
       table: notifications,

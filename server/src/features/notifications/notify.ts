@@ -14,6 +14,8 @@ export interface Notice {
   /** The app route that it opens. */
   path: string;
   spotId?: string;
+  /** The inbox adds their name to the title. */
+  filmerId?: string | null;
   /** A person gets one notification at most with this key. */
   onceKey?: string;
 }
@@ -22,10 +24,10 @@ export interface Notice {
 export async function notifyAll(ctx: Context, tx: Db, notices: Notice[]): Promise<void> {
   if (notices.length === 0) return;
   const { rows } = await tx.execute<{ id: string }>(sql`
-    insert into notifications (user_id, kind, title, body, path, spot_id, once_key, created_at)
+    insert into notifications (user_id, kind, title, body, path, spot_id, filmer_id, once_key, created_at)
     select notice.*, ${ctx.clock.now().toISOString()}::timestamptz
     from jsonb_to_recordset(${JSON.stringify(notices)}::text::jsonb)
-      as notice ("userId" uuid, kind text, title jsonb, body jsonb, path text, "spotId" uuid, "onceKey" text)
+      as notice ("userId" uuid, kind text, title jsonb, body jsonb, path text, "spotId" uuid, "filmerId" uuid, "onceKey" text)
     join users on users.id = notice."userId" and users.deleted_at is null
     order by users.id
     for key share of users

@@ -1,9 +1,9 @@
 import { implement } from '@orpc/server';
 import { notificationsContract } from '@surf/core/notifications';
 import { and, eq, not, or } from 'drizzle-orm';
-import { newestRows } from '../../platform/newest-rows.ts';
+import { newestFirst } from '../../platform/paging.ts';
 import { orNotFound } from '../../platform/refusal.ts';
-import { inTurn } from '../accounts/index.ts';
+import { inTurn, users } from '../accounts/index.ts';
 import { findSignIn } from '../auth/index.ts';
 import { signedIn, type RequestContext } from '../request.ts';
 import { devices, notifications } from './tables.ts';
@@ -11,19 +11,26 @@ import { devices, notifications } from './tables.ts';
 const api = implement(notificationsContract).$context<RequestContext>().use(signedIn);
 
 export const routes = api.router({
-  list: api.list.handler(({ context: { ctx, userId, locale }, input }) =>
-    newestRows(
-      ctx.db,
-      { from: notifications, by: 'createdAt', where: eq(notifications.userId, userId) },
-      input,
-      (row) => ({
-        ...row,
-        title: row.title[locale],
-        body: row.body[locale],
-        createdAt: row.createdAt.toISOString(),
+  list: api.list.handler(async ({ context: { ctx, userId, locale }, input }) => {
+    const paging = newestFirst(notifications.createdAt, notifications.id, input);
+    const rows = await ctx.db
+      .select({ entry: notifications, filmerName: users.displayName })
+      .from(notifications)
+      .leftJoin(users, eq(users.id, notifications.filmerId))
+      .where(and(eq(notifications.userId, userId), paging.where))
+      .orderBy(...paging.order)
+      .limit(paging.limit);
+    return paging.page(
+      rows,
+      ({ entry }) => [entry.createdAt, entry.id],
+      ({ entry, filmerName }) => ({
+        ...entry,
+        title: [entry.title[locale], filmerName].filter(Boolean).join(' · '),
+        body: entry.body[locale],
+        createdAt: entry.createdAt.toISOString(),
       }),
-    ),
-  ),
+    );
+  }),
   unread: api.unread.handler(async ({ context: { ctx, userId } }) => ({
     count: await ctx.db.$count(notifications, and(eq(notifications.userId, userId), not(notifications.read))),
   })),

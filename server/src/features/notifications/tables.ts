@@ -15,6 +15,8 @@ export const notifications = pgTable(
     body: jsonb().$type<Localized>().notNull(),
     path: text().notNull(),
     spotId: uuid(),
+    /** The inbox looks up their name when it is read, so that the name goes with their account. */
+    filmerId: uuid(),
     onceKey: text(),
     read: boolean().notNull().default(false),
     /** Went out as a push or a mail, so a repeated job leaves it alone. */
@@ -24,6 +26,9 @@ export const notifications = pgTable(
   (table) => [
     uniqueIndex('notified_once').on(table.userId, table.onceKey),
     index().on(table.userId, table.createdAt, table.id),
+    index()
+      .on(table.filmerId)
+      .where(sql`${table.filmerId} is not null`),
     index('unread_notifications')
       .on(table.userId)
       .where(sql`not ${table.read}`),

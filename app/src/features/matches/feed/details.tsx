@@ -9,7 +9,6 @@ import { ScrollView } from 'react-native';
 import { BuyButton } from '@/features/purchases';
 import { useSpot } from '@/features/spots';
 import { useFormat } from '@/platform/format';
-import { useStrings } from '@/platform/i18n';
 import { useIsSignedIn } from '@/platform/sign-in-state';
 import { Button, IconButton } from '@/ui/button';
 import { Badge, Notice } from '@/ui/feedback';
@@ -18,9 +17,8 @@ import { Column, Row } from '@/ui/layout';
 import { SignedImage } from '@/ui/signed-image';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
-import { radius, space, TARGET, themedStyles } from '@/ui/theme';
-import { strings } from '../strings';
-import { feedStrings } from './strings';
+import { radius, space, TARGET, themedStyles, useIsCramped } from '@/ui/theme';
+import { useFeedStrings } from './strings';
 
 export function StackRow({
   tile,
@@ -32,7 +30,7 @@ export function StackRow({
   onChoose: (id: string) => void;
 }): ReactNode {
   const styles = useStyles();
-  const t = useStrings(feedStrings);
+  const t = useFeedStrings();
   return (
     <ScrollView
       horizontal
@@ -58,14 +56,15 @@ export function StackRow({
 
 export function ClipFacts({ tile, clip }: { tile: Tile; clip: Offer }): ReactNode {
   const styles = useStyles();
-  const t = { ...useStrings(strings), ...useStrings(feedStrings) };
+  const t = useFeedStrings();
   const format = useFormat();
   const filmer = useFilmerName()(clip.filmer);
   const spot = useSpot(clip.spotId);
+  const cramped = useIsCramped();
   const verdict = tileVerdict(tile);
   return (
     <Column>
-      <Row wrap style={{ rowGap: 0 }}>
+      <Row wrap={cramped} style={{ rowGap: 0 }}>
         <Text kind="title" numberOfLines={1} style={styles.shrink}>
           {filmer}
         </Text>
@@ -75,7 +74,7 @@ export function ClipFacts({ tile, clip }: { tile: Tile; clip: Offer }): ReactNod
           </Column>
         )}
         <Text kind="title" style={styles.price}>
-          {format.yen(clip.priceJpy)}
+          {clip.owned ? t.owned : format.yen(clip.priceJpy)}
         </Text>
       </Row>
       <Text kind="small" color="muted">
@@ -100,7 +99,7 @@ export function VerdictButtons({
   onUndo: (() => void) | null;
 }): ReactNode {
   const styles = useStyles();
-  const t = { ...useStrings(strings), ...useStrings(feedStrings) };
+  const t = useFeedStrings();
   return (
     <Row wrap justify="center">
       <Button
@@ -132,13 +131,12 @@ export function BuyTile({
   clip: Offer;
   onReview: () => void;
 }): ReactNode {
-  const t = { ...useStrings(strings), ...useStrings(feedStrings) };
+  const t = useFeedStrings();
   const format = useFormat();
   const signedIn = useIsSignedIn();
   const ready = tile.clips.filter((each) => isForSale(each) && each.buyable);
   if (clip.own) return <Button kind="secondary" disabled label={t.own} />;
-  if (clip.owned)
-    return <Button kind="secondary" label={t.openStudio} onPress={() => router.push(`/studio/${clip.id}`)} />;
+  if (clip.owned) return <Button label={t.openStudio} onPress={() => router.push(`/studio/${clip.id}`)} />;
   if (ready.length === 0) {
     return (
       <Notice

@@ -7,14 +7,13 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { isRefusal } from '@/platform/errors';
-import { useStrings } from '@/platform/i18n';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState, Loaded } from '@/ui/states';
 import { ForcedScheme, overFootage, space } from '@/ui/theme';
 import { useOfferList } from '../offers';
 import { Sorter } from './sorter';
 import { useFeedSource } from './source';
-import { feedStrings } from './strings';
+import { useFeedStrings } from './strings';
 
 export interface FeedProps {
   clipId: string;
@@ -26,7 +25,7 @@ export interface FeedProps {
 }
 
 function LoneClip({ clipId, fetchClip, queryKey, onClose }: FeedProps & { onClose: () => void }): ReactNode {
-  const t = useStrings(feedStrings);
+  const t = useFeedStrings();
   const list = useOfferList({
     key: queryKey,
     fetchPage: async () => ({ items: [await fetchClip(clipId)], nextCursor: null }),

@@ -7,14 +7,13 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator, Animated, StyleSheet, View } from 'react-native';
 import { isRefusal } from '@/platform/errors';
-import { useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
 import { SignedImage } from '@/ui/signed-image';
 import { EmptyState } from '@/ui/states';
 import { overFootage } from '@/ui/theme';
 import { bufferAhead } from './desktop';
 import { Scrubber } from './scrubber';
-import { feedStrings } from './strings';
+import { useFeedStrings } from './strings';
 import type { Gestures } from './use-gestures';
 
 const SLOW_RATE = 0.25;
@@ -83,7 +82,7 @@ function Video({
 
 /** A preview with no controls of the platform's, so none that downloads. A failure first tries a fresh link. */
 export function Player(props: PlayerProps): ReactNode {
-  const t = useStrings(feedStrings);
+  const t = useFeedStrings();
   const [attempt, setAttempt] = useState({ number: 0, links: props.clip, at: 0 });
   const [problem, setProblem] = useState<'failed' | 'gone' | null>(null);
   const [renewing, setRenewing] = useState(false);

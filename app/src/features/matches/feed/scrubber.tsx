@@ -1,16 +1,15 @@
 import type { VideoPlayer } from 'expo-video';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { useStrings } from '@/platform/i18n';
 import { sliderProps } from '@/ui/slider';
 import { overFootage, radius, space, TARGET } from '@/ui/theme';
-import { feedStrings } from './strings';
+import { useFeedStrings } from './strings';
 
 const STEP_SHARE = 0.1;
 
 /** Shows how far the preview has played, and seeks where it is touched. */
 export function Scrubber({ player, durationS }: { player: VideoPlayer; durationS: number }): ReactNode {
-  const t = useStrings(feedStrings);
+  const t = useFeedStrings();
   const [timeS, setTimeS] = useState(0);
   const width = useRef(1);
   // The player's own `timeUpdate` timer outlives it on the web.

@@ -1,35 +1,31 @@
 import { isForSale, totalJpy, type Offer, type Verdict } from '@surf/core/matches';
 import { useIsFocused } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Flag from 'lucide-react-native/icons/flag';
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ReportOrBlock } from '@/features/safety';
 import { useFormat } from '@/platform/format';
-import { useStrings } from '@/platform/i18n';
 import { Button, IconButton } from '@/ui/button';
 import { Chip } from '@/ui/choices';
-import { Column, Row } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { space, useIsCramped, useIsWide } from '@/ui/theme';
 import { BasketSheet } from '../basket';
 import { SignInFirst } from '../sign-in-first';
-import { strings } from '../strings';
 import { useDesktopInput } from './desktop';
 import { BuyTile, ClipFacts, StackRow, VerdictButtons } from './details';
+import { SortingHints } from './hints';
+import { PlaybackBar } from './playback-bar';
 import type { FeedSource } from './source';
 import { Stage } from './stage';
-import { feedStrings } from './strings';
+import { useFeedStrings } from './strings';
+import { UpNext } from './up-next';
 import { useGestures } from './use-gestures';
 import { useSorting } from './use-sorting';
 
@@ -43,7 +39,7 @@ interface Props {
 }
 
 export function Sorter({ source, startKey, fetchClip, onClose }: Props): ReactNode {
-  const t = { ...useStrings(strings), ...useStrings(feedStrings) };
+  const t = useFeedStrings();
   const format = useFormat();
   const wide = useIsWide();
   const BasketControl = useIsCramped() ? IconButton : Chip;
@@ -70,14 +66,14 @@ export function Sorter({ source, startKey, fetchClip, onClose }: Props): ReactNo
         swipe
       ](),
   });
-  function turnPage(by: 1 | -1, change: () => void): void {
+  function turnPage(by: number, change: () => void): void {
     if (index + by < 0 || index + by > tiles.length) return gestures.settle(0);
     change();
     setPaused(false);
     gestures.zoomBy(0);
-    gestures.settle(by * room.height);
+    gestures.settle(Math.sign(by) * room.height);
   }
-  const move = (by: 1 | -1): void => turnPage(by, () => sorting.move(by));
+  const move = (by: number): void => turnPage(by, () => sorting.move(by));
   const decide = (verdict: Verdict): void => turnPage(1, () => sorting.decide(verdict));
   const toggleZoom = (): void => gestures.zoomBy(gestures.zoomed ? 0 : BUTTON_ZOOM);
 
@@ -134,32 +130,20 @@ export function Sorter({ source, startKey, fetchClip, onClose }: Props): ReactNo
         {tile && clip && (
           <ScrollView
             style={[styles.panel, sideBySide && styles.side]}
-            contentContainerStyle={styles.controls}
+            contentContainerStyle={[styles.controls, sideBySide && styles.sideControls]}
           >
-            <Row gap="xs" wrap>
-              <IconButton
-                icon={paused ? Play : Pause}
-                label={paused ? t.play : t.pause}
-                onPress={() => setPaused(!paused)}
-              />
-              <IconButton
-                icon={ZoomIn}
-                label={t.zoom}
-                role="switch"
-                aria-checked={gestures.zoomed}
-                kind={gestures.zoomed ? 'primary' : undefined}
-                onPress={toggleZoom}
-              />
-              <Chip label={t.slow} selected={slow} onPress={() => setSlow(!slow)} />
-              <Column grow />
-              <IconButton
-                icon={ChevronUp}
-                label={t.previous}
-                disabled={index === 0}
-                onPress={() => move(-1)}
-              />
-              <IconButton icon={ChevronDown} label={t.next} onPress={() => move(1)} />
-            </Row>
+            {sideBySide && wide && tiles.length > 1 && (
+              <UpNext tiles={tiles.slice(index + 1)} onSkip={move} />
+            )}
+            <PlaybackBar
+              paused={paused}
+              zoomed={gestures.zoomed}
+              slow={slow}
+              onPause={shortcuts[' ']}
+              onZoom={toggleZoom}
+              onSlow={shortcuts.s}
+              paging={tiles.length > 1 ? { atStart: index === 0, move } : null}
+            />
             {tile.clips.length > 1 && (
               <View>
                 <StackRow tile={tile} clip={clip} onChoose={setMemberId} />
@@ -169,11 +153,7 @@ export function Sorter({ source, startKey, fetchClip, onClose }: Props): ReactNo
             <BuyTile tile={tile} clip={clip} onReview={() => setSheet('tile')} />
             {/* Last, so that they stay under the thumb whatever the rows above them hold. */}
             {!clip.own && <VerdictButtons onDecide={decide} onUndo={sorting.undo} />}
-            {!clip.own && (
-              <Text kind="tiny" color="muted" center>
-                {wide ? t.keys : t.swipes}
-              </Text>
-            )}
+            {!clip.own && tiles.length > 1 && <SortingHints />}
           </ScrollView>
         )}
       </View>
@@ -196,6 +176,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   header: { minHeight: 56, paddingHorizontal: space.xs },
   panel: { flexGrow: 0, width: '100%', maxWidth: 560, alignSelf: 'center' },
-  side: { width: 340, maxHeight: '100%', alignSelf: 'flex-end' },
+  side: { width: 360, alignSelf: 'stretch' },
+  sideControls: { flexGrow: 1, justifyContent: 'center' },
   controls: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
 });

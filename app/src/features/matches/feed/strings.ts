@@ -1,6 +1,7 @@
-import { defineStrings } from '@/platform/i18n';
+import { defineStrings, useStrings } from '@/platform/i18n';
+import { strings } from '../strings';
 
-export const feedStrings = defineStrings({
+const feedStrings = defineStrings({
   en: {
     preview: 'Preview',
     close: 'Close',
@@ -15,7 +16,9 @@ export const feedStrings = defineStrings({
     position: 'Position in the clip',
     original: (size: string, fps: string, length: string) => `Original: ${size} · ${fps} fps · ${length}`,
     clipOf: (number: number, count: number) => `Clip ${number} of ${count} of this rider`,
-    keys: '→ Me    ← Not me    ↑ ↓ Browse\nZ Undo    S Slow motion    Space Pause',
+    upNext: 'Up next',
+    skipTo: (time: string) => `Skip to ${time}`,
+    browse: 'Browse',
     swipes: 'Swipe right for Me, left for Not me, up for the next',
     failed: 'The preview did not load',
     failedBody: 'Check your connection and try again.',
@@ -25,7 +28,7 @@ export const feedStrings = defineStrings({
     end: 'That was the last one',
     endBody: 'New clips join the list as filmers publish them.',
     back: 'Back to the clips',
-    openStudio: 'Bought · Open in Frame studio',
+    openStudio: 'Open in Frame studio',
   },
   ja: {
     preview: 'プレビュー',
@@ -41,7 +44,9 @@ export const feedStrings = defineStrings({
     position: '再生位置',
     original: (size, fps, length) => `オリジナル：${size} · ${fps} fps · ${length}`,
     clipOf: (number, count) => `このサーファーのクリップ ${number}/${count}`,
-    keys: '→ 自分　← 自分ではない　↑ ↓ 移動\nZ 元に戻す　S スロー　Space 一時停止',
+    upNext: '次のクリップ',
+    skipTo: (time) => `${time}のクリップへ移動`,
+    browse: '移動',
     swipes: '右スワイプで「自分」、左で「自分ではない」、上で次へ',
     failed: 'プレビューを読み込めませんでした',
     failedBody: '通信状況を確認して、もう一度お試しください。',
@@ -51,6 +56,12 @@ export const feedStrings = defineStrings({
     end: 'すべて確認しました',
     endBody: '新しいクリップは公開されしだい追加されます。',
     back: '一覧に戻る',
-    openStudio: '購入済み · フレームスタジオで開く',
+    openStudio: 'フレームスタジオで開く',
   },
+});
+
+/** The feed's own words, with those that it shares with the grid. */
+export const useFeedStrings = (): (typeof strings)['en'] & (typeof feedStrings)['en'] => ({
+  ...useStrings(strings),
+  ...useStrings(feedStrings),
 });

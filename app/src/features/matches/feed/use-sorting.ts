@@ -1,6 +1,6 @@
 import type { Offer, Tile, Verdict } from '@surf/core/matches';
 import { useEffect, useMemo, useState } from 'react';
-import { judge } from '../offers';
+import { judge } from '../verdicts';
 import type { FeedSource } from './source';
 
 /** Another page is asked for when this few tiles are left. */
@@ -10,7 +10,7 @@ export interface Sorting {
   tiles: Tile[];
   /** Equal to the number of tiles once the last has been passed. */
   index: number;
-  move: (by: 1 | -1) => void;
+  move: (by: number) => void;
   decide: (verdict: Verdict) => void;
   /** Null when there is nothing to undo. */
   undo: (() => void) | null;

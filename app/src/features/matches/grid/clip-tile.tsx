@@ -13,8 +13,8 @@ import { useFilmerName } from '@/ui/filmer-name';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
 import { overFootage, palettes, radius, space, TARGET, themedStyles } from '@/ui/theme';
-import { judge } from '../offers';
 import { strings } from '../strings';
+import { judge } from '../verdicts';
 import { Strip } from './strip';
 
 /** Narrower tiles leave the filmer's name to screen readers. */

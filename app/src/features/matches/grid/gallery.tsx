@@ -1,19 +1,10 @@
 import { basketOf, toTiles, type Offer, type Tile } from '@surf/core/matches';
 import { router, useIsFocused } from 'expo-router';
-import {
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useId,
-  useMemo,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { deviceStore } from '@/platform/store';
 import { BasketBar } from '../basket';
-import { useFeedSource } from '../feed/source';
+import { useLendToFeed } from '../feed/source';
 import { ClipTile } from './clip-tile';
 import { tilesOf, toEntries, type Entry, type Group } from './entries';
 import { GridLine } from './grid-line';
@@ -34,6 +25,8 @@ export interface GalleryProps {
   picks?: Offer[];
   /** Shown when there are no tiles. */
   empty?: ReactNode;
+  /** A group to scroll to. Pages are fetched until it is among them. */
+  seek?: { key: string; onDone: () => void };
   /** The feed's route, up to the clip's id. */
   feedPath?: string;
 }
@@ -52,6 +45,7 @@ export function Gallery({
   loadMore,
   picks,
   empty,
+  seek,
   feedPath = '/preview',
 }: GalleryProps): ReactNode {
   // A verdict in the feed changes the grid under it, which must not hold up the next preview.
@@ -84,27 +78,30 @@ export function Gallery({
     return () => clearTimeout(timer);
   }, [wantsMore, loadMore]);
 
-  const owner = useId();
-  const source = useMemo(
-    () => ({ owner, order: tilesOf(entries).map(({ key }) => key), tiles: everyTile, basket, loadMore }),
-    [owner, entries, everyTile, basket, loadMore],
-  );
-  const latestSource = useRef(source);
-  useEffect(() => {
-    latestSource.current = source;
-    if (useFeedSource.getState().source?.owner === owner) useFeedSource.setState({ source });
-  }, [owner, source]);
-  useEffect(
-    () => () => useFeedSource.setState((state) => (state.source?.owner === owner ? { source: null } : state)),
-    [owner],
+  const lendToFeed = useLendToFeed(
+    useMemo(
+      () => ({ order: tilesOf(entries).map(({ key }) => key), tiles: everyTile, basket, loadMore }),
+      [entries, everyTile, basket, loadMore],
+    ),
   );
   const open = useCallback(
     (tile: Tile) => {
-      useFeedSource.setState({ source: latestSource.current });
+      lendToFeed();
       router.push(`${feedPath}/${tile.key}`);
     },
-    [feedPath],
+    [feedPath, lendToFeed],
   );
+
+  const sought = seek && entries.find(({ group }) => group.key === seek.key);
+  useEffect(() => {
+    if (!seek || frame.width === 0) return;
+    if (!sought) {
+      setFilmerId(null);
+      return loadMore();
+    }
+    grid.current?.scrollTo(sought.key);
+    seek.onDone();
+  }, [seek, sought, frame.width, loadMore]);
 
   const onPlace = useCallback(
     (first: Entry | undefined, nearEnd: boolean) => setPlace({ first, nearEnd }),

@@ -1,8 +1,8 @@
 import type { Entry } from './entries';
 
-const GAP = 2;
-const TILE_SHAPE = 3 / 2;
-const LINE_HEIGHTS = { heading: 64, unlikely: 52, nearMisses: 72, fold: 56 };
+export const GAP = 2;
+export const TILE_SHAPE = 3 / 2;
+export const LINE_HEIGHTS = { heading: 64, unlikely: 52, nearMisses: 72, fold: 56 };
 
 export interface Cell {
   entry: Entry;

@@ -7,6 +7,7 @@ import {
 } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
+import { Loading } from '@/ui/states';
 import { useScheme, type Scheme } from '@/ui/theme';
 import { coastInks, mapboxStyles, maxZoom, MIN_ZOOM, SHORE_WIDTH, type BaseMapProps } from './engine';
 
@@ -67,6 +68,7 @@ export default function BaseMap({
   const scheme = useScheme();
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibre | null>(null);
+  const [drawn, setDrawn] = useState(false);
   const rest = useEffectEvent(onRest);
   const fail = useEffectEvent(onFail);
   const startView = useEffectEvent(() => view);
@@ -76,7 +78,6 @@ export default function BaseMap({
     const { lat, lon, zoom } = startView();
     const created = new MapLibre({
       container: container.current,
-      style: styleOf(mapboxToken, scheme),
       center: [lon, lat],
       zoom,
       minZoom: MIN_ZOOM,
@@ -88,6 +89,7 @@ export default function BaseMap({
     });
     created.touchZoomRotate.disableRotation();
     created.keyboard.disableRotation();
+    created.on('load', () => setDrawn(true));
     created.on('error', () => fail());
     created.on('moveend', () => {
       const middle = created.getCenter().wrap();
@@ -95,7 +97,9 @@ export default function BaseMap({
     });
     setMap(created);
     return () => created.remove();
-  }, [mapboxToken, scheme, label]);
+  }, [mapboxToken, label]);
+
+  useEffect(() => void map?.setStyle(styleOf(mapboxToken, scheme)), [map, mapboxToken, scheme]);
 
   const goTo = useEffectEvent(() =>
     map?.easeTo({ center: [target.lon, target.lat], zoom: target.zoom, duration: 350 }),
@@ -103,13 +107,26 @@ export default function BaseMap({
   useEffect(() => void goTo(), [target]);
 
   return (
-    <div ref={container} style={{ position: 'absolute', inset: 0, overflow: 'clip' }}>
-      {map &&
-        markers.map(({ key, content, lat, lon }) => (
-          <Placed key={key} map={map} lat={lat} lon={lon}>
-            {content}
-          </Placed>
-        ))}
-    </div>
+    <>
+      <div
+        ref={container}
+        style={{
+          position: 'absolute',
+          inset: 0,
+          overflow: 'clip',
+          opacity: drawn ? 1 : 0,
+          transition: 'opacity 200ms',
+        }}
+      >
+        {map &&
+          markers.map(({ key, content, lat, lon }) => (
+            <Placed key={key} map={map} lat={lat} lon={lon}>
+              {content}
+            </Placed>
+          ))}
+      </div>
+      {/* Until the land is in, the map would show every spot far out at sea. */}
+      {!drawn && <Loading />}
+    </>
   );
 }

@@ -63,7 +63,11 @@ export function CoastMap({ label, view, size, markers, onRest }: BaseMapProps): 
   useLayoutEffect(() => drag.setValue({ x: 0, y: 0 }), [view, drag]);
 
   return (
-    <View aria-label={label} style={StyleSheet.absoluteFill} {...responder.panHandlers}>
+    <View
+      aria-label={label}
+      style={[StyleSheet.absoluteFill, { backgroundColor: ink.sea }]}
+      {...responder.panHandlers}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, { transform: drag.getTranslateTransform() }]}>
         <Svg
           width={width}

@@ -1,5 +1,14 @@
 import { HOUR_MS, type Position } from '@surf/core/common';
-import { offsetFrom, placePins, spotsNear, type Camera, type Size, type Spot } from '@surf/core/spots';
+import {
+  offsetFrom,
+  placePins,
+  project,
+  spotsNear,
+  unproject,
+  type Camera,
+  type Size,
+  type Spot,
+} from '@surf/core/spots';
 import { useQuery } from '@tanstack/react-query';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Minus from 'lucide-react-native/icons/minus';
@@ -9,12 +18,11 @@ import { Platform, View } from 'react-native';
 import { queries } from '@/platform/api';
 import { useStrings } from '@/platform/i18n';
 import { IconButton } from '@/ui/button';
-import { Loaded, Loading } from '@/ui/states';
-import { radius, space, themedStyles, useScheme } from '@/ui/theme';
-import { useSpots } from '../queries';
+import { Loading } from '@/ui/states';
+import { radius, space, themedStyles } from '@/ui/theme';
 import { strings } from '../strings';
 import { MapCredits } from './credits';
-import { coastInks, maxZoom, MIN_ZOOM, type Marker } from './engine';
+import { maxZoom, MIN_ZOOM, type Marker } from './engine';
 import { SpotPin, YouAreHere } from './pins';
 
 const BaseMap = lazy(() => import('./base-map'));
@@ -22,12 +30,15 @@ const BaseMap = lazy(() => import('./base-map'));
 const JAPAN: Camera = { lat: 35.5, lon: 136.5, zoom: 3.6 };
 const BEACH_ZOOM = 11.8;
 
-/** As close as still shows the nearest spot. */
+/** Midway between the surfer and the nearest spot, and as close as still shows both. */
 function cameraOn(here: Position, spots: Spot[], { width, height }: Size): Camera {
   const [nearest = here] = spotsNear(spots, here, Infinity);
-  const { x, y } = offsetFrom({ ...here, zoom: 0 }, nearest);
-  const fitting = Math.log2(0.35 / Math.max(Math.abs(x) / width, Math.abs(y) / height));
-  return { lat: here.lat, lon: here.lon, zoom: Math.max(MIN_ZOOM, Math.min(BEACH_ZOOM, fitting)) };
+  const [start, { x, y }] = [project(here, 0), offsetFrom({ ...here, zoom: 0 }, nearest)];
+  const fitting = Math.log2(0.5 / Math.max(Math.abs(x) / width, Math.abs(y) / height));
+  return {
+    ...unproject({ x: start.x + x / 2, y: start.y + y / 2 }, 0),
+    zoom: Math.max(MIN_ZOOM, Math.min(BEACH_ZOOM, fitting)),
+  };
 }
 
 /** Catches a map that cannot start: no WebGL, or its code never arrived. */
@@ -43,6 +54,7 @@ class FailureBoundary extends Component<{ onFail: () => void; children: ReactNod
 }
 
 interface Props {
+  spots: Spot[];
   here: Position | null;
   currentSpotId?: string;
   onChoose: (spot: Spot) => void;
@@ -57,7 +69,7 @@ function PinnedMap({
   currentSpotId,
   onChoose,
   onFail,
-}: Props & { spots: Spot[]; size: Size; mapboxToken: string | null }): ReactNode {
+}: Props & { size: Size; mapboxToken: string | null }): ReactNode {
   const t = useStrings(strings);
   const styles = useStyles();
   const home = (): Camera => (here ? cameraOn(here, spots, size) : JAPAN);
@@ -123,29 +135,25 @@ function PinnedMap({
 /** Fills its parent with the spots around the surfer. */
 export function SpotMap(props: Props): ReactNode {
   const styles = useStyles();
-  const spots = useSpots();
   const settings = useQuery(queries.spots.map.queryOptions({ staleTime: HOUR_MS }));
   const [size, setSize] = useState<Size | null>(null);
   return (
     <View
-      style={[styles.map, { backgroundColor: coastInks[useScheme()].sea }]}
+      style={styles.map}
       // A tab that is hidden is laid out at no size.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setSize(layout)}
     >
-      <Loaded query={spots}>
-        {(all) =>
-          size &&
-          !settings.isLoading && (
-            <PinnedMap {...props} spots={all} size={size} mapboxToken={settings.data?.mapboxToken ?? null} />
-          )
-        }
-      </Loaded>
+      {size && !settings.isLoading ? (
+        <PinnedMap {...props} size={size} mapboxToken={settings.data?.mapboxToken ?? null} />
+      ) : (
+        <Loading />
+      )}
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  map: { flex: 1, overflow: 'hidden' },
+  map: { flex: 1, overflow: 'hidden', backgroundColor: colors.sunken },
   controls: {
     position: 'absolute',
     top: space.md,
