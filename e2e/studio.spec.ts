@@ -7,6 +7,21 @@ import { expect, openAs, test } from './support/test.ts';
 const frameNumber = async (page) => parseInt(await page.getByTestId('frame-number').innerText()) - 1;
 const saveButton = (page) => page.getByRole('button', { name: 'Save frame' });
 
+const picture = (page) => page.getByRole('img', { name: 'The frame' }).screenshot();
+
+async function closeSheet(page) {
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByText('Frame saved')).toBeHidden();
+}
+
+/** Leaves the button down, so many tenths along the filmstrip. */
+async function dragTo(page, tenths) {
+  const strip = await page.getByRole('slider').boundingBox();
+  await page.mouse.move(strip.x + 20, strip.y + 20);
+  await page.mouse.down();
+  await page.mouse.move(strip.x + (strip.width * tenths) / 10, strip.y + 20, { steps: 4 });
+}
+
 test('acceptance 8: a bought clip in Mono is saved at source resolution, and becomes goods', async ({
   page,
   server,
@@ -28,7 +43,7 @@ test('acceptance 8: a bought clip in Mono is saved at source resolution, and bec
   const store = await opened;
   await expect(store.getByRole('img')).toHaveJSProperty('naturalWidth', 1920);
   await store.close();
-  await page.getByRole('button', { name: 'Close' }).click();
+  await closeSheet(page);
 
   await page.getByRole('radio', { name: 'Square' }).click();
   await page.getByRole('radio', { name: 'Japanese' }).click();
@@ -57,37 +72,83 @@ for (const name of kinds) {
     const surfer = await server.person();
     await openAs(page, server, surfer, await studioFor(server, surfer, await make()));
 
-    async function expectAgreement() {
+    const isShown = (index) =>
+      expect(page.getByTestId('frame-number')).toHaveText(`${index + 1} / ${frames}`);
+
+    async function expectAgreement(index) {
+      await isShown(index);
       await expect(saveButton(page)).toBeEnabled();
-      const index = await frameNumber(page);
-      const shown = await page.getByRole('img', { name: 'The frame' }).screenshot();
+      const shown = await picture(page);
       const saved = await saveFrame(page);
       expect([await readFrameNumber(shown), await readFrameNumber(saved)]).toEqual([
         index + first,
         index + first,
       ]);
       expect(await sharp(saved).metadata()).toMatchObject(NUMBERED_SIZE);
-      await page.getByRole('button', { name: 'Close' }).click();
-      await expect(page.getByRole('dialog')).toBeHidden();
-      return index;
+      await closeSheet(page);
     }
-    expect(await expectAgreement()).toBe(0);
+    await expectAgreement(0);
 
     await page.getByRole('button', { name: 'Next frame' }).hover();
     await page.mouse.down();
     await expect.poll(() => frameNumber(page)).toBeGreaterThan(2);
     await page.mouse.up();
 
-    const strip = await page.getByRole('slider').boundingBox();
-    await page.mouse.move(strip.x + 20, strip.y + 20);
-    await page.mouse.down();
-    await page.mouse.move(strip.x + strip.width * 0.6, strip.y + 20, { steps: 4 });
+    await dragTo(page, 6);
     await page.mouse.up();
+    await expect.poll(async () => (await frameNumber(page)) / frames).toBeCloseTo(0.59, 1);
+    // Save comes on only when the drag's last frame is on screen.
+    await expect(saveButton(page)).toBeEnabled();
+    const dragged = await frameNumber(page);
     await page.keyboard.press('ArrowLeft');
-    expect((await expectAgreement()) / frames).toBeCloseTo(0.58, 1);
+    await expectAgreement(dragged - 1);
 
     await page.keyboard.press('End');
     await page.keyboard.press('ArrowRight');
-    expect(await expectAgreement()).toBe(frames - 1);
+    await expectAgreement(frames - 1);
   });
 }
+
+test('a look stays on a moving clip, and a frame that was not sent outlasts its page', async ({
+  page,
+  context,
+  server,
+}) => {
+  const surfer = await server.person();
+  await openAs(
+    page,
+    server,
+    surfer,
+    await studioFor(server, surfer, await numberedClips['uneven times'].make()),
+  );
+  const choose = (look) => page.getByRole('radio', { name: look }).click();
+  const orange = async () => [
+    ...(await sharp(await picture(page))
+      .extract({ left: 100, top: 170, width: 1, height: 1 })
+      .removeAlpha()
+      .raw()
+      .toBuffer()),
+  ];
+  await expect(saveButton(page)).toBeEnabled();
+  const stills = {};
+  for (const look of ['Mono', 'Faded', 'Punch']) stills[look] = await choose(look).then(orange);
+
+  await page.route('**/studio/saved-frames?*', (route) => route.abort());
+  await saveFrame(page);
+  await closeSheet(page);
+
+  // With no more frames to be had, only the player can show the far end.
+  await page.route('**/studio/frames?*', () => undefined);
+  await dragTo(page, 9);
+  await page.mouse.up();
+  await expect.poll(async () => readFrameNumber(await picture(page))).toBeGreaterThan(48);
+  for (const [look, still] of Object.entries(stills)) {
+    await choose(look);
+    await expect.poll(orange).toEqual(still.map((value) => expect.closeTo(value, -1)));
+  }
+
+  await page.close();
+  const reopened = await context.newPage();
+  await reopened.goto(`${server.url}/frames`);
+  await expect(reopened.getByRole('button', { name: /Kugenuma.*Punch/ })).toBeVisible();
+});

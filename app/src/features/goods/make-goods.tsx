@@ -36,7 +36,7 @@ export function MakeGoods({ frameId, uploading }: { frameId: string; uploading?:
   return (
     <Column gap="sm">
       <Text kind="small" color="muted">
-        {t.how}
+        {uploading ? t.sending : t.how}
       </Text>
       <Button
         icon={ShoppingBag}

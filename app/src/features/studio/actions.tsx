@@ -25,8 +25,7 @@ interface Props {
 export function Actions({ request, exact, crop, lettering }: Props): ReactNode {
   const t = useStrings(strings);
   const tries = useAccount().data?.artTries;
-  // The request is not passed as a variable: its images are only alive for the latest render.
-  const saving = useMutation({ mutationFn: () => saveFrame(request), gcTime: 0 });
+  const saving = useMutation({ mutationFn: saveFrame, gcTime: 0 });
   const openArt = (): void => {
     const { clipId, timesMs } = request.source;
     const frameMs = Math.round(timesMs[request.index] ?? 0);
@@ -47,7 +46,7 @@ export function Actions({ request, exact, crop, lettering }: Props): ReactNode {
         label={t.saveFrame}
         disabled={!exact || (lettering !== 'none' && !request.recipe.caption)}
         busy={saving.isPending}
-        onPress={() => saving.mutate()}
+        onPress={() => saving.mutate(request)}
         style={styles.button}
       />
       {saving.data && <SavedSheet saved={saving.data} onClose={saving.reset} />}

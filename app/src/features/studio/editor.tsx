@@ -1,8 +1,5 @@
 import type { BoughtClip } from '@surf/core/purchases';
-import { nearestFrame } from '@surf/core/studio';
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SaveOriginal } from '@/features/purchases';
 import { useSpot } from '@/features/spots';
 import { useStrings } from '@/platform/i18n';
@@ -11,8 +8,9 @@ import { Notice } from '@/ui/feedback';
 import { Column } from '@/ui/layout';
 import { uiStrings } from '@/ui/strings';
 import { Text } from '@/ui/text';
-import { space, useIsCramped, useIsWide } from '@/ui/theme';
+import { useIsCramped, useIsWide } from '@/ui/theme';
 import { Actions } from './actions';
+import { EditorLayout } from './editor-layout';
 import type { FrameSource } from './frames/source';
 import { useStill } from './frames/use-still';
 import { CropPicker } from './pickers/crop-picker';
@@ -53,18 +51,14 @@ interface Props {
   clip: BoughtClip;
   graphics: Graphics;
   source: FrameSource;
+  /** The frame to open on. */
+  start: number;
 }
 
-export function Editor({ clip, graphics, source }: Props): ReactNode {
-  const window = useWindowDimensions();
-  const wide = useIsWide();
-  const sideBySide = wide || window.width > window.height;
-  const cramped = useIsCramped() && !sideBySide;
-  // The editor fits the screen, except with large text, where all of it scrolls.
-  const fit = !cramped && styles.grow;
-  const { frameMs } = useLocalSearchParams<{ frameMs?: string }>();
+export function Editor({ clip, graphics, source, start }: Props): ReactNode {
+  const [wide, cramped] = [useIsWide(), useIsCramped()];
   const spot = useSpot(clip.spotId);
-  const transport = useTransport(source.timesMs.length, nearestFrame(source.timesMs, Number(frameMs) || 0));
+  const transport = useTransport(source.timesMs.length, start);
   const still = useStill(graphics, source, transport.index, transport.motion);
   const editing = useRecipe(graphics, clip, still.small?.image);
   const [viewport, setViewport] = useState(WHOLE);
@@ -74,18 +68,18 @@ export function Editor({ clip, graphics, source }: Props): ReactNode {
   const behind = still.small?.index !== index;
   const showsPlayer = motion === 'playing' || (byPlayer && behind);
   const exact = !behind && !showsPlayer;
-  const stageHeight = window.height * (recipe.crop.width > recipe.crop.height ? 0.32 : 0.42);
 
   return (
-    <ScrollView bounces={false} contentContainerStyle={[fit, sideBySide && styles.sideBySide]}>
-      <View style={sideBySide && styles.grow}>
-        <View style={sideBySide ? styles.grow : { height: stageHeight }}>
-          <Stage
-            {...{ graphics, source, transport, still, recipe, showsPlayer, viewport, setViewport }}
-            onMoveCrop={moveCrop}
-          />
-        </View>
-        <Column gap="xs" style={[styles.scrubber, sideBySide && styles.flush]}>
+    <EditorLayout
+      stage={
+        <Stage
+          {...{ graphics, source, transport, still, recipe, showsPlayer, viewport, setViewport }}
+          posterUrl={clip.thumbUrl}
+          onMoveCrop={moveCrop}
+        />
+      }
+      scrubber={
+        <>
           <Filmstrip clip={clip} timesMs={source.timesMs} transport={transport} />
           <Controls
             transport={transport}
@@ -95,10 +89,10 @@ export function Editor({ clip, graphics, source }: Props): ReactNode {
             zoom={viewport.zoom}
             onZoom={(zoom) => setViewport({ ...viewport, zoom: Math.min(zoom, MAX_ZOOM) })}
           />
-        </Column>
-      </View>
-      <View style={sideBySide ? styles.panel : fit}>
-        <ScrollView contentContainerStyle={styles.pickers}>
+        </>
+      }
+      pickers={
+        <>
           <LookPicker
             graphics={graphics}
             frame={still.small?.image}
@@ -116,37 +110,18 @@ export function Editor({ clip, graphics, source }: Props): ReactNode {
               choose({ shape });
               setViewport(WHOLE);
             }}
-            onMove={moveCrop}
           />
           <SaveOriginal clipId={clip.id} />
-        </ScrollView>
-        <View style={styles.actions}>
-          <Actions
-            request={{
-              graphics,
-              source,
-              index,
-              recipe,
-              spot,
-              full: still.full,
-              recordedStart: clip.recordedStart,
-            }}
-            exact={exact}
-            crop={crop}
-            lettering={lettering}
-          />
-        </View>
-      </View>
-    </ScrollView>
+        </>
+      }
+      actions={
+        <Actions
+          request={{ graphics, source, index, recipe, spot, recordedStart: clip.recordedStart }}
+          exact={exact}
+          crop={crop}
+          lettering={lettering}
+        />
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  grow: { flex: 1 },
-  sideBySide: { flexDirection: 'row', paddingLeft: space.lg, gap: space.sm },
-  scrubber: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  flush: { paddingHorizontal: 0, paddingBottom: space.md },
-  panel: { width: 372 },
-  pickers: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.sm },
-  actions: { paddingHorizontal: space.lg, paddingVertical: space.md },
-});

@@ -1,4 +1,6 @@
 import type { BoughtClip } from '@surf/core/purchases';
+import { nearestFrame } from '@surf/core/studio';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import Images from 'lucide-react-native/icons/images';
@@ -12,20 +14,44 @@ import { Screen } from '@/ui/screen';
 import { ErrorState, Loaded } from '@/ui/states';
 import { ForcedScheme } from '@/ui/theme';
 import { Editor } from './editor';
-import { useBoughtClip, useFrameSource } from './frames/queries';
+import { EditorLayout } from './editor-layout';
+import { useBoughtClip, useFrameSource, useRun } from './frames/queries';
+import type { FrameSource } from './frames/source';
 import { useGraphics } from './picture/queries';
+import { StageFrame } from './stage/stage-frame';
 import { strings } from './strings';
 
-function Studio({ clip }: { clip: BoughtClip }): ReactNode {
-  const [graphics, source] = [useGraphics(), useFrameSource(clip)];
+interface OpeningProps<Data> {
+  clip: BoughtClip;
+  query: UseQueryResult<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+function Opening<Data>({ clip, query, children }: OpeningProps<Data>): ReactNode {
+  if (query.isLoading) return <EditorLayout stage={<StageFrame busy posterUrl={clip.thumbUrl} />} />;
+  return <Loaded query={query}>{children}</Loaded>;
+}
+
+/** The first frames are fetched while Skia loads. */
+function WithFrames({ clip, source }: { clip: BoughtClip; source: FrameSource }): ReactNode {
+  const { frameMs } = useLocalSearchParams<{ frameMs?: string }>();
+  const start = nearestFrame(source.timesMs, Number(frameMs) || 0);
+  const graphics = useGraphics();
+  useRun(source, start, !graphics.data);
   return (
-    <Loaded query={source}>
-      {(frames) => (
-        <Loaded query={graphics}>
-          {(loaded) => <Editor clip={clip} graphics={loaded} source={frames} />}
-        </Loaded>
-      )}
-    </Loaded>
+    <Opening clip={clip} query={graphics}>
+      {(loaded) => <Editor {...{ clip, source, start }} graphics={loaded} />}
+    </Opening>
+  );
+}
+
+function Studio({ clip }: { clip: BoughtClip }): ReactNode {
+  // Skia starts to load at once, beside the frame times.
+  useGraphics();
+  return (
+    <Opening clip={clip} query={useFrameSource(clip)}>
+      {(source) => <WithFrames clip={clip} source={source} />}
+    </Opening>
   );
 }
 

@@ -14,6 +14,7 @@ import { useSpot } from '@/features/spots';
 import type { Graphics } from './picture/graphics';
 import { planCaption } from './picture/lettering';
 import { samplePicture, type Recipe } from './picture/paint';
+import type { Setting } from './picture/placement';
 import { useLetteringFont } from './picture/queries';
 import type { SkImage } from './picture/skia-types';
 import { clamp } from './stage/viewport';
@@ -53,14 +54,17 @@ export function useRecipe(graphics: Graphics, clip: BoughtClip, frame: SkImage |
       name && timeZone ? letteringText({ name, nameJa, timeZone }, clip.recordedStart, lettering) : null,
     [name, nameJa, timeZone, clip.recordedStart, lettering],
   );
-  const recipe = useMemo(() => {
+  const [setting, setSetting] = useState<Setting>();
+  const recipe = useMemo((): Recipe => {
     const plain = { source, crop: rect, look };
     if (!text || !font.data || !frame) return plain;
     return {
       ...plain,
-      caption: planCaption(font.data, text, rect, samplePicture(graphics.Skia, frame, plain)),
+      caption: planCaption(font.data, text, rect, samplePicture(graphics.Skia, frame, plain), setting),
     };
-  }, [graphics, frame, source, rect, look, text, font.data]);
+  }, [graphics, frame, source, rect, look, text, font.data, setting]);
+  const { caption } = recipe;
+  if (caption && (caption.edge !== setting?.edge || caption.ink !== setting.ink)) setSetting(caption);
 
   return {
     ...choices,

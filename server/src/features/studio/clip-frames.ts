@@ -39,13 +39,16 @@ export async function frameTimesMs(ctx: Context, clip: Master): Promise<number[]
   return framesUs.map((time) => (time - originUs) / 1000);
 }
 
-/** The master where every browser plays it as the frames look, and otherwise the preview. */
+/** A heavier master stalls on a phone's signal, and its buffering starves the frames that are stepped through. */
+const MOST_STREAMED_BIT_RATE = 30e6;
+
+/** The master where every browser can stream it and play it as the frames look, and otherwise the preview. */
 export async function playbackLink(
   ctx: Context,
   clip: Master & { previewKey: string | null },
 ): Promise<string> {
-  const { codec, hdr } = (await describe(ctx, clip)).facts;
-  const playsAnywhere = codec === 'h264' && !hdr;
+  const { codec, hdr, bitRate } = (await describe(ctx, clip)).facts;
+  const playsAnywhere = codec === 'h264' && !hdr && bitRate <= MOST_STREAMED_BIT_RATE;
   return ctx.storage.signedUrl((playsAnywhere ? null : clip.previewKey) ?? clip.masterKey);
 }
 

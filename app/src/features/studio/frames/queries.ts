@@ -1,6 +1,13 @@
 import type { Page } from '@surf/core/common';
 import type { BoughtClip } from '@surf/core/purchases';
-import { useQuery, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
+import {
+  QueryObserver,
+  queryOptions,
+  skipToken,
+  useQuery,
+  type InfiniteData,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { itemsOf, queries } from '@/platform/api';
 import { queryClient } from '@/platform/query-client';
 import { openDeviceSource } from './device-source';
@@ -51,20 +58,22 @@ export function useRun(source: FrameSource, index: number, wanted: boolean): Use
   });
 }
 
-export const useFullFrame = (
-  source: FrameSource,
-  index: number,
-  enabled: boolean,
-): UseQueryResult<Uint8Array> => useQuery({ ...fullFrame(source, index), enabled });
+const fullFrame = (source: FrameSource, index: number | null) =>
+  queryOptions({
+    ...inMemory,
+    networkMode: 'always',
+    retry: false,
+    gcTime: 5000,
+    queryKey: ['full frame', source.kind, source.clipId, index],
+    queryFn: index === null ? skipToken : ({ signal }) => source.full(index, signal),
+  });
 
-export const fetchFullFrame = (source: FrameSource, index: number): Promise<Uint8Array> =>
-  queryClient.fetchQuery(fullFrame(source, index));
+export const useFullFrame = (source: FrameSource, index: number | null): UseQueryResult<Uint8Array> =>
+  useQuery(fullFrame(source, index));
 
-const fullFrame = (source: FrameSource, index: number) => ({
-  ...inMemory,
-  networkMode: 'always' as const,
-  retry: false,
-  gcTime: 5000,
-  queryKey: ['full frame', source.kind, source.clipId, index],
-  queryFn: ({ signal }: { signal: AbortSignal }) => source.full(index, signal),
-});
+/** Watches the query meanwhile, since one that nobody watches is cancelled, as a step during a save would do. */
+export function fetchFullFrame(source: FrameSource, index: number): Promise<Uint8Array> {
+  const options = fullFrame(source, index);
+  const unwatch = new QueryObserver(queryClient, { ...options, enabled: false }).subscribe(() => undefined);
+  return queryClient.fetchQuery(options).finally(unwatch);
+}

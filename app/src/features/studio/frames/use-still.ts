@@ -1,17 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { Graphics } from '../picture/graphics';
+import { decodeJpeg } from '../picture/images';
 import type { SkImage } from '../picture/skia-types';
 import { useFullFrame, useRun } from './queries';
 import type { FrameSource } from './source';
 
-/** Someone who stays this long on a frame is likely to save it, so its full size is decoded ahead. */
-const DWELL_MS = 600;
+/** Someone who stays this long on a frame is likely to save it, so its full size is fetched ahead. */
+const DWELL_MS = 400;
 const DRAG_REST_MS = 200;
-
-interface Decoded {
-  index: number;
-  image: SkImage;
-}
 
 /** Whether `value` has been the same for `ms`. */
 function useRested(value: number, ms: number): boolean {
@@ -26,32 +22,27 @@ function useRested(value: number, ms: number): boolean {
   return rested === value;
 }
 
-/** Keeps the last decoded frame, with its own number, until the next is ready. */
-function useDecoded(
-  graphics: Graphics,
-  index: number,
-  jpeg: Uint8Array | undefined,
-): [Decoded | null, unknown] {
-  const [decoded, setDecoded] = useState<Decoded | null>(null);
-  const [failure, setFailure] = useState<{ jpeg: Uint8Array; error: unknown } | null>(null);
-  useEffect(() => {
-    if (!jpeg) return;
-    let wanted = true;
-    graphics.decode(jpeg).then(
-      (image) => (wanted ? setDecoded({ index, image }) : image.dispose()),
-      (error: unknown) => setFailure({ jpeg, error }),
-    );
-    return () => void (wanted = false);
-  }, [graphics, index, jpeg]);
-  useEffect(() => () => decoded?.image.dispose(), [decoded]);
-  return [decoded, failure?.jpeg === jpeg ? failure?.error : null];
+/** Decodes while rendering, so that a step's number and picture arrive in the same commit. */
+export function useDecoded(
+  { Skia }: Graphics,
+  jpeg?: Uint8Array | null,
+): { image?: SkImage; error?: unknown } {
+  const decoded = useMemo(() => {
+    try {
+      return jpeg ? { image: decodeJpeg(Skia, jpeg) } : {};
+    } catch (error) {
+      return { error };
+    }
+  }, [Skia, jpeg]);
+  useEffect(() => () => decoded.image?.dispose(), [decoded]);
+  return decoded;
 }
 
 export interface Still {
   /** The frame on screen. It trails the wanted one while that loads. */
-  small: Decoded | null;
-  /** The same frame at the source's size, once someone has stayed on it. */
-  full: SkImage | null;
+  small: { index: number; image: SkImage } | null;
+  /** The same frame as a JPEG of the source's size, once someone has stayed on it. */
+  full: Uint8Array | null;
   error: unknown;
   isLoading: boolean;
   isPaused: boolean;
@@ -71,16 +62,17 @@ export function useStill(graphics: Graphics, source: FrameSource, index: number,
   const nearer = useRun(source, nearerAfter ? after : before, resting);
   const nearerDone = nearer.isSuccess || !nearer.isEnabled;
   const dwelt = useRested(index, DWELL_MS);
-  const fullJpeg = useFullFrame(source, index, resting && dwelt && nearerDone);
-  useRun(source, nearerAfter ? before : after, resting && nearerDone && !fullJpeg.isFetching);
+  const full = useFullFrame(source, resting && dwelt && nearerDone ? index : null);
+  useRun(source, nearerAfter ? before : after, resting && nearerDone && !full.isFetching);
 
   const jpeg = run.data?.[index - first];
-  const [small, decodeError] = useDecoded(graphics, index, jpeg);
-  const [full] = useDecoded(graphics, index, dwelt ? fullJpeg.data : undefined);
+  const [shown, setShown] = useState<{ index: number; jpeg: Uint8Array } | null>(null);
+  if (jpeg && jpeg !== shown?.jpeg && motion !== 'playing') setShown({ index, jpeg });
+  const { image, error } = useDecoded(graphics, shown?.jpeg);
   return {
-    small,
-    full: full && full.index === small?.index ? full.image : null,
-    error: run.error ?? decodeError ?? (run.isSuccess && !jpeg ? new Error('The frame is missing') : null),
+    small: shown && image ? { index: shown.index, image } : null,
+    full: full.data ?? null,
+    error: run.error ?? error ?? (run.isSuccess && !jpeg ? new Error('The frame is missing') : null),
     isLoading: run.isFetching,
     isPaused: run.isPaused,
     retry: run.refetch,

@@ -21,8 +21,9 @@ import { SignedImage } from '@/ui/signed-image';
 import { ErrorState, Loaded } from '@/ui/states';
 import { space, useIsWide } from '@/ui/theme';
 import { fetchLink } from '../fetch-link';
+import type { Jpeg } from '../picture/images';
 import { OutcomeNotice } from '../saving/outcome-notice';
-import { saveToDevice, type Jpeg } from '../saving/picture-files';
+import { saveToDevice } from '../saving/picture-files';
 import { strings } from '../strings';
 import { useFrameWords } from './frame-words';
 

@@ -1,25 +1,25 @@
 import { ImageFormat, Skia, SkiaPictureView } from '@shopify/react-native-skia';
 import type { Size } from '@surf/core/studio';
 import { useMemo, type ReactNode } from 'react';
+import type { Jpeg } from './images';
+import { renderPicture, type Recipe } from './paint';
 import type { SkCanvas, SkiaApi, SkImage } from './skia-types';
 
 export interface Graphics {
   Skia: SkiaApi;
-  decode(jpeg: Uint8Array): Promise<SkImage>;
-  /** `quality` runs from 0 to 100. */
-  encode(image: SkImage, quality: number): Promise<Uint8Array<ArrayBuffer>>;
+  /** The finished picture at the source's resolution. `quality` runs from 0 to 100. */
+  exportJpeg(frame: SkImage, recipe: Recipe, quality: number): Promise<Jpeg>;
 }
 
 export const loadGraphics = (): Promise<Graphics> =>
   Promise.resolve({
     Skia: Skia as unknown as SkiaApi,
-    decode(jpeg) {
-      // Native Skia reads a view's whole buffer from its start, and a run's frames share one buffer.
-      const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(jpeg.slice()));
-      return image ? Promise.resolve(image) : Promise.reject(new Error('The frame is not a picture'));
+    exportJpeg(frame, recipe, quality) {
+      const picture = renderPicture(Skia as unknown as SkiaApi, frame, recipe);
+      const jpeg = new Uint8Array(picture.encodeToBytes(ImageFormat.JPEG, quality));
+      picture.dispose();
+      return Promise.resolve(jpeg);
     },
-    encode: (image, quality) =>
-      Promise.resolve(new Uint8Array(image.encodeToBytes(ImageFormat.JPEG, quality))),
   });
 
 export interface DrawingProps extends Size {

@@ -4,17 +4,40 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaW
 import type { Surface } from 'canvaskit-wasm';
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import type * as Native from './graphics';
-import { AlphaType, ColorType } from './skia-types';
+import { drawCaption } from './lettering';
+import { applyLook } from './looks';
+import { paintPicture, type Recipe } from './paint';
+import type { SkiaApi, SkImage } from './skia-types';
 
-const RGBA = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
-
-function context2d(width: number, height: number): OffscreenCanvasRenderingContext2D {
-  const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
-  if (!context) throw new Error('No memory for the picture');
-  return context;
+/** Paints in one block of Skia's memory and hands that to the browser, since each copy of a 4K picture is 33 MB. */
+function paintForExport(Skia: SkiaApi, frame: SkImage, recipe: Recipe): OffscreenCanvas {
+  const { CanvasKit } = globalThis;
+  const { width, height } = recipe.crop;
+  const format = {
+    colorType: CanvasKit.ColorType.RGBA_8888,
+    alphaType: CanvasKit.AlphaType.Premul,
+    colorSpace: CanvasKit.ColorSpace.SRGB,
+  };
+  const memory = CanvasKit.Malloc(Uint8Array, width * height * 4);
+  // A view dies whenever Skia's memory grows.
+  const pixels = (): Uint8ClampedArray<ArrayBuffer> =>
+    new Uint8ClampedArray(memory.toTypedArray().buffer as ArrayBuffer, memory.byteOffset, memory.length);
+  const surface = CanvasKit.MakeRasterDirectSurface({ width, height, ...format }, memory, width * 4);
+  try {
+    const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
+    if (!surface || !context) throw new Error('No memory for the picture');
+    const canvas = new JsiSkCanvas(CanvasKit, surface.getCanvas());
+    paintPicture(Skia, canvas, frame, { ...recipe, look: 'as-shot', caption: null });
+    applyLook(pixels(), recipe.look);
+    if (recipe.caption) drawCaption(Skia, canvas, recipe.crop, recipe.caption);
+    context.putImageData(new ImageData(pixels(), width, height), 0, 0);
+    return context.canvas;
+  } finally {
+    surface?.dispose();
+    CanvasKit.Free(memory);
+  }
 }
 
-/** JPEGs go through the browser's codecs, which are quicker than Skia's and work off the main thread. */
 export const loadGraphics: typeof Native.loadGraphics = async () => {
   // LoadSkiaWeb would remember a failed download for good, so the file is fetched first.
   const response = await fetch('/skia/canvaskit.wasm');
@@ -25,25 +48,10 @@ export const loadGraphics: typeof Native.loadGraphics = async () => {
   const Skia = JsiSkApi(globalThis.CanvasKit);
   return {
     Skia,
-    async decode(jpeg) {
-      const bitmap = await createImageBitmap(new Blob([jpeg as Uint8Array<ArrayBuffer>]));
-      const { width, height } = bitmap;
-      const context = context2d(width, height);
-      context.drawImage(bitmap, 0, 0);
-      bitmap.close();
-      const pixels = Skia.Data.fromBytes(
-        new Uint8Array(context.getImageData(0, 0, width, height).data.buffer),
-      );
-      const image = Skia.Image.MakeImage({ width, height, ...RGBA }, pixels, width * 4);
-      if (!image) throw new Error('No memory for the picture');
-      return image;
-    },
-    async encode(image, quality) {
-      const [width, height] = [image.width(), image.height()];
-      const { buffer } = image.readPixels() as Uint8Array<ArrayBuffer>;
-      const context = context2d(width, height);
-      context.putImageData(new ImageData(new Uint8ClampedArray(buffer), width, height), 0, 0);
-      const jpeg = await context.canvas.convertToBlob({ type: 'image/jpeg', quality: quality / 100 });
+    // The browser's encoder is twice as quick as Skia's.
+    async exportJpeg(frame, recipe, quality) {
+      const picture = paintForExport(Skia, frame, recipe);
+      const jpeg = await picture.convertToBlob({ type: 'image/jpeg', quality: quality / 100 });
       return new Uint8Array(await jpeg.arrayBuffer());
     },
   };
@@ -72,6 +80,7 @@ export function Drawing({ width, height, draw, small }: Native.DrawingProps): Re
   useLayoutEffect(() => {
     if (!surface.current) return;
     const canvas = new JsiSkCanvas(globalThis.CanvasKit, surface.current.getCanvas());
+    surface.current.getCanvas().clear(globalThis.CanvasKit.TRANSPARENT);
     canvas.save();
     canvas.scale(columns / width, rows / height);
     draw(canvas);

@@ -1,14 +1,14 @@
 import type { LetteringText, Size } from '@surf/core/studio';
-import { place, type Placement, type Sample } from './placement';
-import { TileMode, type SkCanvas, type SkFont, type SkiaApi, type SkTypeface } from './skia-types';
+import { place, type Placement, type Sample, type Setting } from './placement';
+import type { SkCanvas, SkFont, SkiaApi, SkTypeface } from './skia-types';
 import { typeset, type Block, type Line } from './typeset';
 
 /** The font has this one size and the canvas is scaled, so screen and export set the same shapes. */
 const EM = 200;
 
 const INKS = {
-  light: { letters: '#FFFBF2', wash: '4, 22, 32' },
-  dark: { letters: '#0B2530', wash: '255, 251, 242' },
+  light: { letters: '#FFFBF2', wash: '#041620' },
+  dark: { letters: '#0B2530', wash: '#FFFBF2' },
 };
 
 export interface Caption extends Placement {
@@ -29,11 +29,17 @@ function glyphsOf(font: SkFont, text: string): number[] {
   return [...text].flatMap((letter) => known(letter)[0] ?? known(letter.normalize('NFKD')).slice(0, 1));
 }
 
-export function planCaption(font: SkFont, text: LetteringText, picture: Size, sample: Sample): Caption {
+export function planCaption(
+  font: SkFont,
+  text: LetteringText,
+  picture: Size,
+  sample: Sample,
+  now?: Setting,
+): Caption {
   const block = typeset(text, picture, (line) =>
     font.getGlyphWidths(glyphsOf(font, line)).reduce((sum, width) => sum + width / EM, 0),
   );
-  return { font, block, ...place(block, picture, sample) };
+  return { font, block, ...place(block, picture, sample, now) };
 }
 
 function drawWash(Skia: SkiaApi, canvas: SkCanvas, picture: Size, caption: Caption): void {
@@ -43,28 +49,28 @@ function drawWash(Skia: SkiaApi, canvas: SkCanvas, picture: Size, caption: Capti
     edge === 'top'
       ? [top + block.height * 0.8, top + block.height + fade]
       : [top + block.height * 0.2, top - fade];
-  // Eased at both ends, since a straight ramp shows its edges as bands.
-  const colors = Array.from({ length: 13 }, (_, step) =>
-    Skia.Color(`rgba(${INKS[ink].wash}, ${(wash * Math.cos((step * Math.PI) / 24) ** 2).toFixed(3)})`),
-  );
-  const shader = Skia.Shader.MakeLinearGradient(
-    { x: 0, y: from },
-    { x: 0, y: to },
-    colors,
-    null,
-    TileMode.Clamp,
-  );
   const paint = Skia.Paint();
-  paint.setShader(shader);
-  const [y, height] = edge === 'top' ? [0, to] : [to, picture.height - to];
-  canvas.drawRect({ x: 0, y, width: picture.width, height }, paint);
+  paint.setAntiAlias(false);
+  paint.setColor(Skia.Color(INKS[ink].wash));
+  // One flat band for each level of opacity looks the same as a gradient, which is far slower to paint in software.
+  const levels = Math.round(wash * 255);
+  let start = edge === 'top' ? 0 : picture.height;
+  for (let level = levels; level > 0; level--) {
+    // Eased at both ends, since a straight ramp shows its edges.
+    const end = from + ((to - from) * Math.acos(Math.sqrt((level - 0.5) / levels))) / (Math.PI / 2);
+    paint.setAlphaf(level / 255);
+    canvas.drawRect(
+      { x: 0, y: Math.min(start, end), width: picture.width, height: Math.abs(end - start) },
+      paint,
+    );
+    start = end;
+  }
   paint.dispose();
-  shader.dispose();
 }
 
 export function drawCaption(Skia: SkiaApi, canvas: SkCanvas, picture: Size, caption: Caption): void {
   const { font, block, top, ink } = caption;
-  if (caption.wash > 0.01) drawWash(Skia, canvas, picture, caption);
+  drawWash(Skia, canvas, picture, caption);
   const paint = Skia.Paint();
   paint.setColor(Skia.Color(INKS[ink].letters));
 

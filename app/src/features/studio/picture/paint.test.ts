@@ -3,6 +3,7 @@ import path from 'node:path';
 import { cropRect, cropShapes, letteringText, lookSchema } from '@surf/core/studio';
 import { loadSkia } from '../../../../test/canvaskit';
 import { letteringFont, planCaption } from './lettering';
+import { applyLook } from './looks';
 import { renderPicture, samplePicture } from './paint';
 
 const FONT =
@@ -26,10 +27,10 @@ function frameOf(ground, stripes = ground) {
   return surface.makeImageSnapshot();
 }
 
-function lettered(frame, name, shape = 'original') {
+function lettered(frame, name, shape = 'original', now = undefined) {
   const plain = { source, crop: cropRect(source, shape), look: 'as-shot' };
   const text = letteringText({ name, nameJa: null, timeZone: 'UTC' }, '2026-09-30T00:00:00Z', 'latin');
-  return { ...plain, caption: planCaption(font, text, plain.crop, samplePicture(Skia, frame, plain)) };
+  return { ...plain, caption: planCaption(font, text, plain.crop, samplePicture(Skia, frame, plain), now) };
 }
 
 test('each look changes a mid grey or a sea blue in its own direction', () => {
@@ -48,6 +49,21 @@ test('each look changes a mid grey or a sea blue in its own direction', () => {
   expect(grey.cool.b - grey.cool.r).toBeGreaterThan(20);
   expect(black.faded.g).toBeGreaterThan(25);
   expect(sea.punch.b - sea.punch.r).toBeGreaterThan(130);
+});
+
+test.each(lookSchema.options)('a browser’s export gives the pixels that Skia gives: %s', (look) => {
+  const frame = frameOf('#3c8ca0', '#fa7810');
+  const pixels = new Uint8ClampedArray(frame.readPixels());
+  applyLook(pixels, look);
+  const skia = renderPicture(Skia, frame, { source, crop: cropRect(source, 'original'), look }).readPixels();
+  expect(pixels.every((value, at) => Math.abs(value - skia[at]) <= 1)).toBe(true);
+});
+
+test('lettering keeps its ink between similar frames, and gives it up when the water changes', () => {
+  const inkOn = (ground, now) => lettered(frameOf(ground), 'Oiso', 'original', now).caption.ink;
+  const { caption } = lettered(frameOf('#787878'), 'Oiso');
+  expect([caption.ink, inkOn('#8a8a8a')]).toEqual(['light', 'dark']);
+  expect([inkOn('#8a8a8a', caption), inkOn('#ffffff', caption)]).toEqual(['light', 'dark']);
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import type { Look, Rect, Size } from '@surf/core/studio';
+import { drawImage } from './images';
 import { drawCaption, type Caption } from './lettering';
 import { lookMatrix } from './looks';
 import type { Sample } from './placement';
@@ -49,14 +50,10 @@ export function renderPicture(
   recipe: Recipe,
   size: Size = recipe.crop,
 ): SkImage {
-  const surface = Skia.Surface.Make(size.width, size.height);
-  if (!surface) throw new Error('No memory for the picture');
-  const canvas = surface.getCanvas();
-  canvas.scale(size.width / recipe.crop.width, size.height / recipe.crop.height);
-  paintPicture(Skia, canvas, frame, recipe);
-  const image = surface.makeImageSnapshot();
-  surface.dispose();
-  return image;
+  return drawImage(Skia, size, (canvas) => {
+    canvas.scale(size.width / recipe.crop.width, size.height / recipe.crop.height);
+    paintPicture(Skia, canvas, frame, recipe);
+  });
 }
 
 /** Enough of the picture to tell what lies behind its lettering. */

@@ -14,6 +14,10 @@ export interface Placement {
   wash: number;
 }
 
+/** Where the lettering is now. It stays unless another place is clearly better, or it would flicker between frames. */
+export type Setting = Pick<Placement, 'edge' | 'ink'>;
+const RELUCTANCE = 0.12;
+
 /** The brightest grey behind light ink, and the darkest behind dark ink, that keep a contrast above 4. */
 const LIMITS = { light: 0.46, dark: 0.56 };
 const WASH_GREYS = { light: 0.08, dark: 0.98 };
@@ -31,7 +35,7 @@ function brightnesses({ pixels, width, height }: Sample, area: [number, number, 
 }
 
 /** Chooses the edge and the ink that need the least wash and cover the least detail. */
-export function place(block: Size, picture: Size, sample: Sample): Placement {
+export function place(block: Size, picture: Size, sample: Sample, now?: Setting): Placement {
   const margin = Math.max(picture.height * 0.075, Math.min(picture.width, picture.height) * 0.09);
   const side = (1 - block.width / picture.width) / 2;
   const options = (['bottom', 'top'] as const).flatMap((edge) => {
@@ -50,7 +54,10 @@ export function place(block: Size, picture: Size, sample: Sample): Placement {
     return (['light', 'dark'] as const).map((ink) => ({
       placement: { edge, top, ink, wash: washes[ink] },
       // A pale wash reads as fog, where a dark one reads as depth.
-      cost: washes[ink] * (ink === 'dark' ? 1.6 : 1) + (at(0.99) - at(0.01)) * 0.6,
+      cost:
+        washes[ink] * (ink === 'dark' ? 1.6 : 1) +
+        (at(0.99) - at(0.01)) * 0.6 -
+        (edge === now?.edge && ink === now.ink ? RELUCTANCE : 0),
     }));
   });
   return options.reduce((best, option) => (option.cost < best.cost ? option : best)).placement;

@@ -1,10 +1,7 @@
 // The package's own entry point would bring its renderer and Reanimated into the web bundle.
 export {
-  AlphaType,
-  ColorType,
   FilterMode,
   MipmapMode,
-  TileMode,
   type SkCanvas,
   type SkFont,
   type Skia as SkiaApi,

@@ -1,8 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { addToCameraRoll, type SaveOutcome } from '@/platform/camera-roll';
 import { onSignOut } from '@/platform/store';
-
-export type Jpeg = Uint8Array<ArrayBuffer>;
+import type { Jpeg } from '../picture/images';
 
 export async function saveToDevice(fileName: string, jpeg: Jpeg): Promise<SaveOutcome> {
   const file = new File(Paths.cache, fileName);
@@ -23,7 +22,5 @@ export const waitingFiles = {
     await fileOf(id).write(jpeg);
   },
   read: async (id: string): Promise<Jpeg | null> => (fileOf(id).exists ? await fileOf(id).bytes() : null),
-  drop(id: string): void {
-    if (fileOf(id).exists) fileOf(id).delete();
-  },
+  drop: (id: string): Promise<void> => Promise.resolve(void (fileOf(id).exists && fileOf(id).delete())),
 };

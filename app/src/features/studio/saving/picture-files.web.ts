@@ -1,5 +1,7 @@
+import { clear, createStore, del, get, set } from 'idb-keyval';
 import { shareFile } from '@/platform/share-file';
 import { onSignOut } from '@/platform/store';
+import type { Jpeg } from '../picture/images';
 import type * as Native from './picture-files';
 
 export const saveToDevice: typeof Native.saveToDevice = async (fileName, jpeg) => {
@@ -7,12 +9,11 @@ export const saveToDevice: typeof Native.saveToDevice = async (fileName, jpeg) =
   return 'saved';
 };
 
-/** They last as long as the page. Each was downloaded already, so closing it loses only the gallery's copy. */
-const kept = new Map<string, Native.Jpeg>();
-onSignOut(() => kept.clear());
+const store = createStore('waiting-frames', 'pictures');
+onSignOut(() => clear(store));
 
 export const waitingFiles: typeof Native.waitingFiles = {
-  keep: (id, jpeg) => Promise.resolve(void kept.set(id, jpeg)),
-  read: (id) => Promise.resolve(kept.get(id) ?? null),
-  drop: (id) => void kept.delete(id),
+  keep: (id, jpeg) => set(id, jpeg, store),
+  read: async (id) => (await get<Jpeg>(id, store)) ?? null,
+  drop: (id) => del(id, store),
 };

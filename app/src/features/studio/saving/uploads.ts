@@ -6,12 +6,19 @@ import { queryClient } from '@/platform/query-client';
 import { accountStore } from '@/platform/store';
 import { showToast } from '@/platform/toast';
 import { fetchLink } from '../fetch-link';
-import { waitingFiles, type Jpeg } from './picture-files';
+import type { Jpeg } from '../picture/images';
+import { waitingFiles } from './picture-files';
 
 const RETRY_MS = 15_000;
 
-/** Saved frames on their way to the gallery. They outlast a lost signal, and on a phone a restart. */
+/** Saved frames on their way to the gallery. They outlast a lost signal and a restart. */
 export const useUploads = accountStore<{ waiting: NewFrame[] }>('frame uploads', { waiting: [] });
+
+/** A browser's tabs share the saved list, so a change starts from what was last saved. */
+function changeWaiting(change: (waiting: NewFrame[]) => NewFrame[]): void {
+  void useUploads.persist.rehydrate();
+  useUploads.setState(({ waiting }) => ({ waiting: change(waiting) }));
+}
 
 let sending: Promise<void> | null = null;
 let retry: ReturnType<typeof setTimeout> | undefined;
@@ -24,9 +31,10 @@ async function send(frame: NewFrame): Promise<void> {
     if (!isRefusal(error)) throw error;
     showToast(error.message);
   }
-  waitingFiles.drop(frame.id);
-  useUploads.setState(({ waiting }) => ({ waiting: waiting.filter(({ id }) => id !== frame.id) }));
-  void queryClient.invalidateQueries({ queryKey: queries.studio.list.key() });
+  await waitingFiles.drop(frame.id);
+  changeWaiting((waiting) => waiting.filter(({ id }) => id !== frame.id));
+  // Also while the gallery is closed, or it would lack this frame when it is next opened with no signal.
+  void queryClient.invalidateQueries({ queryKey: queries.studio.list.key(), refetchType: 'all' });
 }
 
 async function sendAll(): Promise<void> {
@@ -45,6 +53,6 @@ onlineManager.subscribe((online) => void (online && sendWaitingFrames()));
 
 export async function addToGallery(frame: NewFrame, jpeg: Jpeg): Promise<void> {
   await waitingFiles.keep(frame.id, jpeg);
-  useUploads.setState(({ waiting }) => ({ waiting: [...waiting, frame] }));
+  changeWaiting((waiting) => [...waiting, frame]);
   void sendWaitingFrames();
 }

@@ -1,7 +1,7 @@
 import { STRIP_FRAMES } from '@surf/core/clips';
 import type { BoughtClip } from '@surf/core/purchases';
 import { nearestFrame } from '@surf/core/studio';
-import { useRef, useState, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { useStrings } from '@/platform/i18n';
 import { SignedImage } from '@/ui/signed-image';
@@ -18,6 +18,27 @@ interface Props {
   transport: Transport;
 }
 
+const Pictures = memo(function Pictures({ clip, width }: { clip: BoughtClip; width: number }): ReactNode {
+  const styles = useStyles();
+  // Each cell shows the middle of its frame, so that nothing is squeezed.
+  const cell = width / STRIP_FRAMES;
+  const frameWidth = Math.max(cell, (PICTURE_HEIGHT * clip.width) / clip.height);
+  const sheet = { width: frameWidth * STRIP_FRAMES, height: (frameWidth * clip.height) / clip.width };
+  return (
+    <View style={styles.strip}>
+      {Array.from({ length: STRIP_FRAMES }, (_, place) => (
+        <View key={place} style={styles.cell}>
+          <SignedImage
+            url={clip.stripUrl}
+            contentFit="fill"
+            style={{ ...sheet, marginLeft: (cell - frameWidth) / 2 - place * frameWidth }}
+          />
+        </View>
+      ))}
+    </View>
+  );
+});
+
 /** The whole clip at a glance, with a playhead to drag. */
 export function Filmstrip({ clip, timesMs, transport }: Props): ReactNode {
   const styles = useStyles();
@@ -31,10 +52,6 @@ export function Filmstrip({ clip, timesMs, transport }: Props): ReactNode {
       nearestFrame(timesMs, ((nativeEvent.pageX - pageLeft.current - HEAD / 2) / (width - HEAD)) * lastMs),
     );
 
-  // Each cell shows the middle of its frame, so that nothing is squeezed.
-  const cell = width / STRIP_FRAMES;
-  const frameWidth = Math.max(cell, (PICTURE_HEIGHT * clip.width) / clip.height);
-  const sheet = { width: frameWidth * STRIP_FRAMES, height: (frameWidth * clip.height) / clip.width };
   return (
     <View
       accessible
@@ -60,17 +77,7 @@ export function Filmstrip({ clip, timesMs, transport }: Props): ReactNode {
       onResponderTerminate={transport.rest}
       style={[styles.track, ownsTouches.style]}
     >
-      <View style={styles.strip}>
-        {Array.from({ length: STRIP_FRAMES }, (_, place) => (
-          <View key={place} style={styles.cell}>
-            <SignedImage
-              url={clip.stripUrl}
-              contentFit="fill"
-              style={{ ...sheet, marginLeft: (cell - frameWidth) / 2 - place * frameWidth }}
-            />
-          </View>
-        ))}
-      </View>
+      <Pictures clip={clip} width={width} />
       <View style={[styles.head, { left: ((timesMs[index] ?? 0) / lastMs) * (width - HEAD) }]} />
     </View>
   );

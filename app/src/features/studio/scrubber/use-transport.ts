@@ -19,7 +19,7 @@ export interface Transport {
 type State = Pick<Transport, 'index' | 'motion' | 'byPlayer'>;
 
 export function useTransport(count: number, start: number): Transport {
-  const [state, setState] = useState<State>({ index: start, motion: 'resting', byPlayer: true });
+  const [state, setState] = useState<State>({ index: start, motion: 'resting', byPlayer: false });
   const within = useCallback((index: number) => Math.max(0, Math.min(count - 1, index)), [count]);
   return {
     ...state,

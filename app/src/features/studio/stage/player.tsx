@@ -1,9 +1,8 @@
 import { nearestFrame, seekTimeS } from '@surf/core/studio';
 import { useQuery } from '@tanstack/react-query';
-import { useEventListener } from 'expo';
-import { useVideoPlayer, VideoView } from 'expo-video';
+import { useEvent, useEventListener } from 'expo';
+import { useVideoPlayer, VideoView, type VideoPlayerStatus } from 'expo-video';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
 import { queries } from '@/platform/api';
 import { keptOriginal } from '@/platform/originals';
 import type { FrameSource } from '../frames/source';
@@ -12,14 +11,27 @@ import type { Transport } from '../scrubber/use-transport';
 /** A new seek cancels the last, so seeking at every move of a finger would show nothing. */
 const SEEK_EVERY_MS = 150;
 const RENEW_LINK_MS = 10 * 60_000;
+/** A browser's video takes its own size unless it is given one. */
+const FILL = { width: '100%', height: '100%' } as const;
+
+export type OnPlayerStatus = (status: VideoPlayerStatus) => void;
+
+/** A player that is buffering keeps its last picture, but one that has only just opened has none. */
+export function usePlayerState(): { ready: boolean; hasPicture: boolean; onStatus: OnPlayerStatus } {
+  const [status, onStatus] = useState<VideoPlayerStatus>('idle');
+  const [hasPicture, setHasPicture] = useState(false);
+  const ready = status === 'readyToPlay';
+  if (ready && !hasPicture) setHasPicture(true);
+  return { ready, hasPicture, onStatus };
+}
 
 interface Props {
   source: FrameSource;
   transport: Transport;
-  style: ViewStyle;
+  onStatus: OnPlayerStatus;
 }
 
-function Video({ uri, source: { timesMs }, transport, style }: Props & { uri: string }): ReactNode {
+function Video({ uri, source: { timesMs }, transport, onStatus }: Props & { uri: string }): ReactNode {
   const player = useVideoPlayer(uri, (created) => Object.assign(created, { muted: true }));
   const { index, motion, byPlayer } = transport;
   const playing = motion === 'playing';
@@ -32,7 +44,8 @@ function Video({ uri, source: { timesMs }, transport, style }: Props & { uri: st
       soughtAt.current = Date.now();
       player.currentTime = wantedS.current;
     };
-    const timer = setTimeout(seek, soughtAt.current + SEEK_EVERY_MS - Date.now());
+    // Browsers keep only a delay's low 32 bits, so a very negative one can become a wait of days.
+    const timer = setTimeout(seek, Math.max(0, soughtAt.current + SEEK_EVERY_MS - Date.now()));
     return () => clearTimeout(timer);
   }, [player, timesMs, index, playing, byPlayer, wantedS, soughtAt]);
 
@@ -49,6 +62,8 @@ function Video({ uri, source: { timesMs }, transport, style }: Props & { uri: st
   );
   useEventListener(player, 'playToEnd', () => playing && transport.step(Infinity));
   useEventListener(player, 'statusChange', ({ status }) => playing && status === 'error' && transport.rest());
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  useEffect(() => onStatus(status), [status, onStatus]);
 
   return (
     <VideoView
@@ -57,7 +72,7 @@ function Video({ uri, source: { timesMs }, transport, style }: Props & { uri: st
       playsInline
       contentFit="fill"
       surfaceType="textureView"
-      style={style}
+      style={FILL}
     />
   );
 }
@@ -76,6 +91,9 @@ export function Player(props: Props): ReactNode {
       meta: { transient: true },
     }),
   );
+  // A player starts to buffer as it opens, which would hold up the first frames.
+  const [wanted, setWanted] = useState(false);
+  if (props.transport.byPlayer && !wanted) setWanted(true);
   const uri = kept ?? link.data?.url;
-  return uri ? <Video key={uri} uri={uri} {...props} /> : null;
+  return uri && wanted ? <Video key={uri} uri={uri} {...props} /> : null;
 }

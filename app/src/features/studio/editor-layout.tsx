@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Column } from '@/ui/layout';
+import { space, useIsCramped, useIsWide } from '@/ui/theme';
+
+/** Of the window's height, where the tools lie under the picture. */
+const STAGE_SHARE = 0.42;
+
+interface Props {
+  stage: ReactNode;
+  scrubber?: ReactNode;
+  pickers?: ReactNode;
+  actions?: ReactNode;
+}
+
+/** Fits the screen, except with large text, where all of it scrolls. */
+export function EditorLayout({ stage, scrubber, pickers, actions }: Props): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const sideBySide = useIsWide() || width > height;
+  const fit = (!useIsCramped() || sideBySide) && styles.grow;
+  return (
+    <ScrollView bounces={false} contentContainerStyle={[fit, sideBySide && styles.sideBySide]}>
+      <View style={sideBySide && styles.grow}>
+        <View style={sideBySide ? styles.grow : { height: height * STAGE_SHARE }}>{stage}</View>
+        <Column gap="xs" style={[styles.scrubber, sideBySide && styles.flush]}>
+          {scrubber}
+        </Column>
+      </View>
+      <View style={sideBySide ? styles.panel : fit}>
+        <ScrollView contentContainerStyle={styles.pickers}>{pickers}</ScrollView>
+        <View style={styles.actions}>{actions}</View>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  sideBySide: { flexDirection: 'row', paddingLeft: space.lg, gap: space.sm },
+  scrubber: { minHeight: 124, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  flush: { minHeight: 128, paddingHorizontal: 0, paddingBottom: space.md },
+  panel: { width: 372 },
+  pickers: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  actions: { paddingHorizontal: space.lg, paddingVertical: space.md },
+});

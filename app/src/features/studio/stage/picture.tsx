@@ -1,0 +1,102 @@
+import type { Size } from '@surf/core/studio';
+import { useCallback, type Dispatch, type ReactNode, type SetStateAction } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { useStrings } from '@/platform/i18n';
+import { overFootage } from '@/ui/theme';
+import type { FrameSource } from '../frames/source';
+import { useDecoded, type Still } from '../frames/use-still';
+import { Drawing, type Graphics } from '../picture/graphics';
+import { drawCaption } from '../picture/lettering';
+import { paintPicture, type Recipe } from '../picture/paint';
+import { MipmapMode, type SkCanvas } from '../picture/skia-types';
+import type { Transport } from '../scrubber/use-transport';
+import { strings } from '../strings';
+import { LookLayers } from './look-layers';
+import { ownsTouches } from './owns-touches';
+import { Player, type OnPlayerStatus } from './player';
+import { useGestures } from './use-gestures';
+import { clamp, layOut, MAX_ZOOM, pan, type Viewport } from './viewport';
+
+export interface PictureProps {
+  graphics: Graphics;
+  source: FrameSource;
+  transport: Transport;
+  still: Still;
+  recipe: Recipe;
+  showsPlayer: boolean;
+  viewport: Viewport;
+  setViewport: Dispatch<SetStateAction<Viewport>>;
+  /** By a share of the way that the crop can travel. */
+  onMoveCrop: (share: number) => void;
+}
+
+/** The picture as it will be saved. What the crop leaves out shows dimly around it, so that the rider can be found. */
+export function Picture(props: PictureProps & { room: Size; onStatus: OnPlayerStatus }): ReactNode {
+  const { graphics, still, recipe, showsPlayer, room, viewport, setViewport } = props;
+  const { source, crop } = recipe;
+  const t = useStrings(strings);
+  const { scale, ...inner } = layOut(crop, room, viewport);
+  const [spareX, spareY] = [source.width - crop.width, source.height - crop.height];
+  const marginX = spareX > 0 ? Math.floor((room.width - inner.width) / 2) : 0;
+  const marginY = spareY > 0 ? Math.floor((room.height - inner.height) / 2) : 0;
+  const size = { width: inner.width + 2 * marginX, height: inner.height + 2 * marginY };
+  const [left, top] = [marginX + inner.left - crop.left * scale, marginY + inner.top - crop.top * scale];
+
+  const gestures = useGestures({
+    onPinch: (factor) => setViewport((now) => ({ ...now, zoom: clamp(now.zoom * factor, 1, MAX_ZOOM) })),
+    onDrag(dx, dy) {
+      if (viewport.zoom > 1) setViewport((now) => pan(crop, room, now, dx, dy));
+      else if (spareX + spareY > 0) props.onMoveCrop(-(spareX > 0 ? dx / spareX : dy / spareY) / scale);
+    },
+  });
+
+  const small = still.small?.image;
+  const enlarged = small && (source.width * scale * PixelRatio.get()) / small.width() > 1.2;
+  const frame = useDecoded(graphics, enlarged ? still.full : null).image ?? small;
+  const mipmaps = frame === small ? MipmapMode.None : MipmapMode.Linear;
+  const draw = useCallback(
+    (canvas: SkCanvas) => {
+      const { source, crop, look, caption } = recipe;
+      canvas.translate(left, top);
+      canvas.scale(scale, scale);
+      const whole = { source, crop: { left: 0, top: 0, ...source }, look };
+      if (frame && !showsPlayer) paintPicture(graphics.Skia, canvas, frame, whole, mipmaps);
+      canvas.translate(crop.left, crop.top);
+      if (caption) drawCaption(graphics.Skia, canvas, crop, caption);
+    },
+    [graphics, frame, showsPlayer, recipe, scale, left, top, mipmaps],
+  );
+
+  const wholeFrame = { left, top, width: source.width * scale, height: source.height * scale };
+  const margins = {
+    borderLeftWidth: marginX,
+    borderRightWidth: marginX,
+    borderTopWidth: marginY,
+    borderBottomWidth: marginY,
+  };
+  return (
+    <View
+      {...gestures}
+      accessible
+      role="img"
+      aria-label={t.picture}
+      style={[styles.window, ownsTouches.style, size]}
+    >
+      <View style={[styles.layer, wholeFrame, { opacity: showsPlayer ? 1 : 0 }]}>
+        <LookLayers look={showsPlayer ? recipe.look : 'as-shot'}>
+          <Player source={props.source} transport={props.transport} onStatus={props.onStatus} />
+        </LookLayers>
+      </View>
+      <View style={styles.layer}>
+        <Drawing {...size} draw={draw} />
+      </View>
+      <View style={[styles.layer, styles.dimmed, size, margins]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { position: 'absolute', overflow: 'hidden' },
+  layer: { position: 'absolute', pointerEvents: 'none' },
+  dimmed: { borderColor: `${overFootage.ground}C4` },
+});
