@@ -3,6 +3,11 @@ import { beforeAll, expect, test } from 'vitest';
 import { ground, photoOf } from '../../../test/photos.ts';
 import { decode } from './decode.ts';
 import { setAcross, setDown } from './lettering/type.ts';
+import { pixel } from './raster/plane.ts';
+import { print } from './raster/press.ts';
+import { disc } from './raster/shape.ts';
+import { enlarged } from './scene/figure.ts';
+import { riderOf } from './scene/rider.ts';
 import { readScene } from './scene/scene.ts';
 import { duotone } from './styles/duotone.ts';
 import { midCentury } from './styles/mid-century.ts';
@@ -24,11 +29,13 @@ beforeAll(async () => {
     4,
   );
   frame = await decode(sharp(ride), size);
-  scene = readScene(frame);
+  scene = readScene(frame, frame);
 });
 
 test('the scene holds the skyline and the whole rider, pale shirt included, and not the foam', () => {
-  const inRider = (x, y) => scene.rider.shape.data[y * size.width + x] > 0;
+  const [{ box, zoom, body }, ...others] = scene.rider.figures;
+  const inRider = (x, y) => pixel(body, (x - box.x) * zoom, (y - box.y) * zoom) > 0;
+  expect(others).toEqual([]);
   expect(Math.abs(scene.sky.depth - 52)).toBeLessThan(6);
   expect([inRider(175, 101), inRider(175, 117), inRider(175, 135), inRider(40, 127)]).toEqual([
     true,
@@ -38,15 +45,43 @@ test('the scene holds the skyline and the whole rider, pale shirt included, and 
   ]);
 });
 
+async function sceneOf(drawing) {
+  const picture = await decode(sharp(await photoOf(drawing, 4)), size);
+  return readScene(picture, picture);
+}
+
+test('a rock on the sand and dark water in the foam are nobody, and the sand is shore', async () => {
+  const { rider, shore } = await sceneOf(
+    `${ground('#17656b')}<rect y="150" width="640" height="110" fill="#f4f8f8"/>
+    <ellipse cx="300" cy="215" rx="22" ry="40" fill="#17656b"/>
+    <rect y="330" width="640" height="150" fill="#a8977c"/><ellipse cx="330" cy="400" rx="20" ry="14" fill="#6d6456"/>`,
+  );
+  expect(rider.figures).toEqual([]);
+  expect([pixel(shore, 20, 95), pixel(shore, 20, 45), pixel(shore, 20, 10)]).toEqual([1, 0, 0]);
+});
+
+test('a distant rider is enlarged on the spot, at most three times, and a near one is not', () => {
+  const { figures, span, centre } = scene.rider;
+  expect(enlarged(figures, 2 * span)[0]).toMatchObject({ span: 2 * span, centre: { x: centre.x } });
+  expect(enlarged(figures, 9 * span)[0].span).toBe(3 * span);
+  expect(enlarged(figures, span / 2)[0].box).toEqual(figures[0].box);
+});
+
+test('the press keeps a shape sharp and true to size when it enlarges it', () => {
+  const layout = { width: 40, height: 40 };
+  const plate = { ink: '#000000', shape: disc(layout, { x: 20, y: 20 }, 15) };
+  const { rgb } = print({ width: 400, height: 400 }, layout, { colour: '#ffffff', grain: 0 }, [plate]);
+  const count = (isCounted) => rgb.filter(isCounted).length / 3;
+  expect(count((value) => value < 128) / (Math.PI * 150 ** 2)).toBeCloseTo(1, 2);
+  expect(count((value) => value > 0 && value < 255)).toBeLessThan(1.2 * Math.PI * 300);
+});
+
 test.each(Object.entries({ ukiyoE, midCentury, pastel, minimal, duotone }))(
   '%s is repeatable and keeps the rider',
   async (_name, style) => {
     const { picture, overlay } = style(scene, frame, lettering);
     expect(Buffer.compare(picture.rgb, style(scene, frame, lettering).picture.rgb)).toBe(0);
-    const nobody = {
-      ...scene,
-      rider: { ...scene.rider, shape: { ...size, data: scene.tone.data.map(() => -12) } },
-    };
+    const nobody = { ...scene, rider: riderOf([], frame, frame, (light) => light) };
     expect(Buffer.compare(picture.rgb, style(nobody, frame, lettering).picture.rgb)).not.toBe(0);
     expect(overlay).toMatch('<path');
     expect(overlay).not.toMatch(/<b>|NaN|Infinity/);
@@ -55,7 +90,7 @@ test.each(Object.entries({ ukiyoE, midCentury, pastel, minimal, duotone }))(
 
 test('a blank frame still gives a picture in every style', async () => {
   const blank = { width: 200, height: 120, rgb: new Uint8Array(200 * 120 * 3) };
-  const empty = readScene(blank);
+  const empty = readScene(blank, blank);
   for (const style of [ukiyoE, midCentury, pastel, minimal, duotone])
     expect(style(empty, blank).picture.rgb.some((value) => value > 100)).toBe(true);
 });

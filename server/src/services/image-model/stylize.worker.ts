@@ -30,7 +30,7 @@ const styles: Record<ArtStyle, Style> = {
 };
 
 parentPort?.once('message', ({ frame, study, style, lettering }: Commission) => {
-  const scene = readScene(study);
+  const scene = readScene(study, frame);
   parentPort?.postMessage(0.5 satisfies Report);
   const artwork = styles[style](scene, frame, lettering);
   parentPort?.postMessage(artwork satisfies Report, [artwork.picture.rgb.buffer as ArrayBuffer]);

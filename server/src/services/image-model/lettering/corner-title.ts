@@ -7,9 +7,10 @@ export function cornerTitle(
   { width, height, rider }: Scene,
   lettering: LetteringText,
   ink: Record<'paper' | 'apricot' | 'indigo', string>,
+  margin: number,
 ): string {
   const unit = Math.min(width, height) / 100;
-  const indent = 6 * unit;
+  const indent = margin + 4 * unit;
   const setting = { weight: 'black', room: 0.8 * width - indent } as const;
   const name = setAcross(lettering.title.toUpperCase(), {
     ...setting,
@@ -26,9 +27,9 @@ export function cornerTitle(
   const [nameTall, dateTall] = [1.42 * name.size, 5 * unit];
   const top = rider.centre.y > 0.62 * height ? indent : height - indent - nameTall - dateTall;
   return [
-    box(0, top, indent + name.length + 3 * unit, nameTall, `fill="${ink.indigo}"`),
+    box(margin, top, indent - margin + name.length + 3 * unit, nameTall, `fill="${ink.indigo}"`),
     name.at({ x: indent, y: top + 1.09 * name.size }),
-    box(0, top + nameTall, indent + date.length + 3 * unit, dateTall, `fill="${ink.apricot}"`),
+    box(margin, top + nameTall, indent - margin + date.length + 3 * unit, dateTall, `fill="${ink.apricot}"`),
     date.at({ x: indent, y: top + nameTall + 3.55 * unit }),
   ].join('');
 }

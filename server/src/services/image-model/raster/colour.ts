@@ -1,4 +1,4 @@
-import { clamp, filled, type Plane, type Size } from './plane.ts';
+import { at, clamp, filled, norm, type Plane, type Size } from './plane.ts';
 
 /** sRGB, 0 to 255. */
 export type Rgb = readonly [number, number, number];
@@ -70,6 +70,20 @@ export function toLabPlanes(picture: Picture): LabPlanes {
   }
   return [l, a, b];
 }
+
+export const labAt = ([l, a, b]: LabPlanes, index: number): Lab => [at(l, index), at(a, index), at(b, index)];
+
+/** How unlike a colour a pixel is. Hue counts double, since light and shade change it little. */
+export const unlike = (lab: LabPlanes, index: number, colour: Lab): number =>
+  norm(
+    at(lab[0], index) - colour[0],
+    2 * (at(lab[1], index) - colour[1]),
+    2 * (at(lab[2], index) - colour[2]),
+  );
+
+/** How orange or yellow a pixel is: sunset light, sand and skin. */
+export const warmthAt = (lab: LabPlanes, index: number): number =>
+  0.85 * at(lab[2], index) + 0.5 * at(lab[1], index);
 
 export const eachChannel = ([l, a, b]: LabPlanes, change: (plane: Plane) => Plane): LabPlanes => [
   change(l),

@@ -36,7 +36,7 @@ export function filled({ width, height }: Size, value = 0): Plane {
   return { width, height, data: value === 0 ? data : data.fill(value) };
 }
 
-export const copy = (plane: Plane): Plane => ({ ...plane, data: plane.data.slice() });
+export const copy = ({ width, height, data }: Plane): Plane => ({ width, height, data: data.slice() });
 
 export function planeOf(size: Size, value: (index: number, x: number, y: number) => number): Plane {
   const plane = filled(size);
@@ -94,6 +94,14 @@ export function resize(plane: Plane, size: Size): Plane {
   const [resized, rowAt] = [filled(size), rowsAt(plane, size)];
   for (let y = 0; y < size.height; y++) resized.data.set(rowAt(y), y * size.width);
   return resized;
+}
+
+/** The part of the plane inside `box`, at any size. */
+export function crop(plane: Plane, box: Box, size: Size): Plane {
+  const [across, down] = [box.width / size.width, box.height / size.height];
+  return planeOf(size, (_, x, y) =>
+    sample(plane, box.x + (x + 0.5) * across - 0.5, box.y + (y + 0.5) * down - 0.5),
+  );
 }
 
 /** Averages blocks of `factor` by `factor` pixels. */

@@ -11,7 +11,7 @@ export interface Plate {
   density?: Plane;
   /** Prints the density as dots this far apart, on a grid turned by `angle` radians. */
   screen?: { pitch: number; angle: number };
-  /** The part of the layout that the shape is stretched over; all of it, unless given. */
+  /** The part of the layout that the shape is stretched over. Unless given, a pixel of one is a pixel of the other. */
   box?: Box;
   /** How far the plate is out of register. */
   slip?: Point;
@@ -105,7 +105,12 @@ function inkPixels(
 }
 
 function roll(sheet: Sheet, layout: Size, plate: Plate): void {
-  const { shape, screen, box = { ...layout, x: 0, y: 0 }, slip = { x: 0, y: 0 } } = plate;
+  const {
+    shape,
+    screen,
+    box = { x: 0, y: 0, width: shape.width, height: shape.height },
+    slip = { x: 0, y: 0 },
+  } = plate;
   const [zoomX, zoomY] = [sheet.width / layout.width, sheet.height / layout.height];
   const [left, top] = [zoomX * (box.x + slip.x), zoomY * (box.y + slip.y)];
   const [wide, tall] = [zoomX * box.width, zoomY * box.height];
@@ -145,6 +150,6 @@ function roll(sheet: Sheet, layout: Size, plate: Plate): void {
 /** Prints the plates, each over the one before, with their layout stretched to `size`. */
 export function print(size: Size, layout: Size, paper: Paper, plates: Plate[]): Picture {
   const sheet = blankSheet(size, paper.colour, Math.max(1.3, Math.sqrt(size.width * size.height) / 1100));
-  for (const plate of plates) roll(sheet, { width: layout.width, height: layout.height }, plate);
+  for (const plate of plates) roll(sheet, layout, plate);
   return pictureOf(sheet, paper.grain);
 }

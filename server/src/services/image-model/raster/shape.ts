@@ -1,15 +1,4 @@
-import {
-  at,
-  clamp,
-  copy,
-  filled,
-  mapPlane,
-  norm,
-  planeOf,
-  type Plane,
-  type Point,
-  type Size,
-} from './plane.ts';
+import { clamp, copy, filled, mapPlane, norm, planeOf, type Plane, type Point, type Size } from './plane.ts';
 import { blur } from './smooth.ts';
 
 /** Near an outline, the distance to it in pixels: positive inside. Enlarged to any size, its edge stays sharp. */
@@ -21,13 +10,29 @@ export const emptyShape = (size: Size): Shape => filled(size, -FAR);
 
 /** With `sign` -1, the overlap with everything outside `second`. */
 export function overlap(first: Shape, second: Shape, sign = 1): Shape {
-  const data = first.data.slice();
-  for (let i = 0; i < data.length; i++)
-    if (sign * at(second, i) < (data[i] ?? 0)) data[i] = sign * at(second, i);
-  return { ...first, data };
+  const both = filled(first);
+  const [one, other, { data }] = [first.data, second.data, both];
+  for (let i = 0; i < data.length; i++) {
+    const own = one[i] ?? 0;
+    const limit = sign * (other[i] ?? 0);
+    data[i] = own < limit ? own : limit;
+  }
+  return both;
 }
 
 export const without = (first: Shape, second: Shape): Shape => overlap(first, second, -1);
+
+export const outside = (shape: Shape): Shape => mapPlane(shape, (d) => -d);
+
+/** The shape grown by about `pixels` with round corners, which can be further than its own distances hold true. */
+export const halo = (shape: Shape, pixels: number): Shape =>
+  above(
+    blur(
+      mapPlane(shape, (d) => clamp(d + 0.5)),
+      pixels,
+    ),
+    0.13,
+  );
 
 export const grow = (shape: Shape, pixels: number): Shape => mapPlane(shape, (d) => d + pixels);
 
@@ -38,16 +43,19 @@ export const inset = (size: Size, margin: number): Shape =>
   planeOf(size, (_, x, y) => Math.min(x, y, size.width - 1 - x, size.height - 1 - y) - margin);
 
 /** Where a smooth plane exceeds `level`. */
-export function above(plane: Plane, level: number): Shape {
-  const { width, height } = plane;
-  const shape = filled(plane);
-  for (let y = 0, i = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, i++) {
-      const across = at(plane, x < width - 1 ? i + 1 : i) - at(plane, x > 0 ? i - 1 : i);
-      const down = at(plane, y < height - 1 ? i + width : i) - at(plane, y > 0 ? i - width : i);
-      const rise = 2 * (at(plane, i) - level);
-      const isFar = rise * rise > FAR * FAR * (across * across + down * down);
-      shape.data[i] = isFar ? (rise > 0 ? FAR : -FAR) : rise / (norm(across, down) + 1e-9);
+export function above({ width, height, data }: Plane, level: number): Shape {
+  const shape = filled({ width, height });
+  const depths = shape.data;
+  for (let y = 0; y < height; y++) {
+    const [start, end] = [y * width, (y + 1) * width - 1];
+    const [over, under] = [y > 0 ? width : 0, y < height - 1 ? width : 0];
+    for (let i = start; i <= end; i++) {
+      const across = (data[i < end ? i + 1 : i] ?? 0) - (data[i > start ? i - 1 : i] ?? 0);
+      const down = (data[i + under] ?? 0) - (data[i - over] ?? 0);
+      const rise = 2 * ((data[i] ?? 0) - level);
+      const steepness = across * across + down * down + 1e-18;
+      if (rise * rise < FAR * FAR * steepness) depths[i] = rise / Math.sqrt(steepness);
+      else depths[i] = rise > 0 ? FAR : -FAR;
     }
   }
   return shape;
@@ -81,6 +89,12 @@ export function eachArea(mask: Plane, visit: (pixels: Int32Array, value: number)
     }
     visit(found.subarray(0, count), value);
   }
+}
+
+export function pixelsOf({ data }: Shape): Int32Array {
+  const inside: number[] = [];
+  for (let i = 0; i < data.length; i++) if ((data[i] ?? 0) > 0) inside.push(i);
+  return Int32Array.from(inside);
 }
 
 export type Bounds = Record<'left' | 'right' | 'top' | 'bottom' | 'wide' | 'tall', number>;

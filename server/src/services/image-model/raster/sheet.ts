@@ -22,7 +22,7 @@ function toothTile(grain: number): Uint8Array {
   const rim = 24;
   const side = TILE + 2 * rim;
   const speckle = planeOf({ width: side, height: side }, (_, x, y) => hash(x % TILE, y % TILE) - 0.5);
-  const bumps = blur(blur(speckle, 0.35 * grain), 0.3 * grain);
+  const bumps = blur(speckle, 0.5 * grain);
   // Broad patches would show where the tile repeats.
   const patches = blur(bumps, 2 * grain);
   const tile = planeOf({ width: TILE, height: TILE }, (_, x, y) => {

@@ -1,10 +1,11 @@
-import { eachChannel, toLabPlanes, type LabPlanes, type Picture } from '../raster/colour.ts';
+import { eachChannel, toLabPlanes, warmthAt, type LabPlanes, type Picture } from '../raster/colour.ts';
 import {
   at,
   clamp,
   mapPlane,
   mix,
   norm,
+  planeOf,
   quantile,
   resize,
   shrink,
@@ -15,7 +16,9 @@ import {
 import type { Shape } from '../raster/shape.ts';
 import { blur, smoothWithinEdges } from '../raster/smooth.ts';
 import { comb, readFlow, type Flow } from './flow.ts';
-import { findRider, type Rider } from './rider.ts';
+import { riderOf, type Rider } from './rider.ts';
+import { findShore } from './shore.ts';
+import { spotFigures } from './spot.ts';
 import { findSky, type Sky } from './sky.ts';
 
 /** What the styles know of a frame. It always has the same number of pixels, so their lengths suit any frame. */
@@ -27,54 +30,61 @@ export interface Scene extends Size {
   /** 0 in the deepest water and 1 in foam. */
   tone: Plane;
   sky: Sky;
+  /** 1 on sand and rock under the skyline and 0 on water, at half the scene's size. */
+  shore: Plane;
   rider: Rider;
 }
 
 /** Stretches flat, grey footage, but not so far that noise becomes the picture. */
-function stretch(plane: Plane, sorted: Float32Array): Plane {
+function stretcher(sorted: Float32Array): (value: number) => number {
   const [low, high] = [quantile(sorted, 0.003), quantile(sorted, 0.995)];
   const range = Math.max(0.2, high - low);
-  return mapPlane(plane, (value) => clamp(0.5 + (value - (low + high) / 2) / range));
+  return (value) => 0.5 + (value - (low + high) / 2) / range;
 }
 
-export function readScene(picture: Picture): Scene {
-  const lab = toLabPlanes(picture);
+export function readScene(study: Picture, frame: Picture): Scene {
+  const lab = toLabPlanes(study);
   const [l, a, b] = lab;
+  const half = eachChannel(lab, (plane) => shrink(plane, 2));
   const sky = findSky(lab);
+  const shore = findShore(half, sky);
   const whiteness = mapPlane(l, (value, i) => value - 0.7 * norm(at(a, i), at(b, i)));
-  const stretched: LabPlanes = [stretch(l, sortedValues(l)), a, b];
+  const grade = stretcher(sortedValues(l));
+  const toneOf = stretcher(sortedValues(whiteness, (i) => at(sky.shape, i) < 0));
   return {
-    width: picture.width,
-    height: picture.height,
-    study: picture,
-    lab: stretched,
-    tone: stretch(
-      whiteness,
-      sortedValues(whiteness, (i) => at(sky.shape, i) < 0),
-    ),
+    width: study.width,
+    height: study.height,
+    study,
+    lab: [mapPlane(l, (value) => clamp(grade(value))), a, b],
+    tone: mapPlane(whiteness, (value) => clamp(toneOf(value))),
     sky,
-    rider: findRider(lab),
+    shore,
+    rider: riderOf(spotFigures(half, shore), study, frame, grade),
   };
 }
 
-/** The tone as an engraver would simplify it: broad forms drawn out along the flow, and detail only at the rider. */
-export function simplify({ tone, lab, rider }: Scene, reach: number): { forms: Plane; flow: Flow } {
+export interface Simplified {
+  forms: Plane;
+  flow: Flow;
+}
+
+/** The tone as an engraver would simplify it: broad forms drawn out along the flow. */
+export function simplify({ tone, lab, rider, shore }: Scene, reach: number): Simplified {
   const flow = readFlow(tone, 1.5 * reach);
-  const broad = blur(tone, 45);
+  const halved = (plane: Plane): Plane => shrink(plane, 2);
+  const [small, glow, focus] = [halved(tone), halved(rider.glow), halved(rider.focus)];
+  const broad = blur(small, 22);
   // Lighter water around the rider sets off a dark wetsuit.
   const lifted = mapPlane(
-    tone,
-    (value, i) => value + 0.45 * (value - at(broad, i)) + 0.1 * at(rider.glow, i) * (1 - value),
+    small,
+    (value, i) => value + 0.45 * (value - at(broad, i)) + 0.26 * at(glow, i) * (1 - value),
   );
-  const halved = (plane: Plane): Plane => shrink(plane, 2);
-  const flat = smoothWithinEdges(halved(lifted), eachChannel(lab, halved), reach / 2, 0.4);
-  const fine = blur(lifted, 1.6);
-  return {
-    flow,
-    forms: mapPlane(blur(resize(comb(flat, flow, reach / 2), tone), 1), (value, i) =>
-      mix(value, at(fine, i), 0.8 * at(rider.focus, i)),
-    ),
-  };
+  const flat = smoothWithinEdges(lifted, eachChannel(lab, halved), reach / 2, 0.4);
+  // The rider's wake keeps its detail, and rock does not flow.
+  const combed = mapPlane(comb(flat, flow, reach / 2), (value, i) =>
+    mix(value, at(flat, i), 0.7 * Math.max(at(focus, i), at(shore, i))),
+  );
+  return { flow, forms: blur(resize(combed, tone), 1) };
 }
 
 /** The levels that split the water's tones among `inks` flat inks, by k-means, so that they fall between forms. */
@@ -93,6 +103,14 @@ export function inkLevels(forms: Plane, sea: Shape, inks: number): number[] {
   return levels;
 }
 
-/** How orange or yellow each pixel is: sunset light, sand and skin. */
-export const warmth = ({ lab: [, a, b] }: Scene): Plane =>
-  mapPlane(b, (value, i) => 0.85 * value + 0.5 * at(a, i));
+/** How orange or yellow the frame is, over about `reach` pixels. */
+export function warmth({ lab }: Scene, reach: number): Plane {
+  const half = eachChannel(lab, (plane) => shrink(plane, 2));
+  return resize(
+    blur(
+      planeOf(half[0], (i) => warmthAt(half, i)),
+      reach / 2,
+    ),
+    lab[0],
+  );
+}

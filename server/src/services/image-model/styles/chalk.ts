@@ -32,6 +32,9 @@ export interface Mark {
   pressure: number;
 }
 
+/** How much chalk is left, out of 256, for each sum of pressure and the paper's height. */
+const SHED = Uint8Array.from({ length: 1024 }, (_, sum) => clamp(2.4 * (sum - 245), 0, 218));
+
 /** One straight stretch of a mark. `streaks` holds the pressure across it, a pixel apart, on the tooth's scale. */
 function drag(
   sheet: Sheet,
@@ -61,9 +64,8 @@ function drag(
     let lane = radius + 0.5 + (y - from.y) * dx - (left - from.x) * dy;
     let force = press + easing * ((left - from.x) * dx + (y - from.y) * dy);
     for (let x = left; x < right; x++, lane -= dy, force += easing * dx) {
-      const amount = 3 * ((((streaks[lane | 0] ?? 0) * force) | 0) + toothAt(tooth, x, y) - 255);
-      if (amount > 0)
-        pixels[y * width + x] = blend(pixels[y * width + x] ?? 0, colour, Math.min(218, amount));
+      const amount = SHED[(((streaks[lane | 0] ?? 0) * force) | 0) + toothAt(tooth, x, y)] ?? 0;
+      pixels[y * width + x] = blend(pixels[y * width + x] ?? 0, colour, amount);
     }
   }
 }

@@ -16,6 +16,7 @@ import { blur, smoothWithinEdges } from '../raster/smooth.ts';
 import type { Style } from './style.ts';
 
 const INK = { paper: '#FFF6E6', apricot: '#FF9770', indigo: '#0D1F63' };
+const MARGIN = 22;
 const LEVELS = 64;
 /** Tones run from 0 to 255, and this much further each way; the grain adds up to `GRAIN`. */
 const SPARE = 64;
@@ -64,9 +65,9 @@ export const duotone: Style = (scene, frame, lettering) => {
   const broad = blur(base, 110);
   const graded = mapPlane(spread(base), (value, i) => {
     const clarity = 1.35 + 0.5 * at(scene.rider.focus, i);
-    const inside = ramp(at(scene.rider.shape, i), -1, 1);
-    const dodge = mix(0.3 * at(scene.rider.glow, i), -0.9 * value, inside) * (1 - value);
-    return value + dodge + 0.25 * (at(base, i) - at(broad, i)) + clarity * (at(light, i) - at(base, i));
+    const tone = value + 0.25 * (at(base, i) - at(broad, i)) + clarity * (at(light, i) - at(base, i));
+    // The water around the rider is lightened, while the wetsuit's black stays.
+    return tone + 0.3 * at(scene.rider.glow, i) * (1 - tone) * ramp(at(light, i), 0.02, 0.2);
   });
   // What the scene is too small to hold is the frame's green less the scene's.
   const rowAt = rowsAt(
@@ -77,14 +78,18 @@ export const duotone: Style = (scene, frame, lettering) => {
   const { pixels, tooth } = sheet;
   const colours = overprints();
   const [apricot, indigo] = [inking(1.08, 0.55), inking(0.8, -0.06)];
-  for (let y = 0, i = 0; y < height; y++) {
+  const margin = Math.round((MARGIN * width) / scene.width);
+  for (let y = margin; y < height - margin; y++) {
     const tones = rowAt(y);
-    for (let x = 0; x < width; x++, i++) {
+    for (let x = margin, i = y * width + x; x < width - margin; x++, i++) {
       const tone = clamp(((tones[x] ?? 0) + (frame.rgb[3 * i + 1] ?? 0)) | 0, -SPARE, 255 + SPARE) + SPARE;
       const first = apricot[tone + ((GRAIN * toothAt(tooth, x, y)) >> 8)] ?? 0;
       const second = indigo[tone + ((GRAIN * toothAt(tooth, x + 200, y + 300)) >> 8)] ?? 0;
       pixels[i] = colours[first * LEVELS + second] ?? 0;
     }
   }
-  return { picture: pictureOf(sheet, 0), overlay: lettering ? cornerTitle(scene, lettering, INK) : '' };
+  return {
+    picture: pictureOf(sheet, 0),
+    overlay: lettering ? cornerTitle(scene, lettering, INK, MARGIN) : '',
+  };
 };
