@@ -60,6 +60,7 @@ test('a payment made late, with the app closed, is delivered at the next opening
   const checkoutUrl = page.url();
   await page.getByRole('button', { name: 'Decline the payment' }).click();
   await expect(page.getByText('The payment did not go through')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Buy for ¥1,000' })).toBeVisible();
 
   await page.goto('about:blank');
   await pay({ checkoutUrl });
@@ -68,4 +69,6 @@ test('a payment made late, with the app closed, is delivered at the next opening
   expect((await download).suggestedFilename()).toMatch(/kugenuma.*\.mp4$/);
   await page.getByRole('button', { name: 'Receipt' }).click();
   await expect(page.getByRole('main')).toContainText(/Receipt.*¥1,000.*Kugenuma 2026-03-03 08:00/s);
+  await page.getByRole('link', { name: 'Back to Surf Clips' }).click();
+  await expect(page.getByRole('heading', { name: 'Purchase history' })).toBeVisible();
 });

@@ -75,7 +75,10 @@ test('a file that only the server can read waits for its time', async ({ page, s
   expect((await filmer.api.clips.list({})).items[0].recordedStart).toBe('2026-11-14T22:42:00.000Z');
 });
 
-test('My uploads: stack, reprice, move the clock, withdraw and republish', async ({ page, server }) => {
+test('My uploads: stack, reprice offline, move the clock, withdraw and republish', async ({
+  page,
+  server,
+}) => {
   const filmer = await server.person('Beach camera');
   const spotId = (await server.spot()).id;
   for (const minute of ['00', '05']) {
@@ -98,10 +101,13 @@ test('My uploads: stack, reprice, move the clock, withdraw and republish', async
   await press('Same rider as previous');
   await expect(page.getByText('Rider 1')).toHaveCount(2);
 
+  await page.context().setOffline(true);
   await second.click();
   await press('Price');
   await page.getByLabel('Price per clip').fill('1500');
   await press('Apply to 1 clip');
+  await expect(second).toHaveAccessibleName(/Waiting to sync/);
+  await page.context().setOffline(false);
   await expect.poll(() => saved('priceJpy')).toEqual([1000, 1500]);
 
   await second.click();

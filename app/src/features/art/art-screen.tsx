@@ -1,6 +1,5 @@
 import { artSourceSchema, type ArtSource, type ArtStyle } from '@surf/core/art';
 import { letteringSchema, type Lettering } from '@surf/core/studio';
-import { Image } from 'expo-image';
 import { router, useLocalSearchParams } from 'expo-router';
 import Palette from 'lucide-react-native/icons/palette';
 import Plus from 'lucide-react-native/icons/plus';
@@ -11,12 +10,13 @@ import { errorCode, errorMessage } from '@/platform/errors';
 import { useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/choices';
-import { Notice, ProgressBar } from '@/ui/feedback';
+import { Notice } from '@/ui/feedback';
 import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { overFootage, radius, space, useIsWide } from '@/ui/theme';
+import { space, useIsWide } from '@/ui/theme';
+import { FrameStage } from './frame-stage';
 import { MoreTriesSheet } from './more-tries-sheet';
 import { useSource, useTries } from './queries';
 import { artStrings } from './strings';
@@ -35,14 +35,16 @@ function Composer({ source, firstLettering }: { source: ArtSource; firstLetterin
   const { start, progress, failed, error } = useGeneration();
   const running = progress !== null;
 
-  const generate = (): void =>
+  function generate(): void {
+    // After a lost reply the last try may be this very picture's, so only the server can say.
+    if (left === 0 && !error) return setOffering(true);
     start({ ...source, style, lettering }, (refusal) => setOffering(errorCode(refusal) === 'no_tries'));
+  }
 
   const action = (
     <Column gap="sm">
       {failed && <Notice tone="danger" title={t.notUsed} text={t.failed} />}
       {error && errorCode(error) !== 'no_tries' && <Notice tone="danger" text={errorMessage(error)} />}
-      {running && <ProgressBar label={t.drawing} fraction={progress} />}
       <Button
         large
         icon={Palette}
@@ -77,15 +79,7 @@ function Composer({ source, firstLettering }: { source: ArtSource; firstLetterin
             align={wide ? 'flex-start' : 'stretch'}
             style={!wide && { flexDirection: 'column' }}
           >
-            <Image
-              accessibilityLabel={t.yourFrame}
-              source={{ uri: imageUrl }}
-              contentFit="contain"
-              style={[
-                { backgroundColor: overFootage.ground, borderRadius: radius.md },
-                wide ? { flex: 1, aspectRatio: 1.15 } : { width: '100%', aspectRatio: 16 / 9 },
-              ]}
-            />
+            <FrameStage imageUrl={imageUrl} progress={progress} />
             <Column gap="md" style={wide && { width: 400 }}>
               <StylePicker value={style} disabled={running} onChange={setStyle} />
               <LetteringChoice value={lettering} onChange={setLettering} />

@@ -1,6 +1,7 @@
+import { counted } from '@/platform/counted';
 import { defineStrings } from '@/platform/i18n';
 
-const tries = (count: number): string => (count === 1 ? '1 try' : `${count} tries`);
+const tries = (count: number): string => counted(count, 'try', 'tries');
 
 export const artStrings = defineStrings({
   en: {
@@ -48,7 +49,7 @@ export const artStrings = defineStrings({
     yourFrame: '選んだフレーム',
     style: 'スタイル',
     aboutStyle: {
-      'ukiyo-e': 'ベロ藍の海と、砕ける波頭の木版画。',
+      'ukiyo-e': '藍色の海に波頭が砕ける、木版画風。',
       'mid-century': '大胆な色と網点の、レトロな観光ポスター。',
       pastel: '水の流れをなぞる、やわらかなタッチ。',
       minimal: 'シンプルな形と余白。主役はあなた。',
@@ -60,7 +61,7 @@ export const artStrings = defineStrings({
     cost: '1回分を使います',
     drawing: '描いています…',
     mayLeave: '完成した絵は、保存したフレームに追加されます。',
-    notUsed: '回数は消費されていません',
+    notUsed: '残り回数は減っていません',
     failed: '絵を生成できませんでした。もう一度お試しください。',
     tries: (count) => `${count}回分`,
     left: (count) => `残り${count}回`,

@@ -15,10 +15,38 @@ import { Column, Row } from '@/ui/layout';
 import { goBack, Screen } from '@/ui/screen';
 import { SettingsButton } from '@/ui/settings-button';
 import { Text } from '@/ui/text';
+import { useIsWide } from '@/ui/theme';
 import { takePhoto } from './camera';
 import { sendPhoto } from './send-photo';
 import { ShorePicture } from './shore-picture';
 import { cleanupStrings } from './strings';
+
+/** The picture above the words on a phone, and beside them on a laptop, where the action joins them. */
+function Layout({
+  clean,
+  action,
+  children,
+}: {
+  clean: boolean;
+  action: ReactNode;
+  children: ReactNode;
+}): ReactNode {
+  const t = useStrings(cleanupStrings);
+  const wide = useIsWide();
+  return (
+    <Screen title={t.title} width={wide ? 'wide' : 'narrow'} footer={!wide && action}>
+      <Column gap={wide ? 'xxl' : 'xl'} style={wide && { flexDirection: 'row' }}>
+        <Column grow={wide}>
+          <ShorePicture clean={clean} />
+        </Column>
+        <Column gap="xl" style={wide && { width: 400 }}>
+          {children}
+          {wide && <Column gap="sm">{action}</Column>}
+        </Column>
+      </Column>
+    </Screen>
+  );
+}
 
 export function CleanupScreen(): ReactNode {
   const t = useStrings(cleanupStrings);
@@ -40,19 +68,18 @@ export function CleanupScreen(): ReactNode {
 
   if (check.data?.accepted || nextAt) {
     return (
-      <Screen title={t.title} footer={<Button large label={t.done} onPress={goBack} />}>
-        <ShorePicture clean />
+      <Layout clean action={<Button large label={t.done} onPress={goBack} />}>
         <Column gap="sm" role="status">
           <Text kind="display">{check.data?.accepted ? check.data.message : t.doneToday}</Text>
           <Text color="muted">{t.thanks}</Text>
           {nextAt ? <Text color="muted">{t.next(format.dayAndTime(nextAt))}</Text> : null}
         </Column>
-      </Screen>
+      </Layout>
     );
   }
 
   const unsent = check.error && !isRefusal(check.error) ? check.variables : undefined;
-  const footer = (
+  const action = (
     <>
       {camera.data === 'denied' && (
         <Notice tone="warning" text={t.denied}>
@@ -63,7 +90,7 @@ export function CleanupScreen(): ReactNode {
       {check.data && <Notice tone="warning" title={t.notAccepted} text={check.data.message} />}
       {check.error && (
         <Notice tone="danger" text={errorMessage(check.error)}>
-          {unsent && <Button kind="secondary" label={t.sendAgain} onPress={() => check.mutate(unsent)} />}
+          {unsent && <Button kind="plain" label={t.sendAgain} onPress={() => check.mutate(unsent)} />}
         </Notice>
       )}
       <Button
@@ -76,8 +103,7 @@ export function CleanupScreen(): ReactNode {
     </>
   );
   return (
-    <Screen title={t.title} footer={footer}>
-      <ShorePicture clean={false} />
+    <Layout clean={false} action={action}>
       <Column gap="md">
         <Text kind="display">{t.pitch(CLEANUP_TRIES)}</Text>
         {t.steps.map((step, index) => (
@@ -90,6 +116,6 @@ export function CleanupScreen(): ReactNode {
         ))}
       </Column>
       <Notice icon={ShieldCheck} text={t.privacy} />
-    </Screen>
+    </Layout>
   );
 }

@@ -19,8 +19,6 @@ export function ShorePicture({ clean }: { clean: boolean }): ReactNode {
       aria-hidden
       style={{
         width: '100%',
-        maxWidth: 420,
-        alignSelf: 'center',
         aspectRatio: 360 / 220,
         borderRadius: radius.lg,
         overflow: 'hidden',

@@ -5,81 +5,73 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
-import { ProgressBar } from '@/ui/feedback';
-import { Column } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Seascape } from '@/ui/seascape';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { canChooseFolder, canRecord, chooseFolder, chooseVideos, recordVideo } from './device/picker';
-import { useDraft } from './review/draft';
+import { ReadingProgress } from './review/reading-progress';
 import { strings } from './strings';
 import type { Intake } from './use-intake';
 
-export function ReadingProgress(): ReactNode {
-  const t = useStrings(strings);
-  const reading = useDraft((draft) => draft.reading);
-  if (!reading) return null;
-  const label = t.reading(reading.done, reading.total);
-  return (
-    <Column gap="xs">
-      <Text kind="small" color="muted">
-        {label}
-      </Text>
-      <ProgressBar label={label} fraction={reading.done / reading.total} />
-    </Column>
-  );
-}
-
 /** `quiet` leaves the eye to the uploads that are under way. */
-export function Chooser({ intake, quiet }: { intake: Intake; quiet: boolean }): ReactNode {
+export function ChooserButtons({ intake, quiet }: { intake: Intake; quiet?: boolean }): ReactNode {
   const t = useStrings(strings);
   const styles = useStyles();
+  const other = { kind: 'secondary', style: styles.button } as const;
   return (
-    <View style={[!quiet && styles.card, intake.hovering && styles.hovered]}>
-      {!quiet && (
-        <View style={styles.picture}>
-          <Seascape />
-        </View>
-      )}
-      <Column gap="sm" style={!quiet && styles.body}>
-        {!quiet && (
-          <Column gap="xs" style={styles.words}>
-            <Text kind="title">
-              {intake.hovering ? t.dropNow : canChooseFolder ? t.dropTitle : t.phoneTitle}
-            </Text>
-            <Text kind="small" color="muted">
-              {t.pitch}
-            </Text>
-          </Column>
-        )}
+    <Column gap="sm">
+      <Row wrap>
         <Button
           kind={quiet ? 'secondary' : 'primary'}
+          style={styles.button}
           icon={Images}
-          label={t.chooseVideos}
+          label={intake.hovering ? t.dropNow : t.chooseVideos}
           busy={intake.busy}
           onPress={() => intake.take(chooseVideos())}
         />
         {canChooseFolder && (
           <Button
-            kind="secondary"
+            {...other}
             icon={FolderOpen}
             label={t.chooseFolder}
             onPress={() => intake.take(chooseFolder())}
           />
         )}
         {canRecord && (
-          <Button kind="secondary" icon={Video} label={t.record} onPress={() => intake.take(recordVideo())} />
+          <Button {...other} icon={Video} label={t.record} onPress={() => intake.take(recordVideo())} />
         )}
-        <ReadingProgress />
+      </Row>
+      <ReadingProgress />
+    </Column>
+  );
+}
+
+export function ChooserCard({ intake }: { intake: Intake }): ReactNode {
+  const t = useStrings(strings);
+  const styles = useStyles();
+  return (
+    <View style={[styles.card, intake.hovering && styles.hovered]}>
+      <View style={styles.picture}>
+        <Seascape />
+      </View>
+      <Column gap="lg" style={styles.body}>
+        <Column gap="xs">
+          <Text kind="title">{canChooseFolder ? t.dropTitle : t.phoneTitle}</Text>
+          <Text kind="small" color="muted">
+            {t.pitch}
+          </Text>
+        </Column>
+        <ChooserButtons intake={intake} />
       </Column>
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  button: { flexGrow: 1, flexShrink: 1 },
   card: { borderRadius: radius.lg, overflow: 'hidden', backgroundColor: colors.surface },
   hovered: { outlineWidth: 3, outlineStyle: 'dashed', outlineColor: colors.sea },
-  picture: { height: 150 },
+  picture: { aspectRatio: 2 },
   body: { padding: space.lg },
-  words: { paddingBottom: space.sm },
 }));

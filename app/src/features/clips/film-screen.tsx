@@ -1,12 +1,13 @@
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
-import { OutingList } from '@/features/outings';
+import { OutingList, useOutings } from '@/features/outings';
+import { itemsOf } from '@/platform/api';
 import { useStrings } from '@/platform/i18n';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { SwitchRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { useIsWide } from '@/ui/theme';
-import { Chooser } from './chooser';
+import { ChooserButtons, ChooserCard } from './chooser';
 import { knowsNetworkKind } from './device/network';
 import { QueuePanel } from './queue/queue-panel';
 import { useQueue } from './queue/store';
@@ -14,22 +15,21 @@ import { useDraft } from './review/draft';
 import { ReviewScreen } from './review/review-screen';
 import { Skipped } from './review/skipped';
 import { strings } from './strings';
-import { useIntake } from './use-intake';
+import { useIntake, type Intake } from './use-intake';
 
-export function FilmScreen(): ReactNode {
+function Uploading({ intake }: { intake: Intake }): ReactNode {
   const t = useStrings(strings);
   const wide = useIsWide();
-  const intake = useIntake();
-  const reviewing = useDraft(({ outings }) => outings.length > 0);
   const queued = useQueue(({ entries }) => entries.length > 0);
   const wifiOnly = useQueue((queue) => queue.wifiOnly);
-  if (reviewing) return <ReviewScreen intake={intake} />;
-
-  const uploading = (
-    <Column gap="md" grow={wide}>
+  const hasOutings = itemsOf(useOutings().data).length > 0;
+  // On a phone the card would push the filmer's own footage off the screen.
+  const hasRoom = !queued && (wide || !hasOutings);
+  return (
+    <Column gap="md">
       {queued && <QueuePanel intake={intake} />}
       <Skipped />
-      <Chooser intake={intake} quiet={queued} />
+      {hasRoom ? <ChooserCard intake={intake} /> : <ChooserButtons intake={intake} quiet={queued} />}
       {knowsNetworkKind && (
         <SwitchRow
           icon={Wifi}
@@ -40,15 +40,17 @@ export function FilmScreen(): ReactNode {
       )}
     </Column>
   );
-  const Columns = wide ? Row : Column;
+}
+
+export function FilmScreen(): ReactNode {
+  const t = useStrings(strings);
+  const wide = useIsWide();
+  const intake = useIntake();
+  const reviewing = useDraft(({ outings }) => outings.length > 0);
+  if (reviewing) return <ReviewScreen intake={intake} />;
   return (
-    <Screen tab width={wide ? 'wide' : 'narrow'} title={t.film}>
-      <Columns gap={wide ? 'xxl' : 'xl'} align={wide ? 'flex-start' : 'stretch'}>
-        {uploading}
-        <Column grow={wide}>
-          <OutingList />
-        </Column>
-      </Columns>
+    <Screen tab fill width={wide ? 'wide' : 'narrow'} title={t.film}>
+      <OutingList lead={<Uploading intake={intake} />} />
     </Screen>
   );
 }

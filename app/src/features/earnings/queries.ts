@@ -1,8 +1,7 @@
-import { channelSchema } from '@surf/core/purchases';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { Platform } from 'react-native';
 import { api, queries } from '@/platform/api';
 import { visitAndReturn } from '@/platform/browser';
+import { channel } from '@/platform/channel';
 import { queryClient } from '@/platform/query-client';
 
 export const refreshEarnings = (): Promise<void> =>
@@ -12,7 +11,7 @@ export const refreshEarnings = (): Promise<void> =>
 export const useAccountPage = (): UseMutationResult<void, Error, void> =>
   useMutation({
     async mutationFn() {
-      const { url } = await api.earnings.setUpAccount({ channel: channelSchema.parse(Platform.OS) });
+      const { url } = await api.earnings.setUpAccount({ channel });
       await visitAndReturn(url);
       await refreshEarnings();
     },

@@ -8,9 +8,8 @@ import { useStrings } from '@/platform/i18n';
 import { Badge } from '@/ui/feedback';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import { SignedImage } from '@/ui/signed-image';
+import { RowThumb } from '@/ui/row-thumb';
 import { Text } from '@/ui/text';
-import { radius } from '@/ui/theme';
 import { strings } from './strings';
 
 export function SaleRow({ sale }: { sale: Sale }): ReactNode {
@@ -22,7 +21,7 @@ export function SaleRow({ sale }: { sale: Sale }): ReactNode {
   const holdEnds = format.custom(sale.availableAt, { month: 'short', day: 'numeric', timeZone: JST });
   return (
     <ListRow
-      leading={<SignedImage url={sale.thumbUrl} style={{ width: 80, height: 56, borderRadius: radius.sm }} />}
+      leading={<RowThumb url={sale.thumbUrl} />}
       title={spot?.label ?? ''}
       detail={`${format.day(sale.paidAt, JST)}\n${t.shareOf(sale.rateBp / 100, format.yen(sale.priceJpy))}`}
       trailing={

@@ -1,8 +1,10 @@
 export { ClipGrid, useSelection } from './editor/clip-grid';
+export { ClipPicture } from './editor/clip-picture';
 export { ClockSheet, type OnMove } from './editor/clock-sheet';
-export type { EditableClip } from './editor/editable-clip';
+export { startsOf, type EditableClip } from './editor/editable-clip';
 export { PriceField } from './editor/price-field';
 export { SelectionBar } from './editor/selection-bar';
 export { TimeWarning } from './editor/time-warning';
+export { useTimeSpan } from './editor/use-time-span';
 export { OutingList } from './outing-list';
 export { useOutings, useSurfersOut } from './queries';

@@ -10,7 +10,7 @@ import { Chip } from '@/ui/choices';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { Sheet } from '@/ui/sheet';
 import { overFootage } from '@/ui/theme';
-import type { Edit } from './queries';
+import type { Edit } from './edits';
 import { strings } from './strings';
 
 function Player({ url }: { url: string }): ReactNode {

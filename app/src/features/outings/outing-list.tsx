@@ -5,20 +5,20 @@ import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import { useCallback, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSpot } from '@/features/spots';
-import { itemsOf } from '@/platform/api';
 import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
-import { Button } from '@/ui/button';
 import { Badge } from '@/ui/feedback';
-import { Column, Row, Section } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { SignedImage } from '@/ui/signed-image';
-import { EmptyState, Loaded } from '@/ui/states';
+import { SplitList } from '@/ui/split-list';
+import { EmptyState } from '@/ui/states';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
 import { radius, space, useColors } from '@/ui/theme';
 import { ClipPicture } from './editor/clip-picture';
 import { useOutings } from './queries';
 import { strings } from './strings';
+import { useWhen } from './use-when';
 
 const countTones = { held: 'warning', removed: 'danger', pending: 'sea', withdrawn: 'muted' } as const;
 const countNames = Object.keys(countTones) as (keyof typeof countTones)[];
@@ -28,6 +28,7 @@ function OutingRow({ outing }: { outing: Outing }): ReactNode {
   const format = useFormat();
   const colors = useColors();
   const spot = useSpot(outing.spotId);
+  const when = useWhen(outing);
   const facts = [
     t.clips(outing.clipCount),
     t.surfersMatched(outing.surfers),
@@ -46,9 +47,7 @@ function OutingRow({ outing }: { outing: Outing }): ReactNode {
         <Column grow>
           <Text kind="strong">{spot?.label}</Text>
           <Text kind="small" color="muted">
-            {outing.counts.held === outing.clipCount
-              ? t.noTime
-              : format.dayAndTime(outing.startAt, spot?.timeZone)}
+            {when}
           </Text>
           <Text kind="small" color="muted">
             {facts.filter(Boolean).join(' · ')}
@@ -68,36 +67,29 @@ function OutingRow({ outing }: { outing: Outing }): ReactNode {
   );
 }
 
-export function OutingList(): ReactNode {
+/** My uploads, under or beside `lead`. */
+export function OutingList({ lead }: { lead: ReactNode }): ReactNode {
   const t = useStrings(strings);
   const outings = useOutings();
   const { refetch } = outings;
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
   return (
-    <Section title={t.myUploads}>
-      <Loaded query={outings}>
-        {(data) =>
-          itemsOf(data).length === 0 ? (
-            <EmptyState icon={Clapperboard} title={t.none} body={t.noneBody} />
-          ) : (
-            itemsOf(data).map((outing) => <OutingRow key={outing.id} outing={outing} />)
-          )
-        }
-      </Loaded>
-      {outings.hasNextPage && (
-        <Button
-          kind="plain"
-          label={t.more}
-          busy={outings.isFetchingNextPage}
-          onPress={() => void outings.fetchNextPage()}
-        />
-      )}
-    </Section>
+    <SplitList
+      lead={lead}
+      heading={
+        <Text kind="title" role="heading" aria-level={2}>
+          {t.myUploads}
+        </Text>
+      }
+      query={outings}
+      row={(outing) => <OutingRow outing={outing} />}
+      empty={<EmptyState icon={Clapperboard} title={t.none} body={t.noneBody} />}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: space.sm, paddingBottom: space.sm },
+  row: { gap: space.sm, paddingBottom: space.lg },
   strip: { gap: 2, borderRadius: radius.md, overflow: 'hidden' },
   picture: { flex: 1, height: 116, aspectRatio: 'auto' },
 });

@@ -1,4 +1,3 @@
-import { instantOf } from '@surf/core/batch';
 import { clipHolds, clipProblems, startOf, type ClipHold, type ClipProblem } from '@surf/core/clips';
 import type { OutingClip } from '@surf/core/outings';
 import Clock from 'lucide-react-native/icons/clock';
@@ -8,7 +7,7 @@ import { useFormat } from '@/platform/format';
 import { useLocale, useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/feedback';
-import type { Edit } from './queries';
+import type { Edit } from './edits';
 import { strings } from './strings';
 
 const NAMES_SHOWN = 3;
@@ -48,12 +47,14 @@ export function OutingNotices({ clips, timeZone, onEdit, onSetTime }: Props): Re
         tone="warning"
         icon={Clock}
         title={t.waiting(held.length)}
-        text={clipHolds[hold][locale]}
+        text={[clipHolds[hold][locale], fileStart && t.fileSays(format.dayAndTime(fileStart, timeZone))]
+          .filter(Boolean)
+          .join('\n')}
       >
         {fileStart && (
           <Button
             style={{ maxWidth: '100%' }}
-            label={t.useFileTime(format.dayAndTime(fileStart, timeZone))}
+            label={t.useFileTime}
             onPress={() => onEdit({ ids, time: { kind: 'useFile' } })}
           />
         )}
@@ -61,7 +62,7 @@ export function OutingNotices({ clips, timeZone, onEdit, onSetTime }: Props): Re
           <Button
             kind="plain"
             style={{ maxWidth: '100%' }}
-            label={t.keepTime(format.dayAndTime(instantOf(first.recordedStart, timeZone), timeZone))}
+            label={t.keepTime(format.dayAndTime(first.recordedStart, timeZone))}
             onPress={() => onEdit({ ids, time: { kind: 'keep' } })}
           />
         )}

@@ -19,18 +19,20 @@ import { ClipGrid, useSelection } from './editor/clip-grid';
 import { ClockSheet, type OnMove } from './editor/clock-sheet';
 import { SelectionBar } from './editor/selection-bar';
 import { TimeWarning } from './editor/time-warning';
+import { moveEdits, queueEdits, useUnsavedIds, type Edit } from './edits';
 import { ListingChips } from './listing-chips';
 import { OutingNotices } from './outing-notices';
-import { moveEdits, useEditableClips } from './own-clips';
-import { useEditClips, useOuting, type Edit } from './queries';
+import { useEditableClips } from './own-clips';
+import { useOuting } from './queries';
 import { strings } from './strings';
+import { useWhen } from './use-when';
 
 export function OutingScreen(): ReactNode {
   const t = useStrings(strings);
   const query = useOuting(useLocalSearchParams<{ id: string }>().id);
   if (query.data) return <OutingDetails {...query.data} />;
   return (
-    <Screen title={t.myUploads}>
+    <Screen width="wide" title={t.myUploads}>
       <Loaded query={query}>{() => null}</Loaded>
     </Screen>
   );
@@ -41,9 +43,11 @@ function OutingDetails({ outing, clips }: { outing: Outing; clips: OutingClip[] 
   const format = useFormat();
   const spot = useSpot(outing.spotId);
   const selection = useSelection();
-  const editClips = useEditClips();
+  const when = useWhen(outing);
+  const unsavedIds = useUnsavedIds();
+  const title = spot?.label ?? t.myUploads;
   const [timing, setTiming] = useState<string[] | null>(null);
-  const tiles = useEditableClips(clips);
+  const tiles = useEditableClips(clips, unsavedIds);
   const tilesWhere = (test: (clip: OutingClip) => boolean): typeof tiles =>
     tiles.filter((_, index) => clips[index] && test(clips[index]));
   const live = tilesWhere(({ state }) => state !== 'removed');
@@ -52,34 +56,42 @@ function OutingDetails({ outing, clips }: { outing: Outing; clips: OutingClip[] 
   const edit = (...edits: Edit[]): void => {
     const [first] = edits;
     selection.set([]);
-    editClips.mutate(edits, {
-      onSuccess() {
-        if (first && 'cancel' in first && first.ids.length === clips.length) router.dismissTo('/film');
-        else showToast(first && 'state' in first && first.state === 'withdrawn' ? t.withdrawn : t.saved);
-      },
-    });
+    queueEdits(edits, title);
+    if (first && 'cancel' in first && first.ids.length === clips.length) router.dismissTo('/film');
+    if (first && 'state' in first && first.state === 'withdrawn') showToast(t.buyersKeep);
   };
   const move: OnMove = (moved, really) => edit(...moveEdits(moved, really, clips));
 
   const header = (
     <Column gap="md">
-      <Row wrap style={{ columnGap: space.xl }}>
-        <Stat label={t.published} value={`${outing.counts.published} / ${outing.clipCount}`} />
-        <Stat
-          label={t.surfers}
-          value={outing.surfers === null ? t.fewSurfers : format.number(outing.surfers)}
-        />
-        <Stat label={t.sales} value={format.number(outing.sales)} />
-        <Stat label={t.earned} value={format.yen(outing.earnedJpy)} />
+      <Row wrap justify="space-between" gap="md">
+        <Row wrap style={{ columnGap: space.xl, flexShrink: 1 }}>
+          <Stat label={t.published} value={`${outing.counts.published} / ${outing.clipCount}`} />
+          <Stat
+            label={t.surfers}
+            value={outing.surfers === null ? t.fewSurfers : format.number(outing.surfers)}
+          />
+          <Stat label={t.sales} value={format.number(outing.sales)} />
+          <Stat label={t.earned} value={format.yen(outing.earnedJpy)} />
+        </Row>
+        <Row wrap style={{ flexShrink: 1 }}>
+          {timed.length > 0 && (
+            <Chip icon={Clock} label={t.correctClock} onPress={() => setTiming(timed.map(({ id }) => id))} />
+          )}
+          <Chip
+            icon={CheckCheck}
+            label={t.selectAll}
+            onPress={() => selection.set(live.map(({ id }) => id))}
+          />
+        </Row>
       </Row>
-      <OutingNotices clips={clips} timeZone={spot?.timeZone ?? 'UTC'} onEdit={edit} onSetTime={setTiming} />
+      <OutingNotices
+        clips={clips.filter(({ id }) => !unsavedIds.has(id))}
+        timeZone={spot?.timeZone ?? 'UTC'}
+        onEdit={edit}
+        onSetTime={setTiming}
+      />
       {outing.sales === 0 && <TimeWarning clips={timed} spot={spot} onMove={move} />}
-      <Row wrap>
-        {timed.length > 0 && (
-          <Chip icon={Clock} label={t.correctClock} onPress={() => setTiming(timed.map(({ id }) => id))} />
-        )}
-        <Chip icon={CheckCheck} label={t.selectAll} onPress={() => selection.set(live.map(({ id }) => id))} />
-      </Row>
     </Column>
   );
   const footer =
@@ -96,20 +108,12 @@ function OutingDetails({ outing, clips }: { outing: Outing; clips: OutingClip[] 
       <Button
         icon={QrCode}
         label={t.share}
-        busy={editClips.isPending}
         disabled={outing.counts.published === 0}
         onPress={() => router.push(`/share/${outing.id}`)}
       />
     );
-  const span = `${format.dayAndTime(outing.startAt, spot?.timeZone)} – ${format.time(outing.endAt, spot?.timeZone)}`;
   return (
-    <Screen
-      fill
-      width="wide"
-      title={spot?.label ?? t.myUploads}
-      subtitle={outing.counts.held === outing.clipCount ? t.noTime : span}
-      footer={footer}
-    >
+    <Screen fill width="wide" title={title} subtitle={when} footer={footer}>
       <ClipGrid sections={[{ key: outing.id, header, clips: tiles }]} selection={selection} />
       {timing && (
         <ClockSheet

@@ -1,19 +1,15 @@
-import { MAX_UNFINISHED_CLIPS, type ClipChanges } from '@surf/core/clips';
 import { DAY_MS, HOUR_MS, MAX_PAGE_SIZE, plusMs, type Page } from '@surf/core/common';
 import type { Outing, OutingClip } from '@surf/core/outings';
 import { STANDARD_RATE_BP } from '@surf/core/purchases';
 import {
   skipToken,
   useInfiniteQuery,
-  useMutation,
   useQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { api, byCursor, queries } from '@/platform/api';
-import { queryClient } from '@/platform/query-client';
 
 const OUTINGS_A_PAGE = 12;
 const BUSY_POLL_MS = 4000;
@@ -67,20 +63,3 @@ export function useSurfersOut(spotId: string | null, starts: Date[]): number | n
 /** The filmer's share of a sale today, in basis points. It is never below the standard rate. */
 export const useRateBp = (): number =>
   useQuery(queries.earnings.summary.queryOptions({ staleTime: HOUR_MS })).data?.rateBp ?? STANDARD_RATE_BP;
-
-export type Edit = { ids: string[] } & (ClipChanges | { cancel: true });
-
-async function send({ ids, ...change }: Edit): Promise<void> {
-  for (let from = 0; from < ids.length; from += MAX_UNFINISHED_CLIPS) {
-    const some = ids.slice(from, from + MAX_UNFINISHED_CLIPS);
-    await ('cancel' in change ? api.clips.cancel({ ids: some }) : api.clips.edit({ ids: some, ...change }));
-  }
-}
-
-export const useEditClips = (): UseMutationResult<void, Error, Edit[]> =>
-  useMutation({
-    async mutationFn(edits: Edit[]) {
-      for (const edit of edits) await send(edit);
-    },
-    onSettled: () => queryClient.invalidateQueries({ queryKey: queries.outings.key() }),
-  });

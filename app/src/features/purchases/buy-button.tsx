@@ -1,11 +1,10 @@
 import type { ClipCard } from '@surf/core/clips';
-import { channelSchema } from '@surf/core/purchases';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
 import { api } from '@/platform/api';
 import { visitAndReturn } from '@/platform/browser';
+import { channel } from '@/platform/channel';
 import { isRefusal } from '@/platform/errors';
 import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
@@ -16,13 +15,12 @@ import { awaitCheckout } from './delivery';
 import { strings } from './strings';
 
 /** Buys these clips in one checkout, at the total shown. The payment page shows the terms of sale. */
-export function BuyButton({ clips }: { clips: ClipCard[] }): ReactNode {
+export function BuyButton({ clips }: { clips: Pick<ClipCard, 'id' | 'priceJpy'>[] }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
   const amountJpy = clips.reduce((sum, clip) => sum + clip.priceJpy, 0);
   const buy = useMutation({
     async mutationFn() {
-      const channel = channelSchema.parse(Platform.OS);
       const { id, checkoutUrl } = await api.purchases.startCheckout({
         id: newId(),
         clipIds: clips.map((clip) => clip.id),

@@ -13,6 +13,7 @@ import { SignedImage } from '@/ui/signed-image';
 import { EmptyState, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { radius } from '@/ui/theme';
+import { BuyButton } from './buy-button';
 import { PurchaseRow } from './purchase-row';
 import { useCheckout } from './queries';
 import { ReceiptButton } from './receipt-button';
@@ -38,9 +39,6 @@ function Paid({ checkout }: { checkout: Checkout }): ReactNode {
       {only && (
         <Column gap="md">
           <SignedImage url={only.thumbUrl} style={{ aspectRatio: 16 / 9, borderRadius: radius.md }} />
-          <Text kind="small" color="muted">
-            {t.noWatermark}
-          </Text>
           <SaveOriginal clipId={only.clipId} />
           <Button
             kind="secondary"
@@ -65,7 +63,7 @@ function Paid({ checkout }: { checkout: Checkout }): ReactNode {
   );
 }
 
-function Unpaid({ checkout: { state, checkoutUrl } }: { checkout: Checkout }): ReactNode {
+function Unpaid({ checkout: { state, checkoutUrl, purchases } }: { checkout: Checkout }): ReactNode {
   const t = useStrings(strings);
   const back = (): void => router.replace('/clips');
   return state === 'pending' ? (
@@ -75,7 +73,8 @@ function Unpaid({ checkout: { state, checkoutUrl } }: { checkout: Checkout }): R
     </EmptyState>
   ) : (
     <EmptyState icon={CircleX} title={t.failed} body={t.failedBody}>
-      <Button label={t.backToClips} onPress={back} />
+      <BuyButton clips={purchases.map(({ clipId, amountJpy }) => ({ id: clipId, priceJpy: amountJpy }))} />
+      <Button kind="plain" label={t.backToClips} onPress={back} />
     </EmptyState>
   );
 }

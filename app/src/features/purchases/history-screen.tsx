@@ -14,7 +14,7 @@ import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { space } from '@/ui/theme';
+import { space, TARGET } from '@/ui/theme';
 import { PurchaseRow } from './purchase-row';
 import { ReceiptButton } from './receipt-button';
 import { strings } from './strings';
@@ -44,7 +44,9 @@ function Order({ checkout: { id, amountJpy, paidAt, purchases } }: { checkout: C
               >
                 {format.yen(purchase.amountJpy)}
               </Text>
-              {purchase.state === 'paid' && <ReportPurchase clipId={purchase.clipId} />}
+              <Column style={{ width: TARGET }}>
+                {purchase.state === 'paid' && <ReportPurchase clipId={purchase.clipId} />}
+              </Column>
             </>
           }
         />

@@ -5,7 +5,7 @@ import Film from 'lucide-react-native/icons/film';
 import Images from 'lucide-react-native/icons/images';
 import Receipt from 'lucide-react-native/icons/receipt-japanese-yen';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSpot } from '@/features/spots';
 import { byCursor, itemsOf, queries } from '@/platform/api';
 import { useFormat } from '@/platform/format';
@@ -13,20 +13,24 @@ import { useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/choices';
 import { Badge } from '@/ui/feedback';
+import { useFilmerName } from '@/ui/filmer-name';
 import { Column, Row } from '@/ui/layout';
 import { PagedList } from '@/ui/paged-list';
 import { SignedImage } from '@/ui/signed-image';
 import { EmptyState, Loaded } from '@/ui/states';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
-import { radius, space, useIsWide } from '@/ui/theme';
+import { radius, space } from '@/ui/theme';
 import { useDeliveries } from './delivery';
 import { SaveIcon, SaveOriginal } from './save-original';
 import { strings } from './strings';
 
+const WIDEST_TILE = 520;
+
 function BoughtTile({ clip, columns }: { clip: BoughtClip; columns: number }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
+  const filmerName = useFilmerName();
   const spot = useSpot(clip.spotId);
   const hasNews = useDeliveries((all) => all[clip.id] !== undefined && all[clip.id]?.state !== 'saved');
   const when = format.dayAndTime(clip.recordedStart, spot?.timeZone);
@@ -48,7 +52,7 @@ function BoughtTile({ clip, columns }: { clip: BoughtClip; columns: number }): R
         <Column grow>
           <Text kind="strong">{spot?.label}</Text>
           <Text kind="small" color="muted" numberOfLines={1}>
-            {[when, clip.filmer.name].filter(Boolean).join(' · ')}
+            {when} · {filmerName(clip.filmer)}
           </Text>
         </Column>
         {!hasNews && <SaveIcon clipId={clip.id} />}
@@ -60,7 +64,7 @@ function BoughtTile({ clip, columns }: { clip: BoughtClip; columns: number }): R
 
 export function MyClips(): ReactNode {
   const t = useStrings(strings);
-  const columns = useIsWide() ? 3 : 1;
+  const columns = Math.min(3, Math.ceil(useWindowDimensions().width / WIDEST_TILE));
   const clips = useInfiniteQuery(
     queries.purchases.myClips.infiniteOptions({
       ...byCursor,
@@ -68,22 +72,22 @@ export function MyClips(): ReactNode {
     }),
   );
   return (
-    <Loaded query={clips}>
-      {(data) => (
-        <PagedList
-          query={clips}
-          key={columns}
-          numColumns={columns}
-          data={itemsOf(data)}
-          contentContainerStyle={styles.list}
-          renderItem={({ item }) => <BoughtTile clip={item} columns={columns} />}
-          ListHeaderComponent={
-            <Row wrap style={styles.links}>
-              <Chip icon={Images} label={t.frames} onPress={() => router.push('/frames')} />
-              <Chip icon={Receipt} label={t.history} onPress={() => router.push('/purchases')} />
-            </Row>
-          }
-          ListEmptyComponent={
+    <PagedList
+      query={clips}
+      key={columns}
+      numColumns={columns}
+      data={itemsOf(clips.data)}
+      contentContainerStyle={styles.list}
+      renderItem={({ item }) => <BoughtTile clip={item} columns={columns} />}
+      ListHeaderComponent={
+        <Row wrap style={styles.links}>
+          <Chip icon={Images} label={t.frames} onPress={() => router.push('/frames')} />
+          <Chip icon={Receipt} label={t.history} onPress={() => router.push('/purchases')} />
+        </Row>
+      }
+      ListEmptyComponent={
+        <Loaded query={clips}>
+          {() => (
             <EmptyState icon={Film} title={t.empty} body={t.emptyBody}>
               <Button
                 kind="secondary"
@@ -91,10 +95,10 @@ export function MyClips(): ReactNode {
                 onPress={() => router.setParams({ show: 'matches' })}
               />
             </EmptyState>
-          }
-        />
-      )}
-    </Loaded>
+          )}
+        </Loaded>
+      }
+    />
   );
 }
 

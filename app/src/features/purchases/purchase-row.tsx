@@ -4,8 +4,7 @@ import { useSpot } from '@/features/spots';
 import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
 import { ListRow } from '@/ui/list-row';
-import { SignedImage } from '@/ui/signed-image';
-import { radius } from '@/ui/theme';
+import { RowThumb } from '@/ui/row-thumb';
 import { strings } from './strings';
 
 export function PurchaseRow({ purchase, trailing }: { purchase: Purchase; trailing?: ReactNode }): ReactNode {
@@ -19,7 +18,7 @@ export function PurchaseRow({ purchase, trailing }: { purchase: Purchase; traili
   ];
   return (
     <ListRow
-      leading={<SignedImage url={thumbUrl} style={{ width: 80, height: 56, borderRadius: radius.sm }} />}
+      leading={<RowThumb url={thumbUrl} />}
       title={spot?.label ?? ''}
       detail={details.filter(Boolean).join('\n')}
       trailing={trailing}

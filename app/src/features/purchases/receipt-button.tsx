@@ -3,6 +3,7 @@ import Receipt from 'lucide-react-native/icons/receipt-japanese-yen';
 import type { ReactNode } from 'react';
 import { api } from '@/platform/api';
 import { visitAndReturn } from '@/platform/browser';
+import { channel } from '@/platform/channel';
 import { useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
 import { strings } from './strings';
@@ -11,7 +12,10 @@ export function ReceiptButton({ checkoutId }: { checkoutId: string }): ReactNode
   const t = useStrings(strings);
   // The link is fetched first, and Safari blocks a new tab that does not follow straight from the tap.
   const open = useMutation({
-    mutationFn: async () => visitAndReturn((await api.purchases.receipt({ id: checkoutId })).url),
+    async mutationFn() {
+      const { url } = await api.purchases.receipt({ id: checkoutId });
+      await visitAndReturn(`${url}&channel=${channel}`);
+    },
   });
   return (
     <Button

@@ -12,7 +12,7 @@ export { reconcile } from './reconcile.ts';
 
 const auditPayouts = auditBy(
   sql`with booked as (
-        select payout_id as id, sum(payout_jpy) as paying, -sum(cash_jpy) as paid, count(*) as entries
+        select payout_id as id, sum(payout_jpy) as paying, -sum(cash_jpy) as paid
         from ledger_entries where payout_id is not null group by 1)
       select format('Payout %s is %s at %s yen, but %s yen is booked as on its way and %s yen as paid',
         id, state, amount_jpy, coalesce(paying, 0), coalesce(paid, 0)) as mismatch

@@ -235,7 +235,7 @@ test('names stay text in the statement, the pages and the mail', async () => {
   expect(paymentPage).toMatch(
     /Total for 1 clip, tax included[^]*Payment:[^]*Delivery:[^]*Cancellation[^]*legal\/notice/,
   );
-  expect(receipt).toContain('Refunded: ¥1,000');
+  expect(receipt).toMatch(/Refunded<\/dt>\s*<dd>¥1,000/);
   await server.idle();
   expect(server.mailbox.filter(({ to }) => to === buyer.email)).toEqual([
     { to: buyer.email, subject: 'Your Surf Clips receipt', text: expect.stringContaining(script) },

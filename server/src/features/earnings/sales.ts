@@ -31,7 +31,7 @@ export async function listSales(ctx: Context, filmerId: string, query: PageQuery
         when ${exists(openDispute)} then 'disputed'
         when ${ledgerEntries.availableAt} > ${ctx.clock.now().toISOString()} then 'on_hold'
         else 'available' end`,
-      clip: { state: clips.state, thumbKey: clips.thumbKey },
+      clip: { thumbKey: clips.thumbKey },
     })
     .from(ledgerEntries)
     .innerJoin(purchases, eq(purchases.id, ledgerEntries.purchaseId))

@@ -1,30 +1,8 @@
-import { formatYen, type Localized } from '@surf/core/common';
+import { formatYen } from '@surf/core/common';
 import { MAX_PRICE_JPY, MIN_PRICE_JPY } from '@surf/core/clips';
 import { SALE_TERMS } from '@surf/core/purchases';
 import type { Settings } from '../../settings.ts';
-
-export interface Section {
-  heading: Localized;
-  text: Localized;
-}
-
-const detail = (value: string | undefined): Localized => ({
-  en: value ?? 'Not set on this test server',
-  ja: value ?? 'このテスト用サーバーでは未設定です',
-});
-
-export function contact(settings: Settings): Section {
-  const details = [
-    settings.OPERATOR_NAME,
-    settings.OPERATOR_REPRESENTATIVE,
-    settings.OPERATOR_ADDRESS,
-    settings.OPERATOR_EMAIL,
-  ];
-  return {
-    heading: { en: 'Operator and contact', ja: '運営者・お問い合わせ先' },
-    text: detail(details.filter(Boolean).join('\n') || undefined),
-  };
-}
+import { detail, type Section } from './section.ts';
 
 const priceRange = [formatYen(MIN_PRICE_JPY), formatYen(MAX_PRICE_JPY)];
 

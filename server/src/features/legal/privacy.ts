@@ -1,5 +1,5 @@
 import type { Settings } from '../../settings.ts';
-import { contact, type Section } from './notice.ts';
+import { contact, type Section } from './section.ts';
 
 export const privacy = (settings: Settings): Section[] => [
   {

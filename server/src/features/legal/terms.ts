@@ -1,7 +1,7 @@
 import { formatYen } from '@surf/core/common';
 import { STANDARD_RATE_BP } from '@surf/core/purchases';
 import type { Settings } from '../../settings.ts';
-import { contact, type Section } from './notice.ts';
+import { contact, type Section } from './section.ts';
 
 export function terms(settings: Settings): Section[] {
   const { EARNINGS_HOLD_DAYS: holdDays } = settings;

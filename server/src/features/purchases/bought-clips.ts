@@ -5,6 +5,7 @@ import { newestFirst } from '../../platform/paging.ts';
 import { users } from '../accounts/index.ts';
 import { cardColumns, clips, presentCard } from '../clips/index.ts';
 import type { Context } from '../context.ts';
+import { coverUrl } from './pictures.ts';
 import { purchases } from './tables.ts';
 
 export async function listBoughtClips(
@@ -35,6 +36,7 @@ export async function listBoughtClips(
     ({ purchase }) => [purchase.paidAt, purchase.id],
     async ({ purchase, ...row }) => ({
       ...(await presentCard(ctx, row)),
+      thumbUrl: coverUrl(ctx, purchase),
       priceJpy: purchase.amountJpy,
       purchaseId: purchase.id,
       paidAt: (purchase.paidAt ?? purchase.createdAt).toISOString(),

@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { formatYen, MINUTE_MS, plusMs, type Locale } from '@surf/core/common';
 import { CHECKOUT_LIFETIME_MS, SALE_TERMS, type NewCheckout } from '@surf/core/purchases';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, desc, eq, inArray } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/index.ts';
 import { idTaken, Refusal } from '../../platform/refusal.ts';
 import { providerUnreachable } from '../../services/payments/index.ts';
@@ -30,7 +31,8 @@ async function clipsOnSale(tx: Db, buyerId: string, { clipIds, amountJpy }: NewC
   const rows = await tx
     .select({ clip: clips, owned: ownedBy(buyerId) })
     .from(clips)
-    .where(and(inArray(clips.id, clipIds), eq(clips.state, 'published')));
+    .where(and(inArray(clips.id, clipIds), eq(clips.state, 'published')))
+    .orderBy(desc(clips.recordedStart));
   if (rows.length < new Set(clipIds).size) {
     throw new Refusal(409, 'clip_unavailable', {
       en: 'A clip is no longer on sale.',
@@ -65,6 +67,7 @@ async function clipsOnSale(tx: Db, buyerId: string, { clipIds, amountJpy }: NewC
   return rows.map(({ clip }) => clip);
 }
 
+const COLON = { en: ': ', ja: '：' };
 const legalNoticeLabel = { en: 'Seller’s legal notice', ja: '特定商取引法に基づく表記' };
 
 async function openPaymentPage(ctx: Context, checkout: CheckoutRow): Promise<CheckoutRow> {
@@ -75,7 +78,7 @@ async function openPaymentPage(ctx: Context, checkout: CheckoutRow): Promise<Che
       amountJpy,
       locale,
       lines: await namedLines(ctx.db, id, locale),
-      terms: SALE_TERMS.map(({ heading, text }) => `${heading[locale]}: ${text[locale]}`),
+      terms: SALE_TERMS.map(({ heading, text }) => heading[locale] + COLON[locale] + text[locale]),
       legalNotice: { label: legalNoticeLabel[locale], url: `${ctx.publicUrl}/legal/notice` },
       returnUrl: returnUrl(ctx, channel, `/checkout/${id}`),
       // Stripe wants 31 minutes or more from the call, which may be retried until our own checkout expires.
@@ -104,9 +107,12 @@ export async function startCheckout(
         .values({ ...pending, id, amountJpy, channel, locale })
         .returning(),
     );
+    // Lists order one payment's purchases by id, highest first, so this keeps its clips in the order filmed.
+    const ids = wanted.map(() => randomUUID()).sort();
     await tx.insert(purchases).values(
-      wanted.map((clip) => ({
+      wanted.map((clip, index) => ({
         ...pending,
+        id: ids[index],
         checkoutId: id,
         clipId: clip.id,
         filmerId: clip.filmerId,

@@ -3,20 +3,15 @@ import type { Checkout } from '@surf/core/purchases';
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import { onlyRow } from '../../platform/database/index.ts';
 import { newestRows } from '../../platform/newest-rows.ts';
-import { clips, type ClipRow } from '../clips/index.ts';
+import { clips } from '../clips/index.ts';
 import type { Context } from '../context.ts';
+import { coverUrl, thumbUrl } from './pictures.ts';
 import { checkouts, purchases, type CheckoutRow } from './tables.ts';
 
-export const thumbUrl = async (
-  ctx: Context,
-  clip: Pick<ClipRow, 'state' | 'thumbKey'>,
-): Promise<string | null> =>
-  clip.thumbKey && clip.state !== 'removed' ? ctx.storage.signedUrl(clip.thumbKey) : null;
-
 async function presentCheckouts(ctx: Context, rows: CheckoutRow[]): Promise<Checkout[]> {
-  const { spotId, recordedStart, state, thumbKey } = clips;
+  const { spotId, recordedStart, thumbKey } = clips;
   const lines = await ctx.db
-    .select({ purchase: purchases, clip: { spotId, recordedStart, state, thumbKey } })
+    .select({ purchase: purchases, clip: { spotId, recordedStart, thumbKey } })
     .from(purchases)
     .innerJoin(clips, eq(clips.id, purchases.clipId))
     .where(
@@ -31,7 +26,7 @@ async function presentCheckouts(ctx: Context, rows: CheckoutRow[]): Promise<Chec
       ...purchase,
       spotId: clip.spotId,
       recordedStart: clip.recordedStart.toISOString(),
-      thumbUrl: await thumbUrl(ctx, clip),
+      thumbUrl: purchase.state === 'paid' ? coverUrl(ctx, purchase) : await thumbUrl(ctx, clip),
     })),
   );
   const byCheckout = Map.groupBy(presented, ({ checkoutId }) => checkoutId);

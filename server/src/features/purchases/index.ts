@@ -2,7 +2,9 @@ import { standInTables } from '../../services/payments/index.ts';
 import type { Feature } from '../feature.ts';
 import { keptForTheBooks as onDelete } from '../ledger/index.ts';
 import { auditMasters, auditPurchases } from './audit.ts';
-import { mailReceipt, mountReceipts } from './receipt.ts';
+import { mountCovers } from './pictures.ts';
+import { mailReceipt } from './receipt-mail.ts';
+import { mountReceipts } from './receipt-page.ts';
 import { mountReturn } from './return-url.ts';
 import { routes } from './routes.ts';
 import { settleLater } from './settle.ts';
@@ -10,7 +12,7 @@ import { checkouts, disputes, filmerTerms, purchases } from './tables.ts';
 
 export * from './access.ts';
 export { recordFirstSale } from './first-sale.ts';
-export { thumbUrl } from './history.ts';
+export { thumbUrl } from './pictures.ts';
 export { refundPurchases, takeDownClip } from './refund.ts';
 export { returnUrl } from './return-url.ts';
 export { expireCheckouts, refreshCheckout, settleCheckout } from './settle.ts';
@@ -22,6 +24,7 @@ const { firstSaleAt, earlyRateUntil } = filmerTerms;
 export const purchasesFeature: Feature = {
   routes,
   mount(router, ctx) {
+    mountCovers(router, ctx);
     mountReceipts(router, ctx);
     mountReturn(router);
   },

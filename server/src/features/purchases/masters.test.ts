@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { APP_SCHEME, MINUTE_MS, plusMs } from '@surf/core/common';
+import sharp from 'sharp';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { buyClips, logSession, openCheckout, pay, publishClip, sendBytes } from '../../../test/actions.ts';
+import { copyClip } from '../../../test/clip-copies.ts';
 import { startServer } from '../../../test/server.ts';
-import { sampleVideo } from '../../../test/videos.ts';
+import { generateVideo, sampleVideo } from '../../../test/videos.ts';
 
 let server, spot, filmer, surfer, clip, original;
 const recordedStart = '2026-11-01T08:00:00+09:00';
@@ -29,6 +32,43 @@ test('a buyer gets the filmer’s bytes, also after the clip is withdrawn', asyn
   expect(Buffer.from(await (await fetch(url)).arrayBuffer()).equals(original)).toBe(true);
   const part = await fetch(url, { headers: { range: 'bytes=10-19' } });
   expect([part.status, (await part.arrayBuffer()).byteLength]).toEqual([206, 10]);
+});
+
+test('only a buyer’s lists show the picture with no watermark, and a refund ends its link', async () => {
+  const plainSea = '-f lavfi -i color=0x205070:size=640x360:rate=15:duration=3 -pix_fmt yuv420p'.split(' ');
+  const file = await generateVideo('sea.mp4', plainSea);
+  const sea = await publishClip(filmer, { spotId: spot.id, recordedStart, file });
+  // The footage is one flat colour, so any contrast is the watermark.
+  const isMarked = async ({ thumbUrl }) =>
+    (await sharp(await (await fetch(thumbUrl)).bytes()).stats()).channels[0].stdev > 2;
+  const checkout = await openCheckout(surfer, sea);
+  expect(await isMarked(checkout.purchases[0])).toBe(true);
+
+  await pay(checkout);
+  const [mine] = (await surfer.api.purchases.myClips({})).items;
+  expect(await isMarked(mine)).toBe(false);
+  expect(await isMarked((await surfer.api.purchases.checkout(checkout)).purchases[0])).toBe(false);
+  expect((await fetch(mine.thumbUrl.replace(sea.id, clip.id))).status).toBe(403);
+
+  await server.command('refund <id>', { id: checkout.id });
+  expect((await fetch(mine.thumbUrl)).status).toBe(404);
+  expect(await isMarked((await surfer.api.purchases.checkout(checkout)).purchases[0])).toBe(true);
+});
+
+test('clips bought together are listed in the order filmed, and their receipt leads back to the app', async () => {
+  const later = await copyClip(
+    server,
+    clip.id,
+    [10, 20, 30, 40].map((minutes) => ({ recordedStart: plusMs(recordedStart, minutes * MINUTE_MS) })),
+  );
+  const { id } = await buyClips(surfer, ...later, clip);
+  const { items } = await surfer.api.purchases.myClips({});
+  expect(items.map((each) => each.id)).toEqual([clip, ...later].map((each) => each.id));
+
+  const { url } = await surfer.api.purchases.receipt({ id });
+  const [, back] = /<nav><a href="(.*?)"/.exec(await (await fetch(`${url}&channel=ios`)).text());
+  const { headers } = await fetch(back, { redirect: 'manual' });
+  expect(headers.get('location')).toBe(`${APP_SCHEME}://purchases`);
 });
 
 test('an open, failed or forged payment gives no download', async () => {

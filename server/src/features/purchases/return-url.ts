@@ -8,7 +8,7 @@ export const returnUrl = (ctx: Context, channel: Channel, appPath: string): stri
   `${ctx.publicUrl}${channel === 'web' ? '' : '/back-to-app'}${appPath}`;
 
 export function mountReturn(router: Router): void {
-  router.get(['/back-to-app/earnings', '/back-to-app/checkout/:id'], (http) =>
+  router.get(['/back-to-app/earnings', '/back-to-app/purchases', '/back-to-app/checkout/:id'], (http) =>
     http.redirect(http.path.replace('/back-to-app', `${APP_SCHEME}:/`)),
   );
 }

@@ -9,7 +9,7 @@ import { getBoughtClip } from './access.ts';
 import { listBoughtClips } from './bought-clips.ts';
 import { startCheckout } from './checkout.ts';
 import { listPaidCheckouts, presentCheckout } from './history.ts';
-import { receiptUrl } from './receipt.ts';
+import { receiptUrl } from './receipt-page.ts';
 import { checkouts, type CheckoutRow } from './tables.ts';
 
 async function ownCheckout({ db }: Context, buyerId: string, id: string): Promise<CheckoutRow> {

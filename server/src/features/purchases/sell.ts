@@ -9,12 +9,17 @@ import { cashEntry, post, shareEntry } from '../ledger/index.ts';
 import { notify } from '../notifications/index.ts';
 import { ownedBy } from './access.ts';
 import { recordFirstSale } from './first-sale.ts';
-import { mailReceipt } from './receipt.ts';
+import { mailReceipt } from './receipt-mail.ts';
 import { checkouts, purchases, type CheckoutRow } from './tables.ts';
 
-function announceSales(ctx: Context, tx: Db, filmerId: string, shares: number[]): Promise<void> {
-  const count = shares.length;
-  const yen = formatYen(shares.reduce((sum, share) => sum + share, 0));
+interface Sale {
+  filmerId: string;
+  filmerAmountJpy: number;
+}
+
+function announceSales(ctx: Context, tx: Db, filmerId: string, sales: Sale[]): Promise<void> {
+  const count = sales.length;
+  const yen = formatYen(sales.reduce((sum, sale) => sum + sale.filmerAmountJpy, 0));
   return notify(ctx, tx, {
     userId: filmerId,
     kind: 'sale',
@@ -46,7 +51,7 @@ export async function sell(ctx: Context, tx: Db, checkout: CheckoutRow, paidAt: 
 
   const entries = [cashEntry('payment', { checkoutId, reference: checkoutId, amountJpy, at: paidAt })];
   const availableAt = plusMs(paidAt, ctx.settings.EARNINGS_HOLD_DAYS * DAY_MS);
-  const sharesByFilmer = new Map<string, number[]>();
+  const sales: Sale[] = [];
   for (const { purchase, unsellable } of lines) {
     const line = eq(purchases.id, purchase.id);
     if (unsellable) {
@@ -62,13 +67,12 @@ export async function sell(ctx: Context, tx: Db, checkout: CheckoutRow, paidAt: 
       .update(purchases)
       .set({ ...share, state: 'paid', paidAt })
       .where(line);
-    entries.push(shareEntry('sale', { ...purchase, ...share }, { at: paidAt, availableAt }));
-    sharesByFilmer.set(purchase.filmerId, [
-      ...(sharesByFilmer.get(purchase.filmerId) ?? []),
-      share.filmerAmountJpy,
-    ]);
+    const sale = { ...purchase, ...share };
+    entries.push(shareEntry('sale', sale, { at: paidAt, availableAt }));
+    sales.push(sale);
   }
   await post(tx, entries);
-  for (const [filmerId, shares] of sharesByFilmer) await announceSales(ctx, tx, filmerId, shares);
+  for (const [filmerId, own] of Map.groupBy(sales, (sale) => sale.filmerId))
+    await announceSales(ctx, tx, filmerId, own);
   await ctx.queue.send(tx, mailReceipt, { checkoutId });
 }

@@ -31,7 +31,7 @@ export function QueuePanel({ intake }: { intake: Intake }): ReactNode {
   const format = useFormat();
   const { entries, paused, leftOut } = useQueue();
   const { clips, secondsLeft, waitingFor } = useProgress();
-  const [sheet, setSheet] = useState<'all' | 'cancel' | null>(null);
+  const [sheet, setSheet] = useState<'all' | 'stop' | null>(null);
   const close = (): void => setSheet(null);
 
   const verified = entries.filter(({ stage }) => stage === 'verified');
@@ -41,7 +41,7 @@ export function QueuePanel({ intake }: { intake: Intake }): ReactNode {
         tone="good"
         icon={ShieldCheck}
         title={t.doneTitle}
-        text={leftOut > 0 ? t.safeExcept(leftOut) : t.safe}
+        text={leftOut > 0 ? t.safeExcept(leftOut) : canChooseFolder ? t.cardIsSafe : t.videosAreSafe}
       >
         <Button kind="plain" label={t.done} onPress={clearFinished} />
       </Notice>
@@ -114,29 +114,36 @@ export function QueuePanel({ intake }: { intake: Intake }): ReactNode {
         </Column>
       )}
       <Text kind="small" color="muted">
-        {t.keepCard}
+        {t.keep}
       </Text>
       <Row wrap justify="space-between">
         <Button kind="plain" label={t.showAll(entries.length)} onPress={() => setSheet('all')} />
-        {unsent.length + failed.length > 0 && (
-          <Button kind="plain" label={t.cancelAll} onPress={() => setSheet('cancel')} />
+        {unsent.length > 0 ? (
+          <Button kind="plain" label={t.stopAll} onPress={() => setSheet('stop')} />
+        ) : (
+          failed.length > 0 && <Button kind="plain" label={t.clearFailed} onPress={() => cancel(failed)} />
         )}
       </Row>
       {sheet === 'all' && (
         <Sheet fill title={t.queue} onClose={close}>
           <FlatList
-            data={[...failed, ...entries.filter(isOpen), ...verified]}
+            data={[
+              ...failed,
+              ...upcoming,
+              ...entries.filter(({ stage }) => stage === 'checking'),
+              ...verified,
+            ]}
             keyExtractor={({ clip }) => clip.id}
             windowSize={3}
             renderItem={({ item }) => <QueueRow entry={item} />}
           />
         </Sheet>
       )}
-      {sheet === 'cancel' && (
+      {sheet === 'stop' && (
         <ConfirmSheet
-          title={t.cancelTitle}
-          body={t.cancelBody}
-          action={t.cancelAll}
+          title={t.stopTitle}
+          body={t.stopBody}
+          action={t.stopAll}
           onConfirm={() => {
             cancel([...unsent, ...failed]);
             close();

@@ -130,6 +130,8 @@ export async function addFiles(
 
     if (adopted.length > 0) enqueue(adopted, refused.length);
     const resumed = adopted.length + reattached;
+    // A card that is chosen again to carry on has had its other files accounted for already.
+    if (reattached > 0 && fresh.length + adopted.length === 0) return { videos: files.length, resumed };
     useDraft.setState((draft) => {
       const adding = draft.outings.length > 0;
       const earlier = adding

@@ -6,6 +6,7 @@ import Minus from 'lucide-react-native/icons/circle-minus';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAccount } from '@/features/accounts';
 import { ClipGrid, SelectionBar, useSelection, type EditableClip, type OnMove } from '@/features/outings';
 import { useSpots } from '@/features/spots';
@@ -19,13 +20,14 @@ import { TextField } from '@/ui/field';
 import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { ReadingProgress } from '../chooser';
+import { useIsWide } from '@/ui/theme';
 import { chooseVideos } from '../device/picker';
+import { LocalThumbnail } from '../local-thumbnail';
 import type { Intake } from '../use-intake';
 import { changeClips, correctClock, discardDraft, removeClips, useDraft, type DraftOuting } from './draft';
-import { LocalThumbnail } from './local-thumbnail';
-import { OutingHeader } from './outing-header';
+import { OutingHeader, useDayOf } from './outing-header';
 import { publishDraft, stillNeeded } from './publish';
+import { ReadingProgress } from './reading-progress';
 import { Skipped } from './skipped';
 import { strings } from './strings';
 
@@ -43,7 +45,7 @@ function useEditable(): (outing: DraftOuting) => EditableClip[] {
   const locale = useLocale();
   const spots = new Map(useSpots().data?.map((spot) => [spot.id, spot]));
   return (outing) =>
-    outing.clips.map(({ id, file, stamp, video, stackId, own }) => {
+    outing.clips.map(({ id, file, fingerprint, stamp, video, stackId, own }) => {
       const spot = spots.get(own.spotId ?? outing.spotId ?? '');
       const differences = [
         own.priceJpy && format.yen(own.priceJpy),
@@ -59,7 +61,7 @@ function useEditable(): (outing: DraftOuting) => EditableClip[] {
         timeZone: spot?.timeZone ?? deviceZone,
         spotId: spot?.id ?? null,
         priceJpy: own.priceJpy ?? parsePrice(outing.price),
-        picture: <LocalThumbnail file={file} />,
+        picture: <LocalThumbnail fingerprint={fingerprint} file={file} />,
         badge: label ? { label, tone: 'sea' } : undefined,
       };
     });
@@ -72,6 +74,8 @@ export function ReviewScreen({ intake }: { intake: Intake }): ReactNode {
   const spots = useSpots().data ?? [];
   const nameless = useAccount().data?.displayName === '';
   const outings = useDraft((draft) => draft.outings);
+  const skipped = useDraft(({ refused, repeats }) => refused.length + repeats > 0);
+  const wide = useIsWide();
   const selection = useSelection();
   const [name, setName] = useState('');
   const [discarding, setDiscarding] = useState(false);
@@ -85,26 +89,36 @@ export function ReviewScreen({ intake }: { intake: Intake }): ReactNode {
   });
 
   const editable = useEditable();
+  const dayOf = useDayOf();
   const sections = outings.map((outing) => {
     const clips = editable(outing);
     return { key: outing.id, clips, header: <OutingHeader outing={outing} clips={clips} onMove={move} /> };
   });
   const files = outings.flatMap(({ clips }) => clips.map(({ file }) => file));
-  const unready = outings.findIndex((outing) => stillNeeded(outing));
-  const needed = outings[unready] && stillNeeded(outings[unready]);
+  const unready = outings.find(stillNeeded);
+  const needed = unready && stillNeeded(unready);
   const top = (
     <Column gap="sm">
       <ReadingProgress />
-      <Skipped />
-      {nameless && (
-        <TextField
-          label={t.name}
-          value={name}
-          maxLength={40}
-          autoComplete="nickname"
-          onChangeText={setName}
-        />
-      )}
+      <Column gap={wide ? 'xl' : 'sm'} style={wide && styles.beside}>
+        {skipped && (
+          <Column gap="sm" grow={wide}>
+            <Skipped />
+          </Column>
+        )}
+        {nameless && (
+          <Column style={wide && styles.name}>
+            <TextField
+              label={t.name}
+              placeholder={t.nameExample}
+              value={name}
+              maxLength={40}
+              autoComplete="nickname"
+              onChangeText={setName}
+            />
+          </Column>
+        )}
+      </Column>
     </Column>
   );
   const leaveOut = (): void => {
@@ -127,7 +141,7 @@ export function ReviewScreen({ intake }: { intake: Intake }): ReactNode {
       <>
         {(needed || files.length > 1) && (
           <Text kind="small" color={needed ? 'warning' : 'muted'} center role="status">
-            {needed && outings.length > 1 && t.inOuting(unready + 1, outings.length)}
+            {needed && outings.length > 1 && t.inOuting(dayOf(editable(unready)))}
             {needed ? t.needs[needed] : t.stackHint}
           </Text>
         )}
@@ -168,3 +182,8 @@ export function ReviewScreen({ intake }: { intake: Intake }): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  beside: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'flex-end' },
+  name: { width: '55%' },
+});

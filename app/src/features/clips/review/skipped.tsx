@@ -11,6 +11,9 @@ import { Text } from '@/ui/text';
 import { clearDraft, useDraft } from './draft';
 import { strings } from './strings';
 
+/** Up to this many fit in a sheet of their own height. */
+const SHORT_LIST = 4;
+
 /** Accounts for the chosen videos that are not in the review: refused ones with the reason, and repeats. */
 export function Skipped(): ReactNode {
   const t = useStrings(strings);
@@ -42,8 +45,13 @@ export function Skipped(): ReactNode {
         </Text>
       )}
       {open && (
-        <Sheet fill title={t.refused(refused.length)} onClose={() => setOpen(false)}>
+        <Sheet
+          fill={refused.length > SHORT_LIST}
+          title={t.refused(refused.length)}
+          onClose={() => setOpen(false)}
+        >
           <FlatList
+            scrollEnabled={refused.length > SHORT_LIST}
             data={refused}
             renderItem={({ item }) => (
               <ListRow title={item.name} detail={clipProblems[item.problem][locale]} />

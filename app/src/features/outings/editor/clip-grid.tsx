@@ -3,8 +3,9 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { contentWidth, space, useIsWide } from '@/ui/theme';
 import { ClipTile } from './clip-tile';
 import type { EditableClip } from './editable-clip';
+import { riderNumbers } from './stacking';
 
-export interface GridSection {
+interface GridSection {
   key: string;
   header: ReactNode;
   clips: EditableClip[];
@@ -28,13 +29,6 @@ function rowsOf({ key, header, clips }: GridSection, columns: number): GridRow[]
     clips: Array.from({ length: columns }, (_, column) => clips[row * columns + column]),
   }));
   return [{ key, header }, ...rows];
-}
-
-/** Numbers the stacks in the order in which they first appear. A stack of one is no stack. */
-function riderNumbers(clips: EditableClip[]): Map<string | null, number> {
-  const stackIds = clips.flatMap(({ stackId }) => stackId ?? []);
-  const stacks = [...new Set(stackIds)].filter((id) => stackIds.indexOf(id) !== stackIds.lastIndexOf(id));
-  return new Map(stacks.map((id, index) => [id, index + 1]));
 }
 
 const TILE_WIDTH = { phone: 125, wide: 190 };
@@ -86,7 +80,7 @@ export function ClipGrid({
 }
 
 const styles = StyleSheet.create({
-  header: { maxWidth: contentWidth.narrow, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  header: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   row: { flexDirection: 'row', gap: 2 },
   inset: { paddingHorizontal: space.lg },
   cell: { flex: 1, minWidth: 0 },

@@ -37,7 +37,7 @@ export function ClipTile({ clip, rider, selected, onPress }: Props): ReactNode {
     >
       <ClipPicture>
         {clip.picture}
-        <View style={[styles.cover, selected && styles.chosen]}>
+        <View style={[styles.cover, clip.faded && styles.faded, selected && styles.chosen]}>
           <Row justify="space-between" align="flex-start">
             <View style={styles.shrink}>{rider ? <Badge onFootage label={t.rider(rider)} /> : null}</View>
             <View style={[styles.tick, selected && styles.ticked]}>
@@ -53,7 +53,7 @@ export function ClipTile({ clip, rider, selected, onPress }: Props): ReactNode {
             {clip.badge.label}
           </Text>
         )}
-        <Text kind="tiny" color="muted" numberOfLines={2}>
+        <Text kind="tiny" color="muted" numberOfLines={clip.caption ? 2 : 1}>
           {clip.caption ??
             [clip.durationS > 0 && format.length(clip.durationS), clip.fileName].filter(Boolean).join(' · ')}
         </Text>
@@ -71,6 +71,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: 'transparent',
     justifyContent: 'space-between',
   },
+  faded: { backgroundColor: `${colors.ground}99` },
   chosen: { borderColor: colors.sea, backgroundColor: `${colors.sea}33` },
   shrink: { flexShrink: 1 },
   tick: {

@@ -1,4 +1,4 @@
-import type { Movable } from '@surf/core/batch';
+import { instantOf, type Movable } from '@surf/core/batch';
 import type { ReactNode } from 'react';
 import type { Tone } from '@/ui/feedback';
 
@@ -13,4 +13,10 @@ export interface EditableClip extends Movable {
   picture: ReactNode;
   badge?: { label: string; tone: Tone };
   caption?: string;
+  /** Not on offer to surfers. */
+  faded?: boolean;
 }
+
+/** The starts of the clips that have a time. */
+export const startsOf = (clips: EditableClip[]): Date[] =>
+  clips.flatMap(({ stamp, timeZone }) => (stamp ? instantOf(stamp, timeZone) : []));

@@ -1,9 +1,9 @@
 import { MAX_PRICE_JPY, MIN_PRICE_JPY } from '@surf/core/clips';
-import { formatYen } from '@surf/core/common';
+import { formatYen, HOUR_MS } from '@surf/core/common';
+import { counted } from '@/platform/counted';
 import { defineStrings } from '@/platform/i18n';
 
 const [lowest, highest] = [formatYen(MIN_PRICE_JPY), formatYen(MAX_PRICE_JPY)];
-const clips = (count: number): string => (count === 1 ? '1 clip' : `${count} clips`);
 
 export const strings = defineStrings({
   en: {
@@ -21,7 +21,8 @@ export const strings = defineStrings({
     pricePerClip: 'Price per clip (¥)',
     priceRange: `Enter a price from ${lowest} to ${highest}.`,
     youKeep: (yen: string, percent: number) => `You keep ${yen} (${percent}%)`,
-    applyTo: (count: number) => `Apply to ${clips(count)}`,
+    applyTo: (count: number) => `Apply to ${counted(count, 'clip')}`,
+    spotOf: (count: number) => `Spot for ${counted(count, 'clip')}`,
     whenWasIt: 'When was this clip filmed?',
     nowSays: (time: string) => `Now set to ${time}`,
     date: 'Date',
@@ -32,7 +33,7 @@ export const strings = defineStrings({
     wholeOuting: 'The whole outing',
     onlySelected: 'Only the selected',
     keepGaps: 'The other clips move with it and keep their spacing.',
-    move: (count: number) => `Set the time of ${clips(count)}`,
+    move: (count: number) => `Set the time of ${counted(count, 'clip')}`,
     night: 'It was dark at this spot then',
     future: 'These times are in the future',
     clockMayBeOff: "The camera's clock is probably off. Clips at the wrong time reach no surfer.",
@@ -54,6 +55,7 @@ export const strings = defineStrings({
     priceRange: `${lowest}〜${highest}の範囲で入力してください。`,
     youKeep: (yen, percent) => `受取額 ${yen}（${percent}%）`,
     applyTo: (count) => `${count}本に適用`,
+    spotOf: (count) => `ポイントを変更（${count}本）`,
     whenWasIt: 'このクリップの撮影日時は？',
     nowSays: (time) => `現在の設定：${time}`,
     date: '日付',
@@ -61,8 +63,8 @@ export const strings = defineStrings({
     badTime: '日付と時刻を入力してください。',
     hours: (signed) => `${signed}時間`,
     scope: '変更するクリップ',
-    wholeOuting: 'この撮影すべて',
-    onlySelected: '選択した分だけ',
+    wholeOuting: 'この撮影の全クリップ',
+    onlySelected: '選択中のみ',
     keepGaps: 'ほかのクリップも、間隔を保ったまま一緒にずれます。',
     move: (count) => `${count}本の時刻を設定`,
     night: 'このポイントでは夜の時間帯です',
@@ -73,4 +75,4 @@ export const strings = defineStrings({
 });
 
 /** `+9` or `−5.5`. */
-export const signedHours = (ms: number): string => `${ms < 0 ? '−' : '+'}${Math.abs(ms) / 3_600_000}`;
+export const signedHours = (ms: number): string => `${ms < 0 ? '−' : '+'}${Math.abs(ms) / HOUR_MS}`;

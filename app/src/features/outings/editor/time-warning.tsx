@@ -9,7 +9,7 @@ import { useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/feedback';
 import type { OnMove } from './clock-sheet';
-import type { EditableClip } from './editable-clip';
+import { startsOf, type EditableClip } from './editable-clip';
 import { signedHours, strings } from './strings';
 
 interface Props {
@@ -26,7 +26,7 @@ interface Props {
 export function TimeWarning({ clips, spot, onMove, children, otherwise }: Props): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
-  const starts = clips.flatMap(({ stamp, timeZone }) => (stamp ? instantOf(stamp, timeZone) : []));
+  const starts = startsOf(clips);
   const warning = timeWarning(starts, spot, new Date());
   const first = clips.find(({ stamp }) => stamp);
   if (!warning || !first?.stamp) return otherwise;

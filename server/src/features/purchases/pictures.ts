@@ -1,0 +1,42 @@
+import type { Router } from '@koa/router';
+import pLimit from 'p-limit';
+import { CACHE_CONTROL } from '../../services/storage/index.ts';
+import { makeCover } from '../../services/video/cover.ts';
+import { tidyClip, type ClipRow } from '../clips/index.ts';
+import type { Context } from '../context.ts';
+import { getBoughtClip } from './access.ts';
+import type { PurchaseRow } from './tables.ts';
+
+/** The watermarked picture, for as long as the clip has one. */
+export const thumbUrl = async (
+  ctx: Context,
+  { thumbKey }: Pick<ClipRow, 'thumbKey'>,
+): Promise<string | null> => thumbKey && ctx.storage.signedUrl(thumbKey);
+
+/** The clean picture. Its route checks the purchase again, so the link ends with a refund. */
+export const coverUrl = (ctx: Context, { clipId, buyerId }: PurchaseRow): string =>
+  ctx.links.sign(`/covers/${clipId}.jpg?buyer=${buyerId}`);
+
+/** A list asks for a screenful at once, and a 4K decode takes hundreds of megabytes. */
+const inPairs = pLimit(2);
+
+/** Most clips are never bought, so a cover is made when a buyer first asks for it. */
+async function coverKey(ctx: Context, clip: ClipRow & { masterKey: string }): Promise<string> {
+  const { storage } = ctx;
+  const key = `clips/${clip.id}/cover.jpg`;
+  if (await storage.size(key)) return key;
+  await storage.put(key, await inPairs(() => storage.withFile(clip.masterKey, makeCover)));
+  // A clip that was removed meanwhile must not leave this file behind.
+  await ctx.queue.send(ctx.db, tidyClip, { id: clip.id, copyId: clip.copyId });
+  return key;
+}
+
+export function mountCovers(router: Router, ctx: Context): void {
+  router.get('/covers/:id.jpg', async (http) => {
+    ctx.links.check(http.url);
+    const clip = await getBoughtClip(ctx.db, String(http.query.buyer), String(http.params.id));
+    http.body = await ctx.storage.get(await coverKey(ctx, clip));
+    http.type = 'image/jpeg';
+    http.set('Cache-Control', CACHE_CONTROL);
+  });
+}
