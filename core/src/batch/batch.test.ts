@@ -133,7 +133,7 @@ describe('the order of the queue', () => {
     wanted,
   });
 
-  test('copies, then wanted originals, then clips that cannot be seen yet, then the rest', () => {
+  test('copies, then wanted originals, then clips that cannot be seen yet, and last those being copied', () => {
     const clips = [
       unsent('seen', 10, 'sent'),
       unsent('encoding', 20, 'making'),
@@ -147,8 +147,8 @@ describe('the order of the queue', () => {
       'wanted',
       'direct',
       'later',
-      'encoding',
       'seen',
+      'encoding',
     ]);
     expect(nextTransfers(clips)).toEqual([{ id: 'copy', part: 'copy' }]);
   });

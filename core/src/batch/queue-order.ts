@@ -49,12 +49,15 @@ export function nextCopies(clips: Unsent[]): string[] {
     .map(({ id }) => id);
 }
 
-/** The order for originals: wanted, then with no other way to be seen, and last those that can be watched already. */
+/**
+ * The order for originals: wanted, then those with no copy under way, then those that can be watched already. One
+ * whose copy is being made goes last: were it to overtake the copy, the server would start its decoding all over.
+ */
 function originalRank(clip: Unsent): number {
   if (clip.wanted) return 1;
-  if (clip.copy === 'sent') return 5;
+  if (clip.copy === 'sent') return 4;
   if (clip.copy === 'none' || !isCopyWorthwhile(clip)) return 2;
-  return clip.copy === 'possible' ? 3 : 4;
+  return clip.copy === 'possible' ? 3 : 5;
 }
 
 /** Everything that can be sent now, in the order that gets clips watched and sold soonest. */

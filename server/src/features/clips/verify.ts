@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
+import { open } from 'node:fs/promises';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { holdFor } from '@surf/core/clips';
 import { withScratchDir } from '../../platform/scratch.ts';
 import {
@@ -18,10 +17,16 @@ import { commitWork, refuseClip } from './lifecycle.ts';
 import { storePreview } from './previews.ts';
 import type { ClipRow } from './tables.ts';
 
+/** Reads into one buffer: a stream's fresh ones would cost more in garbage collection than the hash does. */
 async function sha256Of(file: string, signal: AbortSignal): Promise<string> {
-  const hash = createHash('sha256');
-  await pipeline(createReadStream(file, { highWaterMark: 1024 ** 2 }), hash, { signal });
-  return hash.digest('hex');
+  const [hash, buffer] = [createHash('sha256'), Buffer.allocUnsafe(1024 ** 2)];
+  await using handle = await open(file);
+  for (;;) {
+    signal.throwIfAborted();
+    const { bytesRead } = await handle.read(buffer);
+    if (bytesRead === 0) return hash.digest('hex');
+    hash.update(buffer.subarray(0, bytesRead));
+  }
 }
 
 /** Whether what surfers have been watching, if anything, is true to the original. */

@@ -8,7 +8,11 @@ export interface Packet {
 
 /** The frames that a file shows, in decode order, without decoding any. */
 export async function listPackets(file: string): Promise<Packet[]> {
-  const args = ['-select_streams', 'V:0', '-show_entries', 'packet=pts_time,flags', '-of', 'csv=p=0'];
+  const args = [
+    // ffprobe would otherwise decode a frame as it opens the file.
+    ...['-skip_frame', 'all', '-select_streams', 'V:0'],
+    ...['-show_entries', 'packet=pts_time,flags', '-of', 'csv=p=0'],
+  ];
   const listing = await runVideoTool('ffprobe', [...args, ...untrustedInput(file)], { timeLimitMs: 120_000 });
   // D marks frames that a trimmed file still holds but does not show.
   return [...String(listing).matchAll(/^(-?[\d.]+),([K_])_/gm)].map(([, time, key]) => ({
