@@ -178,7 +178,7 @@ test('Mapbox tiles carry its logo, and when they fail the spots are listed', asy
   await page.route('https://api.mapbox.com/**', (route) => route.fulfill({ status, body: tile }));
   await standAt(page, await server.spot('jp-kanagawa-tsujido'));
   await openAs(page, server, await server.person());
-  await expect(page.locator('.maplibregl-map')).toHaveCSS('opacity', '1');
+  await expect(page.locator('.maplibregl-canvas')).toHaveCSS('opacity', '1');
   const logo = page.getByRole('link', { name: 'Mapbox', exact: true }).locator('img');
   await expect(logo).toHaveJSProperty('naturalWidth', 88);
 

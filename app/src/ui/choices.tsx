@@ -76,7 +76,7 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 3,
     borderColor: colors.sunken,
   },
-  chosenSegment: { backgroundColor: colors.surface },
+  chosenSegment: { backgroundColor: colors.chosen },
   bold: { fontWeight: '700', flexShrink: 1 },
   chipTarget: { minHeight: TARGET, maxWidth: '100%', flexShrink: 1, justifyContent: 'center' },
   chip: {

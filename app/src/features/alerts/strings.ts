@@ -38,7 +38,7 @@ export const strings = defineStrings({
     alerts: '通知設定',
     spotAlert: 'ポイントのアラート',
     spotAlerts: 'ポイントのアラート',
-    timing: '通知は1日1回まで。夜間には届きません。',
+    timing: '1日1回まで。夜間は届きません。',
     conditions: '条件',
     conditionsAt: (spot: string) => `${spot}の通知条件`,
     summary: '毎朝その日の予報をお知らせ',
@@ -64,7 +64,7 @@ export const strings = defineStrings({
     chooseSpot: '国内のポイントを選ぶ',
     newClips: '新着クリップ',
     mail: 'メールで受け取る',
-    mailBody: 'プッシュ通知が届かないときに送ります。',
+    mailBody: 'プッシュ通知が届かないときのみ',
     mailNeedsAddress: '先に「ログイン方法」でメールアドレスを追加してください。',
   },
 });

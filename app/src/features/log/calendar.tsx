@@ -72,7 +72,7 @@ export function Calendar({ days, known, today, chosen, open, onChoose }: Props):
               {format.custom(`${month}-01`, { year: 'numeric', month: 'long', timeZone: 'UTC' })}
             </Text>
             <Text kind="small" color="muted">
-              {known ? t.daysSurfed([...surfed].filter((day) => day.startsWith(month)).length) : '–'}
+              {known ? t.daysSurfed([...surfed].filter((day) => day.startsWith(month)).length) : ' '}
             </Text>
           </Column>
           <IconButton

@@ -11,8 +11,9 @@ import { deviceTimeZone } from '@/platform/time-zone';
 import { useNow } from '@/platform/use-now';
 import { Chip } from '@/ui/choices';
 import { Card, Column, Row } from '@/ui/layout';
+import { Bone } from '@/ui/skeleton';
 import { Text } from '@/ui/text';
-import { space, useColors, useIsCramped, useIsWide } from '@/ui/theme';
+import { space, typeScale, useColors, useIsCramped, useIsWide } from '@/ui/theme';
 import { Calendar } from './calendar';
 import { strings } from './strings';
 
@@ -45,9 +46,7 @@ export function LogSummary({ day, onChooseDay }: Props): ReactNode {
             <Text kind="label" color="muted">
               {t.streak}
             </Text>
-            <Text kind="figure">
-              {known ? weeks : '–'} <Text kind="title">{t.weeks(weeks)}</Text>
-            </Text>
+            {known ? (<Text kind="figure">{weeks} <Text kind="title">{t.weeks(weeks)}</Text></Text>) : (<Column justify="center" style={{ height: typeScale.figure.lineHeight }}><Bone width={96} height={34} /></Column>)}
             <Text kind="small" color="muted">
               {known ? encouragement : t.streakUnknown}
             </Text>

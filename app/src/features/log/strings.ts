@@ -57,7 +57,7 @@ export const strings = defineStrings({
     exportCsv: 'CSVで書き出す',
     streak: '連続記録',
     weeks: () => '週',
-    streakSafe: '今週も達成しました。',
+    streakSafe: '今週も海に入りました。',
     streakWaiting: '日曜までに入れば記録が続きます。',
     streakNone: '週に1回入ると、連続記録が始まります。',
     streakUnknown: '続けて海に入った週の数です。',

@@ -1,4 +1,4 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { router } from 'expo-router';
@@ -22,6 +22,9 @@ jest.mock('@/platform/api', () => {
   };
   return { api, queries: require('@orpc/tanstack-query').createTanstackQueryUtils(api) };
 });
+
+// By default a query's result is delivered on a timer, which can fire between two of a test's waits.
+notifyManager.setScheduler(queueMicrotask);
 
 const id = crypto.randomUUID();
 const tapped = (path) => ({ notification: { request: { content: { data: { id, path } } } } });

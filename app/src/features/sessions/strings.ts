@@ -77,7 +77,7 @@ export const strings = defineStrings({
     tooFar: '1km以内にポイントがありません',
     tooFarBody: 'ビーチに着いたらチェックインできます。',
     inTheWater: 'セッション中',
-    since: (start: string, limit: string) => `${start}から・${limit}に自動で終了`,
+    since: (start: string, limit: string) => `${start}開始 · ${limit}に自動で終了`,
     queued: 'この端末に保存しました。電波が戻ると同期します。',
     autoCheckOut: '離れたら自動でチェックアウト',
     autoCheckOutBody: 'ポイントから2km離れたことを知るためだけに、アプリを閉じている間も位置情報を使います。',

@@ -25,7 +25,7 @@ export const strings = defineStrings({
   },
   ja: {
     share: 'この撮影をシェア',
-    scan: 'スキャンして自分のライディングを探そう',
+    scan: 'スキャンして、あなたの一本を探そう',
     qr: 'リンクのQRコード',
     send: 'リンクを送る',
     copy: 'リンクをコピー',

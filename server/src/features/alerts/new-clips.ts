@@ -27,7 +27,7 @@ async function announce(
     title: { en: `New clips at ${spotName(spot, 'en')}`, ja: `${spotName(spot, 'ja')}の新着クリップ` },
     body: {
       en: `Filmed while you were out on ${day('en')}. See if it is you.`,
-      ja: `${day('ja')}のセッション中に撮影されたクリップが届きました。あなたが映っているかもしれません。`,
+      ja: `${day('ja')}のセッション中の映像です。あなたが映っているかもしれません。`,
     },
   };
   await ctx.db.transaction(async (tx) => {

@@ -107,22 +107,14 @@ function TileView({ tile, timeZone, onOpen, ...frame }: Props): ReactNode {
       <Tap aria-label={label.filter(Boolean).join(', ')} onPress={() => onOpen(tile)} style={styles.tile}>
         <MovingPicture clip={cover} {...frame} />
         {verdict === 'not_me' && <View style={styles.veil} />}
-        <LinearGradient colors={SHADE} style={styles.caption}>
-          <View style={styles.facts}>
-            <Text {...caption} style={styles.ink}>
-              {time}
-            </Text>
-            {roomy && (
-              <Text {...caption} kind="tiny" style={styles.ink}>
-                {filmer}
-              </Text>
-            )}
-          </View>
-          {waits && <Hourglass size={13} color={overFootage.ink} style={styles.hourglass} />}
-          <Text {...caption} style={styles.ink}>
-            {price}
-          </Text>
-        </LinearGradient>
+        <LinearGradient colors={SHADE} style={[styles.caption, roomy && styles.tallCaption]}>
+<View style={styles.facts}>
+<Text {...caption} style={[styles.ink, styles.time]}>{time}</Text>
+{roomy && <Text {...caption} kind="tiny" style={[styles.ink, styles.filmer]}>{filmer}</Text>}
+{waits && <Hourglass size={13} color={overFootage.ink} />}
+<Text {...caption} style={styles.ink}>{price}</Text>
+</View>
+</LinearGradient>
         {clips.length > 1 && (
           <View style={styles.stack}>
             <Layers size={13} color={overFootage.ink} />
@@ -151,17 +143,12 @@ const useStyles = themedStyles((colors) => ({
   tile: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: colors.sunken },
   veil: { ...StyleSheet.absoluteFill, backgroundColor: `${overFootage.ground}70` },
   chosenFrame: { ...StyleSheet.absoluteFill, borderWidth: 3, borderColor: palettes.dark.accent },
-  caption: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: space.xs,
-    paddingHorizontal: 7,
-    paddingTop: space.lg,
-    paddingBottom: 5,
-  },
-  facts: { flex: 1, flexDirection: 'column-reverse' },
+  caption: { paddingHorizontal: 7, paddingTop: space.lg, paddingBottom: 5 },
+  tallCaption: { paddingTop: 2 * space.lg },
+  facts: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  time: { flex: 1 },
+  filmer: { position: 'absolute', left: 0, right: 0, bottom: '100%' },
   ink: { color: overFootage.ink, fontVariant: ['tabular-nums'] },
-  hourglass: { marginBottom: 2 },
   stack: {
     position: 'absolute',
     top: 7,

@@ -7,7 +7,6 @@ import {
 } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
-import { Loading } from '@/ui/states';
 import { useScheme, type Scheme } from '@/ui/theme';
 import { coastInks, mapboxStyles, maxZoom, MIN_ZOOM, SHORE_WIDTH, type BaseMapProps } from './engine';
 
@@ -68,7 +67,6 @@ export default function BaseMap({
   const scheme = useScheme();
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibre | null>(null);
-  const [drawn, setDrawn] = useState(false);
   const rest = useEffectEvent(onRest);
   const fail = useEffectEvent(onFail);
   const startView = useEffectEvent(() => view);
@@ -89,7 +87,10 @@ export default function BaseMap({
     });
     created.touchZoomRotate.disableRotation();
     created.keyboard.disableRotation();
-    created.on('load', () => setDrawn(true));
+    // Until the land is in, the ground would show every spot far out at sea.
+    const { style } = created.getCanvas();
+    Object.assign(style, { opacity: 0, transition: 'opacity 200ms' });
+    created.on('load', () => (style.opacity = '1'));
     created.on('error', () => fail());
     created.on('moveend', () => {
       const middle = created.getCenter().wrap();
@@ -107,17 +108,7 @@ export default function BaseMap({
   useEffect(() => void goTo(), [target]);
 
   return (
-    <>
-      <div
-        ref={container}
-        style={{
-          position: 'absolute',
-          inset: 0,
-          overflow: 'clip',
-          opacity: drawn ? 1 : 0,
-          transition: 'opacity 200ms',
-        }}
-      >
+    <div ref={container} style={{ position: 'absolute', inset: 0, overflow: 'clip' }}>
         {map &&
           markers.map(({ key, content, lat, lon }) => (
             <Placed key={key} map={map} lat={lat} lon={lon}>
@@ -125,8 +116,6 @@ export default function BaseMap({
             </Placed>
           ))}
       </div>
-      {/* Until the land is in, the map would show every spot far out at sea. */}
-      {!drawn && <Loading />}
-    </>
+      
   );
 }
