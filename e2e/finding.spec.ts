@@ -140,7 +140,7 @@ test('from 300 clips, five from two filmers are picked, paid for once and receiv
   page,
   server,
 }) => {
-  const { surfer, filmer, at, publish } = await morningAt(server, '2023-03-06');
+  const { spot, surfer, filmer, at, publish } = await morningAt(server, '2023-03-06');
   const drone = await server.person('Drone');
   const files = await Promise.all([sampleVideo(), sampleVideo({ seconds: 4 })]);
   const sources = await Promise.all([
@@ -225,6 +225,21 @@ test('from 300 clips, five from two filmers are picked, paid for once and receiv
   }).toPass();
   await page.getByRole('button', { name: /^Bring back: 7:30/ }).click();
   await expect(button(page, 'Not me · 1 clip')).toBeHidden();
+
+  // On a laptop, the log leads to an earlier session's clips, pages down, and the feed can skip ahead.
+  const earlier = (minutes: number) => plusMs('2023-02-06T07:00:00+09:00', minutes * MINUTE_MS);
+  await logSession(surfer, spot.id, earlier(0).toISOString(), earlier(60).toISOString());
+  await copyClip(
+    server,
+    sources[0].id,
+    [1, 2, 3, 4].map((minutes) => ({ recordedStart: earlier(minutes) })),
+  );
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.goto(`${server.url}/log`);
+  await button(page, 'See all 4').click();
+  await tile(page, '7:01').click();
+  await button(page, /^Skip to 7:04/).click();
+  await expect(page.getByText(/Feb 6, 2023, 7:04/)).toBeVisible();
 });
 
 test('a shared link leads a stranger to a bought clip in five actions, until it is turned off', async ({

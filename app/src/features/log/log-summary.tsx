@@ -46,7 +46,15 @@ export function LogSummary({ day, onChooseDay }: Props): ReactNode {
             <Text kind="label" color="muted">
               {t.streak}
             </Text>
-            {known ? (<Text kind="figure">{weeks} <Text kind="title">{t.weeks(weeks)}</Text></Text>) : (<Column justify="center" style={{ height: typeScale.figure.lineHeight }}><Bone width={96} height={34} /></Column>)}
+            {known ? (
+              <Text kind="figure">
+                {weeks} <Text kind="title">{t.weeks(weeks)}</Text>
+              </Text>
+            ) : (
+              <Column justify="center" style={{ height: typeScale.figure.lineHeight }}>
+                <Bone width={96} height={34} />
+              </Column>
+            )}
             <Text kind="small" color="muted">
               {known ? encouragement : t.streakUnknown}
             </Text>

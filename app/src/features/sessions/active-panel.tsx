@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useSpot } from '@/features/spots';
 import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
+import { useIsOnline } from '@/platform/query-client';
 import { deviceStore } from '@/platform/store';
 import { showToast } from '@/platform/toast';
 import { useNow } from '@/platform/use-now';
@@ -50,10 +51,28 @@ function Elapsed({ session }: { session: LoggedSession }): ReactNode {
   );
 }
 
+/** With a signal a check-in is sent within this, and a notice would only flash by and move the button. */
+const USUAL_SEND_MS = 3000;
+
+function Unsent({ session }: { session: LoggedSession }): ReactNode {
+  const t = useStrings(strings);
+  const { warning } = useColors();
+  const online = useIsOnline();
+  const waitedMs = sessionLengthMs(session, useNow(1000));
+  if (online && waitedMs < USUAL_SEND_MS) return null;
+  return (
+    <Row role="status">
+      <CloudOff size={18} color={warning} />
+      <Text kind="small" color="warning" style={{ flex: 1 }}>
+        {t.queued}
+      </Text>
+    </Row>
+  );
+}
+
 export function ActivePanel({ session }: { session: LoggedSession }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
-  const colors = useColors();
   const spot = useSpot(session.spotId);
   const finish = (): void => {
     checkOut(session);
@@ -71,14 +90,7 @@ export function ActivePanel({ session }: { session: LoggedSession }): ReactNode 
           )}
         </Text>
       </Column>
-      {session.unsent && (
-        <Row role="status">
-          <CloudOff size={18} color={colors.warning} />
-          <Text kind="small" color="warning" style={{ flex: 1 }}>
-            {t.queued}
-          </Text>
-        </Row>
-      )}
+      {session.unsent && <Unsent session={session} />}
       <Button large label={t.checkOut} onPress={finish} />
       <GeofenceOffer />
     </Column>

@@ -66,7 +66,7 @@ export const strings = defineStrings({
     you: '現在地',
     cluster: (name: string, count: number) => `${count} か所（${name}周辺）`,
     recentClips: '最近のクリップ',
-    clipCount: (count: number) => count > 0 ? `この7日間で${count}本` : 'この7日間はありません',
+    clipCount: (count: number) => (count > 0 ? `この7日間で${count}本` : 'この7日間はありません'),
     browseClips: '日付ごとにクリップを見る',
     addSession: 'このポイントのセッションを追加',
     directions: '行き方を調べる',

@@ -108,13 +108,21 @@ function TileView({ tile, timeZone, onOpen, ...frame }: Props): ReactNode {
         <MovingPicture clip={cover} {...frame} />
         {verdict === 'not_me' && <View style={styles.veil} />}
         <LinearGradient colors={SHADE} style={[styles.caption, roomy && styles.tallCaption]}>
-<View style={styles.facts}>
-<Text {...caption} style={[styles.ink, styles.time]}>{time}</Text>
-{roomy && <Text {...caption} kind="tiny" style={[styles.ink, styles.filmer]}>{filmer}</Text>}
-{waits && <Hourglass size={13} color={overFootage.ink} />}
-<Text {...caption} style={styles.ink}>{price}</Text>
-</View>
-</LinearGradient>
+          <View style={styles.facts}>
+            <Text {...caption} style={[styles.ink, styles.time]}>
+              {time}
+            </Text>
+            {roomy && (
+              <Text {...caption} kind="tiny" style={[styles.ink, styles.filmer]}>
+                {filmer}
+              </Text>
+            )}
+            {waits && <Hourglass size={13} color={overFootage.ink} />}
+            <Text {...caption} style={styles.ink}>
+              {price}
+            </Text>
+          </View>
+        </LinearGradient>
         {clips.length > 1 && (
           <View style={styles.stack}>
             <Layers size={13} color={overFootage.ink} />

@@ -109,13 +109,12 @@ export default function BaseMap({
 
   return (
     <div ref={container} style={{ position: 'absolute', inset: 0, overflow: 'clip' }}>
-        {map &&
-          markers.map(({ key, content, lat, lon }) => (
-            <Placed key={key} map={map} lat={lat} lon={lon}>
-              {content}
-            </Placed>
-          ))}
-      </div>
-      
+      {map &&
+        markers.map(({ key, content, lat, lon }) => (
+          <Placed key={key} map={map} lat={lat} lon={lon}>
+            {content}
+          </Placed>
+        ))}
+    </div>
   );
 }

@@ -57,7 +57,7 @@ const centred = { alignItems: 'center', justifyContent: 'center' } as const;
 
 const useStyles = themedStyles((colors) => ({
   // Large enough to hold the name, since a phone's map clips a marker to its own box.
-  frame: { ...centred, width: 112, height: 76, pointerEvents: 'box-none' },
+  frame: { ...centred, width: 128, height: 76, pointerEvents: 'box-none' },
   target: { ...centred, width: TARGET, height: TARGET },
   disc: {
     ...centred,
@@ -73,7 +73,7 @@ const useStyles = themedStyles((colors) => ({
   name: {
     position: 'absolute',
     bottom: 2,
-    maxWidth: 104,
+    maxWidth: 120,
     paddingHorizontal: 5,
     paddingVertical: 1,
     fontWeight: '700',
