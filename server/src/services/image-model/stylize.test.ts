@@ -3,6 +3,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { ground, photoOf } from '../../../test/photos.ts';
 import { decode } from './decode.ts';
 import { setAcross, setDown } from './lettering/type.ts';
+import { overlayOf } from './overlay.ts';
 import { pixel } from './raster/plane.ts';
 import { print } from './raster/press.ts';
 import { disc } from './raster/shape.ts';
@@ -100,6 +101,17 @@ test('a long name is made smaller until it fits', () => {
   expect(setAcross('Kugenuma '.repeat(9), setting).length).toBeCloseTo(300);
   expect(setDown('鵠沼海岸'.repeat(9), setting).length).toBeCloseTo(300);
   expect(setAcross('Ōiso', setting).size).toBe(50);
+});
+
+test('lettering is cut to its ink and keeps its place at full size', async () => {
+  const ink = '<rect x="20" y="30" width="50" height="10"/>';
+  const { input, ...place } = await overlayOf(ink, size, { width: 840, height: 630 });
+  expect({ ...place, ...(await sharp(input).metadata()) }).toMatchObject({
+    left: 60,
+    top: 90,
+    width: 150,
+    height: 30,
+  });
 });
 
 test('the result is an upright JPEG at the size of the frame, with progress on the way', async () => {

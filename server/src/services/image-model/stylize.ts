@@ -3,6 +3,7 @@ import { Worker } from 'node:worker_threads';
 import sharp from 'sharp';
 import { decode, withArea } from './decode.ts';
 import type { ImageModel, Watch } from './image-model.ts';
+import { overlayOf } from './overlay.ts';
 import type { Artwork } from './styles/style.ts';
 import type { Commission, Report } from './stylize.worker.ts';
 
@@ -40,12 +41,11 @@ export const stylize: ImageModel['stylize'] = async (file, style, lettering, wat
     return { frame, study, style, lettering };
   }, watch);
   watch.onProgress?.(0.9);
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size.width}" height="${size.height}"
-    viewBox="0 0 ${scene.width} ${scene.height}" preserveAspectRatio="none">${overlay}</svg>`;
+  const layers = overlay ? [await overlayOf(overlay, scene, size)] : [];
   return (
     sharp(picture.rgb, { raw: { width: picture.width, height: picture.height, channels: 3 } })
       .resize({ ...size, fit: 'fill' })
-      .composite(overlay ? [{ input: Buffer.from(svg) }] : [])
+      .composite(layers)
       // Optimised coding would save 2% of the bytes for four times the time.
       .jpeg({ quality: 92, chromaSubsampling: '4:4:4', optimiseCoding: false })
       .toBuffer()

@@ -46,6 +46,16 @@ test.each([
   ['a light face', 'portrait', portrait('#e8b9a0')],
   ['a dark face', 'portrait', portrait('#6b4432')],
   ['an empty beach', 'scenery', sceneryPhoto],
+  [
+    'a room',
+    'scenery',
+    () =>
+      photoOf(
+        `${ground('#e4e4e0')}<rect y="360" width="640" height="120" fill="#555a60"/>
+        <path d="M30 90h150v330H30zM400 220h220v200H400z" fill="#27343f"/><path d="M230 280h120v150H230z" fill="#2f6b4f"/>
+        <path d="M50 130h110v60H50zM50 240h110v60H50zM430 250h60v140h-60zM530 250h60v140h-60z" fill="#b9c4cc"/>`,
+      ),
+  ],
   ['bare sand', 'no_litter', () => photoOf(SAND, 90)],
 ])('%s gives "%s"', async (_name, reason, photo) => {
   expect(await checkLitter(await photo())).toEqual({ accepted: reason === 'litter', reason });

@@ -24,10 +24,12 @@ export interface Measures {
   sharpness: number;
   /** The share of the photo that its largest face-like patch covers. */
   face: number;
-  /** The share of the top of the photo that is open sky. */
-  sky: number;
-  /** The share of the colour's variation that comes from level bands, such as sky, sea and sand. */
-  bands: number;
+  /** How far edges run level or upright, as horizons and walls do, from -1 to 1. On the ground they run every way. */
+  squareness: number;
+  /** How much lighter the top of the photo is than its foot. */
+  lightAbove: number;
+  /** The texture of the smoothest parts over that of the roughest. Sky, walls and distance have little. */
+  evenTexture: number;
   /** How far the most striking thing below the top quarter stands out from the ground around it. */
   object: number;
   /** The same in the foreground, counted only where the ground is otherwise plain, as sand is. */
@@ -65,39 +67,13 @@ function faceShare([l, a, b]: LabPlanes): number {
   return largest;
 }
 
-/** Sky is smooth, and much lighter or bluer than the ground at the foot of the photo. */
-function skyShare([l, , b]: LabPlanes, edges: Plane): number {
-  const atFoot = (plane: Plane): number =>
-    quantile(
-      sortedValues(plane, (i) => i > 0.7 * plane.data.length),
-      0.5,
-    );
-  const [groundL, groundB] = [atFoot(l), atFoot(b)];
-  const texture = blur(edges, 2);
-  const top = { width: l.width, height: Math.ceil(0.15 * l.height) };
-  return mean(
-    planeOf(top, (i) =>
-      Number(
-        at(texture, i) < 0.02 &&
-          at(b, i) < 0.02 &&
-          at(l, i) > 0.45 &&
-          at(l, i) - groundL + 6 * (groundB - at(b, i)) > 0.15,
-      ),
-    ),
-  );
-}
-
-function bandShare(lab: LabPlanes): number {
-  let [between, total] = [0, 1e-9];
-  for (const plane of lab) {
-    const { width, height, data } = plane;
-    const overall = mean(plane);
-    total += mean(mapPlane(plane, (value) => (value - overall) ** 2));
-    for (let y = 0; y < height; y++)
-      between +=
-        (mean({ width, height: 1, data: data.subarray(y * width, (y + 1) * width) }) - overall) ** 2 / height;
-  }
-  return between / total;
+function squareness(l: Plane): number {
+  const soft = blur(l, 1);
+  const aligned = planeOf(l, (_, x, y) => {
+    const slope = slopeAt(soft, x, y);
+    return norm(slope.x, slope.y) * Math.cos(4 * Math.atan2(slope.y, slope.x));
+  });
+  return mean(aligned) / (mean(slopes(soft)) + 1e-9);
 }
 
 /** How much each spot differs from what lies on both sides of it. Level bands, such as a horizon, do not. */
@@ -121,14 +97,21 @@ export function measure(picture: Picture): Measures {
   const contrast = spotContrast(lab);
   const spots = sortedValues(contrast, (i) => i > 0.25 * contrast.data.length);
   const nearSpots = sortedValues(contrast, (i) => i > 0.45 * contrast.data.length);
+  const textures = sortedValues(blur(edges, 3));
+  const lightBetween = (top: number, bottom: number): number =>
+    quantile(
+      sortedValues(l, (i) => i >= top * l.data.length && i < bottom * l.data.length),
+      0.5,
+    );
   return {
     brightest: quantile(tones, 0.995),
     range: quantile(tones, 0.998) - quantile(tones, 0.002),
     flat: mean(mapPlane(edges, (slope) => Number(slope < 0.0005))),
     sharpness: 1 - peak(slopes(blur(l, 2))) / (peak(edges) + 1e-6),
     face: faceShare(lab),
-    sky: skyShare(lab, edges),
-    bands: bandShare(lab),
+    squareness: squareness(l),
+    lightAbove: lightBetween(0, 0.2) - lightBetween(0.8, 1),
+    evenTexture: quantile(textures, 0.2) / (quantile(textures, 0.9) + 1e-9),
     object: quantile(spots, 0.998) - quantile(spots, 0.5),
     loneObject: quantile(nearSpots, 0.998) - 8 * quantile(nearSpots, 0.5),
   };

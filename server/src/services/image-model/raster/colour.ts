@@ -1,4 +1,4 @@
-import { at, clamp, filled, norm, type Plane, type Size } from './plane.ts';
+import { at, clamp, filled, mix, norm, type Plane, type Size } from './plane.ts';
 
 /** sRGB, 0 to 255. */
 export type Rgb = readonly [number, number, number];
@@ -31,13 +31,22 @@ export function blend(under: number, ink: number, amount: number): number {
   return ((redBlue >>> 8) & 0xff00ff) | ((green >>> 8) & 0xff00);
 }
 
+const ROOT_STEPS = 1024;
+const ROOTS = Float32Array.from({ length: ROOT_STEPS + 2 }, (_, step) => (step / ROOT_STEPS) ** (2 / 3));
+
+/** Math.cbrt from 0 to 1, several times quicker. The table goes by square roots, so that it is fine near 0. */
+function cubeRoot(value: number): number {
+  const place = Math.sqrt(value) * ROOT_STEPS;
+  return mix(ROOTS[place | 0] ?? 0, ROOTS[(place | 0) + 1] ?? 0, place - (place | 0));
+}
+
 export function toLab(rgb: Rgb): Lab {
   const r = LINEAR[rgb[0]] ?? 0;
   const g = LINEAR[rgb[1]] ?? 0;
   const b = LINEAR[rgb[2]] ?? 0;
-  const long = Math.cbrt(0.4122214708 * r + 0.5363325363 * g + 0.0514459929 * b);
-  const medium = Math.cbrt(0.2119034982 * r + 0.6806995451 * g + 0.1073969566 * b);
-  const short = Math.cbrt(0.0883024619 * r + 0.2817188376 * g + 0.6299787005 * b);
+  const long = cubeRoot(0.4122214708 * r + 0.5363325363 * g + 0.0514459929 * b);
+  const medium = cubeRoot(0.2119034982 * r + 0.6806995451 * g + 0.1073969566 * b);
+  const short = cubeRoot(0.0883024619 * r + 0.2817188376 * g + 0.6299787005 * b);
   return [
     0.2104542553 * long + 0.793617785 * medium - 0.0040720468 * short,
     1.9779984951 * long - 2.428592205 * medium + 0.4505937099 * short,

@@ -105,19 +105,16 @@ export function crop(plane: Plane, box: Box, size: Size): Plane {
 }
 
 /** Averages blocks of `factor` by `factor` pixels. */
-export function shrink(plane: Plane, factor: number): Plane {
-  const small = filled({
-    width: Math.floor(plane.width / factor),
-    height: Math.floor(plane.height / factor),
-  });
+export function shrink({ width, height, data }: Plane, factor: number): Plane {
+  const small = filled({ width: Math.floor(width / factor), height: Math.floor(height / factor) });
+  const sums = small.data;
   const share = 1 / factor ** 2;
   for (let y = 0; y < small.height * factor; y++) {
-    const start = Math.floor(y / factor) * small.width;
-    for (let j = start, i = y * plane.width; j < start + small.width; j++) {
-      let sum = 0;
-      for (const end = i + factor; i < end; i++) sum += at(plane, i);
-      small.data[j] = at(small, j) + share * sum;
-    }
+    const start = ((y / factor) | 0) * small.width;
+    const end = start + small.width;
+    for (let offset = 0; offset < factor; offset++)
+      for (let j = start, i = y * width + offset; j < end; j++, i += factor)
+        sums[j] = (sums[j] ?? 0) + share * (data[i] ?? 0);
   }
   return small;
 }

@@ -22,7 +22,13 @@ export function overlap(first: Shape, second: Shape, sign = 1): Shape {
 
 export const without = (first: Shape, second: Shape): Shape => overlap(first, second, -1);
 
-export const outside = (shape: Shape): Shape => mapPlane(shape, (d) => -d);
+function shifted({ width, height, data }: Shape, sign: number, pixels: number): Shape {
+  const depths = new Float32Array(data.length);
+  for (let i = 0; i < data.length; i++) depths[i] = sign * (data[i] ?? 0) + pixels;
+  return { width, height, data: depths };
+}
+
+export const outside = (shape: Shape): Shape => shifted(shape, -1, 0);
 
 /** The shape grown by about `pixels` with round corners, which can be further than its own distances hold true. */
 export const halo = (shape: Shape, pixels: number): Shape =>
@@ -34,7 +40,7 @@ export const halo = (shape: Shape, pixels: number): Shape =>
     0.13,
   );
 
-export const grow = (shape: Shape, pixels: number): Shape => mapPlane(shape, (d) => d + pixels);
+export const grow = (shape: Shape, pixels: number): Shape => shifted(shape, 1, pixels);
 
 export const disc = (size: Size, centre: Point, radius: number): Shape =>
   planeOf(size, (_, x, y) => radius - norm(x - centre.x, y - centre.y));

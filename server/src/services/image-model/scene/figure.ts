@@ -76,15 +76,18 @@ function sortByColour(lab: LabPlanes): Uint8Array {
     samples.forEach((i, n) => (gaps[n] = Math.min(gaps[n] ?? 0, unlike(lab, i, colour))));
   }
   const kinds = new Uint8Array(length);
-  const nearest = new Float32Array(length).fill(Infinity);
-  colours.forEach((colour, kind) => {
-    for (let i = 0; i < length; i++) {
-      const gap = unlike(lab, i, colour);
-      if (gap >= (nearest[i] ?? 0)) continue;
-      nearest[i] = gap;
+  const [l, a, b] = [lab[0].data, lab[1].data, lab[2].data];
+  const table = Float32Array.from(colours.flat());
+  for (let i = 0; i < length; i++) {
+    for (let kind = 0, nearest = Infinity; kind < COLOURS; kind++) {
+      const hue =
+        ((a[i] ?? 0) - (table[3 * kind + 1] ?? 0)) ** 2 + ((b[i] ?? 0) - (table[3 * kind + 2] ?? 0)) ** 2;
+      const gap = ((l[i] ?? 0) - (table[3 * kind] ?? 0)) ** 2 + 4 * hue;
+      if (gap >= nearest) continue;
+      nearest = gap;
       kinds[i] = kind;
     }
-  });
+  }
   return kinds;
 }
 

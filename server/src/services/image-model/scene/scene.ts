@@ -27,6 +27,8 @@ export interface Scene extends Size {
   study: Picture;
   /** The frame's colours, with its lightness stretched to the full range. */
   lab: LabPlanes;
+  /** The frame's colours as they are, at half the size. */
+  half: LabPlanes;
   /** 0 in the deepest water and 1 in foam. */
   tone: Plane;
   sky: Sky;
@@ -46,7 +48,7 @@ export function readScene(study: Picture, frame: Picture): Scene {
   const lab = toLabPlanes(study);
   const [l, a, b] = lab;
   const half = eachChannel(lab, (plane) => shrink(plane, 2));
-  const sky = findSky(lab);
+  const sky = findSky(half, study);
   const shore = findShore(half, sky);
   const whiteness = mapPlane(l, (value, i) => value - 0.7 * norm(at(a, i), at(b, i)));
   const grade = stretcher(sortedValues(l));
@@ -56,6 +58,7 @@ export function readScene(study: Picture, frame: Picture): Scene {
     height: study.height,
     study,
     lab: [mapPlane(l, (value) => clamp(grade(value))), a, b],
+    half,
     tone: mapPlane(whiteness, (value) => clamp(toneOf(value))),
     sky,
     shore,
@@ -69,7 +72,7 @@ export interface Simplified {
 }
 
 /** The tone as an engraver would simplify it: broad forms drawn out along the flow. */
-export function simplify({ tone, lab, rider, shore }: Scene, reach: number): Simplified {
+export function simplify({ tone, half, rider, shore }: Scene, reach: number): Simplified {
   const flow = readFlow(tone, 1.5 * reach);
   const halved = (plane: Plane): Plane => shrink(plane, 2);
   const [small, glow, focus] = [halved(tone), halved(rider.glow), halved(rider.focus)];
@@ -79,7 +82,7 @@ export function simplify({ tone, lab, rider, shore }: Scene, reach: number): Sim
     small,
     (value, i) => value + 0.45 * (value - at(broad, i)) + 0.26 * at(glow, i) * (1 - value),
   );
-  const flat = smoothWithinEdges(lifted, eachChannel(lab, halved), reach / 2, 0.4);
+  const flat = smoothWithinEdges(lifted, half, reach / 2, 0.28);
   // The rider's wake keeps its detail, and rock does not flow.
   const combed = mapPlane(comb(flat, flow, reach / 2), (value, i) =>
     mix(value, at(flat, i), 0.7 * Math.max(at(focus, i), at(shore, i))),
@@ -104,13 +107,11 @@ export function inkLevels(forms: Plane, sea: Shape, inks: number): number[] {
 }
 
 /** How orange or yellow the frame is, over about `reach` pixels. */
-export function warmth({ lab }: Scene, reach: number): Plane {
-  const half = eachChannel(lab, (plane) => shrink(plane, 2));
-  return resize(
+export const warmth = ({ half, tone }: Scene, reach: number): Plane =>
+  resize(
     blur(
       planeOf(half[0], (i) => warmthAt(half, i)),
       reach / 2,
     ),
-    lab[0],
+    tone,
   );
-}

@@ -1,8 +1,7 @@
-import { eachChannel, type LabPlanes } from '../raster/colour.ts';
+import { eachChannel, warmthAt, type LabPlanes } from '../raster/colour.ts';
 import {
   at,
   filled,
-  mapPlane,
   mix,
   norm,
   pixel,
@@ -11,6 +10,7 @@ import {
   sample,
   shrink,
   type Plane,
+  type Size,
 } from '../raster/plane.ts';
 import type { Shape } from '../raster/shape.ts';
 import { blur } from '../raster/smooth.ts';
@@ -29,11 +29,12 @@ export interface Sky {
 }
 
 /** How well each pixel would serve as the skyline: a level edge, with little detail anywhere over it. */
-function skylineScores(lab: LabPlanes): Plane {
-  const [l, a, b] = eachChannel(lab, (plane) => shrink(plane, CELL));
+function skylineScores(half: LabPlanes): Plane {
+  const lab = eachChannel(half, (plane) => shrink(plane, CELL / 2));
+  const [l, a, b] = lab;
   const soft = blur(l, 1.2);
   const detailOver = filled(l);
-  const glow = mapPlane(b, (value, i) => ramp(0.85 * value + 0.5 * at(a, i), 0.04, 0.09));
+  const glow = planeOf(l, (i) => ramp(warmthAt(lab, i), 0.04, 0.09));
   for (let i = 3 * l.width; i < l.data.length; i++) {
     const over = i - 3 * l.width;
     const detail = Math.min(0.02, Math.max(0, Math.abs(at(l, over) - at(soft, over)) - 0.004));
@@ -48,9 +49,9 @@ function skylineScores(lab: LabPlanes): Plane {
   });
 }
 
-/** Finds the best unbroken skyline from left to right, by dynamic programming. */
-export function findSky(lab: LabPlanes): Sky {
-  const totals = skylineScores(lab);
+/** Finds the best unbroken skyline from left to right, by dynamic programming. `half` is of half the `size`. */
+export function findSky(half: LabPlanes, size: Size): Sky {
+  const totals = skylineScores(half);
   const { width, height } = totals;
   const bestBefore = (x: number, y: number): number => {
     const worth = (row: number): number => pixel(totals, x - 1, row) - STEP_COST * Math.abs(row - y);
@@ -70,15 +71,16 @@ export function findSky(lab: LabPlanes): Sky {
   for (let x = width - 1; x >= 0; row = bestBefore(x--, row)) rows[x] = row * CELL;
   const depth = rows.reduce((sum, y) => sum + y, 0) / width;
   // A thin pale strip along the top is more often spray than sky.
-  if (score < LEAST_SCORE || depth < 0.11 * lab[0].height)
-    return { shape: filled(lab[0], -lab[0].height), depth: 0 };
+  if (score < LEAST_SCORE || depth < 0.11 * size.height)
+    return { shape: filled(size, -size.height), depth: 0 };
 
   const line = blur(
     planeOf({ width, height: 2 }, (_, x) => rows[x] ?? 0),
     4,
   );
+  const skyline = Float32Array.from({ length: size.width }, (_, x) => sample(line, x / CELL, 0));
   return {
-    shape: planeOf(lab[0], (_, x, y) => sample(line, x / CELL, 0) - y),
+    shape: planeOf(size, (_, x, y) => (skyline[x] ?? 0) - y),
     depth,
   };
 }

@@ -17,7 +17,7 @@ function platesOf({ box, zoom, span, lab, body, board }: Figure, inks: Inks): Pl
   const lit = overlap(inner, above(light, level));
   // A wetsuit in a low sun is a little warm, so a dark part must be very warm to pass for skin.
   const warm = blur(
-    planeOf(light, (i) => warmthAt(lab, i) + 0.26 * Math.min(0, at(light, i) - level)),
+    planeOf(light, (i) => Math.min(0.045, warmthAt(lab, i)) + 0.4 * Math.min(0, at(light, i) - level)),
     line,
   );
   return [

@@ -12,7 +12,7 @@ import {
   type Point,
 } from '../raster/plane.ts';
 import { print, type Plate } from '../raster/press.ts';
-import { cut, emptyShape, inset, outside, overlap, without, type Shape } from '../raster/shape.ts';
+import { cut, emptyShape, grow, inset, outside, overlap, without, type Shape } from '../raster/shape.ts';
 import { blur } from '../raster/smooth.ts';
 import { inkLevels, simplify, warmth, type Scene, type Simplified } from '../scene/scene.ts';
 import { skylineForms } from '../scene/skyline-forms.ts';
@@ -113,8 +113,8 @@ function seaPlates(scene: Scene, sea: Shape, { forms, flow }: Simplified): Plate
   });
   const mist = mapPlane(blur(shrink(forms, 4), 3), (value) => 0.5 * ramp(value, middle, white));
   return [
-    { ink: INK.sky, shape: outside(sky.shape) },
-    { ink: INK.mist, shape: without(sea, blue), density: resize(mist, scene) },
+    { ink: INK.sky, shape: sea },
+    { ink: INK.mist, shape: without(without(sea, blue), grow(spray, -1)), density: resize(mist, scene) },
     { ink: INK.blue, shape: blue },
     { ink: INK.prussian, shape: prussian },
     { ink: INK.dawn, shape: glow },
