@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '@/ui/layout';
 import { space, useIsCramped, useIsWide } from '@/ui/theme';
 
-/** Of the window's height, where the tools lie under the picture. */
-const STAGE_SHARE = 0.42;
+/** What the header and all the tools take when they lie under the picture. On a short phone the pickers scroll. */
+const TOOLS_HEIGHT = 490;
+const LEAST_STAGE_SHARE = 0.3;
 
 interface Props {
   stage: ReactNode;
@@ -18,10 +20,12 @@ export function EditorLayout({ stage, scrubber, pickers, actions }: Props): Reac
   const { width, height } = useWindowDimensions();
   const sideBySide = useIsWide() || width > height;
   const fit = (!useIsCramped() || sideBySide) && styles.grow;
+  const { top, bottom } = useSafeAreaInsets();
+  const stageHeight = Math.max(height * LEAST_STAGE_SHARE, height - top - bottom - TOOLS_HEIGHT);
   return (
     <ScrollView bounces={false} contentContainerStyle={[fit, sideBySide && styles.sideBySide]}>
       <View style={sideBySide && styles.grow}>
-        <View style={sideBySide ? styles.grow : { height: height * STAGE_SHARE }}>{stage}</View>
+        <View style={sideBySide ? styles.grow : { height: stageHeight }}>{stage}</View>
         <Column gap="xs" style={[styles.scrubber, sideBySide && styles.flush]}>
           {scrubber}
         </Column>

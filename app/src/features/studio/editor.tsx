@@ -7,7 +7,6 @@ import { Button } from '@/ui/button';
 import { Notice } from '@/ui/feedback';
 import { Column } from '@/ui/layout';
 import { uiStrings } from '@/ui/strings';
-import { Text } from '@/ui/text';
 import { useIsCramped, useIsWide } from '@/ui/theme';
 import { Actions } from './actions';
 import { EditorLayout } from './editor-layout';
@@ -37,11 +36,7 @@ function LetteringPicker({ editing: { lettering, font, choose } }: { editing: Ed
           <Button kind="secondary" label={ui.retry} onPress={() => void font.refetch()} />
         </Notice>
       ) : (
-        missing && (
-          <Text role="status" kind="small" color="muted" center>
-            {font.isPaused ? ui.offlineBody : t.loadingFont}
-          </Text>
-        )
+        missing && font.isPaused && <Notice text={ui.offlineBody} />
       )}
     </Column>
   );
@@ -56,6 +51,7 @@ interface Props {
 }
 
 export function Editor({ clip, graphics, source, start }: Props): ReactNode {
+  const t = useStrings(strings);
   const [wide, cramped] = [useIsWide(), useIsCramped()];
   const spot = useSpot(clip.spotId);
   const transport = useTransport(source.timesMs.length, start);
@@ -75,6 +71,7 @@ export function Editor({ clip, graphics, source, start }: Props): ReactNode {
         <Stage
           {...{ graphics, source, transport, still, recipe, showsPlayer, viewport, setViewport }}
           posterUrl={clip.thumbUrl}
+          note={lettering !== 'none' && editing.font.isLoading ? t.loadingFont : null}
           onMoveCrop={moveCrop}
         />
       }

@@ -3,7 +3,6 @@ import type { BoughtClip } from '@surf/core/purchases';
 import {
   QueryObserver,
   queryOptions,
-  skipToken,
   useQuery,
   type InfiniteData,
   type UseQueryResult,
@@ -46,30 +45,36 @@ export const useFrameSource = (clip: BoughtClip): UseQueryResult<FrameSource> =>
     queryFn: async () => (await openDeviceSource(clip)) ?? openServerSource(clip.id),
   });
 
+const holds = ({ timesMs }: FrameSource, index: number): boolean => index >= 0 && index < timesMs.length;
+
 /** The run of small frames that holds `index`. */
 export function useRun(source: FrameSource, index: number, wanted: boolean): UseQueryResult<Uint8Array[]> {
   const first = index - (index % source.runFrames);
   return useQuery({
     ...inMemory,
     gcTime: 30_000,
-    enabled: wanted && index >= 0 && index < source.timesMs.length,
+    enabled: wanted && holds(source, index),
     queryKey: ['frame run', source.kind, source.clipId, first],
     queryFn: ({ signal }) => source.run(first, signal),
   });
 }
 
-const fullFrame = (source: FrameSource, index: number | null) =>
+const fullFrame = (source: FrameSource, index: number) =>
   queryOptions({
     ...inMemory,
     networkMode: 'always',
     retry: false,
     gcTime: 5000,
     queryKey: ['full frame', source.kind, source.clipId, index],
-    queryFn: index === null ? skipToken : ({ signal }) => source.full(index, signal),
+    queryFn: ({ signal }) => source.full(index, signal),
   });
 
-export const useFullFrame = (source: FrameSource, index: number | null): UseQueryResult<Uint8Array> =>
-  useQuery(fullFrame(source, index));
+export const useFullFrame = (
+  source: FrameSource,
+  index: number,
+  wanted: boolean,
+): UseQueryResult<Uint8Array> =>
+  useQuery({ ...fullFrame(source, index), enabled: wanted && holds(source, index) });
 
 /** Watches the query meanwhile, since one that nobody watches is cancelled, as a step during a save would do. */
 export function fetchFullFrame(source: FrameSource, index: number): Promise<Uint8Array> {

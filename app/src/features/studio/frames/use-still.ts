@@ -1,9 +1,9 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { Graphics } from '../picture/graphics';
-import { decodeJpeg } from '../picture/images';
 import type { SkImage } from '../picture/skia-types';
 import { useFullFrame, useRun } from './queries';
 import type { FrameSource } from './source';
+import { useDecodeAhead, useDecoded } from './use-decoded';
 
 /** Someone who stays this long on a frame is likely to save it, so its full size is fetched ahead. */
 const DWELL_MS = 400;
@@ -22,27 +22,11 @@ function useRested(value: number, ms: number): boolean {
   return rested === value;
 }
 
-/** Decodes while rendering, so that a step's number and picture arrive in the same commit. */
-export function useDecoded(
-  { Skia }: Graphics,
-  jpeg?: Uint8Array | null,
-): { image?: SkImage; error?: unknown } {
-  const decoded = useMemo(() => {
-    try {
-      return jpeg ? { image: decodeJpeg(Skia, jpeg) } : {};
-    } catch (error) {
-      return { error };
-    }
-  }, [Skia, jpeg]);
-  useEffect(() => () => decoded.image?.dispose(), [decoded]);
-  return decoded;
-}
-
 export interface Still {
   /** The frame on screen. It trails the wanted one while that loads. */
   small: { index: number; image: SkImage } | null;
   /** The same frame as a JPEG of the source's size, once someone has stayed on it. */
-  full: Uint8Array | null;
+  full: Uint8Array | undefined;
   error: unknown;
   isLoading: boolean;
   isPaused: boolean;
@@ -61,17 +45,28 @@ export function useStill(graphics: Graphics, source: FrameSource, index: number,
   const nearerAfter = index - first >= source.runFrames / 2 || first === 0;
   const nearer = useRun(source, nearerAfter ? after : before, resting);
   const nearerDone = nearer.isSuccess || !nearer.isEnabled;
-  const dwelt = useRested(index, DWELL_MS);
-  const full = useFullFrame(source, resting && dwelt && nearerDone ? index : null);
-  useRun(source, nearerAfter ? before : after, resting && nearerDone && !full.isFetching);
 
   const jpeg = run.data?.[index - first];
-  const [shown, setShown] = useState<{ index: number; jpeg: Uint8Array } | null>(null);
-  if (jpeg && jpeg !== shown?.jpeg && motion !== 'playing') setShown({ index, jpeg });
+  const [shown, setShown] = useState<{ index: number; jpeg: Uint8Array; heading: 1 | -1 } | null>(null);
+  if (jpeg && jpeg !== shown?.jpeg && motion !== 'playing')
+    setShown({ index, jpeg, heading: shown && index < shown.index ? -1 : 1 });
   const { image, error } = useDecoded(graphics, shown?.jpeg);
+
+  // The next step most likely goes the way of the last.
+  const next = index + (shown?.heading ?? 1);
+  const nextRun = useRun(source, next, false);
+  useDecodeAhead(graphics, resting ? nextRun.data?.[next % source.runFrames] : undefined);
+
+  // One request at a time, the most useful first.
+  const dwelt = useRested(index, DWELL_MS);
+  const full = useFullFrame(source, index, resting && dwelt && nearerDone);
+  const nextFull = useFullFrame(source, next, resting && dwelt && full.isSuccess);
+  const fetchingFull = full.isFetching || nextFull.isFetching;
+  useRun(source, nearerAfter ? before : after, resting && nearerDone && !fetchingFull);
+
   return {
     small: shown && image ? { index: shown.index, image } : null,
-    full: full.data ?? null,
+    full: dwelt ? full.data : undefined,
     error: run.error ?? error ?? (run.isSuccess && !jpeg ? new Error('The frame is missing') : null),
     isLoading: run.isFetching,
     isPaused: run.isPaused,

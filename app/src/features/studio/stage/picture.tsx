@@ -4,7 +4,8 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useStrings } from '@/platform/i18n';
 import { overFootage } from '@/ui/theme';
 import type { FrameSource } from '../frames/source';
-import { useDecoded, type Still } from '../frames/use-still';
+import { useDecoded } from '../frames/use-decoded';
+import type { Still } from '../frames/use-still';
 import { Drawing, type Graphics } from '../picture/graphics';
 import { drawCaption } from '../picture/lettering';
 import { paintPicture, type Recipe } from '../picture/paint';
@@ -52,7 +53,7 @@ export function Picture(props: PictureProps & { room: Size; onStatus: OnPlayerSt
 
   const small = still.small?.image;
   const enlarged = small && (source.width * scale * PixelRatio.get()) / small.width() > 1.2;
-  const frame = useDecoded(graphics, enlarged ? still.full : null).image ?? small;
+  const frame = useDecoded(graphics, enlarged ? still.full : undefined).image ?? small;
   const mipmaps = frame === small ? MipmapMode.None : MipmapMode.Linear;
   const draw = useCallback(
     (canvas: SkCanvas) => {

@@ -15,8 +15,14 @@ import { Picture, type PictureProps } from './picture';
 import { usePlayerState } from './player';
 import { StageFrame } from './stage-frame';
 
+interface Props extends PictureProps {
+  posterUrl: string | null;
+  /** What else the picture is waiting for. */
+  note: string | null;
+}
+
 /** The picture, and why it is late if it is. */
-export function Stage({ posterUrl, ...props }: PictureProps & { posterUrl: string | null }): ReactNode {
+export function Stage({ posterUrl, note, ...props }: Props): ReactNode {
   const { still, transport, viewport } = props;
   const t = useStrings(uiStrings);
   const [room, setRoom] = useState<Size | null>(null);
@@ -43,6 +49,11 @@ export function Stage({ posterUrl, ...props }: PictureProps & { posterUrl: strin
       ) : (
         <CropArrows recipe={props.recipe} onMove={props.onMoveCrop} />
       )}
+      {note ? (
+        <View role="status" style={styles.note}>
+          <Badge onFootage label={note} />
+        </View>
+      ) : null}
       {(cutOff || failed) && (
         <Column role="alert" gap="sm" style={styles.problem}>
           <Text center>{cutOff ? t.offlineBody : errorMessage(still.error)}</Text>
@@ -55,5 +66,6 @@ export function Stage({ posterUrl, ...props }: PictureProps & { posterUrl: strin
 
 const styles = StyleSheet.create({
   corner: { position: 'absolute', top: space.sm, right: space.sm, pointerEvents: 'none' },
+  note: { position: 'absolute', bottom: space.lg, pointerEvents: 'none' },
   problem: { maxWidth: 300, padding: space.lg, borderRadius: radius.md, backgroundColor: overFootage.scrim },
 });
