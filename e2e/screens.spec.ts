@@ -113,8 +113,20 @@ test('a surfer’s screens pass axe, survive 200% zoom and work from the keyboar
   });
 });
 
-test('a bad link and a script that never arrives each offer a way on', async ({ page, server }) => {
-  await openAs(page, server, await server.person(), '/spots/mistyped');
+test('a failed log, a bad link and a script that never arrives each offer a way on', async ({
+  page,
+  server,
+}) => {
+  // Refused rather than failed, which spares the waits between automatic tries.
+  await page.route(/\/api\/log\b/, (route) => route.fulfill({ status: 403 }));
+  await openAs(page, server, await server.person(), '/log');
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await expect(page.getByText('0 weeks')).toBeHidden();
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText('0 weeks')).toBeVisible();
+
+  await page.goto(`${server.url}/spots/mistyped`);
   await expect(page.getByText('This link leads nowhere')).toBeVisible();
   await page.getByRole('button', { name: 'Go back' }).click();
 

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { errorMessage, isRefusal } from '@/platform/errors';
 import { useStrings } from '@/platform/i18n';
+import { queryClient } from '@/platform/query-client';
 import { Button } from './button';
 import { Column } from './layout';
 import { goBack } from './screen';
@@ -98,7 +99,15 @@ export function Loaded<Data>({ query, skeleton = <Loading />, children }: Loaded
   const t = useStrings(uiStrings);
   if (query.data !== undefined) return children(query.data);
   if (query.isPaused) return <EmptyState icon={CloudOff} title={t.offline} body={t.offlineBody} />;
-  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
+  // An outage fails the screen's other queries too, and most have no Retry of their own.
+  const retry = (): void => {
+    void query.refetch();
+    void queryClient.refetchQueries(
+      { type: 'active', predicate: ({ state }) => state.status === 'error' },
+      { cancelRefetch: false },
+    );
+  };
+  return query.error ? <ErrorState error={query.error} onRetry={retry} /> : skeleton;
 }
 
 const useStyles = themedStyles((colors) => ({
