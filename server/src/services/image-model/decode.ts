@@ -13,13 +13,13 @@ export function withArea({ width, height }: Size, pixels: number): Size {
 
 /** Upright 8-bit sRGB at `size`, whatever the file holds. */
 export async function decode(image: Sharp, size: Size): Promise<Picture> {
-  const rgb = await image
+  const { data: rgb } = await image
     .clone()
     .autoOrient()
     .resize({ ...size, fit: 'fill' })
     .flatten({ background: '#fff' })
     .toColourspace('srgb')
     .raw({ depth: 'uchar' })
-    .toBuffer();
+    .toUint8Array();
   return { ...size, rgb };
 }

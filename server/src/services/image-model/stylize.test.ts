@@ -114,19 +114,19 @@ test('lettering is cut to its ink and keeps its place at full size', async () =>
   });
 });
 
-test('the result is an upright JPEG at the size of the frame, with progress on the way', async () => {
+test('the result is an upright JPEG at the size of the frame, and the same after an aborted drawing', async () => {
   const onItsSide = await sharp(ride).rotate(-90).withMetadata({ orientation: 6 }).toBuffer();
   const progress = [];
+  const stop = new AbortController();
   const art = await stylize(onItsSide, 'duotone', lettering, { onProgress: (done) => progress.push(done) });
   expect(await sharp(art).metadata()).toMatchObject({ format: 'jpeg', width: 640, height: 480 });
   expect(progress).toEqual([0.15, 0.5, 0.9]);
-});
 
-test('an abort ends the drawing', async () => {
-  const stop = new AbortController();
-  const drawing = stylize(ride, 'pastel', undefined, {
+  const aborted = stylize(ride, 'pastel', undefined, {
     signal: stop.signal,
     onProgress: () => setImmediate(() => stop.abort()),
   });
-  await expect(drawing).rejects.toMatchObject({ name: 'AbortError' });
+  const again = stylize(onItsSide, 'duotone', lettering);
+  await expect(aborted).rejects.toMatchObject({ name: 'AbortError' });
+  expect(Buffer.compare(await again, art)).toBe(0);
 });

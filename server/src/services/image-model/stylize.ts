@@ -1,5 +1,6 @@
 import { on } from 'node:events';
 import { Worker } from 'node:worker_threads';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { decode, withArea } from './decode.ts';
 import type { ImageModel, Watch } from './image-model.ts';
@@ -11,21 +12,35 @@ const SCENE_PIXELS = 800_000;
 /** Smaller frames are drawn at this size and reduced, so that fine lines and dots stay smooth. */
 const LEAST_PIXELS = 2_000_000;
 
-/** The worker loads while the frame is decoded. It runs only JavaScript, so it can be ended at any moment. */
+/**
+ * One thread draws every picture in turn. A new one each time would start cold, and leave its 200 MB with the
+ * allocator, which keeps memory apart for each thread.
+ */
+let idleWorker: Worker | undefined;
+const inTurn = pLimit(1);
+
+/** A new worker loads while the frame is decoded. It runs only JavaScript, so it can be ended at any moment. */
 async function draw(prepare: () => Promise<Commission>, { signal, onProgress }: Watch): Promise<Artwork> {
   signal?.throwIfAborted();
-  const worker = new Worker(new URL('./stylize.worker.ts', import.meta.url));
+  const worker = idleWorker ?? new Worker(new URL('./stylize.worker.ts', import.meta.url));
+  idleWorker = undefined;
+  worker.ref();
   const reports = on(worker, 'message', { signal, close: ['exit'] }) as AsyncIterable<[Report]>;
   try {
-    worker.postMessage(await prepare());
+    const commission = await prepare();
+    worker.postMessage(commission, [commission.frame.rgb.buffer as ArrayBuffer]);
     onProgress?.(0.15);
     for await (const [report] of reports) {
-      if (typeof report !== 'number') return report;
-      onProgress?.(report);
+      if (typeof report === 'number') onProgress?.(report);
+      else {
+        idleWorker = worker;
+        return report;
+      }
     }
     throw new Error('The drawing thread ended without a picture');
   } finally {
-    await worker.terminate();
+    if (idleWorker) worker.unref();
+    else await worker.terminate();
   }
 }
 
@@ -33,13 +48,14 @@ export const stylize: ImageModel['stylize'] = async (file, style, lettering, wat
   const image = sharp(file);
   const size = (await image.metadata()).autoOrient;
   const scene = withArea(size, SCENE_PIXELS);
-  const { picture, overlay } = await draw(async () => {
+  const prepare = async (): Promise<Commission> => {
     const [frame, study] = await Promise.all([
       decode(image, size.width * size.height < LEAST_PIXELS ? withArea(size, LEAST_PIXELS) : size),
       decode(image, scene),
     ]);
     return { frame, study, style, lettering };
-  }, watch);
+  };
+  const { picture, overlay } = await inTurn(draw, prepare, watch);
   watch.onProgress?.(0.9);
   const layers = overlay ? [await overlayOf(overlay, scene, size)] : [];
   return (

@@ -29,7 +29,7 @@ const styles: Record<ArtStyle, Style> = {
   duotone,
 };
 
-parentPort?.once('message', ({ frame, study, style, lettering }: Commission) => {
+parentPort?.on('message', ({ frame, study, style, lettering }: Commission) => {
   const scene = readScene(study, frame);
   parentPort?.postMessage(0.5 satisfies Report);
   const artwork = styles[style](scene, frame, lettering);

@@ -9,7 +9,9 @@ const LEAST_SCORE = 0.17;
 export function findBoard(lab: LabPlanes, body: Int32Array): Shape {
   const { width, height } = lab[0];
   const board = emptyShape(lab[0]);
-  const { bottom, tall } = boundsOf(body, width);
+  const bounds = boundsOf(body, width);
+  if (bounds.tall > 2.4 * bounds.wide) return board;
+  const { bottom, tall } = bounds;
   const legs = body.filter((i) => i > (bottom - 0.2 * tall) * width);
   const feet = { x: legs.reduce((sum, i) => sum + (i % width), 0) / legs.length, y: bottom };
   const [length, side] = [1.25 * tall, 0.06 * tall];

@@ -6,6 +6,7 @@ import {
   norm,
   pixel,
   planeOf,
+  quantile,
   ramp,
   sample,
   shrink,
@@ -70,8 +71,15 @@ export function findSky(half: LabPlanes, size: Size): Sky {
   const rows = new Float32Array(width);
   for (let x = width - 1; x >= 0; row = bestBefore(x--, row)) rows[x] = row * CELL;
   const depth = rows.reduce((sum, y) => sum + y, 0) / width;
+  const steps = rows.map((y, column) => {
+    const x = (column * CELL) / 2;
+    const change = (plane: Plane): number => pixel(plane, x, y / 2 - 12) - pixel(plane, x, y / 2 + 12);
+    return norm(change(half[0]), 2 * change(half[1]), 2 * change(half[2]));
+  });
+  // A line of foam has the same water on both sides.
+  const isStreak = quantile(steps.sort(), 0.5) < 0.045;
   // A thin pale strip along the top is more often spray than sky.
-  if (score < LEAST_SCORE || depth < 0.11 * size.height)
+  if (score < LEAST_SCORE || isStreak || depth < 0.11 * size.height)
     return { shape: filled(size, -size.height), depth: 0 };
 
   const line = blur(

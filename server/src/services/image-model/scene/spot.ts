@@ -15,17 +15,19 @@ import {
   type Plane,
   type Size,
 } from '../raster/plane.ts';
-import type { Bounds } from '../raster/shape.ts';
+import { boundsOf, pixelsOf, type Bounds } from '../raster/shape.ts';
 import { blur } from '../raster/smooth.ts';
 import { assemble, meets, patchesOf, spanOf, type Patch } from './patches.ts';
 
 /** How far a pixel must stand out to be part of a figure, in a frame of full contrast. */
 const LEVEL = 0.17;
+const STEP_BACK = 3;
 const LEAST_WORTH = 0.5;
 
 /** Someone in the frame, roughly. */
 export interface Sighting {
   bounds: Bounds;
+  worth: number;
   /** 1 where they surely are, and less on fainter patches that touch them. */
   mask: Plane;
 }
@@ -111,7 +113,7 @@ function apartness(patch: Patch, lab: LabPlanes): number {
 }
 
 /** The clearest figure first, then up to two others that are nearly as clear. */
-export function spotFigures(lab: LabPlanes, shore: Plane): Sighting[] {
+function sight(lab: LabPlanes, shore: Plane): Sighting[] {
   const [l] = lab;
   const back = eachChannel(lab, backdrop);
   const strength = standsOut(lab, back);
@@ -137,9 +139,8 @@ export function spotFigures(lab: LabPlanes, shore: Plane): Sighting[] {
     .map((patch) => ({ patch, worth: worthOf(patch) }))
     .sort((first, second) => second.worth - first.worth);
   const least = Math.max(2 * LEAST_WORTH, 0.55 * (ranked[0]?.worth ?? 0));
-  const clear = ranked
-    .filter(({ worth }, rank) => worth > (rank === 0 ? LEAST_WORTH : least))
-    .map(({ patch }) => patch);
+  const worthy = ranked.filter(({ worth }, rank) => worth > (rank === 0 ? LEAST_WORTH : least));
+  const clear = worthy.map(({ patch }) => patch);
   if (clear.length === 0) return [];
 
   const limbs = [...patches.filter((patch) => patch.strength > 1.3 * level), ...solidPatches(lab, back)];
@@ -154,14 +155,29 @@ export function spotFigures(lab: LabPlanes, shore: Plane): Sighting[] {
     return isBetween || apartness(part, lab) > 0.09 * contrast;
   };
   const sightings: Sighting[] = [];
-  for (const patch of clear) {
+  for (const { patch, worth } of worthy) {
     if (sightings.length === 3 || sightings.some(({ bounds }) => meets(bounds, patch))) continue;
     const { bounds, parts } = assemble(patch, limbs, isLimb);
     const mask = filled(l);
     const fringe = patches.filter((other) => meets(other, patch) && spanOf(other) < 2.5 * spanOf(bounds));
     for (const { pixels } of fringe) for (const i of pixels) mask.data[i] = 0.55;
     for (const { pixels } of parts) for (const i of pixels) mask.data[i] = 1;
-    sightings.push({ bounds, mask });
+    sightings.push({ bounds, worth, mask });
   }
   return sightings;
+}
+
+/** Looks again from further off, where a rider who fills the frame is seen whole and not as a face and a hand. */
+export function spotFigures(lab: LabPlanes, shore: Plane): Sighting[] {
+  const near = sight(lab, shore);
+  const [far] = sight(
+    eachChannel(lab, (plane) => shrink(plane, STEP_BACK)),
+    shrink(shore, STEP_BACK),
+  );
+  if (!near[0] || !far) return near;
+  const mask = resize(far.mask, shore);
+  const bounds = boundsOf(pixelsOf(mapPlane(mask, (share) => share - 0.6)), mask.width);
+  const isWhole =
+    far.worth > 2 && meets(bounds, near[0].bounds) && spanOf(bounds) > 1.5 * spanOf(near[0].bounds);
+  return isWhole ? [{ bounds, worth: far.worth, mask }] : near;
 }

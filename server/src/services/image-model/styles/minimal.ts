@@ -53,14 +53,16 @@ function viewOf({ width, height, rider, sky }: Scene): Box {
 function formsOf({ tone, rider }: Scene, view: Box, ground: Shape): Plane {
   // Only water is averaged, or the figure and the sky would leave blots in it.
   const focus = crop(rider.focus, view, PANE);
-  const weights = mapPlane(ground, (depth, i) => Number(depth > 0) * (1.02 - at(focus, i) ** 4) + 1e-4);
+  const weights = mapPlane(ground, (depth, i) => Number(depth > 0) * (1 - at(focus, i) ** 4) + 1e-5);
   const seen = crop(tone, view, PANE);
-  const total = blur(weights, 17);
+  const spread = (plane: Plane): Plane => {
+    const wide = blur(plane, 50);
+    // The wide blur shows only where the close one finds no water, as behind a large figure.
+    return mapPlane(blur(plane, 17), (value, i) => value + 0.1 * at(wide, i));
+  };
+  const total = spread(weights);
   const soft = mapPlane(
-    blur(
-      mapPlane(seen, (value, i) => value * at(weights, i)),
-      17,
-    ),
+    spread(mapPlane(seen, (value, i) => value * at(weights, i))),
     (sum, i) => sum / at(total, i),
   );
   const combed = comb(soft, readFlow(seen, 60), 70);
