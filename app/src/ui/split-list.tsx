@@ -14,11 +14,12 @@ interface Props<Item> {
   heading: ReactNode;
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
   row: (item: Item) => ReactElement;
+  skeleton: ReactNode;
   empty: ReactNode;
 }
 
 /** A screen's overview with its paged list. The overview stays usable while the list loads or fails. */
-export function SplitList<Item>({ lead, heading, query, row, empty }: Props<Item>): ReactNode {
+export function SplitList<Item>({ lead, heading, query, row, skeleton, empty }: Props<Item>): ReactNode {
   const wide = useIsWide();
   return (
     <Row grow align="stretch">
@@ -32,7 +33,11 @@ export function SplitList<Item>({ lead, heading, query, row, empty }: Props<Item
         style={styles.pane}
         data={itemsOf(query.data)}
         renderItem={({ item }) => row(item)}
-        ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
+        ListEmptyComponent={
+          <Loaded query={query} skeleton={skeleton}>
+            {() => empty}
+          </Loaded>
+        }
         ListHeaderComponent={
           <Column gap="xl" style={styles.header}>
             {!wide && lead}

@@ -11,7 +11,7 @@ import { useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/choices';
 import { Notice } from '@/ui/feedback';
-import { Column, Row } from '@/ui/layout';
+import { Column, Split } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
@@ -59,10 +59,24 @@ function Composer({ source, firstLettering }: { source: ArtSource; firstLetterin
     </Column>
   );
 
+  const choices = (
+    <Split shares={[3, 2]}>
+      <FrameStage imageUrl={frame.data?.imageUrl} progress={progress} />
+      <Column gap="md">
+        <StylePicker value={style} disabled={running} onChange={setStyle} />
+        <LetteringChoice value={lettering} onChange={setLettering} />
+        {wide && action}
+        <Text kind="small" color="muted">
+          {t.aboutModel}
+        </Text>
+      </Column>
+    </Split>
+  );
+
   return (
     <Screen
       title={t.title}
-      width={wide ? 'wide' : 'narrow'}
+      width="split"
       actions={
         left !== undefined && (
           <View style={{ paddingRight: space.md }}>
@@ -70,26 +84,10 @@ function Composer({ source, firstLettering }: { source: ArtSource; firstLetterin
           </View>
         )
       }
-      footer={!wide && frame.data && action}
+      footer={!wide && (frame.data ?? frame.isLoading) && action}
     >
-      <Loaded query={frame}>
-        {({ imageUrl }) => (
-          <Row
-            gap={wide ? 'xl' : 'md'}
-            align={wide ? 'flex-start' : 'stretch'}
-            style={!wide && { flexDirection: 'column' }}
-          >
-            <FrameStage imageUrl={imageUrl} progress={progress} />
-            <Column gap="md" style={wide && { width: 400 }}>
-              <StylePicker value={style} disabled={running} onChange={setStyle} />
-              <LetteringChoice value={lettering} onChange={setLettering} />
-              {wide && action}
-              <Text kind="small" color="muted">
-                {t.aboutModel}
-              </Text>
-            </Column>
-          </Row>
-        )}
+      <Loaded query={frame} skeleton={choices}>
+        {() => choices}
       </Loaded>
       {offering && (
         <MoreTriesSheet left={left ?? 0} stores={tries?.stores ?? []} onClose={() => setOffering(false)} />

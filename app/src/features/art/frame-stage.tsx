@@ -3,14 +3,30 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/platform/i18n';
 import { ProgressBar } from '@/ui/feedback';
-import { ForcedScheme, overFootage, radius, space, useIsWide } from '@/ui/theme';
+import { Card } from '@/ui/layout';
+import { Bone, Skeleton } from '@/ui/skeleton';
+import { radius, space, themedStyles, useIsWide } from '@/ui/theme';
 import { artStrings } from './strings';
 
+interface Props {
+  /** Undefined while it loads. */
+  imageUrl: string | undefined;
+  progress: number | null;
+}
+
 /** The frame to be redrawn. The progress lies over it, so that nothing moves when drawing starts. */
-export function FrameStage({ imageUrl, progress }: { imageUrl: string; progress: number | null }): ReactNode {
+export function FrameStage({ imageUrl, progress }: Props): ReactNode {
   const t = useStrings(artStrings);
+  const styles = useStyles();
+  const shape = { aspectRatio: useIsWide() ? 1.15 : 16 / 9, borderRadius: radius.md };
+  if (!imageUrl)
+    return (
+      <Skeleton>
+        <Bone {...shape} />
+      </Skeleton>
+    );
   return (
-    <View style={[styles.stage, useIsWide() ? styles.beside : styles.above]}>
+    <View style={[styles.stage, shape]}>
       <Image
         accessibilityLabel={t.yourFrame}
         source={{ uri: imageUrl }}
@@ -18,19 +34,15 @@ export function FrameStage({ imageUrl, progress }: { imageUrl: string; progress:
         style={StyleSheet.absoluteFill}
       />
       {progress !== null && (
-        <View style={styles.veil}>
-          <ForcedScheme value="dark">
-            <ProgressBar label={t.drawing} fraction={progress} />
-          </ForcedScheme>
-        </View>
+        <Card style={styles.progress}>
+          <ProgressBar label={t.drawing} fraction={progress} />
+        </Card>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  stage: { overflow: 'hidden', borderRadius: radius.md, backgroundColor: overFootage.ground },
-  beside: { flex: 1, aspectRatio: 1.15 },
-  above: { width: '100%', aspectRatio: 16 / 9 },
-  veil: { flex: 1, justifyContent: 'center', padding: space.xxl, backgroundColor: overFootage.scrim },
-});
+const useStyles = themedStyles((colors) => ({
+  stage: { justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: colors.sunken },
+  progress: { margin: space.md },
+}));

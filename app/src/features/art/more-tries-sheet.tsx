@@ -49,7 +49,7 @@ function Packs({ store, onBought }: { store: PackStore; onBought: () => void }):
                 busy={purchase.isPending && purchase.variables.productId === productId}
                 disabled={purchase.isPending || !userId}
                 onPress={() => userId && purchase.mutate({ productId, userId })}
-                style={{ minWidth: 150 }}
+                style={{ minWidth: 172 }}
               />
             </Row>
           ))

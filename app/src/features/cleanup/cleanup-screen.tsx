@@ -11,7 +11,7 @@ import { useStrings } from '@/platform/i18n';
 import { newId } from '@/platform/new-id';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/feedback';
-import { Column, Row } from '@/ui/layout';
+import { Column, Row, Split } from '@/ui/layout';
 import { goBack, Screen } from '@/ui/screen';
 import { SettingsButton } from '@/ui/settings-button';
 import { Text } from '@/ui/text';
@@ -34,16 +34,14 @@ function Layout({
   const t = useStrings(cleanupStrings);
   const wide = useIsWide();
   return (
-    <Screen title={t.title} width={wide ? 'wide' : 'narrow'} footer={!wide && action}>
-      <Column gap={wide ? 'xxl' : 'xl'} style={wide && { flexDirection: 'row' }}>
-        <Column grow={wide}>
-          <ShorePicture clean={clean} />
-        </Column>
-        <Column gap="xl" style={wide && { width: 400 }}>
+    <Screen title={t.title} width="split" footer={!wide && action}>
+      <Split shares={[3, 2]}>
+        <ShorePicture clean={clean} />
+        <>
           {children}
           {wide && <Column gap="sm">{action}</Column>}
-        </Column>
-      </Column>
+        </>
+      </Split>
     </Screen>
   );
 }

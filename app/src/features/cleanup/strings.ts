@@ -18,7 +18,7 @@ export const cleanupStrings = defineStrings({
     unreadable: 'That photo could not be opened. Take another.',
     doneToday: 'Done for today',
     thanks: 'Thank you for leaving the beach cleaner.',
-    next: (time: string) => `Your next photo counts from ${time}.`,
+    next: (time: string) => `Join in again from ${time}.`,
     done: 'Done',
   },
   ja: {

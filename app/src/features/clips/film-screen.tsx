@@ -22,9 +22,9 @@ function Uploading({ intake }: { intake: Intake }): ReactNode {
   const wide = useIsWide();
   const queued = useQueue(({ entries }) => entries.length > 0);
   const wifiOnly = useQueue((queue) => queue.wifiOnly);
-  const hasOutings = itemsOf(useOutings().data).length > 0;
-  // On a phone the card would push the filmer's own footage off the screen.
-  const hasRoom = !queued && (wide || !hasOutings);
+  const outings = useOutings();
+  // On a phone the card would push the filmer's own footage, or the way to retry, off the screen.
+  const hasRoom = !queued && (wide || (itemsOf(outings.data).length === 0 && !outings.isError));
   return (
     <Column gap="md">
       {queued && <QueuePanel intake={intake} />}
@@ -44,12 +44,11 @@ function Uploading({ intake }: { intake: Intake }): ReactNode {
 
 export function FilmScreen(): ReactNode {
   const t = useStrings(strings);
-  const wide = useIsWide();
   const intake = useIntake();
   const reviewing = useDraft(({ outings }) => outings.length > 0);
   if (reviewing) return <ReviewScreen intake={intake} />;
   return (
-    <Screen tab fill width={wide ? 'wide' : 'narrow'} title={t.film}>
+    <Screen tab fill width="split" title={t.film}>
       <OutingList lead={<Uploading intake={intake} />} />
     </Screen>
   );

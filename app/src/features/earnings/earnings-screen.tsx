@@ -8,11 +8,13 @@ import { byCursor, queries } from '@/platform/api';
 import { useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
 import { Segmented } from '@/ui/choices';
-import { Column } from '@/ui/layout';
+import { Column, Split } from '@/ui/layout';
+import { RowThumbsSkeleton } from '@/ui/row-thumb';
 import { Screen } from '@/ui/screen';
+import { Bone, Skeleton } from '@/ui/skeleton';
 import { SplitList } from '@/ui/split-list';
 import { EmptyState, Loaded } from '@/ui/states';
-import { useIsWide } from '@/ui/theme';
+import { radius, space, TARGET } from '@/ui/theme';
 import { Balance } from './balance';
 import { Details } from './details';
 import { refreshEarnings } from './queries';
@@ -49,6 +51,7 @@ function Books({ earnings }: { earnings: Earnings }): ReactNode {
       }
       query={{ sales, payouts }[shown]}
       row={(item) => ('shareJpy' in item ? <SaleRow sale={item} /> : <PayoutRow payout={item} />)}
+      skeleton={<RowThumbsSkeleton />}
       empty={
         shown === 'sales' ? (
           <EmptyState icon={JapaneseYen} title={t.noSales} body={t.noSalesBody}>
@@ -62,9 +65,21 @@ function Books({ earnings }: { earnings: Earnings }): ReactNode {
   );
 }
 
+const BooksSkeleton = (): ReactNode => (
+  <Skeleton style={{ padding: space.lg, paddingTop: space.sm }}>
+    <Split>
+      <Column gap="lg">
+        <Bone width="50%" height={68} />
+        <Bone height={45} />
+        <Bone height={TARGET} borderRadius={radius.md} />
+      </Column>
+      <Bone height={TARGET} borderRadius={radius.md} />
+    </Split>
+  </Skeleton>
+);
+
 export function EarningsScreen(): ReactNode {
   const t = useStrings(strings);
-  const wide = useIsWide();
   const summary = useQuery(
     queries.earnings.summary.queryOptions({
       // The provider's verdict on a new account can arrive just after the filmer is back.
@@ -74,8 +89,10 @@ export function EarningsScreen(): ReactNode {
   // Tabs stay mounted, so coming back to this one would otherwise show old figures.
   useFocusEffect(useCallback(() => void refreshEarnings(), []));
   return (
-    <Screen tab fill width={wide ? 'wide' : 'narrow'} title={t.earnings}>
-      <Loaded query={summary}>{(earnings) => <Books earnings={earnings} />}</Loaded>
+    <Screen tab fill width="split" title={t.earnings}>
+      <Loaded query={summary} skeleton={<BooksSkeleton />}>
+        {(earnings) => <Books earnings={earnings} />}
+      </Loaded>
     </Screen>
   );
 }

@@ -45,7 +45,7 @@ export const strings = defineStrings({
     noSalesBody: 'Publish clips soon after filming, while the surfers are still looking.',
     film: 'Publish clips',
     noPayouts: 'No payouts yet',
-    noPayoutsBody: 'Follow each payout here, from your request to your bank.',
+    noPayoutsBody: 'Payouts that you request are listed here.',
   },
   ja: {
     earnings: '売上',

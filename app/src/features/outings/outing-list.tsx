@@ -8,8 +8,9 @@ import { useSpot } from '@/features/spots';
 import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
 import { Badge } from '@/ui/feedback';
-import { Column, Row } from '@/ui/layout';
+import { Column, Row, Section } from '@/ui/layout';
 import { SignedImage } from '@/ui/signed-image';
+import { Bone, Skeleton } from '@/ui/skeleton';
 import { SplitList } from '@/ui/split-list';
 import { EmptyState } from '@/ui/states';
 import { Tap } from '@/ui/tap';
@@ -19,6 +20,8 @@ import { ClipPicture } from './editor/clip-picture';
 import { useOutings } from './queries';
 import { strings } from './strings';
 import { useWhen } from './use-when';
+
+const STRIP_HEIGHT = 116;
 
 const countTones = { held: 'warning', removed: 'danger', pending: 'sea', withdrawn: 'muted' } as const;
 const countNames = Object.keys(countTones) as (keyof typeof countTones)[];
@@ -67,6 +70,14 @@ function OutingRow({ outing }: { outing: Outing }): ReactNode {
   );
 }
 
+const OutingsSkeleton = (): ReactNode => (
+  <Skeleton style={styles.row}>
+    <Bone height={STRIP_HEIGHT} borderRadius={radius.md} />
+    <Bone width="35%" height={18} />
+    <Bone width="60%" height={14} />
+  </Skeleton>
+);
+
 /** My uploads, under or beside `lead`. */
 export function OutingList({ lead }: { lead: ReactNode }): ReactNode {
   const t = useStrings(strings);
@@ -76,13 +87,10 @@ export function OutingList({ lead }: { lead: ReactNode }): ReactNode {
   return (
     <SplitList
       lead={lead}
-      heading={
-        <Text kind="title" role="heading" aria-level={2}>
-          {t.myUploads}
-        </Text>
-      }
+      heading={<Section title={t.myUploads} />}
       query={outings}
       row={(outing) => <OutingRow outing={outing} />}
+      skeleton={<OutingsSkeleton />}
       empty={<EmptyState icon={Clapperboard} title={t.none} body={t.noneBody} />}
     />
   );
@@ -91,5 +99,5 @@ export function OutingList({ lead }: { lead: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   row: { gap: space.sm, paddingBottom: space.lg },
   strip: { gap: 2, borderRadius: radius.md, overflow: 'hidden' },
-  picture: { flex: 1, height: 116, aspectRatio: 'auto' },
+  picture: { flex: 1, height: STRIP_HEIGHT, aspectRatio: 'auto' },
 });

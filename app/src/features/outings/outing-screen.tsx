@@ -15,7 +15,7 @@ import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { space } from '@/ui/theme';
-import { ClipGrid, useSelection } from './editor/clip-grid';
+import { ClipGrid, ClipGridSkeleton, useSelection } from './editor/clip-grid';
 import { ClockSheet, type OnMove } from './editor/clock-sheet';
 import { SelectionBar } from './editor/selection-bar';
 import { TimeWarning } from './editor/time-warning';
@@ -32,8 +32,10 @@ export function OutingScreen(): ReactNode {
   const query = useOuting(useLocalSearchParams<{ id: string }>().id);
   if (query.data) return <OutingDetails {...query.data} />;
   return (
-    <Screen width="wide" title={t.myUploads}>
-      <Loaded query={query}>{() => null}</Loaded>
+    <Screen fill width="wide" title={t.myUploads}>
+      <Loaded query={query} skeleton={<ClipGridSkeleton />}>
+        {() => null}
+      </Loaded>
     </Screen>
   );
 }

@@ -42,7 +42,7 @@ export const strings = defineStrings({
     discardTitle: (count: number) => `Discard ${counted(count, 'clip')}?`,
     discardBody: 'What has been uploaded of them is deleted. Your own files stay as they are.',
     clear: 'Clear',
-    buyersKeep: 'Anyone who has already bought a clip keeps it.',
+    buyersKeep: 'Buyers of a withdrawn clip keep it.',
     waiting: (count: number) => `${counted(count, 'clip')} not published yet`,
     useFileTime: 'Use the file’s time',
     fileSays: (time: string) => `The file says ${time}.`,

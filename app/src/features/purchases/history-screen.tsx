@@ -11,6 +11,7 @@ import { useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { PagedList } from '@/ui/paged-list';
+import { RowThumbsSkeleton } from '@/ui/row-thumb';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
@@ -65,21 +66,21 @@ export function HistoryScreen(): ReactNode {
   );
   return (
     <Screen fill title={t.history}>
-      <Loaded query={history}>
-        {(data) => (
-          <PagedList
-            query={history}
-            data={itemsOf(data)}
-            contentContainerStyle={{ flexGrow: 1, gap: space.xl, padding: space.lg }}
-            renderItem={({ item }) => <Order checkout={item} />}
-            ListEmptyComponent={
+      <PagedList
+        query={history}
+        data={itemsOf(history.data)}
+        contentContainerStyle={{ flexGrow: 1, gap: space.xl, padding: space.lg }}
+        renderItem={({ item }) => <Order checkout={item} />}
+        ListEmptyComponent={
+          <Loaded query={history} skeleton={<RowThumbsSkeleton />}>
+            {() => (
               <EmptyState icon={Receipt} title={t.noHistory} body={t.noHistoryBody}>
                 <Button kind="secondary" label={t.findClips} onPress={() => router.navigate('/clips')} />
               </EmptyState>
-            }
-          />
-        )}
-      </Loaded>
+            )}
+          </Loaded>
+        }
+      />
     </Screen>
   );
 }

@@ -17,6 +17,7 @@ import { useFilmerName } from '@/ui/filmer-name';
 import { Column, Row } from '@/ui/layout';
 import { PagedList } from '@/ui/paged-list';
 import { SignedImage } from '@/ui/signed-image';
+import { Bone, Skeleton } from '@/ui/skeleton';
 import { EmptyState, Loaded } from '@/ui/states';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
@@ -62,6 +63,18 @@ function BoughtTile({ clip, columns }: { clip: BoughtClip; columns: number }): R
   );
 }
 
+const TilesSkeleton = ({ columns }: { columns: number }): ReactNode => (
+  <Skeleton style={{ flexDirection: 'row' }}>
+    {Array.from({ length: columns }, (_, column) => (
+      <Column key={column} grow gap="sm" style={styles.tile}>
+        <Bone {...styles.picture} />
+        <Bone width="35%" height={18} />
+        <Bone width="60%" height={14} />
+      </Column>
+    ))}
+  </Skeleton>
+);
+
 export function MyClips(): ReactNode {
   const t = useStrings(strings);
   const columns = Math.min(3, Math.ceil(useWindowDimensions().width / WIDEST_TILE));
@@ -86,7 +99,7 @@ export function MyClips(): ReactNode {
         </Row>
       }
       ListEmptyComponent={
-        <Loaded query={clips}>
+        <Loaded query={clips} skeleton={<TilesSkeleton columns={columns} />}>
           {() => (
             <EmptyState icon={Film} title={t.empty} body={t.emptyBody}>
               <Button

@@ -9,7 +9,7 @@ export const strings = defineStrings({
     waitingBody: 'Your clips are saved as soon as it is confirmed.',
     backToPayment: 'Back to the payment page',
     failed: 'The payment did not go through',
-    failedBody: 'You were not charged. Try again, or pay another way.',
+    failedBody: 'You were not charged. You can try again.',
     backToClips: 'Back to clips',
     paid: (count: number) => ['It’s yours', 'Both are yours'][count - 1] ?? `All ${count} are yours`,
     openMyClips: 'Open My clips',

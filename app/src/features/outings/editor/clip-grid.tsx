@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Bone, Skeleton } from '@/ui/skeleton';
 import { contentWidth, space, useIsWide } from '@/ui/theme';
 import { ClipTile } from './clip-tile';
 import type { EditableClip } from './editable-clip';
@@ -33,6 +34,31 @@ function rowsOf({ key, header, clips }: GridSection, columns: number): GridRow[]
 
 const TILE_WIDTH = { phone: 125, wide: 190 };
 
+function useColumns(): number {
+  const wide = useIsWide();
+  const width = Math.min(useWindowDimensions().width, contentWidth.wide);
+  return Math.max(2, Math.floor(width / (wide ? TILE_WIDTH.wide : TILE_WIDTH.phone)));
+}
+
+export function ClipGridSkeleton(): ReactNode {
+  const wide = useIsWide();
+  const columns = useColumns();
+  return (
+    <Skeleton>
+      <View style={styles.header}>
+        <Bone width="60%" height={45} />
+      </View>
+      <View style={[styles.row, wide && styles.inset]}>
+        {Array.from({ length: columns }, (_, column) => (
+          <View key={column} style={styles.cell}>
+            <Bone aspectRatio={4 / 3} borderRadius={0} />
+          </View>
+        ))}
+      </View>
+    </Skeleton>
+  );
+}
+
 /** Clips under their headers, to be selected. Only the rows near the screen exist, so only they ask for pictures. */
 export function ClipGrid({
   sections,
@@ -42,22 +68,24 @@ export function ClipGrid({
   selection: Selection;
 }): ReactNode {
   const wide = useIsWide();
-  const width = Math.min(useWindowDimensions().width, contentWidth.wide);
-  const columns = Math.max(2, Math.floor(width / (wide ? TILE_WIDTH.wide : TILE_WIDTH.phone)));
+  const columns = useColumns();
   const riders = riderNumbers(sections.flatMap(({ clips }) => clips));
   const toggle = (id: string): void =>
     selection.set(
       selection.ids.has(id) ? [...selection.ids].filter((each) => each !== id) : [...selection.ids, id],
     );
+  const rows = sections.flatMap((section) => rowsOf(section, columns));
   return (
     <FlatList
-      data={sections.flatMap((section) => rowsOf(section, columns))}
+      data={rows}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={6}
       windowSize={3}
-      renderItem={({ item }) =>
+      renderItem={({ item, index }) =>
         'header' in item ? (
-          <View style={styles.header}>{item.header}</View>
+          <View style={[styles.header, 'clips' in (rows[index - 1] ?? {}) && styles.afterClips]}>
+            {item.header}
+          </View>
         ) : (
           <View style={[styles.row, wide && styles.inset]}>
             {item.clips.map((clip, column) => (
@@ -81,6 +109,7 @@ export function ClipGrid({
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  afterClips: { paddingTop: space.xl },
   row: { flexDirection: 'row', gap: 2 },
   inset: { paddingHorizontal: space.lg },
   cell: { flex: 1, minWidth: 0 },
