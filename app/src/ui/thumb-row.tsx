@@ -28,7 +28,7 @@ export function ThumbRow({ sample: { clips, clipCount }, label, onPress }: Props
         return (
           <Tap
             key={id}
-            aria-label={rest ? t.seeAll(clipCount) : `${label} ${index + 1}`}
+            aria-label={rest ? `+${more}, ${t.seeAll(clipCount)}` : `${label} ${index + 1}`}
             onPress={() => onPress(rest ? undefined : id)}
             style={styles.cell}
           >

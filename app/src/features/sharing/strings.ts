@@ -25,7 +25,7 @@ export const strings = defineStrings({
   },
   ja: {
     share: 'この撮影をシェア',
-    scan: 'スキャンして、あなたの一本を探そう',
+    scan: 'スキャンして、\nあなたの一本を探そう',
     qr: 'リンクのQRコード',
     send: 'リンクを送る',
     copy: 'リンクをコピー',
