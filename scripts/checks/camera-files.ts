@@ -8,11 +8,11 @@ import path from 'node:path';
 import type { FileTime } from '@surf/core/clips';
 import { distanceM, type Position } from '@surf/core/common';
 import { readFootage } from '@surf/core/footage';
-import { BufferSource } from 'mediabunny';
 import sharp from 'sharp';
 import { z } from 'zod';
 import { withScratchDir } from '../../server/src/platform/scratch.ts';
 import {
+  bytesOf,
   inspectVideo,
   makePreview,
   probeVideo,
@@ -86,7 +86,7 @@ const thumbs: Buffer[] = [];
 for (const answer of answers) {
   const file = path.join(folder, answer.file);
   const { facts, location, time } = await inspectVideo(file, answer.file);
-  const footage = await readFootage(new BufferSource(await readFile(file)), answer.file);
+  const footage = await readFootage(await bytesOf(file), answer.file);
   const preview = facts && (await previewOf(file, facts));
   const clip = await publishClip(filmer, { file, spotId: spot.id, recordedStart: '2026-07-01T00:00:00Z' });
   const sellable = answer.playable && answer.atLeast2s;

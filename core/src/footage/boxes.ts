@@ -1,5 +1,4 @@
-import type { Source } from 'mediabunny';
-import { latin1, readBytes, viewOf } from './bytes.ts';
+import { latin1, readBytes, viewOf, type FileBytes } from './bytes.ts';
 
 export interface Box {
   type: string;
@@ -12,10 +11,10 @@ export interface Box {
 const MAX_BOXES = 64;
 
 /** The MP4 or QuickTime boxes between two offsets. */
-export async function listBoxes(source: Source, from: number, to: number): Promise<Box[]> {
+export async function listBoxes(file: FileBytes, from: number, to: number): Promise<Box[]> {
   const boxes: Box[] = [];
   for (let at = from; at + 8 <= to && boxes.length < MAX_BOXES;) {
-    const header = await readBytes(source, at, 16);
+    const header = await readBytes(file, at, 16);
     if (header.length < 8) break;
     const view = viewOf(header);
     const wide = view.getUint32(0) === 1 && header.length === 16;
@@ -30,9 +29,9 @@ export async function listBoxes(source: Source, from: number, to: number): Promi
 const SECONDS_FROM_1904_TO_1970 = 2_082_844_800;
 
 /** The creation time in `mvhd`, in milliseconds since 1970. mediabunny does not give it. */
-export async function readCreationMs(source: Source, moov: Box): Promise<number | undefined> {
-  const mvhd = (await listBoxes(source, moov.start, moov.end)).find((box) => box.type === 'mvhd');
-  const bytes = mvhd && (await readBytes(source, mvhd.start, 12));
+export async function readCreationMs(file: FileBytes, moov: Box): Promise<number | undefined> {
+  const mvhd = (await listBoxes(file, moov.start, moov.end)).find((box) => box.type === 'mvhd');
+  const bytes = mvhd && (await readBytes(file, mvhd.start, 12));
   if (bytes?.length !== 12) return undefined;
   const view = viewOf(bytes);
   const seconds = bytes[0] === 1 ? view.getUint32(4) * 2 ** 32 + view.getUint32(8) : view.getUint32(4);

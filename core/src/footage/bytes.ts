@@ -1,20 +1,14 @@
-import type { Source } from 'mediabunny';
-
-/** The method that every mediabunny source implements. Its typings leave it out, and it has no public twin. */
-interface Readable {
-  _read(
-    start: number,
-    end: number,
-    minPosition: number,
-    maxPosition: number,
-  ): Promise<{ bytes: Uint8Array; offset: number } | null> | { bytes: Uint8Array; offset: number } | null;
+/** A file that is read a range at a time. */
+export interface FileBytes {
+  size: number;
+  /** Only asked for a range that lies within the file and is not empty. */
+  read(start: number, end: number): Promise<Uint8Array>;
 }
 
 /** Up to `length` bytes from `start`, fewer at the end of the file. */
-export async function readBytes(source: Source, start: number, length: number): Promise<Uint8Array> {
-  const end = Math.min(start + length, await source.getSize());
-  const result = start < end ? await (source as unknown as Readable)._read(start, end, start, end) : null;
-  return result ? result.bytes.subarray(start - result.offset, end - result.offset) : new Uint8Array();
+export async function readBytes(file: FileBytes, start: number, length: number): Promise<Uint8Array> {
+  const end = Math.min(start + length, file.size);
+  return start < end ? file.read(start, end) : new Uint8Array();
 }
 
 export const viewOf = (bytes: Uint8Array): DataView =>

@@ -1,7 +1,7 @@
-import { Input, MP4, QTFF, type MetadataTags, type Source } from 'mediabunny';
+import { CustomSource, Input, MP4, QTFF, type MetadataTags } from 'mediabunny';
 import type { Position } from '../common/index.ts';
 import { listBoxes, readCreationMs } from './boxes.ts';
-import { latin1, viewOf } from './bytes.ts';
+import { latin1, viewOf, type FileBytes } from './bytes.ts';
 import type { CameraTags } from './tag-rules.ts';
 
 type RawTags = NonNullable<MetadataTags['raw']>;
@@ -54,10 +54,10 @@ export type Headers =
   /** Another container, or an MP4 that mediabunny cannot follow. */
   | { kind: 'other' };
 
-/** Reads an MP4 or QuickTime file's tags without touching its frames. The caller disposes of the source. */
-export async function readHeaders(source: Source): Promise<Headers> {
-  const size = await source.getSize();
-  const boxes = await listBoxes(source, 0, size);
+/** Reads an MP4 or QuickTime file's tags without touching its frames. */
+export async function readHeaders(file: FileBytes): Promise<Headers> {
+  const { size } = file;
+  const boxes = await listBoxes(file, 0, size);
   if (!FIRST_BOXES.includes(boxes[0]?.type ?? '')) return { kind: 'other' };
   const moov = boxes.find((box) => box.type === 'moov');
   const media = boxes.filter((box) => box.type === 'mdat');
@@ -65,9 +65,14 @@ export async function readHeaders(source: Source): Promise<Headers> {
     return { kind: 'cut-off' };
   if (moov.end - moov.start > MAX_INDEX_BYTES) return { kind: 'other' };
 
+  const source = new CustomSource({
+    getSize: () => size,
+    read: (start, end) => file.read(start, end),
+    prefetchProfile: 'fileSystem',
+  });
   const input = new Input({ source, formats: [MP4, QTFF] });
   const metadata = await input.getMetadataTags().catch(() => null);
   if (!metadata) return { kind: 'other' };
-  const containerMs = await readCreationMs(source, moov);
+  const containerMs = await readCreationMs(file, moov);
   return { kind: 'mp4', input, tags: { ...cameraTags(metadata.raw ?? {}), containerMs } };
 }

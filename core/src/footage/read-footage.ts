@@ -1,7 +1,7 @@
-import type { Input, Source } from 'mediabunny';
+import type { Input } from 'mediabunny';
 import { sizeProblem, videoProblem, type ClipProblem, type FileTime } from '../clips/index.ts';
 import type { Position } from '../common/index.ts';
-import { latin1, readBytes } from './bytes.ts';
+import { latin1, readBytes, type FileBytes } from './bytes.ts';
 import { fingerprintOf } from './fingerprint.ts';
 import { readHeaders } from './headers.ts';
 import { NO_TIME, placeOf, timeOf } from './tag-rules.ts';
@@ -43,8 +43,8 @@ async function measure(input: Input): Promise<FootageVideo | 'no_video' | null> 
 }
 
 /** AVI, Matroska, or MPEG-TS in packets of 188 bytes or AVCHD's 192. */
-async function isServerFormat(source: Source): Promise<boolean> {
-  const head = await readBytes(source, 0, 400);
+async function isServerFormat(file: FileBytes): Promise<boolean> {
+  const head = await readBytes(file, 0, 400);
   const syncs = (first: number, step: number): boolean =>
     [0, 1, 2].every((n) => head[first + n * step] === 0x47);
   const magic = latin1(head);
@@ -58,14 +58,14 @@ async function isServerFormat(source: Source): Promise<boolean> {
 }
 
 /**
- * Reads headers and 64 kB of samples, whatever the file's size. It rejects only when the source itself fails,
- * as when a card is pulled out. The source stays open for the caller.
+ * Reads headers and 64 kB of samples, whatever the file's size. It rejects only when reading fails,
+ * as when a card is pulled out.
  */
-export async function readFootage(source: Source, fileName: string): Promise<Footage> {
-  const sizeBytes = await source.getSize();
+export async function readFootage(file: FileBytes, fileName: string): Promise<Footage> {
+  const sizeBytes = file.size;
   const unread = {
     sizeBytes,
-    fingerprint: await fingerprintOf(source),
+    fingerprint: await fingerprintOf(file),
     video: null,
     location: null,
     ...NO_TIME,
@@ -73,10 +73,10 @@ export async function readFootage(source: Source, fileName: string): Promise<Foo
   const wrongSize = sizeProblem(sizeBytes);
   if (wrongSize) return { ...unread, problem: wrongSize };
 
-  const headers = await readHeaders(source);
+  const headers = await readHeaders(file);
   if (headers.kind === 'cut-off') return { ...unread, problem: 'cut_off' };
   if (headers.kind === 'other')
-    return { ...unread, problem: (await isServerFormat(source)) ? null : 'unreadable' };
+    return { ...unread, problem: (await isServerFormat(file)) ? null : 'unreadable' };
 
   const video = await measure(headers.input).catch(() => null);
   if (video === null || video === 'no_video') return { ...unread, problem: video };

@@ -1,8 +1,8 @@
 import { readFootage, type Footage } from '@surf/core/footage';
-import type { LocalFile } from './device/files';
-import { sourceOf } from './device/source';
+import { readRange, type LocalFile } from './device/files';
 
 export { makeThumbnail } from './device/thumbnail';
 export { runInTurn } from './queue/run-in-turn';
 
-export const inspectFile = (file: LocalFile): Promise<Footage> => readFootage(sourceOf(file), file.name);
+export const inspectFile = (file: LocalFile): Promise<Footage> =>
+  readFootage({ size: file.size, read: (start, end) => readRange(file, start, end) }, file.name);

@@ -224,8 +224,13 @@ test('bad files are refused with their cause, reach nothing else and leave nothi
 });
 
 describe('a small copy', () => {
+  // Timed in 600ths of a second, as an iPhone's files are.
   const ride = (rider = 'null'): Promise<string> =>
-    lavfi('ride.mp4', `testsrc2=size=384x216:rate=15,${rider}`, `-t 3 -g 15 ${H264}`);
+    lavfi(
+      'ride.mp4',
+      `testsrc2=size=384x216:rate=15,${rider}`,
+      `-t 3 -g 15 -video_track_timescale 600 ${H264}`,
+    );
   const copyOf = async (filters: string): Promise<string> =>
     generateVideo('copy.mp4', ['-i', await ride(), '-vf', `scale=192:108,${filters}`, '-crf', '28']);
 

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import path from 'node:path';
 import { withScratchDir } from '../../platform/scratch.ts';
-import { displayFilters } from './display.ts';
+import { quickDisplayFilters } from './display.ts';
 import { runVideoTool, untrustedInput, VideoRejected } from './ffmpeg.ts';
 import { GRID, looksAlike } from './likeness.ts';
 import { listPackets, spanOf } from './packets.ts';
@@ -31,38 +31,35 @@ function sample(times: number[], count: number): number[] {
 const TIME_LIMIT_MS = 900_000;
 const PICTURE_BYTES = GRID * GRID * 3;
 
-/** The first `count` frames that the `pick` filters let through, as small RGB pictures back to back. */
+/** Each decoder holds a picture of up to 100 MB, and each start of ffmpeg costs a third of a 4K keyframe. */
+const KEYFRAMES_AT_ONCE = 3;
+
+/** The first `count` frames that the `pick` filters make of `files`, as small RGB pictures back to back. */
 function smallPictures(
-  { file, facts }: Video,
+  { files, facts }: { files: string[]; facts: VideoFacts },
   pick: string,
   count: number,
   signal?: AbortSignal,
 ): Promise<Buffer> {
-  const shrink = `${displayFilters(facts, 2 * GRID, 2 * GRID)},scale=${GRID}:${GRID}:flags=area:in_color_matrix=bt709`;
+  const quickly = ['-threads', '1', '-skip_loop_filter', 'all', '-nofind_stream_info'];
+  const inputs = files.map((_, index) => `[${index}:V:0]`).join('');
+  const shrink = `${quickDisplayFilters(facts, 2 * GRID, 2 * GRID)},scale=${GRID}:${GRID}:flags=area:in_color_matrix=bt709`;
   return runVideoTool(
     'ffmpeg',
     [
+      ...files.flatMap((file) => [...quickly, ...untrustedInput(file)]),
+      ...['-filter_complex_threads', '1', '-filter_complex', `${inputs}${pick},${shrink}`],
       ...[
-        '-filter_threads',
-        '1',
-        '-threads',
-        '1',
-        '-skip_loop_filter',
-        'all',
-        '-nofind_stream_info',
-        ...untrustedInput(file),
-      ],
-      ...[
-        '-map',
-        '0:V:0',
-        '-vf',
-        `${pick},${shrink}`,
         '-frames:v',
         String(count),
         '-fps_mode',
         'passthrough',
+        '-pix_fmt',
+        'rgb24',
+        '-f',
+        'rawvideo',
+        'pipe:1',
       ],
-      ...['-pix_fmt', 'rgb24', '-f', 'rawvideo', 'pipe:1'],
     ],
     { timeLimitMs: TIME_LIMIT_MS, signal },
   );
@@ -77,23 +74,33 @@ const keyframePictures = ({ file, facts }: Video, timesS: number[], signal?: Abo
     const fileAt = (timeS: number): string => path.join(dir, `at${timeS}.mp4`);
     const outputs = timesS.flatMap((timeS) => [
       ...['-map', '0:V:0', '-c', 'copy', '-bsf:v', `noise=amount=0:drop=gt(abs(pts*tb-${timeS})\\,0.001)`],
-      ...['-use_editlist', '0', fileAt(timeS)],
+      // The muxer would multiply a coarse time base, like an iPhone's, and ffmpeg 5 does not tell the filter.
+      ...['-time_base', '1/90000', '-use_editlist', '0', fileAt(timeS)],
     ]);
     await runVideoTool('ffmpeg', ['-copyts', '-nofind_stream_info', ...untrustedInput(file), ...outputs], {
       timeLimitMs: TIME_LIMIT_MS,
       signal,
     });
     const pictures: Buffer[] = [];
-    for (const timeS of timesS) {
-      pictures.push(await smallPictures({ file: fileAt(timeS), facts }, 'null', 1, signal));
+    // A deinterlacer would blend the unrelated pictures on either side.
+    const atOnce = facts.interlaced ? 1 : KEYFRAMES_AT_ONCE;
+    for (let first = 0; first < timesS.length; first += atOnce) {
+      const files = timesS.slice(first, first + atOnce).map(fileAt);
+      const inTurn = `concat=n=${files.length},setpts=N/TB`;
+      pictures.push(await smallPictures({ files, facts }, inTurn, files.length, signal));
     }
     return Buffer.concat(pictures);
   });
 
-function nearestPictures(video: Video, offsetsS: number[], signal?: AbortSignal): Promise<Buffer> {
-  const starts = offsetsS.map((offsetS) => (offsetS - 0.5 / video.facts.fps).toFixed(4));
+function nearestPictures({ file, facts }: Video, offsetsS: number[], signal?: AbortSignal): Promise<Buffer> {
+  const starts = offsetsS.map((offsetS) => (offsetS - 0.5 / facts.fps).toFixed(4));
   const wanted = starts.map((start) => `gte(t,${start})*not(gte(prev_t,${start}))`).join('+');
-  return smallPictures(video, `setpts=PTS-STARTPTS,select='${wanted}'`, offsetsS.length, signal);
+  return smallPictures(
+    { files: [file], facts },
+    `setpts=PTS-STARTPTS,select='${wanted}'`,
+    offsetsS.length,
+    signal,
+  );
 }
 
 function sameOutline(original: VideoFacts, copy: VideoFacts): boolean {

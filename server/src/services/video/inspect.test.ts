@@ -2,15 +2,14 @@ import { appendFile, copyFile, readFile, stat, truncate } from 'node:fs/promises
 import path from 'node:path';
 import { MAX_CLIP_BYTES } from '@surf/core/clips';
 import { readFootage, type Footage } from '@surf/core/footage';
-import { BlobSource, FilePathSource } from 'mediabunny';
 import { expect, test } from 'vitest';
 import { badFiles, fileHolding, rotated } from '../../../test/odd-videos.ts';
 import { generateVideo, sampleVideo } from '../../../test/videos.ts';
 import { withScratchDir } from '../../platform/scratch.ts';
-import { inspectVideo } from './inspect.ts';
+import { bytesOf, inspectVideo } from './inspect.ts';
 
 const asTheApp = async (file: string): Promise<Footage> =>
-  readFootage(new BlobSource(new Blob([new Uint8Array(await readFile(file))])), path.basename(file));
+  readFootage(await bytesOf(file), path.basename(file));
 
 const remux = async (name: string, args: string): Promise<string> =>
   generateVideo(name, ['-i', await sampleVideo(), '-an', '-c', 'copy', ...args.split(' ')]);
@@ -111,10 +110,13 @@ test('a 2 GB file is read from a few small pieces, and a larger one is turned do
       [MAX_CLIP_BYTES + 1, 'too_large'],
     ] as const) {
       await truncate(file, size);
-      using held = new FilePathSource(file).ref();
+      const bytes = await bytesOf(file);
       let bytesRead = 0;
-      held.source.on('read', ({ start, end }) => (bytesRead += end - start));
-      expect((await readFootage(held.source, 'huge.mp4')).problem).toBe(problem);
+      const read = (start: number, end: number): Promise<Uint8Array> => {
+        bytesRead += end - start;
+        return bytes.read(start, end);
+      };
+      expect((await readFootage({ size, read }, 'huge.mp4')).problem).toBe(problem);
       expect(bytesRead).toBeLessThan(2 * 1024 ** 2);
     }
   }));

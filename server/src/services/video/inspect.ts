@@ -1,8 +1,9 @@
+import { openAsBlob } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { sizeProblem, videoProblem, type ClipProblem, type FileTime } from '@surf/core/clips';
 import type { Position } from '@surf/core/common';
-import { NO_TIME, placeOf, readHeaders, timeOf, type CameraTags } from '@surf/core/footage';
-import { FilePathSource, Logging, LogLevel } from 'mediabunny';
+import { NO_TIME, placeOf, readHeaders, timeOf, type CameraTags, type FileBytes } from '@surf/core/footage';
+import { Logging, LogLevel } from 'mediabunny';
 import { readStreamClock, readTelemetry } from './camera-tags.ts';
 import { VideoRejected } from './ffmpeg.ts';
 import { probeVideo, type VideoFacts } from './probe.ts';
@@ -16,10 +17,14 @@ type Inspection = { time: FileTime; location: Position | null } & (
   | { problem: ClipProblem; facts: VideoFacts | null }
 );
 
+export async function bytesOf(file: string): Promise<FileBytes> {
+  const blob = await openAsBlob(file);
+  return { size: blob.size, read: (start, end) => blob.slice(start, end).bytes() };
+}
+
 /** The tags that the app reads too, by the same code. */
 async function readContainerTags(file: string): Promise<CameraTags> {
-  using held = new FilePathSource(file).ref();
-  const headers = await readHeaders(held.source);
+  const headers = await readHeaders(await bytesOf(file));
   if (headers.kind === 'cut-off') throw new VideoRejected('A box ends after the file', 'cut_off');
   if (headers.kind === 'other') return {};
   headers.input.dispose();
