@@ -32,37 +32,35 @@ const TIME_LIMIT_MS = 900_000;
 const PICTURE_BYTES = GRID * GRID * 3;
 
 /** Each decoder holds a picture of up to 100 MB, and each start of ffmpeg costs a third of a 4K keyframe. */
-const KEYFRAMES_AT_ONCE = 3;
+const INPUTS_AT_ONCE = 3;
 
-/** The first `count` frames that the `pick` filters make of `files`, as small RGB pictures back to back. */
-function smallPictures(
-  { files, facts }: { files: string[]; facts: VideoFacts },
-  pick: string,
-  count: number,
-  signal?: AbortSignal,
-): Promise<Buffer> {
-  const quickly = ['-threads', '1', '-skip_loop_filter', 'all', '-nofind_stream_info'];
-  const inputs = files.map((_, index) => `[${index}:V:0]`).join('');
+/** The first frame of each input, given as ffmpeg's arguments for it, as small RGB pictures back to back. */
+async function smallPictures(inputs: string[][], facts: VideoFacts, signal?: AbortSignal): Promise<Buffer> {
   const shrink = `${quickDisplayFilters(facts, 2 * GRID, 2 * GRID)},scale=${GRID}:${GRID}:flags=area:in_color_matrix=bt709`;
-  return runVideoTool(
-    'ffmpeg',
-    [
-      ...files.flatMap((file) => [...quickly, ...untrustedInput(file)]),
-      ...['-filter_complex_threads', '1', '-filter_complex', `${inputs}${pick},${shrink}`],
+  // A deinterlacer would blend the unrelated pictures on either side.
+  const atOnce = facts.interlaced ? 1 : INPUTS_AT_ONCE;
+  const pictures: Buffer[] = [];
+  for (let first = 0; first < inputs.length; first += atOnce) {
+    const group = inputs.slice(first, first + atOnce);
+    const graph = [
+      ...group.map((_, n) => `[${n}:V:0]trim=end_frame=1[first${n}]`),
+      `${group.map((_, n) => `[first${n}]`).join('')}concat=n=${group.length},setpts=N/TB,${shrink}`,
+    ];
+    const args = [
+      ...group.flatMap((input) => ['-threads', '1', '-skip_loop_filter', 'all', ...input]),
       ...[
+        '-filter_complex_threads',
+        '1',
+        '-filter_complex',
+        graph.join(';'),
         '-frames:v',
-        String(count),
-        '-fps_mode',
-        'passthrough',
-        '-pix_fmt',
-        'rgb24',
-        '-f',
-        'rawvideo',
-        'pipe:1',
+        String(group.length),
       ],
-    ],
-    { timeLimitMs: TIME_LIMIT_MS, signal },
-  );
+      ...['-fps_mode', 'passthrough', '-pix_fmt', 'rgb24', '-f', 'rawvideo', 'pipe:1'],
+    ];
+    pictures.push(await runVideoTool('ffmpeg', args, { timeLimitMs: TIME_LIMIT_MS, signal }));
+  }
+  return Buffer.concat(pictures);
 }
 
 /**
@@ -81,24 +79,15 @@ const keyframePictures = ({ file, facts }: Video, timesS: number[], signal?: Abo
       timeLimitMs: TIME_LIMIT_MS,
       signal,
     });
-    const pictures: Buffer[] = [];
-    // A deinterlacer would blend the unrelated pictures on either side.
-    const atOnce = facts.interlaced ? 1 : KEYFRAMES_AT_ONCE;
-    for (let first = 0; first < timesS.length; first += atOnce) {
-      const files = timesS.slice(first, first + atOnce).map(fileAt);
-      const inTurn = `concat=n=${files.length},setpts=N/TB`;
-      pictures.push(await smallPictures({ files, facts }, inTurn, files.length, signal));
-    }
-    return Buffer.concat(pictures);
+    const inputs = timesS.map((timeS) => ['-nofind_stream_info', ...untrustedInput(fileAt(timeS))]);
+    return smallPictures(inputs, facts, signal);
   });
 
 function nearestPictures({ file, facts }: Video, offsetsS: number[], signal?: AbortSignal): Promise<Buffer> {
-  const starts = offsetsS.map((offsetS) => (offsetS - 0.5 / facts.fps).toFixed(4));
-  const wanted = starts.map((start) => `gte(t,${start})*not(gte(prev_t,${start}))`).join('+');
+  const seekTo = (offsetS: number): string[] => ['-ss', Math.max(0, offsetS - 0.5 / facts.fps).toFixed(4)];
   return smallPictures(
-    { files: [file], facts },
-    `setpts=PTS-STARTPTS,select='${wanted}'`,
-    offsetsS.length,
+    offsetsS.map((offsetS) => [...seekTo(offsetS), ...untrustedInput(file)]),
+    facts,
     signal,
   );
 }

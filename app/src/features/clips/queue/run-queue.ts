@@ -5,7 +5,9 @@ import { Scheduler } from './scheduler';
 import { pollServer, refreshOutings } from './server-state';
 import { NO_PROGRESS, useProgress, useQueue } from './store';
 
-const TICK_MS = 250;
+const PLAN_MS = 250;
+/** Each report draws the queue again, on cores that may be making copies. */
+const REPORT_MS = 1000;
 const POLL_MS = 1500;
 /** Every so many polls ask about all clips, which catches those cancelled on another screen or device. */
 const FULL_POLL_EVERY = 10;
@@ -22,8 +24,7 @@ export function runQueue(): () => void {
   });
 
   let letSleep: (() => void) | null = null;
-  function tick(): void {
-    scheduler.plan();
+  function report(): void {
     const clips = scheduler.progress();
     const times = Object.values(clips).flatMap(({ secondsLeft }) => secondsLeft ?? []);
     const failing = scheduler.backoff.failures >= FAILURES_TO_MENTION ? 'server' : null;
@@ -54,7 +55,11 @@ export function runQueue(): () => void {
       .finally(() => (polling = false));
   }
 
-  const timers = [setInterval(tick, TICK_MS), setInterval(poll, POLL_MS)];
+  const timers = [
+    setInterval(() => scheduler.plan(), PLAN_MS),
+    setInterval(report, REPORT_MS),
+    setInterval(poll, POLL_MS),
+  ];
   const stops = [
     useQueue.subscribe(() => queueMicrotask(() => scheduler.plan())),
     onlineManager.subscribe(() => scheduler.retryNow()),
@@ -63,7 +68,8 @@ export function runQueue(): () => void {
       scheduler.plan();
     }),
   ];
-  tick();
+  scheduler.plan();
+  report();
   return () => {
     timers.forEach(clearInterval);
     for (const stop of stops) stop();
