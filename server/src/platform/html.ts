@@ -75,8 +75,8 @@ export function renderPage(locale: Locale, title: string, body: Html): string {
             font: inherit;
             font-weight: 700;
             cursor: pointer;
-            background: #c2410c;
-            color: #fff;
+            background: light-dark(#b93d0a, #ff8a5c);
+            color: light-dark(#fff, #1f0c03);
           }
           button.quiet {
             background: light-dark(#ebe3d3, #16323f);

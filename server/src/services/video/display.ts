@@ -39,6 +39,27 @@ export function quickDisplayFilters(facts: VideoFacts, width: number, height: nu
   ].join(',');
 }
 
+/** Like `displayFilters`, but ending in the matrix and range that JPEG readers assume. */
+export function jpegFilters(facts: VideoFacts, width: number, height: number): string {
+  const matrix = facts.hdr ? 'bt709' : facts.matrix;
+  return [
+    // Told that the picture is BT.709 already, it leaves the matrix alone, which is then changed only once.
+    displayFilters({ ...facts, matrix: 'bt709' }, width, height),
+    // The first is several times quicker, but takes even sizes only.
+    width % 2 === 0 && height % 2 === 0
+      ? `colorspace=all=bt709:iall=bt709:ispace=${MATRIX_NAMES[matrix]}:space=smpte170m:irange=tv:range=pc:fast=1`
+      : `scale=in_color_matrix=${matrix}:out_color_matrix=bt601:out_range=full`,
+    'format=yuvj420p',
+  ].join(',');
+}
+
+/**
+ * The decoder option that saves a fifth of its work, where pictures this small would not show it. Shrinking hides the
+ * block edges of a well-fed stream. In a starved one, errors build up between keyframes.
+ */
+export const loopFilterShortcut = ({ width, height, bitRate }: VideoFacts, shortSide: number): string[] =>
+  Math.min(width, height) >= 2 * shortSide && bitRate >= 8e6 ? ['-skip_loop_filter', 'all'] : [];
+
 /** The output options that label what `displayFilters` made. */
 export const BT709_TAGS = [
   '-color_range',

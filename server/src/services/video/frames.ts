@@ -1,4 +1,4 @@
-import { displayFilters } from './display.ts';
+import { jpegFilters, loopFilterShortcut } from './display.ts';
 import { runVideoTool, untrustedInput, VideoRejected } from './ffmpeg.ts';
 import { listPackets, type Packet } from './packets.ts';
 import type { VideoFacts } from './probe.ts';
@@ -49,11 +49,7 @@ export function extractFrames(
     ...(facts.interlaced ? ['yadif'] : []),
     // The margin covers the rounding of times to microseconds.
     `select='gte(t,${(startUs - 10) / 1e6})'`,
-    // Told that the picture is BT.709 already, it leaves the matrix alone, which is then changed only once.
-    displayFilters({ ...facts, interlaced: false, matrix: 'bt709' }, width, height),
-    // JPEG readers assume this matrix and range.
-    `scale=in_color_matrix=${facts.hdr ? 'bt709' : facts.matrix}:out_color_matrix=bt601:out_range=full`,
-    'format=yuvj420p',
+    jpegFilters({ ...facts, interlaced: false }, width, height),
   ];
   return runVideoTool(
     'ffmpeg',
@@ -62,6 +58,7 @@ export function extractFrames(
       ...[
         '-nofind_stream_info',
         '-copyts',
+        ...loopFilterShortcut(facts, Math.min(width, height)),
         ...(keyframeUs > (framesUs[0] ?? 0) ? seek : []),
         ...untrustedInput(file),
       ],
