@@ -9,13 +9,20 @@ import { writeWatermark } from './watermark.ts';
 
 export const PREVIEW_FILES = ['preview.mp4', 'thumb.jpg', 'strip.jpg'] as const;
 
+const PREVIEW_SHORT_SIDE = 540;
+
 /** Threads cost CPU, so a worker runs several clips at once instead. Only a long clip is worth hurrying. */
 const threadsFor = ({ durationS }: VideoFacts): string => (durationS > 60 ? '4' : '1');
 
-/** Searches that a steady shot of the sea does not repay. */
-const X264_SHORTCUTS = 'b-adapt=0:b-pyramid=none:scenecut=0:weightp=0:weightb=0:partitions=none:chroma-me=0';
+/** A copy is decoded beside the encoder, which lists its clip a second sooner for little more CPU. */
+const decoderThreadsFor = (facts: VideoFacts): string =>
+  facts.durationS <= 60 && Math.min(facts.width, facts.height) <= PREVIEW_SHORT_SIDE
+    ? '2'
+    : threadsFor(facts);
 
-const PREVIEW_SHORT_SIDE = 540;
+/** Searches that a steady shot of the sea does not repay, and CABAC, which saves 7% of the bytes for 11% of the time. */
+const X264_SHORTCUTS =
+  'b-adapt=0:b-pyramid=none:scenecut=0:weightp=0:weightb=0:partitions=none:chroma-me=0:cabac=0';
 
 /** Every second frame of 50 or 60 moves evenly, where picking 30 out of 50 would judder. */
 export function previewFps({ nominalFps }: Pick<VideoFacts, 'nominalFps'>): number {
@@ -88,7 +95,7 @@ export const makePreview = (
     await runVideoTool(
       'ffmpeg',
       [
-        ...['-y', '-filter_complex_threads', '1', '-threads', threadsFor(facts), ...shortcuts],
+        ...['-y', '-filter_complex_threads', '1', '-threads', decoderThreadsFor(facts), ...shortcuts],
         ...[...untrustedInput(file), '-i', watermark, '-filter_complex', filterGraph(facts)],
         // A file may hold more than its header admits.
         ...['-map', '[preview]', '-t', String(facts.durationS + 1), ...previewEncoder(facts)],
