@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { withScratchDir } from '../../platform/scratch.ts';
-import { BT709_TAGS, fitSize, quickDisplayFilters } from './display.ts';
+import { BT709_TAGS, fitSize, loopFilterShortcut, quickDisplayFilters } from './display.ts';
 import { runVideoTool, untrustedInput } from './ffmpeg.ts';
 import { listPackets, referencesSuffice } from './packets.ts';
 import type { VideoFacts } from './probe.ts';
@@ -33,8 +33,6 @@ export function previewFps({ nominalFps }: Pick<VideoFacts, 'nominalFps'>): numb
 /** Decoding is most of the cost, so leave out what the preview would not show. */
 async function decoderShortcuts(file: string, facts: VideoFacts): Promise<string[]> {
   const fps = previewFps(facts);
-  // Shrinking hides the block edges of a well-fed stream. In a starved one, errors build up between keyframes.
-  const hidesBlocks = Math.min(facts.width, facts.height) >= 2 * PREVIEW_SHORT_SIDE && facts.bitRate >= 8e6;
   const hasSpareFrames =
     facts.reordersFrames &&
     !facts.interlaced &&
@@ -43,7 +41,7 @@ async function decoderShortcuts(file: string, facts: VideoFacts): Promise<string
   return [
     // An MP4's header says enough, and looking further would decode a frame for nothing.
     ...(facts.container === 'mp4' ? ['-nofind_stream_info'] : []),
-    ...(hidesBlocks ? ['-skip_loop_filter', 'all'] : []),
+    ...loopFilterShortcut(facts, PREVIEW_SHORT_SIDE),
     ...(hasSpareFrames ? ['-skip_frame', 'noref'] : []),
   ];
 }
