@@ -9,7 +9,6 @@ declare const APP_FILES: { url: string; revision: string | null }[];
 
 // The app is checked against the DOM's types, which cannot be mixed with a worker's.
 declare const self: {
-  origin: string;
   clients: { claim(): Promise<void> };
   skipWaiting(): Promise<void>;
   addEventListener(
@@ -45,10 +44,14 @@ const pictureLimit = new ExpirationPlugin({
   maxAgeSeconds: 30 * 86_400,
   purgeOnQuotaError: true,
 });
+/** Tiles, a buyer's covers and the gallery's thumbnails, from this server or from a bucket. */
+const SMALL_PICTURE = /\/(clips\/[^/]+\/(thumb|strip)|covers\/[^/]+|frames\/[^/]+\.thumb)\.jpg$/;
 registerRoute(
-  ({ url }) => url.origin === self.origin && /^\/media\/clips\/[^/]+\/(thumb|strip)\.jpg$/.test(url.pathname),
+  ({ url }) => SMALL_PICTURE.test(url.pathname),
   new CacheFirst({
     cacheName: 'pictures',
+    // An image's own request to a bucket gets an opaque reply, which could be an error.
+    fetchOptions: { mode: 'cors', credentials: 'omit' },
     plugins: [
       // The signature in the query changes with every list.
       { cacheKeyWillBeUsed: ({ request }) => Promise.resolve(request.url.replace(/\?.*/, '')) },
