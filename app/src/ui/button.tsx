@@ -82,6 +82,7 @@ export function IconButton({
 const styles = StyleSheet.create({
   button: {
     minHeight: TARGET,
+    maxWidth: '100%',
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     borderRadius: radius.md,

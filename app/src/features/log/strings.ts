@@ -1,6 +1,5 @@
+import { counted } from '@/platform/counted';
 import { defineStrings } from '@/platform/i18n';
-
-const count = (amount: number, noun: string): string => `${amount} ${noun}${amount === 1 ? '' : 's'}`;
 
 export const strings = defineStrings({
   en: {
@@ -15,7 +14,7 @@ export const strings = defineStrings({
     streakUnknown: 'Weeks in a row with a surf.',
     earlierMonth: 'Previous month',
     laterMonth: 'Next month',
-    daysSurfed: (days: number) => `${count(days, 'day')} surfed`,
+    daysSurfed: (days: number) => `${counted(days, 'day')} surfed`,
     surfed: (day: string) => `${day}, surfed`,
     calendar: 'Calendar',
     showAll: 'Show all',
@@ -36,13 +35,13 @@ export const strings = defineStrings({
     emptyYear: (year: number) => `No sessions in ${year}`,
     emptyYearBody: 'Your year takes shape here from the first session.',
     sessions: 'Sessions',
-    sessionCount: (sessions: number) => count(sessions, 'session'),
+    sessionCount: (sessions: number) => counted(sessions, 'session'),
     hours: 'Hours',
     hourCount: (hours: string) => `${hours} h`,
     days: 'Days surfed',
     spots: 'Spots',
     longestStreak: 'Longest streak',
-    weekCount: (weeks: number) => count(weeks, 'week'),
+    weekCount: (weeks: number) => counted(weeks, 'week'),
     clipsBought: 'Clips bought',
     byMonth: 'Sessions by month',
     topSpots: 'Top spots',

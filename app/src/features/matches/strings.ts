@@ -1,6 +1,7 @@
+import { counted } from '@/platform/counted';
 import { defineStrings } from '@/platform/i18n';
 
-const clipCount = (count: number): string => `${count} ${count === 1 ? 'clip' : 'clips'}`;
+const clipCount = (count: number): string => counted(count, 'clip');
 
 export const strings = defineStrings({
   en: {

@@ -52,16 +52,11 @@ export function OutingNotices({ clips, timeZone, onEdit, onSetTime }: Props): Re
           .join('\n')}
       >
         {fileStart && (
-          <Button
-            style={{ maxWidth: '100%' }}
-            label={t.useFileTime}
-            onPress={() => onEdit({ ids, time: { kind: 'useFile' } })}
-          />
+          <Button label={t.useFileTime} onPress={() => onEdit({ ids, time: { kind: 'useFile' } })} />
         )}
         {hold === 'time_differs' && (
           <Button
             kind="plain"
-            style={{ maxWidth: '100%' }}
             label={t.keepTime(format.dayAndTime(first.recordedStart, timeZone))}
             onPress={() => onEdit({ ids, time: { kind: 'keep' } })}
           />

@@ -1,3 +1,4 @@
+import { counted } from '@/platform/counted';
 import { defineStrings } from '@/platform/i18n';
 
 /** An order's state is the old shop's own word, shown as it is unless it is one of these. */
@@ -42,9 +43,9 @@ export const strings = defineStrings({
     signOut: 'Sign out',
     unsentTitle: 'Not everything has been sent',
     unsentBody: (count: number) =>
-      `${count === 1 ? '1 change is' : `${count} changes are`} still only on this device, and signing out discards what is unsent. Get a signal first to lose nothing.`,
+      `${counted(count, 'change is', 'changes are')} still only on this device, and signing out discards what is unsent. Get a signal first to lose nothing.`,
     uploadsBody: (count: number) =>
-      `${count === 1 ? '1 clip has' : `${count} clips have`} not finished uploading. Signing out stops the uploads, so keep the files.`,
+      `${counted(count, 'clip has', 'clips have')} not finished uploading. Signing out stops the uploads, so keep the files.`,
     allSent: 'Everything has now been sent.',
     signOutAnyway: 'Discard and sign out',
     printsEnded: 'Ordering prints in the app has ended. Open a saved frame and choose Make goods instead.',

@@ -1,3 +1,4 @@
+import { counted } from '@/platform/counted';
 import { defineStrings } from '@/platform/i18n';
 
 export const strings = defineStrings({
@@ -15,8 +16,7 @@ export const strings = defineStrings({
     off: 'The link is off',
     offBody: 'The link and printed cards show nothing until you turn it back on.',
     appName: 'Surf Clips',
-    summary: (day: string, filmer: string, count: number) =>
-      `${day} · ${filmer} · ${count} ${count === 1 ? 'clip' : 'clips'}`,
+    summary: (day: string, filmer: string, count: number) => `${day} · ${filmer} · ${counted(count, 'clip')}`,
     invitation: 'Find your ride, tick it, and get the original with no watermark.',
     openApp: 'Open the app',
     gone: 'These clips are not available',

@@ -72,7 +72,7 @@ export function OutingHeader({ outing, clips, onMove }: Props): ReactNode {
     ) : question === 'unknown' ? (
       <Notice icon={Clock} tone="warning" title={t.unknownTitle} text={t.unknownBody}>
         <Button label={t.setTime} onPress={correct} />
-        <Button kind="plain" style={{ maxWidth: '100%' }} label={t.later} onPress={accept} />
+        <Button kind="plain" label={t.later} onPress={accept} />
       </Notice>
     ) : (
       starts.length < clips.length && <Notice icon={Clock} text={t.laterBody} />

@@ -41,7 +41,6 @@ export function TimeWarning({ clips, spot, onMove, children, otherwise }: Props)
       {(spot ? likelyShiftsMs(starts, spot, new Date()) : []).map((ms) => (
         <Button
           key={ms}
-          style={{ maxWidth: '100%' }}
           label={t.startAt(format.time(plusMs(instantOf(stamp, timeZone), ms), timeZone), signedHours(ms))}
           onPress={() => onMove(clips, { clipId: id, wallClock: shiftStamp(stamp, ms, timeZone) })}
         />
