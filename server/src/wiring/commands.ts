@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { rmSync } from 'node:fs';
 import { rm, symlink } from 'node:fs/promises';
 import { createServer, Socket } from 'node:net';
 import path from 'node:path';
@@ -19,6 +20,8 @@ export interface Invocation {
 
 export const commands = features.flatMap((feature) => feature.commands ?? []);
 
+const SOCKET = 'operator.sock';
+
 /**
  * A socket file inside the private data folder, so commands are out of the network's reach.
  * A socket's address holds about 100 bytes, so the folder is reached through a short link.
@@ -26,7 +29,7 @@ export const commands = features.flatMap((feature) => feature.commands ?? []);
 const withSocketPath = <T>(settings: Settings, work: (file: string) => Promise<T>): Promise<T> =>
   withScratchDir(async (dir) => {
     await symlink(path.resolve(settings.SURF_DATA_DIR), path.join(dir, 'data'));
-    return work(path.join(dir, 'data/operator.sock'));
+    return work(path.join(dir, 'data', SOCKET));
   });
 
 export async function runCommand(ctx: Context, { usage, input }: Invocation): Promise<CommandResult> {
@@ -56,7 +59,10 @@ export async function acceptCommands(ctx: Context): Promise<() => void> {
     await rm(file, { force: true });
     await once(server.listen(file), 'listening');
   });
-  return () => server.close();
+  return () => {
+    server.close();
+    rmSync(path.join(ctx.settings.SURF_DATA_DIR, SOCKET), { force: true });
+  };
 }
 
 export async function dispatchCommand(settings: Settings, invocation: Invocation): Promise<CommandResult> {
