@@ -6,10 +6,10 @@ import { fitSize } from './display.ts';
 import { VideoRejected } from './ffmpeg.ts';
 import type { VideoFacts } from './probe.ts';
 
-/** Together at most 40 kB a clip, so that a grid of 300 loads on a weak signal. */
+/** Together under 50 kB a clip, so that a grid of 300 costs under 15 MB. */
 const STILLS = {
   thumb: { shortSide: 270, frames: 1, maxBytes: 13_000 },
-  strip: { shortSide: 180, frames: STRIP_FRAMES, maxBytes: 27_000 },
+  strip: { shortSide: 180, frames: STRIP_FRAMES, maxBytes: 36_000 },
 };
 
 /** The filters from the preview's pictures to the outputs that `stillOutputs` writes. */

@@ -89,14 +89,7 @@ function TileView({ tile, timeZone, onOpen, ...frame }: Props): ReactNode {
   const name = `${time}, ${filmer}`;
   const roomy = frame.width >= ROOMY_WIDTH;
   // Voice control needs the label to start with the caption's words, in their order.
-  const label = [
-    time,
-    roomy && filmer,
-    price,
-    clips.length > 1 && t.stackOf(clips.length),
-    !roomy && filmer,
-    waits && t.uploading,
-  ];
+  const label = [time, price, filmer, clips.length > 1 && t.stackOf(clips.length), waits && t.uploading];
   const caption = {
     kind: roomy ? 'label' : 'tiny',
     numberOfLines: 1,
@@ -107,30 +100,33 @@ function TileView({ tile, timeZone, onOpen, ...frame }: Props): ReactNode {
       <Tap aria-label={label.filter(Boolean).join(', ')} onPress={() => onOpen(tile)} style={styles.tile}>
         <MovingPicture clip={cover} {...frame} />
         {verdict === 'not_me' && <View style={styles.veil} />}
-        <LinearGradient colors={SHADE} style={[styles.caption, roomy && styles.tallCaption]}>
-          <View style={styles.facts}>
-            <Text {...caption} style={[styles.ink, styles.time]}>
-              {time}
-            </Text>
-            {roomy && (
+        <LinearGradient colors={SHADE} style={styles.caption}>
+          <Text {...caption} style={[styles.ink, styles.time]}>
+            {time}
+          </Text>
+          {waits && <Hourglass size={13} color={overFootage.ink} />}
+          <Text {...caption} style={styles.ink}>
+            {price}
+          </Text>
+        </LinearGradient>
+        {/* Along the top, where they cover the sky and not the rider. */}
+        <View style={styles.badges}>
+          {roomy && (
+            <View style={[styles.badge, styles.filmer]}>
               <Text {...caption} kind="tiny" style={[styles.ink, styles.filmer]}>
                 {filmer}
               </Text>
-            )}
-            {waits && <Hourglass size={13} color={overFootage.ink} />}
-            <Text {...caption} style={styles.ink}>
-              {price}
-            </Text>
-          </View>
-        </LinearGradient>
-        {clips.length > 1 && (
-          <View style={styles.stack}>
-            <Layers size={13} color={overFootage.ink} />
-            <Text {...caption} style={styles.ink}>
-              {clips.length}
-            </Text>
-          </View>
-        )}
+            </View>
+          )}
+          {clips.length > 1 && (
+            <View style={styles.badge}>
+              <Layers size={13} color={overFootage.ink} />
+              <Text {...caption} kind="tiny" style={styles.ink}>
+                {clips.length}
+              </Text>
+            </View>
+          )}
+        </View>
         {verdict === 'me' && unbought.length > 0 && <View style={styles.chosenFrame} />}
       </Tap>
       {!cover.own && (unbought.length > 0 || verdict === 'not_me') && (
@@ -151,16 +147,19 @@ const useStyles = themedStyles((colors) => ({
   tile: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: colors.sunken },
   veil: { ...StyleSheet.absoluteFill, backgroundColor: `${overFootage.ground}70` },
   chosenFrame: { ...StyleSheet.absoluteFill, borderWidth: 3, borderColor: palettes.dark.accent },
-  caption: { paddingHorizontal: 7, paddingTop: space.lg, paddingBottom: 5 },
-  tallCaption: { paddingTop: 2 * space.lg },
-  facts: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 7,
+    paddingTop: space.lg,
+    paddingBottom: 5,
+  },
   time: { flex: 1 },
-  filmer: { position: 'absolute', left: 0, right: 0, bottom: '100%' },
+  filmer: { flexShrink: 1 },
   ink: { color: overFootage.ink, fontVariant: ['tabular-nums'] },
-  stack: {
-    position: 'absolute',
-    top: 7,
-    left: 7,
+  badges: { position: 'absolute', top: 7, left: 7, right: 38, flexDirection: 'row', gap: space.xs },
+  badge: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
