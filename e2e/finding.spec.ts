@@ -49,7 +49,7 @@ test('acceptance 3: a clip filmed during the session is listed, and so is one pu
   const clip = await publish('08:00');
   await openAs(page, server, surfer, '/clips');
   await expect(page.getByRole('heading', { name: 'Kugenuma' })).toBeVisible();
-  await expect(tiles(page)).toHaveAccessibleName(/8:00\sAM, Beach camera, ¥1,000/);
+  await expect(tiles(page)).toHaveAccessibleName(/8:00\sAM, ¥1,000, Beach camera/);
   await expect
     .poll(() =>
       tiles(page)

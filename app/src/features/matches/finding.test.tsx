@@ -80,7 +80,7 @@ test('one Me takes a whole stack at once, and waits in the outbox while offline'
       <Tiles />
     </QueryClientProvider>,
   );
-  await screen.findByLabelText(/Filmer \(demo\), ¥2,000, 2 clips of one rider/);
+  await screen.findByLabelText(/¥2,000, Filmer \(demo\), 2 clips of one rider/);
   await act(() => onlineManager.setOnline(false));
   await fireEvent.press(screen.getByRole('checkbox'));
   expect(screen.getByRole('checkbox')).toBeChecked();
