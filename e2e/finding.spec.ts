@@ -217,7 +217,7 @@ test('from 300 clips, five from two filmers are picked, paid for once and receiv
   expect([await earned(filmer), await earned(drone)]).toEqual([2250, 3000]);
 
   await page.goto(`${server.url}/clips`);
-  await expect(tiles(page).first()).toHaveAccessibleName(/Drone, Bought/);
+  await expect(tiles(page).first()).toHaveAccessibleName(/Bought, Drone/);
   await page.getByRole('checkbox', { name: 'Beach camera', exact: true }).click();
   await expect(async () => {
     await page.getByTestId('clip-grid').evaluate((grid) => (grid.scrollTop = grid.scrollHeight));
