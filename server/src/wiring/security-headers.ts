@@ -2,28 +2,27 @@ import helmet from 'helmet';
 import type { Middleware } from 'koa';
 import type { Context } from '../features/context.ts';
 
-export function securityHeaders({ settings, storage, publicUrl }: Context): Middleware {
+export function securityHeaders({ storage, publicUrl }: Context): Middleware {
   const own = ["'self'", publicUrl, ...(storage.origin ? [storage.origin] : [])];
-  const google = settings.GOOGLE_WEB_CLIENT_ID ? ['https://accounts.google.com/gsi/'] : [];
   const apply = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       // There is no form-action: browsers apply it to the redirect back into the phone app after a payment.
       directives: {
         defaultSrc: ["'self'"],
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'", ...google],
-        styleSrc: ["'self'", "'unsafe-inline'", ...google],
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: [...own, 'data:', 'blob:'],
         mediaSrc: [...own, 'blob:'],
-        connectSrc: [...own, 'data:', 'blob:', 'https://api.mapbox.com', ...google],
+        connectSrc: [...own, 'data:', 'blob:', 'https://api.mapbox.com'],
         workerSrc: ["'self'", 'blob:'],
-        frameSrc: ["'self'", ...google],
+        frameSrc: ["'self'"],
         objectSrc: ["'none'"],
         baseUri: ["'none'"],
         frameAncestors: ["'none'"],
       },
     },
-    // Google's sign-in answers from a pop-up, and it and Mapbox check the page's origin.
+    // Mapbox checks the page's origin.
     crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
     referrerPolicy: { policy: 'strict-origin' },
     // Stores and messengers fetch pictures by their signed links.
