@@ -47,10 +47,10 @@ module.exports = {
     {
       name: 'features-meet-through-their-index',
       comment:
-        'Tables may refer to tables directly, so that the schema loads without the rest of the server.',
+        'A part with its own index, or a tables file, may be imported without the rest of its feature.',
       severity: 'error',
-      from: { path: '^((?:app|server)/src/features)/([^/]+)/', pathNot: [tests, '/tables\\.ts$'] },
-      to: { path: '^$1/[^/]+/', pathNot: ['^$1/$2/', '^$1/[^/]+/index\\.ts$'] },
+      from: { path: '^((?:app|server)/src/features)/([^/]+)/', pathNot: tests },
+      to: { path: '^$1/[^/]+/', pathNot: ['^$1/$2/', '/(index|tables)\\.ts$'] },
     },
   ],
   options: {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { recordTries } from '../src/features/art/index.ts';
+import { recordTries } from '../src/features/art/tries.ts';
 import { buyClips, publishClip } from './actions.ts';
 import type { Person, TestServer } from './server.ts';
 

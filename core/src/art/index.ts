@@ -1,2 +1,3 @@
 export * from './contract.ts';
 export * from './packs.ts';
+export * from './cleanups.ts';

@@ -3,26 +3,26 @@ import { accountsContract } from '../accounts/index.ts';
 import { alertsContract } from '../alerts/index.ts';
 import { artContract } from '../art/index.ts';
 import { authContract } from '../auth/index.ts';
-import { cleanupContract } from '../cleanup/index.ts';
+import { cleanupContract } from '../art/cleanups.ts';
 import { clipsContract } from '../clips/index.ts';
 import { demoContract } from '../demo/index.ts';
 import { earningsContract } from '../earnings/index.ts';
 import { forecastsContract } from '../forecasts/index.ts';
-import { goodsContract } from '../goods/index.ts';
+import { goodsContract } from '../studio/goods.ts';
 import { legalContract } from '../legal/index.ts';
 import { logContract } from '../log/index.ts';
 import { matchesContract } from '../matches/index.ts';
 import { notificationsContract } from '../notifications/index.ts';
 import { outingsContract } from '../outings/index.ts';
-import { profileContract } from '../profile/index.ts';
+import { profileContract } from '../accounts/profile.ts';
 import { purchasesContract } from '../purchases/index.ts';
 import { safetyContract } from '../safety/index.ts';
 import { sessionsContract } from '../sessions/index.ts';
-import { sharingContract } from '../sharing/index.ts';
+import { sharingContract } from '../outings/sharing.ts';
 import { spotsContract } from '../spots/index.ts';
 import { studioContract } from '../studio/index.ts';
 
-/** Every route under `/api`, by feature. */
+/** Every route under `/api`, by subject. */
 export const contract = {
   accounts: accountsContract,
   alerts: alertsContract,

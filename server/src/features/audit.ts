@@ -1,17 +1,13 @@
 import type { SQL } from 'drizzle-orm';
-import type { DomainEvent } from './context.ts';
-import { on, type Listener } from './feature.ts';
+import type { Context } from './context.ts';
 
-interface Audit {
-  report: (mismatch: string) => void;
-}
+/** A feature's part of `surf audit`: it reports what it finds wrong in its own records. */
+export type Audit = (ctx: Context, report: (mismatch: string) => void) => Promise<void>;
 
-/** `surf audit` emits this; each feature reports what it finds wrong in its own records. */
-export const auditing: DomainEvent<Audit> = { name: 'auditing' };
-
-/** Adds queries to `surf audit`. Each gives one `mismatch` sentence for every fault it finds. */
-export const auditBy = (...queries: SQL[]): Listener<Audit> =>
-  on(auditing, async (_ctx, db, { report }) => {
+/** Each query gives one `mismatch` sentence for every fault it finds. */
+export const auditBy =
+  (...queries: SQL[]): Audit =>
+  async ({ db }, report) => {
     for (const query of queries)
       for (const { mismatch } of (await db.execute<{ mismatch: string }>(query)).rows) report(mismatch);
-  });
+  };

@@ -11,6 +11,7 @@ import type { Payments } from '../services/payments/index.ts';
 import type { Storage } from '../services/storage/index.ts';
 import type { ServiceTools } from '../services/tools.ts';
 import type { Settings } from '../settings.ts';
+import type { Audit } from './audit.ts';
 import type { DataRule } from './data-rule.ts';
 
 /** Something that happened in one feature, for features above it to act on. */
@@ -24,6 +25,7 @@ export interface DomainEvent<Payload> {
 export interface Context extends ServiceTools {
   settings: Settings;
   dataRules: DataRule[];
+  audits: Audit[];
   queue: Queue<Context>;
   rateLimit: RateLimit;
   /** Runs the event's listeners inside `tx`. */

@@ -1,7 +1,9 @@
 import type { Router } from '@koa/router';
 import type { AnyRouter } from '@orpc/server';
+import type { contract } from '@surf/core/contract';
 import type { Db } from '../platform/database/index.ts';
 import type { JobSpec } from '../platform/queue.ts';
+import type { Audit } from './audit.ts';
 import type { Context, DomainEvent } from './context.ts';
 import type { DataRule } from './data-rule.ts';
 
@@ -40,22 +42,19 @@ export interface Command {
   run(ctx: Context, input: Record<string, unknown>): Promise<CommandResult>;
 }
 
-export const commandRan: DomainEvent<{
-  usage: string;
-  input: Record<string, unknown>;
-  result: CommandResult;
-}> = { name: 'command ran' };
-
 /** Everything that one feature adds to the server. */
 export interface Feature {
-  /** Implements the feature's part of the contract. */
-  routes?: AnyRouter;
+  /** Implements the feature's routes, under their subjects in the contract. */
+  routes?: Partial<Record<keyof typeof contract, AnyRouter>>;
   /** Adds routes outside the JSON API: uploads, webhooks and pages. */
   mount?: (router: Router, ctx: Context) => void;
   jobs?: Job[];
   listeners?: Listener[];
   commands?: Command[];
   data?: DataRule[];
+  audits?: Audit[];
+  /** Parts of the feature that have a folder of their own. */
+  parts?: Feature[];
   /** Runs at every start, on every node, before requests are served. */
   prepare?: (ctx: Context) => Promise<void>;
 }

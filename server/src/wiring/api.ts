@@ -1,6 +1,6 @@
 import { OpenAPIGenerator } from '@orpc/openapi';
 import { OpenAPIHandler } from '@orpc/openapi/node';
-import { ORPCError } from '@orpc/server';
+import { ORPCError, type AnyRouter } from '@orpc/server';
 import { BodyLimitPlugin, CompressionPlugin } from '@orpc/server/node';
 import {
   experimental_ZodSmartCoercionPlugin as CoercionPlugin,
@@ -14,7 +14,7 @@ import type { RequestContext } from '../features/request.ts';
 import { notFound } from '../platform/refusal.ts';
 import { requestLocale } from '../platform/request-locale.ts';
 import { errorReply } from './errors.ts';
-import { featuresByName } from './features.ts';
+import { features } from './features.ts';
 import type { RequestState } from './observe.ts';
 
 const MAX_BODY_BYTES = 1024 ** 2;
@@ -29,9 +29,9 @@ const describeApi = (ctx: Context): Promise<object> =>
 
 /** Serves the contract under `/api`. */
 export function jsonApi(ctx: Context): Middleware<RequestState> {
-  const router = Object.fromEntries(
-    Object.entries(featuresByName).map(([name, feature]) => [name, feature.routes ?? {}]),
-  );
+  const router: Record<string, AnyRouter> = {};
+  for (const [subject, routes] of features.flatMap((feature) => Object.entries(feature.routes ?? {})))
+    router[subject] = { ...router[subject], ...routes };
   const handler = new OpenAPIHandler<RequestContext & { state: RequestState }>(router, {
     plugins: [
       new BodyLimitPlugin({ maxBodySize: MAX_BODY_BYTES }),

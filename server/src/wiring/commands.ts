@@ -7,7 +7,8 @@ import { buffer } from 'node:stream/consumers';
 import { finished } from 'node:stream/promises';
 import { ZodError, z } from 'zod';
 import type { Context } from '../features/context.ts';
-import { commandRan, type CommandResult } from '../features/feature.ts';
+import type { CommandResult } from '../features/feature.ts';
+import { logCommand } from '../features/operator/index.ts';
 import { withScratchDir } from '../platform/scratch.ts';
 import type { Settings } from '../settings.ts';
 import { openContext } from './context.ts';
@@ -39,7 +40,7 @@ export async function runCommand(ctx: Context, { usage, input }: Invocation): Pr
     failed: true,
     summary: error instanceof ZodError ? z.prettifyError(error) : (error as Error).message,
   }));
-  await ctx.emit(ctx.db, commandRan, { usage, input, result });
+  await logCommand(ctx, usage, input, result);
   return result;
 }
 

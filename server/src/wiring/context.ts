@@ -40,6 +40,7 @@ export async function openContext(settings: Settings, overrides: Overrides = {})
     ...tools,
     settings,
     dataRules: features.flatMap((feature) => feature.data ?? []),
+    audits: features.flatMap((feature) => feature.audits ?? []),
     queue: await openQueue(
       database,
       features.flatMap((feature) => feature.jobs ?? []),

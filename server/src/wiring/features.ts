@@ -1,58 +1,49 @@
-import type { contract } from '@surf/core/contract';
 import type { Feature } from '../features/feature.ts';
 import { accountsFeature } from '../features/accounts/index.ts';
 import { alertsFeature } from '../features/alerts/index.ts';
 import { artFeature } from '../features/art/index.ts';
 import { authFeature } from '../features/auth/index.ts';
-import { cleanupFeature } from '../features/cleanup/index.ts';
 import { clipsFeature } from '../features/clips/index.ts';
 import { demoFeature } from '../features/demo/index.ts';
 import { earningsFeature } from '../features/earnings/index.ts';
 import { forecastsFeature } from '../features/forecasts/index.ts';
-import { goodsFeature } from '../features/goods/index.ts';
-import { ledgerFeature } from '../features/ledger/index.ts';
 import { legalFeature } from '../features/legal/index.ts';
 import { logFeature } from '../features/log/index.ts';
-import { maintenanceFeature } from '../features/maintenance/index.ts';
 import { matchesFeature } from '../features/matches/index.ts';
 import { notificationsFeature } from '../features/notifications/index.ts';
 import { operatorFeature } from '../features/operator/index.ts';
 import { outingsFeature } from '../features/outings/index.ts';
-import { profileFeature } from '../features/profile/index.ts';
+import { paymentsFeature } from '../features/payments/index.ts';
 import { purchasesFeature } from '../features/purchases/index.ts';
 import { safetyFeature } from '../features/safety/index.ts';
 import { sessionsFeature } from '../features/sessions/index.ts';
-import { sharingFeature } from '../features/sharing/index.ts';
 import { spotsFeature } from '../features/spots/index.ts';
 import { studioFeature } from '../features/studio/index.ts';
+import { uploadsFeature } from '../features/uploads/index.ts';
 
-/** Lower features come first: each may import only those before it. */
-export const featuresByName = {
-  accounts: accountsFeature,
-  auth: authFeature,
-  notifications: notificationsFeature,
-  spots: spotsFeature,
-  sessions: sessionsFeature,
-  clips: clipsFeature,
-  ledger: ledgerFeature,
-  purchases: purchasesFeature,
-  earnings: earningsFeature,
-  safety: safetyFeature,
-  matches: matchesFeature,
-  outings: outingsFeature,
-  sharing: sharingFeature,
-  log: logFeature,
-  forecasts: forecastsFeature,
-  alerts: alertsFeature,
-  studio: studioFeature,
-  goods: goodsFeature,
-  art: artFeature,
-  cleanup: cleanupFeature,
-  legal: legalFeature,
-  operator: operatorFeature,
-  profile: profileFeature,
-  maintenance: maintenanceFeature,
-  demo: demoFeature,
-} satisfies Record<keyof typeof contract, Feature> & Record<string, Feature>;
+const withParts = (feature: Feature): Feature[] => [feature, ...(feature.parts ?? []).flatMap(withParts)];
 
-export const features: Feature[] = Object.values(featuresByName);
+/** Lower features come first, and their listeners and start-up work run first. */
+export const features: Feature[] = [
+  accountsFeature,
+  authFeature,
+  notificationsFeature,
+  spotsFeature,
+  sessionsFeature,
+  clipsFeature,
+  purchasesFeature,
+  earningsFeature,
+  paymentsFeature,
+  safetyFeature,
+  matchesFeature,
+  outingsFeature,
+  uploadsFeature,
+  logFeature,
+  forecastsFeature,
+  alertsFeature,
+  studioFeature,
+  artFeature,
+  legalFeature,
+  operatorFeature,
+  demoFeature,
+].flatMap(withParts);

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { loadBackup, readManifest, requeueJobs } from '../features/maintenance/index.ts';
+import { loadBackup, readManifest, requeueJobs } from '../features/operator/index.ts';
 import { chooseStorage } from '../services/storage/index.ts';
 import type { Settings } from '../settings.ts';
 import { openContext } from './context.ts';

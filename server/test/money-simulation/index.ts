@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@surf/core/common';
 import { sql } from 'drizzle-orm';
-import { reconcile, runPayouts } from '../../src/features/earnings/index.ts';
+import { runPayouts } from '../../src/features/earnings/index.ts';
+import { reconcile } from '../../src/features/payments/index.ts';
 import { Refusal } from '../../src/platform/refusal.ts';
 import { startServer } from '../server.ts';
 import { compareWithProvider } from './compare.ts';

@@ -1,1 +1,1 @@
-export { CleanupScreen as default } from '@/features/cleanup/cleanup-screen';
+export { CleanupScreen as default } from '@/features/art/cleanups/cleanup-screen';

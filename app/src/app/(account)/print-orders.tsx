@@ -1,1 +1,1 @@
-export { PrintOrdersScreen as default } from '@/features/profile/print-orders-screen';
+export { PrintOrdersScreen as default } from '@/features/accounts/profile/print-orders-screen';

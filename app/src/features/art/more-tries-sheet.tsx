@@ -1,5 +1,5 @@
 import type { ProductId, Store } from '@surf/core/art';
-import { CLEANUP_TRIES } from '@surf/core/cleanup';
+import { CLEANUP_TRIES } from '@surf/core/art';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Recycle from 'lucide-react-native/icons/recycle';

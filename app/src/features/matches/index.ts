@@ -1,3 +1,4 @@
 export { GridSkeleton } from './grid/skeleton';
 export { Feed, Gallery, preloadViewers } from './lazy';
+export { MightBeYou } from './might-be-you';
 export { useOfferList } from './offers';

@@ -7,8 +7,6 @@ export const strings = defineStrings({
   en: {
     clips: 'Clips',
     clipCount,
-    mightBeYou: 'Might be you',
-    myClips: 'My clips',
     empty: 'No clips yet',
     emptyBody: 'Check in when you paddle out. Clips filmed there while you surf appear here.',
     addSession: 'Add a past session',
@@ -52,8 +50,6 @@ export const strings = defineStrings({
   ja: {
     clips: 'クリップ',
     clipCount: (count) => `${count}本`,
-    mightBeYou: 'あなたかも',
-    myClips: 'マイクリップ',
     empty: 'クリップはまだありません',
     emptyBody: '海に入る前にチェックインすると、その時間に撮影されたクリップがここに届きます。',
     addSession: '過去のセッションを追加',

@@ -1,4 +1,4 @@
-import { moveClips } from '@surf/core/batch';
+import { moveClips } from '@surf/core/uploads';
 import { MAX_UNFINISHED_CLIPS, type ClipChanges } from '@surf/core/clips';
 import { fromWallClock } from '@surf/core/common';
 import type { OutingClip } from '@surf/core/outings';

@@ -1,4 +1,5 @@
+export { askForGeofence } from './geofence';
 export { guessTimes } from './guess-times';
-export { useSessions, useSurfDays, type LoggedSession } from './queries';
-export { SessionWatcher } from './session-watcher';
-export { addSession } from './writes';
+export { useActiveSession, useSessions, useSurfDays, type LoggedSession } from './queries';
+export { geofenceAccessQuery, SessionWatcher } from './session-watcher';
+export { addSession, checkIn, checkOut } from './writes';

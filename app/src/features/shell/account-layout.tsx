@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { PackRecovery } from '@/features/art';
 import { SignInScreen } from '@/features/auth';
-import { UploadRunner } from '@/features/clips';
+import { UploadRunner } from '@/features/uploads';
 import { PushRegistration } from '@/features/notifications';
 import { Deliveries } from '@/features/purchases';
 import { SessionWatcher } from '@/features/sessions';

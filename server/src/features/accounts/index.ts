@@ -1,4 +1,8 @@
 import type { Feature } from '../feature.ts';
+import { sweepDeletedAccount } from './delete-account.ts';
+import { importPrintOrders } from './print-orders/import.ts';
+import { printOrders } from './print-orders/tables.ts';
+import { routes as profileRoutes } from './profile-routes.ts';
 import { routes } from './routes.ts';
 import { users } from './tables.ts';
 
@@ -6,15 +10,24 @@ export * from './accounts.ts';
 export * from './tables.ts';
 
 const { displayName, email, isFilmer, locale, artTries, mailAboutClips, createdAt } = users;
+const { reference, product, state } = printOrders;
 
 export const accountsFeature: Feature = {
-  routes,
+  routes: { accounts: routes, profile: profileRoutes },
+  jobs: [sweepDeletedAccount],
+  commands: [importPrintOrders],
   data: [
     {
       table: users,
       owner: users.id,
       onDelete: { keep: 'Emptied rather than deleted, because sales refer to it' },
       exported: { displayName, email, isFilmer, locale, artTries, mailAboutClips, createdAt },
+    },
+    {
+      table: printOrders,
+      owner: printOrders.userId,
+      onDelete: 'delete',
+      exported: { reference, product, state, createdAt: printOrders.createdAt },
     },
   ],
 };

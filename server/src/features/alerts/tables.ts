@@ -17,14 +17,3 @@ export const spotAlerts = pgTable(
   },
   (table) => [primaryKey({ columns: [table.userId, table.spotId] }), index().on(table.spotId)],
 );
-
-/** The batches of clips that a surfer has been told about. */
-export const announcedBatches = pgTable(
-  'announced_batches',
-  {
-    userId: accountColumn(),
-    /** A hash of the filmer and the outing, so that it names neither. */
-    batch: uuid().notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.userId, table.batch] })],
-);

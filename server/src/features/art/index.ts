@@ -1,19 +1,19 @@
 import type { Feature } from '../feature.ts';
 import { auditTries } from './audit.ts';
+import { cleanupsPart } from './cleanups/index.ts';
 import { drawArt } from './draw.ts';
 import { routes } from './routes.ts';
 import { mountAppleNotifications, readGoogleRefunds } from './store-news.ts';
 import { artGenerations as generations, artPacks as packs, artTryLedger as ledger } from './tables.ts';
 
-export { recordTries } from './tries.ts';
-
 const onDelete = { keep: 'Records of prepaid tries, which refer only to the emptied account' };
 
 export const artFeature: Feature = {
-  routes,
+  routes: { art: routes },
+  parts: [cleanupsPart],
   mount: mountAppleNotifications,
   jobs: [drawArt, readGoogleRefunds],
-  listeners: [auditTries],
+  audits: [auditTries],
   data: [
     {
       table: generations,

@@ -10,7 +10,7 @@ import { startServer } from '../../../test/server.ts';
 import { withScratchDir } from '../../platform/scratch.ts';
 import { googleStore } from '../../services/receipts/google.ts';
 import { chooseReceipts } from '../../services/receipts/index.ts';
-import { deleteAccount } from '../profile/delete-account.ts';
+import { deleteAccount } from '../accounts/delete-account.ts';
 import { readGoogleRefunds } from './store-news.ts';
 import { countTries, recordTries } from './tries.ts';
 

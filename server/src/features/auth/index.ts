@@ -20,7 +20,7 @@ const forgetExpired: Job = {
 };
 
 export const authFeature: Feature = {
-  routes,
+  routes: { auth: routes },
   jobs: [forgetExpired, revokeApple],
   listeners: [on(accountDeleted, (ctx, tx, { userId }) => dropIdentities(ctx, tx, userId))],
   data: [

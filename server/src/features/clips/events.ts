@@ -12,6 +12,3 @@ export const clipNeedsFilmer: DomainEvent<ClipRow> = { name: 'clip needs its fil
 
 /** A clip is gone for good, and whatever was made from it should go too. */
 export const clipRemoved: DomainEvent<{ clipId: string }> = { name: 'clip removed' };
-
-/** A surfer marked these clips as theirs, so their originals should be uploaded first. */
-export const clipsWanted: DomainEvent<{ clipIds: string[] }> = { name: 'clips wanted' };

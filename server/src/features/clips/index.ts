@@ -1,27 +1,23 @@
 import type { Feature } from '../feature.ts';
-import { expireUploads } from './expire.ts';
 import { tidyClip } from './files.ts';
-import { processClip } from './process.ts';
 import { routes } from './routes.ts';
 import { clips } from './tables.ts';
-import { mountUploads } from './upload.ts';
-import { markWanted } from './wanted.ts';
 
+export { cancelClips } from './edit.ts';
 export * from './events.ts';
+export * from './files.ts';
+export * from './lifecycle.ts';
 export { masterDownload } from './master-download.ts';
-export { tidyClip } from './files.ts';
-export { filmerStays, removeClip } from './lifecycle.ts';
-export { cardColumns, presentCard, presentOwnClip, type CardRow } from './present.ts';
-export { publishFile } from './publish-file.ts';
-export { clips, notCancelled, type ClipRow } from './tables.ts';
+export { ownClips } from './own-clips.ts';
+export * from './present.ts';
+export * from './tables.ts';
+export { markWanted } from './wanted.ts';
 
 const { id, spotId, recordedStart, priceJpy, state, fileName } = clips;
 
 export const clipsFeature: Feature = {
-  routes,
-  mount: mountUploads,
-  jobs: [processClip, tidyClip, expireUploads],
-  listeners: [markWanted],
+  routes: { clips: routes },
+  jobs: [tidyClip],
   data: [
     {
       table: clips,

@@ -60,3 +60,7 @@ export const presentOwnClip = async ({ storage }: Context, clip: ClipRow): Promi
   previewUrl: clip.previewKey && (await storage.signedUrl(clip.previewKey)),
   thumbUrl: clip.thumbKey && (await storage.signedUrl(clip.thumbKey)),
 });
+
+export const presentAll = async (ctx: Context, rows: ClipRow[]): Promise<{ items: OwnClip[] }> => ({
+  items: await Promise.all(rows.map((clip) => presentOwnClip(ctx, clip))),
+});

@@ -1,9 +1,9 @@
 import { and, eq, inArray } from 'drizzle-orm';
-import { on } from '../feature.ts';
-import { clipsWanted } from './events.ts';
+import type { Db } from '../../platform/database/index.ts';
 import { clips, unverified } from './tables.ts';
 
-export const markWanted = on(clipsWanted, async (_ctx, tx, { clipIds }) => {
+/** A surfer marked these clips as theirs, so their originals should be uploaded first. */
+export async function markWanted(tx: Db, clipIds: string[]): Promise<void> {
   // Locked in id order, as a bulk edit locks them.
   const waiting = tx
     .select({ id: clips.id })
@@ -12,4 +12,4 @@ export const markWanted = on(clipsWanted, async (_ctx, tx, { clipIds }) => {
     .orderBy(clips.id)
     .for('no key update');
   await tx.update(clips).set({ wanted: true }).where(inArray(clips.id, waiting));
-});
+}

@@ -1,14 +1,13 @@
 import { sql } from 'drizzle-orm';
 import { auditBy } from '../audit.ts';
 import type { Feature } from '../feature.ts';
-import { keptForTheBooks as onDelete } from '../ledger/index.ts';
-import { mountWebhook } from './provider-events.ts';
-import { reconcilePayments } from './reconcile.ts';
+import { keptForTheBooks as onDelete } from '../payments/ledger/index.ts';
 import { routes } from './routes.ts';
-import { payoutAccounts, payouts, providerCursor, providerEvents } from './tables.ts';
+import { payoutAccounts, payouts } from './tables.ts';
 
+export { refreshAccount } from './account.ts';
 export { runPayouts } from './payout-run.ts';
-export { reconcile } from './reconcile.ts';
+export { refreshPayout, sendPayout } from './payouts.ts';
 
 const auditPayouts = auditBy(
   sql`with booked as (
@@ -23,10 +22,8 @@ const auditPayouts = auditBy(
 const { amountJpy, state, createdAt } = payouts;
 
 export const earningsFeature: Feature = {
-  routes,
-  mount: mountWebhook,
-  jobs: [reconcilePayments],
-  listeners: [auditPayouts],
+  routes: { earnings: routes },
+  audits: [auditPayouts],
   data: [
     { table: payouts, owner: payouts.filmerId, onDelete, exported: { amountJpy, state, createdAt } },
     {
@@ -34,7 +31,5 @@ export const earningsFeature: Feature = {
       owner: payoutAccounts.filmerId,
       onDelete: { keep: 'The provider’s id only, so that what is still owed can be paid' },
     },
-    { table: providerEvents, onDelete },
-    { table: providerCursor, onDelete },
   ],
 };

@@ -3,7 +3,7 @@ import { and, eq, or } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/index.ts';
 import { idTaken, Refusal } from '../../platform/refusal.ts';
 import type { Context } from '../context.ts';
-import { balanceOf, lockFilmers, payoutEntry, post } from '../ledger/index.ts';
+import { balanceOf, lockFilmers, payoutEntry, post } from '../payments/ledger/index.ts';
 import { findPayoutAccount } from './account.ts';
 import { payouts, type PayoutRow } from './tables.ts';
 

@@ -3,7 +3,7 @@ import { and, eq, isNotNull, isNull, ne, notExists, or, gt, sql } from 'drizzle-
 import { onlyRow } from '../../platform/database/index.ts';
 import { users } from '../accounts/index.ts';
 import type { Context } from '../context.ts';
-import { balanceOf, filmerDays, lockFilmers } from '../ledger/index.ts';
+import { balanceOf, filmerDays, lockFilmers } from '../payments/ledger/index.ts';
 import { openPayout } from './payout-request.ts';
 import { advancePayout, sendPayout } from './payouts.ts';
 import { payoutAccounts, payouts, type PayoutRow } from './tables.ts';

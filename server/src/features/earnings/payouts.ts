@@ -3,7 +3,7 @@ import { and, eq, isNotNull } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/index.ts';
 import type { PayoutStatus } from '../../services/payments/index.ts';
 import type { Context } from '../context.ts';
-import { lockFilmers, payoutEntry, post } from '../ledger/index.ts';
+import { lockFilmers, payoutEntry, post } from '../payments/ledger/index.ts';
 import { notify } from '../notifications/index.ts';
 import { payoutAccounts, payouts, type PayoutRow } from './tables.ts';
 

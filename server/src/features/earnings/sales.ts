@@ -4,7 +4,7 @@ import { and, eq, exists, sql } from 'drizzle-orm';
 import { newestFirst } from '../../platform/paging.ts';
 import { clips } from '../clips/index.ts';
 import type { Context } from '../context.ts';
-import { ledgerEntries } from '../ledger/index.ts';
+import { ledgerEntries } from '../payments/ledger/index.ts';
 import { disputes, purchases, thumbUrl } from '../purchases/index.ts';
 
 export const rateBpColumn = sql`${purchases.filmerShareRate} * 10000`.mapWith(Number);

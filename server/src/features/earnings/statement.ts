@@ -3,7 +3,7 @@ import { and, eq, gte, inArray, lt, sql } from 'drizzle-orm';
 import { toCsv } from '../../platform/csv.ts';
 import type { Db } from '../../platform/database/index.ts';
 import { clips } from '../clips/index.ts';
-import { ledgerEntries, type EntryKind } from '../ledger/index.ts';
+import { ledgerEntries, type EntryKind } from '../payments/ledger/index.ts';
 import { purchases } from '../purchases/index.ts';
 import { spots } from '../spots/index.ts';
 import { rateBpColumn } from './sales.ts';

@@ -5,7 +5,7 @@ import { EARLY_RATE_BP, EARLY_RATE_UNTIL, shareRateBp } from '@surf/core/purchas
 import { and, desc, eq, gte, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database/index.ts';
 import type { Context } from '../context.ts';
-import { balanceOf, filmerDays, total } from '../ledger/index.ts';
+import { balanceOf, filmerDays, total } from '../payments/ledger/index.ts';
 import { filmerTerms } from '../purchases/index.ts';
 import { findPayoutAccount } from './account.ts';
 

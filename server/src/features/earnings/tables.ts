@@ -34,16 +34,3 @@ export const payoutAccounts = pgTable('payout_accounts', {
   /** When the filmer was last sent to the provider's page. */
   visitedAt: instantColumn().notNull(),
 });
-
-/** Events that have been dealt with, so that reconciliation passes over them. */
-export const providerEvents = pgTable(
-  'provider_events',
-  { id: text().primaryKey(), handledAt: instantColumn().notNull() },
-  (table) => [index().on(table.handledAt)],
-);
-
-/** One row: the provider's events have been read up to this time. */
-export const providerCursor = pgTable('provider_cursor', {
-  id: boolean().primaryKey().default(true),
-  readUntil: instantColumn().notNull(),
-});

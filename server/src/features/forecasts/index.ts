@@ -15,11 +15,13 @@ export { forecastsUpdated } from './store.ts';
 const api = implement(forecastsContract).$context<RequestContext>();
 
 export const forecastsFeature: Feature = {
-  routes: api.router({
-    get: api.get.handler(async ({ context: { ctx }, input }) =>
-      readForecast(ctx.db, await getSpot(ctx.db, input.spotId), ctx.clock.now()),
-    ),
-  }),
+  routes: {
+    forecasts: api.router({
+      get: api.get.handler(async ({ context: { ctx }, input }) =>
+        readForecast(ctx.db, await getSpot(ctx.db, input.spotId), ctx.clock.now()),
+      ),
+    }),
+  },
   prepare: storeSamples,
   jobs: [refreshJob],
   commands: [importCommand, refreshCommand],

@@ -10,12 +10,14 @@ const pages = { notice, terms, privacy };
 const api = implement(legalContract).$context<RequestContext>();
 
 export const legalFeature: Feature = {
-  routes: api.router({
-    page: api.page.handler(({ context, input: { page, locale = context.locale } }) => ({
-      sections: pages[page](context.ctx.settings).map(({ heading, text }) => ({
-        heading: heading[locale],
-        text: text[locale],
+  routes: {
+    legal: api.router({
+      page: api.page.handler(({ context, input: { page, locale = context.locale } }) => ({
+        sections: pages[page](context.ctx.settings).map(({ heading, text }) => ({
+          heading: heading[locale],
+          text: text[locale],
+        })),
       })),
-    })),
-  }),
+    }),
+  },
 };

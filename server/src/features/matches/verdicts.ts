@@ -3,7 +3,7 @@ import type { Offer, Verdict } from '@surf/core/matches';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import { newestFirst } from '../../platform/paging.ts';
 import { users } from '../accounts/index.ts';
-import { cardColumns, clipBuyable, clips, clipsWanted } from '../clips/index.ts';
+import { cardColumns, clipBuyable, clips, markWanted } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { on } from '../feature.ts';
 import { notifyAll } from '../notifications/index.ts';
@@ -38,7 +38,7 @@ export async function judge(
       .values(judged.map(({ id }) => ({ ...given, userId, clipId: id })))
       .onConflictDoUpdate({ target: [verdicts.userId, verdicts.clipId], set: given });
     const awaited = judged.filter((clip) => verdict === 'me' && !clip.masterKey).map((clip) => clip.id);
-    if (awaited.length > 0) await ctx.emit(tx, clipsWanted, { clipIds: awaited });
+    if (awaited.length > 0) await markWanted(tx, awaited);
   });
 }
 

@@ -21,7 +21,7 @@ const forgetOld: Job = {
 const { kind, title, body, createdAt } = notifications;
 
 export const notificationsFeature: Feature = {
-  routes,
+  routes: { notifications: routes },
   mount: mountUnsubscribe,
   jobs: [pushNotifications, readReceipts, mailNotifications, forgetOld],
   listeners: [

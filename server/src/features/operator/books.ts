@@ -1,8 +1,7 @@
 import { userText } from '@surf/core/common';
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { auditing } from '../audit.ts';
-import { reconcile } from '../earnings/index.ts';
+import { reconcile } from '../payments/index.ts';
 import type { Command } from '../feature.ts';
 
 const audit: Command = {
@@ -10,7 +9,7 @@ const audit: Command = {
   description: 'Recompute the books and check the files; exits non-zero on any mismatch',
   async run(ctx) {
     const rows: { mismatch: string }[] = [];
-    await ctx.emit(ctx.db, auditing, { report: (mismatch) => void rows.push({ mismatch }) });
+    for (const check of ctx.audits) await check(ctx, (mismatch) => void rows.push({ mismatch }));
     const failed = rows.length > 0;
     return { rows, failed, summary: failed ? `Mismatches found: ${rows.length}.` : 'No mismatches.' };
   },

@@ -7,7 +7,7 @@ import { readSpreadsheet, refuseRows, timeCell, type CheckedRow } from '../../pl
 import { users } from '../accounts/index.ts';
 import type { Context } from '../context.ts';
 import type { Command, CommandResult } from '../feature.ts';
-import { lockFilmers } from '../ledger/index.ts';
+import { lockFilmers } from '../payments/ledger/index.ts';
 import { recordFirstSale } from '../purchases/index.ts';
 
 const firstSaleSchema = z.object({ filmer: userText(320).toLowerCase(), firstSaleAt: timeCell(JST) });

@@ -1,4 +1,5 @@
-import { commandRan, on } from '../feature.ts';
+import type { Context } from '../context.ts';
+import type { CommandResult } from '../feature.ts';
 import { operatorLog } from './tables.ts';
 
 /** The log outlives accounts, so it keeps no address. A failed import may also quote bytes that Postgres cannot store. */
@@ -9,16 +10,21 @@ const storable = (text: string): string =>
     .replaceAll('\0', '')
     .toWellFormed();
 
-export const logCommand = on(commandRan, async (ctx, db, { usage, input, result }) => {
+export async function logCommand(
+  ctx: Context,
+  usage: string,
+  input: Record<string, unknown>,
+  result: CommandResult,
+): Promise<void> {
   const values = Object.entries(input).map(([name, value]) => [
     name,
     typeof value === 'string' ? storable(value) : value,
   ]);
-  await db.insert(operatorLog).values({
+  await ctx.db.insert(operatorLog).values({
     ranAt: ctx.clock.now(),
     command: usage,
     input: Object.fromEntries(values),
     failed: result.failed ?? false,
     summary: storable(result.summary),
   });
-});
+}

@@ -3,7 +3,7 @@ import { and, count, eq, inArray, sum } from 'drizzle-orm';
 import { clips } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { purchases } from '../purchases/index.ts';
-import { countMatchedSurfers } from './surfers.ts';
+import { countMatchedSurfers } from '../matches/index.ts';
 
 type Results = Pick<Outing, 'surfers' | 'sales' | 'earnedJpy'>;
 

@@ -5,7 +5,7 @@ import { signedIn, type RequestContext } from '../request.ts';
 import { getSpot } from '../spots/index.ts';
 import { listOutingClips } from './outing-clips.ts';
 import { getOuting, listOutings } from './outings.ts';
-import { countSurfersOut } from './surfers.ts';
+import { countSurfersOut } from '../matches/index.ts';
 
 const api = implement(outingsContract).$context<RequestContext>().use(signedIn);
 

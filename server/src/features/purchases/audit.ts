@@ -1,8 +1,7 @@
 import { EARLY_RATE_BP, EARLY_RATE_UNTIL, STANDARD_RATE_BP } from '@surf/core/purchases';
 import { and, eq, exists, gt, ne, sql } from 'drizzle-orm';
-import { auditBy, auditing } from '../audit.ts';
+import { auditBy, type Audit } from '../audit.ts';
 import { clips } from '../clips/index.ts';
-import { on } from '../feature.ts';
 import { purchases } from './tables.ts';
 
 export const auditPurchases = auditBy(
@@ -54,7 +53,7 @@ export const auditPurchases = auditBy(
 
 const BATCH = 50;
 
-export const auditMasters = on(auditing, async ({ storage }, db, { report }) => {
+export const auditMasters: Audit = async ({ storage, db }, report) => {
   const sale = db
     .select()
     .from(purchases)
@@ -75,4 +74,4 @@ export const auditMasters = on(auditing, async ({ storage }, db, { report }) => 
     if (batch.length < BATCH) return;
     after = batch.at(-1)?.id;
   }
-});
+};

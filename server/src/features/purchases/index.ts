@@ -1,6 +1,6 @@
 import { standInTables } from '../../services/payments/index.ts';
 import type { Feature } from '../feature.ts';
-import { keptForTheBooks as onDelete } from '../ledger/index.ts';
+import { keptForTheBooks as onDelete } from '../payments/ledger/index.ts';
 import { auditMasters, auditPurchases } from './audit.ts';
 import { mountCovers } from './pictures.ts';
 import { mailReceipt } from './receipt-mail.ts';
@@ -22,14 +22,14 @@ const { clipId, amountJpy, state, paidAt } = purchases;
 const { firstSaleAt, earlyRateUntil } = filmerTerms;
 
 export const purchasesFeature: Feature = {
-  routes,
+  routes: { purchases: routes },
   mount(router, ctx) {
     mountCovers(router, ctx);
     mountReceipts(router, ctx);
     mountReturn(router);
   },
   jobs: [settleLater, mailReceipt],
-  listeners: [auditPurchases, auditMasters],
+  audits: [auditPurchases, auditMasters],
   data: [
     { table: purchases, owner: purchases.buyerId, onDelete, exported: { clipId, amountJpy, state, paidAt } },
     { table: checkouts, owner: checkouts.buyerId, onDelete },

@@ -4,7 +4,7 @@ import { onlyRow } from '../../platform/database/index.ts';
 import { orNotFound } from '../../platform/refusal.ts';
 import { users } from '../accounts/index.ts';
 import type { Context } from '../context.ts';
-import { ledgerEntries, total } from '../ledger/index.ts';
+import { ledgerEntries, total } from '../payments/ledger/index.ts';
 import { namedLines } from './lines.ts';
 import { checkouts } from './tables.ts';
 

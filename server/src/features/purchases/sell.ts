@@ -5,7 +5,7 @@ import type { Db } from '../../platform/database/index.ts';
 import { users } from '../accounts/index.ts';
 import { clips } from '../clips/index.ts';
 import type { Context } from '../context.ts';
-import { cashEntry, post, shareEntry } from '../ledger/index.ts';
+import { cashEntry, post, shareEntry } from '../payments/ledger/index.ts';
 import { notify } from '../notifications/index.ts';
 import { ownedBy } from './access.ts';
 import { recordFirstSale } from './first-sale.ts';

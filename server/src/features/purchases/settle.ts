@@ -5,7 +5,7 @@ import { onlyRow, type Db } from '../../platform/database/index.ts';
 import type { Payment } from '../../services/payments/index.ts';
 import type { Context } from '../context.ts';
 import type { Job } from '../feature.ts';
-import { cashEntry, lockFilmers, post, type Entry } from '../ledger/index.ts';
+import { cashEntry, lockFilmers, post, type Entry } from '../payments/ledger/index.ts';
 import { sell } from './sell.ts';
 import { squareCheckout } from './square.ts';
 import { checkouts, disputes, purchases, type CheckoutRow } from './tables.ts';

@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import type { Db } from '../../platform/database/index.ts';
 import { clips } from '../clips/index.ts';
 import type { Context } from '../context.ts';
-import { ledgerEntries, post, shareEntry, type Entry } from '../ledger/index.ts';
+import { ledgerEntries, post, shareEntry, type Entry } from '../payments/ledger/index.ts';
 import { notify } from '../notifications/index.ts';
 import { checkouts, disputes, purchases, type PurchaseRow } from './tables.ts';
 

@@ -15,7 +15,7 @@ const forgetAccount = on(accountDeleted, async (_ctx, tx, { userId }) => {
 const { clipId, reason, note, state, createdAt } = reports;
 
 export const safetyFeature: Feature = {
-  routes,
+  routes: { safety: routes },
   commands: reviewCommands,
   listeners: [forgetAccount],
   data: [

@@ -10,7 +10,7 @@ export * from './tables.ts';
 const { spotId, startAt, endAt, source, note, rating } = sessions;
 
 export const sessionsFeature: Feature = {
-  routes,
+  routes: { sessions: routes },
   jobs: [closeForgottenSessions],
   data: [
     {

@@ -11,7 +11,7 @@ export { spots, type SpotRow } from './tables.ts';
 const { spotId, name, lat, lon, note, createdAt } = spotSuggestions;
 
 export const spotsFeature: Feature = {
-  routes,
+  routes: { spots: routes },
   prepare: loadStarterSpots,
   commands: [...spotCommands, suggestionsCommand],
   data: [

@@ -1,22 +1,23 @@
 import { eq } from 'drizzle-orm';
 import { accountDeleted } from '../accounts/index.ts';
-import { auditing } from '../audit.ts';
 import { clipRemoved } from '../clips/index.ts';
 import { on, type Feature } from '../feature.ts';
+import { goodsPart } from './goods/index.ts';
 import { routes } from './routes.ts';
 import { deleteFrames, removeFrameFiles } from './store-frame.ts';
 import { clipTimelines, savedFrames } from './tables.ts';
 import { mountTransfers } from './transfer.ts';
 
 export { frameImage } from './clip-frames.ts';
-export { getFrame, getLinkedFrame } from './gallery.ts';
+export { getFrame } from './gallery.ts';
 export { storeFrame } from './store-frame.ts';
 export { savedFrames } from './tables.ts';
 
 const { id, clipId, frameMs, look, artStyle, lettered, imageKey, createdAt } = savedFrames;
 
 export const studioFeature: Feature = {
-  routes,
+  routes: { studio: routes },
+  parts: [goodsPart],
   mount: mountTransfers,
   jobs: [removeFrameFiles],
   listeners: [
@@ -27,11 +28,13 @@ export const studioFeature: Feature = {
       await deleteFrames(ctx, tx, eq(savedFrames.clipId, removed.clipId));
       await tx.delete(clipTimelines).where(eq(clipTimelines.clipId, removed.clipId));
     }),
-    on(auditing, async (ctx, tx, { report }) => {
-      for (const frame of await tx.select({ id, imageKey }).from(savedFrames)) {
+  ],
+  audits: [
+    async (ctx, report) => {
+      for (const frame of await ctx.db.select({ id, imageKey }).from(savedFrames)) {
         if ((await ctx.storage.size(frame.imageKey)) === null) report(`Saved frame ${frame.id} has no file`);
       }
-    }),
+    },
   ],
   data: [
     {

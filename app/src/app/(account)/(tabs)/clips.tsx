@@ -1,1 +1,1 @@
-export { ClipsScreen as default } from '@/features/matches/clips-screen';
+export { ClipsScreen as default } from '@/features/finding/clips-screen';

@@ -1,1 +1,1 @@
-export { FilmScreen as default } from '@/features/clips/film-screen';
+export { FilmScreen as default } from '@/features/film/film-screen';

@@ -1,1 +1,1 @@
-export { ShareScreen as default } from '@/features/sharing/share-screen';
+export { ShareScreen as default } from '@/features/outings/sharing/share-screen';

@@ -1,1 +1,1 @@
-export { SharedPreviewScreen as default } from '@/features/sharing/shared-preview-screen';
+export { SharedPreviewScreen as default } from '@/features/outings/sharing/shared-preview-screen';

@@ -1,1 +1,1 @@
-export { SharedOutingScreen as default } from '@/features/sharing/shared-outing-screen';
+export { SharedOutingScreen as default } from '@/features/outings/sharing/shared-outing-screen';

@@ -1,4 +1,4 @@
-import { instantOf } from '@surf/core/batch';
+import { instantOf } from '@surf/core/uploads';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

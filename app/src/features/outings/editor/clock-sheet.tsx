@@ -1,4 +1,4 @@
-import { instantOf, shiftStamp, zoneOffsetMs } from '@surf/core/batch';
+import { instantOf, shiftStamp, zoneOffsetMs } from '@surf/core/uploads';
 import { HOUR_MS, instant, toWallClock } from '@surf/core/common';
 import { useState, type ReactNode } from 'react';
 import { useFormat } from '@/platform/format';

@@ -1,4 +1,4 @@
-import { instantOf, type Movable } from '@surf/core/batch';
+import { instantOf, type Movable } from '@surf/core/uploads';
 import type { ReactNode } from 'react';
 import type { Tone } from '@/ui/feedback';
 

@@ -1,4 +1,4 @@
-import { parsePrice } from '@surf/core/batch';
+import { parsePrice } from '@surf/core/uploads';
 import { filmerAmountJpy } from '@surf/core/purchases';
 import type { ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';

@@ -1,4 +1,4 @@
-import { parsePrice } from '@surf/core/batch';
+import { parsePrice } from '@surf/core/uploads';
 import { useState, type ReactNode } from 'react';
 import { SpotList, SpotSearch, useSpot } from '@/features/spots';
 import { useStrings } from '@/platform/i18n';

@@ -1,4 +1,4 @@
-import { instantOf, likelyShiftsMs, shiftStamp, timeWarning } from '@surf/core/batch';
+import { instantOf, likelyShiftsMs, shiftStamp, timeWarning } from '@surf/core/uploads';
 import { plusMs } from '@surf/core/common';
 import type { Spot } from '@surf/core/spots';
 import Moon from 'lucide-react-native/icons/moon';

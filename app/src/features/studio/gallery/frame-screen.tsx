@@ -7,7 +7,7 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { MakeGoods, PrintSize } from '@/features/goods';
+import { MakeGoods, PrintSize } from '../goods';
 import { api, queries } from '@/platform/api';
 import { isRefusal } from '@/platform/errors';
 import { useStrings } from '@/platform/i18n';

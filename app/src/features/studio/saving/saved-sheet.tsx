@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
-import { MakeGoods, PrintSize } from '@/features/goods';
+import { MakeGoods, PrintSize } from '../goods';
 import { useStrings } from '@/platform/i18n';
 import { useIsOnline } from '@/platform/query-client';
 import { Button } from '@/ui/button';

@@ -1,2 +1,0 @@
-export { useUnfinishedUploads } from './queue/store';
-export { UploadRunner } from './queue/upload-runner';

@@ -1,0 +1,97 @@
+import { COPY_BIT_RATE, COPY_MAX_FPS, copySize } from '@surf/core/uploads';
+import {
+  EncodedPacket,
+  EncodedVideoPacketSource,
+  Mp4OutputFormat,
+  Output,
+  StreamTarget,
+  VideoSampleSink,
+  type InputVideoTrack,
+  type StreamTargetChunk,
+  type VideoSample,
+} from 'mediabunny';
+import { holdBlob } from './blobs.web';
+import type * as Native from './copy';
+import { withVideoTrack } from './video-track.web';
+
+/** H.264 Baseline, which every browser with an encoder has. */
+const CODEC = 'avc1.42001f';
+const KEYFRAME_EVERY = 60;
+/** A waiting 4K frame holds 12 MB. */
+const MAX_WAITING_FRAMES = 4;
+
+/**
+ * The encoder scales the decoder's frames itself, with no trip through RGB, which costs several times the decode.
+ * Only HDR goes through a canvas, where the browser maps its tones.
+ */
+async function frameMaker(
+  track: InputVideoTrack,
+  { width, height }: { width: number; height: number },
+): Promise<(sample: VideoSample) => VideoFrame> {
+  if (!(await track.hasHighDynamicRange())) return (sample) => sample.toVideoFrame();
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext('2d', { alpha: false });
+  return (sample) => {
+    context?.drawImage(sample.toCanvasImageSource(), 0, 0, width, height);
+    return new VideoFrame(canvas, {
+      timestamp: sample.microsecondTimestamp,
+      duration: sample.microsecondDuration,
+    });
+  };
+}
+
+export const makeCopy: typeof Native.makeCopy = (file, { signal }) =>
+  withVideoTrack(file, async (track) => {
+    const size = copySize({
+      width: await track.getSquarePixelWidth(),
+      height: await track.getSquarePixelHeight(),
+    });
+    const toFrame = await frameMaker(track, size);
+    const startS = Math.max(0, await track.getFirstTimestamp());
+    const packets = new EncodedVideoPacketSource('avc');
+    // A fragmented file is written front to back, so its parts can go to blobs, which the browser may put on disk.
+    const parts: Blob[] = [];
+    const output = new Output({
+      format: new Mp4OutputFormat({ fastStart: 'fragmented' }),
+      target: new StreamTarget(
+        new WritableStream<StreamTargetChunk>({ write: ({ data }) => void parts.push(new Blob([data])) }),
+      ),
+    });
+    output.addVideoTrack(packets, { transformationMatrix: await track.getTransformationMatrix() });
+    await output.start();
+
+    const written: Promise<void>[] = [];
+    let wake = (): void => {};
+    const encoder = new VideoEncoder({
+      output: (chunk, meta) => void written.push(packets.add(EncodedPacket.fromEncodedChunk(chunk), meta)),
+      // An error closes the encoder, so the next call to it throws.
+      error: () => wake(),
+    });
+    encoder.addEventListener('dequeue', () => wake());
+    try {
+      encoder.configure({ codec: CODEC, ...size, bitrate: COPY_BIT_RATE, framerate: COPY_MAX_FPS });
+      let frames = 0;
+      let dueS = 0;
+      for await (const sample of new VideoSampleSink(track).samples(startS)) {
+        try {
+          signal.throwIfAborted();
+          sample.setTimestamp(Math.max(0, sample.timestamp - startS));
+          // The slack keeps every frame of a 30 fps clip whose times wobble.
+          if (sample.timestamp < dueS - 0.4 / COPY_MAX_FPS) continue;
+          dueS = Math.max(dueS, sample.timestamp) + 1 / COPY_MAX_FPS;
+          const frame = toFrame(sample);
+          encoder.encode(frame, { keyFrame: frames++ % KEYFRAME_EVERY === 0 });
+          frame.close();
+        } finally {
+          sample.close();
+        }
+        while (encoder.encodeQueueSize > MAX_WAITING_FRAMES) await new Promise<void>((next) => (wake = next));
+      }
+      await encoder.flush();
+    } finally {
+      if (encoder.state !== 'closed') encoder.close();
+    }
+    await Promise.all(written);
+    await output.finalize();
+    return holdBlob(new Blob(parts), 'copy.mp4');
+  });

@@ -1,0 +1,77 @@
+import { isHiddenName } from '@surf/core/uploads';
+import { currentPosition } from '@/platform/position';
+import { holdBlob } from './blobs.web';
+import type * as Native from './picker';
+
+const onTouchScreen = window.matchMedia('(pointer: coarse)').matches;
+export const canRecord: typeof Native.canRecord = onTouchScreen;
+export const canChooseFolder: typeof Native.canChooseFolder = !onTouchScreen;
+
+const hold = (file: File): Native.PickedFile => holdBlob(file, file.name);
+
+function choose(attributes: Record<string, string>): Promise<Native.PickedFile[]> {
+  const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
+  for (const [name, value] of Object.entries(attributes)) input.setAttribute(name, value);
+  // Safari fires no event on an input outside the page.
+  document.body.append(input);
+  return new Promise((resolve) => {
+    input.onchange = input.oncancel = () => {
+      const files = [...(input.files ?? [])];
+      resolve(
+        files.filter((file) => !file.webkitRelativePath.split('/').slice(1).some(isHiddenName)).map(hold),
+      );
+      input.remove();
+    };
+    input.click();
+  });
+}
+
+export const chooseVideos: typeof Native.chooseVideos = () =>
+  choose({ multiple: '', accept: 'video/*,.mts,.m2ts,.mkv' });
+
+export const chooseFolder: typeof Native.chooseFolder = () =>
+  canChooseFolder ? choose({ webkitdirectory: '' }) : chooseVideos();
+
+export const recordVideo: typeof Native.recordVideo = async () => {
+  const [file] = await choose({ accept: 'video/*', capture: 'environment' });
+  const endedAt = new Date();
+  return file ? [{ ...file, capture: { endedAt, position: await currentPosition() } }] : [];
+};
+
+async function filesUnder(entry: FileSystemEntry): Promise<File[]> {
+  if (isHiddenName(entry.name)) return [];
+  if (entry.isFile) return [await new Promise((ok, fail) => (entry as FileSystemFileEntry).file(ok, fail))];
+  const reader = (entry as FileSystemDirectoryEntry).createReader();
+  const files: File[] = [];
+  // A folder comes a hundred entries at a time.
+  for (;;) {
+    const entries = await new Promise<FileSystemEntry[]>((ok, fail) => reader.readEntries(ok, fail));
+    if (entries.length === 0) return files;
+    // A card's system folders may refuse to be read.
+    for (const found of await Promise.allSettled(entries.map(filesUnder))) {
+      if (found.status === 'fulfilled') files.push(...found.value);
+    }
+  }
+}
+
+export const watchDrops: typeof Native.watchDrops = ({ onHover, onDrop }) => {
+  const watching = new AbortController();
+  const on = (name: 'dragover' | 'dragleave' | 'drop', handle: (event: DragEvent) => void): void =>
+    window.addEventListener(
+      name,
+      (event) => {
+        if (!event.dataTransfer?.types.includes('Files')) return;
+        event.preventDefault();
+        handle(event);
+      },
+      { signal: watching.signal },
+    );
+  on('dragover', () => onHover(true));
+  on('dragleave', (event) => onHover(event.relatedTarget !== null));
+  on('drop', (event) => {
+    onHover(false);
+    const entries = [...(event.dataTransfer?.items ?? [])].flatMap((item) => item.webkitGetAsEntry() ?? []);
+    onDrop(Promise.all(entries.map(filesUnder)).then((files) => files.flat().map(hold)));
+  });
+  return () => watching.abort();
+};

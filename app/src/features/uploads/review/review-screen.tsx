@@ -1,0 +1,189 @@
+import { parsePrice } from '@surf/core/uploads';
+import { displayNameSchema } from '@surf/core/accounts';
+import { spotName } from '@surf/core/spots';
+import { useMutation } from '@tanstack/react-query';
+import Minus from 'lucide-react-native/icons/circle-minus';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAccount } from '@/features/accounts';
+import { ClipGrid, SelectionBar, useSelection, type EditableClip, type OnMove } from '@/features/outings';
+import { useSpots } from '@/features/spots';
+import { useFormat } from '@/platform/format';
+import { useLocale, useStrings } from '@/platform/i18n';
+import { queueWrite } from '@/platform/outbox';
+import { Button, IconButton } from '@/ui/button';
+import { Chip } from '@/ui/choices';
+import { ConfirmSheet } from '@/ui/confirm-sheet';
+import { TextField } from '@/ui/field';
+import { Column } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { useIsWide } from '@/ui/theme';
+import { chooseVideos } from '../device/picker';
+import { LocalThumbnail } from '../local-thumbnail';
+import type { Intake } from '../use-intake';
+import { changeClips, correctClock, discardDraft, removeClips, useDraft, type DraftOuting } from './draft';
+import { OutingHeader, useDayOf } from './outing-header';
+import { publishDraft, stillNeeded } from './publish';
+import { ReadingProgress } from './reading-progress';
+import { Skipped } from './skipped';
+import { strings } from './strings';
+
+const deviceZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+const move: OnMove = (clips, really) =>
+  correctClock(
+    clips.map(({ id }) => id),
+    really,
+    clips.find(({ id }) => id === really.clipId)?.timeZone ?? deviceZone,
+  );
+
+function useEditable(): (outing: DraftOuting) => EditableClip[] {
+  const format = useFormat();
+  const locale = useLocale();
+  const spots = new Map(useSpots().data?.map((spot) => [spot.id, spot]));
+  return (outing) =>
+    outing.clips.map(({ id, file, fingerprint, stamp, video, stackId, own }) => {
+      const spot = spots.get(own.spotId ?? outing.spotId ?? '');
+      const differences = [
+        own.priceJpy && format.yen(own.priceJpy),
+        own.spotId && spot && spotName(spot, locale),
+      ];
+      const label = differences.filter(Boolean).join(' · ');
+      return {
+        id,
+        stamp,
+        stackId,
+        fileName: file.name,
+        durationS: video?.durationS ?? 0,
+        timeZone: spot?.timeZone ?? deviceZone,
+        spotId: spot?.id ?? null,
+        priceJpy: own.priceJpy ?? parsePrice(outing.price),
+        picture: <LocalThumbnail fingerprint={fingerprint} file={file} />,
+        badge: label ? { label, tone: 'sea' } : undefined,
+      };
+    });
+}
+
+/** The chosen clips by outing, before anything is uploaded. */
+export function ReviewScreen({ intake }: { intake: Intake }): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const spots = useSpots().data ?? [];
+  const nameless = useAccount().data?.displayName === '';
+  const outings = useDraft((draft) => draft.outings);
+  const skipped = useDraft(({ refused, repeats }) => refused.length + repeats > 0);
+  const wide = useIsWide();
+  const selection = useSelection();
+  const [name, setName] = useState('');
+  const [discarding, setDiscarding] = useState(false);
+  const publish = useMutation({
+    mutationFn() {
+      const displayName = displayNameSchema.safeParse(name).data;
+      if (displayName)
+        queueWrite('accounts.update', { displayName }, { label: displayName, refresh: ['accounts'] });
+      return publishDraft(spots);
+    },
+  });
+
+  const editable = useEditable();
+  const dayOf = useDayOf();
+  const sections = outings.map((outing) => {
+    const clips = editable(outing);
+    return { key: outing.id, clips, header: <OutingHeader outing={outing} clips={clips} onMove={move} /> };
+  });
+  const files = outings.flatMap(({ clips }) => clips.map(({ file }) => file));
+  const unready = outings.find(stillNeeded);
+  const needed = unready && stillNeeded(unready);
+  const top = (
+    <Column gap="sm">
+      <ReadingProgress />
+      <Column gap={wide ? 'xl' : 'sm'} style={wide && styles.beside}>
+        {skipped && (
+          <Column gap="sm" grow={wide}>
+            <Skipped />
+          </Column>
+        )}
+        {nameless && (
+          <Column style={wide && styles.name}>
+            <TextField
+              label={t.name}
+              placeholder={t.nameExample}
+              value={name}
+              maxLength={40}
+              autoComplete="nickname"
+              onChangeText={setName}
+            />
+          </Column>
+        )}
+      </Column>
+    </Column>
+  );
+  const leaveOut = (): void => {
+    removeClips([...selection.ids]);
+    selection.set([]);
+  };
+  const footer =
+    selection.ids.size > 0 ? (
+      <SelectionBar
+        outings={sections.map(({ clips }) => clips)}
+        selection={selection}
+        onMove={move}
+        onChange={(ids, { stackId, ...own }) =>
+          changeClips(ids, (clip) => (stackId === undefined ? { own: { ...clip.own, ...own } } : { stackId }))
+        }
+      >
+        <Chip icon={Minus} label={t.remove} onPress={leaveOut} />
+      </SelectionBar>
+    ) : (
+      <>
+        {(needed || files.length > 1) && (
+          <Text kind="small" color={needed ? 'warning' : 'muted'} center role="status">
+            {needed && outings.length > 1 && t.inOuting(dayOf(editable(unready)))}
+            {needed ? t.needs[needed] : t.stackHint}
+          </Text>
+        )}
+        <Button
+          label={t.publish(files.length)}
+          disabled={Boolean(needed) || intake.busy}
+          busy={publish.isPending}
+          onPress={() => publish.mutate()}
+        />
+      </>
+    );
+
+  return (
+    <Screen
+      tab
+      fill
+      width="wide"
+      title={t.review}
+      subtitle={`${t.clips(files.length)} · ${format.bytes(files.reduce((sum, { size }) => sum + size, 0))}`}
+      footer={footer}
+      actions={
+        <>
+          <IconButton icon={Plus} label={t.addMore} onPress={() => intake.take(chooseVideos())} />
+          <IconButton icon={X} label={t.discard} onPress={() => setDiscarding(true)} />
+        </>
+      }
+    >
+      <ClipGrid sections={[{ key: 'top', header: top, clips: [] }, ...sections]} selection={selection} />
+      {discarding && (
+        <ConfirmSheet
+          title={t.discardTitle}
+          body={t.discardBody}
+          action={t.discard}
+          onConfirm={discardDraft}
+          onClose={() => setDiscarding(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  beside: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'flex-end' },
+  name: { width: '55%' },
+});

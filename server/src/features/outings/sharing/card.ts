@@ -1,0 +1,77 @@
+import type { Share } from '@surf/core/outings';
+import { html, renderPage } from '../../../platform/html.ts';
+import type { OutingSummary } from './links.ts';
+import { outingWords } from './words.ts';
+
+const printHint = {
+  en: 'Print this page from your browser’s menu, or show it on screen.',
+  ja: 'ブラウザのメニューから印刷するか、この画面をそのまま見せてください。',
+};
+
+/** Black on white and in both languages, for a windscreen and for whoever walks past it. */
+export function renderCard(outing: OutingSummary, { url, qr }: Share): string {
+  const { spot, day, title } = outingWords(outing);
+  return renderPage(
+    outing.filmerLocale,
+    title,
+    html`<style>
+        .card {
+          padding: 28px 24px;
+          border: 2px solid #0b2530;
+          border-radius: 20px;
+          background: #fff;
+          color: #0b2530;
+          text-align: center;
+          overflow-wrap: anywhere;
+          break-inside: avoid;
+        }
+        .card h1,
+        .card p {
+          margin: 0;
+        }
+        .card h1 {
+          font-size: 32px;
+          font-weight: 800;
+          letter-spacing: -0.02em;
+        }
+        .card svg {
+          display: block;
+          margin: 8px 0;
+        }
+        .card .call {
+          color: #b93d0a;
+          font-size: 19px;
+          font-weight: 700;
+        }
+        .card small,
+        .hint {
+          font-size: 13px;
+          text-align: center;
+        }
+        @media print {
+          body {
+            background: none;
+          }
+          .hint {
+            display: none;
+          }
+        }
+      </style>
+      <div class="card">
+        <h1>${spot}</h1>
+        <p>${[day, outing.filmer.name].filter(Boolean).join(' · ')}</p>
+        <svg
+          viewBox="0 0 ${qr.size} ${qr.size}"
+          role="img"
+          aria-label="QR: ${url}"
+          shape-rendering="crispEdges"
+        >
+          <path d="${qr.path}" />
+        </svg>
+        <p class="call" lang="ja">あなたのライドが見つかるかも</p>
+        <p class="call" lang="en">Scan to find your ride</p>
+        <p><small>${url}</small></p>
+      </div>
+      <p class="hint">${printHint[outing.filmerLocale]}</p>`,
+  );
+}

@@ -1,0 +1,131 @@
+import { randomUUID } from 'node:crypto';
+import {
+  clipProblems,
+  MAX_UNFINISHED_BYTES,
+  MAX_UNFINISHED_CLIPS,
+  sizeProblem,
+  type NewClip,
+  type NewCopy,
+} from '@surf/core/clips';
+import { plusMs } from '@surf/core/common';
+import { OUTING_GAP_MS } from '@surf/core/outings';
+import { and, between, count, eq, sum } from 'drizzle-orm';
+import { onlyRow, type Db } from '../../platform/database/index.ts';
+import { idTaken, orNotFound, Refusal } from '../../platform/refusal.ts';
+import { inTurn, users } from '../accounts/index.ts';
+import {
+  awaitsOriginal,
+  clips,
+  discardUpload,
+  lockClip,
+  saveClip,
+  uploadOf,
+  type ClipRow,
+} from '../clips/index.ts';
+import type { Context } from '../context.ts';
+import { getSpot } from '../spots/index.ts';
+
+async function outingNear(tx: Db, filmerId: string, spotId: string, time: Date): Promise<string> {
+  const nearby = between(clips.recordedStart, plusMs(time, -OUTING_GAP_MS), plusMs(time, OUTING_GAP_MS));
+  const [neighbour] = await tx
+    .select({ outingId: clips.outingId })
+    .from(clips)
+    .where(and(eq(clips.filmerId, filmerId), eq(clips.spotId, spotId), nearby))
+    .limit(1);
+  return neighbour?.outingId ?? randomUUID();
+}
+
+async function checkRoom(tx: Db, filmerId: string, sizeBytes: number): Promise<void> {
+  const unfinished = onlyRow(
+    await tx
+      .select({ clips: count(), bytes: sum(clips.sizeBytes).mapWith(Number) })
+      .from(clips)
+      .where(and(eq(clips.filmerId, filmerId), awaitsOriginal)),
+  );
+  if (unfinished.clips < MAX_UNFINISHED_CLIPS && unfinished.bytes + sizeBytes <= MAX_UNFINISHED_BYTES) return;
+  throw new Refusal(429, 'too_many_uploads', {
+    en: 'Too many of your uploads are unfinished. Finish or cancel some first.',
+    ja: '未完了のアップロードが多すぎます。完了させるか、取り消してください。',
+  });
+}
+
+async function findKnown(
+  tx: Db,
+  filmerId: string,
+  { id, fingerprint }: NewClip,
+): Promise<ClipRow | undefined> {
+  const [sameId] = await tx.select().from(clips).where(eq(clips.id, id));
+  if (sameId && sameId.filmerId !== filmerId) throw idTaken();
+  if (sameId || !fingerprint) return sameId;
+  const sameFile = and(eq(clips.filmerId, filmerId), eq(clips.fingerprint, fingerprint));
+  return (await tx.select().from(clips).where(sameFile))[0];
+}
+
+/** Registers a clip. The same id, or the same file, gives the same clip. */
+export async function createClip(ctx: Context, filmerId: string, input: NewClip): Promise<ClipRow> {
+  const problem = sizeProblem(input.sizeBytes);
+  if (problem) throw new Refusal(422, problem, clipProblems[problem]);
+  await getSpot(ctx.db, input.spotId);
+  const recordedStart = new Date(input.recordedStart);
+
+  const clip = await inTurn(ctx, filmerId, async (tx, filmer) => {
+    const known = await findKnown(tx, filmerId, input);
+    if (known) return known;
+    await checkRoom(tx, filmerId, input.sizeBytes);
+    if (!filmer.isFilmer) await tx.update(users).set({ isFilmer: true }).where(eq(users.id, filmerId));
+    const [created] = await tx
+      .insert(clips)
+      .values({
+        ...input,
+        filmerId,
+        outingId: input.outingId ?? (await outingNear(tx, filmerId, input.spotId, recordedStart)),
+        recordedStart,
+        recordedEnd: recordedStart,
+        state: 'uploading',
+        createdAt: ctx.clock.now(),
+      })
+      .onConflictDoNothing()
+      .returning();
+    if (!created) throw idTaken();
+    return created;
+  });
+  const lateChecksum = clip.originalReceived || clip.sha256 === input.sha256 ? undefined : input.sha256;
+  return lateChecksum ? setChecksum(ctx, filmerId, clip.id, lateChecksum) : clip;
+}
+
+async function lockOwnClip(tx: Db, filmerId: string, clipId: string): Promise<ClipRow> {
+  const clip = await lockClip(tx, clipId);
+  return orNotFound(clip?.filmerId === filmerId ? clip : null);
+}
+
+export const setChecksum = (
+  ctx: Context,
+  filmerId: string,
+  clipId: string,
+  sha256: string,
+): Promise<ClipRow> =>
+  ctx.db.transaction(async (tx) => {
+    const clip = await lockOwnClip(tx, filmerId, clipId);
+    if (clip.sha256 === sha256 || clip.state === 'removed') return clip;
+    if (!clip.originalReceived) return saveClip(ctx, tx, clip, { sha256 });
+    throw new Refusal(409, 'checksum_too_late', {
+      en: 'The original has already arrived, so its checksum cannot be changed.',
+      ja: '元の動画はすでに届いているため、チェックサムは変更できません。',
+    });
+  });
+
+/** Prepares for a clip's small copy. Null when one would no longer help. */
+export async function startCopy(ctx: Context, filmerId: string, copy: NewCopy): Promise<ClipRow | null> {
+  const { before, after } = await ctx.db.transaction(async (tx) => {
+    const clip = await lockOwnClip(tx, filmerId, copy.id);
+    if (clip.state === 'removed' || clip.copyReceived || clip.originalReceived)
+      return { before: clip, after: null };
+    if (clip.copyId === copy.copyId) return { before: clip, after: clip };
+    const changes = { ...copy.original, copyId: copy.copyId, copyBytes: copy.sizeBytes };
+    return { before: clip, after: await saveClip(ctx, tx, clip, changes) };
+  });
+  if (after && before.copyId && before.copyId !== after.copyId) {
+    await discardUpload(ctx, uploadOf(before, 'copy').id);
+  }
+  return after;
+}

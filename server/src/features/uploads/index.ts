@@ -1,0 +1,15 @@
+import type { Feature } from '../feature.ts';
+import { expireUploads } from './expire.ts';
+import { tellFilmer } from './notices.ts';
+import { processClip } from './process.ts';
+import { routes } from './routes.ts';
+import { mountUploads } from './upload.ts';
+
+export { publishFile } from './publish-file.ts';
+
+export const uploadsFeature: Feature = {
+  routes: { clips: routes },
+  mount: mountUploads,
+  jobs: [processClip, expireUploads],
+  listeners: [tellFilmer],
+};

@@ -1,0 +1,59 @@
+import path from 'node:path';
+import { videoProblem } from '@surf/core/clips';
+import { eq } from 'drizzle-orm';
+import { withScratchDir } from '../../platform/scratch.ts';
+import {
+  makePreview,
+  PREVIEW_FILES,
+  probeVideo,
+  VideoRejected,
+  type Video,
+} from '../../services/video/index.ts';
+import { clips, commitWork, previewFolder, receivedKey, type ClipRow, type Part } from '../clips/index.ts';
+import type { Context } from '../context.ts';
+
+type PreviewKeys = Pick<ClipRow, 'previewKey' | 'thumbKey' | 'stripKey'>;
+
+/** Anything larger is not a small copy, and would cost as much as the original. */
+const MAX_COPY_PIXELS = 1920 * 1088;
+
+export async function storePreview(
+  ctx: Context,
+  clipId: string,
+  from: Part,
+  { file, facts }: Video,
+  signal: AbortSignal,
+): Promise<PreviewKeys> {
+  const folder = previewFolder(clipId, from);
+  await withScratchDir(async (dir) => {
+    await makePreview(file, facts, dir, signal);
+    for (const name of PREVIEW_FILES) await ctx.storage.put(folder + name, { path: path.join(dir, name) });
+  });
+  return {
+    previewKey: `${folder}preview.mp4`,
+    thumbKey: `${folder}thumb.jpg`,
+    stripKey: `${folder}strip.jpg`,
+  };
+}
+
+/** Leaves a clip to its original. The copy still counts as received, so no other is taken. */
+export async function ignoreCopy(ctx: Context, clipId: string): Promise<void> {
+  await ctx.db.update(clips).set({ copyFailed: true }).where(eq(clips.id, clipId));
+}
+
+/** Lists a clip from its small copy. The copy is untrusted: only what the server draws from it is ever served. */
+export async function previewCopy(ctx: Context, clip: ClipRow, signal: AbortSignal): Promise<void> {
+  if (!clip.copyReceived || clip.copyFailed || clip.previewKey) return;
+  try {
+    await ctx.storage.withFile(receivedKey(clip, 'copy'), async (file) => {
+      const facts = await probeVideo(file);
+      if (videoProblem(facts) || facts.width * facts.height > MAX_COPY_PIXELS)
+        throw new VideoRejected('Over a limit');
+      const keys = await storePreview(ctx, clip.id, 'copy', { file, facts }, signal);
+      await commitWork(ctx, clip, () => ({ ...keys, durationS: facts.durationS }));
+    });
+  } catch (error) {
+    if (!(error instanceof VideoRejected)) throw error;
+    await ignoreCopy(ctx, clip.id);
+  }
+}
