@@ -20,6 +20,7 @@ import { sessionsFeature } from '../features/sessions/index.ts';
 import { spotsFeature } from '../features/spots/index.ts';
 import { studioFeature } from '../features/studio/index.ts';
 import { uploadsFeature } from '../features/uploads/index.ts';
+import { wavesFeature } from '../features/waves/index.ts';
 
 const withParts = (feature: Feature): Feature[] => [feature, ...(feature.parts ?? []).flatMap(withParts)];
 
@@ -30,6 +31,7 @@ export const features: Feature[] = [
   notificationsFeature,
   spotsFeature,
   sessionsFeature,
+  wavesFeature,
   clipsFeature,
   purchasesFeature,
   earningsFeature,
