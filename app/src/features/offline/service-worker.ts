@@ -35,7 +35,7 @@ async function openPage({ request, url }: { request: Request; url: URL }): Promi
   ]);
 }
 
-registerRoute(new NavigationRoute(openPage, { denylist: [/^\/(api|media)\//] }));
+registerRoute(new NavigationRoute(openPage, { denylist: [/^\/(api|media|bought)\//] }));
 precacheAndRoute(APP_FILES);
 cleanupOutdatedCaches();
 

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { toWallClock } from '@surf/core/common';
 import { orNotFound } from '../../platform/refusal.ts';
+import type { FileLink } from '../../services/storage/index.ts';
 import type { Context } from '../context.ts';
 import { getSpot } from '../spots/index.ts';
 import { repackagedKey } from './files.ts';
@@ -10,6 +11,7 @@ import type { ClipRow } from './tables.ts';
 export async function masterDownload(
   ctx: Context,
   clip: ClipRow & { masterKey: string },
+  link: FileLink,
 ): Promise<{ url: string; fileName: string; sizeBytes: number }> {
   const spot = await getSpot(ctx.db, clip.spotId);
   const quickTime =
@@ -17,7 +19,7 @@ export async function masterDownload(
   const extension = quickTime ? 'mov' : 'mp4';
   const fileName = `${`${spot.slug}-${toWallClock(clip.recordedStart, spot.timeZone)}`.replace(/[^a-z0-9]+/g, '-')}.${extension}`;
   return {
-    url: await ctx.storage.signedUrl(clip.masterKey, { downloadAs: fileName }),
+    url: await link(clip.masterKey, { downloadAs: fileName }),
     fileName,
     sizeBytes: orNotFound(await ctx.storage.size(clip.masterKey)),
   };

@@ -2,6 +2,7 @@ import { standInTables } from '../../services/payments/index.ts';
 import type { Feature } from '../feature.ts';
 import { keptForTheBooks as onDelete } from '../payments/ledger/index.ts';
 import { auditMasters, auditPurchases } from './audit.ts';
+import { mountBoughtFiles } from './bought-files.ts';
 import { mountCovers } from './pictures.ts';
 import { mailReceipt } from './receipt-mail.ts';
 import { mountReceipts } from './receipt-page.ts';
@@ -11,6 +12,7 @@ import { settleLater } from './settle.ts';
 import { checkouts, disputes, filmerTerms, purchases } from './tables.ts';
 
 export * from './access.ts';
+export { boughtLink } from './bought-files.ts';
 export { recordFirstSale } from './first-sale.ts';
 export { thumbUrl } from './pictures.ts';
 export { refundPurchases, takeDownClip } from './refund.ts';
@@ -24,6 +26,7 @@ const { firstSaleAt, earlyRateUntil } = filmerTerms;
 export const purchasesFeature: Feature = {
   routes: { purchases: routes },
   mount(router, ctx) {
+    mountBoughtFiles(router, ctx);
     mountCovers(router, ctx);
     mountReceipts(router, ctx);
     mountReturn(router);

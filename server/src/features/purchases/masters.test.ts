@@ -34,6 +34,27 @@ test('a buyer gets the filmer’s bytes, also after the clip is withdrawn', asyn
   expect([part.status, (await part.arrayBuffer()).byteLength]).toEqual([206, 10]);
 });
 
+test('a refund ends the links that were already given out', async () => {
+  const { id } = await buyClips(surfer, clip);
+  const frame = { id: randomUUID(), clipId: clip.id, frameMs: 0, look: 'mono', lettered: false };
+  const body = await sharp({ create: { width: 640, height: 360, channels: 3, background: 'navy' } })
+    .jpeg()
+    .toBuffer();
+  await fetch((await surfer.api.studio.save(frame)).uploadUrl, { method: 'PUT', body });
+  const { imageUrl, thumbUrl } = await surfer.api.studio.get(frame);
+  const links = [
+    (await surfer.api.purchases.download(clip)).url,
+    (await surfer.api.studio.playback(clip)).url,
+    (await surfer.api.studio.frameLink({ id: clip.id, index: 0, size: 'full' })).url,
+    imageUrl,
+    thumbUrl,
+  ];
+  const statuses = () => Promise.all(links.map(async (url) => (await fetch(url, { method: 'HEAD' })).status));
+  expect(await statuses()).toEqual([200, 200, 200, 200, 200]);
+  await server.command('refund <id>', { id });
+  expect(await statuses()).toEqual([404, 404, 404, 404, 404]);
+});
+
 test('only a buyer’s lists show the picture with no watermark, and a refund ends its link', async () => {
   const plainSea = '-f lavfi -i color=0x205070:size=640x360:rate=15:duration=3 -pix_fmt yuv420p'.split(' ');
   const file = await generateVideo('sea.mp4', plainSea);

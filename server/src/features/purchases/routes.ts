@@ -7,6 +7,7 @@ import type { Context } from '../context.ts';
 import { signedIn, type RequestContext } from '../request.ts';
 import { getBoughtClip } from './access.ts';
 import { listBoughtClips } from './bought-clips.ts';
+import { boughtLink } from './bought-files.ts';
 import { startCheckout } from './checkout.ts';
 import { listPaidCheckouts, presentCheckout } from './history.ts';
 import { receiptUrl } from './receipt-page.ts';
@@ -41,6 +42,6 @@ export const routes = api.router({
     orNotFound((await listBoughtClips(ctx, userId, { limit: 1 }, eq(clips.id, input.id))).items[0]),
   ),
   download: api.download.handler(async ({ context: { ctx, userId }, input }) =>
-    masterDownload(ctx, await getBoughtClip(ctx.db, userId, input.id)),
+    masterDownload(ctx, await getBoughtClip(ctx.db, userId, input.id), boughtLink(ctx, userId, input.id)),
   ),
 });

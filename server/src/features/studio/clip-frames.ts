@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { notFound } from '../../platform/refusal.ts';
+import type { FileLink } from '../../services/storage/index.ts';
 import { extractFrames, readTimeline } from '../../services/video/frames.ts';
 import { probeVideo } from '../../services/video/index.ts';
 import type { Context } from '../context.ts';
@@ -46,10 +47,11 @@ const MOST_STREAMED_BIT_RATE = 30e6;
 export async function playbackLink(
   ctx: Context,
   clip: Master & { previewKey: string | null },
+  link: FileLink,
 ): Promise<string> {
   const { codec, hdr, bitRate } = (await describe(ctx, clip)).facts;
   const playsAnywhere = codec === 'h264' && !hdr && bitRate <= MOST_STREAMED_BIT_RATE;
-  return ctx.storage.signedUrl((playsAnywhere ? null : clip.previewKey) ?? clip.masterKey);
+  return link((playsAnywhere ? null : clip.previewKey) ?? clip.masterKey);
 }
 
 /** A run of small JPEGs from `first` on, or that one frame at the source's size. */

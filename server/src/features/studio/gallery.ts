@@ -6,7 +6,7 @@ import { newestFirst } from '../../platform/paging.ts';
 import { orNotFound } from '../../platform/refusal.ts';
 import { clips } from '../clips/index.ts';
 import type { Context } from '../context.ts';
-import { getBoughtClip, ownedBy } from '../purchases/index.ts';
+import { boughtLink, getBoughtClip, ownedBy } from '../purchases/index.ts';
 import { spots } from '../spots/index.ts';
 import { thumbKey } from './store-frame.ts';
 import { savedFrames, type SavedFrameRow } from './tables.ts';
@@ -34,14 +34,15 @@ export async function listFrames(
     ({ frame }) => [frame.createdAt, frame.id],
     async ({ frame, recordedStart, spot }) => {
       const fileName = frameFileName(spot.name, localDay(recordedStart, spot.timeZone), frame);
+      const link = boughtLink(ctx, userId, frame.clipId);
       return {
         ...frame,
         fileName,
         spotId: spot.id,
         recordedStart: recordedStart.toISOString(),
         createdAt: frame.createdAt.toISOString(),
-        imageUrl: await ctx.storage.signedUrl(frame.imageKey, { downloadAs: fileName }),
-        thumbUrl: await ctx.storage.signedUrl(thumbKey(frame.id)),
+        imageUrl: await link(frame.imageKey, { downloadAs: fileName }),
+        thumbUrl: await link(thumbKey(frame.id)),
       };
     },
   );

@@ -2,7 +2,7 @@ import { implement } from '@orpc/server';
 import { studioContract } from '@surf/core/studio';
 import { and, eq } from 'drizzle-orm';
 import { notFound } from '../../platform/refusal.ts';
-import { getBoughtClip } from '../purchases/index.ts';
+import { boughtLink, getBoughtClip } from '../purchases/index.ts';
 import { signedIn, type RequestContext } from '../request.ts';
 import { frameTimesMs, playbackLink } from './clip-frames.ts';
 import { getFrame, listFrames } from './gallery.ts';
@@ -21,7 +21,11 @@ export const routes = api.router({
     return { url: decodeLink(ctx, { ...input, userId }) };
   }),
   playback: api.playback.handler(async ({ context: { ctx, userId }, input }) => ({
-    url: await playbackLink(ctx, await getBoughtClip(ctx.db, userId, input.id)),
+    url: await playbackLink(
+      ctx,
+      await getBoughtClip(ctx.db, userId, input.id),
+      boughtLink(ctx, userId, input.id),
+    ),
   })),
   save: api.save.handler(async ({ context: { ctx, userId }, input }) => {
     await getBoughtClip(ctx.db, userId, input.clipId);

@@ -31,6 +31,15 @@ export async function openDiskStorage(dir: string, links: Links, uploadLocker: L
   const [filesDir, uploadsDir] = [path.join(dir, 'files'), path.join(dir, 'uploads')];
   await mkdir(uploadsDir, { recursive: true });
   const pathOf = (key: string): string => path.join(filesDir, key);
+  const serve: Storage['serve'] = (http, key, { downloadAs }) => {
+    if (downloadAs) http.attachment(downloadAs);
+    http.set({ 'Cache-Control': CACHE_CONTROL, 'Access-Control-Allow-Origin': '*' });
+    http.status = 200;
+    http.respond = false;
+    const options = { root: filesDir, cacheControl: false, highWaterMark: 512 * 1024 };
+    send(http.req, encodeURI(`/${key}`), options).pipe(http.res);
+    return Promise.resolve();
+  };
 
   return {
     put: (key, content) =>
@@ -53,6 +62,7 @@ export async function openDiskStorage(dir: string, links: Links, uploadLocker: L
           `/media/${key}${downloadAs ? `?${new URLSearchParams({ name: downloadAs }).toString()}` : ''}`,
         ),
       ),
+    serve,
     uploads: new DiskUploads({ directory: uploadsDir }),
     uploadLocker,
     keepUpload: (uploadId, key) =>
@@ -60,12 +70,7 @@ export async function openDiskStorage(dir: string, links: Links, uploadLocker: L
     mount(router) {
       router.get('/media/*key', (http) => {
         links.check(http.url);
-        if (typeof http.query.name === 'string') http.attachment(http.query.name);
-        http.set({ 'Cache-Control': CACHE_CONTROL, 'Access-Control-Allow-Origin': '*' });
-        http.status = 200;
-        http.respond = false;
-        const options = { root: filesDir, cacheControl: false, highWaterMark: 512 * 1024 };
-        send(http.req, http.path.slice('/media'.length), options).pipe(http.res);
+        return serve(http, String(http.params.key), { downloadAs: http.query.name?.toString() });
       });
     },
   };

@@ -4,6 +4,7 @@ import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { NotFound, paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
 import { Upload } from '@aws-sdk/lib-storage';
+import { MINUTE_MS } from '@surf/core/common';
 import aws4 from 'aws4';
 import { create as contentDisposition } from 'content-disposition';
 import { contentType } from 'mime-types';
@@ -11,8 +12,12 @@ import { withScratchDir } from '../../platform/scratch.ts';
 import { LINK_LIFETIME_MS } from '../../platform/signing.ts';
 import type { ServiceTools } from '../tools.ts';
 import { S3Uploads } from './s3-uploads.ts';
-import { CACHE_CONTROL, type Storage } from './storage.ts';
+import { CACHE_CONTROL, type LinkOptions, type Storage } from './storage.ts';
 import { databaseLocker } from './upload-locker.ts';
+
+const HANDOVER_MS = MINUTE_MS;
+/** A player keeps asking the address that it was redirected to, until the app renews its link. */
+const PLAYER_HANDOVER_MS = 5 * MINUTE_MS;
 
 interface S3Options {
   bucket: string;
@@ -57,6 +62,34 @@ export function openS3Storage(
       yield* (page.Contents ?? []).map(({ Key = '' }) => Key);
   }
 
+  // A page of clips needs 150 links, and the SDK's presigner runs its whole request pipeline for each.
+  async function presign(
+    key: string,
+    { downloadAs }: LinkOptions,
+    lifetimeMs: number,
+    method = 'GET',
+  ): Promise<string> {
+    const query = [
+      `X-Amz-Expires=${lifetimeMs / 1000}`,
+      `X-Amz-Date=${clock
+        .now()
+        .toISOString()
+        .replace(/[:-]|\.\d+/g, '')}`,
+      ...(downloadAs
+        ? [`response-content-disposition=${encodeURIComponent(contentDisposition(downloadAs))}`]
+        : []),
+    ];
+    const request = {
+      service: 's3',
+      method,
+      region,
+      signQuery: true,
+      host: bucketUrl.host,
+      path: `${bucketUrl.pathname}${key}?${query.join('&')}`,
+    };
+    return `${bucketUrl.origin}${aws4.sign(request, await s3.config.credentials()).path}`;
+  }
+
   return {
     origin: bucketUrl.origin,
     get,
@@ -83,26 +116,11 @@ export function openS3Storage(
       for await (const Key of keyOrPrefix.endsWith('/') ? keysUnder(keyOrPrefix) : [keyOrPrefix])
         await s3.deleteObject({ Bucket, Key });
     },
-    // A page of clips needs 150 links, and the SDK's presigner runs its whole request pipeline for each.
-    async signedUrl(key, { downloadAs } = {}) {
-      const query = [
-        `X-Amz-Expires=${LINK_LIFETIME_MS / 1000}`,
-        `X-Amz-Date=${clock
-          .now()
-          .toISOString()
-          .replace(/[:-]|\.\d+/g, '')}`,
-        ...(downloadAs
-          ? [`response-content-disposition=${encodeURIComponent(contentDisposition(downloadAs))}`]
-          : []),
-      ];
-      const request = {
-        service: 's3',
-        region,
-        signQuery: true,
-        host: bucketUrl.host,
-        path: `${bucketUrl.pathname}${key}?${query.join('&')}`,
-      };
-      return `${bucketUrl.origin}${aws4.sign(request, await s3.config.credentials()).path}`;
+    signedUrl: (key, options = {}) => presign(key, options, LINK_LIFETIME_MS),
+    async serve(http, key, options) {
+      const lifetimeMs = key.endsWith('.mp4') && !options.downloadAs ? PLAYER_HANDOVER_MS : HANDOVER_MS;
+      http.set({ 'Cache-Control': 'no-store', 'Access-Control-Allow-Origin': '*' });
+      http.redirect(await presign(key, options, lifetimeMs, http.method));
     },
     uploads,
     uploadLocker: databaseLocker(db),

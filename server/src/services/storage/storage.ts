@@ -1,13 +1,16 @@
 import type { Readable } from 'node:stream';
 import type { Router } from '@koa/router';
 import type { DataStore, Locker } from '@tus/server';
+import type { Context as Http } from 'koa';
 
 export const CACHE_CONTROL = 'private, max-age=900';
 
-interface LinkOptions {
+export interface LinkOptions {
   /** Makes the link a download under this name. */
   downloadAs?: string;
 }
+
+export type FileLink = (key: string, options?: LinkOptions) => Promise<string>;
 
 /** Keys look like `clips/{id}/preview.mp4`; the extension gives the content type. Writes are durable on return. */
 export interface Storage {
@@ -22,7 +25,9 @@ export interface Storage {
   /** Removes one key, or every key under a prefix that ends in a slash. What is missing is no error. */
   remove(keyOrPrefix: string): Promise<void>;
   /** A link that reads the file for 15 minutes, with range requests. */
-  signedUrl(key: string, options?: LinkOptions): Promise<string>;
+  signedUrl: FileLink;
+  /** Answers a request that was already checked: with the file, or with a redirect to a short-lived link. */
+  serve(http: Http, key: string, options: LinkOptions): Promise<void>;
   /** Where tus keeps unfinished uploads. */
   uploads: DataStore;
   uploadLocker: Locker;

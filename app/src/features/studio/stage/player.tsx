@@ -10,7 +10,8 @@ import type { Transport } from '../scrubber/use-transport';
 
 /** A new seek cancels the last, so seeking at every move of a finger would show nothing. */
 const SEEK_EVERY_MS = 150;
-const RENEW_LINK_MS = 10 * 60_000;
+/** With a bucket, the link redirects to one that lasts five minutes. */
+const RENEW_LINK_MS = 4 * 60_000;
 /** A browser's video takes its own size unless it is given one. */
 const FILL = { width: '100%', height: '100%' } as const;
 
