@@ -2,9 +2,11 @@
 import { existsSync, globSync } from 'node:fs';
 import path from 'node:path';
 import { withScratchDir } from '../server/src/platform/scratch.ts';
+import { useSharedModels } from './models.ts';
 import { startPostgres } from './postgres.ts';
 import { root, run } from './run.ts';
 
+useSharedModels();
 const postgres = await startPostgres();
 try {
   await run('vitest', ['run', 'server'], { env: { TEST_DATABASE_URL: postgres.url } });

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { buildWeb } from './build-web.ts';
+import { useSharedModels } from './models.ts';
 import { root, run } from './run.ts';
 import { ensureProgram } from './system-tools.ts';
 
@@ -9,6 +10,7 @@ async function step(name: string, work: () => Promise<void>): Promise<void> {
   console.log(`✓ ${name} (${Math.round((performance.now() - start) / 1000)} s)`);
 }
 
+useSharedModels();
 await ensureProgram('ffmpeg');
 if (!process.env.CHROMIUM_PATH) await ensureProgram('chromium');
 

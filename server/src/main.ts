@@ -9,15 +9,17 @@ const server = async (): Promise<AddCommands[]> => [
 ];
 const footage = async (): Promise<AddCommands[]> => [(await import('./cli/footage.ts')).addFootageCommands];
 const images = async (): Promise<AddCommands[]> => [(await import('./cli/image.ts')).addImageCommands];
+const riders = async (): Promise<AddCommands[]> => [(await import('./cli/riders.ts')).addRiderCommands];
 
 // Loading the server takes longer than these commands take to run.
 const standalone = new Map(
-  Object.entries({ inspect: footage, preview: footage, art: images, litter: images }),
+  Object.entries({ inspect: footage, preview: footage, art: images, litter: images, riders, models: riders }),
 );
 const alone = standalone.get(process.argv[2] ?? '');
 
 const program = new Command('surf').description('The Surf Clips server and its tools');
-for (const load of alone ? [alone] : [server, footage, images]) for (const add of await load()) add(program);
+for (const load of alone ? [alone] : [server, footage, images, riders])
+  for (const add of await load()) add(program);
 
 try {
   await program.parseAsync();

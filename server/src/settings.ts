@@ -7,6 +7,7 @@ import { sharingSettings } from './features/outings/sharing/settings.ts';
 import { spotsSettings } from './features/spots/settings.ts';
 import { identitySettings } from './services/identity/index.ts';
 import { mailSettings } from './services/mail/index.ts';
+import { modelsSettings } from './services/models/index.ts';
 import { notifierSettings } from './services/notifier/index.ts';
 import { forecastSettings } from './services/forecast/index.ts';
 import { imageModelSettings } from './services/image-model/index.ts';
@@ -46,6 +47,7 @@ const settingsSchema = z.object({
   ...notifierSettings,
   ...forecastSettings,
   ...imageModelSettings,
+  ...modelsSettings,
   ...receiptsSettings,
   ...paymentsSettings,
 });

@@ -1,5 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import type { Command } from 'commander';
+import { HOW_TO_GET_MODELS } from '../services/models/index.ts';
 import { readSettings } from '../settings.ts';
 import { serve } from '../wiring/serve.ts';
 
@@ -28,6 +29,8 @@ export function addServe(program: Command): void {
         }),
       );
       console.log(`Surf Clips is ready at ${ctx.publicUrl}`);
+      if (ctx.settings.SURF_ROLE !== 'api' && !ctx.riders.available())
+        console.log(`Clips show whole frames, since the vision models are missing. ${HOW_TO_GET_MODELS}`);
       let closing: Promise<void> | undefined;
       for (const signal of ['SIGINT', 'SIGTERM'])
         process.on(signal, () => void (closing ??= close().then(() => process.exit())));

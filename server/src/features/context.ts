@@ -7,6 +7,7 @@ import type { Notifier } from '../services/notifier/index.ts';
 import type { ForecastSource } from '../services/forecast/index.ts';
 import type { ImageModel } from '../services/image-model/index.ts';
 import type { Receipts } from '../services/receipts/index.ts';
+import type { RiderFinder } from '../services/riders/index.ts';
 import type { Payments } from '../services/payments/index.ts';
 import type { Storage } from '../services/storage/index.ts';
 import type { ServiceTools } from '../services/tools.ts';
@@ -35,6 +36,7 @@ export interface Context extends ServiceTools {
   notifier: Notifier;
   forecast: ForecastSource;
   imageModel: ImageModel;
+  riders: RiderFinder;
   receipts: Receipts;
   payments: Payments;
   storage: Storage;

@@ -5,4 +5,5 @@ const packageRoot = path.resolve(import.meta.dirname, '../../..');
 
 export const assetPath = (name: string): string => path.join(packageRoot, 'server/assets', name);
 export const migrationsDir = path.join(packageRoot, 'server/migrations');
+export const defaultModelsDir = path.join(packageRoot, '.cache/models');
 export const webAppDir = path.join(packageRoot, 'app/dist/web');

@@ -9,6 +9,7 @@ import { chooseNotifier } from '../services/notifier/index.ts';
 import { chooseForecastSource } from '../services/forecast/index.ts';
 import { chooseImageModel } from '../services/image-model/index.ts';
 import { chooseReceipts } from '../services/receipts/index.ts';
+import { riderFinder, type RiderFinder } from '../services/riders/index.ts';
 import { choosePayments } from '../services/payments/index.ts';
 import { chooseStorage } from '../services/storage/index.ts';
 import type { Settings } from '../settings.ts';
@@ -20,6 +21,7 @@ export interface Overrides {
   clock?: Clock;
   log?: Log;
   mail?: Mail;
+  riders?: RiderFinder;
   /** False keeps scheduled jobs from starting by themselves. */
   schedule?: boolean;
 }
@@ -56,6 +58,7 @@ export async function openContext(settings: Settings, overrides: Overrides = {})
     notifier: chooseNotifier(settings, tools),
     forecast: chooseForecastSource(settings, tools),
     imageModel: chooseImageModel(settings, tools),
+    riders: overrides.riders ?? riderFinder(settings.SURF_MODELS_DIR),
     receipts: chooseReceipts(settings, tools),
     payments: choosePayments(settings, tools),
     storage: await chooseStorage(settings, tools),

@@ -1,4 +1,5 @@
-import { execFile } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { constants, setPriority } from 'node:os';
 import { promisify } from 'node:util';
 import type { ClipProblem } from '@surf/core/clips';
@@ -58,5 +59,27 @@ export async function runVideoTool(
     const detail = String(stderr).slice(-500);
     const rejected = typeof code === 'number' && !NOT_A_VERDICT.includes(code) && !MACHINE_FAULT.test(detail);
     throw rejected ? new VideoRejected(detail) : error;
+  }
+}
+
+/** Like `runVideoTool`, for output too large to hold. ffmpeg is ended when the reader leaves. */
+export async function* streamFromFfmpeg(args: string[], signal: AbortSignal): AsyncGenerator<Buffer> {
+  const child = spawn('ffmpeg', ['-v', 'error', ...args], { stdio: ['ignore', 'pipe', 'pipe'] });
+  const stop = (): boolean => child.kill('SIGKILL');
+  let detail = '';
+  child.stderr.on('data', (text) => (detail = (detail + String(text)).slice(-500)));
+  await once(child, 'spawn');
+  const closed = once(child, 'close');
+  signal.addEventListener('abort', stop);
+  try {
+    signal.throwIfAborted();
+    if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+    yield* child.stdout;
+    const [code] = (await closed) as [number | null];
+    signal.throwIfAborted();
+    if (code !== 0) throw new Error(`ffmpeg failed: ${detail}`);
+  } finally {
+    signal.removeEventListener('abort', stop);
+    stop();
   }
 }

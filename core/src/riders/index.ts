@@ -1,0 +1,3 @@
+export * from './find-riders.ts';
+export * from './picture.ts';
+export * from './rides.ts';
