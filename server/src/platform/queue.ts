@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
-import { fromDrizzle, PgBoss } from 'pg-boss';
+import { fromDrizzle, PgBoss, type WorkOptions } from 'pg-boss';
+import { inCpuTurn } from './cpu.ts';
 import type { Database, Db } from './database/index.ts';
 import { describeError, type Log } from './log.ts';
 
@@ -13,7 +14,13 @@ export interface JobSpec<Ctx, Data> {
   cron?: string;
   /** Jobs at once in each worker process; 1 by default. */
   concurrency?: number;
-  retries?: number;
+  /**
+   * For work that keeps cores busy, sent with its `owner`. `fresh` work has spare places for owners who have nothing
+   * running, so one owner's backlog keeps nobody out. `background` work gets the CPU that the rest leaves.
+   */
+  cpu?: 'fresh' | 'background';
+  /** `forever` tries at least once a minute, for work that must outlast any fault. */
+  retries?: number | 'forever';
   timeLimitS?: number;
 }
 
@@ -21,6 +28,8 @@ interface SendOptions {
   /** Higher runs first. */
   priority?: number;
   delayS?: number;
+  /** Whose work it is, for a job that has `cpu`. */
+  owner?: string;
 }
 
 export interface Queue<Ctx> {
@@ -35,6 +44,10 @@ export interface Queue<Ctx> {
   work(ctx: Ctx): Promise<void>;
   stop(): Promise<void>;
 }
+
+/** Each may hold a 4K decode of some 500 MB. */
+const SPARE_PLACES = 4;
+const FOREVER = { retryLimit: 2 ** 30, retryDelayMax: 40 };
 
 const givenUpQueue = (job: { name: string }): string => `${job.name}.given-up`;
 
@@ -51,10 +64,12 @@ async function createQueues<Ctx>(boss: PgBoss, jobs: JobSpec<Ctx, object>[]): Pr
     if (job.giveUp) await boss.createQueue(givenUpQueue(job), { ...shared, retryLimit: 20 });
     await boss.createQueue(job.name, {
       ...shared,
-      retryLimit: job.retries ?? 8,
+      ...(job.retries === 'forever' ? FOREVER : { retryLimit: job.retries ?? 8 }),
       expireInSeconds: job.timeLimitS ?? 900,
       ...(job.giveUp && { deadLetter: givenUpQueue(job) }),
     });
+    // A queue that exists keeps the options it was made with.
+    if (job.retries === 'forever') await boss.updateQueue(job.name, FOREVER);
   }
 }
 
@@ -77,13 +92,15 @@ export async function openQueue<Ctx>(
   async function startWorker(
     name: string,
     run: (data: object, signal: AbortSignal) => Promise<void> | undefined,
+    { cpu: urgency = 'fresh', ...options }: Pick<JobSpec<Ctx, object>, 'cpu'> & WorkOptions = {},
   ): Promise<void> {
     const workerId: string = await boss.work<object | null>(
       name,
-      { notifyPollingIntervalSeconds: 3 },
+      { notifyPollingIntervalSeconds: 3, ...options },
       async (batch) => {
         try {
-          for (const { data, signal } of batch) await run(data ?? {}, signal);
+          for (const { data, signal, groupId } of batch)
+            await inCpuTurn({ owner: groupId ?? name, urgency }, () => run(data ?? {}, signal));
         } catch (err) {
           log.error({ err, job: name }, 'job failed');
           // pg-boss stores what is thrown, and the raw error may hold people's data.
@@ -98,13 +115,20 @@ export async function openQueue<Ctx>(
 
   return {
     boss,
-    async send(db, job, data, { priority = 0, delayS = 0 } = {}) {
-      await boss.send(job.name, data, { db: fromDrizzle(db, sql), priority, startAfter: delayS });
+    async send(db, job, data, { priority = 0, delayS = 0, owner } = {}) {
+      await boss.send(job.name, data, {
+        db: fromDrizzle(db, sql),
+        priority,
+        startAfter: delayS,
+        ...(owner && { group: { id: owner } }),
+      });
     },
     async work(ctx) {
       for (const job of jobs) {
-        for (let slot = 0; slot < (job.concurrency ?? 1); slot++) {
-          await startWorker(job.name, (data, signal) => job.run(ctx, data, signal));
+        const { name, cpu, concurrency = 1 } = job;
+        for (let place = 0; place < concurrency + (cpu === 'fresh' ? SPARE_PLACES : 0); place++) {
+          const options = { cpu, ...(place >= concurrency && { groupConcurrency: 1 }) };
+          await startWorker(name, (data, signal) => job.run(ctx, data, signal), options);
         }
         if (job.giveUp) await startWorker(givenUpQueue(job), (data) => job.giveUp?.(ctx, data));
         if (job.cron && schedule) await boss.schedule(job.name, job.cron);

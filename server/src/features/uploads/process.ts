@@ -17,8 +17,8 @@ const findUnverified = async (ctx: Context, clipId: string): Promise<ClipRow | u
 
 export const processClip: Job<{ clipId: string; part: Part }> = {
   name: 'clips.process',
-  // Never just one, so that a long 4K clip does not keep everyone else waiting.
-  concurrency: Math.max(2, availableParallelism()),
+  concurrency: availableParallelism(),
+  cpu: 'fresh',
   timeLimitS: 6 * 3600,
   async run(ctx, { clipId, part }, signal) {
     // An original that overtakes its copy's job does that work too, which is far less than previewing itself.
@@ -42,5 +42,10 @@ export async function queueProcessing(ctx: Context, tx: Db, clip: ClipRow, part:
         and(eq(clips.filmerId, clip.filmerId), unverified, or(eq(clips.originalReceived, true), copyWaiting)),
       ),
   );
-  await ctx.queue.send(tx, processClip, { clipId: clip.id, part }, { priority: clip.wanted ? 0 : -backlog });
+  await ctx.queue.send(
+    tx,
+    processClip,
+    { clipId: clip.id, part },
+    { priority: clip.wanted ? 0 : -backlog, owner: clip.filmerId },
+  );
 }

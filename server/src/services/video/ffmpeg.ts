@@ -1,9 +1,9 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { constants, setPriority } from 'node:os';
 import { promisify } from 'node:util';
 import type { ClipProblem } from '@surf/core/clips';
 import { exiftoolPath } from 'exiftool-vendored';
+import { shareCpuWith } from '../../platform/cpu.ts';
 
 /** Camera containers only: a playlist or concat file could make ffmpeg read other files or URLs. */
 const CONTAINERS = 'mov,mp4,matroska,webm,mpegts,avi';
@@ -36,7 +36,7 @@ const MACHINE_FAULT = /No space left|quota exceeded|Input\/output error|Too many
 /** ffmpeg exits with this after a signal, and a shell with 126 or 127 when an interpreter is missing. */
 const NOT_A_VERDICT = [126, 127, 255];
 
-/** Runs a tool below the API's priority, and gives its standard output. */
+/** Runs a tool on its fair share of the CPU, and gives its standard output. */
 export async function runVideoTool(
   tool: 'ffmpeg' | 'ffprobe' | 'exiftool',
   args: string[],
@@ -51,7 +51,7 @@ export async function runVideoTool(
     signal: options.signal,
   });
   running.child.stdin?.end();
-  if (running.child.pid) setPriority(running.child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+  shareCpuWith(running.child);
   try {
     return (await running).stdout;
   } catch (error) {
@@ -73,7 +73,7 @@ export async function* streamFromFfmpeg(args: string[], signal: AbortSignal): As
   signal.addEventListener('abort', stop);
   try {
     signal.throwIfAborted();
-    if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+    shareCpuWith(child);
     yield* child.stdout;
     const [code] = (await closed) as [number | null];
     signal.throwIfAborted();
