@@ -26,6 +26,20 @@ export default defineConfig(
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
   {
+    files: ['server/src/**'],
+    ignores: ['server/src/features/clips/lifecycle.ts', '**/*.test.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          "CallExpression[callee.property.name=/^(insert|update|delete)$/][arguments.0.name='clips']",
+          'TemplateElement[value.raw=/(insert into|update|delete from) clips\\b/i]',
+          "TemplateLiteral[expressions.0.name='clips'][quasis.0.value.raw=/(insert into|update|delete from) $/i]",
+        ].map((selector) => ({ selector, message: 'Only clips/lifecycle.ts writes the clips table.' })),
+      ],
+    },
+  },
+  {
     files: untyped,
     extends: [typescript.configs.disableTypeChecked],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },

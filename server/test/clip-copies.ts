@@ -3,6 +3,7 @@ import { plusMs } from '@surf/core/common';
 import { eq } from 'drizzle-orm';
 import { clips, type ClipRow } from '../src/features/clips/index.ts';
 import { onlyRow } from '../src/platform/database/index.ts';
+import { addOutingsOf } from './outings.ts';
 import type { TestServer } from './server.ts';
 
 export type ClipChanges = Partial<ClipRow> & Pick<ClipRow, 'recordedStart'>;
@@ -21,7 +22,9 @@ export async function copyClip(
     recordedEnd: plusMs(change.recordedStart, source.durationS * 1000),
     ...change,
   }));
-  for (let from = 0; from < copies.length; from += 500)
+  for (let from = 0; from < copies.length; from += 500) {
+    await addOutingsOf(db, copies.slice(from, from + 500));
     await db.insert(clips).values(copies.slice(from, from + 500));
+  }
   return copies;
 }

@@ -3,6 +3,7 @@ import { clips, type ClipRow } from '../src/features/clips/index.ts';
 import type { Context } from '../src/features/context.ts';
 import { spots } from '../src/features/spots/index.ts';
 import { onlyRow } from '../src/platform/database/index.ts';
+import { addOutingsOf } from './outings.ts';
 import type { Person } from './server.ts';
 
 const masterKey = 'clips/stock/master.mp4';
@@ -23,8 +24,9 @@ export async function openStock(
       sizeBytes: 8,
       originalReceived: true,
     };
-    const ids = { id: randomUUID(), outingId: randomUUID(), filmerId, spotId };
+    const ids = { id: randomUUID(), outingId: randomUUID(), cameraId: randomUUID(), filmerId, spotId };
     const clip = { ...ids, ...times, ...file, priceJpy, state: 'published' as const, ...changes };
+    await addOutingsOf(ctx.db, [clip]);
     return onlyRow(await ctx.db.insert(clips).values(clip).returning());
   };
 }

@@ -22,6 +22,7 @@ export const ownClipSchema = z.object({
   wanted: z.boolean(),
   spotId: id,
   outingId: id,
+  cameraId: id,
   stackId: id.nullable(),
   fileName: z.string(),
   sizeBytes: z.int(),
@@ -39,17 +40,23 @@ export type OwnClip = z.infer<typeof ownClipSchema>;
 
 const sha256 = z.string().regex(/^[0-9a-f]{64}$/);
 
+/** The time was read from a clock with no zone, so it is read again if the clip moves to a spot in another. */
+const localTime = z.boolean().optional();
+
 const newClipSchema = z.object({
   id,
   spotId: id,
   recordedStart: instant,
   /** `filmer` when left out. */
   timeSource: timeSourceSchema.optional(),
+  localTime,
   priceJpy: priceSchema,
   fileName: userText(255).min(1),
   sizeBytes: z.int().min(0),
-  /** Groups the clips of one visit. Left out, the clip joins the filmer's clips from that spot and time. */
+  /** Groups the clips of one visit. Left out, or if that outing is at another spot, the grouping rule decides. */
   outingId: id.optional(),
+  /** Clips with one `id` came from one clock, and are corrected together. An outing's clips with none share one. */
+  camera: z.object({ id, name: userText(80).optional() }).optional(),
   stackId: id.optional(),
   /** From `readFootage`. If the filmer already has this file, the reply is that clip, under its own id. */
   fingerprint: z
@@ -78,19 +85,20 @@ const listing = z.enum(['published', 'withdrawn']);
 
 const clipChangesSchema = z.object({
   priceJpy: priceSchema.optional(),
+  /** The clips leave their outing. If they are all of it, it moves with them. */
   spotId: id.optional(),
   /** Null takes the clips out of their stack. */
   stackId: id.nullable().optional(),
   /** Withdraws or republishes. Clips that have not been published are left as they are. */
   state: listing.optional(),
-  /** Any of these marks the time as the filmer's own and ends a hold. */
+  /** Any of these marks the time as the filmer's own and ends a hold. A future time is refused. */
   time: z
     .discriminatedUnion('kind', [
       /**
        * "This clip was really at `recordedStart`": every edited clip moves by the same amount. `clipId` is one of
        * them. To shift by a duration, add it to any one clip's start; a repeated request then moves nothing twice.
        */
-      z.object({ kind: z.literal('move'), clipId: id, recordedStart: instant }),
+      z.object({ kind: z.literal('move'), clipId: id, recordedStart: instant, localTime }),
       /** Each clip takes its `fileTime`. One whose file gives no time is left as it is. */
       z.object({ kind: z.literal('useFile') }),
       /** Each clip keeps the time that it has. */
@@ -151,6 +159,14 @@ export const clipsContract = {
   edit: oc
     .route({ method: 'PATCH', path: '/clips', summary: 'Change many clips at once' })
     .input(clipChangesSchema.extend({ ids: clipIds }))
+    .output(ownClips),
+  /**
+   * "This clip really began at `wallClock`, local time at its spot." Its camera's other clips move with it, in
+   * every outing, unless their time is proven. A proven clip moves alone. Replies with the clips that moved.
+   */
+  correctCamera: oc
+    .route({ method: 'PUT', path: '/clips/{id}/clock', summary: "Correct the clock of a clip's camera" })
+    .input(z.object({ id, wallClock: z.iso.datetime({ local: true }).regex(/^(199|20\d)\d-.{5}T[\d:]+$/) }))
     .output(ownClips),
   /**
    * Discards clips that were never on sale, with their files, and clears refused ones from the filmer's lists.

@@ -21,10 +21,11 @@ export function startOf({ recordedStart, wallClock }: FileTime, timeZone: string
  * Where a clip's `recordedStart` came from.
  * - `file`: the device found it proved in the file.
  * - `guess`: the device's guess, which the filmer left as it was.
+ * - `corrected`: a guess that moved when the filmer corrected another clip from its camera.
  * - `filmer`: typed or corrected on purpose, or taken from the device at capture. It always stands.
  * - `unknown`: a placeholder, since the device could not read the file. The clip is not listed under it.
  */
-export const timeSourceSchema = z.enum(['file', 'guess', 'filmer', 'unknown']);
+export const timeSourceSchema = z.enum(['file', 'guess', 'corrected', 'filmer', 'unknown']);
 export type TimeSource = z.infer<typeof timeSourceSchema>;
 
 /** Why a clip waits for its filmer to confirm its time. */
@@ -36,6 +37,10 @@ export const clipHolds = {
   time_differs: {
     en: 'The file records a different time from the one given. Choose the right one, and it will be published.',
     ja: 'ファイルに記録された撮影日時が、指定の日時と異なります。正しい方を選ぶと公開されます。',
+  },
+  time_future: {
+    en: 'This clip is dated in the future. Set when it was filmed, and it will be published.',
+    ja: '撮影日時が未来になっています。正しい日時に直すと公開されます。',
   },
 } satisfies Record<string, Localized>;
 export type ClipHold = keyof typeof clipHolds;
@@ -54,3 +59,16 @@ export function holdFor(
   const gapMs = Math.abs(Date.parse(file.recordedStart) - clip.recordedStart.getTime());
   return gapMs > TIME_TOLERANCE_MS ? 'time_differs' : null;
 }
+
+/** A camera's clock may run a little ahead. */
+const FUTURE_SLACK_MS = 10 * MINUTE_MS;
+
+export const isFutureStart = (start: Date, now: Date): boolean =>
+  start.getTime() > now.getTime() + FUTURE_SLACK_MS;
+
+/** Whether a clip's time rests on proof in its file, and so owes nothing to its camera's clock. */
+export const isProven = (clip: {
+  timeSource: TimeSource;
+  fileTime: FileTime | null;
+  hold: ClipHold | null;
+}): boolean => clip.timeSource === 'file' || (Boolean(clip.fileTime?.timeTrusted) && !clip.hold);

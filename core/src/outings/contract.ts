@@ -11,7 +11,6 @@ const sales = { sales: z.int(), earnedJpy: z.int() };
 /** A filmer's clips from one visit. Cancelled clips count nowhere. */
 const outingSchema = z.object({
   id,
-  /** The spot of its first clip. */
   spotId: id,
   startAt: isoTime,
   endAt: isoTime,
@@ -34,7 +33,7 @@ const outingSchema = z.object({
 });
 export type Outing = z.infer<typeof outingSchema>;
 
-const outingClipSchema = ownClipSchema.extend({ surfers, ...sales });
+const outingClipSchema = ownClipSchema.extend({ cameraName: z.string(), surfers, ...sales });
 export type OutingClip = z.infer<typeof outingClipSchema>;
 
 export const outingsContract = {

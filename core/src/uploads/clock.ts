@@ -1,4 +1,5 @@
 import { getPosition } from 'suncalc';
+import { isFutureStart } from '../clips/index.ts';
 import { fromWallClock, MINUTE_MS, plusMs, toWallClock, type Position } from '../common/index.ts';
 
 /** An ISO instant ending in `Z`, or a zoneless clock reading that means local time at whichever spot is chosen. */
@@ -13,14 +14,12 @@ export const shiftStamp = (stamp: Stamp, shiftMs: number, timeZone: string): Sta
 
 /** Degrees. Dawn patrols film in civil twilight, which ends at -6. */
 const DARK_BELOW = -8;
-/** A camera's clock may run a little ahead. */
-const FUTURE_SLACK_MS = 10 * MINUTE_MS;
 
 export type TimeWarning = 'future' | 'night';
 type Place = Position & { timeZone: string };
 
 export function timeWarning(starts: Date[], place: Position | undefined, now: Date): TimeWarning | null {
-  if (starts.some((start) => start > plusMs(now, FUTURE_SLACK_MS))) return 'future';
+  if (starts.some((start) => isFutureStart(start, now))) return 'future';
   const dark =
     place && starts.some((start) => getPosition(start, place.lat, place.lon).altitude < DARK_BELOW);
   return dark ? 'night' : null;

@@ -1,4 +1,4 @@
-import { OUTING_GAP_MS } from '../outings/index.ts';
+import { reachOf } from '../outings/index.ts';
 import { instantOf, type Stamp } from './clock.ts';
 
 export interface Groupable {
@@ -28,7 +28,7 @@ export function groupIntoOutings<Clip extends Groupable>(clips: Clip[]): Clip[][
     const outing = outings.findLast(
       ({ spotId, last }) =>
         clockKind(last) === clockKind(clip) &&
-        timeMs(clip) - timeMs(last) <= OUTING_GAP_MS &&
+        timeMs(clip) <= reachOf([{ spotId, startMs: timeMs(last), placeholder: false }]).toMs &&
         (!spotId || !clip.spotId || spotId === clip.spotId),
     );
     if (outing) {

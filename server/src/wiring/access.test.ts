@@ -44,6 +44,7 @@ const OWNER_ONLY = {
     sizeBytes: 9,
     original: { width: 9, height: 9, fps: 30 },
   }),
+  'clips.correctCamera': (its) => ({ id: its.clipId, wallClock: '2026-11-01T07:00:00' }),
   'clips.setChecksum': (its) => ({ id: its.clipId, sha256: '0'.repeat(64) }),
   ...each('outings.get outings.clips sharing.open sharing.set', (its) => ({
     id: its.outingId,

@@ -3,7 +3,7 @@ import { tidyClip } from './files.ts';
 import { routes } from './routes.ts';
 import { clips } from './tables.ts';
 
-export { cancelClips } from './edit.ts';
+export { cancelClips } from './cancel.ts';
 export * from './events.ts';
 export * from './files.ts';
 export * from './lifecycle.ts';
@@ -11,7 +11,6 @@ export { masterDownload } from './master-download.ts';
 export { ownClips } from './own-clips.ts';
 export * from './present.ts';
 export * from './tables.ts';
-export { markWanted } from './wanted.ts';
 
 const { id, spotId, recordedStart, priceJpy, state, fileName } = clips;
 

@@ -1,12 +1,28 @@
-import type { ClipProblem, ClipState } from '@surf/core/clips';
+import { isFutureStart, type ClipHold, type ClipProblem, type ClipState } from '@surf/core/clips';
 import { plusMs } from '@surf/core/common';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/index.ts';
 import { users } from '../accounts/index.ts';
 import type { Context } from '../context.ts';
 import { clipBuyable, clipListed, clipNeedsFilmer, clipRemoved } from './events.ts';
 import { tidyClip } from './files.ts';
-import { clips, type ClipRow } from './tables.ts';
+import { clips, unverified, type ClipRow } from './tables.ts';
+
+// The only module that writes `clips`; ESLint holds the others to that.
+
+/** The state machine: the states that can follow each state. `stateOf` says which applies. */
+const NEXT: Record<ClipState, ClipState[]> = {
+  /** Unlisted, and the original has not arrived. */
+  uploading: ['processing', 'published', 'removed'],
+  /** Unlisted, while the original is checked or the clip is held for its time. */
+  processing: ['uploading', 'published', 'removed'],
+  /** Surfers can watch it, and buy it once `masterKey` is set. A hold takes it off the list again. */
+  published: ['uploading', 'processing', 'withdrawn', 'removed'],
+  /** Its filmer took it off the list. Buyers keep it. */
+  withdrawn: ['uploading', 'processing', 'published', 'removed'],
+  /** Refused, cancelled or taken down; `problem` says which. */
+  removed: [],
+};
 
 /**
  * A condition on `clips` that is always true, and keeps the filmer from being deleted until the transaction ends.
@@ -23,6 +39,33 @@ export const lockClip = async (tx: Db, clipId: string): Promise<ClipRow | undefi
       .for('no key update')
   )[0];
 
+/** In id order, so that two bulk changes cannot deadlock. */
+export const lockOwnClips = (tx: Db, filmerId: string, which: SQL | undefined): Promise<ClipRow[]> =>
+  tx
+    .select()
+    .from(clips)
+    .where(and(eq(clips.filmerId, filmerId), which, filmerStays))
+    .orderBy(clips.id)
+    .for('no key update');
+
+/** Starts a clip. Undefined when its id or its file is taken. */
+export async function insertClip(
+  ctx: Context,
+  tx: Db,
+  clip: Omit<typeof clips.$inferInsert, 'state' | 'recordedEnd' | 'createdAt'>,
+): Promise<ClipRow | undefined> {
+  const start = { state: 'uploading', recordedEnd: clip.recordedStart, createdAt: ctx.clock.now() } as const;
+  return (await tx.insert(clips).values({ ...clip, ...start }).onConflictDoNothing().returning())[0];
+}
+
+/** A clip dated in the future waits until its filmer gives it a time, even if that date passes first. */
+function holdOf(before: ClipRow, changes: Partial<ClipRow>, now: Date): ClipHold | null {
+  const { hold, previewKey, timeSource, recordedStart } = { ...before, ...changes };
+  if (hold || before.masterKey || !previewKey || timeSource === 'unknown') return hold;
+  const unanswered = before.hold === 'time_future' && !changes.timeSource;
+  return unanswered || isFutureStart(recordedStart, now) ? 'time_future' : null;
+}
+
 /** Withdrawal and removal are someone's decision; the other states follow from what the server holds. */
 function stateOf(clip: ClipRow): ClipState {
   if (clip.state === 'removed' || clip.state === 'withdrawn') return clip.state;
@@ -30,19 +73,23 @@ function stateOf(clip: ClipRow): ClipState {
   return clip.originalReceived ? 'processing' : 'uploading';
 }
 
-/** Every change to a clip comes through here, with its row locked, so that state and events cannot disagree with it. */
+/** Every change that can bear on a clip's state comes through here, with its row locked, so that state and events cannot disagree with it. */
 export async function saveClip(
   ctx: Context,
   tx: Db,
   before: ClipRow,
   changes: Partial<ClipRow>,
 ): Promise<ClipRow> {
-  const changed = { ...before, ...changes };
+  const hold = holdOf(before, changes, ctx.clock.now());
+  const changed = { ...before, ...changes, hold };
+  const state = stateOf(changed);
+  if (state !== before.state && !NEXT[before.state].includes(state))
+    throw new Error(`Clip ${before.id} cannot go from ${before.state} to ${state}`);
   const recordedEnd = plusMs(changed.recordedStart, changed.durationS * 1000);
   const clip = onlyRow(
     await tx
       .update(clips)
-      .set({ ...changes, recordedEnd, state: stateOf(changed) })
+      .set({ ...changes, recordedEnd, hold, state })
       .where(eq(clips.id, before.id))
       .returning(),
   );
@@ -107,3 +154,26 @@ export const commitWork = (
     const saved = open ? await saveClip(ctx, tx, clip, changesFor(clip)) : null;
     if (!saved || saved.masterKey) await ctx.queue.send(tx, tidyClip, { id, copyId });
   });
+
+/** Changes many clips at once, in ways that bear on no clip's state. They are locked in id order, as everywhere. */
+async function relabel(tx: Db, which: SQL | undefined, changes: Partial<ClipRow>): Promise<void> {
+  const locked = tx.select({ id: clips.id }).from(clips).where(which).orderBy(clips.id).for('no key update');
+  await tx.update(clips).set(changes).where(inArray(clips.id, locked));
+}
+
+/** A surfer marked these clips as theirs, so their originals should be uploaded first. */
+export const markWanted = (tx: Db, clipIds: string[]): Promise<void> =>
+  relabel(tx, and(inArray(clips.id, clipIds), unverified, eq(clips.wanted, false)), { wanted: true });
+
+/** Files clips under another outing and camera. */
+export const refileClips = (
+  tx: Db,
+  which: SQL | undefined,
+  place: Pick<ClipRow, 'outingId' | 'cameraId'>,
+): Promise<void> => relabel(tx, which, place);
+
+/** Deletes rows that nothing refers to, and queues the removal of their files. */
+export async function deleteClips(ctx: Context, tx: Db, which: SQL | undefined): Promise<void> {
+  const deleted = await tx.delete(clips).where(which).returning({ id: clips.id, copyId: clips.copyId });
+  for (const clip of deleted) await ctx.queue.send(tx, tidyClip, clip);
+}

@@ -1,14 +1,12 @@
 import { implement } from '@orpc/server';
 import { clipsContract } from '@surf/core/clips';
 import { and, eq } from 'drizzle-orm';
-import { onlyRow } from '../../platform/database/index.ts';
 import { newestRows } from '../../platform/newest-rows.ts';
-import { orNotFound, Refusal } from '../../platform/refusal.ts';
+import { orNotFound } from '../../platform/refusal.ts';
 import type { Context } from '../context.ts';
 import { signedIn, type RequestContext } from '../request.ts';
-import { editClips, isListable } from './edit.ts';
 import { ownClips } from './own-clips.ts';
-import { presentAll, presentOwnClip } from './present.ts';
+import { presentOwnClip } from './present.ts';
 import { clips, notCancelled, type ClipRow } from './tables.ts';
 
 const api = implement(clipsContract).$context<RequestContext>().use(signedIn);
@@ -27,17 +25,5 @@ export const routes = {
       input,
       (clip) => presentOwnClip(ctx, clip),
     ),
-  ),
-  update: api.update.handler(async ({ context: { ctx, userId }, input }) => {
-    if (input.state && !isListable(await ownClip(ctx, userId, input.id))) {
-      throw new Refusal(409, 'clip_not_ready', {
-        en: 'This clip has not been published.',
-        ja: 'このクリップは公開されていません。',
-      });
-    }
-    return presentOwnClip(ctx, onlyRow(await editClips(ctx, userId, [input.id], input)));
-  }),
-  edit: api.edit.handler(async ({ context: { ctx, userId }, input }) =>
-    presentAll(ctx, await editClips(ctx, userId, input.ids, input)),
   ),
 };

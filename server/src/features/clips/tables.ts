@@ -10,6 +10,7 @@ import {
   bigint,
   boolean,
   check,
+  foreignKey,
   index,
   integer,
   jsonb,
@@ -22,6 +23,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
 import { accountColumn } from '../accounts/tables.ts';
+import { cameras, outings } from '../outings/tables.ts';
 import { spots } from '../spots/tables.ts';
 
 export const clipState = pgEnum('clip_state', clipStateSchema.enum);
@@ -49,12 +51,15 @@ export const clips = pgTable(
     fps: real().notNull().default(0),
     fileName: text().notNull(),
     sizeBytes: bigint({ mode: 'number' }).notNull(),
-    /** Outing and stack ids come from the filmer's device, so they mean something only together with `filmerId`. */
+    /** Outing, camera and stack ids may come from the filmer's device, so they mean something only together with `filmerId`. */
     outingId: uuid().notNull(),
+    cameraId: uuid().notNull(),
     stackId: uuid(),
     problem: text().$type<ClipProblem>(),
     hold: text().$type<ClipHold>(),
     timeSource: text().$type<TimeSource>().notNull().default('filmer'),
+    /** The time was read from a clock with no zone, as local time at the spot. */
+    localTime: boolean().notNull().default(false),
     fileTime: jsonb().$type<FileTime>(),
     fingerprint: text(),
     /** Of the file as uploaded, in hex: the device's word until `masterKey` is set, and then the server's. */
@@ -73,6 +78,16 @@ export const clips = pgTable(
       .where(sql`${table.state} = 'published'`),
     index().on(table.filmerId, table.recordedStart, table.id),
     index().on(table.outingId, table.filmerId, table.recordedStart, table.id),
+    foreignKey({
+      name: 'clip_outing',
+      columns: [table.filmerId, table.outingId],
+      foreignColumns: [outings.filmerId, outings.id],
+    }),
+    foreignKey({
+      name: 'clip_camera',
+      columns: [table.filmerId, table.outingId, table.cameraId],
+      foreignColumns: [cameras.filmerId, cameras.outingId, cameras.id],
+    }),
     uniqueIndex('one_clip_a_file')
       .on(table.filmerId, table.fingerprint)
       .where(sql`${table.fingerprint} is not null`),

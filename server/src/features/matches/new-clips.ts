@@ -1,15 +1,23 @@
 import type { Locale } from '@surf/core/common';
 import { spotName } from '@surf/core/spots';
-import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { clipListed, clips } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { on, type Job, type Listener } from '../feature.ts';
 import { notifyAll } from '../notifications/index.ts';
+import { mergedOutings } from '../outings/tables.ts';
 import { visibleTo } from '../safety/index.ts';
 import { sessions, sessionSaved } from '../sessions/index.ts';
 import { spots, type SpotRow } from '../spots/index.ts';
 import { clipMatchesSession } from './rule.ts';
 import { announcedBatches } from './tables.ts';
+
+const batchOf = (outingId: SQLWrapper): SQL => sql`md5(${clips.filmerId}::text || ${outingId}::text)::uuid`;
+
+const heardBeforeMerge = sql`exists (
+  select from ${mergedOutings} join ${announcedBatches} on ${announcedBatches.batch} = ${batchOf(mergedOutings.outingId)}
+  where ${mergedOutings.filmerId} = ${clips.filmerId} and ${mergedOutings.intoId} = ${clips.outingId}
+    and ${announcedBatches.userId} = ${sessions.userId})`;
 
 /** Tells each surfer once, if `which` matches them with a batch that is new to them. */
 async function announce(
@@ -35,9 +43,9 @@ async function announce(
     const { rows } = await tx.execute<{ userId: string; filmerIds: string[] }>(sql`
       with matched as (
         select distinct ${sessions.userId}, ${clips.filmerId},
-          md5(${clips.filmerId}::text || ${clips.outingId}::text)::uuid as batch
+          ${batchOf(clips.outingId)} as batch
         from ${clips} join ${sessions} on ${clipMatchesSession(ctx.clock.now())}
-        where ${and(which, visibleTo(sessions.userId))}
+        where ${and(which, visibleTo(sessions.userId), sql`not ${heardBeforeMerge}`)}
       ), unheard as (
         insert into ${announcedBatches} (user_id, batch)
         select user_id, batch from matched order by 1, 2

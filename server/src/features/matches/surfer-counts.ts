@@ -1,26 +1,22 @@
-import { MATCH_PADDING_MS } from '@surf/core/matches';
-import { MAX_MANUAL_SESSION_MS } from '@surf/core/sessions';
-import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { interval } from '../../platform/database/index.ts';
+import { and, sql, type SQL } from 'drizzle-orm';
 import { clips } from '../clips/index.ts';
 import type { Context } from '../context.ts';
-import { sessionEnd, sessions } from '../sessions/index.ts';
-
-const padded = (start: SQLWrapper, end: SQLWrapper): SQL =>
-  sql`tstzrange(${start} - ${interval(MATCH_PADDING_MS)}, ${end} + ${interval(MATCH_PADDING_MS)}, '[]')`;
+import { sessions } from '../sessions/index.ts';
+import { isPublished, wasOut } from './rule.ts';
 
 /**
- * The match rule turned round. `spans` gives rows of a key, a spot and a multirange of padded times, so that
- * a crowded spot's sessions are read once for a whole outing rather than once for each of its clips.
+ * `footage` gives rows of a key, a spot and a multirange of times. A crowded spot's sessions are read once for the
+ * whole of a row, rather than once for each of its clips, and then held against its parts.
  */
-async function countSurfers(ctx: Context, filmerId: string, spans: SQL): Promise<Map<string, number>> {
+async function countSurfers(ctx: Context, filmerId: string, footage: SQL): Promise<Map<string, number>> {
+  const outDuring = (range: SQL): SQL =>
+    wasOut(sessions, ctx.clock.now(), { start: sql`lower(${range})`, end: sql`upper(${range})` });
   const { rows } = await ctx.db.execute<{ key: string; surfers: number }>(sql`
     select key, count(distinct user_id)::int as surfers
-    from (${spans}) as spans (key, spot, times), lateral (
+    from (${footage}) as footage (key, spot, times), lateral (
       select ${sessions.userId} from ${sessions}
-      where ${sessions.spotId} = spot and ${sessions.userId} <> ${filmerId}
-        and ${sessions.startAt} between lower(times) - ${interval(MAX_MANUAL_SESSION_MS)} and upper(times)
-        and times && tstzrange(${sessions.startAt}, greatest(${sessions.startAt}, ${sessionEnd(ctx.clock.now())}), '[]')
+      where ${sessions.spotId} = spot and ${sessions.userId} <> ${filmerId} and ${outDuring(sql`times`)}
+        and exists (select from unnest(times) as part where ${outDuring(sql`part`)})
       -- Keeps the planner from reading all of the spot's sessions in a join.
       offset 0) as out_then
     group by key`);
@@ -33,7 +29,7 @@ export async function countSurfersOut(
   filmerId: string,
   { spotId, from, to }: { spotId: string; from: Date; to: Date },
 ): Promise<number> {
-  const times = padded(sql`${from.toISOString()}::timestamptz`, sql`${to.toISOString()}::timestamptz`);
+  const times = sql`tstzrange(${from.toISOString()}, ${to.toISOString()}, '[]')`;
   const counts = await countSurfers(
     ctx,
     filmerId,
@@ -52,6 +48,6 @@ export const countMatchedSurfers = (
   countSurfers(
     ctx,
     filmerId,
-    sql`select ${by}, ${clips.spotId}, range_agg(${padded(clips.recordedStart, clips.recordedEnd)})
-      from ${clips} where ${and(which, eq(clips.state, 'published'))} group by 1, 2`,
+    sql`select ${by}, ${clips.spotId}, range_agg(tstzrange(${clips.recordedStart}, ${clips.recordedEnd}, '[]'))
+      from ${clips} where ${and(which, isPublished)} group by 1, 2`,
   );

@@ -7,6 +7,8 @@ import { readCursor, toPage } from '../../platform/paging.ts';
 import { clips, notCancelled } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { resultsOf } from './results.ts';
+import { findOuting } from './store.ts';
+import { outings } from './tables.ts';
 
 const countWhere = (...conditions: SQL[]): SQL<number> =>
   sql`count(*) filter (where ${and(...conditions)})`.mapWith(Number);
@@ -17,7 +19,7 @@ const notHeld = isNull(clips.hold);
 
 const summary = {
   id: clips.outingId,
-  spotId: sql<string>`(array_agg(${clips.spotId} ${inTimeOrder}))[1]`,
+  spotId: outings.spotId,
   startAt: sql`min(${clips.recordedStart})`.mapWith(clips.recordedStart),
   endAt: sql`max(${clips.recordedEnd})`.mapWith(clips.recordedEnd),
   clipCount: count(),
@@ -37,8 +39,9 @@ async function summarise(ctx: Context, filmerId: string, ids: string[]): Promise
     ctx.db
       .select(summary)
       .from(clips)
+      .innerJoin(outings, and(eq(outings.filmerId, clips.filmerId), eq(outings.id, clips.outingId)))
       .where(and(eq(clips.filmerId, filmerId), inArray(clips.outingId, ids), notCancelled))
-      .groupBy(clips.outingId)
+      .groupBy(clips.outingId, outings.filmerId, outings.id)
       .orderBy(desc(min(clips.recordedStart)), desc(clips.outingId)),
     resultsOf(ctx, filmerId, clips.outingId, ids),
   ]);
@@ -53,11 +56,10 @@ async function summarise(ctx: Context, filmerId: string, ids: string[]): Promise
   );
 }
 
-export const getOuting = async (
-  ctx: Context,
-  filmerId: string,
-  outingId: string,
-): Promise<Outing | undefined> => (await summarise(ctx, filmerId, [outingId]))[0];
+export async function getOuting(ctx: Context, filmerId: string, id: string): Promise<Outing | undefined> {
+  const outing = await findOuting(ctx.db, filmerId, id);
+  return outing && (await summarise(ctx, filmerId, [outing.id]))[0];
+}
 
 export async function listOutings(
   ctx: Context,

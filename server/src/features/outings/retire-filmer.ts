@@ -1,8 +1,9 @@
-import { and, eq, exists, ne, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, ne, not, notInArray, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/database/index.ts';
-import { clips, removeClip, tidyClip } from '../clips/index.ts';
+import { clips, deleteClips, removeClip, saveClip } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { purchases } from '../purchases/index.ts';
+import { cameras, outings } from './tables.ts';
 
 /**
  * Unsold clips go, with their files. Sold ones stay for their buyers, off the list and naming nobody.
@@ -21,21 +22,23 @@ export async function retireFilmer(ctx: Context, tx: Db, { userId }: { userId: s
   // Waits for payments and jobs in flight, so that the statements below see what they did.
   await tx.select({ id: clips.id }).from(clips).where(mine).orderBy(clips.id).for('update');
 
-  const deleted = await tx
-    .delete(clips)
-    .where(and(mine, not(hasPurchase())))
-    .returning({ id: clips.id, copyId: clips.copyId });
-  for (const clip of deleted) await ctx.queue.send(tx, tidyClip, clip);
+  await deleteClips(ctx, tx, and(mine, not(hasPurchase())));
 
   const unsold = and(mine, ne(clips.state, 'removed'), not(hasPurchase(eq(purchases.state, 'paid'))));
   for (const { id } of await tx.select({ id: clips.id }).from(clips).where(unsold))
     await removeClip(ctx, tx, id);
 
-  await tx
-    .update(clips)
-    .set({ state: 'withdrawn' })
-    .where(and(mine, eq(clips.state, 'published')));
-  // The extension stays, since a download is named by it.
-  const fileName = sql`case when ${clips.fileName} ilike '%.mov' then 'clip.mov' else 'clip.mp4' end`;
-  await tx.update(clips).set({ fileName, fingerprint: null, fileTime: null }).where(mine);
+  for (const clip of await tx.select().from(clips).where(mine)) {
+    await saveClip(ctx, tx, clip, {
+      ...(clip.state === 'published' && { state: 'withdrawn' }),
+      // The extension stays, since a download is named by it.
+      fileName: /\.mov$/i.test(clip.fileName) ? 'clip.mov' : 'clip.mp4',
+      fingerprint: null,
+      fileTime: null,
+    });
+  }
+
+  const inUse = tx.select({ id: clips.outingId }).from(clips).where(mine);
+  await tx.delete(outings).where(and(eq(outings.filmerId, userId), notInArray(outings.id, inUse)));
+  await tx.update(cameras).set({ name: '' }).where(eq(cameras.filmerId, userId));
 }

@@ -1,6 +1,6 @@
 import { MAX_OPEN_SESSION_MS, sessionProblems, type Session, type SessionProblem } from '@surf/core/sessions';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { onlyRow, type Db } from '../../platform/database/index.ts';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { interval, onlyRow, type Db } from '../../platform/database/index.ts';
 import { idTaken, orNotFound, Refusal } from '../../platform/refusal.ts';
 import { inTurn } from '../accounts/index.ts';
 import type { Context, DomainEvent } from '../context.ts';
@@ -10,8 +10,8 @@ import { sessions, type SessionRow } from './tables.ts';
 export const sessionSaved: DomainEvent<SessionRow> = { name: 'session saved' };
 
 /** When a session ends for matching: an open one counts up to now, and at most four hours. */
-export const sessionEnd = (now: Date): SQL =>
-  sql`coalesce(${sessions.endAt}, least(${now.toISOString()}::timestamptz, ${sessions.startAt} + ${MAX_OPEN_SESSION_MS} * interval '1 ms'))`;
+export const sessionEnd = (now: Date | SQL, session: Record<'startAt' | 'endAt', SQLWrapper> = sessions): SQL =>
+  sql`coalesce(${session.endAt}, least(${now instanceof Date ? now.toISOString() : now}::timestamptz, ${session.startAt} + ${interval(MAX_OPEN_SESSION_MS)}))`;
 
 export const presentSession = ({ userId, ...session }: SessionRow): Session => ({
   ...session,

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   clipProblems,
   MAX_UNFINISHED_BYTES,
@@ -7,9 +6,7 @@ import {
   type NewClip,
   type NewCopy,
 } from '@surf/core/clips';
-import { plusMs } from '@surf/core/common';
-import { OUTING_GAP_MS } from '@surf/core/outings';
-import { and, between, count, eq, sum } from 'drizzle-orm';
+import { and, count, eq, sum } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/index.ts';
 import { idTaken, orNotFound, Refusal } from '../../platform/refusal.ts';
 import { inTurn, users } from '../accounts/index.ts';
@@ -17,23 +14,15 @@ import {
   awaitsOriginal,
   clips,
   discardUpload,
+  insertClip,
   lockClip,
   saveClip,
   uploadOf,
   type ClipRow,
 } from '../clips/index.ts';
 import type { Context } from '../context.ts';
+import { placeNewClip } from '../outings/index.ts';
 import { getSpot } from '../spots/index.ts';
-
-async function outingNear(tx: Db, filmerId: string, spotId: string, time: Date): Promise<string> {
-  const nearby = between(clips.recordedStart, plusMs(time, -OUTING_GAP_MS), plusMs(time, OUTING_GAP_MS));
-  const [neighbour] = await tx
-    .select({ outingId: clips.outingId })
-    .from(clips)
-    .where(and(eq(clips.filmerId, filmerId), eq(clips.spotId, spotId), nearby))
-    .limit(1);
-  return neighbour?.outingId ?? randomUUID();
-}
 
 async function checkRoom(tx: Db, filmerId: string, sizeBytes: number): Promise<void> {
   const unfinished = onlyRow(
@@ -73,19 +62,8 @@ export async function createClip(ctx: Context, filmerId: string, input: NewClip)
     if (known) return known;
     await checkRoom(tx, filmerId, input.sizeBytes);
     if (!filmer.isFilmer) await tx.update(users).set({ isFilmer: true }).where(eq(users.id, filmerId));
-    const [created] = await tx
-      .insert(clips)
-      .values({
-        ...input,
-        filmerId,
-        outingId: input.outingId ?? (await outingNear(tx, filmerId, input.spotId, recordedStart)),
-        recordedStart,
-        recordedEnd: recordedStart,
-        state: 'uploading',
-        createdAt: ctx.clock.now(),
-      })
-      .onConflictDoNothing()
-      .returning();
+    const place = await placeNewClip(ctx, tx, filmerId, input);
+    const created = await insertClip(ctx, tx, { ...input, ...place, filmerId, recordedStart });
     if (!created) throw idTaken();
     return created;
   });

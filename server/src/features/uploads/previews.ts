@@ -1,6 +1,5 @@
 import path from 'node:path';
 import { videoProblem } from '@surf/core/clips';
-import { eq } from 'drizzle-orm';
 import { withScratchDir } from '../../platform/scratch.ts';
 import {
   makePreview,
@@ -9,7 +8,7 @@ import {
   VideoRejected,
   type Video,
 } from '../../services/video/index.ts';
-import { clips, commitWork, previewFolder, receivedKey, type ClipRow, type Part } from '../clips/index.ts';
+import { commitWork, lockClip, previewFolder, receivedKey, saveClip, type ClipRow, type Part } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 
 type PreviewKeys = Pick<ClipRow, 'previewKey' | 'thumbKey' | 'stripKey'>;
@@ -37,9 +36,11 @@ export async function storePreview(
 }
 
 /** Leaves a clip to its original. The copy still counts as received, so no other is taken. */
-export async function ignoreCopy(ctx: Context, clipId: string): Promise<void> {
-  await ctx.db.update(clips).set({ copyFailed: true }).where(eq(clips.id, clipId));
-}
+export const ignoreCopy = (ctx: Context, clipId: string): Promise<void> =>
+  ctx.db.transaction(async (tx) => {
+    const clip = await lockClip(tx, clipId);
+    if (clip) await saveClip(ctx, tx, clip, { copyFailed: true });
+  });
 
 /** Lists a clip from its small copy. The copy is untrusted: only what the server draws from it is ever served. */
 export async function previewCopy(ctx: Context, clip: ClipRow, signal: AbortSignal): Promise<void> {

@@ -2,7 +2,7 @@ import type { Feature } from '../../feature.ts';
 import { mountAppLinks } from './app-links.ts';
 import { mountSharedPages } from './pages.ts';
 import { routes } from './routes.ts';
-import { shareLinks } from './tables.ts';
+import { linkedClips, shareLinks } from './tables.ts';
 
 const { outingId, enabled } = shareLinks;
 
@@ -14,5 +14,6 @@ export const sharingPart: Feature = {
   },
   data: [
     { table: shareLinks, owner: shareLinks.filmerId, onDelete: 'delete', exported: { outingId, enabled } },
+    { table: linkedClips, onDelete: { keep: 'A row goes with its link' } },
   ],
 };

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { Locale } from '@surf/core/common';
 import type { Share, SharedOuting } from '@surf/core/outings';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../../platform/database/index.ts';
 import { orNotFound } from '../../../platform/refusal.ts';
 import { users } from '../../accounts/index.ts';
@@ -9,11 +9,18 @@ import { clips } from '../../clips/index.ts';
 import type { Context } from '../../context.ts';
 import { shownTo } from '../../matches/index.ts';
 import { spots } from '../../spots/index.ts';
+import { clipsOf, findOuting } from '../store.ts';
+import { mergedOutings } from '../tables.ts';
 import { qrCode } from './qr.ts';
-import { shareLinks, type ShareLink } from './tables.ts';
+import { linkedClips, shareLinks, type ShareLink } from './tables.ts';
 
-export const inOuting = (outing: Pick<ShareLink, 'filmerId' | 'outingId'>): SQL | undefined =>
-  and(eq(clips.filmerId, outing.filmerId), eq(clips.outingId, outing.outingId));
+/** A link that is on. `outingId` is the outing that holds its clips now. */
+export interface LiveLink extends ShareLink {
+  linkedClipIds: string[];
+}
+
+export const inOuting = ({ filmerId, outingId, linkedClipIds }: LiveLink): SQL | undefined =>
+  or(clipsOf({ filmerId, id: outingId }), linkedClipIds.length > 0 ? inArray(clips.id, linkedClipIds) : undefined);
 
 /** Makes the link if there is none. Leaving `enabled` out keeps an existing link as it is. */
 export async function saveLink(
@@ -22,30 +29,41 @@ export async function saveLink(
   outingId: string,
   enabled?: boolean,
 ): Promise<ShareLink> {
-  const [clip] = await db
-    .select({ id: clips.id })
-    .from(clips)
-    .where(inOuting({ filmerId, outingId }))
-    .limit(1);
-  orNotFound(clip);
+  const { id } = orNotFound(await findOuting(db, filmerId, outingId));
+  const merged = db
+    .select({ id: mergedOutings.outingId })
+    .from(mergedOutings)
+    .where(and(eq(mergedOutings.filmerId, filmerId), eq(mergedOutings.intoId, id)));
+  // Cards printed for outings that were merged into this one are turned on and off with its own.
+  const itsLinks = and(
+    eq(shareLinks.filmerId, filmerId),
+    or(eq(shareLinks.outingId, id), inArray(shareLinks.outingId, merged)),
+  );
+  if ((await db.$count(shareLinks, itsLinks)) === 0) {
+    const token = randomBytes(12).toString('base64url');
+    await db.insert(shareLinks).values({ token, filmerId, outingId: id, enabled: true }).onConflictDoNothing();
+  }
+  if (enabled !== undefined) await db.update(shareLinks).set({ enabled }).where(itsLinks);
   return onlyRow(
     await db
-      .insert(shareLinks)
-      .values({ token: randomBytes(12).toString('base64url'), filmerId, outingId, enabled: enabled ?? true })
-      .onConflictDoUpdate({
-        target: [shareLinks.filmerId, shareLinks.outingId],
-        set: { enabled: enabled ?? sql`${shareLinks.enabled}` },
-      })
-      .returning(),
+      .select()
+      .from(shareLinks)
+      .where(itsLinks)
+      .orderBy(desc(shareLinks.enabled), ne(shareLinks.outingId, id), shareLinks.token),
   );
 }
 
-export async function findLiveLink(db: Db, token: string): Promise<ShareLink | undefined> {
-  const [link] = await db
-    .select()
+export async function findLiveLink(db: Db, token: string): Promise<LiveLink | undefined> {
+  const linked = db.select({ id: linkedClips.clipId }).from(linkedClips).where(eq(linkedClips.token, token));
+  const [found] = await db
+    .select({ link: shareLinks, intoId: mergedOutings.intoId, linkedClipIds: sql<string[]>`to_json(array${linked})` })
     .from(shareLinks)
+    .leftJoin(
+      mergedOutings,
+      and(eq(mergedOutings.filmerId, shareLinks.filmerId), eq(mergedOutings.outingId, shareLinks.outingId)),
+    )
     .where(and(eq(shareLinks.token, token), eq(shareLinks.enabled, true)));
-  return link;
+  return found && { ...found.link, outingId: found.intoId ?? found.link.outingId, linkedClipIds: found.linkedClipIds };
 }
 
 export const pageUrl = (ctx: Context, { token }: ShareLink): string => `${ctx.publicUrl}/o/${token}`;
@@ -63,7 +81,7 @@ export interface OutingSummary extends SharedOuting {
 /** Describes only the clips that the viewer may see, and is undefined when there are none. */
 export async function summarise(
   db: Db,
-  link: ShareLink,
+  link: LiveLink,
   viewerId: string | null,
 ): Promise<OutingSummary | undefined> {
   const [first] = await db
@@ -79,7 +97,7 @@ export async function summarise(
     .innerJoin(users, eq(users.id, clips.filmerId))
     .innerJoin(spots, eq(spots.id, clips.spotId))
     .where(and(inOuting(link), shownTo(viewerId)))
-    .orderBy(clips.recordedStart, clips.id)
+    .orderBy(ne(clips.outingId, link.outingId), clips.recordedStart, clips.id)
     .limit(1);
   return first && { ...first, startAt: first.startAt.toISOString() };
 }

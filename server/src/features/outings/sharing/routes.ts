@@ -5,14 +5,13 @@ import { orNotFound } from '../../../platform/refusal.ts';
 import { clips } from '../../clips/index.ts';
 import { getOffer, listOffers } from '../../matches/index.ts';
 import { signedIn, unauthorized, type RequestContext } from '../../request.ts';
-import { findLiveLink, inOuting, presentShare, saveLink, summarise } from './links.ts';
-import type { ShareLink } from './tables.ts';
+import { findLiveLink, inOuting, presentShare, saveLink, summarise, type LiveLink } from './links.ts';
 
 /** A personal visit with a stale token is refused, so that it is renewed rather than shown hidden clips. */
 async function visit(
   { ctx, identify }: RequestContext,
   { token, personal }: { token: string; personal: boolean },
-): Promise<{ link: ShareLink; viewerId: string | null }> {
+): Promise<{ link: LiveLink; viewerId: string | null }> {
   const viewerId = await identify();
   if (personal && !viewerId) throw unauthorized();
   return { link: orNotFound(await findLiveLink(ctx.db, token)), viewerId };
