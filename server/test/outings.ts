@@ -9,7 +9,9 @@ export async function addOutingsOf(
 ): Promise<void> {
   await db
     .insert(outings)
-    .values(rows.map(({ filmerId, outingId: id, spotId, createdAt }) => ({ filmerId, id, spotId, createdAt })))
+    .values(
+      rows.map(({ filmerId, outingId: id, spotId, createdAt }) => ({ filmerId, id, spotId, createdAt })),
+    )
     .onConflictDoNothing();
   await db
     .insert(cameras)

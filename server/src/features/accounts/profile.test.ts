@@ -185,7 +185,9 @@ describe('someone who has surfed, filmed, sold and bought', () => {
       'stand_in_accounts',
     ];
     // A report stays, without its note, because the operator still has to act on it.
-    expect(stillReferring.sort()).toEqual(['users', 'clips', 'reports', ...books].sort());
+    expect(stillReferring.sort()).toEqual(
+      ['users', 'clips', 'outings', 'cameras', 'reports', ...books].sort(),
+    );
     expect(await query(`select id, state::text from clips where filmer_id = '${leaver.id}'`)).toEqual([
       { id: soldId, state: 'withdrawn' },
     ]);

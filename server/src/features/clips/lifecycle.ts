@@ -55,7 +55,13 @@ export async function insertClip(
   clip: Omit<typeof clips.$inferInsert, 'state' | 'recordedEnd' | 'createdAt'>,
 ): Promise<ClipRow | undefined> {
   const start = { state: 'uploading', recordedEnd: clip.recordedStart, createdAt: ctx.clock.now() } as const;
-  return (await tx.insert(clips).values({ ...clip, ...start }).onConflictDoNothing().returning())[0];
+  return (
+    await tx
+      .insert(clips)
+      .values({ ...clip, ...start })
+      .onConflictDoNothing()
+      .returning()
+  )[0];
 }
 
 /** A clip dated in the future waits until its filmer gives it a time, even if that date passes first. */

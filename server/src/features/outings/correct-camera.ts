@@ -28,7 +28,9 @@ export const correctCamera = (
     const moving = correctedWith(picked, camera).filter(
       (clip) =>
         clip === picked ||
-        (isPlaceholder(picked) ? isPlaceholder(clip) && picked.fileTime && clip.fileTime : !isPlaceholder(clip)),
+        (isPlaceholder(picked)
+          ? isPlaceholder(clip) && picked.fileTime && clip.fileTime
+          : !isPlaceholder(clip)),
     );
     const starts = moveTogether(
       moving.map((clip) => spaced(clip, zoneOf(clip.spotId))),
@@ -36,7 +38,8 @@ export const correctCamera = (
     );
     const timeOf = (clip: ClipRow): NewTime => {
       const proved = clip.id !== id && clip.fileTime?.timeTrusted && clip.fileTime.recordedStart;
-      if (proved) return { recordedStart: new Date(proved), timeSource: 'file', localTime: false, hold: null };
+      if (proved)
+        return { recordedStart: new Date(proved), timeSource: 'file', localTime: false, hold: null };
       const timeSource = clip.id === id ? 'filmer' : 'corrected';
       return { recordedStart: new Date(starts.get(clip.id) ?? NaN), timeSource, localTime: true, hold: null };
     };

@@ -22,7 +22,8 @@ export async function saveEdits(
   const moved: ClipRow[] = [];
   for (const [before, changes] of edits) {
     const clip = await saveClip(ctx, tx, before, changes);
-    if (clip.state !== 'removed' && (changes.recordedStart || clip.spotId !== before.spotId)) moved.push(clip);
+    if (clip.state !== 'removed' && (changes.recordedStart || clip.spotId !== before.spotId))
+      moved.push(clip);
   }
   await placeMovedClips(ctx, tx, filmerId, moved);
   const ids = edits.map(([{ id }]) => id);

@@ -41,6 +41,10 @@ export async function listOutingClips(
     rows,
     limit,
     (clip) => [clip.recordedStart, clip.id],
-    async (clip) => ({ ...(await presentOwnClip(ctx, clip)), cameraName: names.get(clip.cameraId) ?? '', ...results(clip.id) }),
+    async (clip) => ({
+      ...(await presentOwnClip(ctx, clip)),
+      cameraName: names.get(clip.cameraId) ?? '',
+      ...results(clip.id),
+    }),
   );
 }

@@ -5,15 +5,7 @@ import { onlyRow, type Db } from '../../platform/database/index.ts';
 import { orNotFound } from '../../platform/refusal.ts';
 import { clips, notCancelled, type ClipRow } from '../clips/index.ts';
 import type { Context } from '../context.ts';
-import {
-  addCamera,
-  clipsOf,
-  findOuting,
-  isOuting,
-  mergeOuting,
-  moveInto,
-  startOuting,
-} from './store.ts';
+import { addCamera, clipsOf, findOuting, isOuting, mergeOuting, moveInto, startOuting } from './store.ts';
 import { outings, type OutingRow } from './tables.ts';
 
 // Everything here runs in the filmer's turn (`inTurn`), so that two requests cannot each start the same outing.
@@ -91,7 +83,12 @@ export async function placeNewClip(
  * Puts clips whose spot or time has changed in the outings that they now belong to.
  * An outing whose clips all move goes with them, so its printed card still shows them.
  */
-export async function placeMovedClips(ctx: Context, tx: Db, filmerId: string, moved: ClipRow[]): Promise<void> {
+export async function placeMovedClips(
+  ctx: Context,
+  tx: Db,
+  filmerId: string,
+  moved: ClipRow[],
+): Promise<void> {
   const homeOf = async (id: string): Promise<OutingRow> => orNotFound(await findOuting(tx, filmerId, id));
   const leaving: ClipRow[] = [];
   for (const [outingId, own] of Map.groupBy(moved, (clip) => clip.outingId)) {
@@ -116,7 +113,9 @@ export async function placeMovedClips(ctx: Context, tx: Db, filmerId: string, mo
     const reached = await outingsReached(tx, filmerId, visit, unplaced);
     const carried = [...emptied.values()].filter(({ id }) => !reached.some((outing) => outing.id === id));
     const home = {
-      ...((await unite(tx, reached)) ?? carried.shift() ?? (await startOuting(ctx, tx, { filmerId, spotId }))),
+      ...((await unite(tx, reached)) ??
+        carried.shift() ??
+        (await startOuting(ctx, tx, { filmerId, spotId }))),
       spotId,
     };
     await tx.update(outings).set({ spotId }).where(isOuting(home));

@@ -55,7 +55,9 @@ export function newTimes(
       { id: time.clipId, startMs: Date.parse(time.recordedStart) },
     );
     const localTime = time.localTime ?? false;
-    return new Map([...starts].map(([id, ms]) => [id, { ...settled, recordedStart: new Date(ms), localTime }]));
+    return new Map(
+      [...starts].map(([id, ms]) => [id, { ...settled, recordedStart: new Date(ms), localTime }]),
+    );
   }
   const timeOf = (clip: ClipRow): NewTime | undefined => {
     const zone = zoneOf(spotId ?? clip.spotId);

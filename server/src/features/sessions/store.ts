@@ -10,7 +10,10 @@ import { sessions, type SessionRow } from './tables.ts';
 export const sessionSaved: DomainEvent<SessionRow> = { name: 'session saved' };
 
 /** When a session ends for matching: an open one counts up to now, and at most four hours. */
-export const sessionEnd = (now: Date | SQL, session: Record<'startAt' | 'endAt', SQLWrapper> = sessions): SQL =>
+export const sessionEnd = (
+  now: Date | SQL,
+  session: Record<'startAt' | 'endAt', SQLWrapper> = sessions,
+): SQL =>
   sql`coalesce(${session.endAt}, least(${now instanceof Date ? now.toISOString() : now}::timestamptz, ${session.startAt} + ${interval(MAX_OPEN_SESSION_MS)}))`;
 
 export const presentSession = ({ userId, ...session }: SessionRow): Session => ({

@@ -8,7 +8,15 @@ import {
   VideoRejected,
   type Video,
 } from '../../services/video/index.ts';
-import { commitWork, lockClip, previewFolder, receivedKey, saveClip, type ClipRow, type Part } from '../clips/index.ts';
+import {
+  commitWork,
+  lockClip,
+  previewFolder,
+  receivedKey,
+  saveClip,
+  type ClipRow,
+  type Part,
+} from '../clips/index.ts';
 import type { Context } from '../context.ts';
 
 type PreviewKeys = Pick<ClipRow, 'previewKey' | 'thumbKey' | 'stripKey'>;

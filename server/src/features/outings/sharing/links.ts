@@ -20,7 +20,10 @@ export interface LiveLink extends ShareLink {
 }
 
 export const inOuting = ({ filmerId, outingId, linkedClipIds }: LiveLink): SQL | undefined =>
-  or(clipsOf({ filmerId, id: outingId }), linkedClipIds.length > 0 ? inArray(clips.id, linkedClipIds) : undefined);
+  or(
+    clipsOf({ filmerId, id: outingId }),
+    linkedClipIds.length > 0 ? inArray(clips.id, linkedClipIds) : undefined,
+  );
 
 /** Makes the link if there is none. Leaving `enabled` out keeps an existing link as it is. */
 export async function saveLink(
@@ -41,7 +44,10 @@ export async function saveLink(
   );
   if ((await db.$count(shareLinks, itsLinks)) === 0) {
     const token = randomBytes(12).toString('base64url');
-    await db.insert(shareLinks).values({ token, filmerId, outingId: id, enabled: true }).onConflictDoNothing();
+    await db
+      .insert(shareLinks)
+      .values({ token, filmerId, outingId: id, enabled: true })
+      .onConflictDoNothing();
   }
   if (enabled !== undefined) await db.update(shareLinks).set({ enabled }).where(itsLinks);
   return onlyRow(
@@ -56,14 +62,24 @@ export async function saveLink(
 export async function findLiveLink(db: Db, token: string): Promise<LiveLink | undefined> {
   const linked = db.select({ id: linkedClips.clipId }).from(linkedClips).where(eq(linkedClips.token, token));
   const [found] = await db
-    .select({ link: shareLinks, intoId: mergedOutings.intoId, linkedClipIds: sql<string[]>`to_json(array${linked})` })
+    .select({
+      link: shareLinks,
+      intoId: mergedOutings.intoId,
+      linkedClipIds: sql<string[]>`to_json(array${linked})`,
+    })
     .from(shareLinks)
     .leftJoin(
       mergedOutings,
       and(eq(mergedOutings.filmerId, shareLinks.filmerId), eq(mergedOutings.outingId, shareLinks.outingId)),
     )
     .where(and(eq(shareLinks.token, token), eq(shareLinks.enabled, true)));
-  return found && { ...found.link, outingId: found.intoId ?? found.link.outingId, linkedClipIds: found.linkedClipIds };
+  return (
+    found && {
+      ...found.link,
+      outingId: found.intoId ?? found.link.outingId,
+      linkedClipIds: found.linkedClipIds,
+    }
+  );
 }
 
 export const pageUrl = (ctx: Context, { token }: ShareLink): string => `${ctx.publicUrl}/o/${token}`;

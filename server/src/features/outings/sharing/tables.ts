@@ -12,7 +12,8 @@ export const shareLinks = pgTable(
     outingId: uuid().notNull(),
     enabled: boolean().notNull(),
   },
-  (table) => [unique().on(table.filmerId, table.outingId),
+  (table) => [
+    unique().on(table.filmerId, table.outingId),
     foreignKey({
       name: 'link_outing',
       columns: [table.filmerId, table.outingId],
