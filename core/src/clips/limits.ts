@@ -52,6 +52,10 @@ export const clipProblems = {
     en: 'The picture is larger than 8K. Export it at a smaller size.',
     ja: '解像度が8Kを超えています。小さいサイズで書き出してください。',
   },
+  speed_edit: {
+    en: 'This file holds a slow-motion or speed edit that most players ignore. Export it as a new video, or choose the unedited clip.',
+    ja: 'スローモーションなどの速度変更が編集情報のまま入っており、多くのプレーヤーで正しく再生されません。新しい動画として書き出すか、編集前のクリップを選んでください。',
+  },
   checksum_mismatch: {
     en: 'The file was damaged on the way. Upload it again.',
     ja: '送信中にファイルが破損しました。もう一度アップロードしてください。',

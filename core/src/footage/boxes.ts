@@ -26,13 +26,28 @@ export async function listBoxes(file: FileBytes, from: number, to: number): Prom
   return boxes;
 }
 
+/** The first box at this path under `parent`. */
+export async function childBox(file: FileBytes, parent: Box, ...types: string[]): Promise<Box | undefined> {
+  let box: Box | undefined = parent;
+  for (const type of types)
+    box &&= (await listBoxes(file, box.start, box.end)).find((each) => each.type === type);
+  return box;
+}
+
+/** Up to `limit` bytes from the start of a box, and none of one that is missing. */
+export const contentsOf = async (
+  file: FileBytes,
+  box: Box | undefined,
+  limit: number,
+): Promise<Uint8Array> =>
+  box ? readBytes(file, box.start, Math.min(limit, box.end - box.start)) : new Uint8Array();
+
 const SECONDS_FROM_1904_TO_1970 = 2_082_844_800;
 
 /** The creation time in `mvhd`, in milliseconds since 1970. mediabunny does not give it. */
 export async function readCreationMs(file: FileBytes, moov: Box): Promise<number | undefined> {
-  const mvhd = (await listBoxes(file, moov.start, moov.end)).find((box) => box.type === 'mvhd');
-  const bytes = mvhd && (await readBytes(file, mvhd.start, 12));
-  if (bytes?.length !== 12) return undefined;
+  const bytes = await contentsOf(file, await childBox(file, moov, 'mvhd'), 12);
+  if (bytes.length !== 12) return undefined;
   const view = viewOf(bytes);
   const seconds = bytes[0] === 1 ? view.getUint32(4) * 2 ** 32 + view.getUint32(8) : view.getUint32(4);
   return (seconds - SECONDS_FROM_1904_TO_1970) * 1000;

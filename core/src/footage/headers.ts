@@ -1,7 +1,8 @@
 import { CustomSource, Input, MP4, QTFF, type MetadataTags } from 'mediabunny';
 import type { Position } from '../common/index.ts';
 import { listBoxes, readCreationMs } from './boxes.ts';
-import { latin1, viewOf, type FileBytes } from './bytes.ts';
+import { inBlocks, latin1, viewOf, type FileBytes } from './bytes.ts';
+import { readPresentation, type Presentation } from './presentation.ts';
 import type { CameraTags } from './tag-rules.ts';
 
 type RawTags = NonNullable<MetadataTags['raw']>;
@@ -49,7 +50,7 @@ const cameraTags = (raw: RawTags): CameraTags => ({
 });
 
 export type Headers =
-  | { kind: 'mp4'; input: Input; tags: CameraTags }
+  | { kind: 'mp4'; input: Input; tags: CameraTags; presentation: Presentation }
   | { kind: 'cut-off' }
   /** Another container, or an MP4 that mediabunny cannot follow. */
   | { kind: 'other' };
@@ -57,7 +58,8 @@ export type Headers =
 /** Reads an MP4 or QuickTime file's tags without touching its frames. */
 export async function readHeaders(file: FileBytes): Promise<Headers> {
   const { size } = file;
-  const boxes = await listBoxes(file, 0, size);
+  const blocks = inBlocks(file);
+  const boxes = await listBoxes(blocks, 0, size);
   if (!FIRST_BOXES.includes(boxes[0]?.type ?? '')) return { kind: 'other' };
   const moov = boxes.find((box) => box.type === 'moov');
   const media = boxes.filter((box) => box.type === 'mdat');
@@ -73,6 +75,13 @@ export async function readHeaders(file: FileBytes): Promise<Headers> {
   const input = new Input({ source, formats: [MP4, QTFF] });
   const metadata = await input.getMetadataTags().catch(() => null);
   if (!metadata) return { kind: 'other' };
-  const containerMs = await readCreationMs(file, moov);
-  return { kind: 'mp4', input, tags: { ...cameraTags(metadata.raw ?? {}), containerMs } };
+  const containerMs = await readCreationMs(blocks, moov);
+  const presentation = await readPresentation(blocks, boxes, moov);
+  const trimmedS = presentation.edits[0]?.fromS;
+  return {
+    kind: 'mp4',
+    input,
+    presentation,
+    tags: { ...cameraTags(metadata.raw ?? {}), trimmedS, containerMs },
+  };
 }

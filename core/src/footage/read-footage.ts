@@ -4,15 +4,21 @@ import type { Position } from '../common/index.ts';
 import { latin1, readBytes, type FileBytes } from './bytes.ts';
 import { fingerprintOf } from './fingerprint.ts';
 import { readHeaders } from './headers.ts';
+import type { Presentation } from './presentation.ts';
+import { changesSpeed, readShown } from './shown.ts';
 import { NO_TIME, placeOf, timeOf } from './tag-rules.ts';
 
 export interface FootageVideo {
-  /** As displayed, after rotation and pixel aspect. */
+  /** As displayed, after crop, rotation and pixel aspect. */
   width: number;
   height: number;
   durationS: number;
   fps: number;
   hdr: boolean;
+  /** Its picture is flat until the server converts it. */
+  log?: boolean;
+  /** The file shows only some of its frames, or only a part of each. */
+  partial?: boolean;
 }
 
 /** What a device can tell about a file from its headers. `startOf` turns the time fields into an instant. */
@@ -28,16 +34,25 @@ export interface Footage extends FileTime {
 
 /** Enough for a frame rate, without walking a long clip's index. */
 const SAMPLED_FRAMES = 240;
+/** An edit list that skips more than this hides footage. */
+const ENCODER_DELAY_S = 0.25;
 
-async function measure(input: Input): Promise<FootageVideo | 'no_video' | null> {
+async function measure(input: Input, presentation: Presentation): Promise<FootageVideo | 'no_video' | null> {
   const track = await input.getPrimaryVideoTrack();
   if (!track) return 'no_video';
+  const { aperture, edits, hdr, log } = presentation;
+  const shown = await readShown(track, presentation);
+  const coded = [await track.getCodedWidth(), await track.getCodedHeight()];
+  const [across = 1, down = 1] = (await track.getRotation()) % 180 === 0 ? coded : coded.reverse();
+  const kept = aperture?.upright ?? { width: across, height: down };
   const video = {
-    width: await track.getDisplayWidth(),
-    height: await track.getDisplayHeight(),
-    durationS: await track.computeDuration(),
+    width: Math.round(((await track.getDisplayWidth()) * kept.width) / across),
+    height: Math.round(((await track.getDisplayHeight()) * kept.height) / down),
+    durationS: shown.durationS,
     fps: (await track.computePacketStats(SAMPLED_FRAMES)).averagePacketRate,
-    hdr: await track.hasHighDynamicRange(),
+    hdr: hdr !== null || (await track.hasHighDynamicRange()),
+    log: log !== null,
+    partial: aperture !== null || shown.cut || shown.leadInS > 0 || (edits[0]?.fromS ?? 0) > ENCODER_DELAY_S,
   };
   return video.width > 0 && video.durationS > 0 ? video : null;
 }
@@ -71,20 +86,20 @@ export async function readFootage(file: FileBytes, fileName: string): Promise<Fo
     ...NO_TIME,
   };
   const wrongSize = sizeProblem(sizeBytes);
-  if (wrongSize) return { ...unread, problem: wrongSize };
-
+  // A chapter that is too large to send is still measured, since the next one starts where it ends.
   const headers = await readHeaders(file);
+  if (wrongSize && headers.kind !== 'mp4') return { ...unread, problem: wrongSize };
   if (headers.kind === 'cut-off') return { ...unread, problem: 'cut_off' };
   if (headers.kind === 'other')
     return { ...unread, problem: (await isServerFormat(file)) ? null : 'unreadable' };
 
-  const video = await measure(headers.input).catch(() => null);
-  if (video === null || video === 'no_video') return { ...unread, problem: video };
+  const video = await measure(headers.input, headers.presentation).catch(() => null);
+  if (video === null || video === 'no_video') return { ...unread, problem: wrongSize ?? video };
   return {
     ...unread,
     ...timeOf(headers.tags, fileName, video),
     video,
     location: placeOf(headers.tags),
-    problem: videoProblem(video),
+    problem: wrongSize ?? (changesSpeed(headers.presentation.edits) ? 'speed_edit' : videoProblem(video)),
   };
 }

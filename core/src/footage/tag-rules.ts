@@ -1,5 +1,6 @@
 import type { FileTime } from '../clips/index.ts';
 import { HOUR_MS, MINUTE_MS, type Position } from '../common/index.ts';
+import { cutOffsetS } from './cuts.ts';
 
 /** What a file's tags say, whichever library read them. Times in `Ms` count from 1970. */
 export interface CameraTags {
@@ -12,6 +13,8 @@ export interface CameraTags {
   gpsTimes?: { atS: number; utcMs: number }[];
   /** The date inside an AVI or AVCHD stream, as zoneless ISO. */
   streamClock?: string;
+  /** How much of the stored footage the edit list hides at the start. */
+  trimmedS?: number;
   android?: boolean;
   /** Android's sensor rate, which differs from the file's in slow motion and time-lapse. */
   captureFps?: number;
@@ -67,8 +70,10 @@ function fromGps(fixes: CameraTags['gpsTimes'] = []): FileTime | null {
 }
 
 function fromPixelName(fileName: string): FileTime | null {
-  const [, day, time, ms] = /(?:^|\/)PXL_(\d{8})_(\d{6})(\d{3})/i.exec(fileName) ?? [];
-  return instantAt(digitsMs(day, time) + Number(ms), true);
+  const [, day, time, ms, rest = ''] = /(?:^|\/)PXL_(\d{8})_(\d{6})(\d{3})(.*)/i.exec(fileName) ?? [];
+  // The camera adds only modes, such as `.TS`, and a download ` (1)`. Anything else may mark a part of the clip.
+  const untouched = /^(\.[a-z][\w-]*)*( ?\(\d+\))?\.\w+$/i.test(rest);
+  return instantAt(digitsMs(day, time) + Number(ms), untouched);
 }
 
 /** The local clock in names such as `VID_20270106_074200.mp4` and `DJI_20270106074200_0001_D.MP4`. */
@@ -104,16 +109,32 @@ function fromContainer({ containerMs = NaN, goProFirmware, localClock }: CameraT
   return oldGoPro || localClock ? clockShowing(containerMs) : instantAt(containerMs, false);
 }
 
+/** The same clock, so many seconds on. */
+export function laterBy(time: FileTime, seconds: number): FileTime {
+  const { recordedStart, wallClock, timeTrusted } = time;
+  const later = (iso: string): number => Date.parse(iso) + Math.round(seconds * 1000);
+  if (recordedStart) return instantAt(later(recordedStart), timeTrusted) ?? NO_TIME;
+  return (wallClock && clockShowing(later(`${wallClock}Z`))) || NO_TIME;
+}
+
 /** When a clip began: the first rule that applies, from proof down to guesses. */
-export const timeOf = (tags: CameraTags, fileName: string, timing: Timing): FileTime =>
-  fromGps(tags.gpsTimes) ??
-  fromDate(tags.captureDate) ??
-  fromPixelName(fileName) ??
-  fromAndroid(tags, fileName, timing) ??
-  fromDate(tags.streamClock) ??
-  clockShowing(nameClockMs(fileName)) ??
-  fromContainer(tags) ??
-  NO_TIME;
+export function timeOf(tags: CameraTags, fileName: string, timing: Timing): FileTime {
+  // Encoders hide a few frames as a matter of course.
+  const trimmedS = Math.floor(tags.trimmedS ?? 0);
+  const bySatellite = fromGps(tags.gpsTimes);
+  if (bySatellite) return laterBy(bySatellite, trimmedS);
+  const cutS = cutOffsetS(fileName);
+  const inherited =
+    fromDate(tags.captureDate) ??
+    fromPixelName(fileName) ??
+    // Counting back from the end takes the whole recording's length.
+    (cutS === null ? fromAndroid(tags, fileName, timing) : null) ??
+    fromDate(tags.streamClock) ??
+    clockShowing(nameClockMs(fileName)) ??
+    fromContainer(tags) ??
+    NO_TIME;
+  return cutS === null ? laterBy(inherited, trimmedS) : { ...laterBy(inherited, cutS), timeTrusted: false };
+}
 
 /** Cameras with no fix write 0,0. */
 export function placeOf({ position }: CameraTags): Position | null {

@@ -27,6 +27,16 @@ export async function readStreamClock(file: string): Promise<CameraTags> {
   return { streamClock: toIso(DateTimeOriginal).replace(/[+-]\d\d:\d\d.*$/, '') };
 }
 
+/** The pixels that a Matroska file cuts from each edge. */
+export async function readMatroskaCrop(file: string): Promise<number[]> {
+  const edges = ['CropLeft', 'CropRight', 'CropTop', 'CropBottom'];
+  const tags = await readTags(
+    file,
+    edges.map((edge) => `-${edge}`),
+  );
+  return edges.map((edge) => Number(tags[edge]) || 0);
+}
+
 /** The place and satellite times in GoPro's GPMF track, which exiftool gives as one document a second. */
 export async function readTelemetry(file: string): Promise<CameraTags> {
   const wanted = ['SampleTime', 'GPSDateTime', 'GPSMeasureMode', 'GPSLatitude', 'GPSLongitude'];

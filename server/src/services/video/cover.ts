@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { displayFilters, fitSize } from './display.ts';
 import { runVideoTool, untrustedInput } from './ffmpeg.ts';
+import { skipLeadIn } from './frames.ts';
 import { probeVideo } from './probe.ts';
 
 const SHORT_SIDE = 540;
@@ -8,14 +9,16 @@ const SHORT_SIDE = 540;
 /** A JPEG with no watermark, from the last keyframe before the middle, which costs one decode. */
 export async function makeCover(file: string): Promise<Buffer> {
   const facts = await probeVideo(file);
+  const middleS = facts.leadInS + facts.durationS / 2;
   const filters = [
+    ...skipLeadIn(facts),
     displayFilters(facts, ...fitSize(facts, SHORT_SIDE)),
     'scale=in_color_matrix=bt709,format=rgb24',
   ];
   const png = await runVideoTool(
     'ffmpeg',
     [
-      ...['-threads', '1', '-noaccurate_seek', '-ss', String(facts.durationS / 2), ...untrustedInput(file)],
+      ...['-threads', '1', '-noaccurate_seek', '-ss', String(middleS), ...untrustedInput(file)],
       ...['-map', '0:V:0', '-vf', filters.join(','), '-fps_mode', 'passthrough', '-frames:v', '1'],
       ...['-c:v', 'png', '-compression_level', '1', '-f', 'image2pipe', 'pipe:1'],
     ],

@@ -1,3 +1,4 @@
+import type { Aperture } from '@surf/core/footage';
 import type { VideoFacts } from './probe.ts';
 import { quarterToneMap, toneMap } from './tone-map.ts';
 
@@ -5,20 +6,40 @@ import { quarterToneMap, toneMap } from './tone-map.ts';
 const resize = (facts: VideoFacts, width: number, height: number): string =>
   `scale=${width}:${height}:flags=${height * 2 <= facts.height ? 'area' : 'bicubic'}`;
 
+/** ffmpeg 7.1 and later crop by themselves, which leaves this nothing to do. */
+const cropFilter = ({ width, height, offsetX, offsetY }: Aperture): string =>
+  `crop='min(iw,${width})':'min(ih,${height})':(iw-ow)/2+${offsetX}:(ih-oh)/2+${offsetY}:exact=1`;
+
+const wholeFrames = ({ interlaced, crop }: VideoFacts): string[] => [
+  ...(interlaced ? ['yadif'] : []),
+  ...(crop ? [cropFilter(crop)] : []),
+];
+
+/** For a file whose picture changes shape midway: adds black bars where scaling to the first shape would stretch. */
+export function letterbox({ width, height, crop }: VideoFacts): string[] {
+  // The filter would round an odd picture down.
+  if (crop || width % 2 === 1 || height % 2 === 1) return [];
+  const aspect = width / height;
+  const across = `'2*ceil(if(lt(dar,${aspect / 1.05}),ih*${aspect}/sar,iw)/2)'`;
+  const down = `'2*ceil(if(gt(dar,${aspect * 1.05}),iw*sar/${aspect},ih)/2)'`;
+  return [`pad=${across}:${down}:(ow-iw)/2:(oh-ih)/2`];
+}
+
 const AS_BT709 =
   'format=yuv420p,setsar=1,setparams=range=tv:color_primaries=bt709:color_trc=bt709:colorspace=bt709';
 
 /**
- * The filter chain that gives deinterlaced, square-pixel, 8-bit BT.709 pictures (`yuv420p`, limited range) of this
+ * The filter chain that gives deinterlaced, cropped, square-pixel, 8-bit BT.709 pictures (`yuv420p`, limited range) of this
  * displayed size. ffmpeg turns them upright before it, so leave its autorotation on. Frames keep their times.
  */
 export function displayFilters(facts: VideoFacts, width: number, height: number): string {
   const scale = resize(facts, width, height);
+  const curve = facts.log ?? facts.hdr;
   return [
-    ...(facts.interlaced ? ['yadif'] : []),
+    ...wholeFrames(facts),
     // Shrinking before the change to RGB takes swscale's vector code; doing both at once does not.
-    facts.hdr
-      ? `${scale},format=yuv444p10le,${toneMap(facts.hdr, 16)}`
+    curve
+      ? `${scale},format=yuv444p10le,${toneMap(curve, 16)}`
       : `${scale}:in_color_matrix=${facts.matrix}:out_color_matrix=bt709:out_range=tv`,
     AS_BT709,
   ].join(',');
@@ -29,10 +50,12 @@ const MATRIX_NAMES = { bt601: 'smpte170m', bt709: 'bt709', bt2020: 'bt2020nc' };
 /** Like `displayFilters`, for an even size only. It is quicker, and a small, compressed picture hides the difference. */
 export function quickDisplayFilters(facts: VideoFacts, width: number, height: number): string {
   const { hdr, matrix } = facts;
+  // Log is stretched so far that eight bits would band.
+  if (facts.log) return displayFilters(facts, width, height);
   // swscale would change the matrix by way of RGB, which costs as much again as shrinking.
   const toBt709 = `colorspace=all=bt709:iall=bt709:ispace=${MATRIX_NAMES[matrix]}:range=tv:irange=tv:fast=1`;
   return [
-    ...(facts.interlaced ? ['yadif'] : []),
+    ...wholeFrames(facts),
     `${resize(facts, width, height)}:in_color_matrix=${matrix}:out_color_matrix=${matrix}:out_range=tv,format=yuv420p`,
     ...(hdr ? [quarterToneMap(hdr)] : matrix === 'bt709' ? [] : [toBt709]),
     AS_BT709,
@@ -41,7 +64,7 @@ export function quickDisplayFilters(facts: VideoFacts, width: number, height: nu
 
 /** Like `displayFilters`, but ending in the matrix and range that JPEG readers assume. */
 export function jpegFilters(facts: VideoFacts, width: number, height: number): string {
-  const matrix = facts.hdr ? 'bt709' : facts.matrix;
+  const matrix = (facts.log ?? facts.hdr) ? 'bt709' : facts.matrix;
   return [
     // Told that the picture is BT.709 already, it leaves the matrix alone, which is then changed only once.
     displayFilters({ ...facts, matrix: 'bt709' }, width, height),

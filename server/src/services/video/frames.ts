@@ -1,4 +1,4 @@
-import { jpegFilters, loopFilterShortcut } from './display.ts';
+import { jpegFilters, letterbox, loopFilterShortcut } from './display.ts';
 import { runVideoTool, untrustedInput, VideoRejected } from './ffmpeg.ts';
 import { listPackets, type Packet } from './packets.ts';
 import type { VideoFacts } from './probe.ts';
@@ -12,10 +12,50 @@ export interface Timeline {
 const timesUs = (packets: Packet[]): number[] =>
   [...new Set(packets.map(({ timeS }) => Math.round(timeS * 1e6)))].sort((a, b) => a - b);
 
+/** Some decoders make grey pictures of the frames before the first keyframe. */
+export const skipLeadIn = ({ leadInS }: VideoFacts): string[] =>
+  leadInS > 0 ? ["select='st(0,ld(0)+key)'"] : [];
+
+/** When the first picture is shown, on the file's own clock. Only decoding tells what a cut has left without its references. */
+export async function firstFrameUs(file: string, facts: VideoFacts, signal?: AbortSignal): Promise<number> {
+  const args = [
+    ...[
+      '-copyts',
+      ...untrustedInput(file),
+      '-map',
+      '0:V:0',
+      '-vf',
+      [...skipLeadIn(facts), 'scale=2:2'].join(','),
+    ],
+    ...[
+      '-fps_mode',
+      'passthrough',
+      '-enc_time_base',
+      '1:1000000',
+      '-frames:v',
+      '1',
+      '-f',
+      'framecrc',
+      'pipe:1',
+    ],
+  ];
+  const listing = await runVideoTool('ffmpeg', args, { timeLimitMs: 120_000, signal });
+  const [, timeUs] = /^0, *-?\d+, *(-?\d+)/m.exec(String(listing)) ?? [];
+  if (!timeUs) throw new VideoRejected('No frame could be decoded');
+  return Number(timeUs);
+}
+
+/** Covers the rounding of times to microseconds. */
+export const ROUNDING_US = 10;
+
 export async function readTimeline(file: string, facts: VideoFacts): Promise<Timeline> {
   const packets = await listPackets(file);
   if (packets.length === 0) throw new VideoRejected('No frames');
-  const packetsUs = timesUs(packets);
+  const storedUs = timesUs(packets);
+  // Frames that are stored after the first keyframe and shown before it may lean on footage that was cut off.
+  const doubtful = packets[0]?.key && (storedUs[0] ?? 0) < packets[0].timeS * 1e6 - ROUNDING_US;
+  const firstUs = doubtful ? (await firstFrameUs(file, facts)) - ROUNDING_US : -Infinity;
+  const packetsUs = storedUs.filter((time) => time >= firstUs);
   return {
     framesUs: facts.inFields ? packetsUs.filter((_, place) => place % 2 === 0) : packetsUs,
     keyframesUs: timesUs(packets.filter(({ key }) => key)),
@@ -47,8 +87,8 @@ export function extractFrames(
   const filters = [
     // Deinterlacing looks at the frame before, so it comes ahead of the selection.
     ...(facts.interlaced ? ['yadif'] : []),
-    // The margin covers the rounding of times to microseconds.
-    `select='gte(t,${(startUs - 10) / 1e6})'`,
+    `select='gte(t,${(startUs - ROUNDING_US) / 1e6})'`,
+    ...letterbox(facts),
     jpegFilters({ ...facts, interlaced: false }, width, height),
   ];
   return runVideoTool(

@@ -6,7 +6,8 @@ import { expect, test } from 'vitest';
 import { badFiles, fileHolding, rotated } from '../../../test/odd-videos.ts';
 import { generateVideo, sampleVideo } from '../../../test/videos.ts';
 import { withScratchDir } from '../../platform/scratch.ts';
-import { bytesOf, inspectVideo } from './inspect.ts';
+import { bytesOf } from './container.ts';
+import { inspectVideo } from './inspect.ts';
 
 const asTheApp = async (file: string): Promise<Footage> =>
   readFootage(await bytesOf(file), path.basename(file));

@@ -1,26 +1,17 @@
-import { openAsBlob } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { sizeProblem, videoProblem, type ClipProblem, type FileTime } from '@surf/core/clips';
 import type { Position } from '@surf/core/common';
-import { NO_TIME, placeOf, readHeaders, timeOf, type CameraTags, type FileBytes } from '@surf/core/footage';
-import { Logging, LogLevel } from 'mediabunny';
+import { NO_TIME, placeOf, readHeaders, timeOf, type CameraTags } from '@surf/core/footage';
 import { readStreamClock, readTelemetry } from './camera-tags.ts';
+import { bytesOf } from './container.ts';
 import { VideoRejected } from './ffmpeg.ts';
 import { probeVideo, type VideoFacts } from './probe.ts';
-
-// It would warn on the console of every track that it cannot decode, and only tags are asked of it.
-Logging.level = LogLevel.Silent;
 
 type Inspection = { time: FileTime; location: Position | null } & (
   | { problem: null; facts: VideoFacts }
   /** A file that breaks only a limit still has its facts. */
   | { problem: ClipProblem; facts: VideoFacts | null }
 );
-
-export async function bytesOf(file: string): Promise<FileBytes> {
-  const blob = await openAsBlob(file);
-  return { size: blob.size, read: (start, end) => blob.slice(start, end).bytes() };
-}
 
 /** The tags that the app reads too, by the same code. */
 async function readContainerTags(file: string): Promise<CameraTags> {
@@ -47,7 +38,7 @@ export async function inspectVideo(file: string, fileName: string): Promise<Insp
       facts,
       time: timeOf(tags, fileName, facts),
       location: placeOf(tags),
-      problem: videoProblem(facts),
+      problem: facts.changesSpeed ? 'speed_edit' : videoProblem(facts),
     };
   } catch (error) {
     if (error instanceof VideoRejected)

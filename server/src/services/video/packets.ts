@@ -6,20 +6,28 @@ export interface Packet {
   key: boolean;
 }
 
-/** The frames that a file shows, in decode order, without decoding any. */
-export async function listPackets(file: string): Promise<Packet[]> {
+/** The frames that a file shows, in decode order, and those before its first keyframe, which cannot be decoded. */
+export async function readPackets(file: string): Promise<{ shown: Packet[]; leadIn: Packet[] }> {
   const args = [
     // ffprobe would otherwise decode a frame as it opens the file.
     ...['-skip_frame', 'all', '-select_streams', 'V:0'],
     ...['-show_entries', 'packet=pts_time,flags', '-of', 'csv=p=0'],
   ];
   const listing = await runVideoTool('ffprobe', [...args, ...untrustedInput(file)], { timeLimitMs: 120_000 });
-  // D marks frames that a trimmed file still holds but does not show.
-  return [...String(listing).matchAll(/^(-?[\d.]+),([K_])_/gm)].map(([, time, key]) => ({
-    timeS: Number(time),
-    key: key === 'K',
-  }));
+  const stored = [...String(listing).matchAll(/^(-?[\d.]+),([K_])([D_])/gm)];
+  const firstKey = Math.max(
+    0,
+    stored.findIndex(([, , key]) => key === 'K'),
+  );
+  const packets = (lines: RegExpExecArray[]): Packet[] =>
+    // D marks frames that a trimmed file still holds but does not show.
+    lines.flatMap(([, time, key, hidden]) =>
+      hidden === 'D' ? [] : { timeS: Number(time), key: key === 'K' },
+    );
+  return { shown: packets(stored.slice(firstKey)), leadIn: packets(stored.slice(0, firstKey)) };
 }
+
+export const listPackets = async (file: string): Promise<Packet[]> => (await readPackets(file)).shown;
 
 /** The times of the first and the last frame shown. */
 export const spanOf = (packets: Packet[]): { firstS: number; lastS: number } => ({

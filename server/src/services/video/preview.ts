@@ -1,15 +1,21 @@
+import { stat } from 'node:fs/promises';
 import path from 'node:path';
 import { withScratchDir } from '../../platform/scratch.ts';
+import { mp4DurationS } from './container.ts';
 import { BT709_TAGS, fitSize, loopFilterShortcut, quickDisplayFilters } from './display.ts';
-import { runVideoTool, untrustedInput } from './ffmpeg.ts';
-import { listPackets, referencesSuffice } from './packets.ts';
-import type { VideoFacts } from './probe.ts';
+import { encode } from './encode.ts';
+import { runVideoTool, untrustedInput, VideoRejected } from './ffmpeg.ts';
+import { skipLeadIn } from './frames.ts';
+import { listPackets, referencesSuffice, spanOf } from './packets.ts';
+import { probeVideo, type VideoFacts } from './probe.ts';
 import { stillFilters, stillOutputs, writeStills } from './stills.ts';
 import { writeWatermark } from './watermark.ts';
 
 export const PREVIEW_FILES = ['preview.mp4', 'thumb.jpg', 'strip.jpg'] as const;
 
 const PREVIEW_SHORT_SIDE = 540;
+/** A cut leaves a few frames at either end that cannot be decoded. Any more is damage. */
+const MAX_LOST_S = 0.5;
 
 /** Threads cost CPU, so a worker runs several clips at once instead. Only a long clip is worth hurrying. */
 const threadsFor = ({ durationS }: VideoFacts): string => (durationS > 60 ? '4' : '1');
@@ -48,15 +54,28 @@ async function decoderShortcuts(file: string, facts: VideoFacts): Promise<string
 
 /** The filters that pick the preview's frames. They come first, so that no other is scaled. */
 export const previewFrames = (facts: VideoFacts): string =>
-  // A quarter of a frame keeps rounded times from falling on either side of a tie.
-  `setpts=PTS-STARTPTS+${(0.25 / Math.max(facts.nominalFps, 1)).toFixed(6)}/TB,fps=${previewFps(facts)}`;
-
-const filterGraph = (facts: VideoFacts): string =>
   [
-    `[0:V:0]${previewFrames(facts)},${quickDisplayFilters(facts, ...fitSize(facts, PREVIEW_SHORT_SIDE))}[small]`,
+    ...skipLeadIn(facts),
+    // A quarter of a frame keeps rounded times from falling on either side of a tie.
+    `setpts=PTS-STARTPTS+${(0.25 / Math.max(facts.nominalFps, 1)).toFixed(6)}/TB,fps=${previewFps(facts)}`,
+  ].join(',');
+
+function filterGraph(facts: VideoFacts, holdLastFrame: boolean): string {
+  const { durationS } = facts;
+  const picture = [
+    previewFrames(facts),
+    ...(holdLastFrame ? [`tpad=stop_mode=clone:stop_duration=${durationS},trim=duration=${durationS}`] : []),
+    quickDisplayFilters(facts, ...fitSize(facts, PREVIEW_SHORT_SIDE)),
+  ];
+  return [
+    '[0:V:0]split[source][counted]',
+    `[source]${picture.join(',')}[small]`,
+    // One byte each time the graph starts. A change of size midway restarts it, with no watermark and at time 0.
+    "[counted]select='eq(n,0)',scale=1:1,format=gray[starts]",
     '[small][1]overlay,split[preview][stills]',
     `[stills]${stillFilters(facts)}`,
   ].join(';');
+}
 
 export function previewEncoder(facts: VideoFacts): string[] {
   const bufferKbit = 900;
@@ -77,7 +96,49 @@ export function previewEncoder(facts: VideoFacts): string[] {
   ];
 }
 
-/** Writes the watermarked, silent preview, its thumbnail and its strip into `dir`, from one decode. */
+/** Rounding to the preview's frames may cost this much of a clip's length. */
+const slackS = (facts: VideoFacts): number => 0.1 + 1.5 / previewFps(facts);
+
+interface Drawing {
+  /** Holds `watermark.png`, and takes the stills' pixels. */
+  scratch: string;
+  target: string;
+  holdLastFrame: boolean;
+  signal?: AbortSignal;
+}
+
+/** Gives whether the preview came out whole. */
+async function draw(file: string, facts: VideoFacts, drawing: Drawing): Promise<boolean> {
+  const { scratch, target, holdLastFrame, signal } = drawing;
+  const starts = path.join(scratch, 'starts');
+  await runVideoTool(
+    'ffmpeg',
+    [
+      ...['-y', '-filter_complex_threads', '1', '-threads', decoderThreadsFor(facts)],
+      ...[...(await decoderShortcuts(file, facts)), ...untrustedInput(file)],
+      ...['-i', path.join(scratch, 'watermark.png'), '-filter_complex', filterGraph(facts, holdLastFrame)],
+      // A file may hold more than its header admits.
+      ...['-map', '[preview]', '-t', String(facts.durationS + 1), ...previewEncoder(facts), target],
+      ...stillOutputs(scratch),
+      ...['-map', '[starts]', '-fps_mode', 'passthrough', '-f', 'rawvideo', starts],
+    ],
+    { timeLimitMs: 120_000 + facts.durationS * 20_000, signal },
+  );
+  return (await stat(starts)).size === 1 && (await mp4DurationS(target)) >= facts.durationS - slackS(facts);
+}
+
+/** For a file whose picture changes midway, or whose last frame lingers: draws from a small copy of one size. */
+async function drawByCopy(file: string, facts: VideoFacts, drawing: Drawing): Promise<void> {
+  const copy = path.join(drawing.scratch, 'even.mp4');
+  await encode(file, facts, copy, { shortSide: PREVIEW_SHORT_SIDE, crf: 12, silent: true }, drawing.signal);
+  const [stored, decoded] = [spanOf(await listPackets(file)), spanOf(await listPackets(copy))];
+  const lostS = stored.lastS - stored.firstS - (decoded.lastS - decoded.firstS);
+  const even = { ...(await probeVideo(copy)), durationS: facts.durationS, nominalFps: facts.nominalFps };
+  if (lostS > MAX_LOST_S || !(await draw(copy, even, { ...drawing, holdLastFrame: true })))
+    throw new VideoRejected('The frames end before the clip does', 'cut_off');
+}
+
+/** Writes the watermarked, silent preview, as long as the clip, with its thumbnail and its strip into `dir`. */
 export const makePreview = (
   file: string,
   facts: VideoFacts,
@@ -85,22 +146,8 @@ export const makePreview = (
   signal?: AbortSignal,
 ): Promise<void> =>
   withScratchDir(async (scratch) => {
-    const watermark = path.join(scratch, 'watermark.png');
-    const [shortcuts] = await Promise.all([
-      decoderShortcuts(file, facts),
-      writeWatermark(watermark, ...fitSize(facts, PREVIEW_SHORT_SIDE)),
-    ]);
-    await runVideoTool(
-      'ffmpeg',
-      [
-        ...['-y', '-filter_complex_threads', '1', '-threads', decoderThreadsFor(facts), ...shortcuts],
-        ...[...untrustedInput(file), '-i', watermark, '-filter_complex', filterGraph(facts)],
-        // A file may hold more than its header admits.
-        ...['-map', '[preview]', '-t', String(facts.durationS + 1), ...previewEncoder(facts)],
-        path.resolve(dir, 'preview.mp4'),
-        ...stillOutputs(scratch),
-      ],
-      { timeLimitMs: 120_000 + facts.durationS * 20_000, signal },
-    );
+    await writeWatermark(path.join(scratch, 'watermark.png'), ...fitSize(facts, PREVIEW_SHORT_SIDE));
+    const drawing = { scratch, target: path.resolve(dir, 'preview.mp4'), holdLastFrame: false, signal };
+    if (!(await draw(file, facts, drawing))) await drawByCopy(file, facts, drawing);
     await writeStills(facts, scratch, dir);
   });

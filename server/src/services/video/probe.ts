@@ -1,10 +1,12 @@
+import { changesSpeed, type Aperture, type LogCurve } from '@surf/core/footage';
 import { z } from 'zod';
+import { HDR_TRANSFERS, readContainer, type Container } from './container.ts';
 import { runVideoTool, untrustedInput, VideoRejected } from './ffmpeg.ts';
-import { listPackets, spanOf } from './packets.ts';
+import { readPackets, spanOf } from './packets.ts';
 import { readScan, type Scan } from './scan.ts';
 
 export interface VideoFacts extends Scan {
-  /** As displayed, after rotation and pixel aspect. */
+  /** As displayed, after crop, rotation and pixel aspect. */
   width: number;
   height: number;
   durationS: number;
@@ -13,10 +15,22 @@ export interface VideoFacts extends Scan {
   /** The rate that the frames are timed by, which is higher than `fps` where their times are uneven. */
   nominalFps: number;
   hdr: 'hlg' | 'pq' | null;
+  log: LogCurve | null;
+  /** The part of the upright picture that the container says to show. */
+  crop: Aperture | null;
+  /** The stretch before the first keyframe, which cannot be decoded and is no part of `durationS`. */
+  leadInS: number;
+  /** Cut or joined in the container alone, which players follow differently. */
+  edited: boolean;
+  /** The container asks for a change of speed, which ffmpeg cannot follow. */
+  changesSpeed: boolean;
   matrix: 'bt601' | 'bt709' | 'bt2020';
   /** `mp4` includes QuickTime. */
   container: 'mp4' | 'mpegts' | 'avi' | 'matroska';
   codec: string;
+  /** Such as `hvc1`. */
+  codecTag: string;
+  pixelFormat: string;
   bitRate: number;
   reordersFrames: boolean;
   /** Those in a codec that ffmpeg knows. */
@@ -54,8 +68,6 @@ const probeSchema = z.object({
   streams: z.array(streamSchema),
 });
 
-const HDR_TRANSFERS: Record<string, VideoFacts['hdr']> = { 'arib-std-b67': 'hlg', smpte2084: 'pq' };
-
 function ratio(text = ''): number | undefined {
   const [top = 0, bottom = 0] = text.split(/[:/]/).map(Number);
   return top > 0 && bottom > 0 ? top / bottom : undefined;
@@ -68,20 +80,28 @@ function matrixOf({ color_space: space, width, height }: Stream): VideoFacts['ma
   return space === 'bt470bg' || space === 'smpte170m' || Math.min(width, height) < 720 ? 'bt601' : 'bt709';
 }
 
-function displaySize(stream: Stream): { width: number; height: number } {
-  const width = Math.max(1, Math.round(stream.width * (ratio(stream.sample_aspect_ratio) ?? 1)));
+function displaySize(stream: Stream, { aperture }: Container): { width: number; height: number } {
+  const { width: storedWidth, height } = aperture?.stored ?? stream;
+  const width = Math.max(1, Math.round(storedWidth * (ratio(stream.sample_aspect_ratio) ?? 1)));
   const sideways = stream.side_data_list.some(
     ({ rotation = 0 }) => Math.abs(Math.round(rotation)) % 180 === 90,
   );
-  return sideways ? { width: stream.height, height: width } : { width, height: stream.height };
+  return sideways ? { width: height, height: width } : { width, height };
 }
 
+type Length = { durationS: number | undefined; leadInS: number };
+
 /** MPEG-TS states no length, nor does Matroska that was written live. Cut off, Matroska states all that it had. */
-async function countedDuration(file: string, fps: number, statedS = 0): Promise<number> {
-  const { firstS, lastS } = spanOf(await listPackets(file));
+async function countedLength(file: string, fps: number, statedS = 0): Promise<Length> {
+  const { shown, leadIn } = await readPackets(file);
+  const { firstS, lastS } = spanOf(shown);
   if (statedS > lastS + 1.5) throw new VideoRejected('The frames end early', 'cut_off');
-  return lastS - firstS + 1 / fps;
+  return { durationS: lastS - firstS + 1 / fps, leadInS: Math.max(0, firstS - spanOf(leadIn).firstS) };
 }
+
+/** ffmpeg's figure counts frames that cannot be decoded, and for several edits, those between them. */
+const mp4Length = ({ shown }: Container, statedS: number | undefined): Length =>
+  shown && (shown.cut || shown.leadInS > 0) ? shown : { durationS: statedS, leadInS: 0 };
 
 export async function probeVideo(file: string): Promise<VideoFacts> {
   const args = ['-show_streams', '-show_format', '-of', 'json', ...untrustedInput(file)];
@@ -101,23 +121,32 @@ export async function probeVideo(file: string): Promise<VideoFacts> {
   const container =
     (['mpegts', 'avi', 'matroska'] as const).find((name) => format.format_name.includes(name)) ?? 'mp4';
   const fps = ratio(video.avg_frame_rate) ?? ratio(video.r_frame_rate) ?? 30;
-  const durationS = await {
-    matroska: () => countedDuration(file, fps, format.duration),
-    mpegts: () => countedDuration(file, fps),
-    avi: () => video.duration ?? format.duration,
-    mp4: () => video.duration ?? format.duration,
+  const stated = await readContainer(file, container, video);
+  const { durationS, leadInS } = await {
+    matroska: () => countedLength(file, fps, format.duration),
+    mpegts: () => countedLength(file, fps),
+    avi: () => ({ durationS: video.duration ?? format.duration, leadInS: 0 }),
+    mp4: () => mp4Length(stated, video.duration ?? format.duration),
   }[container]();
   if (!durationS || !(durationS > 0)) throw new VideoRejected('No length');
   return {
-    ...displaySize(video),
+    ...displaySize(video, stated),
     durationS,
     fps,
     nominalFps: ratio(video.r_frame_rate) ?? fps,
-    hdr: HDR_TRANSFERS[video.color_transfer] ?? null,
+    // A decoder reports only what the stream says, even where that is nothing.
+    hdr: stated.log ? null : (stated.hdr ?? HDR_TRANSFERS[video.color_transfer] ?? null),
+    log: stated.log,
+    crop: stated.aperture?.upright ?? null,
+    leadInS,
+    edited: stated.joined || Boolean(stated.shown?.cut),
+    changesSpeed: changesSpeed(stated.edits),
     matrix: matrixOf(video),
     ...(await readScan(file, video.codec_name, video.field_order)),
     container,
     codec: video.codec_name,
+    codecTag: video.codec_tag_string ?? '',
+    pixelFormat: video.pix_fmt,
     bitRate: format.bit_rate ?? 0,
     reordersFrames: video.has_b_frames > 0,
     audioTracks,

@@ -1,43 +1,38 @@
-import { BT709_TAGS, displayFilters, fitSize } from './display.ts';
+import { aacOptions, encode } from './encode.ts';
 import { runVideoTool, untrustedInput } from './ffmpeg.ts';
 import type { VideoFacts } from './probe.ts';
 
-function videoOptions(facts: VideoFacts): string[] {
-  if (facts.codec === 'h264') return ['-c:v', 'copy'];
-  // Apple's players take HEVC only under this tag.
-  if (facts.codec === 'hevc') return ['-c:v', 'copy', '-tag:v', 'hvc1'];
-  return [
-    ...['-vf', displayFilters(facts, ...fitSize(facts, Infinity)), '-fps_mode', 'vfr'],
-    ...['-c:v', 'libx264', '-preset', 'veryfast', '-crf', '16', ...BT709_TAGS],
-  ];
-}
+/** Apple's players take these codecs only under these tags. */
+const COPIED_AS: Record<string, string> = { h264: 'avc1', hevc: 'hvc1' };
+const TRANSFER_NAMES = { hlg: 'arib-std-b67', pq: 'smpte2084' };
 
-/** Writes an MP4 that a phone can save. H.264, HEVC and AAC go in untouched; other codecs are re-encoded. */
+/** Whether the picture can move to another MP4 untouched. A crop, a cut or the name of a log curve would be lost. */
+export const canCopyPicture = ({ codec, crop, edited, log }: VideoFacts): boolean =>
+  codec in COPIED_AS && !crop && !edited && !log;
+
+/** Writes an MP4. H.264, HEVC and AAC go in untouched; other codecs are re-encoded. */
 export async function repackage(
   file: string,
   facts: VideoFacts,
   target: string,
   signal?: AbortSignal,
 ): Promise<void> {
+  if (!canCopyPicture(facts)) return encode(file, facts, target, { shortSide: Infinity, crf: 16 }, signal);
   const audio = facts.audioTracks.flatMap(({ index, codec }, track) => [
-    ...['-map', `0:${index}`, `-c:a:${track}`],
-    ...(codec === 'aac' ? ['copy'] : ['aac', `-b:a:${track}`, '256k', `-ar:a:${track}`, '48000']),
+    ...['-map', `0:${index}`],
+    ...(codec === 'aac' ? [`-c:a:${track}`, 'copy'] : aacOptions(track)),
   ]);
+  // Only the old container may have said so.
+  const hdrTags = facts.hdr
+    ? ['-color_trc', TRANSFER_NAMES[facts.hdr], '-color_primaries', 'bt2020', '-colorspace', 'bt2020nc']
+    : [];
   await runVideoTool(
     'ffmpeg',
     [
       // AVI stores no presentation times.
-      ...[
-        '-y',
-        '-fflags',
-        '+genpts',
-        ...untrustedInput(file),
-        '-map',
-        '0:V:0',
-        ...videoOptions(facts),
-        ...audio,
-      ],
-      ...['-t', String(facts.durationS + 1), '-movflags', '+faststart', '-f', 'mp4', target],
+      ...['-y', '-fflags', '+genpts', ...untrustedInput(file), '-map', '0:V:0'],
+      ...['-c:v', 'copy', '-tag:v', COPIED_AS[facts.codec] ?? '', ...hdrTags, ...audio],
+      ...['-t', String(facts.leadInS + facts.durationS + 1), '-movflags', '+faststart', '-f', 'mp4', target],
     ],
     { timeLimitMs: 120_000 + facts.durationS * 20_000, signal },
   );

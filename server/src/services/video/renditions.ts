@@ -1,0 +1,53 @@
+import { encode, type Encoding } from './encode.ts';
+import type { VideoFacts } from './probe.ts';
+import { canCopyPicture, repackage } from './repackage.ts';
+
+/** `phone` is a file that a camera roll takes, and `playback` one that any browser streams as the frames look. */
+export type Rendition = 'phone' | 'playback';
+
+/** The least that turns a master into a rendition. */
+export type Remedy = 'none' | 'repackage' | 'encode';
+
+const ENCODINGS: Record<Rendition, Encoding> = {
+  phone: { shortSide: 2160, crf: 18 },
+  playback: { shortSide: 1080, crf: 21, maxKbps: 8000 },
+};
+
+/** Level 5.2, where phones' H.264 decoders end. */
+const MAX_H264_PIXELS = 4096 * 2304;
+/** A heavier master stalls on a phone's signal, and its buffering starves the frames that are stepped through. */
+const MAX_STREAMED_BIT_RATE = 30e6;
+/** `dvh1` is HEVC with Dolby Vision. */
+const ACCEPTED_TAGS = ['avc1', 'hvc1', 'dvh1'];
+
+const isCommonH264 = ({ codec, pixelFormat, width, height }: VideoFacts): boolean =>
+  codec === 'h264' && /^yuvj?420p$/.test(pixelFormat) && width * height <= MAX_H264_PIXELS;
+
+const isCommonHevc = ({ codec, pixelFormat }: VideoFacts): boolean =>
+  codec === 'hevc' && /^yuvj?420p(10le)?$/.test(pixelFormat);
+
+function pictureSuits(rendition: Rendition, facts: VideoFacts): boolean {
+  if (facts.interlaced || facts.crop || facts.leadInS > 0) return false;
+  if (rendition === 'phone') return isCommonH264(facts) || isCommonHevc(facts);
+  return (
+    isCommonH264(facts) && !facts.hdr && !facts.log && !facts.edited && facts.bitRate <= MAX_STREAMED_BIT_RATE
+  );
+}
+
+export function remedyFor(rendition: Rendition, facts: VideoFacts): Remedy {
+  if (!pictureSuits(rendition, facts)) return 'encode';
+  if (ACCEPTED_TAGS.includes(facts.codecTag) && facts.audioTracks.every(({ codec }) => codec === 'aac'))
+    return 'none';
+  return canCopyPicture(facts) ? 'repackage' : 'encode';
+}
+
+/** For a master that needs some remedy. */
+export const makeRendition = (
+  rendition: Rendition,
+  { file, facts }: { file: string; facts: VideoFacts },
+  target: string,
+  signal?: AbortSignal,
+): Promise<void> =>
+  remedyFor(rendition, facts) === 'encode'
+    ? encode(file, facts, target, ENCODINGS[rendition], signal)
+    : repackage(file, facts, target, signal);
