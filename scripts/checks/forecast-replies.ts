@@ -46,7 +46,7 @@ try {
     reply = { status: 304, headers };
     assert.equal((await met.fetch(place, edition.lastModified)).edition, null);
     assert.equal(service.requests.at(-1)?.headers['if-modified-since'], headers['Last-Modified']);
-    assert.equal(readForecastFile(Buffer.from(JSON.stringify(data))).length, 82);
+    assert.equal(readForecastFile(JSON.stringify(data)).length, 82);
     console.log(`${name}: 82 steps fetched and imported, then 304`);
   }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DAY_MS, HOUR_MS, type Localized } from '../common/index.ts';
 import type { Spot } from '../spots/index.ts';
+import type { ForecastOrigin } from './contract.ts';
 
 export const FORECAST_SPAN_MS = 48 * HOUR_MS;
 const FRESH_FOR_MS = DAY_MS;
@@ -23,6 +24,13 @@ export const compassName = (point: CompassPoint): Localized => ({ en: point, ja:
 export const hoursFrom = <Hour extends { time: string }>(hours: Hour[], now: Date): Hour[] =>
   hours.filter(({ time }) => Date.parse(time) > now.getTime() - HOUR_MS);
 
-/** Issued within a day, and still saying something about the future. */
-export const isFresh = (issuedAt: Date | string, hours: { time: string }[], now: Date): boolean =>
-  now.getTime() - new Date(issuedAt).getTime() <= FRESH_FOR_MS && hoursFrom(hours, now).length > 0;
+interface Edition {
+  origin: ForecastOrigin | undefined;
+  issuedAt: Date | string;
+  readings: { time: string }[];
+}
+
+/** It still says something about the future. A feed must also have been issued within a day; an import lasts until its readings run out. */
+export const isFresh = ({ origin, issuedAt, readings }: Edition, now: Date): boolean =>
+  hoursFrom(readings, now).length > 0 &&
+  (origin === 'import' || now.getTime() - new Date(issuedAt).getTime() <= FRESH_FOR_MS);

@@ -1,9 +1,8 @@
-import { isUtf8 } from 'node:buffer';
 import { parse } from 'csv-parse/sync';
-import Encoding from 'encoding-japanese';
 import type { z } from 'zod';
 
 export * from './spreadsheet-cells.ts';
+export { encodingOption, readTextFile } from './text-file.ts';
 
 /** A row as it was written, with where it stands for messages: `Line 7`. */
 export interface RawRow {
@@ -22,19 +21,6 @@ export type Headings<Schema extends z.ZodObject> = Partial<Record<keyof Schema['
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const PROBLEMS_SHOWN = 20;
-
-/** Western accents also read as Shift_JIS, but as stray kanji inside Latin words: São becomes S縊. */
-const JAPANESE = /[ぁ-ヶ]|(?<!\p{L})[\p{sc=Han}\p{sc=Katakana}ﾞﾟ]+(?!\p{L})/u;
-
-/** UTF-8 and UTF-16, and what Excel saves as plain CSV: Shift_JIS in Japan and Windows-1252 in the West. */
-export function decodeText(bytes: Uint8Array): string {
-  const text = Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' }).replace(
-    /^\uFEFF/,
-    '',
-  );
-  const isUnicode = isUtf8(bytes) || bytes.includes(0);
-  return isUnicode || JAPANESE.test(text) ? text : new TextDecoder('windows-1252').decode(bytes);
-}
 
 /** Stops an import, naming what is wrong with each row. Call it before writing anything. */
 export function refuseRows(problems: string[]): void {
@@ -145,7 +131,7 @@ export function checkRows<Schema extends z.ZodObject>(
  * each cell arrives as trimmed text, or as undefined when it is empty. Other columns are ignored.
  */
 export const readSpreadsheet = <Schema extends z.ZodObject>(
-  bytes: Uint8Array,
+  text: string,
   schema: Schema,
   headings?: Headings<Schema>,
-): CheckedRow<z.output<Schema>>[] => checkRows(csvRows(decodeText(bytes), schema, headings), schema);
+): CheckedRow<z.output<Schema>>[] => checkRows(csvRows(text, schema, headings), schema);

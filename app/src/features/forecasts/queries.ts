@@ -7,7 +7,8 @@ import { queries } from '@/platform/api';
 function asOfNow(forecast: Forecast): Forecast {
   const now = new Date();
   const ahead = hoursFrom(forecast.hours, now);
-  const expired = forecast.issuedAt !== null && !isFresh(forecast.issuedAt, forecast.hours, now);
+  const { issuedAt, origins, hours: readings } = forecast;
+  const expired = issuedAt !== null && !isFresh({ origin: origins[0], issuedAt, readings }, now);
   return {
     ...forecast,
     state: expired ? 'out_of_date' : forecast.state,

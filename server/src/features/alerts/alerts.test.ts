@@ -70,10 +70,11 @@ describe('spot alerts', () => {
     expect(await countAt('2027-02-01T05:59:00')).toBe(0);
     expect(await countAt('2027-02-01T06:00:00')).toBe(1);
     expect(await countAt('2027-02-01T10:00:00')).toBe(1);
-    expect(await countAt('2027-02-02T06:00:00')).toBe(1);
-    await importAt('2027-02-02T06:30:00');
+    expect(await countAt('2027-02-02T06:00:00')).toBe(2);
+    expect(await countAt('2027-02-03T08:00:00')).toBe(2);
+    await importAt('2027-02-03T08:30:00');
     expect(await inbox(person)).toMatchObject(
-      Array(2).fill({ kind: 'spot_alert', path: `/spots/${spot.id}` }),
+      Array(3).fill({ kind: 'spot_alert', path: `/spots/${spot.id}` }),
     );
   });
 

@@ -4,7 +4,7 @@ import {
   checkRows,
   csvRows,
   decimalCell,
-  decodeText,
+  directionCell,
   refuseRows,
   timeCell,
   type CheckedRow,
@@ -15,9 +15,9 @@ import { metNorwayReply } from '../../services/forecast/index.ts';
 const rowSchema = z.object({
   spot: z.string().optional(),
   time: timeCell(JST),
-  air_temperature: decimalCell(-50, 50),
-  wind_speed: decimalCell(0, 100),
-  wind_from_direction: decimalCell(0, 360),
+  air_temperature: decimalCell(-50, 50, /(°C|度)$/),
+  wind_speed: decimalCell(0, 100, /m(\/s)?$/),
+  wind_from_direction: directionCell,
 });
 export type ForecastFileRow = CheckedRow<z.output<typeof rowSchema>>;
 
@@ -33,6 +33,8 @@ const headings = {
     'wind direction (deg)',
     '風向',
     '風向(度)',
+'風向き',
+'風向(16方位)',
   ],
 };
 
@@ -59,7 +61,6 @@ function jsonRows(text: string): RawRow[] {
   return (data ?? []).map((cells, index) => ({ where: `Record ${index + 1}`, cells }));
 }
 
-export function readForecastFile(bytes: Uint8Array): ForecastFileRow[] {
-  const text = decodeText(bytes);
+export function readForecastFile(text: string): ForecastFileRow[] {
   return checkRows(/^\s*[[{]/.test(text) ? jsonRows(text) : csvRows(text, rowSchema, headings), rowSchema);
 }

@@ -114,11 +114,11 @@ describe('import', () => {
     expect((await read()).state).toBe('sample');
   });
 
-  test('data is out of date after a day, and stays in view', async () => {
+  test('an import is current until its readings run out, and then stays in view', async () => {
     await importForecast(server, SLUG, NOW, () => [5, 0]);
-    server.clock.advance(24 * HOUR_MS);
+    server.clock.advance(47 * HOUR_MS);
     expect((await read()).state).toBe('fresh');
-    server.clock.advance(1);
+    server.clock.advance(HOUR_MS);
     expect((await read()).state).toBe('out_of_date');
     server.clock.advance(100 * HOUR_MS);
     expect(await read()).toMatchObject({ state: 'out_of_date', hours: { length: 48 } });

@@ -1,9 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import { hasForecast, isFresh, toKnots } from '@surf/core/forecasts';
 import { z } from 'zod';
-import { refuseRows } from '../../platform/spreadsheet.ts';
+import { encodingOption, readTextFile, refuseRows } from '../../platform/spreadsheet.ts';
 import type { Reading } from '../../services/forecast/index.ts';
 import type { Command } from '../feature.ts';
 import { spots, type SpotRow } from '../spots/index.ts';
@@ -55,6 +54,13 @@ function readingsBySpot(
   ]);
 }
 
+const describeFirst = ({ name, nameJa }: SpotRow, [first]: Reading[]): object => ({
+  name: nameJa ?? name,
+  firstAirC: first?.air_temperature,
+  firstWindMs: first?.wind_speed,
+  firstWindFromDeg: first?.wind_from_direction,
+});
+
 const inputSchema = z.object({
   file: z.string(),
   spot: z.string().optional(),
@@ -66,11 +72,12 @@ export const importCommand: Command = {
   description: 'Replace the imported forecast of each spot in a CSV or JSON file',
   options: {
     '--spot <slug>': 'The spot for rows that name none (default: the name of the file)',
-    '--dry-run': 'Check the file and change nothing',
+    '--dry-run': 'Print what was read, and change nothing',
+...encodingOption,
   },
   async run(ctx, input) {
     const { file, spot: defaultSpot = path.parse(file).name, dryRun } = inputSchema.parse(input);
-    const rows = readForecastFile(await readFile(file));
+    const rows = readForecastFile(await readTextFile(input));
     const imported = readingsBySpot(rows, await ctx.db.select().from(spots), defaultSpot);
     const now = ctx.clock.now();
     if (!dryRun) {
@@ -88,8 +95,9 @@ export const importCommand: Command = {
         readings: readings.length,
         from: readings[0]?.time,
         to: readings.at(-1)?.time,
+        ...(dryRun && describeFirst(spot, readings)),
         peakWindKt: toKnots(readings.reduce((peak, { wind_speed }) => Math.max(peak, wind_speed ?? 0), 0)),
-        state: isFresh(now, readings, now) ? 'fresh' : 'out of date',
+        state: isFresh({ origin: 'import', issuedAt: now, readings }, now) ? 'fresh' : 'out of date',
       })),
     };
   },

@@ -63,7 +63,7 @@ export async function readForecast(db: Db, spot: SpotRow, now: Date): Promise<Fo
     .where(eq(forecasts.spotId, spot.id))
     .orderBy(desc(forecasts.issuedAt));
   const real = rows.filter(({ origin }) => origin === 'import' || origin === 'met-norway');
-  const fresh = real.find((row) => isFresh(row.issuedAt, row.readings, now));
+  const fresh = real.find((row) => isFresh(row, now));
   const weather = fresh ?? real[0];
   if (!weather) {
     const sample = rows.find(({ origin }) => origin === 'sample');
@@ -71,7 +71,7 @@ export async function readForecast(db: Db, spot: SpotRow, now: Date): Promise<Fo
     const hours = presentHours(spot, loopSample(sample.readings, now), []);
     return { ...nothing, state: 'sample', origins: ['sample'], hours };
   }
-  const sea = rows.find((row) => row.origin === 'open-meteo' && isFresh(row.issuedAt, row.readings, now));
+  const sea = rows.find((row) => row.origin === 'open-meteo' && isFresh(row, now));
   const hours = presentHours(spot, span(weather.readings, now), sea?.readings ?? []);
   if (hours.length === 0) return { ...nothing, state: 'missing' };
   return {

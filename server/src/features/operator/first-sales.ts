@@ -1,9 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { JST, userText } from '@surf/core/common';
 import { earlyRateUntil } from '@surf/core/purchases';
 import { eq, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { readSpreadsheet, refuseRows, timeCell, type CheckedRow } from '../../platform/spreadsheet.ts';
+import { encodingOption, readSpreadsheet, readTextFile, refuseRows, timeCell, type CheckedRow } from '../../platform/spreadsheet.ts';
 import { users } from '../accounts/index.ts';
 import type { Context } from '../context.ts';
 import type { Command, CommandResult } from '../feature.ts';
@@ -59,10 +58,11 @@ export const firstSaleCommands: Command[] = [
   {
     usage: 'first-sale import <file>',
     description: 'The same from CSV with the columns email and firstSaleAt',
-    run: async (ctx, { file }) =>
+    options: encodingOption,
+    run: async (ctx, input) =>
       importFirstSales(
         ctx,
-        readSpreadsheet(await readFile(z.string().parse(file)), firstSaleSchema, headings),
+        readSpreadsheet(await readTextFile(input), firstSaleSchema, headings),
       ),
   },
 ];

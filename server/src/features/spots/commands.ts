@@ -1,10 +1,11 @@
-import { readFile } from 'node:fs/promises';
 import { distanceM } from '@surf/core/common';
 import { searchSpots } from '@surf/core/spots';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
+import { encodingOption, readTextFile } from '../../platform/spreadsheet.ts';
 import type { Command } from '../feature.ts';
 import { applyImport, planImport, type Change } from './import.ts';
+import { samePinFinder } from './same-pin.ts';
 import { misplaced, pinAt, positionInput, readSpots, spotInput, toSpot } from './spot-input.ts';
 import { spots, type SpotRow } from './tables.ts';
 
@@ -67,7 +68,8 @@ const add: Command = {
     requireInCountry(spot);
     const [added] = await db.insert(spots).values(spot).onConflictDoNothing().returning();
     if (!added) throw new Error(`${spot.slug} exists already. Use spots move, or give another --slug.`);
-    return { summary: `Added ${added.slug}.`, rows: [{ ...shown(added), id: added.id }] };
+    const twin = samePinFinder(await db.select().from(spots))(added);
+    return { summary: `Added ${added.slug}.${twin ? ` It is a likely duplicate of ${twin}, on the same pin.` : ''}`, rows: [{ ...shown(added), id: added.id }] };
   },
 };
 
@@ -92,18 +94,20 @@ const importFile: Command = {
   usage: 'spots import <file>',
   description:
     'Add and update spots from CSV: name, region, country_code, lat, lon, and optionally slug, name_ja, region_ja',
-  options: { '--dry-run': 'Show what would change, and change nothing' },
+  options: { '--dry-run': 'Print what was read, and change nothing', ...encodingOption },
   async run({ db }, input) {
-    const { file, dryRun } = z.object({ file: z.string(), dryRun: z.boolean().default(false) }).parse(input);
-    const changes = await planImport(db, readSpots(await readFile(file)));
+    const { dryRun } = z.object({ dryRun: z.boolean().default(false) }).parse(input);
+    const changes = await planImport(db, readSpots(await readTextFile(input)));
     if (!dryRun) await applyImport(db, changes);
     const count = (kind: Change['kind']): string =>
       `${changes.filter((change) => change.kind === kind).length} ${kind}`;
+    const twins = changes.filter((change) => change.likelyDuplicateOf).length;
+    const warning = twins > 0 ? ` Likely duplicates, on another spot's pin: ${twins}.` : '';
     return {
-      summary: `${dryRun ? 'Dry run: ' : ''}${count('added')}, ${count('changed')}, ${count('unchanged')}.`,
+      summary: `${dryRun ? 'Dry run: ' : ''}${count('added')}, ${count('changed')}, ${count('unchanged')}.${warning}`,
       rows: changes
-        .filter(({ kind }) => kind !== 'unchanged')
-        .map(({ kind, spot }) => ({ change: kind, ...shown(spot) })),
+        .filter(({ kind }) => dryRun || kind !== 'unchanged')
+        .map(({ kind, spot, likelyDuplicateOf }) => ({ change: kind, ...shown(spot), ...(likelyDuplicateOf && { likelyDuplicateOf }) })),
     };
   },
 };

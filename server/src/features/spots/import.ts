@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../../platform/database/index.ts';
 import { refuseRows, type CheckedRow } from '../../platform/spreadsheet.ts';
+import { samePinFinder } from './same-pin.ts';
 import { misplaced, slugOf, toSpot, type SpotInput } from './spot-input.ts';
 import { spots, type SpotRow } from './tables.ts';
 
@@ -11,6 +12,8 @@ const ROWS_A_STATEMENT = 1000;
 export interface Change {
   kind: 'added' | 'changed' | 'unchanged';
   spot: Omit<SpotRow, 'id'>;
+  /** For a new spot, the slug of another on the same pin. */
+  likelyDuplicateOf?: string;
 }
 
 /** A row means a known spot if it has its slug or, giving no slug, its country, region and name. */
@@ -33,7 +36,8 @@ export async function planImport(db: Db, rows: CheckedRow<SpotInput>[]): Promise
     return { kind: isDeepStrictEqual(known, { ...known, ...spot }) ? 'unchanged' : 'changed', spot };
   });
   refuseRows(problems);
-  return changes;
+  const samePin = samePinFinder([...new Map([...stored, ...changes.map(({ spot }) => spot)].map((spot) => [spot.slug, spot])).values()]);
+  return changes.map((change) => (change.kind === 'added' ? { ...change, likelyDuplicateOf: samePin(change.spot) } : change));
 }
 
 export function applyImport(db: Db, changes: Change[]): Promise<void> {

@@ -32,8 +32,8 @@ export const spotInput = positionInput.extend({
 });
 export type SpotInput = z.output<typeof spotInput>;
 
-export const readSpots = (bytes: Uint8Array): CheckedRow<SpotInput>[] =>
-  readSpreadsheet(bytes, spotInput, {
+export const readSpots = (text: string): CheckedRow<SpotInput>[] =>
+  readSpreadsheet(text, spotInput, {
     lat: ['latitude', '緯度'],
     lon: ['longitude', 'lng', 'long', '経度'],
     name: ['spot', 'name_en', '英語名', 'ローマ字'],

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { distanceM } from '@surf/core/common';
-import Encoding from 'encoding-japanese';
+import iconv from 'iconv-lite';
 import * as fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startServer } from '../../../test/server.ts';
@@ -69,9 +69,7 @@ test('an import from Japanese Excel adds and updates, and repeating it changes n
     'Minami-hama,南浜,Chiba,JP,３５．５,140.45',
     'Tsujido,,Kanagawa,JP,35.318,139.447',
   ];
-  const file = Buffer.from(
-    Encoding.convert(lines.join('\r\n'), { from: 'UNICODE', to: 'SJIS', type: 'array' }),
-  );
+  const file = iconv.encode(lines.join('\r\n'), 'shift_jis');
   const [before, tsujido] = [await stored(), await server.spot('jp-kanagawa-tsujido')];
   expect((await importSpots(file, { dryRun: true })).summary).toBe(
     'Dry run: 1 added, 1 changed, 0 unchanged.',
@@ -95,6 +93,16 @@ test.each([
   const result = await importSpots(`name,region,country_code,lat,lon\nFine,Chiba,JP,35.5,140.4\n${row}\n`);
   expect(result).toEqual({ failed: true, summary: expect.stringMatching(message) });
   expect(await stored()).toEqual(before);
+});
+
+test('a new spot on an existing pin is flagged, and a dry run prints every row', async () => {
+  const { lat, lon, slug } = await server.spot();
+  const { summary, rows } = await importSpots(
+    `name,region,country_code,lat,lon\nKugenuma,Kanagawa,JP,${lat},${lon}\nKugenuma Beach,Kanagawa,JP,${lat + 0.0001},${lon}`,
+    { dryRun: true },
+  );
+  expect(rows).toMatchObject([{ change: 'unchanged' }, { change: 'added', likelyDuplicateOf: slug }]);
+  expect(summary).toContain('Likely duplicates');
 });
 
 test('a suggestion reaches the operator once, until it is closed', async () => {

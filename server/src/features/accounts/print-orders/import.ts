@@ -1,11 +1,10 @@
-import { readFile } from 'node:fs/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { emailSchema } from '@surf/core/auth';
 import { id, JST, userText } from '@surf/core/common';
 import { and, isNull, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from '../../../platform/database/index.ts';
-import { readSpreadsheet, refuseRows, timeCell } from '../../../platform/spreadsheet.ts';
+import { checkRows, csvRows, encodingOption, readTextFile, refuseRows, timeCell, type RawRow } from '../../../platform/spreadsheet.ts';
 import { users } from '../tables.ts';
 import type { Command } from '../../feature.ts';
 import { printOrders } from './tables.ts';
@@ -30,6 +29,12 @@ const headings = {
   created_at: ['date', 'ordered at', 'order date', '注文日', '注文日時'],
 };
 
+/** Shops write a row for each item, and some give the order's own details on the first row only. */
+function fillOrders(rows: RawRow[]): RawRow[] {
+  const first = new Map(rows.toReversed().map(({ cells }) => [cells.order, cells]));
+  return rows.map((row) => ({ ...row, cells: { ...first.get(row.cells.order), product: undefined, ...row.cells } }));
+}
+
 /** Account ids, by id and by address. */
 async function accountsIn(db: Db, rows: Row[]): Promise<Map<string | null | undefined, string>> {
   const [ids, emails] = [rows.flatMap((row) => row.user_id ?? []), rows.flatMap((row) => row.email ?? [])];
@@ -45,7 +50,6 @@ async function accountsIn(db: Db, rows: Row[]): Promise<Map<string | null | unde
 }
 
 const inputSchema = z.object({
-  file: z.string(),
   dryRun: z.boolean().default(false),
   skipUnknown: z.boolean().default(false),
 });
@@ -55,16 +59,17 @@ export const importPrintOrders: Command = {
   description: 'Add or update past print orders from a CSV file',
   options: {
     '--skip-unknown': 'Pass over orders whose customer has no account',
-    '--dry-run': 'Check the file and change nothing',
+    '--dry-run': 'Print what was read, and change nothing',
+...encodingOption,
   },
   async run({ db }, input) {
-    const { file, dryRun, skipUnknown } = inputSchema.parse(input);
-    const rows = readSpreadsheet(await readFile(file), rowSchema, headings);
+    const { dryRun, skipUnknown } = inputSchema.parse(input);
+    const rows = checkRows(fillOrders(csvRows(await readTextFile(input), rowSchema, headings)), rowSchema);
     const accounts = await accountsIn(
       db,
       rows.map(({ value }) => value),
     );
-    const orders = new Map<string, typeof printOrders.$inferInsert>();
+    const found = new Map<string, { details: Omit<typeof printOrders.$inferInsert, 'product'>; items: Set<string> }>();
     const [unknown, clashes]: [string[], string[]] = [[], []];
     for (const { where, value } of rows) {
       const { order: reference, product, state, created_at: createdAt } = value;
@@ -73,15 +78,18 @@ export const importPrintOrders: Command = {
         unknown.push(`${where}: the customer has no account. --skip-unknown passes over such orders.`);
         continue;
       }
-      const order = { reference, userId, product, state, createdAt };
-      if (!isDeepStrictEqual(orders.get(reference) ?? order, order))
+      const details = { reference, userId, state, createdAt };
+      const order = found.get(reference) ?? { details, items: new Set() };
+      if (!isDeepStrictEqual(order.details, details))
         clashes.push(`${where}: an earlier row gives other values for order ${reference}.`);
-      orders.set(reference, order);
+      order.items.add(product);
+      found.set(reference, order);
     }
     refuseRows(skipUnknown ? clashes : [...clashes, ...unknown]);
+    const orders = [...found.values()].map(({ details, items }) => ({ ...details, product: [...items].join(', ') }));
     if (!dryRun) {
       await db.transaction(async (tx) => {
-        for (const order of orders.values())
+        for (const order of orders)
           await tx
             .insert(printOrders)
             .values(order)
@@ -89,6 +97,6 @@ export const importPrintOrders: Command = {
       });
     }
     const skipped = unknown.length > 0 ? `, and passed over ${unknown.length} with no account` : '';
-    return { summary: `${dryRun ? 'Would import' : 'Imported'} ${orders.size} print order(s)${skipped}.` };
+    return { summary: `${dryRun ? 'Would import' : 'Imported'} ${orders.length} print order(s)${skipped}.`, ...(dryRun && { rows: orders.map(({ userId, ...order }) => order) }) };
   },
 };
