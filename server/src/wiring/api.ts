@@ -44,11 +44,13 @@ export function jsonApi(ctx: Context): Middleware<RequestState> {
       code: String(error.code).toLowerCase(),
     }),
     clientInterceptors: [
-      async ({ next, context, path }) => {
+      async ({ next, context, path, signal }) => {
         context.state.route = path.join('.');
         try {
           return await next();
         } catch (error) {
+          // Work that stopped because its caller left is no fault of ours.
+          if (signal?.aborted && (error as Error).name === 'AbortError') throw new ORPCError('CLIENT_CLOSED_REQUEST');
           const { code, ...reply } = errorReply(error, context.locale, context.state.log);
           throw new ORPCError(code, reply);
         }

@@ -1,6 +1,7 @@
 import { plusMs } from '@surf/core/common';
 import { letteringText } from '@surf/core/studio';
 import { and, eq, inArray, lt, type SQL } from 'drizzle-orm';
+import { untilAborted } from '../../platform/abort.ts';
 import { MODEL_LIMIT_MS } from '../../services/image-model/index.ts';
 import { lockUser } from '../accounts/index.ts';
 import type { Context } from '../context.ts';
@@ -74,7 +75,8 @@ export const drawArt: Job<{ id: string }> = {
       .where(unfinished(id))
       .returning();
     if (!generation) return;
-    await draw(ctx, generation, AbortSignal.any([signal, AbortSignal.timeout(MODEL_LIMIT_MS)])).catch(
+    const limit = AbortSignal.any([signal, AbortSignal.timeout(MODEL_LIMIT_MS)]);
+    await untilAborted(draw(ctx, generation, limit), limit).catch(
       (err: unknown) => ctx.log.warn({ err, id }, 'art failed'),
     );
     // Does nothing to one that is done.

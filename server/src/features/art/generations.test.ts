@@ -6,7 +6,7 @@ import { startServer } from '../../../test/server.ts';
 import { builtInModel } from '../../services/image-model/index.ts';
 import { users } from '../accounts/index.ts';
 import { drawArt } from './draw.ts';
-import { artTryLedger } from './tables.ts';
+import { artGenerations, artTryLedger } from './tables.ts';
 
 let server, clipId, artist;
 beforeAll(async () => {
@@ -140,4 +140,14 @@ test('the database refuses an overdrawn pot and any rewriting, and the audit see
   await db.update(users).set({ artTries: 7 }).where(eq(users.id, userId));
   expect(await mismatches()).toEqual([`Account ${userId} shows 7 art tries, but its ledger holds 2`]);
   await db.update(users).set({ artTries: 2 }).where(eq(users.id, userId));
+});
+
+test('a model that never answers gives up its place, and the try, when its time ends', async () => {
+  const [person, timeUp] = [await artist(1), new AbortController()];
+  const { id } = await generate(person);
+  await server.idle();
+  await server.ctx.db.update(artGenerations).set({ state: 'waiting' }).where(eq(artGenerations.id, id));
+  useModel(() => new Promise(() => timeUp.abort()));
+  await drawArt.run(server.ctx, { id }, timeUp.signal);
+  expect([await stateOf(person, id), await triesOf(person)]).toEqual(['failed', 1]);
 });

@@ -19,13 +19,14 @@ export const routes = api.router({
     ...(await countTries(ctx.db, userId)),
     stores: storeSchema.options.filter((store) => ctx.receipts[store]),
   })),
-  source: api.source.handler(async ({ context: { ctx, userId }, input }) => {
+  source: api.source.handler(async ({ context: { ctx, userId }, input, signal }) => {
     await ctx.rateLimit(SOURCES, userId);
     const frame = await frameImage(
       ctx,
       await getBoughtClip(ctx.db, userId, input.clipId),
       input.frameMs,
       input.crop,
+      signal,
     );
     const small = await sharp(frame)
       .resize(1100, 1100, { fit: 'inside', withoutEnlargement: true })

@@ -13,11 +13,11 @@ export async function getBoughtClip(
   db: Db,
   userId: string,
   clipId: string,
-): Promise<ClipRow & { masterKey: string }> {
+): Promise<ClipRow & { masterKey: string; buyerId: string }> {
   const [found] = await db
     .select()
     .from(clips)
     .where(and(eq(clips.id, clipId), ne(clips.state, 'removed'), ownedBy(userId)));
   const clip = orNotFound(found);
-  return { ...clip, masterKey: orNotFound(clip.masterKey) };
+  return { ...clip, buyerId: userId, masterKey: orNotFound(clip.masterKey) };
 }

@@ -1,9 +1,8 @@
-import { availableParallelism } from 'node:os';
 import { cropRect, nearestFrame, RUN_FRAMES, screenSize, type Crop } from '@surf/core/studio';
 import { eq } from 'drizzle-orm';
-import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { notFound } from '../../platform/refusal.ts';
+import { sharingWork, takingTurns } from '../../platform/turns.ts';
 import type { FileLink } from '../../services/storage/index.ts';
 import { extractFrames, readTimeline } from '../../services/video/frames.ts';
 import { probeVideo } from '../../services/video/index.ts';
@@ -11,24 +10,27 @@ import type { Context } from '../context.ts';
 import { withHeldFile } from './held-files.ts';
 import { clipTimelines } from './tables.ts';
 
-/** A 4K decode takes some 400 MB, so requests beyond one a core wait their turn. */
-const whenFree = pLimit(availableParallelism());
+type Description = typeof clipTimelines.$inferSelect;
+
+const whenFree = takingTurns();
+const describeOnce = sharingWork<Description>();
 
 /** A clip that `getBoughtClip` gave. */
 interface Master {
   id: string;
   masterKey: string;
+  buyerId: string;
 }
 
-async function describe(ctx: Context, clip: Master): Promise<typeof clipTimelines.$inferSelect> {
+async function describe(ctx: Context, clip: Master): Promise<Description> {
   const [known] = await ctx.db.select().from(clipTimelines).where(eq(clipTimelines.clipId, clip.id));
   if (known) return known;
-  const row = await withHeldFile(ctx.storage, clip.masterKey, (file) =>
-    whenFree(async () => {
+  const row = await describeOnce(clip.id, () => withHeldFile(ctx.storage, clip.masterKey, (file) =>
+    whenFree(clip.buyerId, async () => {
       const facts = await probeVideo(file);
       return { clipId: clip.id, facts, timeline: await readTimeline(file, facts) };
     }),
-  );
+  ));
   await ctx.db.insert(clipTimelines).values(row).onConflictDoNothing();
   return row;
 }
@@ -69,10 +71,7 @@ export async function decodeFrames(
       ? ({ first, count: 1, width: facts.width, height: facts.height, quality: 'print' } as const)
       : ({ first, count: RUN_FRAMES, ...screenSize(facts), quality: 'screen' } as const);
   return withHeldFile(ctx.storage, clip.masterKey, (file) =>
-    whenFree(() => {
-      signal?.throwIfAborted();
-      return extractFrames(file, facts, timeline, run, signal);
-    }),
+    whenFree(clip.buyerId, () => extractFrames(file, facts, timeline, run, signal), signal),
   );
 }
 
