@@ -19,11 +19,13 @@ const APPLE = { iss: 'https://appleid.apple.com', aud: 'app.example.surf', nonce
 const GOOGLE = { iss: 'https://accounts.google.com', aud: 'web-client' };
 
 const mails: { to: string; raw: string }[] = [];
+let mailIsDown = false;
 const smtp = new SMTPServer({
   authOptional: true,
   disabledCommands: ['STARTTLS'],
   disableReverseLookup: true,
   closeTimeout: 100,
+  onMailFrom: (_address, _session, done) => done(mailIsDown ? Object.assign(new Error('Try later'), { responseCode: 451 }) : null),
   onRcptTo: ({ address }, _session, done) =>
     done(address.startsWith('nobody@') ? new Error('No such user') : null),
   onData(stream, { envelope }, done) {
@@ -291,4 +293,17 @@ describe('linked methods', () => {
       raw: expect.stringContaining('no longer signs in'),
     });
   });
+});
+
+test('codes that could not be mailed use no allowance, and leave the last good code working', async () => {
+  const email = 'outage@example.com';
+  await server.anonymous.auth.requestCode({ email });
+  const code = /\d{6}(?= is your)/.exec(mails.at(-1).raw)[0];
+  mailIsDown = true;
+  server.ctx.log.level = 'silent';
+  for (let request = 0; request < 10; request++)
+    await expect(server.anonymous.auth.requestCode({ email })).rejects.toMatchObject({ code: 'mail_unavailable' });
+  mailIsDown = false;
+  expect(await server.anonymous.auth.verifyCode({ email, code })).toHaveProperty('accessToken');
+  await server.anonymous.auth.requestCode({ email });
 });

@@ -28,9 +28,23 @@ const hashOf = (ctx: Context, ...parts: string[]): string =>
   ctx.signer('sign-in codes').sign(parts.join('\n'));
 
 export async function sendCode(ctx: Context, email: string, locale: Locale, ip: string): Promise<void> {
-  await ctx.rateLimit(codesPerClient, ip);
-  await ctx.rateLimit(codesPerAddress, email);
+  const uses = [await ctx.rateLimit(codesPerClient, ip), await ctx.rateLimit(codesPerAddress, email)];
   const code = String(randomInt(1_000_000)).padStart(6, '0');
+  await ctx.mail.send({ to: email, ...codeMail[locale](code) }).catch(async (err: unknown) => {
+    if (isMailRefused(err)) {
+      throw new Refusal(422, 'address_refused', {
+        en: 'Mail cannot be sent to that address. Check its spelling.',
+        ja: 'このアドレスにはメールを送信できません。入力内容をご確認ください。',
+      });
+    }
+    for (const takeBack of uses) await takeBack();
+    ctx.log.error({ err }, 'a sign-in code could not be mailed');
+    throw new Refusal(503, 'mail_unavailable', {
+      en: 'We cannot send mail just now. Try again in a few minutes.',
+      ja: '現在メールを送信できません。数分後にもう一度お試しください。',
+    });
+  });
+  // Stored only once it is mailed: a request that is not counted must not bring five more guesses.
   const fresh = {
     codeHash: hashOf(ctx, email, code),
     attempts: 0,
@@ -40,13 +54,6 @@ export async function sendCode(ctx: Context, email: string, locale: Locale, ip: 
     .insert(signInCodes)
     .values({ emailHash: hashOf(ctx, email), ...fresh })
     .onConflictDoUpdate({ target: signInCodes.emailHash, set: fresh });
-  await ctx.mail.send({ to: email, ...codeMail[locale](code) }).catch((error: unknown) => {
-    if (!isMailRefused(error)) throw error;
-    throw new Refusal(422, 'address_refused', {
-      en: 'Mail cannot be sent to that address. Check its spelling.',
-      ja: 'このアドレスにはメールを送信できません。入力内容をご確認ください。',
-    });
-  });
 }
 
 /** Uses the code up, or refuses. The attempt is counted first, so parallel guesses cannot pass the limit. */

@@ -13,6 +13,7 @@ const stopLine = { en: 'To stop these mails:', ja: 'このメールの配信停�
 export const mailNotifications: Job<{ ids: string[] }> = {
   name: 'notifications.mail',
   concurrency: 2,
+  retries: 'forever',
   async run(ctx, { ids }) {
     const waiting = await ctx.db
       .select({ notification: notifications, email: users.email, locale: users.locale })

@@ -1,9 +1,11 @@
 import { formatYen } from '@surf/core/common';
+import { isMailRefused } from '../../services/mail/index.ts';
 import type { Job } from '../feature.ts';
 import { readReceipt } from './receipt.ts';
 
 export const mailReceipt: Job<{ checkoutId: string }> = {
   name: 'mail-receipt',
+  retries: 'forever',
   async run(ctx, { checkoutId }) {
     const { t, email, addressee, amountJpy, lines, facts, seller } = await readReceipt(ctx, checkoutId);
     if (!email) return;
@@ -15,6 +17,8 @@ export const mailReceipt: Job<{ checkoutId: string }> = {
       facts.map((fact) => fact.join(': ')).join('\n'),
       seller.join('\n'),
     ];
-    await ctx.mail.send({ to: email, subject: t.subject, text: paragraphs.filter(Boolean).join('\n\n') });
+    await ctx.mail.send({ to: email, subject: t.subject, text: paragraphs.filter(Boolean).join('\n\n') }).catch((error: unknown) => {
+if (!isMailRefused(error)) throw error;
+});
   },
 };

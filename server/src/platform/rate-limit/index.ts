@@ -11,8 +11,8 @@ export interface Limit {
   perS: number;
 }
 
-/** Counts one use by `subject` and refuses past the limit. Call it outside a transaction. */
-export type RateLimit = (limit: Limit, subject: string) => Promise<void>;
+/** Counts one use by `subject` and refuses past the limit. Call it outside a transaction. The result takes the use back. */
+export type RateLimit = (limit: Limit, subject: string) => Promise<() => Promise<unknown>>;
 
 export function tooManyRequests(waitMs: number): Refusal {
   const minutes = Math.ceil(waitMs / 60_000);
@@ -41,8 +41,10 @@ export function createRateLimit(database: Database, signer: Signer): RateLimit {
         duration: perS,
       });
     limiters.set(name, limiter);
-    await limiter.consume(signer.sign(subject)).catch((error: unknown) => {
+    const key = signer.sign(subject);
+    await limiter.consume(key).catch((error: unknown) => {
       throw error instanceof RateLimiterRes ? tooManyRequests(error.msBeforeNext) : error;
     });
+    return () => limiter.reward(key);
   };
 }
