@@ -41,6 +41,9 @@ function productionProblems(env: Env, demo: boolean): (string | false | undefine
     env.SURF_SECRET &&
       isWeak(env.SURF_SECRET) &&
       `SURF_SECRET: too easy to guess; ${NEEDED_IN_PRODUCTION.SURF_SECRET}`,
+    env.SURF_ROLE !== 'worker' &&
+      !env.SURF_PROXY_HOPS &&
+      'SURF_PROXY_HOPS: needed in production: say how many of your proxies add to X-Forwarded-For (usually 1), or everyone shares one address and its limits',
     env.PUBLIC_URL?.startsWith('http:') && 'PUBLIC_URL: must be https in production',
     env.APPLE_BUNDLE_ID &&
       !env.APPLE_SIGN_IN_KEY &&

@@ -7,6 +7,7 @@ const production = {
   DATABASE_URL: 'postgres://surf@database/surf',
   PUBLIC_URL: 'https://surf.example',
   SURF_SECRET: hash('sha256', 'a fixed seed'),
+  SURF_PROXY_HOPS: '1',
   SMTP_URL: 'smtps://mail.example',
   MAIL_FROM: 'mail@surf.example',
   STRIPE_SECRET_KEY: 'sk_live_1',
@@ -64,6 +65,7 @@ test.each([
   [{ APP_STORE_APP_ID: '1' }, 'APP_STORE_ROOT_CERTS'],
   [{ GOOGLE_PLAY_PACKAGE: 'example.surf' }, 'GOOGLE_PLAY_KEY_FILE'],
   [{ ...production, OPERATOR_PHONE: '' }, 'OPERATOR_PHONE'],
+[{ ...production, SURF_PROXY_HOPS: '' }, 'SURF_PROXY_HOPS'],
 ])('half a set of settings is refused (%#)', (env, missing) => {
   expect(() => readSettings(env)).toThrow(`${missing}: needed`);
 });

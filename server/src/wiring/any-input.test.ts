@@ -8,12 +8,13 @@ const RUNS = Number(process.env.PROPERTY_RUNS ?? 20);
 const routes = (await listRoutes()).toSorted(
   (a, b) => (a.name === 'profile.deleteAccount') - (b.name === 'profile.deleteAccount'),
 );
-let server, person, realIds;
+let server, person, ids, realIds;
 
 beforeAll(async () => {
   server = await startServer();
   person = await server.person('Beach camera');
-  const { spotId, boughtId, shareToken, ...others } = await useEverything(server, person);
+  ids = await useEverything(server, person);
+  const { spotId, boughtId, shareToken, ...others } = ids;
   realIds = [spotId, boughtId, person.id, ...Object.values(others)];
 });
 afterAll(() => server.stop());
@@ -41,8 +42,17 @@ const times = [
   '2026-11-01T09:00:00+09:00',
   '1990-01-01T00:00:00+23:59',
   '2099-12-31T23:59:59.999999999-23:59',
+  '2026-11-01T08:00:00+16:00',
+  `2026-11-01T08:00:00.${'1'.repeat(200)}Z`,
   '0000-01-01T00:00:00Z',
   '9999-12-31T23:59:59Z',
+];
+
+/** A list's cursor is a sort key in JSON: a number, or a few times, ids, flags and ranks. */
+const asCursor = (key) => Buffer.from(JSON.stringify(key)).toString('base64url');
+const oddKeys = (id) => [
+  ...times.flatMap((time) => [[time, id], [time, id, false, time, id]]),
+  2 ** 31, -1, [], null,
 ];
 
 /** Mostly values of the right shape, so that requests get past validation and reach the database. */
@@ -70,6 +80,16 @@ function valuesFor(schema, name) {
   return fc.record(Object.fromEntries(fields), { requiredKeys: schema.required ?? [] });
 }
 
+test.for(routes.filter(({ input }) => input.properties.cursor))('$name answers any cursor without a server error', async (route) => {
+  const token = await person.accessToken();
+  const known = { ...ids, id: route.path.startsWith('/outings') ? ids.outingId : ids.spotId, token: ids.shareToken, day: '2026-11-01' };
+  const input = Object.fromEntries(route.input.required.map((name) => [name, known[name]]));
+  for (const key of oddKeys(ids.spotId)) {
+    const response = await callRoute(server.url, route, { ...input, cursor: asCursor(key) }, token);
+    expect(response.status, `${JSON.stringify(key)}: ${await response.text()}`).not.toBe(500);
+  }
+});
+
 test.for(routes)('$name answers any input without a server error', async (route) => {
   const token = await person.accessToken();
   const numRuns = Object.keys(route.input.properties).length > 0 ? RUNS : 1;
@@ -81,3 +101,4 @@ test.for(routes)('$name answers any input without a server error', async (route)
     { seed: 2027, numRuns, endOnFailure: true },
   );
 });
+

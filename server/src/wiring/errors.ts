@@ -1,8 +1,8 @@
 import { ORPCError, ValidationError } from '@orpc/server';
 import type { Locale } from '@surf/core/common';
-import { ZodError } from 'zod';
+import { z, ZodError } from 'zod';
 import type { Log } from '../platform/log.ts';
-import { Refusal } from '../platform/refusal.ts';
+import { idTaken, Refusal } from '../platform/refusal.ts';
 
 export interface ErrorReply {
   status: number;
@@ -18,10 +18,16 @@ function describeIssues(issues: ValidationError['issues']): string {
   return issues.slice(0, 5).map(describe).join('; ');
 }
 
+/** Clients make the ids of what they create, so two accounts can offer one at the same moment. */
+const primaryKeyClash = z.object({
+  cause: z.object({ code: z.literal('23505'), constraint: z.string().endsWith('_pkey') }),
+});
+
 /** What the caller is told about an error. Anything unforeseen is logged and not described. */
 export function errorReply(error: unknown, locale: Locale, log: Log): ErrorReply {
   if (error instanceof Refusal)
     return { status: error.status, code: error.code, message: error.text[locale] };
+  if (primaryKeyClash.safeParse(error).success) return errorReply(idTaken(), locale, log);
   if (error instanceof ZodError)
     return { status: 400, code: 'invalid_input', message: describeIssues(error.issues) };
   if (error instanceof ORPCError && error.status < 500) {

@@ -6,6 +6,7 @@ import { jsonApi } from './api.ts';
 import { errorReply } from './errors.ts';
 import { features } from './features.ts';
 import { observe, type RequestState } from './observe.ts';
+import { proxyCheck } from './proxy-check.ts';
 import { requestLimit } from './request-limit.ts';
 import { securityHeaders } from './security-headers.ts';
 import { webApp } from './web-app.ts';
@@ -34,6 +35,6 @@ export function createHttpApp(ctx: Context): Koa<RequestState> {
   const router = new Router();
   for (const service of [ctx.storage, ctx.payments]) service.mount?.(router);
   for (const feature of features) feature.mount?.(router, ctx);
-  app.use(requestLimit(ctx)).use(jsonApi(ctx)).use(router.routes()).use(webApp());
+  app.use(proxyCheck(ctx)).use(requestLimit(ctx)).use(jsonApi(ctx)).use(router.routes()).use(webApp());
   return app;
 }

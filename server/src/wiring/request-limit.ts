@@ -10,13 +10,15 @@ const WINDOW_S = 60;
 
 const isLoopback = (ip: string): boolean => /^(127\.|::1$|::ffff:127\.)/.test(ip);
 
-/** Limits the requests from one client address, across all nodes. The operator's own machine is exempt. */
+/** Limits the requests from one client address, across all nodes. In local mode, the operator's own machine is exempt. */
 export function requestLimit(ctx: Context): Middleware {
   const perMinute = ctx.settings.SURF_REQUESTS_PER_MINUTE;
   const shared = { name: 'requests', times: Math.floor(perMinute / BATCH), perS: WINDOW_S };
   const local = new RateLimiterMemory({ points: perMinute, duration: WINDOW_S });
   return async (http, next) => {
-    if (!isLoopback(http.ip)) {
+    // A proxy on this machine connects from loopback too.
+    const exempt = ctx.settings.SURF_MODE === 'local' && isLoopback(http.ip) && !http.get('X-Forwarded-For');
+    if (!exempt) {
       const { consumedPoints, msBeforeNext } = await local.penalty(http.ip);
       if (consumedPoints > perMinute) {
         http.set('Retry-After', String(Math.ceil(msBeforeNext / 1000)));
