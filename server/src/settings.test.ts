@@ -65,7 +65,7 @@ test.each([
   [{ APP_STORE_APP_ID: '1' }, 'APP_STORE_ROOT_CERTS'],
   [{ GOOGLE_PLAY_PACKAGE: 'example.surf' }, 'GOOGLE_PLAY_KEY_FILE'],
   [{ ...production, OPERATOR_PHONE: '' }, 'OPERATOR_PHONE'],
-[{ ...production, SURF_PROXY_HOPS: '' }, 'SURF_PROXY_HOPS'],
+  [{ ...production, SURF_PROXY_HOPS: '' }, 'SURF_PROXY_HOPS'],
 ])('half a set of settings is refused (%#)', (env, missing) => {
   expect(() => readSettings(env)).toThrow(`${missing}: needed`);
 });

@@ -11,9 +11,12 @@ export const isoTime = z.string().meta({ format: 'date-time' });
  * A time in a request, rewritten in UTC, since Postgres refuses some offsets and fractions that ISO 8601 allows.
  * The bounds refuse the 1904 and 1970 that unset camera clocks write.
  */
-export const instant = z.iso.datetime({ offset: true, abort: true }).overwrite((time) => new Date(time).toISOString()).refine((time) => time >= '1990' && time < '2100', {
-  error: 'Expected a time between 1990 and 2099',
-});
+export const instant = z.iso
+  .datetime({ offset: true, abort: true })
+  .overwrite((time) => new Date(time).toISOString())
+  .refine((time) => time >= '1990' && time < '2100', {
+    error: 'Expected a time between 1990 and 2099',
+  });
 
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);

@@ -25,13 +25,18 @@ const POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
 const CARDINALS: Record<string, string> = { 北: 'N', 東: 'E', 南: 'S', 西: 'W' };
 
 /** Degrees, or one of the sixteen points in English or Japanese. A calm has no direction. */
-export const directionCell: z.ZodType<number | null> = z.preprocess((cell) => {
-  if (typeof cell !== 'string') return cell;
-  const name = plain(cell).toUpperCase().replace(/の?風$/, '');
-  if (['静穏', '無', 'CALM'].includes(name)) return null;
-  const point = POINTS.indexOf([...name].map((letter) => CARDINALS[letter] ?? letter).join(''));
-  return point < 0 ? cell : point * 22.5;
-}, decimalCell(0, 360, /(°|度|deg)$/).nullable());
+export const directionCell: z.ZodType<number | null> = z.preprocess(
+  (cell) => {
+    if (typeof cell !== 'string') return cell;
+    const name = plain(cell)
+      .toUpperCase()
+      .replace(/の?風$/, '');
+    if (['静穏', '無', 'CALM'].includes(name)) return null;
+    const point = POINTS.indexOf([...name].map((letter) => CARDINALS[letter] ?? letter).join(''));
+    return point < 0 ? cell : point * 22.5;
+  },
+  decimalCell(0, 360, /(°|度|deg)$/).nullable(),
+);
 
 const DAY_PATTERNS = [
   ...['y-M-d', 'y/M/d', 'y.M.d', 'y年M月d日', 'yyyyMMdd', 'd.M.y', 'd/M/y', 'M/d/y', 'd-M-y', 'M-d-y'],
@@ -58,8 +63,10 @@ const westernise = (text: string): string =>
       /(\d{1,2})時(?: ?(\d{1,2})分)?(?: ?(\d{1,2})秒)?/,
       (_all, hour: string, minute?: string, second?: string) => `${hour}:${minute ?? 0}:${second ?? 0}`,
     )
-    .replace(/午([前後]) ?([\d:]+)|([\d:]+) ?午([前後])$/, (_all, ...[before, clock, clockFirst, after]: (string | undefined)[]) =>
-      ` ${clock ?? clockFirst} ${(before ?? after) === '前' ? 'AM' : 'PM'}`,
+    .replace(
+      /午([前後]) ?([\d:]+)|([\d:]+) ?午([前後])$/,
+      (_all, ...[before, clock, clockFirst, after]: (string | undefined)[]) =>
+        ` ${clock ?? clockFirst} ${(before ?? after) === '前' ? 'AM' : 'PM'}`,
     );
 
 /** Every day that the text could mean: `01/02/2027` has two. */

@@ -6,9 +6,7 @@ import { decimalCell, directionCell, readSpreadsheet, timeCell } from './spreads
 
 const schema = z.object({ name: z.string(), windSpeed: decimalCell(0, 100), note: z.string().optional() });
 const read = (file: string) =>
-  readSpreadsheet(file, schema, { name: ['ポイント'], windSpeed: ['風速'] }).map(
-    ({ value }) => value,
-  );
+  readSpreadsheet(file, schema, { name: ['ポイント'], windSpeed: ['風速'] }).map(({ value }) => value);
 
 test.each([
   ['plain', 'name,wind_speed\n鵠沼,3.5'],
@@ -56,7 +54,13 @@ test.each([
   'Wed, 13 Jan 2027 06:00:00 GMT',
   'January 13, 2027 3:00 pm',
   '46400.625',
-'2027年1月13日 午後3時', '2027年1月13日午後3時00分00秒', '2027/1/13 午後 3:00', '2027/1/13 3:00:00 午後', '令和9年1月13日(水曜日) 15時0分', '令和 9年 1月13日 水曜日 15:00', 'R9.1.13 15:00',
+  '2027年1月13日 午後3時',
+  '2027年1月13日午後3時00分00秒',
+  '2027/1/13 午後 3:00',
+  '2027/1/13 3:00:00 午後',
+  '令和9年1月13日(水曜日) 15時0分',
+  '令和 9年 1月13日 水曜日 15:00',
+  'R9.1.13 15:00',
 ])('reads the time %s', (text) => {
   expect(timeCell(JST).parse(text).toISOString()).toBe('2027-01-13T06:00:00.000Z');
 });
@@ -79,6 +83,14 @@ test.each([
   expect(timeCell(JST).parse(text).toISOString()).toBe(instant);
 });
 
-test.each([['北北西', 337.5], ['南西', 225], ['北の風', 0], ['ene', 67.5], ['２１０度', 210], ['90°', 90], ['静穏', null]])('reads the direction %s', (text, degrees) => {
+test.each([
+  ['北北西', 337.5],
+  ['南西', 225],
+  ['北の風', 0],
+  ['ene', 67.5],
+  ['２１０度', 210],
+  ['90°', 90],
+  ['静穏', null],
+])('reads the direction %s', (text, degrees) => {
   expect(directionCell.parse(text)).toBe(degrees);
 });

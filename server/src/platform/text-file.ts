@@ -3,7 +3,10 @@ import { readFile } from 'node:fs/promises';
 import iconv from 'iconv-lite';
 import { z } from 'zod';
 
-const encodingSchema = z.string().toLowerCase().pipe(z.enum(['utf-8', 'utf-16le', 'utf-16be', 'shift_jis', 'windows-1252']));
+const encodingSchema = z
+  .string()
+  .toLowerCase()
+  .pipe(z.enum(['utf-8', 'utf-16le', 'utf-16be', 'shift_jis', 'windows-1252']));
 type Encoding = z.output<typeof encodingSchema>;
 
 /** Every command that imports a file takes this. */
@@ -20,14 +23,19 @@ async function excelEncoding(bytes: Buffer): Promise<Encoding> {
   // Numbers and slugs read the same either way, and would only drown the evidence.
   const cells = bytes.toString('latin1').match(NON_ASCII_CELLS) ?? [];
   const sample = Buffer.from(cells.join('\n'), 'latin1');
-  const [japanese = '', western = ''] = ['shift_jis', 'windows-1252'].map((name) => iconv.decode(sample, name));
-  const [notJapanese, notWestern] = [iconv.decode(bytes, 'shift_jis'), western].map((text) => text.includes('\uFFFD'));
+  const [japanese = '', western = ''] = ['shift_jis', 'windows-1252'].map((name) =>
+    iconv.decode(sample, name),
+  );
+  const [notJapanese, notWestern] = [iconv.decode(bytes, 'shift_jis'), western].map((text) =>
+    text.includes('\uFFFD'),
+  );
   if (notJapanese !== notWestern) return notJapanese ? 'windows-1252' : 'shift_jis';
 
   const { detect } = await import('jschardet');
   const guess = detect(sample, { detectEncodings: ['CP932', 'Windows-1252'], minimumThreshold: 0 }).encoding;
   const onlyAccents = !/\P{ASCII}/u.test(western.replace(ACCENTS, ''));
-  if (!notJapanese && onlyAccents === (guess === 'Windows-1252')) return onlyAccents ? 'windows-1252' : 'shift_jis';
+  if (!notJapanese && onlyAccents === (guess === 'Windows-1252'))
+    return onlyAccents ? 'windows-1252' : 'shift_jis';
   const shown = (text: string): string => text.split('\n').slice(0, 3).join(', ').slice(0, 80);
   throw new Error(
     [

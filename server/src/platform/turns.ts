@@ -21,10 +21,12 @@ export function takingTurns(): TakeTurn {
     lines.set(owner, line);
     line.unfinished++;
     try {
-      return await line.own(() => everyone(() => {
-        signal?.throwIfAborted();
-        return inCpuTurn({ owner, urgency: urgencyOf(line.unfinished) }, work);
-      }));
+      return await line.own(() =>
+        everyone(() => {
+          signal?.throwIfAborted();
+          return inCpuTurn({ owner, urgency: urgencyOf(line.unfinished) }, work);
+        }),
+      );
     } finally {
       if (--line.unfinished === 0) lines.delete(owner);
     }

@@ -51,8 +51,14 @@ const times = [
 /** A list's cursor is a sort key in JSON: a number, or a few times, ids, flags and ranks. */
 const asCursor = (key) => Buffer.from(JSON.stringify(key)).toString('base64url');
 const oddKeys = (id) => [
-  ...times.flatMap((time) => [[time, id], [time, id, false, time, id]]),
-  2 ** 31, -1, [], null,
+  ...times.flatMap((time) => [
+    [time, id],
+    [time, id, false, time, id],
+  ]),
+  2 ** 31,
+  -1,
+  [],
+  null,
 ];
 
 /** Mostly values of the right shape, so that requests get past validation and reach the database. */
@@ -80,15 +86,23 @@ function valuesFor(schema, name) {
   return fc.record(Object.fromEntries(fields), { requiredKeys: schema.required ?? [] });
 }
 
-test.for(routes.filter(({ input }) => input.properties.cursor))('$name answers any cursor without a server error', async (route) => {
-  const token = await person.accessToken();
-  const known = { ...ids, id: route.path.startsWith('/outings') ? ids.outingId : ids.spotId, token: ids.shareToken, day: '2026-11-01' };
-  const input = Object.fromEntries(route.input.required.map((name) => [name, known[name]]));
-  for (const key of oddKeys(ids.spotId)) {
-    const response = await callRoute(server.url, route, { ...input, cursor: asCursor(key) }, token);
-    expect(response.status, `${JSON.stringify(key)}: ${await response.text()}`).not.toBe(500);
-  }
-});
+test.for(routes.filter(({ input }) => input.properties.cursor))(
+  '$name answers any cursor without a server error',
+  async (route) => {
+    const token = await person.accessToken();
+    const known = {
+      ...ids,
+      id: route.path.startsWith('/outings') ? ids.outingId : ids.spotId,
+      token: ids.shareToken,
+      day: '2026-11-01',
+    };
+    const input = Object.fromEntries(route.input.required.map((name) => [name, known[name]]));
+    for (const key of oddKeys(ids.spotId)) {
+      const response = await callRoute(server.url, route, { ...input, cursor: asCursor(key) }, token);
+      expect(response.status, `${JSON.stringify(key)}: ${await response.text()}`).not.toBe(500);
+    }
+  },
+);
 
 test.for(routes)('$name answers any input without a server error', async (route) => {
   const token = await person.accessToken();
@@ -101,4 +115,3 @@ test.for(routes)('$name answers any input without a server error', async (route)
     { seed: 2027, numRuns, endOnFailure: true },
   );
 });
-

@@ -50,7 +50,8 @@ export function jsonApi(ctx: Context): Middleware<RequestState> {
           return await next();
         } catch (error) {
           // Work that stopped because its caller left is no fault of ours.
-          if (signal?.aborted && (error as Error).name === 'AbortError') throw new ORPCError('CLIENT_CLOSED_REQUEST');
+          if (signal?.aborted && (error as Error).name === 'AbortError')
+            throw new ORPCError('CLIENT_CLOSED_REQUEST');
           const { code, ...reply } = errorReply(error, context.locale, context.state.log);
           throw new ORPCError(code, reply);
         }

@@ -77,30 +77,42 @@ test('the request limit counts the address that the proxy saw, not one that the 
 test.each([
   [undefined, 'a request passed 0', 1],
   ['203.0.113.9, 10.0.0.2', 'from a private address', 2],
-])('traffic forwarded for %s contradicts one proxy, and the log says so once', async (forwardedFor, complaint, hours) => {
-  server.clock.advance(hours * 3_600_000);
-  const before = logged.length;
-  await get('/api/auth/methods', { 'x-forwarded-for': '10.0.0.1, 203.0.113.9' });
-  for (let request = 0; request < 3; request++) await get('/api/auth/methods', forwardedFor && { 'x-forwarded-for': forwardedFor });
-  expect(logged.slice(before).filter((line) => line.includes('SURF_PROXY_HOPS'))).toEqual([expect.stringContaining(complaint)]);
-  server.clock.set(null);
-});
+])(
+  'traffic forwarded for %s contradicts one proxy, and the log says so once',
+  async (forwardedFor, complaint, hours) => {
+    server.clock.advance(hours * 3_600_000);
+    const before = logged.length;
+    await get('/api/auth/methods', { 'x-forwarded-for': '10.0.0.1, 203.0.113.9' });
+    for (let request = 0; request < 3; request++)
+      await get('/api/auth/methods', forwardedFor && { 'x-forwarded-for': forwardedFor });
+    expect(logged.slice(before).filter((line) => line.includes('SURF_PROXY_HOPS'))).toEqual([
+      expect.stringContaining(complaint),
+    ]);
+    server.clock.set(null);
+  },
+);
 
 test('a proxy on the same machine does not switch the request limit off', async () => {
   const replies = [];
-  for (let request = 0; request < 101; request++) replies.push(await get('/api/auth/methods', { 'x-forwarded-for': '127.0.0.2' }));
+  for (let request = 0; request < 101; request++)
+    replies.push(await get('/api/auth/methods', { 'x-forwarded-for': '127.0.0.2' }));
   expect(replies.at(-1).status).toBe(429);
 });
 
 test('of two accounts that post one checkout id at once, one is told that it is taken', async () => {
   const [filmer, ...buyers] = [await server.person(), await server.person(), await server.person()];
-  const clip = await publishClip(filmer, { spotId: (await server.spot()).id, recordedStart: '2026-11-01T08:00:00Z' });
+  const clip = await publishClip(filmer, {
+    spotId: (await server.spot()).id,
+    recordedStart: '2026-11-01T08:00:00Z',
+  });
   const order = { id: randomUUID(), clipIds: [clip.id], amountJpy: clip.priceJpy };
   const replies = await Promise.allSettled(buyers.map(({ api }) => api.purchases.startCheckout(order)));
   expect(replies.flatMap(({ reason }) => reason?.code ?? [])).toEqual(['id_taken']);
 
   // The embedded database has one connection and cannot race, so the clash itself is made too.
-  const clash = await server.ctx.db.execute(sql`insert into checkouts select * from checkouts`).catch((error) => error);
+  const clash = await server.ctx.db
+    .execute(sql`insert into checkouts select * from checkouts`)
+    .catch((error) => error);
   expect(errorReply(clash, 'en', server.ctx.log).code).toBe('id_taken');
 });
 

@@ -76,8 +76,8 @@ export const drawArt: Job<{ id: string }> = {
       .returning();
     if (!generation) return;
     const limit = AbortSignal.any([signal, AbortSignal.timeout(MODEL_LIMIT_MS)]);
-    await untilAborted(draw(ctx, generation, limit), limit).catch(
-      (err: unknown) => ctx.log.warn({ err, id }, 'art failed'),
+    await untilAborted(draw(ctx, generation, limit), limit).catch((err: unknown) =>
+      ctx.log.warn({ err, id }, 'art failed'),
     );
     // Does nothing to one that is done.
     await failGeneration(ctx, id);

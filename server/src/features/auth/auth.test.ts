@@ -25,7 +25,8 @@ const smtp = new SMTPServer({
   disabledCommands: ['STARTTLS'],
   disableReverseLookup: true,
   closeTimeout: 100,
-  onMailFrom: (_address, _session, done) => done(mailIsDown ? Object.assign(new Error('Try later'), { responseCode: 451 }) : null),
+  onMailFrom: (_address, _session, done) =>
+    done(mailIsDown ? Object.assign(new Error('Try later'), { responseCode: 451 }) : null),
   onRcptTo: ({ address }, _session, done) =>
     done(address.startsWith('nobody@') ? new Error('No such user') : null),
   onData(stream, { envelope }, done) {
@@ -302,7 +303,9 @@ test('codes that could not be mailed use no allowance, and leave the last good c
   mailIsDown = true;
   server.ctx.log.level = 'silent';
   for (let request = 0; request < 10; request++)
-    await expect(server.anonymous.auth.requestCode({ email })).rejects.toMatchObject({ code: 'mail_unavailable' });
+    await expect(server.anonymous.auth.requestCode({ email })).rejects.toMatchObject({
+      code: 'mail_unavailable',
+    });
   mailIsDown = false;
   expect(await server.anonymous.auth.verifyCode({ email, code })).toHaveProperty('accessToken');
   await server.anonymous.auth.requestCode({ email });

@@ -73,7 +73,7 @@ export const importCommand: Command = {
   options: {
     '--spot <slug>': 'The spot for rows that name none (default: the name of the file)',
     '--dry-run': 'Print what was read, and change nothing',
-...encodingOption,
+    ...encodingOption,
   },
   async run(ctx, input) {
     const { file, spot: defaultSpot = path.parse(file).name, dryRun } = inputSchema.parse(input);

@@ -2,7 +2,14 @@ import { JST, userText } from '@surf/core/common';
 import { earlyRateUntil } from '@surf/core/purchases';
 import { eq, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { encodingOption, readSpreadsheet, readTextFile, refuseRows, timeCell, type CheckedRow } from '../../platform/spreadsheet.ts';
+import {
+  encodingOption,
+  readSpreadsheet,
+  readTextFile,
+  refuseRows,
+  timeCell,
+  type CheckedRow,
+} from '../../platform/spreadsheet.ts';
 import { users } from '../accounts/index.ts';
 import type { Context } from '../context.ts';
 import type { Command, CommandResult } from '../feature.ts';
@@ -60,9 +67,6 @@ export const firstSaleCommands: Command[] = [
     description: 'The same from CSV with the columns email and firstSaleAt',
     options: encodingOption,
     run: async (ctx, input) =>
-      importFirstSales(
-        ctx,
-        readSpreadsheet(await readTextFile(input), firstSaleSchema, headings),
-      ),
+      importFirstSales(ctx, readSpreadsheet(await readTextFile(input), firstSaleSchema, headings)),
   },
 ];

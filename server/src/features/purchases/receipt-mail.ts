@@ -17,8 +17,10 @@ export const mailReceipt: Job<{ checkoutId: string }> = {
       facts.map((fact) => fact.join(': ')).join('\n'),
       seller.join('\n'),
     ];
-    await ctx.mail.send({ to: email, subject: t.subject, text: paragraphs.filter(Boolean).join('\n\n') }).catch((error: unknown) => {
-if (!isMailRefused(error)) throw error;
-});
+    await ctx.mail
+      .send({ to: email, subject: t.subject, text: paragraphs.filter(Boolean).join('\n\n') })
+      .catch((error: unknown) => {
+        if (!isMailRefused(error)) throw error;
+      });
   },
 };

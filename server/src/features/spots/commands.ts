@@ -69,7 +69,10 @@ const add: Command = {
     const [added] = await db.insert(spots).values(spot).onConflictDoNothing().returning();
     if (!added) throw new Error(`${spot.slug} exists already. Use spots move, or give another --slug.`);
     const twin = samePinFinder(await db.select().from(spots))(added);
-    return { summary: `Added ${added.slug}.${twin ? ` It is a likely duplicate of ${twin}, on the same pin.` : ''}`, rows: [{ ...shown(added), id: added.id }] };
+    return {
+      summary: `Added ${added.slug}.${twin ? ` It is a likely duplicate of ${twin}, on the same pin.` : ''}`,
+      rows: [{ ...shown(added), id: added.id }],
+    };
   },
 };
 
@@ -107,7 +110,11 @@ const importFile: Command = {
       summary: `${dryRun ? 'Dry run: ' : ''}${count('added')}, ${count('changed')}, ${count('unchanged')}.${warning}`,
       rows: changes
         .filter(({ kind }) => dryRun || kind !== 'unchanged')
-        .map(({ kind, spot, likelyDuplicateOf }) => ({ change: kind, ...shown(spot), ...(likelyDuplicateOf && { likelyDuplicateOf }) })),
+        .map(({ kind, spot, likelyDuplicateOf }) => ({
+          change: kind,
+          ...shown(spot),
+          ...(likelyDuplicateOf && { likelyDuplicateOf }),
+        })),
     };
   },
 };

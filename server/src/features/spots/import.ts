@@ -36,8 +36,12 @@ export async function planImport(db: Db, rows: CheckedRow<SpotInput>[]): Promise
     return { kind: isDeepStrictEqual(known, { ...known, ...spot }) ? 'unchanged' : 'changed', spot };
   });
   refuseRows(problems);
-  const samePin = samePinFinder([...new Map([...stored, ...changes.map(({ spot }) => spot)].map((spot) => [spot.slug, spot])).values()]);
-  return changes.map((change) => (change.kind === 'added' ? { ...change, likelyDuplicateOf: samePin(change.spot) } : change));
+  const samePin = samePinFinder([
+    ...new Map([...stored, ...changes.map(({ spot }) => spot)].map((spot) => [spot.slug, spot])).values(),
+  ]);
+  return changes.map((change) =>
+    change.kind === 'added' ? { ...change, likelyDuplicateOf: samePin(change.spot) } : change,
+  );
 }
 
 export function applyImport(db: Db, changes: Change[]): Promise<void> {

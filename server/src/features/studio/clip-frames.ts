@@ -25,12 +25,14 @@ interface Master {
 async function describe(ctx: Context, clip: Master): Promise<Description> {
   const [known] = await ctx.db.select().from(clipTimelines).where(eq(clipTimelines.clipId, clip.id));
   if (known) return known;
-  const row = await describeOnce(clip.id, () => withHeldFile(ctx.storage, clip.masterKey, (file) =>
-    whenFree(clip.buyerId, async () => {
-      const facts = await probeVideo(file);
-      return { clipId: clip.id, facts, timeline: await readTimeline(file, facts) };
-    }),
-  ));
+  const row = await describeOnce(clip.id, () =>
+    withHeldFile(ctx.storage, clip.masterKey, (file) =>
+      whenFree(clip.buyerId, async () => {
+        const facts = await probeVideo(file);
+        return { clipId: clip.id, facts, timeline: await readTimeline(file, facts) };
+      }),
+    ),
+  );
   await ctx.db.insert(clipTimelines).values(row).onConflictDoNothing();
   return row;
 }

@@ -4,7 +4,15 @@ import { id, JST, userText } from '@surf/core/common';
 import { and, isNull, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from '../../../platform/database/index.ts';
-import { checkRows, csvRows, encodingOption, readTextFile, refuseRows, timeCell, type RawRow } from '../../../platform/spreadsheet.ts';
+import {
+  checkRows,
+  csvRows,
+  encodingOption,
+  readTextFile,
+  refuseRows,
+  timeCell,
+  type RawRow,
+} from '../../../platform/spreadsheet.ts';
 import { users } from '../tables.ts';
 import type { Command } from '../../feature.ts';
 import { printOrders } from './tables.ts';
@@ -32,7 +40,10 @@ const headings = {
 /** Shops write a row for each item, and some give the order's own details on the first row only. */
 function fillOrders(rows: RawRow[]): RawRow[] {
   const first = new Map(rows.toReversed().map(({ cells }) => [cells.order, cells]));
-  return rows.map((row) => ({ ...row, cells: { ...first.get(row.cells.order), product: undefined, ...row.cells } }));
+  return rows.map((row) => ({
+    ...row,
+    cells: { ...first.get(row.cells.order), product: undefined, ...row.cells },
+  }));
 }
 
 /** Account ids, by id and by address. */
@@ -60,7 +71,7 @@ export const importPrintOrders: Command = {
   options: {
     '--skip-unknown': 'Pass over orders whose customer has no account',
     '--dry-run': 'Print what was read, and change nothing',
-...encodingOption,
+    ...encodingOption,
   },
   async run({ db }, input) {
     const { dryRun, skipUnknown } = inputSchema.parse(input);
@@ -69,7 +80,10 @@ export const importPrintOrders: Command = {
       db,
       rows.map(({ value }) => value),
     );
-    const found = new Map<string, { details: Omit<typeof printOrders.$inferInsert, 'product'>; items: Set<string> }>();
+    const found = new Map<
+      string,
+      { details: Omit<typeof printOrders.$inferInsert, 'product'>; items: Set<string> }
+    >();
     const [unknown, clashes]: [string[], string[]] = [[], []];
     for (const { where, value } of rows) {
       const { order: reference, product, state, created_at: createdAt } = value;
@@ -86,7 +100,10 @@ export const importPrintOrders: Command = {
       found.set(reference, order);
     }
     refuseRows(skipUnknown ? clashes : [...clashes, ...unknown]);
-    const orders = [...found.values()].map(({ details, items }) => ({ ...details, product: [...items].join(', ') }));
+    const orders = [...found.values()].map(({ details, items }) => ({
+      ...details,
+      product: [...items].join(', '),
+    }));
     if (!dryRun) {
       await db.transaction(async (tx) => {
         for (const order of orders)
@@ -97,6 +114,9 @@ export const importPrintOrders: Command = {
       });
     }
     const skipped = unknown.length > 0 ? `, and passed over ${unknown.length} with no account` : '';
-    return { summary: `${dryRun ? 'Would import' : 'Imported'} ${orders.length} print order(s)${skipped}.`, ...(dryRun && { rows: orders.map(({ userId, ...order }) => order) }) };
+    return {
+      summary: `${dryRun ? 'Would import' : 'Imported'} ${orders.length} print order(s)${skipped}.`,
+      ...(dryRun && { rows: orders.map(({ userId, ...order }) => order) }),
+    };
   },
 };
