@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { id, isoTime } from '../common/index.ts';
+import { closeUpSchema } from './close-up.ts';
 
 /** A strip is one JPEG of this many evenly spaced frames, side by side. */
 export const STRIP_FRAMES = 10;
@@ -21,7 +22,10 @@ export const clipCardSchema = z.object({
   /** False until the server holds the verified original. */
   buyable: z.boolean(),
   previewUrl: z.string(),
+  /** The rider, where there is a `closeUp`. The preview and the strip always show the whole frame. */
   thumbUrl: z.string(),
   stripUrl: z.string(),
+  /** Null until a rider has been found, and where none surely rides. */
+  closeUp: closeUpSchema.nullable(),
 });
 export type ClipCard = z.infer<typeof clipCardSchema>;

@@ -35,6 +35,8 @@ export const ownClipSchema = z.object({
   priceJpy: z.int(),
   thumbUrl: z.string().nullable(),
   previewUrl: z.string().nullable(),
+  /** The preview that follows the rider, once one has been found. */
+  closeUpUrl: z.string().nullable(),
 });
 export type OwnClip = z.infer<typeof ownClipSchema>;
 

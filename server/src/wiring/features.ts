@@ -15,6 +15,7 @@ import { operatorFeature } from '../features/operator/index.ts';
 import { outingsFeature } from '../features/outings/index.ts';
 import { paymentsFeature } from '../features/payments/index.ts';
 import { purchasesFeature } from '../features/purchases/index.ts';
+import { ridersFeature } from '../features/riders/index.ts';
 import { safetyFeature } from '../features/safety/index.ts';
 import { sessionsFeature } from '../features/sessions/index.ts';
 import { spotsFeature } from '../features/spots/index.ts';
@@ -33,6 +34,7 @@ export const features: Feature[] = [
   sessionsFeature,
   wavesFeature,
   clipsFeature,
+  ridersFeature,
   purchasesFeature,
   earningsFeature,
   paymentsFeature,

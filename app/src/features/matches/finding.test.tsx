@@ -34,7 +34,7 @@ const clip = (id, changes = {}) => ({
     verdict: null,
     buyable: true,
   },
-  ...{ previewUrl: `preview-${id}`, thumbUrl: 'thumb', stripUrl: 'strip', ...changes },
+  ...{ previewUrl: `preview-${id}`, thumbUrl: 'thumb', stripUrl: 'strip', closeUp: null, ...changes },
 });
 const entriesOf = (clips, nearMisses = [], unfolded = []) =>
   toEntries([{ key: 's', clips, nearMisses }], { filmerId: null, unfolded });

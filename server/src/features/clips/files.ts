@@ -15,6 +15,8 @@ const uploadIdOf = (clip: ClipIds, part: Part): string =>
 export const previewFolder = (clipId: string, from: Part): string =>
   from === 'copy' ? `clips/${clipId}/from-copy/` : `clips/${clipId}/`;
 
+export const closeUpFolder = (clipId: string, from: Part): string => `clips/${clipId}/close-up/${from}/`;
+
 const copiesFolder = (clipId: string): string => `clips/${clipId}/copies/`;
 
 /** Each copy has its own key, so the one that is checked is the one that was previewed. */
@@ -50,10 +52,15 @@ export const tidyClip: Job<ClipIds> = {
     if (!gone && !clip.masterKey) return;
     await discardUpload(ctx, uploadIdOf(ids, 'original'));
     if (ids.copyId) await discardUpload(ctx, uploadIdOf(ids, 'copy'));
-    const inUse = gone ? [] : [clip.masterKey, clip.previewKey];
+    const inUse = gone ? [] : [clip.masterKey, clip.previewKey, clip.closeUp?.folder];
     const candidates = gone
       ? [`clips/${id}/`]
-      : [receivedKey(ids, 'original'), copiesFolder(id), previewFolder(id, 'copy')];
+      : [
+          receivedKey(ids, 'original'),
+          copiesFolder(id),
+          previewFolder(id, 'copy'),
+          closeUpFolder(id, 'copy'),
+        ];
     for (const key of candidates) {
       if (!inUse.some((used) => used?.startsWith(key))) await ctx.storage.remove(key);
     }

@@ -6,7 +6,7 @@ import { users } from '../accounts/index.ts';
 import type { Context } from '../context.ts';
 import { clipBuyable, clipListed, clipNeedsFilmer, clipRemoved } from './events.ts';
 import { tidyClip } from './files.ts';
-import { clips, unverified, type ClipRow } from './tables.ts';
+import { clips, unverified, type ClipRow, type StoredCloseUp } from './tables.ts';
 
 // The only module that writes `clips`; ESLint holds the others to that.
 
@@ -92,10 +92,12 @@ export async function saveClip(
   if (state !== before.state && !NEXT[before.state].includes(state))
     throw new Error(`Clip ${before.id} cannot go from ${before.state} to ${state}`);
   const recordedEnd = plusMs(changed.recordedStart, changed.durationS * 1000);
+  // Close-ups stand or fall with the preview that they go with.
+  const closeUp = changed.previewKey === before.previewKey ? changed.closeUp : null;
   const clip = onlyRow(
     await tx
       .update(clips)
-      .set({ ...changes, recordedEnd, hold, state })
+      .set({ ...changes, recordedEnd, hold, closeUp, state })
       .where(eq(clips.id, before.id))
       .returning(),
   );
@@ -110,6 +112,10 @@ export async function saveClip(
   if (clip.hold && !before.hold) await ctx.emit(tx, clipNeedsFilmer, clip);
   return clip;
 }
+
+/** From now on a locked clip's thumbnail shows its rider, wherever it appears. */
+export const showCloseUp = (ctx: Context, tx: Db, clip: ClipRow, closeUp: StoredCloseUp): Promise<ClipRow> =>
+  saveClip(ctx, tx, clip, { closeUp, thumbKey: `${closeUp.folder}thumb.jpg` });
 
 /** Ends a locked clip and queues the removal of its files. Unless it was taken down, the file may be sent again. */
 export async function discardClip(

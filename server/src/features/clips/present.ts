@@ -1,4 +1,5 @@
-import type { ClipCard, OwnClip } from '@surf/core/clips';
+import type { ClipCard, CloseUp, OwnClip } from '@surf/core/clips';
+import { stillName } from '../../services/video/close-ups.ts';
 import { users, type User } from '../accounts/index.ts';
 import type { Context } from '../context.ts';
 import { clips, type ClipRow } from './tables.ts';
@@ -20,6 +21,7 @@ export const cardColumns = {
     previewKey: clips.previewKey,
     thumbKey: clips.thumbKey,
     stripKey: clips.stripKey,
+    closeUp: clips.closeUp,
   },
   filmer: { displayName: users.displayName, isDemo: users.isDemo },
 };
@@ -28,8 +30,25 @@ export interface CardRow {
   filmer: Pick<User, 'displayName' | 'isDemo'>;
 }
 
-export async function presentCard({ storage }: Context, { clip, filmer }: CardRow): Promise<ClipCard> {
-  const link = async (key: string | null): Promise<string> => (key ? storage.signedUrl(key) : '');
+async function presentCloseUp(
+  { storage }: Context,
+  { closeUp, previewKey }: CardRow['clip'],
+): Promise<CloseUp | null> {
+  if (!closeUp || !previewKey) return null;
+  const { folder, aspect, shots, bestS, stillsS } = closeUp;
+  return {
+    ...{ aspect, shots, bestS },
+    videoUrl: await storage.signedUrl(`${folder}video.mp4`),
+    stripUrl: await storage.signedUrl(`${folder}strip.jpg`),
+    stills: await Promise.all(
+      stillsS.map(async (t, index) => ({ t, url: await storage.signedUrl(folder + stillName(index)) })),
+    ),
+    frameUrl: await storage.signedUrl(previewKey.replace(/[^/]+$/, 'thumb.jpg')),
+  };
+}
+
+export async function presentCard(ctx: Context, { clip, filmer }: CardRow): Promise<ClipCard> {
+  const link = async (key: string | null): Promise<string> => (key ? ctx.storage.signedUrl(key) : '');
   return {
     id: clip.id,
     spotId: clip.spotId,
@@ -45,6 +64,7 @@ export async function presentCard({ storage }: Context, { clip, filmer }: CardRo
     previewUrl: await link(clip.previewKey),
     thumbUrl: await link(clip.thumbKey),
     stripUrl: await link(clip.stripKey),
+    closeUp: await presentCloseUp(ctx, clip),
   };
 }
 
@@ -59,6 +79,7 @@ export const presentOwnClip = async ({ storage }: Context, clip: ClipRow): Promi
   original: originalOf(clip),
   previewUrl: clip.previewKey && (await storage.signedUrl(clip.previewKey)),
   thumbUrl: clip.thumbKey && (await storage.signedUrl(clip.thumbKey)),
+  closeUpUrl: clip.closeUp && (await storage.signedUrl(`${clip.closeUp.folder}video.mp4`)),
 });
 
 export const presentAll = async (ctx: Context, rows: ClipRow[]): Promise<{ items: OwnClip[] }> => ({

@@ -2,9 +2,11 @@ import {
   clipStateSchema,
   type ClipHold,
   type ClipProblem,
+  type CloseUp,
   type FileTime,
   type TimeSource,
 } from '@surf/core/clips';
+import type { Box } from '@surf/core/riders';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -28,6 +30,13 @@ import { spots } from '../spots/tables.ts';
 
 export const clipState = pgEnum('clip_state', clipStateSchema.enum);
 
+export interface StoredCloseUp extends Pick<CloseUp, 'aspect' | 'shots' | 'bestS'> {
+  folder: string;
+  stillsS: number[];
+  /** The crop at `bestS` for a buyer's clean picture. */
+  cover: Box;
+}
+
 export const clips = pgTable(
   'clips',
   {
@@ -45,6 +54,7 @@ export const clips = pgTable(
     masterKey: text(),
     thumbKey: text(),
     stripKey: text(),
+    closeUp: jsonb().$type<StoredCloseUp>(),
     width: integer().notNull().default(0),
     height: integer().notNull().default(0),
     durationS: real().notNull().default(0),

@@ -36,7 +36,7 @@ export async function listBoughtClips(
     ({ purchase }) => [purchase.paidAt, purchase.id],
     async ({ purchase, ...row }) => ({
       ...(await presentCard(ctx, row)),
-      thumbUrl: coverUrl(ctx, purchase),
+      thumbUrl: coverUrl(ctx, purchase, row.clip),
       priceJpy: purchase.amountJpy,
       purchaseId: purchase.id,
       paidAt: (purchase.paidAt ?? purchase.createdAt).toISOString(),

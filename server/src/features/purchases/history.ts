@@ -9,9 +9,9 @@ import { coverUrl, thumbUrl } from './pictures.ts';
 import { checkouts, purchases, type CheckoutRow } from './tables.ts';
 
 async function presentCheckouts(ctx: Context, rows: CheckoutRow[]): Promise<Checkout[]> {
-  const { spotId, recordedStart, thumbKey } = clips;
+  const { spotId, recordedStart, thumbKey, closeUp } = clips;
   const lines = await ctx.db
-    .select({ purchase: purchases, clip: { spotId, recordedStart, thumbKey } })
+    .select({ purchase: purchases, clip: { spotId, recordedStart, thumbKey, closeUp } })
     .from(purchases)
     .innerJoin(clips, eq(clips.id, purchases.clipId))
     .where(
@@ -26,7 +26,7 @@ async function presentCheckouts(ctx: Context, rows: CheckoutRow[]): Promise<Chec
       ...purchase,
       spotId: clip.spotId,
       recordedStart: clip.recordedStart.toISOString(),
-      thumbUrl: purchase.state === 'paid' ? coverUrl(ctx, purchase) : await thumbUrl(ctx, clip),
+      thumbUrl: purchase.state === 'paid' ? coverUrl(ctx, purchase, clip) : await thumbUrl(ctx, clip),
     })),
   );
   const byCheckout = Map.groupBy(presented, ({ checkoutId }) => checkoutId);

@@ -14,8 +14,13 @@ export const thumbUrl = async (
 ): Promise<string | null> => thumbKey && ctx.storage.signedUrl(thumbKey);
 
 /** The clean picture. Its route checks the purchase again, so the link ends with a refund. */
-export const coverUrl = (ctx: Context, { clipId, buyerId }: PurchaseRow): string =>
-  ctx.links.sign(`/covers/${clipId}.jpg?buyer=${buyerId}`);
+export const coverUrl = (
+  ctx: Context,
+  { clipId, buyerId }: PurchaseRow,
+  { closeUp }: Pick<ClipRow, 'closeUp'>,
+): string =>
+  // Devices keep a picture by its path, so the close-up has another.
+  ctx.links.sign(`/covers/${closeUp ? 'close-up/' : ''}${clipId}.jpg?buyer=${buyerId}`);
 
 /** A list asks for a screenful at once, and a 4K decode takes hundreds of megabytes. */
 const inPairs = pLimit(2);
@@ -23,16 +28,19 @@ const inPairs = pLimit(2);
 /** Most clips are never bought, so a cover is made when a buyer first asks for it. */
 async function coverKey(ctx: Context, clip: ClipRow & { masterKey: string }): Promise<string> {
   const { storage } = ctx;
-  const key = `clips/${clip.id}/cover.jpg`;
+  const key = `${clip.closeUp?.folder ?? `clips/${clip.id}/`}cover.jpg`;
   if (await storage.size(key)) return key;
-  await storage.put(key, await inPairs(() => storage.withFile(clip.masterKey, makeCover)));
+  await storage.put(
+    key,
+    await inPairs(() => storage.withFile(clip.masterKey, (file) => makeCover(file, clip.closeUp))),
+  );
   // A clip that was removed meanwhile must not leave this file behind.
   await ctx.queue.send(ctx.db, tidyClip, { id: clip.id, copyId: clip.copyId });
   return key;
 }
 
 export function mountCovers(router: Router, ctx: Context): void {
-  router.get('/covers/:id.jpg', async (http) => {
+  router.get('/covers{/close-up}/:id.jpg', async (http) => {
     ctx.links.check(http.url);
     const clip = await getBoughtClip(ctx.db, String(http.query.buyer), String(http.params.id));
     http.body = await ctx.storage.get(await coverKey(ctx, clip));

@@ -7,7 +7,7 @@ import { VideoRejected } from './ffmpeg.ts';
 import type { VideoFacts } from './probe.ts';
 
 /** Together under 50 kB a clip, so that a grid of 300 costs under 15 MB. */
-const STILLS = {
+export const STILLS = {
   thumb: { shortSide: 270, frames: 1, maxBytes: 13_000 },
   strip: { shortSide: 180, frames: STRIP_FRAMES, maxBytes: 36_000 },
 };
@@ -36,7 +36,7 @@ const JPEG = { quantisationTable: 3, trellisQuantisation: true };
 const LOWEST_QUALITY = 10;
 
 /** At about the best quality that fits. Size is roughly in proportion to it, so two tries usually do. */
-async function compress(picture: Sharp, maxBytes: number, quality = 66): Promise<Buffer> {
+export async function compress(picture: Sharp, maxBytes: number, quality = 66): Promise<Buffer> {
   const jpeg = await picture.jpeg({ ...JPEG, quality }).toBuffer();
   if (jpeg.length <= maxBytes || quality === LOWEST_QUALITY) return jpeg;
   const fitting = Math.floor((quality * maxBytes) / jpeg.length);
