@@ -6,3 +6,4 @@ export { chapterOf, chapterTime, type Take } from './chapters.ts';
 export { logCurveName, type LogCurve } from './log-curve.ts';
 export { AS_STORED, type Aperture, type Presentation } from './presentation.ts';
 export { changesSpeed, readShown, type Shown } from './shown.ts';
+export type { Camera } from './camera.ts';

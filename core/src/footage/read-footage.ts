@@ -2,11 +2,14 @@ import type { Input } from 'mediabunny';
 import { sizeProblem, videoProblem, type ClipProblem, type FileTime } from '../clips/index.ts';
 import type { Position } from '../common/index.ts';
 import { latin1, readBytes, type FileBytes } from './bytes.ts';
+import { readCamera, type Camera } from './camera.ts';
 import { fingerprintOf } from './fingerprint.ts';
 import { readHeaders } from './headers.ts';
 import type { Presentation } from './presentation.ts';
 import { changesSpeed, readShown } from './shown.ts';
+import { readStreamClock } from './stream-clock.ts';
 import { NO_TIME, placeOf, timeOf } from './tag-rules.ts';
+import { readTelemetry } from './telemetry.ts';
 
 export interface FootageVideo {
   /** As displayed, after crop, rotation and pixel aspect. */
@@ -25,9 +28,10 @@ export interface FootageVideo {
 export interface Footage extends FileTime {
   sizeBytes: number;
   fingerprint: string;
-  /** Null with no `problem` means that only the server can read the file (AVCHD, AVI, WebM): send it as `unknown`. */
+  /** Null with no `problem` means that only the server can read the file (AVCHD, AVI, WebM). */
   video: FootageVideo | null;
   location: Position | null;
+  camera: Camera | null;
   /** The server would refuse the file for this, so do not send it. */
   problem: ClipProblem | null;
 }
@@ -83,6 +87,7 @@ export async function readFootage(file: FileBytes, fileName: string): Promise<Fo
     fingerprint: await fingerprintOf(file),
     video: null,
     location: null,
+    camera: null,
     ...NO_TIME,
   };
   const wrongSize = sizeProblem(sizeBytes);
@@ -90,16 +95,21 @@ export async function readFootage(file: FileBytes, fileName: string): Promise<Fo
   const headers = await readHeaders(file);
   if (wrongSize && headers.kind !== 'mp4') return { ...unread, problem: wrongSize };
   if (headers.kind === 'cut-off') return { ...unread, problem: 'cut_off' };
-  if (headers.kind === 'other')
-    return { ...unread, problem: (await isServerFormat(file)) ? null : 'unreadable' };
+  if (headers.kind === 'other') {
+    if (!(await isServerFormat(file))) return { ...unread, problem: 'unreadable' };
+    const time = timeOf({ streamClock: await readStreamClock(file) }, fileName, { durationS: 0, fps: 0 });
+    return { ...unread, ...time, camera: await readCamera(file, fileName), problem: null };
+  }
 
   const video = await measure(headers.input, headers.presentation).catch(() => null);
   if (video === null || video === 'no_video') return { ...unread, problem: wrongSize ?? video };
+  const tags = { ...headers.tags, ...(await readTelemetry(file)) };
   return {
     ...unread,
-    ...timeOf(headers.tags, fileName, video),
+    ...timeOf(tags, fileName, video),
     video,
-    location: placeOf(headers.tags),
+    location: placeOf(tags),
+    camera: await readCamera(file, fileName, (await headers.input.getMetadataTags()).raw),
     problem: wrongSize ?? (changesSpeed(headers.presentation.edits) ? 'speed_edit' : videoProblem(video)),
   };
 }

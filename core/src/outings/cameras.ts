@@ -1,13 +1,18 @@
-interface OnCamera {
+export interface OnCamera {
   id: string;
   cameraId: string;
   /** Its time does not rest on the camera's clock. */
   proven: boolean;
+  /** It has no time yet, so it is not spaced like those that have. */
+  placeholder: boolean;
 }
+
+const onOneClock = (a: OnCamera, b: OnCamera): boolean =>
+  a.cameraId === b.cameraId && a.proven === b.proven && a.placeholder === b.placeholder;
 
 /** The clips that a correction of `picked` moves: its camera's, proven ones aside. A proven clip moves alone. */
 export const correctedWith = <Clip extends OnCamera>(picked: Clip, clips: Clip[]): Clip[] =>
-  picked.proven ? [picked] : clips.filter(({ cameraId, proven }) => cameraId === picked.cameraId && !proven);
+  picked.proven ? [picked] : clips.filter((clip) => onOneClock(clip, picked));
 
 export interface Spaced {
   id: string;

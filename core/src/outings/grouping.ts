@@ -11,7 +11,7 @@ export interface Filmed {
 }
 
 /** The times at which a clip at their spot belongs to the same outing as these, which are in time order. */
-export const reachOf = (clips: Filmed[]): { fromMs: number; toMs: number } => ({
+export const reachOf = (clips: Pick<Filmed, 'startMs'>[]): { fromMs: number; toMs: number } => ({
   fromMs: (clips[0]?.startMs ?? NaN) - OUTING_GAP_MS,
   toMs: (clips.at(-1)?.startMs ?? NaN) + OUTING_GAP_MS,
 });
@@ -33,14 +33,4 @@ export function groupIntoOutings<Clip extends Filmed>(clips: Clip[]): Clip[][] {
     outing.push(clip);
   }
   return outings;
-}
-
-/** The spot of the clip nearest in time, if that is near enough to be of the same outing. */
-export function spotNearestInTime(clip: Filmed, others: Filmed[]): string | null {
-  let nearest = { spotId: null as string | null, gapMs: OUTING_GAP_MS + 1 };
-  for (const { spotId, startMs, placeholder } of clip.placeholder ? [] : others) {
-    const gapMs = Math.abs(startMs - clip.startMs);
-    if (spotId && !placeholder && gapMs < nearest.gapMs) nearest = { spotId, gapMs };
-  }
-  return nearest.spotId;
 }

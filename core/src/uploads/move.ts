@@ -1,27 +1,29 @@
-import { instantOf, shiftStamp, type Stamp } from './clock.ts';
+import { fromWallClock, toWallClock } from '../common/index.ts';
+import { moveTogether } from '../outings/index.ts';
+import { instantOf, type Stamp } from './clock.ts';
 
 export interface Movable {
   id: string;
   stamp: Stamp | null;
+  timeZone: string;
   /** 0 when unknown. */
   durationS: number;
 }
 
-/**
- * "This clip was really at `wallClock`": gives each clip its new time, by id. Clips keep the gaps between them.
- * Those with no time of their own are laid end to end around the named one, in the order given.
- */
+/** `moveTogether` for stamps. The results are clock readings, so "it was 07:42" stays true at another spot. */
 export function moveClips(
   clips: Movable[],
   { clipId, wallClock }: { clipId: string; wallClock: string },
-  timeZone: string,
 ): Map<string, Stamp> {
-  let cursorMs = clips.flatMap(({ stamp }) => (stamp ? instantOf(stamp, timeZone).getTime() : []))[0] ?? 0;
-  const timed = clips.map(({ id, stamp, durationS }) => {
-    const startMs = stamp ? instantOf(stamp, timeZone).getTime() : cursorMs;
-    cursorMs = startMs + Math.max(1, durationS) * 1000;
-    return { id, startMs };
-  });
-  const namedMs = timed.find(({ id }) => id === clipId)?.startMs ?? 0;
-  return new Map(timed.map(({ id, startMs }) => [id, shiftStamp(wallClock, startMs - namedMs, timeZone)]));
+  const zones = new Map(clips.map(({ id, timeZone }) => [id, timeZone]));
+  const zoneOf = (id: string): string => zones.get(id) ?? 'UTC';
+  const starts = moveTogether(
+    clips.map(({ id, stamp, timeZone, durationS }) => ({
+      id,
+      durationS,
+      startMs: stamp ? instantOf(stamp, timeZone).getTime() : null,
+    })),
+    { id: clipId, startMs: fromWallClock(wallClock, zoneOf(clipId)).getTime() },
+  );
+  return new Map([...starts].map(([id, ms]) => [id, toWallClock(new Date(ms), zoneOf(id))]));
 }

@@ -1,9 +1,8 @@
 import { moveClips } from '@surf/core/uploads';
 import { MAX_UNFINISHED_CLIPS, type ClipChanges } from '@surf/core/clips';
 import { fromWallClock } from '@surf/core/common';
-import type { OutingClip } from '@surf/core/outings';
 import { queueWrite, useWaiting } from '@/platform/outbox';
-import type { EditableClip } from './editor/editable-clip';
+import type { OnMove } from './editor/clock-sheet';
 
 export type Edit = { ids: string[] } & (ClipChanges | { cancel: true });
 
@@ -26,21 +25,23 @@ export function queueEdits(edits: Edit[], label: string): void {
 
 /** The clips with an edit that has not reached the server. */
 export const useUnsavedIds = (): Set<string> =>
-  new Set([...useWaiting('clips.edit'), ...useWaiting('clips.cancel')].flatMap(({ ids }) => ids));
+  new Set([
+    ...[...useWaiting('clips.edit'), ...useWaiting('clips.cancel')].flatMap(({ ids }) => ids),
+    ...useWaiting('clips.correctCamera').map(({ id }) => id),
+  ]);
 
-/** The edits for a clock correction. Placeholders have no spacing to keep, so their clips are moved one by one. */
-export function moveEdits(
-  moved: EditableClip[],
-  really: { clipId: string; wallClock: string },
-  clips: OutingClip[],
-): Edit[] {
-  const timeZone = moved.find(({ id }) => id === really.clipId)?.timeZone ?? 'UTC';
-  const ids = moved.map(({ id }) => id);
-  const move = (some: string[], clipId: string, wallClock: string): Edit => ({
-    ids: some,
-    time: { kind: 'move', clipId, recordedStart: fromWallClock(wallClock, timeZone).toISOString() },
+/** Sends a correction. The server finds a camera's clips, since some may be in other outings. */
+export function queueMove(...[moved, really, label]: [...Parameters<OnMove>, string]): void {
+  const { clipId, wallClock, wholeCamera } = really;
+  if (wholeCamera)
+    return queueWrite('clips.correctCamera', { id: clipId, wallClock }, { label, refresh: ['outings'] });
+  const stamps = moveClips(moved, really);
+  // Each request names one of its own clips, at the time that the whole move gives it.
+  const edits = inRequests({ ids: moved.map(({ id }) => id) }).flatMap(({ ids }): Edit[] => {
+    const first = moved.find(({ id }) => id === ids[0]);
+    if (!first) return [];
+    const recordedStart = fromWallClock(stamps.get(first.id) ?? wallClock, first.timeZone).toISOString();
+    return [{ ids, time: { kind: 'move', clipId: first.id, recordedStart, localTime: true } }];
   });
-  return clips.some(({ id, timeSource }) => timeSource === 'unknown' && ids.includes(id))
-    ? [...moveClips(moved, really, timeZone)].map(([id, wallClock]) => move([id], id, wallClock))
-    : [move(ids, really.clipId, really.wallClock)];
+  queueEdits(edits, label);
 }

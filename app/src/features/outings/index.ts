@@ -1,10 +1,12 @@
+export { CameraSheet } from './editor/camera-sheet';
 export { ClipGrid, useSelection } from './editor/clip-grid';
 export { ClipPicture } from './editor/clip-picture';
-export { ClockSheet, type OnMove } from './editor/clock-sheet';
-export { startsOf, type EditableClip } from './editor/editable-clip';
+export type { OnMove } from './editor/clock-sheet';
+export { byCamera, startsOf, type EditableClip } from './editor/editable-clip';
 export { PriceField } from './editor/price-field';
 export { SelectionBar } from './editor/selection-bar';
 export { TimeWarning } from './editor/time-warning';
+export { useCameraLabel } from './editor/use-camera-label';
 export { useTimeSpan } from './editor/use-time-span';
 export { OutingList } from './outing-list';
 export { useOutings, useSurfersOut } from './queries';

@@ -40,7 +40,7 @@ export function OutingNotices({ clips, timeZone, onEdit, onSetTime }: Props): Re
     const [first] = held;
     if (!first) return null;
     const ids = held.map(({ id }) => id);
-    const fileStart = first.fileTime && startOf(first.fileTime, timeZone);
+    const fileStart = hold !== 'time_future' && first.fileTime && startOf(first.fileTime, timeZone);
     return (
       <Notice
         key={first.id}

@@ -15,11 +15,14 @@ import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { space } from '@/ui/theme';
+import { CameraSheet } from './editor/camera-sheet';
 import { ClipGrid, ClipGridSkeleton, useSelection } from './editor/clip-grid';
-import { ClockSheet, type OnMove } from './editor/clock-sheet';
+import type { OnMove } from './editor/clock-sheet';
+import { byCamera } from './editor/editable-clip';
 import { SelectionBar } from './editor/selection-bar';
 import { TimeWarning } from './editor/time-warning';
-import { moveEdits, queueEdits, useUnsavedIds, type Edit } from './edits';
+import { useCameraLabel } from './editor/use-camera-label';
+import { queueEdits, queueMove, useUnsavedIds, type Edit } from './edits';
 import { ListingChips } from './listing-chips';
 import { OutingNotices } from './outing-notices';
 import { useEditableClips } from './own-clips';
@@ -53,7 +56,8 @@ function OutingDetails({ outing, clips }: { outing: Outing; clips: OutingClip[] 
   const tilesWhere = (test: (clip: OutingClip) => boolean): typeof tiles =>
     tiles.filter((_, index) => clips[index] && test(clips[index]));
   const live = tilesWhere(({ state }) => state !== 'removed');
-  const timed = tilesWhere(({ state, timeSource }) => state !== 'removed' && timeSource !== 'unknown');
+  const timed = live.filter(({ placeholder, proven }) => !placeholder && !proven);
+  const cameraOf = useCameraLabel(live);
 
   const edit = (...edits: Edit[]): void => {
     const [first] = edits;
@@ -62,7 +66,10 @@ function OutingDetails({ outing, clips }: { outing: Outing; clips: OutingClip[] 
     if (first && 'cancel' in first && first.ids.length === clips.length) router.dismissTo('/film');
     if (first && 'state' in first && first.state === 'withdrawn') showToast(t.buyersKeep);
   };
-  const move: OnMove = (moved, really) => edit(...moveEdits(moved, really, clips));
+  const move: OnMove = (moved, really) => {
+    selection.set([]);
+    queueMove(moved, really, title);
+  };
 
   const header = (
     <Column gap="md">
@@ -93,7 +100,16 @@ function OutingDetails({ outing, clips }: { outing: Outing; clips: OutingClip[] 
         onEdit={edit}
         onSetTime={setTiming}
       />
-      {outing.sales === 0 && <TimeWarning clips={timed} spot={spot} onMove={move} />}
+      {(outing.sales === 0 ? byCamera(timed) : []).map((camera) => (
+        <TimeWarning
+          key={camera[0]?.cameraId}
+          clips={camera}
+          among={live}
+          camera={cameraOf(camera)}
+          spot={spot}
+          onMove={move}
+        />
+      ))}
     </Column>
   );
   const footer =
@@ -118,7 +134,8 @@ function OutingDetails({ outing, clips }: { outing: Outing; clips: OutingClip[] 
     <Screen fill width="wide" title={title} subtitle={when} footer={footer}>
       <ClipGrid sections={[{ key: outing.id, header, clips: tiles }]} selection={selection} />
       {timing && (
-        <ClockSheet
+        <CameraSheet
+          among={live}
           clips={tiles.filter(({ id }) => timing.includes(id))}
           onMove={move}
           onClose={() => setTiming(null)}

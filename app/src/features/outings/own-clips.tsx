@@ -1,3 +1,4 @@
+import { isProven } from '@surf/core/clips';
 import type { OutingClip } from '@surf/core/outings';
 import { StyleSheet } from 'react-native';
 import { useSpots } from '@/features/spots';
@@ -41,6 +42,8 @@ export function useEditableClips(clips: OutingClip[], unsavedIds: Set<string>): 
     return {
       ...clip,
       stamp: stampOf(clip),
+      proven: isProven(clip),
+      placeholder: clip.timeSource === 'unknown',
       timeZone: zones.get(clip.spotId) ?? 'UTC',
       picture: clip.thumbUrl && <SignedImage url={clip.thumbUrl} style={StyleSheet.absoluteFill} />,
       badge: { label: t.states[state], tone: tones[state] },

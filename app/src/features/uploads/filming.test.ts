@@ -17,7 +17,7 @@ import { runQueue } from './queue/run-queue';
 import { cancel, retry, setPaused } from './queue/actions';
 import { useProgress, useQueue } from './queue/store';
 import { addFiles } from './review/add-files';
-import { changeOuting, useDraft } from './review/draft';
+import { setSpot, useDraft } from './review/draft';
 import { publishDraft, stillNeeded } from './review/publish';
 
 jest.mock('expo-image-picker', () => ({
@@ -69,8 +69,8 @@ async function publish(sizes) {
     assets.push({ fileName, uri: await cacheFile(padded(megabytes)) });
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets });
   await addFiles(await chooseVideos(), spots);
-  changeOuting(useDraft.getState().outings[0].id, { spotId: spots[0].id });
-  await publishDraft(spots);
+  setSpot(useDraft.getState().outings[0], spots[0]);
+  await publishDraft();
 }
 
 const entries = () => useQueue.getState().entries;
@@ -96,7 +96,7 @@ test('a recording with no tags takes its place and time from the device, and sta
   const recorded = await recordVideo();
   await addFiles(recorded, spots);
   expect(stillNeeded(useDraft.getState().outings[0])).toBeNull();
-  await publishDraft(spots);
+  await publishDraft();
   expect(entries()[0].clip).toMatchObject({
     spotId: spots[0].id,
     timeSource: 'filmer',

@@ -9,8 +9,6 @@ import type { Context } from '../context.ts';
 import { saveEdits } from './edit-clips.ts';
 import { checkStart, inTimeOrder, spaced, zonesOf, type NewTime } from './times.ts';
 
-const isPlaceholder = (clip: ClipRow): boolean => clip.timeSource === 'unknown';
-
 /** "This clip really began at `wallClock`": corrects its camera's clock in every outing of its memory card. */
 export const correctCamera = (
   ctx: Context,
@@ -21,16 +19,16 @@ export const correctCamera = (
     const itsCamera = tx.select({ id: clips.cameraId }).from(clips).where(eq(clips.id, id));
     const which = and(inArray(clips.cameraId, itsCamera), or(eq(clips.id, id), ne(clips.state, 'removed')));
     const rows = inTimeOrder(await lockOwnClips(tx, filmerId, which));
-    const camera = rows.map((clip) => ({ ...clip, proven: isProven(clip) }));
+    const camera = rows.map((clip) => ({
+      ...clip,
+      proven: isProven(clip),
+      placeholder: clip.timeSource === 'unknown',
+    }));
     const picked = orNotFound(camera.find((clip) => clip.id === id));
     const zoneOf = await zonesOf(tx, rows);
-    // A placeholder says nothing until its file has been read, and then nothing about clips already corrected.
+    // Nothing is known of a placeholder's spacing until its file has been read.
     const moving = correctedWith(picked, camera).filter(
-      (clip) =>
-        clip === picked ||
-        (isPlaceholder(picked)
-          ? isPlaceholder(clip) && picked.fileTime && clip.fileTime
-          : !isPlaceholder(clip)),
+      (clip) => clip === picked || !clip.placeholder || (picked.fileTime && clip.fileTime),
     );
     const starts = moveTogether(
       moving.map((clip) => spaced(clip, zoneOf(clip.spotId))),

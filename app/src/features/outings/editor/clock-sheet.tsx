@@ -1,5 +1,7 @@
-import { instantOf, shiftStamp, zoneOffsetMs } from '@surf/core/uploads';
+import { instantOf, moveClips, shiftStamp, zoneOffsetMs } from '@surf/core/uploads';
+import { isFutureStart } from '@surf/core/clips';
 import { HOUR_MS, instant, toWallClock } from '@surf/core/common';
+import { correctedWith } from '@surf/core/outings';
 import { useState, type ReactNode } from 'react';
 import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
@@ -11,22 +13,29 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { radius } from '@/ui/theme';
 import { ClipPicture } from './clip-picture';
-import type { EditableClip } from './editable-clip';
+import { startsOf, type EditableClip } from './editable-clip';
 import { signedHours, strings } from './strings';
 
-/** Moves `clips` together, so that the one named starts at `wallClock`. */
-export type OnMove = (clips: EditableClip[], really: { clipId: string; wallClock: string }) => unknown;
+/** Moves `clips` together, so that the one named starts at `wallClock`. They may be its whole camera's. */
+export type OnMove = (
+  clips: EditableClip[],
+  really: { clipId: string; wallClock: string; wholeCamera: boolean },
+) => unknown;
 
 interface Props {
   /** The first is the one whose time is asked for. */
   clips: EditableClip[];
-  /** The outing that they are a part of, which moves with them unless the filmer says otherwise. */
-  outing?: EditableClip[];
+  /** Every clip that a correction of its camera could reach. */
+  among: EditableClip[];
+  /** The filmer picked a camera rather than clips, so is not asked which to move. */
+  wholeCamera?: boolean;
   onMove: OnMove;
   onClose: () => void;
+  /** Shown first. */
+  children?: ReactNode;
 }
 
-export function ClockSheet({ clips, outing = clips, onMove, onClose }: Props): ReactNode {
+export function ClockSheet({ clips, among, wholeCamera, onMove, onClose, children }: Props): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
   const [named] = clips;
@@ -40,7 +49,12 @@ export function ClockSheet({ clips, outing = clips, onMove, onClose }: Props): R
 
   const wallClock = `${day}T${time}${start ? before.slice(16) : ':00'}`;
   const valid = instant.safeParse(`${wallClock}Z`).success;
-  const moved = whole ? outing : clips;
+  const camera = correctedWith(named, among);
+  const moved = whole ? camera : clips;
+  const really = { clipId: named.id, wallClock, wholeCamera: whole && !named.proven };
+  const stamps = valid ? moveClips(moved, really) : new Map<string, string>();
+  const after = startsOf(moved.map((clip) => ({ ...clip, stamp: stamps.get(clip.id) ?? null })));
+  const ahead = after.some((each) => isFutureStart(each, new Date()));
   const offsetMs = Math.abs(zoneOffsetMs(start ?? new Date(), timeZone));
   const shifts = [...new Set([-offsetMs, -HOUR_MS, HOUR_MS, offsetMs])].filter((ms) => ms !== 0);
   const shift = (ms: number): void => {
@@ -49,11 +63,12 @@ export function ClockSheet({ clips, outing = clips, onMove, onClose }: Props): R
     setTime(shifted.slice(11, 16));
   };
   const save = (): void => {
-    onMove(moved, { clipId: named.id, wallClock });
+    onMove(moved, really);
     onClose();
   };
   return (
     <Sheet title={t.whenWasIt} onClose={onClose}>
+      {children}
       <Row wrap gap="md">
         <ClipPicture style={{ width: 112, borderRadius: radius.sm }}>{named.picture}</ClipPicture>
         <Column grow style={{ minWidth: 140 }}>
@@ -72,7 +87,7 @@ export function ClockSheet({ clips, outing = clips, onMove, onClose }: Props): R
             mode="time"
             label={t.localTime}
             value={time}
-            hint={valid ? undefined : t.badTime}
+            hint={!valid ? t.badTime : ahead ? t.notYet : undefined}
             onChange={setTime}
           />
         </Column>
@@ -82,23 +97,23 @@ export function ClockSheet({ clips, outing = clips, onMove, onClose }: Props): R
           <Chip key={ms} label={t.hours(signedHours(ms))} onPress={() => shift(ms)} />
         ))}
       </Row>
-      {outing.length > clips.length && (
+      {!wholeCamera && camera.some((clip) => !clips.includes(clip)) && (
         <Segmented
           label={t.scope}
           value={whole}
           onChange={setWhole}
           options={[
-            { value: true, label: t.wholeOuting },
+            { value: true, label: t.wholeCamera },
             { value: false, label: t.onlySelected },
           ]}
         />
       )}
       {moved.length > 1 && (
         <Text kind="small" color="muted">
-          {t.keepGaps}
+          {whole ? t.cameraMoves : t.keepGaps}
         </Text>
       )}
-      <Button label={t.move(moved.length)} disabled={!valid} onPress={save} />
+      <Button label={t.move(moved.length)} disabled={!valid || ahead} onPress={save} />
     </Sheet>
   );
 }

@@ -99,9 +99,7 @@ export function SelectionBar({ outings, selection, onChange, onMove, children }:
       {sheet === 'spot' && (
         <SpotSheet clips={chosen} onChoose={(spotId) => change({ spotId })} onClose={close} />
       )}
-      {sheet === 'time' && (
-        <ClockSheet clips={chosen} outing={inOneOuting ? outing : chosen} onMove={move} onClose={close} />
-      )}
+      {sheet === 'time' && <ClockSheet clips={chosen} among={outings.flat()} onMove={move} onClose={close} />}
     </Column>
   );
 }

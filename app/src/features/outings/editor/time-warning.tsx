@@ -1,5 +1,6 @@
 import { instantOf, likelyShiftsMs, shiftStamp, timeWarning } from '@surf/core/uploads';
 import { plusMs } from '@surf/core/common';
+import { correctedWith } from '@surf/core/outings';
 import type { Spot } from '@surf/core/spots';
 import Moon from 'lucide-react-native/icons/moon';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -13,7 +14,12 @@ import { startsOf, type EditableClip } from './editable-clip';
 import { signedHours, strings } from './strings';
 
 interface Props {
+  /** From one camera. */
   clips: EditableClip[];
+  /** Every clip that a correction of that camera could reach. */
+  among: EditableClip[];
+  /** Which camera it is, where there are several. */
+  camera: string | undefined;
   spot: Spot | undefined;
   onMove: OnMove;
   /** More buttons for the warning. */
@@ -23,7 +29,7 @@ interface Props {
 }
 
 /** Warns of times at night or in the future, and offers the usual cause's correction as one tap. */
-export function TimeWarning({ clips, spot, onMove, children, otherwise }: Props): ReactNode {
+export function TimeWarning({ clips, among, camera, spot, onMove, children, otherwise }: Props): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
   const starts = startsOf(clips);
@@ -35,14 +41,20 @@ export function TimeWarning({ clips, spot, onMove, children, otherwise }: Props)
     <Notice
       tone="warning"
       icon={warning === 'night' ? Moon : TriangleAlert}
-      title={t[warning]}
+      title={camera ? t.ofCamera(camera, t[warning]) : t[warning]}
       text={t.clockMayBeOff}
     >
       {(spot ? likelyShiftsMs(starts, spot, new Date()) : []).map((ms) => (
         <Button
           key={ms}
           label={t.startAt(format.time(plusMs(instantOf(stamp, timeZone), ms), timeZone), signedHours(ms))}
-          onPress={() => onMove(clips, { clipId: id, wallClock: shiftStamp(stamp, ms, timeZone) })}
+          onPress={() =>
+            onMove(correctedWith(first, among), {
+              clipId: id,
+              wallClock: shiftStamp(stamp, ms, timeZone),
+              wholeCamera: !first.proven,
+            })
+          }
         />
       ))}
       {children}

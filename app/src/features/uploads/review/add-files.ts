@@ -10,7 +10,7 @@ import type { PickedFile } from '../device/picker';
 import { loadEngine } from '../load-engine';
 import { enqueue, retry } from '../queue/actions';
 import { changeEntry, useProgress, useQueue, type Entry } from '../queue/store';
-import { addToDraft, draftClips, useDraft, type DraftClip } from './draft';
+import { addToDraft, draftClips, placeOf, useDraft, type NewDraftClip } from './draft';
 
 /** Reading a header is a dozen small reads in a row, so most of it is waiting. */
 const READS_AT_ONCE = 25;
@@ -45,9 +45,10 @@ async function knownClips(read: Read[]): Promise<Map<string, OwnClip>> {
   return new Map(items.filter(({ state }) => state !== 'removed').map((own) => [own.fingerprint, own]));
 }
 
-function toDraftClip({ file: { capture, ...file }, footage }: Read, spots: Spot[]): DraftClip {
+function toDraftClip({ file: { capture, ...file }, footage }: Read, spots: Spot[]): NewDraftClip {
   const { fingerprint, video, timeTrusted } = footage;
   const position = footage.location ?? capture?.position;
+  const [spot] = position ? spotsNear(spots, position) : [];
   const captured =
     capture && !timeTrusted && plusMs(capture.endedAt, -1000 * (video?.durationS ?? 0)).toISOString();
   const stamp = captured || (footage.recordedStart ?? footage.wallClock);
@@ -58,9 +59,10 @@ function toDraftClip({ file: { capture, ...file }, footage }: Read, spots: Spot[
     fingerprint,
     video,
     stamp,
-    trusted: timeTrusted || Boolean(captured),
+    camera: captured ? { key: 'this device', name: '' } : footage.camera,
+    proven: timeTrusted || Boolean(captured),
     timeSource: captured ? 'filmer' : timeTrusted ? 'file' : stamp ? 'guess' : 'unknown',
-    spotId: (position && spotsNear(spots, position)[0]?.id) ?? null,
+    spot: spot ? placeOf(spot) : null,
     stackId: null,
     own: {},
   };
@@ -115,7 +117,7 @@ export async function addFiles(
     const known = await knownClips(good);
     const seen = new Set(draftClips().map(({ fingerprint }) => fingerprint));
     const queued = new Map(useQueue.getState().entries.map((entry) => [entry.clip.fingerprint, entry]));
-    const fresh: DraftClip[] = [];
+    const fresh: NewDraftClip[] = [];
     const adopted: Entry[] = [];
     let reattached = 0;
     for (const read of good) {

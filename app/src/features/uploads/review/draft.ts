@@ -1,29 +1,36 @@
-import { groupIntoOutings, moveClips, type Groupable } from '@surf/core/uploads';
+import { moveClips, outingsOnCard, type CardClip, type Place } from '@surf/core/uploads';
 import type { ClipProblem, TimeSource } from '@surf/core/clips';
-import type { FootageVideo } from '@surf/core/footage';
+import type { Camera, FootageVideo } from '@surf/core/footage';
+import { correctedWith, type OnCamera } from '@surf/core/outings';
 import { create } from 'zustand';
 import { newId } from '@/platform/new-id';
 import { accountStore, onSignOut } from '@/platform/store';
 import { discardFile, type LocalFile } from '../device/files';
 
-export interface DraftClip extends Groupable {
+export interface DraftClip extends CardClip {
   id: string;
   file: LocalFile;
   fingerprint: string;
   video: FootageVideo | null;
+  camera: Camera | null;
+  /** One camera's clock on one memory card. */
+  cameraId: string;
+  /** The file proves its time, or this device recorded it. */
+  proven: boolean;
   timeSource: TimeSource;
+  /** The filmer has accepted a guessed time, or chosen to give an unknown one later. */
+  timeAccepted: boolean;
   stackId: string | null;
-  /** Set where the clip differs from its outing. */
-  own: { priceJpy?: number; spotId?: string };
+  /** Set where the filmer changed this clip alone. */
+  own: { priceJpy?: number; spot?: Place };
 }
+export type NewDraftClip = Omit<DraftClip, 'cameraId' | 'timeAccepted'>;
 
 export interface DraftOuting {
   id: string;
-  spotId: string | null;
+  spot: Place | null;
   /** As typed. */
   price: string;
-  /** The filmer has accepted a guessed time, or chosen to give an unknown one later. */
-  timeAccepted: boolean;
   clips: DraftClip[];
 }
 
@@ -53,37 +60,72 @@ export function discardDraft(): void {
   clearDraft();
 }
 
-/** Clips with proven times join the outing that they belong to; a guess is confirmed on its own. */
-export function addToDraft(added: DraftClip[]): void {
-  let { outings } = useDraft.getState();
-  for (const clips of groupIntoOutings(added)) {
-    const joined = (outing: DraftOuting): DraftClip[][] => groupIntoOutings([...outing.clips, ...clips]);
-    const home = outings.find((outing) => clips[0]?.trusted && joined(outing).length === 1);
-    const spotId = clips.find((clip) => clip.spotId)?.spotId ?? null;
-    const price = String(useLastPrice.getState().priceJpy);
-    // Nothing can be said about a file that only the server can read, so its time is asked for afterwards.
-    const timeAccepted = clips.every(({ video }) => !video);
-    outings = home
-      ? outings.map((each) =>
-          each === home ? { ...home, spotId: home.spotId ?? spotId, clips: joined(home).flat() } : each,
-        )
-      : [...outings, { id: newId(), spotId, price, timeAccepted, clips }];
-  }
+export const deviceZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+export const onCamera = (clip: DraftClip): DraftClip & OnCamera => ({ ...clip, placeholder: !clip.stamp });
+
+/** Sorts the clips into outings afresh. Each carries on from the one that gives it the most clips. */
+function regroup(clips: DraftClip[]): void {
+  const before = useDraft.getState().outings;
+  const taken = new Set<string>();
+  const outings = outingsOnCard(clips, deviceZone).map((group): DraftOuting => {
+    const ids = new Set(group.clips.map(({ id }) => id));
+    const [from] = before
+      .map((outing) => ({ ...outing, shared: outing.clips.filter(({ id }) => ids.has(id)).length }))
+      .filter(({ shared }) => shared > 0)
+      .sort((a, b) => b.shared - a.shared);
+    const id = from && !taken.has(from.id) ? from.id : newId();
+    taken.add(id);
+    return { ...group, id, price: from?.price ?? String(useLastPrice.getState().priceJpy) };
+  });
   useDraft.setState({ outings });
 }
 
-export const changeOuting = (id: string, changes: Partial<DraftOuting>): void =>
+/** Files chosen later share a clock with their camera's earlier ones only while that has not been corrected. */
+export function addToDraft(added: NewDraftClip[]): void {
+  const present = draftClips();
+  const corrected = new Set(
+    present.flatMap((clip) => (!clip.proven && clip.timeSource === 'filmer' ? clip.cameraId : [])),
+  );
+  const cameraIds = new Map(
+    present
+      .filter(({ cameraId }) => !corrected.has(cameraId))
+      .map((clip) => [clip.camera?.key, clip.cameraId]),
+  );
+  const clips = added.map((clip) => {
+    const cameraId = cameraIds.get(clip.camera?.key) ?? newId();
+    cameraIds.set(clip.camera?.key, cameraId);
+    // The server may yet find a time in a file that only it can read, so that is asked for afterwards.
+    return { ...clip, cameraId, timeAccepted: !clip.video && !clip.stamp };
+  });
+  regroup([...present, ...clips]);
+}
+
+export function changeClips(ids: string[], change: (clip: DraftClip) => Partial<DraftClip>): void {
+  const chosen = new Set(ids);
+  regroup(draftClips().map((clip) => (chosen.has(clip.id) ? { ...clip, ...change(clip) } : clip)));
+}
+
+export const setPrice = (id: string, price: string): void =>
   useDraft.setState(({ outings }) => ({
-    outings: outings.map((outing) => (outing.id === id ? { ...outing, ...changes } : outing)),
+    outings: outings.map((outing) => (outing.id === id ? { ...outing, price } : outing)),
   }));
 
-export const changeClips = (ids: string[], change: (clip: DraftClip) => Partial<DraftClip>): void =>
-  useDraft.setState(({ outings }) => ({
-    outings: outings.map((outing) => ({
-      ...outing,
-      clips: outing.clips.map((clip) => (ids.includes(clip.id) ? { ...clip, ...change(clip) } : clip)),
-    })),
-  }));
+export const placeOf = ({ id, timeZone }: Place): Place => ({ id, timeZone });
+
+export const setSpot = ({ clips }: DraftOuting, spot: Place): void =>
+  changeClips(
+    clips.map(({ id }) => id),
+    ({ own }) => ({ spot: placeOf(spot), own: { ...own, spot: undefined } }),
+  );
+
+/** "This clip's time is right" holds for its whole camera. */
+export function acceptTimes(clipId: string): void {
+  const clips = draftClips().map(onCamera);
+  const picked = clips.find(({ id }) => id === clipId);
+  const ids = (picked ? correctedWith(picked, clips) : []).map(({ id }) => id);
+  changeClips(ids, () => ({ timeAccepted: true }));
+}
 
 export function removeClips(ids: string[]): void {
   for (const { id, file } of draftClips()) if (ids.includes(id)) discardFile(file);
@@ -95,14 +137,25 @@ export function removeClips(ids: string[]): void {
   }));
 }
 
+/** Moves clips together. Those that only follow their camera still give way to any proof that the server finds. */
 export function correctClock(
   ids: string[],
-  really: { clipId: string; wallClock: string },
-  timeZone: string,
+  really: { clipId: string; wallClock: string; wholeCamera: boolean },
 ): void {
-  const clips = draftClips()
-    .filter(({ id }) => ids.includes(id))
-    .map(({ id, stamp, video }) => ({ id, stamp, durationS: video?.durationS ?? 0 }));
-  const stamps = moveClips(clips, really, timeZone);
-  changeClips(ids, ({ id }) => ({ stamp: stamps.get(id) ?? null, timeSource: 'filmer', trusted: false }));
+  const clips = useDraft
+    .getState()
+    .outings.flatMap(({ spot, clips }) =>
+      clips
+        .filter(({ id }) => ids.includes(id))
+        .map((clip) => ({
+          ...clip,
+          timeZone: spot?.timeZone ?? deviceZone,
+          durationS: clip.video?.durationS ?? 0,
+        })),
+    );
+  const stamps = moveClips(clips, really);
+  changeClips(ids, ({ id }) => ({
+    stamp: stamps.get(id) ?? null,
+    timeSource: really.wholeCamera && id !== really.clipId ? 'corrected' : 'filmer',
+  }));
 }

@@ -1,25 +1,26 @@
+import { isFutureStart } from '@surf/core/clips';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
-  ClockSheet,
+  byCamera,
+  CameraSheet,
   PriceField,
-  TimeWarning,
   startsOf,
+  useCameraLabel,
   useSurfersOut,
   useTimeSpan,
   type EditableClip,
   type OnMove,
 } from '@/features/outings';
-import { useSpot } from '@/features/spots';
 import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
-import { Button, IconButton } from '@/ui/button';
-import { Notice } from '@/ui/feedback';
+import { IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
-import { changeOuting, type DraftOuting } from './draft';
+import { CameraQuestion } from './camera-question';
+import { setPrice, setSpot, type DraftOuting } from './draft';
 import { timeQuestion } from './publish';
 import { SpotChoice } from './spot-choice';
 import { strings } from './strings';
@@ -27,6 +28,8 @@ import { strings } from './strings';
 interface Props {
   outing: DraftOuting;
   clips: EditableClip[];
+  /** Every clip under review. */
+  among: EditableClip[];
   onMove: OnMove;
 }
 
@@ -41,42 +44,26 @@ export function useDayOf(): (clips: EditableClip[]) => string {
 }
 
 /** What the clips of one outing share: when, where and for how much. */
-export function OutingHeader({ outing, clips, onMove }: Props): ReactNode {
+export function OutingHeader({ outing, clips, among, onMove }: Props): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
   const wide = useIsWide();
   const dayOf = useDayOf();
   const timeSpan = useTimeSpan();
-  const spot = useSpot(outing.spotId);
-  const [correcting, setCorrecting] = useState(false);
+  const [correcting, setCorrecting] = useState<EditableClip[] | null>(null);
   const timeZone = clips[0]?.timeZone;
   const starts = startsOf(clips);
   const [first, last] = [starts[0], starts.at(-1)];
-  const surfers = useSurfersOut(outing.spotId, starts);
-  const question = timeQuestion(outing);
-
-  const accept = (): void => changeOuting(outing.id, { timeAccepted: true });
-  const correct = (): void => setCorrecting(true);
-  const change = <Button kind="plain" label={t.change} onPress={correct} />;
-  const asking =
-    question === 'guess' && first ? (
-      <Notice
-        icon={Clock}
-        tone="warning"
-        title={t.guessTitle(format.time(first, timeZone))}
-        text={t.guessBody}
-      >
-        <Button label={t.timeIsRight} onPress={accept} />
-        {change}
-      </Notice>
-    ) : question === 'unknown' ? (
-      <Notice icon={Clock} tone="warning" title={t.unknownTitle} text={t.unknownBody}>
-        <Button label={t.setTime} onPress={correct} />
-        <Button kind="plain" label={t.later} onPress={accept} />
-      </Notice>
-    ) : (
-      starts.length < clips.length && <Notice icon={Clock} text={t.laterBody} />
-    );
+  const spotId = outing.spot?.id ?? null;
+  const surfers = useSurfersOut(spotId, starts);
+  const unproven = clips.filter(({ proven }) => !proven);
+  const cameraOf = useCameraLabel(among);
+  // A proven time is questioned only when it cannot be right, and then clip by clip.
+  const now = new Date();
+  const impossible = clips.filter(
+    (clip) => clip.proven && startsOf([clip]).some((start) => isFutureStart(start, now)),
+  );
+  const clocks = [...byCamera(unproven), ...impossible.slice(0, 1).map((clip) => [clip])];
   const span = first && last && timeSpan(first, last, timeZone);
 
   return (
@@ -96,32 +83,37 @@ export function OutingHeader({ outing, clips, onMove }: Props): ReactNode {
               </Text>
             )}
           </Column>
-          {!question && (
+          {unproven.length > 0 && !(spotId && timeQuestion(outing.clips)) && (
             <IconButton
               kind="secondary"
               icon={Clock}
               label={first ? t.correctClock : t.setTime}
-              onPress={correct}
+              onPress={() => setCorrecting(unproven)}
             />
           )}
         </Row>
         <Row wrap gap="md" align="flex-start" style={wide && styles.fields}>
           <Column grow style={styles.field}>
-            <SpotChoice spotId={outing.spotId} onChange={(spotId) => changeOuting(outing.id, { spotId })} />
+            <SpotChoice spotId={spotId} onChange={(spot) => setSpot(outing, spot)} />
           </Column>
           <Column grow style={styles.field}>
-            <PriceField value={outing.price} onChangeText={(price) => changeOuting(outing.id, { price })} />
+            <PriceField value={outing.price} onChangeText={(price) => setPrice(outing.id, price)} />
           </Column>
         </Row>
       </Column>
       {/* A time means little until the spot gives it a zone. */}
-      {spot && (
-        <TimeWarning clips={clips} spot={spot} onMove={onMove} otherwise={asking}>
-          {change}
-          {question === 'guess' && <Button kind="plain" label={t.timeIsRight} onPress={accept} />}
-        </TimeWarning>
+      {(outing.spot ? clocks : []).map((clock) => (
+        <CameraQuestion
+          key={clock[0]?.id}
+          {...{ outing, among, onMove }}
+          clips={clock}
+          camera={cameraOf(clock)}
+          onCorrect={() => setCorrecting(clock)}
+        />
+      ))}
+      {correcting && (
+        <CameraSheet clips={correcting} among={among} onMove={onMove} onClose={() => setCorrecting(null)} />
       )}
-      {correcting && <ClockSheet clips={clips} onMove={onMove} onClose={() => setCorrecting(false)} />}
     </Column>
   );
 }

@@ -1,6 +1,5 @@
 import { parsePrice } from '@surf/core/uploads';
 import { displayNameSchema } from '@surf/core/accounts';
-import { spotName } from '@surf/core/spots';
 import { useMutation } from '@tanstack/react-query';
 import Minus from 'lucide-react-native/icons/circle-minus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -11,7 +10,7 @@ import { useAccount } from '@/features/accounts';
 import { ClipGrid, SelectionBar, useSelection, type EditableClip, type OnMove } from '@/features/outings';
 import { useSpots } from '@/features/spots';
 import { useFormat } from '@/platform/format';
-import { useLocale, useStrings } from '@/platform/i18n';
+import { useStrings } from '@/platform/i18n';
 import { queueWrite } from '@/platform/outbox';
 import { Button, IconButton } from '@/ui/button';
 import { Chip } from '@/ui/choices';
@@ -24,47 +23,42 @@ import { useIsWide } from '@/ui/theme';
 import { chooseVideos } from '../device/picker';
 import { LocalThumbnail } from '../local-thumbnail';
 import type { Intake } from '../use-intake';
-import { changeClips, correctClock, discardDraft, removeClips, useDraft, type DraftOuting } from './draft';
+import {
+  changeClips,
+  correctClock,
+  deviceZone,
+  discardDraft,
+  onCamera,
+  placeOf,
+  removeClips,
+  useDraft,
+  type DraftOuting,
+} from './draft';
 import { OutingHeader, useDayOf } from './outing-header';
 import { publishDraft, stillNeeded } from './publish';
 import { ReadingProgress } from './reading-progress';
 import { Skipped } from './skipped';
 import { strings } from './strings';
 
-const deviceZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
-
 const move: OnMove = (clips, really) =>
   correctClock(
     clips.map(({ id }) => id),
     really,
-    clips.find(({ id }) => id === really.clipId)?.timeZone ?? deviceZone,
   );
 
 function useEditable(): (outing: DraftOuting) => EditableClip[] {
   const format = useFormat();
-  const locale = useLocale();
-  const spots = new Map(useSpots().data?.map((spot) => [spot.id, spot]));
-  return (outing) =>
-    outing.clips.map(({ id, file, fingerprint, stamp, video, stackId, own }) => {
-      const spot = spots.get(own.spotId ?? outing.spotId ?? '');
-      const differences = [
-        own.priceJpy && format.yen(own.priceJpy),
-        own.spotId && spot && spotName(spot, locale),
-      ];
-      const label = differences.filter(Boolean).join(' · ');
-      return {
-        id,
-        stamp,
-        stackId,
-        fileName: file.name,
-        durationS: video?.durationS ?? 0,
-        timeZone: spot?.timeZone ?? deviceZone,
-        spotId: spot?.id ?? null,
-        priceJpy: own.priceJpy ?? parsePrice(outing.price),
-        picture: <LocalThumbnail fingerprint={fingerprint} file={file} />,
-        badge: label ? { label, tone: 'sea' } : undefined,
-      };
-    });
+  return ({ clips, spot, price }) =>
+    clips.map(onCamera).map(({ file, fingerprint, video, camera, own, ...clip }) => ({
+      ...clip,
+      cameraName: camera?.name ?? '',
+      durationS: video?.durationS ?? 0,
+      timeZone: spot?.timeZone ?? deviceZone,
+      spotId: spot?.id ?? null,
+      priceJpy: own.priceJpy ?? parsePrice(price),
+      picture: <LocalThumbnail fingerprint={fingerprint} file={file} />,
+      badge: own.priceJpy ? { label: format.yen(own.priceJpy), tone: 'sea' } : undefined,
+    }));
 }
 
 /** The chosen clips by outing, before anything is uploaded. */
@@ -84,16 +78,19 @@ export function ReviewScreen({ intake }: { intake: Intake }): ReactNode {
       const displayName = displayNameSchema.safeParse(name).data;
       if (displayName)
         queueWrite('accounts.update', { displayName }, { label: displayName, refresh: ['accounts'] });
-      return publishDraft(spots);
+      return publishDraft();
     },
   });
 
   const editable = useEditable();
   const dayOf = useDayOf();
-  const sections = outings.map((outing) => {
-    const clips = editable(outing);
-    return { key: outing.id, clips, header: <OutingHeader outing={outing} clips={clips} onMove={move} /> };
-  });
+  const shown = outings.map((outing) => ({ outing, clips: editable(outing) }));
+  const among = shown.flatMap(({ clips }) => clips);
+  const sections = shown.map(({ outing, clips }) => ({
+    key: outing.id,
+    clips,
+    header: <OutingHeader outing={outing} clips={clips} among={among} onMove={move} />,
+  }));
   const files = outings.flatMap(({ clips }) => clips.map(({ file }) => file));
   const unready = outings.find(stillNeeded);
   const needed = unready && stillNeeded(unready);
@@ -131,9 +128,13 @@ export function ReviewScreen({ intake }: { intake: Intake }): ReactNode {
         outings={sections.map(({ clips }) => clips)}
         selection={selection}
         onMove={move}
-        onChange={(ids, { stackId, ...own }) =>
-          changeClips(ids, (clip) => (stackId === undefined ? { own: { ...clip.own, ...own } } : { stackId }))
-        }
+        onChange={(ids, { stackId, priceJpy, spotId }) => {
+          const spot = spots.find(({ id }) => id === spotId);
+          const own = { ...(priceJpy && { priceJpy }), ...(spot && { spot: placeOf(spot) }) };
+          changeClips(ids, (clip) =>
+            stackId === undefined ? { own: { ...clip.own, ...own } } : { stackId },
+          );
+        }}
       >
         <Chip icon={Minus} label={t.remove} onPress={leaveOut} />
       </SelectionBar>

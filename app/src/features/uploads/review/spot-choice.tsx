@@ -1,4 +1,4 @@
-import { spotName, spotsNear } from '@surf/core/spots';
+import { spotName, spotsNear, type Spot } from '@surf/core/spots';
 import { useMutation } from '@tanstack/react-query';
 import History from 'lucide-react-native/icons/rotate-ccw';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -22,13 +22,15 @@ export function SpotChoice({
   onChange,
 }: {
   spotId: string | null;
-  onChange: (id: string) => void;
+  onChange: (spot: Spot) => void;
 }): ReactNode {
   const t = useStrings(strings);
   const locale = useLocale();
   const spots = useSpots().data ?? [];
-  const outings = [...useDraft((draft) => draft.outings), ...itemsOf(useOutings().data)];
-  const recentIds = new Set(outings.flatMap((outing) => outing.spotId ?? []));
+  const recentIds = new Set([
+    ...useDraft((draft) => draft.outings).flatMap(({ spot }) => spot?.id ?? []),
+    ...itemsOf(useOutings().data).map((outing) => outing.spotId),
+  ]);
   const recent = [...recentIds]
     .slice(0, RECENT_SPOTS)
     .flatMap((id) => spots.find((spot) => spot.id === id) ?? []);
@@ -37,12 +39,12 @@ export function SpotChoice({
       const position = await currentPosition();
       const [nearest] = position ? spotsNear(spots, position) : [];
       if (!nearest) throw new UserError(position ? t.noSpotHere : t.noPosition);
-      onChange(nearest.id);
+      onChange(nearest);
     },
   });
   return (
     <Column>
-      <SpotField spotId={spotId} onChange={({ id }) => onChange(id)} />
+      <SpotField spotId={spotId} onChange={onChange} />
       {!spotId && (
         <Row wrap style={{ rowGap: 0 }}>
           <Chip icon={LocateFixed} label={t.whereIAm} onPress={() => locate.mutate()} />
@@ -51,7 +53,7 @@ export function SpotChoice({
               key={spot.id}
               icon={History}
               label={spotName(spot, locale)}
-              onPress={() => onChange(spot.id)}
+              onPress={() => onChange(spot)}
             />
           ))}
         </Row>
