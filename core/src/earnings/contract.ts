@@ -1,6 +1,6 @@
 import { oc } from '@orpc/contract';
 import { z } from 'zod';
-import { id, isoTime, pageOf, pageQuery } from '../common/index.ts';
+import { done, id, isoTime, pageOf, pageQuery } from '../common/index.ts';
 import { channelSchema } from '../purchases/index.ts';
 
 const earningsSchema = z.object({
@@ -22,6 +22,10 @@ const earningsSchema = z.object({
   payoutAccount: z.enum(['none', 'incomplete', 'ready']),
   /** The last twelve JST weeks, oldest first, each named by its Monday. */
   weeks: z.array(z.object({ start: z.string(), earnedJpy: z.int(), sales: z.int() })),
+  /** The JST months that have earnings or refunds, oldest first. A refund counts against the month it was made in. */
+  months: z.array(z.object({ month: z.string(), earnedJpy: z.int(), sales: z.int() })),
+  /** A payout is requested for the filmer each month. */
+  monthly: z.boolean(),
   /** The years that have a statement, newest first. */
   years: z.array(z.int()),
 });
@@ -30,6 +34,9 @@ export type Earnings = z.infer<typeof earningsSchema>;
 const saleSchema = z.object({
   id,
   clipId: id,
+  outingId: id,
+  /** The clip is still on sale. */
+  listed: z.boolean(),
   spotId: id,
   thumbUrl: z.string().nullable(),
   priceJpy: z.int(),
@@ -41,17 +48,44 @@ const saleSchema = z.object({
 });
 export type Sale = z.infer<typeof saleSchema>;
 
+const outingEarningsSchema = z.object({
+  id,
+  spotId: id,
+  filmedAt: isoTime,
+  thumbUrl: z.string().nullable(),
+  sales: z.int(),
+  earnedJpy: z.int(),
+});
+export type OutingEarnings = z.infer<typeof outingEarningsSchema>;
+
+/** `account` and `platform` say whose fault a refusal was. `already_paid` comes to light after a restore. */
+const payoutProblemSchema = z.enum(['refund', 'already_paid', 'account', 'platform', 'returned']);
+export type PayoutProblem = z.infer<typeof payoutProblemSchema>;
+
 const payoutSchema = z.object({
   id,
   amountJpy: z.int(),
   state: z.enum(['requested', 'sent', 'failed']),
   createdAt: isoTime,
+  sentAt: isoTime.nullable(),
+  /** What was asked for, where the amount has been lowered since. */
+  requestedJpy: z.int().nullable(),
+  returnedJpy: z.int(),
+  problem: payoutProblemSchema.nullable(),
 });
 export type Payout = z.infer<typeof payoutSchema>;
 
 export const earningsContract = {
   summary: oc.route({ method: 'GET', path: '/earnings' }).output(earningsSchema),
   sales: oc.route({ method: 'GET', path: '/earnings/sales' }).input(pageQuery).output(pageOf(saleSchema)),
+  outings: oc
+    .route({ method: 'GET', path: '/earnings/outings', summary: 'Earnings by outing, newest first' })
+    .input(pageQuery)
+    .output(pageOf(outingEarningsSchema)),
+  schedule: oc
+    .route({ method: 'PUT', path: '/payout-schedule', summary: 'Have a payout requested each month, or not' })
+    .input(z.object({ monthly: z.boolean() }))
+    .output(done),
   statement: oc
     .route({ method: 'GET', path: '/earnings/statements/{year}', summary: 'One JST year as CSV' })
     .input(z.object({ year: z.int().min(2000).max(2099) }))

@@ -19,7 +19,7 @@ const newCheckoutSchema = z.object({
 export type NewCheckout = z.output<typeof newCheckoutSchema>;
 
 /** `provider` is a full refund made in the provider's dashboard. */
-const refundReasonSchema = z.enum(['duplicate', 'unavailable', 'operator', 'provider', 'dispute']);
+export const refundReasonSchema = z.enum(['duplicate', 'unavailable', 'operator', 'provider', 'dispute']);
 export type RefundReason = z.infer<typeof refundReasonSchema>;
 
 const purchaseSchema = z.object({
@@ -28,6 +28,9 @@ const purchaseSchema = z.object({
   state: purchaseStateSchema,
   refundReason: refundReasonSchema.nullable(),
   amountJpy: z.int(),
+  /** The clip's own price, where a session price made it cost less. */
+  listPriceJpy: z.int().nullable(),
+  filmer: clipCardSchema.shape.filmer,
   spotId: id,
   recordedStart: isoTime,
   thumbUrl: z.string().nullable(),

@@ -16,6 +16,7 @@ const OPEN = words(`
 const SIGNED_IN = words(`
   accounts.me accounts.update alerts.list alerts.set alerts.remove auth.linked auth.linkEmail auth.linkIdentity auth.unlink
   art.tries art.redeem art.testPurchase cleanup.today cleanup.start clips.list clips.known demo.status demo.start
+  earnings.outings earnings.schedule
   earnings.summary earnings.sales earnings.statement earnings.payouts earnings.requestPayout earnings.setUpAccount
   log.entries log.days log.year log.csv matches.list matches.nearMisses matches.version matches.offer matches.judge
   matches.picks matches.spotDays matches.spotClips notifications.list notifications.unread notifications.registerDevice

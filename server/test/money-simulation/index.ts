@@ -1,16 +1,18 @@
 import { HOUR_MS } from '@surf/core/common';
 import { sql } from 'drizzle-orm';
-import { runPayouts } from '../../src/features/earnings/index.ts';
-import { reconcile } from '../../src/features/payments/index.ts';
+import { reconcile, runPayouts } from '../../src/features/payments/index.ts';
+import { withScratchDir } from '../../src/platform/scratch.ts';
 import { Refusal } from '../../src/platform/refusal.ts';
 import { startServer } from '../server.ts';
 import { compareWithProvider } from './compare.ts';
-import { deck, join, publish } from './operations.ts';
+import { deck, join, publish, settle } from './operations.ts';
+import { backUp } from './restores.ts';
 import { Crash, openWorld, type Fault, type World } from './world.ts';
 
 export interface Outcome {
   /** What the audit and the comparison with the provider found. */
   mismatches: string[];
+  restores: number;
   /** The number and the sum of the entries of each kind. One seed always gives the same. */
   books: Record<string, { entries: number; jpy: number }>;
 }
@@ -18,10 +20,25 @@ export interface Outcome {
 const isExpected = (error: unknown): boolean =>
   error instanceof Crash || error instanceof Refusal || String(error).includes('The stand-in cannot refund');
 
-async function play(world: World, count: number): Promise<void> {
+/** Each restore loses up to this many steps. */
+const MOST_STEPS_LOST = 400;
+
+/** Gives the number of restores: one in every 5,000 steps, and two in a shorter run. */
+async function play(world: World, count: number, backupDir: string): Promise<number> {
+  const period = Math.min(5000, Math.floor(count / 2));
+  let backup = { restoreAt: 0, restore: () => Promise.resolve() };
+  let restores = 0;
   for (let person = 0; person < 30; person++) await join(world, person < 5 ? world.filmers : world.buyers);
   for (let clip = 0; clip < 10; clip++) await publish(world);
   for (let step = 1; step <= count; step++) {
+    if (step % period === Math.floor(period / 2)) {
+      const restoreAt = step + 1 + world.dice.below(Math.min(MOST_STEPS_LOST, Math.floor(period / 2) - 1));
+      backup = { restoreAt, restore: await backUp(world, backupDir) };
+    }
+    if (step === backup.restoreAt) {
+      await backup.restore();
+      restores++;
+    }
     const operation = world.dice.pick(deck);
     try {
       await operation?.run(world);
@@ -31,6 +48,7 @@ async function play(world: World, count: number): Promise<void> {
     // Years pass in minutes here, so autovacuum would leave the planner with statistics of empty tables.
     if (step % 5000 === 1000) await world.ctx.db.execute(sql`vacuum analyze`);
   }
+  return restores;
 }
 
 /** Undelivered webhooks are never delivered: what they said has to be found by reconciliation. */
@@ -39,6 +57,7 @@ async function calmDown(world: World): Promise<void> {
   for (const job of world.jobs.splice(0)) await job();
   world.pass(HOUR_MS);
   await reconcile(world.ctx);
+  await settle(world);
   await runPayouts(world.ctx, { dryRun: false });
 }
 
@@ -48,7 +67,7 @@ export async function simulateMoney(seed: number, count: number, fault?: Fault):
   try {
     const { db } = server.ctx;
     const world = await openWorld(server, seed, fault);
-    await play(world, count);
+    const restores = await withScratchDir((dir) => play(world, count, dir));
     await calmDown(world);
     const audit = await server.command('audit');
     const found = audit.rows?.map(({ mismatch }) => String(mismatch)) ?? [audit.summary];
@@ -56,7 +75,8 @@ export async function simulateMoney(seed: number, count: number, fault?: Fault):
       select kind, count(*)::int as entries, sum(greatest(abs(cash_jpy), abs(filmer_jpy)))::float as jpy
       from ledger_entries group by kind order by kind`);
     return {
-      mismatches: [...found, ...(await compareWithProvider(db))],
+      mismatches: [...found, ...world.overpayments, ...(await compareWithProvider(db, world.fees))],
+      restores,
       books: Object.fromEntries(rows.map(({ kind, ...sums }) => [kind, sums])),
     };
   } finally {

@@ -1,10 +1,11 @@
 import { HOUR_MS, MINUTE_MS } from '@surf/core/common';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import { users } from '../../src/features/accounts/index.ts';
 import { clips, type ClipRow } from '../../src/features/clips/index.ts';
-import { openAccountPage } from '../../src/features/earnings/account.ts';
-import { runPayouts } from '../../src/features/earnings/index.ts';
-import { reconcile } from '../../src/features/payments/index.ts';
+import { openAccountPage, setMonthly } from '../../src/features/earnings/account.ts';
+import { payouts as payoutRows } from '../../src/features/earnings/tables.ts';
+import { settleCommand } from '../../src/features/payments/strays.ts';
+import { reconcile, runPayouts } from '../../src/features/payments/index.ts';
 import { requestPayout } from '../../src/features/earnings/payout-request.ts';
 import { handleEvent } from '../../src/features/payments/provider-events.ts';
 import { balanceOf } from '../../src/features/payments/ledger/index.ts';
@@ -78,6 +79,18 @@ const leave = (group: 'buyers' | 'filmers'): Operation =>
       await join(world, world[group]);
     },
   );
+
+export const settle = ({ ctx }: World): Promise<unknown> => settleCommand.run(ctx, {});
+
+/** A payout that this run lets go must leave its filmer owing nothing. */
+async function payOut({ ctx, overpayments }: World): Promise<void> {
+  const inFlight = await ctx.db.select().from(payoutRows).where(and(eq(payoutRows.state, 'requested'), isNotNull(payoutRows.releasedAt)));
+  for (const { payout, filmer, outcome } of await runPayouts(ctx, { dryRun: false })) {
+    if (outcome !== 'sent' || inFlight.some(({ id }) => id === payout)) continue;
+    const { availableJpy } = await balanceOf(ctx.db, filmer, ctx.clock.now());
+    if (availableJpy < 0) overpayments.push(`${payout} was ${-availableJpy} yen more than its filmer had`);
+  }
+}
 
 /** Each with its weight. The provider refuses some, and so does the server. */
 const operations: Record<string, [number, Operation]> = {
@@ -166,12 +179,18 @@ const operations: Record<string, [number, Operation]> = {
       payouts.push((await requestPayout(ctx, { id: dice.uuid(), filmerId, amountJpy })).id);
     }),
   ],
-  runPayouts: [15, ({ ctx }) => runPayouts(ctx, { dryRun: false })],
+  runPayouts: [15, payOut],
+  chooseMonthly: [3, to(aFilmer, ({ ctx, dice }, filmerId) => setMonthly(ctx.db, filmerId, dice.chance(0.5)))],
+  chargeFee: [
+    5,
+    ({ ctx, dice, fees }) => void fees.push({ id: dice.uuid(), kind: 'provider_fee', amountJpy: -1 - dice.below(500), at: ctx.clock.now() }),
+  ],
+  settle: [3, settle],
   returnPayout: [
     3,
     to(
       ({ dice, payouts }) => dice.pick(payouts, 10),
-      ({ bank }, id) => bank.returnPayout(id),
+      ({ bank, dice }, id) => bank.returnPayout(id, dice.pick([1 + dice.below(3000), Infinity])),
     ),
   ],
   deleteBuyer: [3, leave('buyers')],

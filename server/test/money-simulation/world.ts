@@ -1,11 +1,12 @@
 import { hash } from 'node:crypto';
 import { plusMs } from '@surf/core/common';
 import type { Context } from '../../src/features/context.ts';
-import type { Payments } from '../../src/services/payments/index.ts';
+import type { Movement, Payments } from '../../src/services/payments/index.ts';
 import type { Bank } from '../../src/services/payments/stand-in/bank.ts';
 import { standInPayments, type Webhook } from '../../src/services/payments/stand-in/index.ts';
 import { openStock } from '../market.ts';
 import type { TestServer } from '../server.ts';
+import { unbookedPayouts } from './compare.ts';
 
 export class Crash extends Error {}
 
@@ -48,6 +49,10 @@ export interface World {
   paid: string[];
   disputed: string[];
   payouts: string[];
+  /** The fees that the provider has charged. */
+  fees: Movement[];
+  /** Money that was seen to leave when it should not have. */
+  overpayments: string[];
 }
 
 /** Changes how the server's calls reach the provider, to plant a fault. */
@@ -60,7 +65,16 @@ export async function openWorld({ ctx }: TestServer, seed: number, fault?: Fault
   let now = new Date('2026-12-28T09:00:00+09:00');
   ctx.clock = { now: () => now };
   const standIn = standInPayments(ctx, (webhook) => Promise.resolve(void world.webhooks.push(webhook)));
-  const provider = { ...standIn, ...fault?.(standIn) };
+  const watched: Payments = {
+    ...standIn,
+    movementsSince: (time) => Promise.resolve(world.fees.filter(({ at }) => at >= time)),
+    async sendPayout(request) {
+      for (const id of await unbookedPayouts(ctx.db, request))
+        world.overpayments.push(`${request.payoutId} was sent while the books lacked payout ${id}`);
+      return standIn.sendPayout(request);
+    },
+  };
+  const provider = { ...watched, ...fault?.(watched) };
   const crashing =
     <Input, Output>(call: (input: Input) => Promise<Output>) =>
     async (input: Input): Promise<Output> => {
@@ -76,6 +90,7 @@ export async function openWorld({ ctx }: TestServer, seed: number, fault?: Fault
     createAccount: crashing(provider.createAccount),
     sendPayout: crashing(provider.sendPayout),
     readPayout: crashing(provider.readPayout),
+    movementsSince: crashing(provider.movementsSince),
     eventsSince: crashing(provider.eventsSince),
   };
   ctx.queue = {
@@ -104,6 +119,8 @@ export async function openWorld({ ctx }: TestServer, seed: number, fault?: Fault
       paid: [],
       disputed: [],
       payouts: [],
+      fees: [],
+      overpayments: [],
     },
   };
   return world;

@@ -1,6 +1,5 @@
-import { byId, newId, nowS, StripeRefusal, type StripeBooks, type StripeObjects } from './objects.ts';
-
-type Endpoint = (books: StripeBooks, params: URLSearchParams, id: string) => object;
+import { accountEndpoints } from './accounts.ts';
+import { balanceOf, byId, insist, newId, nowS, StripeRefusal, type Endpoint, type StripeBooks, type StripeObjects } from './objects.ts';
 
 const list = (data: object[]): object => ({ object: 'list', data: data.toReversed(), has_more: false });
 const sum = (amounts: number[]): number => amounts.reduce((total, amount) => total + amount, 0);
@@ -16,11 +15,10 @@ const metadataOf = (params: URLSearchParams): Record<string, string> =>
   );
 
 const ofIntent = (items: { payment_intent: unknown }[], params: URLSearchParams): object =>
-  list(items.filter((item) => item.payment_intent === params.get('payment_intent')));
+  list(items.filter((item) => !params.has('payment_intent') || item.payment_intent === params.get('payment_intent')));
 
-function insist(condition: boolean, message: string): void {
-  if (!condition) throw new StripeRefusal(message);
-}
+const since = <Item extends { created: number }>(items: Item[], params: URLSearchParams): Item[] =>
+  items.filter(({ created }) => created >= Number(params.get('created[gte]')));
 
 export function createRefund(books: StripeBooks, intentId: unknown, amount: number, metadata = {}): object {
   const charge = byId(books.charges, byId(books.intents, intentId).latest_charge);
@@ -40,10 +38,12 @@ export function createRefund(books: StripeBooks, intentId: unknown, amount: numb
     object: 'refund',
     amount,
     status: 'succeeded',
+    created: nowS(),
     metadata,
     payment_intent: charge.payment_intent,
   };
   books.refunds.push(refund);
+  books.move('refund', -amount);
   books.announce('charge.refunded', charge);
   return refund;
 }
@@ -58,6 +58,8 @@ const createSession: Endpoint = (books, params) => {
   );
   insist(lifetimeS >= 30 * 60 && lifetimeS <= 24 * 3600, 'expires_at must be 30 minutes to 24 hours ahead');
   insist(String(params.get('custom_text[submit][message]')).length <= 1200, 'The message is too long');
+  const metadata = Object.values(metadataOf(params));
+  insist(metadata.length <= 50 && metadata.every(({ length }) => length <= 500), 'Metadata has 50 values of 500 characters');
   const id = newId('cs');
   const session: StripeObjects['session'] = {
     ...{
@@ -72,6 +74,7 @@ const createSession: Endpoint = (books, params) => {
       amount_total: sum(amounts),
       metadata: metadataOf(params),
       expires_at: nowS() + lifetimeS,
+      created: nowS(),
     },
   };
   books.sessions.push(session);
@@ -91,49 +94,34 @@ const createTransfer: Endpoint = (books, params) => {
   const account = byId(books.accounts, params.get('destination'));
   insist(params.get('currency') === 'jpy', 'This account holds yen');
   insist(
-    account.payouts_enabled && !books.closedAccounts.has(account.id),
+    account.configuration?.recipient?.capabilities?.stripe_balance?.stripe_transfers?.status === 'active' && !books.closedAccounts.has(account.id),
     'The destination cannot receive transfers',
   );
+  if (Number(params.get('amount')) > balanceOf(books))
+    throw Object.assign(new StripeRefusal('You have insufficient available funds'), { code: 'balance_insufficient' });
   const transfer: StripeObjects['transfer'] = {
     ...{ id: newId('tr'), object: 'transfer', amount: Number(params.get('amount')), destination: account.id },
-    ...{ transfer_group: params.get('transfer_group'), metadata: metadataOf(params), reversed: false },
+    ...{ transfer_group: params.get('transfer_group'), metadata: metadataOf(params), amount_reversed: 0, created: nowS() },
   };
   books.transfers.push(transfer);
+  books.move('transfer', -transfer.amount);
   books.announce('transfer.created', transfer);
   return transfer;
-};
-
-const createAccount: Endpoint = (books, params) => {
-  const capabilities = { transfers: 'inactive' } as const;
-  books.accounts.push({
-    id: newId('acct'),
-    object: 'account',
-    payouts_enabled: false,
-    capabilities,
-    metadata: metadataOf(params),
-  });
-  return books.accounts.at(-1) ?? {};
 };
 
 export const endpoints: Record<string, Endpoint | undefined> = {
   'POST /v1/checkout/sessions': createSession,
   'GET /v1/checkout/sessions/:id': readSession,
-  'GET /v1/checkout/sessions': (books, params): object => ofIntent(books.sessions, params),
+  'GET /v1/checkout/sessions': (books, params): object => ofIntent(since(books.sessions, params).filter(({ status }) => status === (params.get('status') ?? status)), params),
   'POST /v1/refunds': (books, params): object =>
     createRefund(books, params.get('payment_intent'), Number(params.get('amount')), metadataOf(params)),
-  'GET /v1/refunds': (books, params): object => ofIntent(books.refunds, params),
+  'GET /v1/refunds': (books, params): object => ofIntent(since(books.refunds, params), params),
   'GET /v1/disputes': (books, params): object => ofIntent(books.disputes, params),
-  'POST /v1/accounts': createAccount,
-  'GET /v1/accounts/:id': (books, _params, id): object => byId(books.accounts, id),
-  'POST /v1/accounts/:id/login_links': (_books, _params, id): object => ({
-    url: `https://connect.example/express/${id}`,
-  }),
-  'POST /v1/account_links': (_books, params): object => ({
-    url: `https://connect.example/setup/${params.get('account')}`,
-  }),
+  ...accountEndpoints,
   'POST /v1/transfers': createTransfer,
   'GET /v1/transfers': (books, params): object =>
-    list(books.transfers.filter((transfer) => transfer.transfer_group === params.get('transfer_group'))),
+    list(books.transfers.filter((transfer) => transfer.transfer_group === (params.get('transfer_group') ?? transfer.transfer_group))),
+  'GET /v1/balance_transactions': (books, params): object => list(since(books.transactions, params)),
   'GET /v1/events': (books, params): object =>
     list(
       books.events.filter(

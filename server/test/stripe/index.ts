@@ -5,6 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import type { Bank } from '../../src/services/payments/stand-in/bank.ts';
 import type { Webhook } from '../../src/services/payments/stand-in/index.ts';
+import { recipient } from './accounts.ts';
 import { createRefund, endpoints } from './endpoints.ts';
 import {
   byId,
@@ -65,6 +66,7 @@ function outsiders(books: StripeBooks): LoopbackStripe['bank'] {
         payment_intent: intentId,
         url: null,
       });
+      books.move('charge', amount, Math.round(amount * 0.036));
       books.announce('checkout.session.completed', session);
     }),
     refund: act((purchaseId, { amountJpy }) =>
@@ -72,11 +74,15 @@ function outsiders(books: StripeBooks): LoopbackStripe['bank'] {
     ),
     dispute: act((purchaseId, state) => {
       const { payment_intent, amount_total } = sessionOf(purchaseId);
+      const amount = amount_total ?? 0;
+      if (state === 'won') books.move('adjustment', amount, 0, 'dispute_reversal');
+      if (state === 'open') books.move('adjustment', -amount, 1500, 'dispute');
       if (state === 'open')
         books.disputes.push({
           id: newId('dp'),
           object: 'dispute',
-          amount: amount_total ?? 0,
+          amount,
+          created: nowS(),
           status: 'needs_response',
           payment_intent,
         });
@@ -89,12 +95,18 @@ function outsiders(books: StripeBooks): LoopbackStripe['bank'] {
     }),
     setUpAccount: act((accountId, bank) => {
       if (bank === 'closed') books.closedAccounts.add(accountId);
-      const ready = { payouts_enabled: true, capabilities: { transfers: 'active' } };
-      books.announce('account.updated', Object.assign(byId(books.accounts, accountId), ready));
+      byId(books.accounts, accountId).configuration = recipient('active');
+      // A v2 account is still announced in the first version's shape.
+      const account = { id: accountId, object: 'account' };
+      books.announce('account.updated', account);
     }),
-    returnPayout: act((payoutId) => {
-      for (const transfer of books.transfers.filter(({ transfer_group }) => transfer_group === payoutId))
-        books.announce('transfer.reversed', Object.assign(transfer, { reversed: true }));
+    returnPayout: act((payoutId, amountJpy) => {
+      for (const transfer of books.transfers.filter(({ transfer_group }) => transfer_group === payoutId)) {
+        const reversed = amountJpy ?? transfer.amount - transfer.amount_reversed;
+        transfer.amount_reversed += reversed;
+        books.move('transfer_refund', reversed);
+        books.announce('transfer.reversed', transfer);
+      }
     }),
   };
 }
@@ -118,12 +130,12 @@ export async function startStripe(): Promise<LoopbackStripe> {
       return (
         earlier?.reply ?? [
           200,
-          JSON.stringify(endpoint(books, body ? new URLSearchParams(body) : searchParams, id)),
+          JSON.stringify(endpoint(books, body ? new URLSearchParams(pathname.startsWith('/v2') ? { json: body } : body) : searchParams, id)),
         ]
       );
     } catch (error) {
-      const { status = 500, type = 'api_error', message } = error as Partial<StripeRefusal>;
-      return [status, JSON.stringify({ error: { type, message } })];
+      const { status = 500, type = 'api_error', message, code } = error as Partial<StripeRefusal>;
+      return [status, JSON.stringify({ error: { type, message, code } })];
     }
   }
 

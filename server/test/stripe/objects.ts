@@ -14,22 +14,26 @@ export interface StripeObjects {
     | 'amount_total'
     | 'metadata'
     | 'expires_at'
+    | 'created'
   >;
   intent: Pick<Stripe.PaymentIntent, 'id' | 'object' | 'status' | 'latest_charge'>;
   charge: Pick<Stripe.Charge, 'id' | 'object' | 'amount' | 'currency' | 'created' | 'payment_intent'>;
-  refund: Pick<Stripe.Refund, 'id' | 'object' | 'amount' | 'status' | 'metadata' | 'payment_intent'>;
-  dispute: Pick<Stripe.Dispute, 'id' | 'object' | 'amount' | 'status' | 'payment_intent'>;
+  refund: Pick<Stripe.Refund, 'id' | 'object' | 'amount' | 'status' | 'metadata' | 'payment_intent' | 'created'>;
+  dispute: Pick<Stripe.Dispute, 'id' | 'object' | 'amount' | 'status' | 'payment_intent' | 'created'>;
   transfer: Pick<
     Stripe.Transfer,
-    'id' | 'object' | 'amount' | 'destination' | 'transfer_group' | 'metadata' | 'reversed'
+    'id' | 'object' | 'amount' | 'destination' | 'transfer_group' | 'metadata' | 'amount_reversed' | 'created'
   >;
-  account: Pick<Stripe.Account, 'id' | 'object' | 'payouts_enabled' | 'capabilities' | 'metadata'>;
+  account: Pick<Stripe.V2.Core.Account, 'id' | 'object' | 'configuration' | 'metadata'>;
+  transaction: Pick<Stripe.BalanceTransaction, 'id' | 'object' | 'type' | 'reporting_category' | 'amount' | 'fee' | 'net' | 'created'>;
   event: Pick<Stripe.Event, 'id' | 'object' | 'type' | 'created'> & { data: { object: { object: string } } };
 }
 
 export type StripeBooks = { [Name in keyof StripeObjects as `${Name}s`]: StripeObjects[Name][] } & {
   /** Adds an event that holds the object as it is now. */
   announce(type: Stripe.Event.Type, object: { object: string }): void;
+  /** Changes the platform's balance. */
+  move(type: Stripe.BalanceTransaction.Type, amount: number, fee?: number, category?: string): void;
   closedAccounts: Set<string>;
 };
 
@@ -46,9 +50,14 @@ export function emptyBooks(): StripeBooks {
       disputes: [],
       transfers: [],
       accounts: [],
+      transactions: [],
       events: [],
     },
     closedAccounts: new Set(),
+    move(type, amount, fee = 0, category = type) {
+      const sums = { amount, fee, net: amount - fee };
+      books.transactions.push({ ...sums, id: newId('txn'), object: 'balance_transaction', type, reporting_category: category, created: nowS() });
+    },
     announce(type, object) {
       books.events.push({
         id: newId('evt'),
@@ -65,6 +74,7 @@ export function emptyBooks(): StripeBooks {
 export class StripeRefusal extends Error {
   readonly status: number;
   readonly type: string;
+  code?: string;
 
   constructor(message: string, status = 400, type = 'invalid_request_error') {
     super(message);
@@ -77,4 +87,13 @@ export function byId<Item extends { id: string }>(items: Item[], id: unknown): I
   const found = items.find((item) => item.id === id);
   if (!found) throw new StripeRefusal(`No such object: ${String(id)}`, 404);
   return found;
+}
+
+export const balanceOf = (books: StripeBooks): number => books.transactions.reduce((sum, { net }) => sum + net, 0);
+
+/** The body of a v2 call is JSON, and comes as the one parameter `json`. */
+export type Endpoint = (books: StripeBooks, params: URLSearchParams, id: string) => object;
+
+export function insist(condition: unknown, message: string): void {
+  if (!condition) throw new StripeRefusal(message);
 }

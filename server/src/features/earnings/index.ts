@@ -1,13 +1,16 @@
 import { sql } from 'drizzle-orm';
 import { auditBy } from '../audit.ts';
-import type { Feature } from '../feature.ts';
+import { on, type Feature } from '../feature.ts';
 import { keptForTheBooks as onDelete } from '../payments/ledger/index.ts';
+import { shareTakenBack } from '../purchases/index.ts';
+import { deletedFilmerCommands } from './deleted-filmers.ts';
+import { trimPayout } from './payout-books.ts';
 import { routes } from './routes.ts';
 import { payoutAccounts, payouts } from './tables.ts';
 
 export { refreshAccount } from './account.ts';
-export { runPayouts } from './payout-run.ts';
-export { refreshPayout, sendPayout } from './payouts.ts';
+export { sendPayouts, type Hold, type RunLine } from './payout-run.ts';
+export { rebuildPayout, refreshPayout, sendPayout } from './payouts.ts';
 
 const auditPayouts = auditBy(
   sql`with booked as (
@@ -16,13 +19,16 @@ const auditPayouts = auditBy(
       select format('Payout %s is %s at %s yen, but %s yen is booked as on its way and %s yen as paid',
         id, state, amount_jpy, coalesce(paying, 0), coalesce(paid, 0)) as mismatch
       from payouts left join booked using (id)
-      where (paying, paid) is distinct from (amount_jpy * (state = 'requested')::int, amount_jpy * (state = 'sent')::int)`,
+      where (paying, paid) is distinct from
+        (amount_jpy * (state = 'requested')::int, (amount_jpy - returned_jpy) * (state = 'sent')::int)`,
 );
 
 const { amountJpy, state, createdAt } = payouts;
 
 export const earningsFeature: Feature = {
   routes: { earnings: routes },
+  commands: deletedFilmerCommands,
+  listeners: [on(shareTakenBack, (ctx, tx, { filmerId }) => trimPayout(ctx, tx, filmerId, 'refund'))],
   audits: [auditPayouts],
   data: [
     { table: payouts, owner: payouts.filmerId, onDelete, exported: { amountJpy, state, createdAt } },

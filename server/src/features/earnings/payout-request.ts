@@ -4,7 +4,7 @@ import { onlyRow, type Db } from '../../platform/database/index.ts';
 import { idTaken, Refusal } from '../../platform/refusal.ts';
 import type { Context } from '../context.ts';
 import { balanceOf, lockFilmers, payoutEntry, post } from '../payments/ledger/index.ts';
-import { findPayoutAccount } from './account.ts';
+import { accountNeeded, findPayoutAccount } from './account.ts';
 import { payouts, type PayoutRow } from './tables.ts';
 
 type Request = Pick<PayoutRow, 'id' | 'filmerId' | 'amountJpy'>;
@@ -40,12 +40,7 @@ export const requestPayout = (ctx: Context, request: Request): Promise<PayoutRow
         ja: '前回の振込がまだ完了していません。',
       });
     }
-    if (!(await findPayoutAccount(tx, filmerId))?.ready) {
-      throw refuse('payout_account_needed', {
-        en: 'Set up your payout account first.',
-        ja: '先に振込先口座を登録してください。',
-      });
-    }
+    if (!(await findPayoutAccount(tx, filmerId))?.ready) throw accountNeeded();
     if (amountJpy < ctx.settings.MIN_PAYOUT_JPY) {
       const minimum = formatYen(ctx.settings.MIN_PAYOUT_JPY);
       throw refuse('below_minimum', {

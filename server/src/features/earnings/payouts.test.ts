@@ -5,7 +5,7 @@ import { DAY_MS } from '@surf/core/common';
 import { sql } from 'drizzle-orm';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { buyClips } from '../../../test/actions.ts';
-import { openStock, setUpPayouts } from '../../../test/market.ts';
+import { openStock, setUpPayouts, submit } from '../../../test/market.ts';
 import { startServer } from '../../../test/server.ts';
 
 let server, stock, filmer, buyer;
@@ -27,6 +27,8 @@ afterEach(async () => {
 const earnings = (who = filmer) => who.api.earnings.summary();
 const sell = async (priceJpy) => buyClips(buyer, await stock(filmer.id, priceJpy));
 const request = (amountJpy, id = randomUUID()) => filmer.api.earnings.requestPayout({ id, amountJpy });
+const inbox = async () => (await filmer.api.notifications.list({})).items.map(({ body }) => body).join('\n');
+const owed = async () => (await server.command('show <view>', { view: 'owed' })).rows;
 const times = (count, work) => Promise.allSettled(Array.from({ length: count }, work));
 
 /** Leaves the filmer ¥7,500 available. */
@@ -74,7 +76,7 @@ describe('a payout', () => {
     await request(7500);
     expect(await server.command('payouts run')).toMatchObject({
       failed: true,
-      rows: [{ outcome: 'failed' }],
+      rows: [{ outcome: 'failed', reason: 'The bank account refuses payouts' }],
     });
     expect((await earnings()).availableJpy).toBe(7500);
     expect((await filmer.api.earnings.payouts({})).items).toMatchObject([{ state: 'failed' }]);
@@ -86,6 +88,36 @@ describe('a payout', () => {
     await server.command('refund <id>', { id });
     await server.command('payouts run');
     expect(await earnings()).toMatchObject({ availableJpy: 0, paidOutJpy: 0 });
+    expect(await inbox()).toContain('Nothing is left of the ¥7,500. A sale was refunded');
+  });
+
+  test('is lowered by a refund that comes before the run, and shows the day it was sent', async () => {
+    const [{ id }] = [await sell(777), await sell(8003)];
+    await setUpPayouts(filmer);
+    server.clock.advance(14 * DAY_MS);
+    await request(6584);
+    await server.command('refund <id>', { id });
+    expect(await earnings()).toMatchObject({ availableJpy: 0, payingOutJpy: 6002 });
+    server.clock.advance(3 * DAY_MS);
+    expect((await server.command('payouts run')).rows).toMatchObject([{ amountJpy: 6002, outcome: 'sent' }]);
+    expect((await filmer.api.earnings.payouts({})).items).toMatchObject([
+      { amountJpy: 6002, requestedJpy: 6584, problem: 'refund', sentAt: server.ctx.clock.now().toISOString() },
+    ]);
+    expect(await inbox()).toContain('¥6,002 was sent to your payout account. A sale was refunded');
+  });
+
+  test('is requested once a month for a filmer who chose that', async () => {
+    await expect(filmer.api.earnings.schedule({ monthly: true })).rejects.toMatchObject({ code: 'payout_account_needed' });
+    server.clock.set('2028-01-01T00:00:00+09:00');
+    await readyToBePaid();
+    await filmer.api.earnings.schedule({ monthly: true });
+    const run = async () => (await server.command('payouts run')).rows.map(({ amountJpy }) => amountJpy);
+    expect(await run()).toEqual([7500]);
+    await sell(4000);
+    server.clock.set('2028-01-31T23:59:59+09:00');
+    expect(await run()).toEqual([]);
+    server.clock.advance(1000);
+    expect(await run()).toEqual([3000]);
   });
 
   test('followed by a refund comes out of later earnings', async () => {
@@ -106,6 +138,56 @@ describe('a payout', () => {
     expect((await server.command('payouts run')).rows).toMatchObject([{ amountJpy: 7500, outcome: 'sent' }]);
     expect((await server.command('payouts run')).rows).toEqual([]);
   });
+
+  test.each([
+    ['closed', 'failed'],
+    [null, 'owed'],
+  ])('stays owed to a deleted filmer whose account is %s, and goes once they mend it', async (bank, outcome) => {
+    await (bank ? readyToBePaid(bank) : sell(10_000));
+    await filmer.api.profile.deleteAccount();
+    server.clock.advance(14 * DAY_MS);
+    expect((await server.command('payouts run')).rows).toMatchObject([{ amountJpy: 7500, outcome }]);
+    expect(await owed()).toMatchObject([{ filmer_id: filmer.id, owed_jpy: 7500 }]);
+    const { rows } = await server.command('payouts account <filmer> <email>', { filmer: filmer.id, email: filmer.email });
+    await submit(rows[0].link, { bank: 'open' });
+    expect((await server.command('payouts run')).rows).toMatchObject([{ amountJpy: 7500, outcome: 'sent' }]);
+    expect(await owed()).toEqual([]);
+  });
+
+  test('to a deleted filmer can be made by hand, which leaves the provider’s cash alone', async () => {
+    await readyToBePaid('closed');
+    const settle = () => server.command('payouts settle <filmer>', { filmer: filmer.id });
+    const cash = async () => (await server.command('show <view>', { view: 'books' })).rows[0].cash_jpy;
+    expect(await settle()).toMatchObject({ failed: true });
+    await filmer.api.profile.deleteAccount();
+    const before = await cash();
+    expect((await settle()).summary).toBe('Recorded as paid: ¥7,500.');
+    expect([(await settle()).failed, await owed(), await cash()]).toEqual([true, [], before]);
+  });
+});
+
+test('earnings go by JST month and by outing, and a refunded sale is not a sale', async () => {
+  const outingId = randomUUID();
+  server.clock.set('2029-01-31T23:59:59+09:00');
+  const { id } = await buyClips(buyer, await stock(filmer.id, 2000, { outingId }));
+  await buyClips(buyer, await stock(filmer.id, 1000, { outingId }));
+  server.clock.advance(1000);
+  await sell(400);
+  server.clock.set('2029-08-01T09:00:00+09:00');
+  await server.command('refund <id>', { id });
+  const { months, weeks } = await earnings();
+  expect(months).toEqual([
+    { month: '2029-01', earnedJpy: 2250, sales: 1 },
+    { month: '2029-02', earnedJpy: 300, sales: 1 },
+    { month: '2029-08', earnedJpy: -1500, sales: 0 },
+  ]);
+  expect(weeks.at(-1)).toMatchObject({ earnedJpy: -1500, sales: 0 });
+  const first = await filmer.api.earnings.outings({ limit: 1 });
+  const second = await filmer.api.earnings.outings({ cursor: first.nextCursor });
+  expect([...first.items, ...second.items]).toMatchObject([
+    { earnedJpy: 300, sales: 1 },
+    { id: outingId, earnedJpy: 750, sales: 1 },
+  ]);
 });
 
 describe('the books', () => {
@@ -164,6 +246,7 @@ describe('the books', () => {
 });
 
 test('an imported first sale gives later sales 85%, and the command is logged', async () => {
+  server.clock.set('2027-06-01T09:00:00+09:00');
   await sell(1000);
   const file = path.join(server.ctx.settings.SURF_DATA_DIR, 'first-sales.csv');
   const run = async (csv) => (

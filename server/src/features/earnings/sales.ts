@@ -20,6 +20,8 @@ export async function listSales(ctx: Context, filmerId: string, query: PageQuery
     .select({
       id: purchases.id,
       clipId: clips.id,
+      outingId: clips.outingId,
+      listed: sql<boolean>`${clips.state} = 'published'`,
       spotId: clips.spotId,
       priceJpy: purchases.amountJpy,
       rateBp: rateBpColumn,

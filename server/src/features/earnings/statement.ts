@@ -8,7 +8,7 @@ import { purchases } from '../purchases/index.ts';
 import { spots } from '../spots/index.ts';
 import { rateBpColumn } from './sales.ts';
 
-const KINDS = ['sale', 'refund', 'dispute', 'dispute_won', 'payout_sent', 'payout_returned'] as const;
+const KINDS = ['sale', 'refund', 'dispute', 'dispute_won', 'payout_sent', 'payout_found', 'payout_returned'] as const;
 
 const words: Record<Locale, { header: string[]; total: string; kinds: Partial<Record<EntryKind, string>> }> =
   {
@@ -32,6 +32,7 @@ const words: Record<Locale, { header: string[]; total: string; kinds: Partial<Re
         dispute: 'Dispute',
         dispute_won: 'Dispute won',
         payout_sent: 'Payout',
+        payout_found: 'Payout',
         payout_returned: 'Payout returned',
       },
     },
@@ -55,6 +56,7 @@ const words: Record<Locale, { header: string[]; total: string; kinds: Partial<Re
         dispute: 'チャージバック',
         dispute_won: 'チャージバック取消',
         payout_sent: '振込',
+        payout_found: '振込',
         payout_returned: '組戻し',
       },
     },

@@ -2,7 +2,7 @@ import { DAY_MS, JST, localDay, plusMs } from '@surf/core/common';
 import type { Earnings } from '@surf/core/earnings';
 import { mondayOf } from '@surf/core/log';
 import { EARLY_RATE_BP, EARLY_RATE_UNTIL, shareRateBp } from '@surf/core/purchases';
-import { and, desc, eq, gte, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, ne, or, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database/index.ts';
 import type { Context } from '../context.ts';
 import { balanceOf, filmerDays, total } from '../payments/ledger/index.ts';
@@ -24,12 +24,23 @@ async function recentWeeks(db: Db, filmerId: string, now: Date): Promise<Earning
   );
 }
 
+function earningMonths(db: Db, filmerId: string): Promise<Earnings['months']> {
+  const month = sql<string>`to_char(${filmerDays.day}, 'YYYY-MM')`;
+  return db
+    .select({ month, earnedJpy: total(filmerDays.earnedJpy), sales: total(filmerDays.sales) })
+    .from(filmerDays)
+    .where(and(eq(filmerDays.filmerId, filmerId), or(ne(filmerDays.earnedJpy, 0), ne(filmerDays.sales, 0))))
+    .groupBy(month)
+    .orderBy(month);
+}
+
 export async function summarize({ db, clock, settings }: Context, filmerId: string): Promise<Earnings> {
   const now = clock.now();
   const year = sql`extract(year from ${filmerDays.day})`.mapWith(Number);
-  const [balance, weeks, years, [terms], account] = await Promise.all([
+  const [balance, weeks, months, years, [terms], account] = await Promise.all([
     balanceOf(db, filmerId, now),
     recentWeeks(db, filmerId, now),
+    earningMonths(db, filmerId),
     db.selectDistinct({ year }).from(filmerDays).where(eq(filmerDays.filmerId, filmerId)).orderBy(desc(year)),
     db.select().from(filmerTerms).where(eq(filmerTerms.filmerId, filmerId)),
     findPayoutAccount(db, filmerId),
@@ -38,6 +49,8 @@ export async function summarize({ db, clock, settings }: Context, filmerId: stri
   return {
     ...balance,
     weeks,
+    months,
+    monthly: account?.monthly ?? false,
     years: years.map((row) => row.year),
     rateBp,
     rateUntil: rateBp === EARLY_RATE_BP ? EARLY_RATE_UNTIL : null,

@@ -3,17 +3,17 @@ import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { clips } from '../clips/index.ts';
 import type { Context } from '../context.ts';
-import { runPayouts } from '../earnings/index.ts';
 import type { Command, CommandResult } from '../feature.ts';
-import { refundPurchases, settleCheckout, takeDownClip, type PurchaseRow } from '../purchases/index.ts';
+import { runPayouts } from '../payments/index.ts';
+import { hasOpenDispute, refundPurchases, settleCheckout, takeDownClip, type PurchaseRow } from '../purchases/index.ts';
 
 const yenOf = (rows: { amountJpy: number }[]): string =>
   formatYen(rows.reduce((sum, row) => sum + row.amountJpy, 0));
 
 const payouts: Command = {
   usage: 'payouts run',
-  description: 'Send every requested payout',
-  options: { '--dry-run': 'list what would be sent, and change nothing' },
+  description: 'Send every payout that is requested, monthly or owed to a deleted filmer',
+  options: { '--dry-run': 'list what would be sent, and send nothing' },
   async run(ctx, input) {
     const rows = await runPayouts(ctx, z.object({ dryRun: z.boolean().default(false) }).parse(input));
     const counts = [...Map.groupBy(rows, ({ outcome }) => outcome)].map(
@@ -21,7 +21,7 @@ const payouts: Command = {
     );
     return {
       rows,
-      failed: rows.some(({ outcome }) => outcome === 'failed' || outcome === 'no answer'),
+      failed: rows.some(({ outcome }) => ['failed', 'no answer', 'held'].includes(outcome)),
       summary: rows.length > 0 ? `Payouts: ${counts.join(', ')}.` : 'No payouts are waiting.',
     };
   },
@@ -32,15 +32,21 @@ async function sendRefunds(ctx: Context, refunded: PurchaseRow[]): Promise<Comma
   const rows = [];
   for (const { id: purchase, checkoutId, amountJpy } of refunded) {
     const outcome = await settleCheckout(ctx, checkoutId).then(
-      () => 'refunded',
+      async () =>
+        (await hasOpenDispute(ctx.db, checkoutId))
+          ? 'access ended; no money moved, since the payment is disputed. It is sent back if you win'
+          : 'refunded',
       (error: Error) => `access ended; the refund will be retried (${error.message})`,
     );
     rows.push({ purchase, amountJpy, outcome });
   }
+  const done = rows.filter(({ outcome }) => outcome === 'refunded');
+  const waiting = rows.filter((row) => !done.includes(row));
+  const rest = waiting.length > 0 ? ` Not sent yet: ${waiting.length} (${yenOf(waiting)}).` : '';
   return {
     rows,
-    failed: rows.some(({ outcome }) => outcome !== 'refunded'),
-    summary: `Purchases refunded: ${rows.length} (${yenOf(rows)}).`,
+    failed: waiting.length > 0,
+    summary: `Purchases refunded: ${done.length} (${yenOf(done)}).${rest}`,
   };
 }
 

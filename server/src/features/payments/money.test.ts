@@ -199,6 +199,49 @@ describe('a payment', () => {
     ]);
   });
 
+  test('under dispute is not called refunded, even before its webhook has come', async () => {
+    const { id, purchases } = await sell(1000);
+    await quietBank.dispute(id, 'open');
+    expect(await server.command('refund <id>', { id })).toMatchObject({ failed: true, summary: expect.stringContaining('disputed') });
+    expect(await canDownload(purchases[0].clipId)).toBe(true);
+    expect(await server.command('clips remove <id>', { id: purchases[0].clipId })).toMatchObject({
+      summary: 'The clip is removed. Purchases refunded: 0 (¥0). Not sent yet: 1 (¥1,000).',
+      rows: [{ outcome: expect.stringContaining('no money moved') }],
+    });
+    await submit((await read({ id })).checkoutUrl, { dispute: 'won' });
+    await server.idle();
+    expect(await refundsOf({ id })).toEqual([1000]);
+  });
+
+  test('that is refunded is explained to its buyer, in the inbox, the history and the receipt', async () => {
+    await filmer.api.accounts.update({ displayName: 'Beach camera' });
+    const clips = [await stock(filmer.id, 1000), await stock(filmer.id, 2000), await stock(filmer.id, 3000)];
+    const { id, purchases } = await buyClips(buyer, ...clips);
+    await server.command('refund <id>', { id: purchases.find(({ amountJpy }) => amountJpy === 1000).id });
+    server.clock.advance(1000);
+    await server.command('clips remove <id>', { id: clips[1].id });
+    expect((await buyer.api.notifications.list({})).items).toMatchObject([
+      { title: 'A clip you paid for was removed', body: expect.stringContaining('¥2,000') },
+      { title: 'Your purchase is being refunded', body: expect.stringContaining('¥1,000') },
+    ]);
+    expect(await inbox()).toContainEqual(expect.stringContaining('we removed it'));
+    expect((await buyer.api.purchases.history({})).items[0].purchases[0].filmer.name).toBe('Beach camera');
+    const receipt = await (await fetch((await buyer.api.purchases.receipt({ id })).url)).text();
+    expect(receipt.match(/filmed by Beach camera( · Refunded)?/g).sort()).toEqual([
+      'filmed by Beach camera',
+      ...Array(2).fill('filmed by Beach camera · Refunded'),
+    ]);
+  });
+
+  test('has each report about it answered, also with the same outcome', async () => {
+    const [{ clipId }] = (await sell(1000)).purchases;
+    for (const id of [randomUUID(), randomUUID()]) {
+      await buyer.api.safety.report({ id, clipId, reason: 'purchase_problem' });
+      await server.command('reports resolve <id> <outcome>', { id, outcome: 'dismiss' });
+    }
+    expect((await buyer.api.notifications.list({})).items).toMatchObject(Array(2).fill({ kind: 'report_resolved' }));
+  });
+
   test('from a phone records its channel and returns to the app', async () => {
     const clipIds = [(await stock(filmer.id, 1000)).id];
     const checkout = await buyer.api.purchases.startCheckout({

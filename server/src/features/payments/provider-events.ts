@@ -3,19 +3,16 @@ import { id as ourId } from '@surf/core/common';
 import getRawBody from 'raw-body';
 import { PAYMENT_WEBHOOK_PATH, type PaymentEvent } from '../../services/payments/index.ts';
 import type { Context } from '../context.ts';
-import { refreshCheckout } from '../purchases/index.ts';
-import { refreshAccount, refreshPayout } from '../earnings/index.ts';
+import { follow } from './follow.ts';
 import { providerEvents } from './tables.ts';
 
-const refreshers = { checkout: refreshCheckout, payout: refreshPayout, account: refreshAccount };
-
 /** Webhooks and the events that reconciliation finds both come through here. */
-export async function handleEvent(ctx: Context, { eventId, subject, id }: PaymentEvent): Promise<void> {
+export async function handleEvent(ctx: Context, event: PaymentEvent): Promise<void> {
   // Another shop on the same provider account may use ids of another shape.
-  if (subject === 'account' || ourId.safeParse(id).success) await refreshers[subject](ctx, id);
+  if (event.subject === 'account' || ourId.safeParse(event.id).success) await follow(ctx, event);
   await ctx.db
     .insert(providerEvents)
-    .values({ id: eventId, handledAt: ctx.clock.now() })
+    .values({ id: event.eventId, handledAt: ctx.clock.now() })
     .onConflictDoNothing();
 }
 

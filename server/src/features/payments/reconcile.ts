@@ -1,17 +1,13 @@
-import { DAY_MS, MINUTE_MS, plusMs } from '@surf/core/common';
-import { and, eq, gt, gte, isNotNull, lt, not, or } from 'drizzle-orm';
+import { DAY_MS, plusMs } from '@surf/core/common';
+import { and, eq, gt, isNotNull, not, or } from 'drizzle-orm';
 import type { Context } from '../context.ts';
+import { refreshAccount, sendPayout, sendPayouts, type Hold, type RunLine } from '../earnings/index.ts';
+import { payoutAccounts, payouts } from '../earnings/tables.ts';
 import type { Job } from '../feature.ts';
 import { checkouts, expireCheckouts, settleCheckout } from '../purchases/index.ts';
-import { refreshAccount, sendPayout } from '../earnings/index.ts';
-import { handleEvent } from './provider-events.ts';
-import { payoutAccounts, payouts } from '../earnings/tables.ts';
-import { providerCursor, providerEvents } from './tables.ts';
-
-/** Events are read again from this far back, since a provider may list one late and clocks differ. */
-const OVERLAP_MS = 10 * MINUTE_MS;
-/** As far back as Stripe keeps events. */
-const FIRST_READ_MS = 30 * DAY_MS;
+import { attempt, bookMovements, catchUp } from './catch-up.ts';
+import { unsettledStrays } from './strays.ts';
+import { isUnsettled, strays } from './tables.ts';
 
 export interface Reconciliation {
   missedEvents: number;
@@ -19,50 +15,36 @@ export interface Reconciliation {
   failures: string[];
 }
 
-type Attempt = (what: string, work: () => Promise<void>) => Promise<void>;
-
-async function handleMissedEvents(ctx: Context, result: Reconciliation, attempt: Attempt): Promise<void> {
-  const { db } = ctx;
-  const now = ctx.clock.now();
-  const [cursor] = await db.select().from(providerCursor);
-  const since = cursor
-    ? plusMs(cursor.readUntil < now ? cursor.readUntil : now, -OVERLAP_MS)
-    : plusMs(now, -FIRST_READ_MS);
-  const events = await ctx.payments.eventsSince(since);
-  const seen = await db.select().from(providerEvents).where(gte(providerEvents.handledAt, since));
-  const handled = new Set(seen.map(({ id }) => id));
-  for (const event of events.filter(({ eventId }) => !handled.has(eventId))) {
-    result.missedEvents++;
-    await attempt(`${event.subject} ${event.id}`, () => handleEvent(ctx, event));
-  }
-  // The cursor waits for an event that failed, so that it is read again.
-  if (result.failures.length > 0) return;
-  await db
-    .insert(providerCursor)
-    .values({ readUntil: now })
-    .onConflictDoUpdate({ target: providerCursor.id, set: { readUntil: now } });
-  await db.delete(providerEvents).where(lt(providerEvents.handledAt, since));
+/** No money leaves while the books may be missing some that has left already. */
+async function payoutHold(ctx: Context, payoutsKnown: boolean): Promise<Hold> {
+  if (!payoutsKnown) return () => 'The provider’s payouts could not be read. See: surf reconcile';
+  const open = await unsettledStrays(ctx.db);
+  return (filmerId) => {
+    const stray = open.find(({ filmerIds }) => filmerIds?.includes(filmerId) ?? true);
+    return stray ? `The books lack ${stray.subject} ${stray.id}. Run: surf settle` : null;
+  };
 }
 
-/** Finishes whatever a lost webhook, a timeout or a crash left open. One failure does not hold up the rest. */
+/** The operator's payout run. It reads the provider first, in case the database has just been restored. */
+export async function runPayouts(ctx: Context, { dryRun }: { dryRun: boolean }): Promise<RunLine[]> {
+  const { payoutsKnown } = await catchUp(ctx);
+  return sendPayouts(ctx, { dryRun, hold: await payoutHold(ctx, payoutsKnown) });
+}
+
+/** Finishes whatever a lost webhook, a timeout, a crash or a restore left open. One failure does not hold up the rest. */
 export async function reconcile(ctx: Context): Promise<Reconciliation> {
   const { db } = ctx;
-  const result: Reconciliation = { missedEvents: 0, asked: 0, failures: [] };
-  const attempt: Attempt = (what, work) =>
-    work().catch((err: unknown) => {
-      ctx.log.warn({ err, what }, 'not reconciled');
-      result.failures.push(`${what}: ${(err as Error).message}`);
-    });
+  const { missedEvents, failures, payoutsKnown } = await catchUp(ctx);
+  let asked = 0;
   async function ask(
     what: string,
     rows: { id: string }[],
     work: (ctx: Context, id: string) => Promise<void>,
   ): Promise<void> {
-    result.asked += rows.length;
-    for (const { id } of rows) await attempt(`${what} ${id}`, () => work(ctx, id));
+    asked += rows.length;
+    for (const { id } of rows) await attempt(ctx, failures, `${what} ${id}`, () => work(ctx, id));
   }
 
-  await attempt('events', () => handleMissedEvents(ctx, result, attempt));
   const openCheckouts = await db
     .select({ id: checkouts.id })
     .from(checkouts)
@@ -70,19 +52,23 @@ export async function reconcile(ctx: Context): Promise<Reconciliation> {
     .orderBy(checkouts.createdAt, checkouts.id);
   await ask('checkout', openCheckouts, settleCheckout);
   await expireCheckouts(ctx);
+  const hold = await payoutHold(ctx, payoutsKnown);
   const openPayouts = await db
-    .select({ id: payouts.id })
+    .select()
     .from(payouts)
     .where(and(eq(payouts.state, 'requested'), isNotNull(payouts.releasedAt)))
     .orderBy(payouts.filmerId);
-  await ask('payout', openPayouts, sendPayout);
+  await ask('payout', openPayouts.filter(({ filmerId }) => !hold(filmerId)), sendPayout);
   const unfinishedAccounts = await db
     .select({ id: payoutAccounts.accountId })
     .from(payoutAccounts)
     .where(and(not(payoutAccounts.ready), gt(payoutAccounts.visitedAt, plusMs(ctx.clock.now(), -DAY_MS))))
     .orderBy(payoutAccounts.filmerId);
   await ask('account', unfinishedAccounts, refreshAccount);
-  return result;
+  await attempt(ctx, failures, 'fees', () => bookMovements(ctx));
+  const unsettled = await db.$count(strays, isUnsettled);
+  if (unsettled > 0) failures.push(`Payments and payouts that the books lack: ${unsettled}. Run: surf settle`);
+  return { missedEvents, asked, failures };
 }
 
 export const reconcilePayments: Job = {

@@ -9,9 +9,10 @@ import { inTurn } from '../accounts/index.ts';
 import { clips, filmerStays, type ClipRow } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { ownedBy } from './access.ts';
-import { namedLines } from './lines.ts';
+import { lineName, readLines } from './lines.ts';
+import { checkoutMemo } from './memo.ts';
 import { returnUrl } from './return-url.ts';
-import { checkouts, purchases, type CheckoutRow } from './tables.ts';
+import { checkouts, purchases, type CheckoutRow, type PurchaseRow } from './tables.ts';
 
 /** Reconciliation asks the provider about each of these every minute. */
 const MAX_UNPAID_CHECKOUTS = 100;
@@ -72,12 +73,14 @@ const legalNoticeLabel = { en: 'Seller’s legal notice', ja: '特定商取引�
 
 async function openPaymentPage(ctx: Context, checkout: CheckoutRow): Promise<CheckoutRow> {
   const { id, amountJpy, locale, channel, createdAt } = checkout;
+  const lines = await readLines(ctx.db, eq(purchases.checkoutId, id));
   const page = await ctx.payments
     .createCheckout({
       purchaseId: id,
       amountJpy,
       locale,
-      lines: await namedLines(ctx.db, id, locale),
+      lines: lines.map((line) => ({ name: lineName(line, locale), amountJpy: line.purchase.amountJpy })),
+      memo: checkoutMemo(checkout, lines.map(({ purchase }) => purchase)),
       terms: SALE_TERMS.map(({ heading, text }) => heading[locale] + COLON[locale] + text[locale]),
       legalNotice: { label: legalNoticeLabel[locale], url: `${ctx.publicUrl}/legal/notice` },
       returnUrl: returnUrl(ctx, channel, `/checkout/${id}`),
@@ -86,6 +89,25 @@ async function openPaymentPage(ctx: Context, checkout: CheckoutRow): Promise<Che
     })
     .catch(providerUnreachable(ctx.log));
   return onlyRow(await ctx.db.update(checkouts).set(page).where(eq(checkouts.id, id)).returning());
+}
+
+export type NewLine = Pick<PurchaseRow, 'clipId' | 'filmerId' | 'amountJpy' | 'listPriceJpy'>;
+
+/** Gives nothing when the id is taken. */
+export async function insertCheckout(
+  tx: Db,
+  checkout: Omit<typeof checkouts.$inferInsert, 'state'>,
+  lines: NewLine[],
+): Promise<CheckoutRow | undefined> {
+  const { id: checkoutId, buyerId, createdAt } = checkout;
+  const [created] = await tx.insert(checkouts).values({ ...checkout, state: 'pending' }).onConflictDoNothing().returning();
+  if (!created) return undefined;
+  // Lists order one payment's purchases by id, highest first, so this keeps the lines in reverse order.
+  const ids = lines.map(() => randomUUID()).sort();
+  await tx
+    .insert(purchases)
+    .values(lines.map((line, index) => ({ ...line, id: ids[index], checkoutId, buyerId, createdAt, state: 'pending' as const })));
+  return created;
 }
 
 export async function startCheckout(
@@ -100,25 +122,9 @@ export async function startCheckout(
     if (known) return known;
     await checkRoom(tx, buyerId);
     const wanted = await clipsOnSale(tx, buyerId, input);
-    const pending = { buyerId, state: 'pending', createdAt: ctx.clock.now() } as const;
-    const created = onlyRow(
-      await tx
-        .insert(checkouts)
-        .values({ ...pending, id, amountJpy, channel, locale })
-        .returning(),
-    );
-    // Lists order one payment's purchases by id, highest first, so this keeps its clips in the order filmed.
-    const ids = wanted.map(() => randomUUID()).sort();
-    await tx.insert(purchases).values(
-      wanted.map((clip, index) => ({
-        ...pending,
-        id: ids[index],
-        checkoutId: id,
-        clipId: clip.id,
-        filmerId: clip.filmerId,
-        amountJpy: clip.priceJpy,
-      })),
-    );
+    const lines = wanted.map((clip) => ({ clipId: clip.id, filmerId: clip.filmerId, amountJpy: clip.priceJpy, listPriceJpy: null }));
+    const created = await insertCheckout(tx, { id, buyerId, amountJpy, channel, locale, createdAt: ctx.clock.now() }, lines);
+    if (!created) throw idTaken();
     return created;
   });
   return checkout.url || checkout.state !== 'pending' ? checkout : openPaymentPage(ctx, checkout);

@@ -3,6 +3,7 @@ import type { Checkout } from '@surf/core/purchases';
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import { onlyRow } from '../../platform/database/index.ts';
 import { newestRows } from '../../platform/newest-rows.ts';
+import { users } from '../accounts/index.ts';
 import { clips } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { coverUrl, thumbUrl } from './pictures.ts';
@@ -11,9 +12,10 @@ import { checkouts, purchases, type CheckoutRow } from './tables.ts';
 async function presentCheckouts(ctx: Context, rows: CheckoutRow[]): Promise<Checkout[]> {
   const { spotId, recordedStart, thumbKey, closeUp } = clips;
   const lines = await ctx.db
-    .select({ purchase: purchases, clip: { spotId, recordedStart, thumbKey, closeUp } })
+    .select({ purchase: purchases, clip: { spotId, recordedStart, thumbKey, closeUp }, filmer: { id: users.id, name: users.displayName, isDemo: users.isDemo } })
     .from(purchases)
     .innerJoin(clips, eq(clips.id, purchases.clipId))
+    .innerJoin(users, eq(users.id, purchases.filmerId))
     .where(
       inArray(
         purchases.checkoutId,
@@ -22,8 +24,9 @@ async function presentCheckouts(ctx: Context, rows: CheckoutRow[]): Promise<Chec
     )
     .orderBy(clips.recordedStart, clips.id);
   const presented = await Promise.all(
-    lines.map(async ({ purchase, clip }) => ({
+    lines.map(async ({ purchase, clip, filmer }) => ({
       ...purchase,
+      filmer,
       spotId: clip.spotId,
       recordedStart: clip.recordedStart.toISOString(),
       thumbUrl: purchase.state === 'paid' ? coverUrl(ctx, purchase, clip) : await thumbUrl(ctx, clip),

@@ -13,8 +13,11 @@ import { checkouts, disputes, filmerTerms, purchases } from './tables.ts';
 
 export * from './access.ts';
 export { boughtLink } from './bought-files.ts';
+export { hasOpenDispute } from './end-purchases.ts';
+export { shareTakenBack } from './events.ts';
 export { recordFirstSale } from './first-sale.ts';
 export { thumbUrl } from './pictures.ts';
+export { rebuildCheckout, refundLostCheckout, type Obstacle } from './rebuild.ts';
 export { refundPurchases, takeDownClip } from './refund.ts';
 export { returnUrl } from './return-url.ts';
 export { expireCheckouts, refreshCheckout, settleCheckout } from './settle.ts';

@@ -5,8 +5,8 @@ import { orNotFound } from '../../platform/refusal.ts';
 import { users } from '../accounts/index.ts';
 import type { Context } from '../context.ts';
 import { ledgerEntries, total } from '../payments/ledger/index.ts';
-import { namedLines } from './lines.ts';
-import { checkouts } from './tables.ts';
+import { lineName, readLines, type Line } from './lines.ts';
+import { checkouts, purchases } from './tables.ts';
 
 const words = {
   en: {
@@ -15,6 +15,9 @@ const words = {
     to: (name: string) => `Issued to ${name}`,
     total: 'Total paid for video clips, tax included',
     refunded: 'Refunded',
+    chargedBack: 'Charged back',
+    filmedBy: (name: string) => `filmed by ${name}`,
+    sessionPrice: (own: string) => `session price, usually ${own}`,
     paidOn: 'Paid on',
     number: 'Receipt number',
     seller: 'Issued by',
@@ -27,6 +30,9 @@ const words = {
     to: (name: string) => `${name} 様`,
     total: '動画クリップ代として（税込）',
     refunded: '返金済み',
+    chargedBack: 'チャージバック',
+    filmedBy: (name: string) => `撮影：${name}`,
+    sessionPrice: (own: string) => `まとめ買い価格（通常${own}）`,
     paidOn: 'お支払い日',
     number: '領収書番号',
     seller: '発行者',
@@ -43,6 +49,18 @@ export interface Receipt {
   lines: { name: string; amountJpy: number }[];
   facts: [name: string, value: string][];
   seller: string[];
+}
+
+function presentLine(line: Line, locale: Locale): Receipt['lines'][number] {
+  const t = words[locale];
+  const { amountJpy, listPriceJpy, refundReason } = line.purchase;
+  const parts = [
+    lineName(line, locale),
+    line.filmerName && t.filmedBy(line.filmerName),
+    listPriceJpy && t.sessionPrice(formatYen(listPriceJpy)),
+    refundReason && (refundReason === 'dispute' ? t.chargedBack : t.refunded),
+  ];
+  return { name: parts.filter(Boolean).join(' · '), amountJpy };
 }
 
 /** Without a locale, it is in the language of the checkout. */
@@ -76,7 +94,7 @@ export async function readReceipt(
     email: buyer.email,
     addressee: buyer.displayName ? t.to(buyer.displayName) : null,
     amountJpy: checkout.amountJpy,
-    lines: await namedLines(db, checkoutId, locale),
+    lines: (await readLines(db, eq(purchases.checkoutId, checkoutId))).map((line) => presentLine(line, locale)),
     facts,
     seller: [
       settings.OPERATOR_NAME ?? 'Surf Clips',

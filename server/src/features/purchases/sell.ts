@@ -8,9 +8,10 @@ import type { Context } from '../context.ts';
 import { cashEntry, post, shareEntry } from '../payments/ledger/index.ts';
 import { notify } from '../notifications/index.ts';
 import { ownedBy } from './access.ts';
+import { tellBuyer } from './end-purchases.ts';
 import { recordFirstSale } from './first-sale.ts';
 import { mailReceipt } from './receipt-mail.ts';
-import { checkouts, purchases, type CheckoutRow } from './tables.ts';
+import { checkouts, purchases, type CheckoutRow, type PurchaseRow } from './tables.ts';
 
 interface Sale {
   filmerId: string;
@@ -52,10 +53,12 @@ export async function sell(ctx: Context, tx: Db, checkout: CheckoutRow, paidAt: 
   const entries = [cashEntry('payment', { checkoutId, reference: checkoutId, amountJpy, at: paidAt })];
   const availableAt = plusMs(paidAt, ctx.settings.EARNINGS_HOLD_DAYS * DAY_MS);
   const sales: Sale[] = [];
+  const unsold = new Map<RefundReason, PurchaseRow[]>();
   for (const { purchase, unsellable } of lines) {
     const line = eq(purchases.id, purchase.id);
     if (unsellable) {
       await tx.update(purchases).set({ state: 'refunded', refundReason: unsellable, paidAt }).where(line);
+      unsold.set(unsellable, [...(unsold.get(unsellable) ?? []), purchase]);
       continue;
     }
     const rateBp = shareRateBp(await recordFirstSale(tx, purchase.filmerId, paidAt), paidAt);
@@ -74,5 +77,6 @@ export async function sell(ctx: Context, tx: Db, checkout: CheckoutRow, paidAt: 
   await post(tx, entries);
   for (const [filmerId, own] of Map.groupBy(sales, (sale) => sale.filmerId))
     await announceSales(ctx, tx, filmerId, own);
+  for (const [reason, ended] of unsold) await tellBuyer(ctx, tx, ended, reason);
   await ctx.queue.send(tx, mailReceipt, { checkoutId });
 }

@@ -2,10 +2,12 @@ import { plusMs } from '@surf/core/common';
 import { CHECKOUT_LIFETIME_MS } from '@surf/core/purchases';
 import { and, eq, inArray, lte, type SQL } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/index.ts';
-import type { Payment } from '../../services/payments/index.ts';
+import type { Payment, Payments } from '../../services/payments/index.ts';
 import type { Context } from '../context.ts';
 import type { Job } from '../feature.ts';
 import { cashEntry, lockFilmers, post, type Entry } from '../payments/ledger/index.ts';
+import { endPurchases } from './end-purchases.ts';
+import { readRefundMemo, refundMemo } from './memo.ts';
 import { sell } from './sell.ts';
 import { squareCheckout } from './square.ts';
 import { checkouts, disputes, purchases, type CheckoutRow } from './tables.ts';
@@ -66,11 +68,15 @@ async function recordReversals(tx: Db, checkoutId: string, payment: Payment, at:
   await post(tx, entries);
 }
 
+/** The key moves on only once the provider lists the last refund, so a refund whose reply was lost is not made again. */
+export const refundKey = (checkoutId: string, { refunds }: Payment): string =>
+  `${checkoutId}/${refunds.filter(({ ours, failed }) => ours && !failed).length}`;
+
 /** The one place where the provider's word changes a checkout. Gives the refund that is then due, if any. */
 async function readAndApply(
   ctx: Context,
   checkoutId: string,
-): Promise<{ key: string; reference: string; amountJpy: number } | null> {
+): Promise<Parameters<Payments['refund']>[0] | null> {
   const [known] = await ctx.db.select().from(checkouts).where(eq(checkouts.id, checkoutId));
   // Without a reference, nobody was ever given the page.
   if (!known?.reference) return null;
@@ -82,15 +88,19 @@ async function readAndApply(
       `Checkout ${checkoutId} is for ${known.amountJpy} yen, but ${payment.amountJpy} was paid`,
     );
 
-  const amountJpy = await ctx.db.transaction(async (tx) => {
+  const { reference } = known;
+  return ctx.db.transaction(async (tx) => {
     const checkout = await lockCheckout(tx, checkoutId);
     if (checkout.state !== 'paid') await sell(ctx, tx, checkout, payment.paidAt);
     await recordReversals(tx, checkoutId, payment, ctx.clock.now());
-    return squareCheckout(ctx, tx, checkoutId);
+    // After a restore, only the refund itself still says which clips it was for.
+    for (const [clipId, reason] of new Map(payment.refunds.flatMap(({ memo }) => readRefundMemo(memo))))
+      await endPurchases(ctx, tx, checkoutId, reason, eq(purchases.clipId, clipId));
+    const amountJpy = await squareCheckout(ctx, tx, checkoutId);
+    if (amountJpy === 0) return null;
+    const memo = refundMemo(await tx.select().from(purchases).where(eq(purchases.checkoutId, checkoutId)));
+    return { key: refundKey(checkoutId, payment), reference, amountJpy, memo };
   });
-  // The key moves on only once the last refund is in the books, so a refund whose reply was lost is not made again.
-  const key = `${checkoutId}/${payment.refunds.filter(({ ours, failed }) => ours && !failed).length}`;
-  return amountJpy > 0 ? { key, reference: known.reference, amountJpy } : null;
 }
 
 /** Catches a checkout up with the provider, and sends its buyer whatever is due back. */

@@ -6,9 +6,11 @@ import { clips } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { ledgerEntries, post, shareEntry, type Entry } from '../payments/ledger/index.ts';
 import { notify } from '../notifications/index.ts';
+import { endPurchases } from './end-purchases.ts';
+import { shareTakenBack } from './events.ts';
 import { checkouts, disputes, purchases, type PurchaseRow } from './tables.ts';
 
-const sum = (entries: Entry[], account: 'cashJpy' | 'buyerJpy' | 'filmerJpy'): number =>
+const sum = (entries: Entry[], account: 'cashJpy' | 'buyerJpy'): number =>
   entries.reduce((total, entry) => total + (entry[account] ?? 0), 0);
 
 /** The entry, if any, that makes a purchase's books say what they should: sold, or not. */
@@ -20,7 +22,8 @@ function correction(
   const { id, state, filmerAmountJpy } = purchase;
   const own = entries.filter(({ purchaseId }) => purchaseId === id);
   const availableAt = own[0]?.availableAt;
-  const isCredited = sum(own, 'filmerJpy') > 0;
+  // Its entries credit and reverse it in turn. Their sum cannot tell, since a session price can leave a share of nothing.
+  const isCredited = own.length % 2 === 1;
   if (!availableAt || filmerAmountJpy === null || isCredited === (state === 'paid' && !disputed)) return null;
   const sold = { ...purchase, filmerAmountJpy };
   if (state === 'refunded') return shareEntry('refund', sold, { at, availableAt });
@@ -46,7 +49,7 @@ function tellFilmer(ctx: Context, tx: Db, { kind, filmerJpy = 0 }: Entry, userId
     userId,
     kind: 'sale',
     title,
-    body: filmerJpy < 0 ? taken : returned,
+    body: kind === 'dispute_won' ? returned : taken,
     path: '/earnings',
   });
 }
@@ -68,27 +71,27 @@ export async function squareCheckout(ctx: Context, tx: Db, checkoutId: string): 
   const lost = states.some(({ state }) => state === 'lost');
   const fullyRefunded = !disputed && sum(entries, 'cashJpy') <= 0;
   const allEnded: RefundReason | null = lost ? 'dispute' : fullyRefunded ? 'provider' : null;
+  if (allEnded) await endPurchases(ctx, tx, checkoutId, allEnded);
 
   const lines = await tx
     .select({ purchase: purchases, clipState: clips.state })
     .from(purchases)
     .innerJoin(clips, eq(clips.id, purchases.clipId))
     .where(eq(purchases.checkoutId, checkoutId));
+  const poorer = new Set<string>();
   for (const { purchase, clipState } of lines) {
-    const refundReason = allEnded ?? (clipState === 'removed' ? 'unavailable' : null);
-    if (purchase.state === 'paid' && refundReason) {
+    if (purchase.state === 'paid' && clipState === 'removed') {
+      await endPurchases(ctx, tx, checkoutId, 'unavailable', eq(purchases.id, purchase.id));
       purchase.state = 'refunded';
-      await tx
-        .update(purchases)
-        .set({ state: 'refunded', refundReason })
-        .where(eq(purchases.id, purchase.id));
     }
     const entry = correction(purchase, entries, { disputed, at: ctx.clock.now() });
     if (!entry) continue;
     entries.push(entry);
     await post(tx, [entry]);
     await tellFilmer(ctx, tx, entry, purchase.filmerId);
+    if (entry.kind !== 'dispute_won') poorer.add(purchase.filmerId);
   }
+  for (const filmerId of poorer) await ctx.emit(tx, shareTakenBack, { filmerId });
 
   // A provider refunds nothing of a payment that is disputed or charged back.
   const owedJpy = disputed || lost ? 0 : Math.max(0, sum(entries, 'buyerJpy'));

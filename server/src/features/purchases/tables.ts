@@ -66,6 +66,8 @@ export const purchases = pgTable(
     filmerId: accountColumn(),
     paidAt: instantColumn(),
     refundReason: text().$type<RefundReason>(),
+    /** The clip's own price, where a session price made it cost less. */
+    listPriceJpy: integer(),
   },
   (table) => [
     uniqueIndex('one_paid_purchase')

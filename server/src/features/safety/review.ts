@@ -42,13 +42,13 @@ async function close(
   await notifyAll(
     ctx,
     tx,
-    closed.map(({ reporterId, clipId }) => ({
+    // These are all of one clip, so someone who reported it twice is told once.
+    [...new Set(closed.map(({ reporterId }) => reporterId))].map((reporterId) => ({
       userId: reporterId,
       kind: 'report_resolved',
       title: { en: 'We reviewed your report', ja: 'ご報告を確認しました' },
       body: told[outcome],
       path: outcome === 'refund' ? '/purchases' : '/inbox',
-      onceKey: `report:${clipId}:${outcome}`,
     })),
   );
   return closed.length;

@@ -5,6 +5,7 @@ import { openCheckout } from '../../../test/actions.ts';
 import { openStock } from '../../../test/market.ts';
 import { startServer } from '../../../test/server.ts';
 import { startStripe } from '../../../test/stripe/index.ts';
+import { balanceOf } from '../../../test/stripe/objects.ts';
 import { standInPayments } from './stand-in/index.ts';
 
 let server, stripe;
@@ -12,6 +13,7 @@ const providers = {};
 
 beforeAll(async () => {
   stripe = await startStripe();
+  stripe.books.move('topup', 100_000);
   server = await startServer({
     STRIPE_SECRET_KEY: stripe.settings.key,
     STRIPE_WEBHOOK_SECRETS: stripe.settings.webhookSecrets.join(','),
@@ -33,6 +35,8 @@ afterAll(async () => {
   stripe.stop();
 });
 
+const MEMO = '0123456789'.repeat(600);
+
 const checkoutRequest = () => ({
   purchaseId: randomUUID(),
   amountJpy: 1500,
@@ -40,12 +44,13 @@ const checkoutRequest = () => ({
   terms: ['No returns'],
   legalNotice: { label: 'Notice', url: `${server.url}/legal/notice` },
   locale: 'ja',
+  memo: MEMO,
   returnUrl: server.url,
   expiresAt: plusMs(new Date(), HOUR_MS),
 });
 
 async function readyAccount({ payments, bank }, kind = 'open') {
-  const accountId = await payments.createAccount(randomUUID());
+  const accountId = await payments.createAccount(randomUUID(), 'filmer@example.com');
   await bank.setUpAccount(accountId, kind);
   return accountId;
 }
@@ -76,6 +81,7 @@ describe.each(['the stand-in', 'Stripe'])('%s keeps the contract', (name) => {
       status: 'paid',
       paidAt: expect.any(Date),
       amountJpy: 1500,
+      memo: MEMO,
       refunds: [],
       disputes: [],
     });
@@ -99,7 +105,7 @@ describe.each(['the stand-in', 'Stripe'])('%s keeps the contract', (name) => {
 
   test('one key refunds once, and never more than was paid', async () => {
     const { id, reference } = await paid();
-    const refund = { key: `${id}/0`, reference, amountJpy: 500 };
+    const refund = { key: `${id}/0`, reference, amountJpy: 500, memo: MEMO };
     await Promise.all([payments.refund(refund), payments.refund(refund)]);
     expect(await lastEvent()).toMatchObject({ subject: 'checkout', id });
     await bank.refund(id, { id: randomUUID(), amountJpy: 100, ours: false });
@@ -107,7 +113,7 @@ describe.each(['the stand-in', 'Stripe'])('%s keeps the contract', (name) => {
     const { refunds } = await payments.readCheckout(reference);
     expect(refunds.toSorted((a, b) => a.amountJpy - b.amountJpy)).toMatchObject([
       { amountJpy: 100, ours: false, failed: false },
-      { amountJpy: 500, ours: true, failed: false },
+      { amountJpy: 500, ours: true, failed: false, memo: MEMO },
     ]);
   });
 
@@ -122,17 +128,17 @@ describe.each(['the stand-in', 'Stripe'])('%s keeps the contract', (name) => {
 
   test('a filmer has one account, which is ready once its page is done', async () => {
     const filmerId = randomUUID();
-    const id = await payments.createAccount(filmerId);
-    expect(await payments.createAccount(filmerId)).toBe(id);
-    expect([await payments.accountPage(id, server.url), await payments.isAccountReady(id)]).toEqual([
+    const id = await payments.createAccount(filmerId, 'filmer@example.com');
+    expect(await payments.createAccount(filmerId, 'filmer@example.com')).toBe(id);
+    expect([await payments.accountPage(id, server.url), await payments.readAccount(id)]).toEqual([
       expect.stringContaining(id),
-      false,
+      { ready: false, filmerId },
     ]);
     await bank.setUpAccount(id, 'open');
     expect(await lastEvent()).toMatchObject({ subject: 'account', id });
-    expect([await payments.accountPage(id, server.url), await payments.isAccountReady(id)]).toEqual([
+    expect([await payments.accountPage(id, server.url), await payments.readAccount(id)]).toEqual([
       expect.stringContaining(id),
-      true,
+      { ready: true, filmerId },
     ]);
   });
 
@@ -143,15 +149,16 @@ describe.each(['the stand-in', 'Stripe'])('%s keeps the contract', (name) => {
       amountJpy: 3000,
     };
     expect(await payments.readPayout(payout.payoutId)).toBeNull();
-    expect([await payments.sendPayout(payout), await payments.sendPayout(payout)]).toEqual(['sent', 'sent']);
-    await bank.returnPayout(payout.payoutId);
-    expect(await lastEvent()).toMatchObject({ subject: 'payout', id: payout.payoutId });
-    expect([await payments.readPayout(payout.payoutId), await payments.sendPayout(payout)]).toEqual([
-      'returned',
-      'returned',
-    ]);
+    const sent = { status: 'sent', accountId: payout.accountId, amountJpy: 3000, sentAt: expect.any(Date) };
+    const twice = (returnedJpy) => Array(2).fill({ ...sent, returnedJpy });
+    expect([await payments.sendPayout(payout), await payments.sendPayout(payout)]).toEqual(twice(0));
+    for (const [part, returnedJpy] of [[1000, 1000], [undefined, 3000]]) {
+      await bank.returnPayout(payout.payoutId, part);
+      expect(await lastEvent()).toMatchObject({ subject: 'payout', id: payout.payoutId });
+      expect([await payments.readPayout(payout.payoutId), await payments.sendPayout(payout)]).toEqual(twice(returnedJpy));
+    }
     const accountId = await readyAccount(providers[name], 'closed');
-    expect(await payments.sendPayout({ payoutId: randomUUID(), accountId, amountJpy: 3000 })).toBe('refused');
+    expect(await payments.sendPayout({ payoutId: randomUUID(), accountId, amountJpy: 3000 })).toMatchObject({ status: 'refused', cause: 'account' });
   });
 });
 
@@ -167,6 +174,8 @@ describe('Stripe', () => {
       await openStock(server.ctx),
     ];
     const checkout = await openCheckout(buyer, await stock(filmer.id, 8000), await stock(filmer.id, 1000));
+    // The tests above paid at the same Stripe account with no checkout behind them, as another shop would.
+    await server.command('settle', { keep: true });
     await stripe.bank.pay(checkout.id, 'paid');
     await postLast();
     await server.command('refund <id>', {
@@ -176,6 +185,7 @@ describe('Stripe', () => {
     const owed = async () =>
       (await server.command('show <view>', { view: 'books' })).rows[0].owed_to_buyers_jpy;
     expect([stripe.books.refunds.at(-1).amount, await owed()]).toEqual([1000, 0]);
+    stripe.books.move('refund_failure', 1000);
     stripe.books.announce('refund.failed', Object.assign(stripe.books.refunds.at(-1), { status: 'failed' }));
     await postLast();
     expect(await owed()).toBe(1000);
@@ -195,7 +205,27 @@ describe('Stripe', () => {
       { amount: 6000 },
     ]);
     expect([(await filmer.api.earnings.summary()).paidOutJpy, await owed()]).toEqual([6000, 0]);
+
+    await stripe.bank.returnPayout(id, 2500);
+    stripe.books.move('stripe_fee', -250);
+    stripe.books.move('payout', -50_000);
+    await server.command('reconcile');
+    expect(await filmer.api.earnings.summary()).toMatchObject({ paidOutJpy: 3500, availableJpy: 2500 });
+    const [books] = (await server.command('show <view>', { view: 'books' })).rows;
+    expect(books).toMatchObject({
+      cash_jpy: balanceOf(stripe.books),
+      provider_fees_jpy: stripe.books.transactions.reduce((sum, { fee }) => sum + fee, 250),
+    });
     expect(await server.command('audit')).toMatchObject({ rows: [], failed: false });
+  });
+
+  test('a balance that is short is the platform’s fault', async () => {
+    const payout = { payoutId: randomUUID(), accountId: await readyAccount(providers.Stripe), amountJpy: 9_000_000 };
+    expect(await providers.Stripe.payments.sendPayout(payout)).toEqual({
+      status: 'refused',
+      cause: 'platform',
+      reason: 'You have insufficient available funds',
+    });
   });
 
   test('a completed session is not a paid one', async () => {

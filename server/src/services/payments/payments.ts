@@ -16,6 +16,8 @@ export interface CheckoutRequest {
   locale: Locale;
   returnUrl: string;
   expiresAt: Date;
+  /** Kept by the provider and given back with the payment, for a database that has lost the checkout. */
+  memo: string;
 }
 
 export type DisputeState = 'open' | 'won' | 'lost';
@@ -25,14 +27,31 @@ export interface Payment {
   status: 'paid';
   paidAt: Date;
   amountJpy: number;
+  memo: string | null;
   /** `ours` is false for a refund made in the provider's dashboard. */
-  refunds: { id: string; amountJpy: number; ours: boolean; failed: boolean }[];
+  refunds: { id: string; amountJpy: number; ours: boolean; failed: boolean; memo?: string | null }[];
   disputes: { id: string; amountJpy: number; state: DisputeState }[];
 }
 export type CheckoutStatus = Payment | { status: 'open' | 'failed' };
 
-/** A refused payout never left; a returned one left and came back. */
-export type PayoutStatus = 'sent' | 'refused' | 'returned';
+/** Money that left for a filmer's account. Some or all of it may have come back. */
+export interface Transfer {
+  status: 'sent';
+  accountId: string;
+  amountJpy: number;
+  returnedJpy: number;
+  sentAt: Date;
+}
+/** `cause` is `platform` when the filmer could not mend it, as when our own balance is short. */
+export type PayoutStatus = Transfer | { status: 'refused'; cause: 'account' | 'platform'; reason: string };
+
+/** A change in our balance that is no payment, refund, dispute or payout. Below zero, money left. */
+export interface Movement {
+  id: string;
+  kind: 'provider_fee' | 'own_funds';
+  amountJpy: number;
+  at: Date;
+}
 
 /**
  * Says only what changed. Its present state is then read from the provider,
@@ -43,6 +62,8 @@ export interface PaymentEvent {
   subject: 'checkout' | 'payout' | 'account';
   /** Our id for a checkout or a payout; the provider's for an account. */
   id: string;
+  /** The provider's id for a checkout, where it has one of its own. */
+  reference?: string;
 }
 
 /** A call that rejects may or may not have taken effect. Every one of them is safe to repeat. */
@@ -51,11 +72,12 @@ export interface Payments {
   createCheckout(request: CheckoutRequest): Promise<{ url: string; reference: string }>;
   readCheckout(reference: string): Promise<CheckoutStatus>;
   /** One key refunds once. */
-  refund(request: { key: string; reference: string; amountJpy: number }): Promise<void>;
-  createAccount(filmerId: string): Promise<string>;
+  refund(request: { key: string; reference: string; amountJpy: number; memo?: string }): Promise<void>;
+  createAccount(filmerId: string, email?: string | null): Promise<string>;
   /** The page on which a filmer gives, or later changes, their identity and bank details. */
   accountPage(accountId: string, returnUrl: string): Promise<string>;
-  isAccountReady(accountId: string): Promise<boolean>;
+  /** `filmerId` is null for an account that we did not create. */
+  readAccount(accountId: string): Promise<{ ready: boolean; filmerId: string | null }>;
   /** One id pays once. */
   sendPayout(request: { payoutId: string; accountId: string; amountJpy: number }): Promise<PayoutStatus>;
   /** Null when the provider has no record of it. */
@@ -64,6 +86,7 @@ export interface Payments {
   readWebhook(body: Buffer, headers: IncomingHttpHeaders): Promise<PaymentEvent | null>;
   /** What the provider has announced since then, whether or not the webhook arrived. */
   eventsSince(time: Date): Promise<PaymentEvent[]>;
+  movementsSince(time: Date): Promise<Movement[]>;
   /** Adds the pages of a provider that runs inside this server. */
   mount?(router: Router): void;
 }

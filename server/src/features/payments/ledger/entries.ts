@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../../platform/database/index.ts';
+import type { Movement } from '../../../services/payments/index.ts';
 import { ledgerEntries } from './tables.ts';
 
 export type Entry = typeof ledgerEntries.$inferInsert;
@@ -62,22 +63,36 @@ const payoutSigns = {
   payout_sent: { cash: -1, filmer: 0, payout: -1 },
   payout_failed: { cash: 0, filmer: 1, payout: -1 },
   payout_returned: { cash: 1, filmer: 1, payout: 0 },
+  payout_reduced: { cash: 0, filmer: 1, payout: -1 },
+  payout_found: { cash: -1, filmer: -1, payout: 0 },
 };
 
+/** `part` is for the kinds that can happen more than once, each time to some of the amount. */
 export function payoutEntry(
   kind: keyof typeof payoutSigns,
-  { id, filmerId, amountJpy }: { id: string; filmerId: string; amountJpy: number },
+  { id, filmerId, ...whole }: { id: string; filmerId: string; amountJpy: number },
   at: Date,
+  part?: { amountJpy: number; leftJpy: number },
 ): Entry {
+  const { amountJpy } = part ?? whole;
   const signs = payoutSigns[kind];
   return {
     kind,
     at,
     filmerId,
-    reference: id,
+    reference: part ? `${id}/${part.leftJpy}` : id,
     payoutId: id,
     cashJpy: signs.cash * amountJpy,
     filmerJpy: signs.filmer * amountJpy,
     payoutJpy: signs.payout * amountJpy,
   };
 }
+
+/** Money that is the platform's own, entering or leaving its balance at the provider. */
+export const movementEntry = ({ id, kind, amountJpy, at }: Movement): Entry => ({
+  kind,
+  at,
+  reference: id,
+  cashJpy: amountJpy,
+  platformJpy: amountJpy,
+});

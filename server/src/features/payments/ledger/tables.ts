@@ -29,11 +29,15 @@ export const entryKind = pgEnum('entry_kind', [
   'payout_sent',
   'payout_failed',
   'payout_returned',
+  'payout_reduced',
+  'payout_found',
+  'provider_fee',
+  'own_funds',
 ]);
 
 /**
  * One row is one balanced entry: the change in cash at the provider equals the change in
- * whose it is. 0002_ledger.sql adds the rules that span rows, and forbids edits.
+ * whose it is. Triggers add the rules that span rows, and forbid edits.
  */
 export const ledgerEntries = pgTable(
   'ledger_entries',
@@ -77,6 +81,7 @@ export const filmerDays = pgTable(
   {
     filmerId: accountColumn(),
     day: date().notNull(),
+    /** That day's sales that have not been refunded or disputed since. */
     sales: integer().notNull(),
     earnedJpy: bigint({ mode: 'number' }).notNull(),
     payingOutJpy: bigint({ mode: 'number' }).notNull(),

@@ -1,10 +1,6 @@
 import type Stripe from 'stripe';
 import type { DisputeState, Payment, Payments } from '../payments.ts';
-
-const secondsOf = (time: Date): number => Math.floor(time.getTime() / 1000);
-
-const idOf = (object: string | { id: string } | null): string | null =>
-  typeof object === 'string' ? object : (object?.id ?? null);
+import { idOf, memoFields, memoOf, secondsOf } from './fields.ts';
 
 /** Inquiries (`warning_…`) and prevented disputes take no money, so they are left out. */
 const disputeStates: Partial<Record<string, DisputeState>> = {
@@ -27,10 +23,12 @@ async function readPayment(stripe: Stripe, session: Stripe.Checkout.Session): Pr
     status: 'paid',
     paidAt: new Date(charge.created * 1000),
     amountJpy: charge.amount,
+    memo: memoOf(session.metadata),
     refunds: refunds.map(({ id, amount, metadata, status }) => ({
       id,
       amountJpy: amount,
       ours: Boolean(metadata?.refundKey),
+      memo: memoOf(metadata),
       failed: status === 'failed' || status === 'canceled',
     })),
     disputes: disputes.data.flatMap(({ id, amount, status }) => {
@@ -43,12 +41,12 @@ async function readPayment(stripe: Stripe, session: Stripe.Checkout.Session): Pr
 export const stripeCheckouts = (
   stripe: Stripe,
 ): Pick<Payments, 'createCheckout' | 'readCheckout' | 'refund'> => ({
-  async createCheckout({ purchaseId, lines, terms, legalNotice, locale, returnUrl, expiresAt }) {
+  async createCheckout({ purchaseId, lines, terms, legalNotice, locale, returnUrl, expiresAt, memo }) {
     const { id, url } = await stripe.checkout.sessions.create(
       {
         mode: 'payment',
         client_reference_id: purchaseId,
-        metadata: { purchaseId },
+        metadata: { purchaseId, ...memoFields(memo) },
         line_items: lines.map(({ name, amountJpy }) => ({
           quantity: 1,
           price_data: { currency: 'jpy', unit_amount: amountJpy, product_data: { name } },
@@ -81,11 +79,11 @@ export const stripeCheckouts = (
       status: session.status === 'expired' || (session.status === 'complete' && gaveUp) ? 'failed' : 'open',
     };
   },
-  async refund({ key, reference, amountJpy }) {
+  async refund({ key, reference, amountJpy, memo }) {
     const intentId = idOf((await stripe.checkout.sessions.retrieve(reference)).payment_intent);
     if (!intentId) throw new Error(`${reference} has no payment to refund`);
     await stripe.refunds.create(
-      { payment_intent: intentId, amount: amountJpy, metadata: { refundKey: key } },
+      { payment_intent: intentId, amount: amountJpy, metadata: { refundKey: key, ...memoFields(memo) } },
       { idempotencyKey: `refund-${key}` },
     );
   },

@@ -1,8 +1,10 @@
 import Stripe from 'stripe';
 import type { ServiceTools } from '../../tools.ts';
 import type { Payments } from '../payments.ts';
+import { stripeAccounts } from './accounts.ts';
 import { stripeCheckouts } from './checkouts.ts';
 import { stripeEvents } from './events.ts';
+import { stripeMovements } from './movements.ts';
 import { stripePayouts } from './payouts.ts';
 
 interface StripeSettings {
@@ -14,7 +16,7 @@ interface StripeSettings {
 /** Stripe Connect with separate charges and transfers. Yen has no minor unit, so amounts pass unchanged. */
 export function stripePayments(
   { key, webhookSecrets, apiUrl }: StripeSettings,
-  tools: Pick<ServiceTools, 'clock' | 'log'>,
+  tools: Pick<ServiceTools, 'clock'>,
 ): Payments {
   const { protocol, hostname, port } = new URL(apiUrl);
   const stripe = new Stripe(key, {
@@ -26,7 +28,9 @@ export function stripePayments(
   });
   return {
     ...stripeCheckouts(stripe),
-    ...stripePayouts(stripe, tools),
+    ...stripeAccounts(stripe),
+    ...stripePayouts(stripe),
+    ...stripeMovements(stripe),
     ...stripeEvents(stripe, webhookSecrets, tools),
   };
 }

@@ -1,59 +1,30 @@
 import Stripe from 'stripe';
-import type { ServiceTools } from '../../tools.ts';
-import type { Payments, PayoutStatus } from '../payments.ts';
+import type { Payments, Transfer } from '../payments.ts';
+import { idOf } from './fields.ts';
 
-type Payouts = Pick<
-  Payments,
-  'createAccount' | 'accountPage' | 'isAccountReady' | 'sendPayout' | 'readPayout'
->;
-
-const isReady = (account: Stripe.Account): boolean =>
-  account.payouts_enabled && account.capabilities?.transfers === 'active';
+const presentTransfer = ({ destination, amount, amount_reversed, created }: Stripe.Transfer): Transfer => ({
+  status: 'sent',
+  accountId: idOf(destination) ?? '',
+  amountJpy: amount,
+  returnedJpy: amount_reversed,
+  sentAt: new Date(created * 1000),
+});
 
 /** A payout is a transfer to the filmer's Express account, which Stripe pays to their bank on its own schedule. */
-export function stripePayouts(stripe: Stripe, { log }: Pick<ServiceTools, 'log'>): Payouts {
-  async function readPayout(payoutId: string): Promise<PayoutStatus | null> {
+export function stripePayouts(stripe: Stripe): Pick<Payments, 'sendPayout' | 'readPayout'> {
+  async function readPayout(payoutId: string): Promise<Transfer | null> {
     const [transfer] = (await stripe.transfers.list({ transfer_group: payoutId, limit: 1 })).data;
-    if (!transfer) return null;
-    return transfer.reversed ? 'returned' : 'sent';
+    return transfer ? presentTransfer(transfer) : null;
   }
 
   return {
     readPayout,
-    async createAccount(filmerId) {
-      const account = await stripe.accounts.create(
-        {
-          country: 'JP',
-          controller: {
-            stripe_dashboard: { type: 'express' },
-            fees: { payer: 'application' },
-            losses: { payments: 'application' },
-          },
-          capabilities: { transfers: { requested: true } },
-          metadata: { filmerId },
-        },
-        { idempotencyKey: `account-${filmerId}` },
-      );
-      return account.id;
-    },
-    async accountPage(account, returnUrl) {
-      const link = isReady(await stripe.accounts.retrieve(account))
-        ? await stripe.accounts.createLoginLink(account)
-        : await stripe.accountLinks.create({
-            account,
-            type: 'account_onboarding',
-            return_url: returnUrl,
-            refresh_url: returnUrl,
-          });
-      return link.url;
-    },
-    isAccountReady: async (accountId) => isReady(await stripe.accounts.retrieve(accountId)),
     async sendPayout({ payoutId, accountId, amountJpy }) {
       // Stripe forgets an idempotency key after a day, so the key alone would let a late retry pay twice.
       const known = await readPayout(payoutId);
       if (known) return known;
       try {
-        await stripe.transfers.create(
+        const transfer = await stripe.transfers.create(
           {
             amount: amountJpy,
             currency: 'jpy',
@@ -63,12 +34,12 @@ export function stripePayouts(stripe: Stripe, { log }: Pick<ServiceTools, 'log'>
           },
           { idempotencyKey: `payout-${payoutId}` },
         );
-        return 'sent';
+        return presentTransfer(transfer);
       } catch (err) {
         // Only this error says that no money moved. After any other, the outcome is unknown.
         if (!(err instanceof Stripe.errors.StripeInvalidRequestError)) throw err;
-        log.error({ payoutId, code: err.code, reason: err.message }, 'Stripe refused a payout');
-        return 'refused';
+        const cause = err.code === 'balance_insufficient' ? 'platform' : 'account';
+        return { status: 'refused', cause, reason: err.message };
       }
     },
   };
