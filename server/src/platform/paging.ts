@@ -1,6 +1,5 @@
 import { id, instant, type Page, type PageQuery } from '@surf/core/common';
-import { desc, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import { Refusal } from './refusal.ts';
 
@@ -43,7 +42,7 @@ export interface Paging {
 }
 
 /** The clauses that page a query by a time and an id, newest first. */
-export function newestFirst(timeColumn: PgColumn, idColumn: PgColumn, { cursor, limit }: PageQuery): Paging {
+export function newestFirst(timeColumn: SQLWrapper, idColumn: SQLWrapper, { cursor, limit }: PageQuery): Paging {
   const after = readCursor(cursor, z.tuple([instant, id]));
   return {
     where: after ? sql`(${timeColumn}, ${idColumn}) < (${after[0]}, ${after[1]})` : undefined,

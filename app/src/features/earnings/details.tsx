@@ -1,6 +1,7 @@
 import type { Earnings } from '@surf/core/earnings';
 import { STANDARD_RATE_BP } from '@surf/core/purchases';
 import { useMutation } from '@tanstack/react-query';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Download from 'lucide-react-native/icons/download';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -12,10 +13,10 @@ import { useStrings } from '@/platform/i18n';
 import { shareFile } from '@/platform/share-file';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
+import { ListRow, SwitchRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { useAccountPage } from './queries';
+import { refreshEarnings, useAccountPage } from './queries';
 import { strings } from './strings';
 
 function StatementSheet({ years, onClose }: { years: number[]; onClose: () => void }): ReactNode {
@@ -44,6 +45,24 @@ function StatementSheet({ years, onClose }: { years: number[]; onClose: () => vo
   );
 }
 
+function MonthlyRow({ monthly = false, minPayoutJpy }: Earnings): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const choose = useMutation({
+    mutationFn: (chosen: boolean) => api.earnings.schedule({ monthly: chosen }),
+    onSettled: refreshEarnings,
+  });
+  return (
+    <SwitchRow
+      icon={CalendarSync}
+      title={t.monthly}
+      detail={t.monthlyHint(format.yen(minPayoutJpy))}
+      value={choose.isPending ? choose.variables : monthly}
+      onChange={choose.mutate}
+    />
+  );
+}
+
 /** The filmer's rate, payout account and yearly statements. */
 export function Details({ earnings }: { earnings: Earnings }): ReactNode {
   const t = useStrings(strings);
@@ -64,6 +83,7 @@ export function Details({ earnings }: { earnings: Earnings }): ReactNode {
           onPress={() => accountPage.mutate()}
         />
       )}
+      {payoutAccount === 'ready' && <MonthlyRow {...earnings} />}
       {years.length > 0 && (
         <ListRow
           icon={FileSpreadsheet}

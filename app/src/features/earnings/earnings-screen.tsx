@@ -1,9 +1,9 @@
-import type { Earnings, Payout, Sale } from '@surf/core/earnings';
+import type { Earnings, OutingEarnings, Payout, Sale } from '@surf/core/earnings';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { router, useFocusEffect } from 'expo-router';
 import JapaneseYen from 'lucide-react-native/icons/japanese-yen';
 import Landmark from 'lucide-react-native/icons/landmark';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { byCursor, queries } from '@/platform/api';
 import { useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
@@ -16,25 +16,31 @@ import { SplitList } from '@/ui/split-list';
 import { EmptyState, Loaded } from '@/ui/states';
 import { radius, space, TARGET } from '@/ui/theme';
 import { Balance } from './balance';
+import { Chart } from './chart';
 import { Details } from './details';
 import { refreshEarnings } from './queries';
-import { PayoutRow, SaleRow } from './rows';
+import { OutingRow, PayoutRow, SaleRow } from './rows';
 import { strings } from './strings';
-import { Weeks } from './weeks';
 
 const paged = { ...byCursor, input: (cursor: string | undefined) => ({ cursor }) };
 
+function rowOf(item: Sale | OutingEarnings | Payout): ReactElement {
+  if ('shareJpy' in item) return <SaleRow sale={item} />;
+  return 'filmedAt' in item ? <OutingRow outing={item} /> : <PayoutRow payout={item} />;
+}
+
 function Books({ earnings }: { earnings: Earnings }): ReactNode {
   const t = useStrings(strings);
-  const [shown, setShown] = useState<'sales' | 'payouts'>('sales');
+  const [shown, setShown] = useState<'sales' | 'outings' | 'payouts'>('sales');
   const sales = useInfiniteQuery(queries.earnings.sales.infiniteOptions(paged));
+  const outings = useInfiniteQuery(queries.earnings.outings.infiniteOptions({ ...paged, enabled: shown === 'outings' }));
   const payouts = useInfiniteQuery(queries.earnings.payouts.infiniteOptions(paged));
   return (
-    <SplitList<Sale | Payout>
+    <SplitList<Sale | OutingEarnings | Payout>
       lead={
         <Column gap="xl">
           <Balance earnings={earnings} />
-          {earnings.years.length > 0 && <Weeks weeks={earnings.weeks} />}
+          {earnings.years.length > 0 && <Chart earnings={earnings} />}
           <Details earnings={earnings} />
         </Column>
       }
@@ -45,15 +51,16 @@ function Books({ earnings }: { earnings: Earnings }): ReactNode {
           onChange={setShown}
           options={[
             { value: 'sales', label: t.sales },
+            { value: 'outings', label: t.outings },
             { value: 'payouts', label: t.payouts },
           ]}
         />
       }
-      query={{ sales, payouts }[shown]}
-      row={(item) => ('shareJpy' in item ? <SaleRow sale={item} /> : <PayoutRow payout={item} />)}
+      query={{ sales, outings, payouts }[shown]}
+      row={rowOf}
       skeleton={<RowThumbsSkeleton />}
       empty={
-        shown === 'sales' ? (
+        shown !== 'payouts' ? (
           <EmptyState icon={JapaneseYen} title={t.noSales} body={t.noSalesBody}>
             <Button kind="secondary" label={t.film} onPress={() => router.navigate('/film')} />
           </EmptyState>

@@ -32,6 +32,8 @@ const ICONS: Record<string, LucideIcon> = {
   clip_buyable: CirclePlay,
   sale: JapaneseYen,
   payout: JapaneseYen,
+  refund: JapaneseYen,
+  clip_taken_down: Video,
   clip_needs_filmer: Video,
 };
 

@@ -17,12 +17,14 @@ const tones = {
   published: 'good',
   withdrawn: 'muted',
   removed: 'danger',
+  takenDown: 'danger',
   saving: 'muted',
   queued: 'warning',
 } as const;
 
-function stateOf({ state, hold, original }: OutingClip): keyof typeof tones {
+function stateOf({ state, hold, original, problem }: OutingClip): keyof typeof tones {
   if (hold) return 'held';
+  if (problem === 'taken_down') return 'takenDown';
   return state === 'published' && original !== 'verified' ? 'watchable' : state;
 }
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useSpot } from '@/features/spots';
 import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
+import { useFilmerName } from '@/ui/filmer-name';
 import { ListRow } from '@/ui/list-row';
 import { RowThumb } from '@/ui/row-thumb';
 import { strings } from './strings';
@@ -11,9 +12,13 @@ export function PurchaseRow({ purchase, trailing }: { purchase: Purchase; traili
   const t = useStrings(strings);
   const format = useFormat();
   const spot = useSpot(purchase.spotId);
-  const { thumbUrl, recordedStart, refundReason } = purchase;
+  const { thumbUrl, recordedStart, refundReason, filmer, listPriceJpy } = purchase;
+  const nameOf = useFilmerName();
   const details = [
     format.dayAndTime(recordedStart, spot?.timeZone),
+    // A history that an earlier version stored on this device has no filmer.
+    filmer && nameOf(filmer),
+    listPriceJpy && t.usually(format.yen(listPriceJpy)),
     refundReason && t.refunded[refundReason],
   ];
   return (

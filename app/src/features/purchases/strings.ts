@@ -37,6 +37,7 @@ export const strings = defineStrings({
     noHistory: 'No purchases yet',
     noHistoryBody: 'Each payment is listed here with its receipt.',
     findClips: 'Find your clips',
+    usually: (price: string) => `Session price, usually ${price}`,
     notKept: 'Refunded',
     refunded: {
       duplicate: 'Refunded: you already had it',
@@ -83,6 +84,7 @@ export const strings = defineStrings({
     noHistory: '購入履歴はまだありません',
     noHistoryBody: 'お支払いの履歴と領収書がここに表示されます。',
     findClips: 'クリップを探す',
+    usually: (price) => `まとめ買い価格（通常${price}）`,
     notKept: '返金',
     refunded: {
       duplicate: '購入済みのため返金',
