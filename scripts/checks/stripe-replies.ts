@@ -20,7 +20,14 @@ try {
   const payments = stripePayments(stripe.settings, { clock: systemClock });
   const purchaseId = randomUUID();
   const { reference } = await payments.createCheckout({
-    ...{ purchaseId, amountJpy: 1500, lines: [{ name: 'Clip', amountJpy: 1500 }], terms: [], memo: '', locale: 'en' },
+    ...{
+      purchaseId,
+      amountJpy: 1500,
+      lines: [{ name: 'Clip', amountJpy: 1500 }],
+      terms: [],
+      memo: '',
+      locale: 'en',
+    },
     legalNotice: { label: 'Notice', url: 'https://surf.example/legal/notice' },
     returnUrl: 'https://surf.example',
     expiresAt: plusMs(new Date(), HOUR_MS),
@@ -72,9 +79,7 @@ try {
   ])
     assert.partialDeepStrictEqual(await read(event), { subject: 'checkout', id: purchaseId });
 
-  const updated = sample<{ account: string }>(
-    'account.updated.event.json',
-  );
+  const updated = sample<{ account: string }>('account.updated.event.json');
   assert.partialDeepStrictEqual(await read(updated), { subject: 'account', id: updated.account });
   console.log('The loopback server and the Stripe adapter agree with the samples.');
 } finally {

@@ -14,31 +14,31 @@ const GAP = space.sm;
 
 function Rising({ values, chosen, width, height, color }: Props & { color: string }): ReactNode {
   return (
-<View style={{ height, overflow: 'hidden' }}>
-    <BarChart
-      data={values.map((value, index) => ({
-        value: Math.max(0, value),
-        frontColor: chosen === undefined || index === chosen ? color : `${color}73`,
-      }))}
-      maxValue={Math.max(1, ...values)}
-      width={width}
-      height={height}
-      barWidth={width / values.length - GAP}
-      spacing={GAP}
-      initialSpacing={GAP / 2}
-      endSpacing={0}
-      barBorderTopLeftRadius={space.xs}
-      barBorderTopRightRadius={space.xs}
-      yAxisExtraHeight={0}
-      yAxisLabelWidth={0}
-      yAxisThickness={0}
-      xAxisThickness={0}
-      hideYAxisText
-      hideRules
-      disableScroll
-      disablePress
-    />
-</View>
+    <View style={{ height, overflow: 'hidden' }}>
+      <BarChart
+        data={values.map((value, index) => ({
+          value: Math.max(0, value),
+          frontColor: chosen === undefined || index === chosen ? color : `${color}73`,
+        }))}
+        maxValue={Math.max(1, ...values)}
+        width={width}
+        height={height}
+        barWidth={width / values.length - GAP}
+        spacing={GAP}
+        initialSpacing={GAP / 2}
+        endSpacing={0}
+        barBorderTopLeftRadius={space.xs}
+        barBorderTopRightRadius={space.xs}
+        yAxisExtraHeight={0}
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        xAxisThickness={0}
+        hideYAxisText
+        hideRules
+        disableScroll
+        disablePress
+      />
+    </View>
   );
 }
 

@@ -8,6 +8,8 @@ export function addRestore(program: Command): void {
     .description('Load a backup into a new database and store, with the server stopped')
     .action(async (dir: string) => {
       await restore(readSettings(process.env), dir);
-      console.log('Restored. Run "surf reconcile" to catch up with the payment provider, and then "surf audit".');
+      console.log(
+        'Restored. Run "surf reconcile" to catch up with the payment provider, and then "surf audit".',
+      );
     });
 }

@@ -42,7 +42,11 @@ export interface Paging {
 }
 
 /** The clauses that page a query by a time and an id, newest first. */
-export function newestFirst(timeColumn: SQLWrapper, idColumn: SQLWrapper, { cursor, limit }: PageQuery): Paging {
+export function newestFirst(
+  timeColumn: SQLWrapper,
+  idColumn: SQLWrapper,
+  { cursor, limit }: PageQuery,
+): Paging {
   const after = readCursor(cursor, z.tuple([instant, id]));
   return {
     where: after ? sql`(${timeColumn}, ${idColumn}) < (${after[0]}, ${after[1]})` : undefined,

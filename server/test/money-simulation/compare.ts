@@ -33,7 +33,10 @@ export async function compareWithProvider(db: Db, fees: Movement[]): Promise<str
 }
 
 /** The provider's other payouts to this account that the books do not have as sent. Paying now could pay them again. */
-export async function unbookedPayouts(db: Db, { payoutId, accountId }: { payoutId: string; accountId: string }): Promise<string[]> {
+export async function unbookedPayouts(
+  db: Db,
+  { payoutId, accountId }: { payoutId: string; accountId: string },
+): Promise<string[]> {
   const { rows } = await db.execute<{ id: string }>(sql`
     select id from stand_in_payouts theirs
     where account_id = ${accountId} and status = 'sent'

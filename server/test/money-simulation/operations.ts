@@ -84,7 +84,10 @@ export const settle = ({ ctx }: World): Promise<unknown> => settleCommand.run(ct
 
 /** A payout that this run lets go must leave its filmer owing nothing. */
 async function payOut({ ctx, overpayments }: World): Promise<void> {
-  const inFlight = await ctx.db.select().from(payoutRows).where(and(eq(payoutRows.state, 'requested'), isNotNull(payoutRows.releasedAt)));
+  const inFlight = await ctx.db
+    .select()
+    .from(payoutRows)
+    .where(and(eq(payoutRows.state, 'requested'), isNotNull(payoutRows.releasedAt)));
   for (const { payout, filmer, outcome } of await runPayouts(ctx, { dryRun: false })) {
     if (outcome !== 'sent' || inFlight.some(({ id }) => id === payout)) continue;
     const { availableJpy } = await balanceOf(ctx.db, filmer, ctx.clock.now());
@@ -180,10 +183,19 @@ const operations: Record<string, [number, Operation]> = {
     }),
   ],
   runPayouts: [15, payOut],
-  chooseMonthly: [3, to(aFilmer, ({ ctx, dice }, filmerId) => setMonthly(ctx.db, filmerId, dice.chance(0.5)))],
+  chooseMonthly: [
+    3,
+    to(aFilmer, ({ ctx, dice }, filmerId) => setMonthly(ctx.db, filmerId, dice.chance(0.5))),
+  ],
   chargeFee: [
     5,
-    ({ ctx, dice, fees }) => void fees.push({ id: dice.uuid(), kind: 'provider_fee', amountJpy: -1 - dice.below(500), at: ctx.clock.now() }),
+    ({ ctx, dice, fees }) =>
+      void fees.push({
+        id: dice.uuid(),
+        kind: 'provider_fee',
+        amountJpy: -1 - dice.below(500),
+        at: ctx.clock.now(),
+      }),
   ],
   settle: [3, settle],
   returnPayout: [

@@ -1,5 +1,15 @@
 import { accountEndpoints } from './accounts.ts';
-import { balanceOf, byId, insist, newId, nowS, StripeRefusal, type Endpoint, type StripeBooks, type StripeObjects } from './objects.ts';
+import {
+  balanceOf,
+  byId,
+  insist,
+  newId,
+  nowS,
+  StripeRefusal,
+  type Endpoint,
+  type StripeBooks,
+  type StripeObjects,
+} from './objects.ts';
 
 const list = (data: object[]): object => ({ object: 'list', data: data.toReversed(), has_more: false });
 const sum = (amounts: number[]): number => amounts.reduce((total, amount) => total + amount, 0);
@@ -15,7 +25,11 @@ const metadataOf = (params: URLSearchParams): Record<string, string> =>
   );
 
 const ofIntent = (items: { payment_intent: unknown }[], params: URLSearchParams): object =>
-  list(items.filter((item) => !params.has('payment_intent') || item.payment_intent === params.get('payment_intent')));
+  list(
+    items.filter(
+      (item) => !params.has('payment_intent') || item.payment_intent === params.get('payment_intent'),
+    ),
+  );
 
 const since = <Item extends { created: number }>(items: Item[], params: URLSearchParams): Item[] =>
   items.filter(({ created }) => created >= Number(params.get('created[gte]')));
@@ -59,7 +73,10 @@ const createSession: Endpoint = (books, params) => {
   insist(lifetimeS >= 30 * 60 && lifetimeS <= 24 * 3600, 'expires_at must be 30 minutes to 24 hours ahead');
   insist(String(params.get('custom_text[submit][message]')).length <= 1200, 'The message is too long');
   const metadata = Object.values(metadataOf(params));
-  insist(metadata.length <= 50 && metadata.every(({ length }) => length <= 500), 'Metadata has 50 values of 500 characters');
+  insist(
+    metadata.length <= 50 && metadata.every(({ length }) => length <= 500),
+    'Metadata has 50 values of 500 characters',
+  );
   const id = newId('cs');
   const session: StripeObjects['session'] = {
     ...{
@@ -94,14 +111,22 @@ const createTransfer: Endpoint = (books, params) => {
   const account = byId(books.accounts, params.get('destination'));
   insist(params.get('currency') === 'jpy', 'This account holds yen');
   insist(
-    account.configuration?.recipient?.capabilities?.stripe_balance?.stripe_transfers?.status === 'active' && !books.closedAccounts.has(account.id),
+    account.configuration?.recipient?.capabilities?.stripe_balance?.stripe_transfers?.status === 'active' &&
+      !books.closedAccounts.has(account.id),
     'The destination cannot receive transfers',
   );
   if (Number(params.get('amount')) > balanceOf(books))
-    throw Object.assign(new StripeRefusal('You have insufficient available funds'), { code: 'balance_insufficient' });
+    throw Object.assign(new StripeRefusal('You have insufficient available funds'), {
+      code: 'balance_insufficient',
+    });
   const transfer: StripeObjects['transfer'] = {
     ...{ id: newId('tr'), object: 'transfer', amount: Number(params.get('amount')), destination: account.id },
-    ...{ transfer_group: params.get('transfer_group'), metadata: metadataOf(params), amount_reversed: 0, created: nowS() },
+    ...{
+      transfer_group: params.get('transfer_group'),
+      metadata: metadataOf(params),
+      amount_reversed: 0,
+      created: nowS(),
+    },
   };
   books.transfers.push(transfer);
   books.move('transfer', -transfer.amount);
@@ -112,7 +137,11 @@ const createTransfer: Endpoint = (books, params) => {
 export const endpoints: Record<string, Endpoint | undefined> = {
   'POST /v1/checkout/sessions': createSession,
   'GET /v1/checkout/sessions/:id': readSession,
-  'GET /v1/checkout/sessions': (books, params): object => ofIntent(since(books.sessions, params).filter(({ status }) => status === (params.get('status') ?? status)), params),
+  'GET /v1/checkout/sessions': (books, params): object =>
+    ofIntent(
+      since(books.sessions, params).filter(({ status }) => status === (params.get('status') ?? status)),
+      params,
+    ),
   'POST /v1/refunds': (books, params): object =>
     createRefund(books, params.get('payment_intent'), Number(params.get('amount')), metadataOf(params)),
   'GET /v1/refunds': (books, params): object => ofIntent(since(books.refunds, params), params),
@@ -120,7 +149,11 @@ export const endpoints: Record<string, Endpoint | undefined> = {
   ...accountEndpoints,
   'POST /v1/transfers': createTransfer,
   'GET /v1/transfers': (books, params): object =>
-    list(books.transfers.filter((transfer) => transfer.transfer_group === (params.get('transfer_group') ?? transfer.transfer_group))),
+    list(
+      books.transfers.filter(
+        (transfer) => transfer.transfer_group === (params.get('transfer_group') ?? transfer.transfer_group),
+      ),
+    ),
   'GET /v1/balance_transactions': (books, params): object => list(since(books.transactions, params)),
   'GET /v1/events': (books, params): object =>
     list(

@@ -130,7 +130,13 @@ export async function startStripe(): Promise<LoopbackStripe> {
       return (
         earlier?.reply ?? [
           200,
-          JSON.stringify(endpoint(books, body ? new URLSearchParams(pathname.startsWith('/v2') ? { json: body } : body) : searchParams, id)),
+          JSON.stringify(
+            endpoint(
+              books,
+              body ? new URLSearchParams(pathname.startsWith('/v2') ? { json: body } : body) : searchParams,
+              id,
+            ),
+          ),
         ]
       );
     } catch (error) {

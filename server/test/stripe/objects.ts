@@ -18,14 +18,20 @@ export interface StripeObjects {
   >;
   intent: Pick<Stripe.PaymentIntent, 'id' | 'object' | 'status' | 'latest_charge'>;
   charge: Pick<Stripe.Charge, 'id' | 'object' | 'amount' | 'currency' | 'created' | 'payment_intent'>;
-  refund: Pick<Stripe.Refund, 'id' | 'object' | 'amount' | 'status' | 'metadata' | 'payment_intent' | 'created'>;
+  refund: Pick<
+    Stripe.Refund,
+    'id' | 'object' | 'amount' | 'status' | 'metadata' | 'payment_intent' | 'created'
+  >;
   dispute: Pick<Stripe.Dispute, 'id' | 'object' | 'amount' | 'status' | 'payment_intent' | 'created'>;
   transfer: Pick<
     Stripe.Transfer,
     'id' | 'object' | 'amount' | 'destination' | 'transfer_group' | 'metadata' | 'amount_reversed' | 'created'
   >;
   account: Pick<Stripe.V2.Core.Account, 'id' | 'object' | 'configuration' | 'metadata'>;
-  transaction: Pick<Stripe.BalanceTransaction, 'id' | 'object' | 'type' | 'reporting_category' | 'amount' | 'fee' | 'net' | 'created'>;
+  transaction: Pick<
+    Stripe.BalanceTransaction,
+    'id' | 'object' | 'type' | 'reporting_category' | 'amount' | 'fee' | 'net' | 'created'
+  >;
   event: Pick<Stripe.Event, 'id' | 'object' | 'type' | 'created'> & { data: { object: { object: string } } };
 }
 
@@ -56,7 +62,14 @@ export function emptyBooks(): StripeBooks {
     closedAccounts: new Set(),
     move(type, amount, fee = 0, category = type) {
       const sums = { amount, fee, net: amount - fee };
-      books.transactions.push({ ...sums, id: newId('txn'), object: 'balance_transaction', type, reporting_category: category, created: nowS() });
+      books.transactions.push({
+        ...sums,
+        id: newId('txn'),
+        object: 'balance_transaction',
+        type,
+        reporting_category: category,
+        created: nowS(),
+      });
     },
     announce(type, object) {
       books.events.push({
@@ -89,7 +102,8 @@ export function byId<Item extends { id: string }>(items: Item[], id: unknown): I
   return found;
 }
 
-export const balanceOf = (books: StripeBooks): number => books.transactions.reduce((sum, { net }) => sum + net, 0);
+export const balanceOf = (books: StripeBooks): number =>
+  books.transactions.reduce((sum, { net }) => sum + net, 0);
 
 /** The body of a v2 call is JSON, and comes as the one parameter `json`. */
 export type Endpoint = (books: StripeBooks, params: URLSearchParams, id: string) => object;

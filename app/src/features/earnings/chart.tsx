@@ -76,9 +76,19 @@ function Months({ months = [], years }: Earnings): ReactNode {
     <>
       <Periods key={year} label={t.byMonth} periods={periods} first={Math.max(0, latest)} />
       <Row justify="space-between">
-        <IconButton icon={ChevronLeft} label={t.earlierYear} disabled={year <= Math.min(...years)} onPress={() => setYear(year - 1)} />
+        <IconButton
+          icon={ChevronLeft}
+          label={t.earlierYear}
+          disabled={year <= Math.min(...years)}
+          onPress={() => setYear(year - 1)}
+        />
         <Text kind="strong">{t.yearTotal(year, format.yen(totalJpy))}</Text>
-        <IconButton icon={ChevronRight} label={t.laterYear} disabled={year >= Math.max(...years)} onPress={() => setYear(year + 1)} />
+        <IconButton
+          icon={ChevronRight}
+          label={t.laterYear}
+          disabled={year >= Math.max(...years)}
+          onPress={() => setYear(year + 1)}
+        />
       </Row>
     </>
   );

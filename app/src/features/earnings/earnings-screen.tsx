@@ -33,7 +33,9 @@ function Books({ earnings }: { earnings: Earnings }): ReactNode {
   const t = useStrings(strings);
   const [shown, setShown] = useState<'sales' | 'outings' | 'payouts'>('sales');
   const sales = useInfiniteQuery(queries.earnings.sales.infiniteOptions(paged));
-  const outings = useInfiniteQuery(queries.earnings.outings.infiniteOptions({ ...paged, enabled: shown === 'outings' }));
+  const outings = useInfiniteQuery(
+    queries.earnings.outings.infiniteOptions({ ...paged, enabled: shown === 'outings' }),
+  );
   const payouts = useInfiniteQuery(queries.earnings.payouts.infiniteOptions(paged));
   return (
     <SplitList<Sale | OutingEarnings | Payout>

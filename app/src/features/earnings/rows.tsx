@@ -74,7 +74,9 @@ export function PayoutRow({ payout }: { payout: Payout }): ReactNode {
     format.day(sentAt ?? createdAt, JST),
     requestedJpy && t.asked(format.yen(requestedJpy)),
     problem && t.problems[problem],
-    state === 'failed' ? !cancelled && t.returned : returnedJpy > 0 && t.partReturned(format.yen(returnedJpy)),
+    state === 'failed'
+      ? !cancelled && t.returned
+      : returnedJpy > 0 && t.partReturned(format.yen(returnedJpy)),
   ];
   return (
     <ListRow
@@ -83,7 +85,10 @@ export function PayoutRow({ payout }: { payout: Payout }): ReactNode {
       detail={details.filter(Boolean).join(' · ')}
       trailing={
         <Column>
-          <Badge tone={cancelled ? 'muted' : tones[state]} label={t.payoutStates[cancelled ? 'cancelled' : state]} />
+          <Badge
+            tone={cancelled ? 'muted' : tones[state]}
+            label={t.payoutStates[cancelled ? 'cancelled' : state]}
+          />
         </Column>
       }
     />

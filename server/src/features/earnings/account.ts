@@ -21,10 +21,16 @@ export const accountNeeded = (): Refusal =>
   });
 
 /** The provider wants an address for a new account. `email` is for a deleted filmer, who has none here. */
-export async function openAccountPage(ctx: Context, filmerId: string, channel: Channel, email?: string): Promise<string> {
+export async function openAccountPage(
+  ctx: Context,
+  filmerId: string,
+  channel: Channel,
+  email?: string,
+): Promise<string> {
   const filmer = onlyRow(await ctx.db.select().from(users).where(eq(users.id, filmerId)));
   const accountId =
-    (await findPayoutAccount(ctx.db, filmerId))?.accountId ?? (await ctx.payments.createAccount(filmerId, email ?? filmer.email));
+    (await findPayoutAccount(ctx.db, filmerId))?.accountId ??
+    (await ctx.payments.createAccount(filmerId, email ?? filmer.email));
   const visitedAt = ctx.clock.now();
   const account = await ctx.db
     .insert(payoutAccounts)
@@ -35,7 +41,10 @@ export async function openAccountPage(ctx: Context, filmerId: string, channel: C
 }
 
 /** Whose account this is, by the provider's word where we have no record. A restore may have lost ours. */
-export async function adoptAccount(ctx: Context, accountId: string): Promise<{ filmerId: string | null; isHere: boolean }> {
+export async function adoptAccount(
+  ctx: Context,
+  accountId: string,
+): Promise<{ filmerId: string | null; isHere: boolean }> {
   const { db } = ctx;
   const [known] = await db.select().from(payoutAccounts).where(eq(payoutAccounts.accountId, accountId));
   if (known) return { filmerId: known.filmerId, isHere: true };
@@ -56,6 +65,10 @@ export async function refreshAccount(ctx: Context, accountId: string): Promise<v
 }
 
 export async function setMonthly(db: Db, filmerId: string, monthly: boolean): Promise<void> {
-  const changed = await db.update(payoutAccounts).set({ monthly }).where(eq(payoutAccounts.filmerId, filmerId)).returning();
+  const changed = await db
+    .update(payoutAccounts)
+    .set({ monthly })
+    .where(eq(payoutAccounts.filmerId, filmerId))
+    .returning();
   if (monthly && changed.length === 0) throw accountNeeded();
 }

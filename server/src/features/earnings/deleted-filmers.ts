@@ -17,7 +17,8 @@ async function checkDeleted({ db }: Context, filmerId: string): Promise<void> {
 
 const account: Command = {
   usage: 'payouts account <filmer> <email>',
-  description: 'Print a link on which a deleted filmer gives or mends their bank details; the next run then pays them',
+  description:
+    'Print a link on which a deleted filmer gives or mends their bank details; the next run then pays them',
   async run(ctx, input) {
     const { filmer, email } = z.object({ filmer: id, email: z.email() }).parse(input);
     await checkDeleted(ctx, filmer);
@@ -37,8 +38,10 @@ const settle: Command = {
       await lockFilmers(tx, [filmerId]);
       const at = ctx.clock.now();
       const { availableJpy: amountJpy, payingOutJpy } = await balanceOf(tx, filmerId, at);
-      if (payingOutJpy > 0) return { failed: true, summary: 'A payout to them is open. First: surf payouts run' };
-      if (amountJpy <= 0) return { failed: true, summary: 'Nothing is available to them now. See: surf show owed' };
+      if (payingOutJpy > 0)
+        return { failed: true, summary: 'A payout to them is open. First: surf payouts run' };
+      if (amountJpy <= 0)
+        return { failed: true, summary: 'Nothing is available to them now. See: surf show owed' };
       const payout = await openPayout(tx, { id: randomUUID(), filmerId, amountJpy }, at);
       // Nothing leaves the provider: what it held for the filmer becomes the platform's.
       await post(tx, [

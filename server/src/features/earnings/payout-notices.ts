@@ -10,7 +10,10 @@ const because: Record<PayoutProblem, Localized> = {
     en: 'A sale was refunded or disputed after you asked.',
     ja: '申請の後に、返金または異議申し立てがありました。',
   },
-  already_paid: { en: 'An earlier payout had already sent this money.', ja: 'この収益は以前の振込でお支払い済みです。' },
+  already_paid: {
+    en: 'An earlier payout had already sent this money.',
+    ja: 'この収益は以前の振込でお支払い済みです。',
+  },
   account: {
     en: 'Check your payout account and request it again.',
     ja: '振込先口座を確認して、もう一度申請してください。',
@@ -33,7 +36,10 @@ const notices = {
   }),
   cancelled: (yen: string) => ({
     title: { en: 'Your payout was cancelled', ja: '振込の申請を取り消しました' },
-    body: { en: `Nothing is left of the ${yen}.`, ja: `申請額${yen}のうち、お支払いできる残高がなくなりました。` },
+    body: {
+      en: `Nothing is left of the ${yen}.`,
+      ja: `申請額${yen}のうち、お支払いできる残高がなくなりました。`,
+    },
   }),
   back: (yen: string) => ({
     title: { en: 'Your payout did not go through', ja: '振込ができませんでした' },

@@ -27,7 +27,9 @@ interface Run {
 }
 
 /** Those who do not ask: a deleted account, which cannot, and a filmer who is paid monthly. */
-const unaskedFilmers = (ctx: Context): Promise<{ filmerId: string; deletedAt: Date | null; ready: boolean | null }[]> =>
+const unaskedFilmers = (
+  ctx: Context,
+): Promise<{ filmerId: string; deletedAt: Date | null; ready: boolean | null }[]> =>
   ctx.db
     .select({ filmerId: users.id, deletedAt: users.deletedAt, ready: payoutAccounts.ready })
     .from(filmerDays)
@@ -56,7 +58,11 @@ async function askForOthers(ctx: Context, { dryRun, hold }: Run): Promise<RunLin
       const held = hold(filmerId);
       if (held) lines.push({ ...line, outcome: 'held', reason: held });
       else if (!ready)
-        lines.push({ ...line, outcome: 'owed', reason: 'Deleted, with no payout account. See: surf payouts --help' });
+        lines.push({
+          ...line,
+          outcome: 'owed',
+          reason: 'Deleted, with no payout account. See: surf payouts --help',
+        });
       else if (dryRun) lines.push({ ...line, outcome: 'would send', reason: '' });
       else await openPayout(tx, { id: randomUUID(), filmerId, amountJpy }, now);
     });

@@ -101,13 +101,20 @@ describe('a payout', () => {
     server.clock.advance(3 * DAY_MS);
     expect((await server.command('payouts run')).rows).toMatchObject([{ amountJpy: 6002, outcome: 'sent' }]);
     expect((await filmer.api.earnings.payouts({})).items).toMatchObject([
-      { amountJpy: 6002, requestedJpy: 6584, problem: 'refund', sentAt: server.ctx.clock.now().toISOString() },
+      {
+        amountJpy: 6002,
+        requestedJpy: 6584,
+        problem: 'refund',
+        sentAt: server.ctx.clock.now().toISOString(),
+      },
     ]);
     expect(await inbox()).toContain('¥6,002 was sent to your payout account. A sale was refunded');
   });
 
   test('is requested once a month for a filmer who chose that', async () => {
-    await expect(filmer.api.earnings.schedule({ monthly: true })).rejects.toMatchObject({ code: 'payout_account_needed' });
+    await expect(filmer.api.earnings.schedule({ monthly: true })).rejects.toMatchObject({
+      code: 'payout_account_needed',
+    });
     server.clock.set('2028-01-01T00:00:00+09:00');
     await readyToBePaid();
     await filmer.api.earnings.schedule({ monthly: true });
@@ -142,17 +149,25 @@ describe('a payout', () => {
   test.each([
     ['closed', 'failed'],
     [null, 'owed'],
-  ])('stays owed to a deleted filmer whose account is %s, and goes once they mend it', async (bank, outcome) => {
-    await (bank ? readyToBePaid(bank) : sell(10_000));
-    await filmer.api.profile.deleteAccount();
-    server.clock.advance(14 * DAY_MS);
-    expect((await server.command('payouts run')).rows).toMatchObject([{ amountJpy: 7500, outcome }]);
-    expect(await owed()).toMatchObject([{ filmer_id: filmer.id, owed_jpy: 7500 }]);
-    const { rows } = await server.command('payouts account <filmer> <email>', { filmer: filmer.id, email: filmer.email });
-    await submit(rows[0].link, { bank: 'open' });
-    expect((await server.command('payouts run')).rows).toMatchObject([{ amountJpy: 7500, outcome: 'sent' }]);
-    expect(await owed()).toEqual([]);
-  });
+  ])(
+    'stays owed to a deleted filmer whose account is %s, and goes once they mend it',
+    async (bank, outcome) => {
+      await (bank ? readyToBePaid(bank) : sell(10_000));
+      await filmer.api.profile.deleteAccount();
+      server.clock.advance(14 * DAY_MS);
+      expect((await server.command('payouts run')).rows).toMatchObject([{ amountJpy: 7500, outcome }]);
+      expect(await owed()).toMatchObject([{ filmer_id: filmer.id, owed_jpy: 7500 }]);
+      const { rows } = await server.command('payouts account <filmer> <email>', {
+        filmer: filmer.id,
+        email: filmer.email,
+      });
+      await submit(rows[0].link, { bank: 'open' });
+      expect((await server.command('payouts run')).rows).toMatchObject([
+        { amountJpy: 7500, outcome: 'sent' },
+      ]);
+      expect(await owed()).toEqual([]);
+    },
+  );
 
   test('to a deleted filmer can be made by hand, which leaves the provider’s cash alone', async () => {
     await readyToBePaid('closed');

@@ -38,7 +38,8 @@ export const refreshPayout = (ctx: Context, payoutId: string): Promise<void> =>
 export async function rebuildPayout(ctx: Context, id: string, transfer: Transfer): Promise<Obstacle | null> {
   const { accountId, amountJpy, sentAt } = transfer;
   const { filmerId, isHere } = await adoptAccount(ctx, accountId);
-  if (!filmerId) return { reason: `the provider does not say whose account ${accountId} is`, filmerIds: null };
+  if (!filmerId)
+    return { reason: `the provider does not say whose account ${accountId} is`, filmerIds: null };
   if (!isHere) return { reason: 'its filmer’s account is not in this database', filmerIds: [filmerId] };
   await ctx.db.transaction(async (tx) => {
     await lockFilmers(tx, [filmerId]);

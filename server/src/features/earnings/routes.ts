@@ -23,7 +23,9 @@ const api = implement(earningsContract).$context<RequestContext>().use(signedIn)
 export const routes = api.router({
   summary: api.summary.handler(({ context: { ctx, userId } }) => summarize(ctx, userId)),
   sales: api.sales.handler(({ context: { ctx, userId }, input }) => listSales(ctx, userId, input)),
-  outings: api.outings.handler(({ context: { ctx, userId }, input }) => listOutingEarnings(ctx, userId, input)),
+  outings: api.outings.handler(({ context: { ctx, userId }, input }) =>
+    listOutingEarnings(ctx, userId, input),
+  ),
   schedule: api.schedule.handler(async ({ context: { ctx, userId }, input }) => {
     await setMonthly(ctx.db, userId, input.monthly);
     return { ok: true };

@@ -8,7 +8,15 @@ import { purchases } from '../purchases/index.ts';
 import { spots } from '../spots/index.ts';
 import { rateBpColumn } from './sales.ts';
 
-const KINDS = ['sale', 'refund', 'dispute', 'dispute_won', 'payout_sent', 'payout_found', 'payout_returned'] as const;
+const KINDS = [
+  'sale',
+  'refund',
+  'dispute',
+  'dispute_won',
+  'payout_sent',
+  'payout_found',
+  'payout_returned',
+] as const;
 
 const words: Record<Locale, { header: string[]; total: string; kinds: Partial<Record<EntryKind, string>> }> =
   {

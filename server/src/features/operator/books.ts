@@ -28,7 +28,16 @@ const reconcileNow: Command = {
   },
 };
 
-const VIEWS = ['books', 'sales', 'filmers', 'payouts', 'owed', 'disputes', 'refunds-due', 'commands'] as const;
+const VIEWS = [
+  'books',
+  'sales',
+  'filmers',
+  'payouts',
+  'owed',
+  'disputes',
+  'refunds-due',
+  'commands',
+] as const;
 const showInput = z.object({
   view: z.enum(VIEWS),
   find: userText(200).default(''),

@@ -5,7 +5,13 @@ import { clips } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import type { Command, CommandResult } from '../feature.ts';
 import { runPayouts } from '../payments/index.ts';
-import { hasOpenDispute, refundPurchases, settleCheckout, takeDownClip, type PurchaseRow } from '../purchases/index.ts';
+import {
+  hasOpenDispute,
+  refundPurchases,
+  settleCheckout,
+  takeDownClip,
+  type PurchaseRow,
+} from '../purchases/index.ts';
 
 const yenOf = (rows: { amountJpy: number }[]): string =>
   formatYen(rows.reduce((sum, row) => sum + row.amountJpy, 0));

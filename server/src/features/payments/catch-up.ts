@@ -13,7 +13,12 @@ const readFrom = (readUntil: Date | null | undefined, now: Date, overlapMs: numb
   readUntil ? plusMs(readUntil < now ? readUntil : now, -overlapMs) : new Date(0);
 
 /** Runs `work`, and notes its failure instead of throwing. Says whether it worked. */
-export const attempt = (ctx: Context, failures: string[], what: string, work: () => Promise<void>): Promise<boolean> =>
+export const attempt = (
+  ctx: Context,
+  failures: string[],
+  what: string,
+  work: () => Promise<void>,
+): Promise<boolean> =>
   work().then(
     () => true,
     (err: unknown) => {
@@ -43,7 +48,9 @@ export async function catchUp(ctx: Context): Promise<CatchUp> {
     const handled = new Set(seen.map(({ id }) => id));
     for (const event of events.filter(({ eventId }) => !handled.has(eventId))) {
       result.missedEvents++;
-      const worked = await attempt(ctx, result.failures, `${event.subject} ${event.id}`, () => handleEvent(ctx, event));
+      const worked = await attempt(ctx, result.failures, `${event.subject} ${event.id}`, () =>
+        handleEvent(ctx, event),
+      );
       if (!worked && event.subject === 'payout') result.payoutsKnown = false;
     }
     // The cursor waits for an event that failed, so that it is read again.
@@ -61,7 +68,9 @@ export async function catchUp(ctx: Context): Promise<CatchUp> {
 export async function bookMovements({ db, clock, payments }: Context): Promise<void> {
   const now = clock.now();
   const [cursor] = await db.select().from(providerCursor);
-  const movements = await payments.movementsSince(readFrom(cursor?.movementsReadUntil, now, OVERLAP_MS.movements));
+  const movements = await payments.movementsSince(
+    readFrom(cursor?.movementsReadUntil, now, OVERLAP_MS.movements),
+  );
   for (let from = 0; from < movements.length; from += ENTRIES_AT_ONCE)
     await post(db, movements.slice(from, from + ENTRIES_AT_ONCE).map(movementEntry));
   await db.update(providerCursor).set({ movementsReadUntil: now });

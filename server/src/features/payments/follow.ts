@@ -32,7 +32,8 @@ async function followCheckout(ctx: Context, id: string, reference: string): Prom
     const payment = await ctx.payments.readCheckout(reference);
     if (payment.status !== 'paid') return;
     const obstacle = await rebuildCheckout(ctx, { id, reference }, payment);
-    if (obstacle) return keep(ctx, { ...obstacle, id, subject: 'checkout', reference, cashJpy: heldJpy(payment) });
+    if (obstacle)
+      return keep(ctx, { ...obstacle, id, subject: 'checkout', reference, cashJpy: heldJpy(payment) });
     await release(ctx, id);
   }
   await refreshCheckout(ctx, id);

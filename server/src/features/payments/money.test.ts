@@ -202,7 +202,10 @@ describe('a payment', () => {
   test('under dispute is not called refunded, even before its webhook has come', async () => {
     const { id, purchases } = await sell(1000);
     await quietBank.dispute(id, 'open');
-    expect(await server.command('refund <id>', { id })).toMatchObject({ failed: true, summary: expect.stringContaining('disputed') });
+    expect(await server.command('refund <id>', { id })).toMatchObject({
+      failed: true,
+      summary: expect.stringContaining('disputed'),
+    });
     expect(await canDownload(purchases[0].clipId)).toBe(true);
     expect(await server.command('clips remove <id>', { id: purchases[0].clipId })).toMatchObject({
       summary: 'The clip is removed. Purchases refunded: 0 (¥0). Not sent yet: 1 (¥1,000).',
@@ -239,7 +242,9 @@ describe('a payment', () => {
       await buyer.api.safety.report({ id, clipId, reason: 'purchase_problem' });
       await server.command('reports resolve <id> <outcome>', { id, outcome: 'dismiss' });
     }
-    expect((await buyer.api.notifications.list({})).items).toMatchObject(Array(2).fill({ kind: 'report_resolved' }));
+    expect((await buyer.api.notifications.list({})).items).toMatchObject(
+      Array(2).fill({ kind: 'report_resolved' }),
+    );
   });
 
   test('from a phone records its channel and returns to the app', async () => {

@@ -58,7 +58,11 @@ export async function reconcile(ctx: Context): Promise<Reconciliation> {
     .from(payouts)
     .where(and(eq(payouts.state, 'requested'), isNotNull(payouts.releasedAt)))
     .orderBy(payouts.filmerId);
-  await ask('payout', openPayouts.filter(({ filmerId }) => !hold(filmerId)), sendPayout);
+  await ask(
+    'payout',
+    openPayouts.filter(({ filmerId }) => !hold(filmerId)),
+    sendPayout,
+  );
   const unfinishedAccounts = await db
     .select({ id: payoutAccounts.accountId })
     .from(payoutAccounts)
@@ -67,7 +71,8 @@ export async function reconcile(ctx: Context): Promise<Reconciliation> {
   await ask('account', unfinishedAccounts, refreshAccount);
   await attempt(ctx, failures, 'fees', () => bookMovements(ctx));
   const unsettled = await db.$count(strays, isUnsettled);
-  if (unsettled > 0) failures.push(`Payments and payouts that the books lack: ${unsettled}. Run: surf settle`);
+  if (unsettled > 0)
+    failures.push(`Payments and payouts that the books lack: ${unsettled}. Run: surf settle`);
   return { missedEvents, asked, failures };
 }
 

@@ -28,7 +28,9 @@ const bookAsOwn = (ctx: Context, strayId: string): Promise<void> =>
     const [stray] = await tx.select().from(strays).where(and(byId, isUnsettled)).for('update');
     if (!stray) return;
     const amountJpy = stray.cashJpy - stray.bookedJpy;
-    await post(tx, [movementEntry({ id: `${strayId}/${randomUUID()}`, kind: 'own_funds', amountJpy, at: ctx.clock.now() })]);
+    await post(tx, [
+      movementEntry({ id: `${strayId}/${randomUUID()}`, kind: 'own_funds', amountJpy, at: ctx.clock.now() }),
+    ]);
     await tx.update(strays).set({ bookedJpy: stray.cashJpy }).where(byId);
   });
 
@@ -46,11 +48,16 @@ async function settle(ctx: Context, listed: Stray, keep: boolean): Promise<strin
   return 'refunded';
 }
 
-const settleInput = z.object({ only: id.optional(), keep: z.boolean().default(false), dryRun: z.boolean().default(false) });
+const settleInput = z.object({
+  only: id.optional(),
+  keep: z.boolean().default(false),
+  dryRun: z.boolean().default(false),
+});
 
 export const settleCommand: Command = {
   usage: 'settle',
-  description: 'Settle what the provider has and the books lack: refund each payment, and write off each payout',
+  description:
+    'Settle what the provider has and the books lack: refund each payment, and write off each payout',
   options: {
     '--only <id>': 'this payment or payout alone',
     '--keep': 'refund nothing: book payments as the platform’s own, as for another shop’s',
@@ -69,7 +76,13 @@ export const settleCommand: Command = {
             return 'failed';
           });
       const kind = stray.subject === 'checkout' ? 'payment' : 'payout';
-      rows.push({ id: stray.id, kind, amountJpy: Math.abs(stray.cashJpy - stray.bookedJpy), reason: stray.reason, outcome });
+      rows.push({
+        id: stray.id,
+        kind,
+        amountJpy: Math.abs(stray.cashJpy - stray.bookedJpy),
+        reason: stray.reason,
+        outcome,
+      });
     }
     const yen = formatYen(rows.reduce((sum, row) => sum + row.amountJpy, 0));
     const summary = `Not in the books: ${rows.length} (${yen}). Still unsettled: ${await ctx.db.$count(strays, isUnsettled)}.`;

@@ -80,7 +80,10 @@ async function openPaymentPage(ctx: Context, checkout: CheckoutRow): Promise<Che
       amountJpy,
       locale,
       lines: lines.map((line) => ({ name: lineName(line, locale), amountJpy: line.purchase.amountJpy })),
-      memo: checkoutMemo(checkout, lines.map(({ purchase }) => purchase)),
+      memo: checkoutMemo(
+        checkout,
+        lines.map(({ purchase }) => purchase),
+      ),
       terms: SALE_TERMS.map(({ heading, text }) => heading[locale] + COLON[locale] + text[locale]),
       legalNotice: { label: legalNoticeLabel[locale], url: `${ctx.publicUrl}/legal/notice` },
       returnUrl: returnUrl(ctx, channel, `/checkout/${id}`),
@@ -100,13 +103,26 @@ export async function insertCheckout(
   lines: NewLine[],
 ): Promise<CheckoutRow | undefined> {
   const { id: checkoutId, buyerId, createdAt } = checkout;
-  const [created] = await tx.insert(checkouts).values({ ...checkout, state: 'pending' }).onConflictDoNothing().returning();
+  const [created] = await tx
+    .insert(checkouts)
+    .values({ ...checkout, state: 'pending' })
+    .onConflictDoNothing()
+    .returning();
   if (!created) return undefined;
   // Lists order one payment's purchases by id, highest first, so this keeps the lines in reverse order.
   const ids = lines.map(() => randomUUID()).sort();
   await tx
     .insert(purchases)
-    .values(lines.map((line, index) => ({ ...line, id: ids[index], checkoutId, buyerId, createdAt, state: 'pending' as const })));
+    .values(
+      lines.map((line, index) => ({
+        ...line,
+        id: ids[index],
+        checkoutId,
+        buyerId,
+        createdAt,
+        state: 'pending' as const,
+      })),
+    );
   return created;
 }
 
@@ -122,8 +138,17 @@ export async function startCheckout(
     if (known) return known;
     await checkRoom(tx, buyerId);
     const wanted = await clipsOnSale(tx, buyerId, input);
-    const lines = wanted.map((clip) => ({ clipId: clip.id, filmerId: clip.filmerId, amountJpy: clip.priceJpy, listPriceJpy: null }));
-    const created = await insertCheckout(tx, { id, buyerId, amountJpy, channel, locale, createdAt: ctx.clock.now() }, lines);
+    const lines = wanted.map((clip) => ({
+      clipId: clip.id,
+      filmerId: clip.filmerId,
+      amountJpy: clip.priceJpy,
+      listPriceJpy: null,
+    }));
+    const created = await insertCheckout(
+      tx,
+      { id, buyerId, amountJpy, channel, locale, createdAt: ctx.clock.now() },
+      lines,
+    );
     if (!created) throw idTaken();
     return created;
   });

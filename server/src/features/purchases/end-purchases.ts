@@ -20,19 +20,30 @@ export const hasOpenDispute = async (db: Db, checkoutId: string): Promise<boolea
   (await db.$count(disputes, and(eq(disputes.checkoutId, checkoutId), eq(disputes.state, 'open')))) > 0;
 
 /** Tells a buyer which purchases of one checkout have ended, why, and what becomes of the money. */
-export async function tellBuyer(ctx: Context, tx: Db, ended: PurchaseRow[], reason: RefundReason): Promise<void> {
+export async function tellBuyer(
+  ctx: Context,
+  tx: Db,
+  ended: PurchaseRow[],
+  reason: RefundReason,
+): Promise<void> {
   const [first] = ended;
   if (!first) return;
   const [line] = await readLines(tx, eq(purchases.id, first.id));
   const more = ended.length - 1;
   const name = (locale: Locale): string => (line ? lineName(line, locale) : '');
-  const what = { en: name('en') + (more ? ` and ${more} more` : ''), ja: name('ja') + (more ? ` ほか${more}本` : '') };
+  const what = {
+    en: name('en') + (more ? ` and ${more} more` : ''),
+    ja: name('ja') + (more ? ` ほか${more}本` : ''),
+  };
   const yen = formatYen(ended.reduce((sum, { amountJpy }) => sum + amountJpy, 0));
   const money =
     reason === 'dispute'
       ? { en: 'it is no longer in My clips.', ja: 'マイクリップから削除されました。' }
       : (await hasOpenDispute(tx, first.checkoutId))
-        ? { en: `${yen} is refunded once your card’s dispute has ended.`, ja: `異議申し立ての終了後に${yen}を返金します。` }
+        ? {
+            en: `${yen} is refunded once your card’s dispute has ended.`,
+            ja: `異議申し立ての終了後に${yen}を返金します。`,
+          }
         : { en: `a refund of ${yen} goes back the way you paid.`, ja: `${yen}をお支払い方法へ返金します。` };
   await notify(ctx, tx, {
     userId: first.buyerId,

@@ -12,7 +12,11 @@ import { checkouts, purchases, type CheckoutRow } from './tables.ts';
 async function presentCheckouts(ctx: Context, rows: CheckoutRow[]): Promise<Checkout[]> {
   const { spotId, recordedStart, thumbKey, closeUp } = clips;
   const lines = await ctx.db
-    .select({ purchase: purchases, clip: { spotId, recordedStart, thumbKey, closeUp }, filmer: { id: users.id, name: users.displayName, isDemo: users.isDemo } })
+    .select({
+      purchase: purchases,
+      clip: { spotId, recordedStart, thumbKey, closeUp },
+      filmer: { id: users.id, name: users.displayName, isDemo: users.isDemo },
+    })
     .from(purchases)
     .innerJoin(clips, eq(clips.id, purchases.clipId))
     .innerJoin(users, eq(users.id, purchases.filmerId))

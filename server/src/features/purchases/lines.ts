@@ -17,7 +17,12 @@ export interface Line {
 /** Purchases with what names them, in the order filmed. */
 export const readLines = (db: Db, which: SQL): Promise<Line[]> =>
   db
-    .select({ purchase: purchases, recordedStart: clips.recordedStart, spot: spots, filmerName: users.displayName })
+    .select({
+      purchase: purchases,
+      recordedStart: clips.recordedStart,
+      spot: spots,
+      filmerName: users.displayName,
+    })
     .from(purchases)
     .innerJoin(clips, eq(clips.id, purchases.clipId))
     .innerJoin(spots, eq(spots.id, clips.spotId))
@@ -26,5 +31,8 @@ export const readLines = (db: Db, which: SQL): Promise<Line[]> =>
     .orderBy(clips.recordedStart, clips.id);
 
 /** A clip as the payment page, the receipt and the inbox name it: by spot and local time. */
-export const lineName = ({ spot, recordedStart }: Pick<Line, 'spot' | 'recordedStart'>, locale: Locale): string =>
+export const lineName = (
+  { spot, recordedStart }: Pick<Line, 'spot' | 'recordedStart'>,
+  locale: Locale,
+): string =>
   `${spotName(spot, locale)} ${toWallClock(recordedStart, spot.timeZone).slice(0, 16).replace('T', ' ')}`;

@@ -23,16 +23,24 @@ function read<Memo>(schema: z.ZodType<Memo>, memo: string | null | undefined): M
   }
 }
 
-const byClip = (lines: PurchaseRow[]): PurchaseRow[] => lines.toSorted((a, b) => (a.clipId < b.clipId ? -1 : 1));
+const byClip = (lines: PurchaseRow[]): PurchaseRow[] =>
+  lines.toSorted((a, b) => (a.clipId < b.clipId ? -1 : 1));
 
 export const checkoutMemo = ({ buyerId, channel, locale }: CheckoutRow, lines: PurchaseRow[]): string =>
-  JSON.stringify({ buyerId, channel, locale, lines: byClip(lines).map((line) => [line.clipId, line.amountJpy, line.listPriceJpy]) });
+  JSON.stringify({
+    buyerId,
+    channel,
+    locale,
+    lines: byClip(lines).map((line) => [line.clipId, line.amountJpy, line.listPriceJpy]),
+  });
 
 export const readCheckoutMemo = (memo: string | null): z.infer<typeof checkoutMemoSchema> | null =>
   read(checkoutMemoSchema, memo);
 
 export const refundMemo = (lines: PurchaseRow[]): string =>
-  JSON.stringify(byClip(lines).flatMap(({ clipId, refundReason }) => (refundReason ? [[clipId, refundReason]] : [])));
+  JSON.stringify(
+    byClip(lines).flatMap(({ clipId, refundReason }) => (refundReason ? [[clipId, refundReason]] : [])),
+  );
 
 /** The clips that a refund was for, each with its reason. */
 export const readRefundMemo = (memo: string | null | undefined): z.infer<typeof refundMemoSchema> =>

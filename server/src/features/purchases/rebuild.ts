@@ -22,10 +22,17 @@ export interface Obstacle {
 }
 
 /** Makes a paid checkout that the database has lost again, as it was before its payment. Gives what prevents that. */
-export async function rebuildCheckout(ctx: Context, { id, reference }: LostCheckout, payment: Payment): Promise<Obstacle | null> {
+export async function rebuildCheckout(
+  ctx: Context,
+  { id, reference }: LostCheckout,
+  payment: Payment,
+): Promise<Obstacle | null> {
   const { db } = ctx;
   // A backup can hold a checkout from the moment before the provider named it.
-  await db.update(checkouts).set({ reference }).where(and(eq(checkouts.id, id), isNull(checkouts.reference)));
+  await db
+    .update(checkouts)
+    .set({ reference })
+    .where(and(eq(checkouts.id, id), isNull(checkouts.reference)));
   if ((await db.$count(checkouts, eq(checkouts.id, id))) > 0) return null;
 
   const memo = readCheckoutMemo(payment.memo);
@@ -34,7 +41,12 @@ export async function rebuildCheckout(ctx: Context, { id, reference }: LostCheck
   const known = await db
     .select({ id: clips.id, filmerId: clips.filmerId })
     .from(clips)
-    .where(inArray(clips.id, lines.map(([clipId]) => clipId)));
+    .where(
+      inArray(
+        clips.id,
+        lines.map(([clipId]) => clipId),
+      ),
+    );
   const filmerOf = new Map(known.map((clip) => [clip.id, clip.filmerId]));
   const filmerIds = [...new Set(filmerOf.values())];
   if ((await db.$count(users, eq(users.id, order.buyerId))) === 0)
@@ -50,7 +62,11 @@ export async function rebuildCheckout(ctx: Context, { id, reference }: LostCheck
 }
 
 /** Sends back a payment whose checkout cannot be rebuilt, and tells its buyer if they have an account. */
-export async function refundLostCheckout(ctx: Context, { id, reference }: LostCheckout, amountJpy: number): Promise<void> {
+export async function refundLostCheckout(
+  ctx: Context,
+  { id, reference }: LostCheckout,
+  amountJpy: number,
+): Promise<void> {
   const payment = await ctx.payments.readCheckout(reference);
   if (payment.status !== 'paid') return;
   await ctx.payments.refund({ key: refundKey(id, payment), reference, amountJpy });

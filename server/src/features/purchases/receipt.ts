@@ -94,7 +94,9 @@ export async function readReceipt(
     email: buyer.email,
     addressee: buyer.displayName ? t.to(buyer.displayName) : null,
     amountJpy: checkout.amountJpy,
-    lines: (await readLines(db, eq(purchases.checkoutId, checkoutId))).map((line) => presentLine(line, locale)),
+    lines: (await readLines(db, eq(purchases.checkoutId, checkoutId))).map((line) =>
+      presentLine(line, locale),
+    ),
     facts,
     seller: [
       settings.OPERATOR_NAME ?? 'Surf Clips',

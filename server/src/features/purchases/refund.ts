@@ -18,7 +18,9 @@ export async function refundPurchases(ctx: Context, id: string): Promise<Purchas
   if (!found) return [];
   const { checkoutId } = found;
   // There may be a dispute that we have not heard of. A provider that is down must not keep access open.
-  await refreshCheckout(ctx, checkoutId).catch((err: unknown) => ctx.log.warn({ err, checkoutId }, 'not refreshed'));
+  await refreshCheckout(ctx, checkoutId).catch((err: unknown) =>
+    ctx.log.warn({ err, checkoutId }, 'not refreshed'),
+  );
   return ctx.db.transaction(async (tx) => {
     await lockCheckout(tx, checkoutId);
     if (await hasOpenDispute(tx, checkoutId)) {

@@ -152,13 +152,21 @@ describe.each(['the stand-in', 'Stripe'])('%s keeps the contract', (name) => {
     const sent = { status: 'sent', accountId: payout.accountId, amountJpy: 3000, sentAt: expect.any(Date) };
     const twice = (returnedJpy) => Array(2).fill({ ...sent, returnedJpy });
     expect([await payments.sendPayout(payout), await payments.sendPayout(payout)]).toEqual(twice(0));
-    for (const [part, returnedJpy] of [[1000, 1000], [undefined, 3000]]) {
+    for (const [part, returnedJpy] of [
+      [1000, 1000],
+      [undefined, 3000],
+    ]) {
       await bank.returnPayout(payout.payoutId, part);
       expect(await lastEvent()).toMatchObject({ subject: 'payout', id: payout.payoutId });
-      expect([await payments.readPayout(payout.payoutId), await payments.sendPayout(payout)]).toEqual(twice(returnedJpy));
+      expect([await payments.readPayout(payout.payoutId), await payments.sendPayout(payout)]).toEqual(
+        twice(returnedJpy),
+      );
     }
     const accountId = await readyAccount(providers[name], 'closed');
-    expect(await payments.sendPayout({ payoutId: randomUUID(), accountId, amountJpy: 3000 })).toMatchObject({ status: 'refused', cause: 'account' });
+    expect(await payments.sendPayout({ payoutId: randomUUID(), accountId, amountJpy: 3000 })).toMatchObject({
+      status: 'refused',
+      cause: 'account',
+    });
   });
 });
 
@@ -220,7 +228,11 @@ describe('Stripe', () => {
   });
 
   test('a balance that is short is the platform’s fault', async () => {
-    const payout = { payoutId: randomUUID(), accountId: await readyAccount(providers.Stripe), amountJpy: 9_000_000 };
+    const payout = {
+      payoutId: randomUUID(),
+      accountId: await readyAccount(providers.Stripe),
+      amountJpy: 9_000_000,
+    };
     expect(await providers.Stripe.payments.sendPayout(payout)).toEqual({
       status: 'refused',
       cause: 'platform',

@@ -66,7 +66,8 @@ export const strings = defineStrings({
       'Clips that you sold, for their buyers only',
     ],
     unpaid: (amount: string) => `${amount} has not been paid out`,
-    unpaidBody: 'Set up a payout account first. Without one it stays yours, but you will have to write to us to be paid.',
+    unpaidBody:
+      'Set up a payout account first. Without one it stays yours, but you will have to write to us to be paid.',
     unpaidBodyWithAccount:
       'We will send it to your payout account after its hold, but cannot reach you if that fails. It is safer to be paid first.',
     openEarnings: 'Open Earnings',
@@ -125,7 +126,8 @@ export const strings = defineStrings({
     stays: '残るもの',
     staysList: ['販売と購入の記録（匿名化されます）', '販売済みのクリップ（購入者のみ閲覧できます）'],
     unpaid: (amount: string) => `未受け取りの売上が${amount}あります`,
-    unpaidBody: '先に受取口座を登録してください。未登録のまま削除すると、お受け取りには運営へのご連絡が必要になります。',
+    unpaidBody:
+      '先に受取口座を登録してください。未登録のまま削除すると、お受け取りには運営へのご連絡が必要になります。',
     unpaidBodyWithAccount:
       '保留期間の終了後に登録口座へお振込みしますが、失敗した場合はご連絡できません。入金を確認してからの削除をおすすめします。',
     openEarnings: '売上を確認',

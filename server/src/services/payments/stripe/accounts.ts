@@ -9,7 +9,9 @@ export function stripeAccounts(stripe: Stripe): Accounts {
 
   const readAccount: Accounts['readAccount'] = async (accountId) => {
     // A configuration is null in the reply unless it is asked for.
-    const { configuration, metadata } = await accounts.retrieve(accountId, { include: ['configuration.recipient'] });
+    const { configuration, metadata } = await accounts.retrieve(accountId, {
+      include: ['configuration.recipient'],
+    });
     const balance = configuration?.recipient?.capabilities?.stripe_balance;
     return {
       ready: balance?.stripe_transfers?.status === 'active' && balance.payouts?.status === 'active',
@@ -25,8 +27,13 @@ export function stripeAccounts(stripe: Stripe): Accounts {
           contact_email: email ?? undefined,
           dashboard: 'express',
           identity: { country: 'jp' },
-          defaults: { currency: 'jpy', responsibilities: { fees_collector: 'application', losses_collector: 'application' } },
-          configuration: { recipient: { capabilities: { stripe_balance: { stripe_transfers: { requested: true } } } } },
+          defaults: {
+            currency: 'jpy',
+            responsibilities: { fees_collector: 'application', losses_collector: 'application' },
+          },
+          configuration: {
+            recipient: { capabilities: { stripe_balance: { stripe_transfers: { requested: true } } } },
+          },
           metadata: { filmerId },
         },
         { idempotencyKey: `recipient-${filmerId}` },
@@ -38,7 +45,10 @@ export function stripeAccounts(stripe: Stripe): Accounts {
         account,
         use_case: (await readAccount(account)).ready
           ? { type: 'account_dashboard', account_dashboard: { refresh_url: returnUrl } }
-          : { type: 'account_onboarding', account_onboarding: { refresh_url: returnUrl, return_url: returnUrl } },
+          : {
+              type: 'account_onboarding',
+              account_onboarding: { refresh_url: returnUrl, return_url: returnUrl },
+            },
       });
       return link.url;
     },

@@ -33,7 +33,9 @@ const eventObject = z.object({
 type About = Omit<PaymentEvent, 'eventId'> | null;
 
 const aboutSession = (session?: Pick<z.infer<typeof eventObject>, 'id' | 'metadata'>): About =>
-  session?.metadata?.purchaseId ? { subject: 'checkout', id: session.metadata.purchaseId, reference: session.id } : null;
+  session?.metadata?.purchaseId
+    ? { subject: 'checkout', id: session.metadata.purchaseId, reference: session.id }
+    : null;
 
 const aboutTransfer = ({ metadata }: z.infer<typeof eventObject>): About =>
   metadata?.payoutId ? { subject: 'payout', id: metadata.payoutId } : null;
@@ -44,7 +46,9 @@ export function stripeEvents(
   { clock }: Pick<ServiceTools, 'clock'>,
 ): Pick<Payments, 'readWebhook' | 'eventsSince'> {
   const aboutPayment = async (intentId?: string | null): Promise<About> =>
-    intentId ? aboutSession((await stripe.checkout.sessions.list({ payment_intent: intentId, limit: 1 })).data[0]) : null;
+    intentId
+      ? aboutSession((await stripe.checkout.sessions.list({ payment_intent: intentId, limit: 1 })).data[0])
+      : null;
 
   async function aboutEvent({ type, data }: Stripe.Event): Promise<About> {
     const object = eventObject.parse(data.object);
@@ -57,7 +61,14 @@ export function stripeEvents(
   function verify(body: Buffer, header: string): Stripe.Event {
     for (const secret of secrets) {
       try {
-        return stripe.webhooks.constructEvent(body, header, secret, TOLERANCE_S, undefined, clock.now().getTime());
+        return stripe.webhooks.constructEvent(
+          body,
+          header,
+          secret,
+          TOLERANCE_S,
+          undefined,
+          clock.now().getTime(),
+        );
       } catch (error) {
         if (!(error instanceof Stripe.errors.StripeSignatureVerificationError)) throw error;
       }
@@ -86,7 +97,8 @@ export function stripeEvents(
       await read(stripe.events.list({ ...since, types: PLATFORM_EVENTS }), aboutEvent);
       // The events of an old backup's time are gone, so the objects stand in for them.
       if (time < plusMs(clock.now(), -EVENTS_KEPT_MS)) {
-        const ofPayment = (item: Stripe.Refund | Stripe.Dispute): Promise<About> => aboutPayment(idOf(item.payment_intent));
+        const ofPayment = (item: Stripe.Refund | Stripe.Dispute): Promise<About> =>
+          aboutPayment(idOf(item.payment_intent));
         const aDayBefore = { ...since, created: { gte: Math.max(0, secondsOf(plusMs(time, -DAY_MS))) } };
         await read(stripe.checkout.sessions.list({ ...aDayBefore, status: 'complete' }), aboutSession);
         await read(stripe.refunds.list(since), ofPayment);
@@ -94,7 +106,10 @@ export function stripeEvents(
         await read(stripe.transfers.list({ limit: 100 }), aboutTransfer);
       }
       // Stripe lists the newest first.
-      return found.reverse().sort((a, b) => a.created - b.created).map(({ event }) => event);
+      return found
+        .reverse()
+        .sort((a, b) => a.created - b.created)
+        .map(({ event }) => event);
     },
   };
 }

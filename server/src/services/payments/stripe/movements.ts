@@ -17,7 +17,14 @@ const BOOKED_TYPES: Stripe.BalanceTransaction.Type[] = [
 ];
 const FEE_TYPES: Stripe.BalanceTransaction.Type[] = ['stripe_fee', 'stripe_fx_fee', 'tax_fee'];
 
-function movementsOf({ id, type, reporting_category, amount, fee, created }: Stripe.BalanceTransaction): Movement[] {
+function movementsOf({
+  id,
+  type,
+  reporting_category,
+  amount,
+  fee,
+  created,
+}: Stripe.BalanceTransaction): Movement[] {
   const at = new Date(created * 1000);
   // A dispute is of the type `adjustment`, like much else.
   const booked = BOOKED_TYPES.includes(type) || ['dispute', 'dispute_reversal'].includes(reporting_category);
@@ -33,7 +40,8 @@ export const stripeMovements = (stripe: Stripe): Pick<Payments, 'movementsSince'
   async movementsSince(time) {
     const movements: Movement[] = [];
     const recent = { created: { gte: secondsOf(time) }, currency: 'jpy', limit: 100 };
-    for await (const transaction of stripe.balanceTransactions.list(recent)) movements.push(...movementsOf(transaction));
+    for await (const transaction of stripe.balanceTransactions.list(recent))
+      movements.push(...movementsOf(transaction));
     return movements;
   },
 });
