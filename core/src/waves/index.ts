@@ -1,1 +1,5 @@
 export * from './contract.ts';
+export * from './fixes.ts';
+export * from './problems.ts';
+export * from './find-waves.ts';
+export { fromPlane, toPlane, type Vector } from './plane.ts';
