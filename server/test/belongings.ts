@@ -2,10 +2,13 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { buyClips, logSession, publishClip } from './actions.ts';
 import type { Person, TestServer } from './server.ts';
+import { importSurf } from './tracks.ts';
 
 export type Belongings = Record<
   | 'spotId'
   | 'sessionId'
+  | 'trackId'
+  | 'waveId'
   | 'clipId'
   | 'outingId'
   | 'shareToken'
@@ -23,6 +26,8 @@ export async function useEverything(server: TestServer, person: Person): Promise
   const spotId = (await server.spot()).id;
   const where = { spotId, recordedStart: '2026-11-01T08:00:00+09:00' };
   const session = await logSession(person, spotId, '2026-11-01T07:30:00+09:00', '2026-11-01T09:00:00+09:00');
+  const trackId = randomUUID();
+  const { waves } = await importSurf(person, await server.spot(), '2026-11-01T07:40:00+09:00', trackId);
   const customer = await server.person();
   const [clip, bought] = await Promise.all([publishClip(person, where), publishClip(customer, where)]);
   const [checkout] = await Promise.all([buyClips(person, bought), buyClips(customer, clip)]);
@@ -44,6 +49,8 @@ export async function useEverything(server: TestServer, person: Person): Promise
     frameId,
     generationId,
     sessionId: session.id,
+    trackId,
+    waveId: waves[0]?.id ?? '',
     clipId: clip.id,
     outingId: clip.outingId,
     shareToken: share.url.split('/').at(-1) ?? '',

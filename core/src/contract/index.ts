@@ -21,6 +21,7 @@ import { sessionsContract } from '../sessions/index.ts';
 import { sharingContract } from '../outings/sharing.ts';
 import { spotsContract } from '../spots/index.ts';
 import { studioContract } from '../studio/index.ts';
+import { wavesContract } from '../waves/index.ts';
 
 /** Every route under `/api`, by subject. */
 export const contract = {
@@ -46,6 +47,7 @@ export const contract = {
   sharing: sharingContract,
   spots: spotsContract,
   studio: studioContract,
+  waves: wavesContract,
 };
 
 export type ApiClient = ContractRouterClient<typeof contract>;

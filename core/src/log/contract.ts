@@ -1,7 +1,8 @@
 import { oc } from '@orpc/contract';
 import { z } from 'zod';
-import { byId, id, pageOf, pageQuery } from '../common/index.ts';
+import { byId, id, isoTime, pageOf, pageQuery } from '../common/index.ts';
 import { sessionSchema } from '../sessions/index.ts';
+import { trackSchema, waveSchema, waveTotalsSchema } from '../waves/index.ts';
 
 export const FIRST_LOG_YEAR = 1989;
 const LAST_LOG_YEAR = 2100;
@@ -17,8 +18,29 @@ export const logDay = z.iso.date().refine((day) => year.safeParse(Number(day.sli
 const clipSample = z.object({ clipCount: z.int(), clips: z.array(z.object({ id, thumbUrl: z.string() })) });
 export type ClipSample = z.infer<typeof clipSample>;
 
-const logEntrySchema = sessionSchema.extend(clipSample.shape);
+/** A clip that the surfer bought, whose picture is then clean, or marked Me. */
+const ownClipSchema = z.object({ id, thumbUrl: z.string(), bought: z.boolean() });
+export type OwnPicture = z.infer<typeof ownClipSchema>;
+
+const logEntrySchema = sessionSchema.extend({
+  /** How many clips Might be you lists for it. */
+  clipCount: z.int(),
+  /** The first few of the surfer's own, bought ones first. */
+  clips: z.array(ownClipSchema),
+  /** Null without a watch track. */
+  waveTotals: waveTotalsSchema.nullable(),
+});
 export type LogEntry = z.infer<typeof logEntrySchema>;
+
+const sessionPageSchema = logEntrySchema.extend({
+  tracks: z.array(trackSchema),
+  waves: z.array(waveSchema),
+  /** What a real source last gave for the hour nearest the session's middle. Never the sample. */
+  wind: z
+    .object({ at: isoTime, windKt: z.number(), fromDeg: z.number().nullable(), origin: z.enum(['import', 'met-norway']) })
+    .nullable(),
+});
+export type SessionPage = z.infer<typeof sessionPageSchema>;
 
 const yearInReviewSchema = z.object({
   year: z.int(),
@@ -29,6 +51,8 @@ const yearInReviewSchema = z.object({
   spots: z.int(),
   longestStreak: z.int(),
   clipsBought: z.int(),
+  clips: z.array(ownClipSchema),
+  waveTotals: waveTotalsSchema.nullable(),
   /** Sessions in each month, from January. */
   months: z.array(z.int()),
   topSpots: z.array(z.object({ spotId: id, sessions: z.int(), hours: z.number() })),
@@ -40,6 +64,10 @@ export const logContract = {
     .route({ method: 'GET', path: '/log', summary: 'Sessions with their clips, newest first' })
     .input(pageQuery.extend({ day: logDay.optional() }))
     .output(pageOf(logEntrySchema)),
+  session: oc
+    .route({ method: 'GET', path: '/log/sessions/{id}', summary: 'A session with its track, waves and wind' })
+    .input(byId)
+    .output(sessionPageSchema),
   days: oc
     .route({ method: 'GET', path: '/log/days', summary: "Every day with a session, in its spot's zone" })
     .output(z.object({ days: z.array(z.string()) })),

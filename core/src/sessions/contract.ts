@@ -14,6 +14,7 @@ import {
 } from '../common/index.ts';
 
 export const MAX_SESSION_NOTE = 1000;
+export const MAX_BOARD_NAME = 60;
 export const MAX_RATING = 5;
 
 export const sessionSchema = z.object({
@@ -22,9 +23,10 @@ export const sessionSchema = z.object({
   startAt: isoTime,
   endAt: isoTime.nullable(),
   state: z.enum(['active', 'closed']),
-  source: z.enum(['checkin', 'manual']),
+  source: z.enum(['checkin', 'manual', 'watch']),
   /** Its end is a guess: the time limit or the next check-in closed it. */
   autoClosed: z.boolean(),
+  board: z.string(),
   note: z.string(),
   rating: z.int().nullable(),
 });
@@ -36,6 +38,7 @@ const manualSessionSchema = z.object({
   spotId: id,
   startAt: instant,
   endAt: instant,
+  board: userText(MAX_BOARD_NAME).optional(),
   note: userText(MAX_SESSION_NOTE).optional(),
   rating: z.int().min(1).max(MAX_RATING).nullable().optional(),
 });

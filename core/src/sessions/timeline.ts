@@ -46,6 +46,7 @@ export function placeCheckIn<S extends Session>(
     state: 'active',
     source: 'checkin',
     autoClosed: false,
+    board: '',
     note: '',
     rating: null,
   };
@@ -68,6 +69,7 @@ export const manualSession = ({
   spotId,
   startAt,
   endAt,
+  board = '',
   note = '',
   rating = null,
 }: ManualSession): Session => ({
@@ -78,6 +80,7 @@ export const manualSession = ({
   state: 'closed',
   source: 'manual',
   autoClosed: false,
+  board,
   note,
   rating,
 });
@@ -92,10 +95,22 @@ export function edited<S extends Session>(session: S, edit: SessionEdit): S {
     spotId: edit.spotId ?? session.spotId,
     startAt: iso(edit.startAt ?? session.startAt),
     endAt: edit.endAt ? iso(edit.endAt) : session.endAt,
+    board: edit.board ?? session.board,
     note: edit.note ?? session.note,
     rating: edit.rating === undefined ? session.rating : edit.rating,
   };
   return isMoved(session, changed)
     ? { ...changed, state: 'closed', source: 'manual', autoClosed: false }
     : changed;
+}
+
+/**
+ * A session made to hold a watch's track. It grows and never shrinks, since the watch may have run flat.
+ * With other times it is no longer a check-in, and an open one stays open if it holds the track as it is.
+ */
+export function holdingTrack<S extends Session>(session: S, track: Record<'startAt' | 'endAt', number>): S {
+  const startAt = Math.min(ms(session.startAt), track.startAt);
+  if (startAt === ms(session.startAt) && track.endAt <= latestEnd(session)) return session;
+  const endAt = Math.max(session.endAt ? ms(session.endAt) : 0, track.endAt);
+  return { ...closed(session, endAt, false), startAt: iso(startAt), source: 'watch' };
 }

@@ -34,6 +34,10 @@ export interface ImportedTrack {
   waves: Wave[];
 }
 
+/** Of the waves that are not struck out. */
+export const waveTotalsSchema = z.object({ count: z.int(), longestM: z.number(), topSpeedKmh: z.number() });
+export type WaveTotals = z.infer<typeof waveTotalsSchema>;
+
 export const wavesContract = {
   startImport: oc
     .route({

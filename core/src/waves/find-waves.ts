@@ -3,7 +3,7 @@ import { MAX_MANUAL_SESSION_MS } from '../sessions/index.ts';
 import type { Fix } from './fixes.ts';
 import { apart, fromPlane, pairs, placeAt, speedBetween, toPlane, type Point } from './plane.ts';
 import type { TrackProblem } from './problems.ts';
-import { PADDLING, possibleRides, runsIn, shoreDirection, type Ride } from './rides.ts';
+import { PADDLING, possibleRides, isWave, shoreDirection, type Ride } from './rides.ts';
 import { atTheBreak, visitOf } from './water.ts';
 
 const MIN_TRACK_S = 120;
@@ -64,7 +64,7 @@ export function findWaves(fixes: readonly Fix[]): Surf | TrackProblem {
   if (possible.length > MAX_RIDES) return 'too_fast';
   const { peak, rides } = atTheBreak(points, possible);
   const shore = shoreDirection(rides);
-  const waves = rides.filter((ride) => runsIn(ride, shore));
+  const waves = rides.filter((ride) => isWave(ride, shore));
   const { whole, inWater } = visitOf(points, peak, waves, shore);
 
   // A convincing surf is judged by itself, so that a long drive home does not make it a bike ride.

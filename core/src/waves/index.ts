@@ -3,3 +3,4 @@ export * from './fixes.ts';
 export * from './problems.ts';
 export * from './find-waves.ts';
 export { fromPlane, toPlane, type Vector } from './plane.ts';
+export * from './made-up-surf.ts';

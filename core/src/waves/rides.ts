@@ -5,6 +5,7 @@ import { apart, dot, heading, pairs, placeAt, type Point, type Vector } from './
 
 /** Nobody paddles faster than this for long. */
 export const PADDLING = 2.5;
+const JOGGING = 4;
 const MIN_PEAK = 3.3;
 const MAX_SPEED = 15;
 /** A top speed beyond this many times a ride's usual one is the watch catching up. */
@@ -104,5 +105,8 @@ export function shoreDirection(rides: Ride[]): Vector | null {
   return rides.length >= 3 && apart(origin, sum) > total / 4 ? heading(origin, sum) : null;
 }
 
-export const runsIn = (ride: Ride, shore: Vector | null): boolean =>
-  !shore || covered(ride) >= CLEAR_RIDE_M || dot(heading(ride.from, ride.to), shore) >= SHOREWARD;
+/** Where the shore's direction is unknown, a ride must be faster than a jog down the beach. */
+export const isWave = (ride: Ride, shore: Vector | null): boolean =>
+  shore
+    ? covered(ride) >= CLEAR_RIDE_M || dot(heading(ride.from, ride.to), shore) >= SHOREWARD
+    : ride.topSpeed >= JOGGING;

@@ -22,7 +22,7 @@ const SIGNED_IN = words(`
   matches.picks matches.spotDays matches.spotClips notifications.list notifications.unread notifications.registerDevice
   outings.list outings.surfersOut profile.printOrders profile.exportData profile.deleteAccount purchases.history
   purchases.myClips safety.report safety.block safety.unblock safety.blocked sessions.list spots.suggest studio.list
-  spots.map log.recentClips`);
+  spots.map log.recentClips waves.startImport`);
 
 const at = '2026-11-01T08:00:00+09:00';
 const each = (names, input) => Object.fromEntries(words(names).map((name) => [name, input]));
@@ -51,7 +51,7 @@ const OWNER_ONLY = {
     id: its.outingId,
     enabled: false,
   })),
-  ...each('sessions.get sessions.edit sessions.remove sessions.checkOut', (its) => ({
+  ...each('log.session sessions.get sessions.edit sessions.remove sessions.checkOut', (its) => ({
     id: its.sessionId,
     note: 'changed',
     at,
@@ -82,6 +82,8 @@ const OWNER_ONLY = {
     style: 'duotone',
   })),
   ...each('studio.get studio.remove goods.link', (its) => ({ id: its.frameId })),
+  'waves.removeTrack': (its) => ({ id: its.trackId }),
+  'waves.strike': (its) => ({ id: its.waveId, struckOut: true }),
   'art.generation': (its) => ({ id: its.generationId }),
   'notifications.markRead': (its) => ({ id: its.notificationId }),
 };

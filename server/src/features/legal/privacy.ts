@@ -5,8 +5,8 @@ export const privacy = (settings: Settings): Section[] => [
   {
     heading: { en: 'What we keep, and why', ja: '取得する情報と利用目的' },
     text: {
-      en: 'Your e-mail address or sign-in identity, your name, your sessions (spot and time), the clips you upload or buy, your saved frames, your alerts and your device’s push token. We use them to match clips, deliver purchases, pay filmers, notify you and keep the service safe.',
-      ja: 'メールアドレスまたはログイン情報、表示名、セッション（ポイントと時刻）、アップロード・購入したクリップ、保存したフレーム、アラート、端末のプッシュ通知用トークンを取得します。クリップの照合、商品の提供、撮影者への支払い、通知、不正利用の防止に利用します。',
+      en: 'Your e-mail address or sign-in identity, your name, your sessions (spot, time, board and notes), the watch tracks you import, the clips you upload or buy, your saved frames, your alerts and your device’s push token. We use them to match clips, deliver purchases, pay filmers, notify you and keep the service safe.',
+      ja: 'メールアドレスまたはログイン情報、表示名、セッション（ポイント、時刻、ボード、メモ）、取り込んだウォッチの記録、アップロード・購入したクリップ、保存したフレーム、アラート、端末のプッシュ通知用トークンを取得します。クリップの照合、商品の提供、撮影者への支払い、通知、不正利用の防止に利用します。',
     },
   },
   {
@@ -14,6 +14,13 @@ export const privacy = (settings: Settings): Section[] => [
     text: {
       en: 'Your position is checked when you check in, and is not stored. A clean-up photo is checked and then discarded. Card and bank numbers go to the payment provider and never reach us.',
       ja: '位置情報はチェックイン時の確認にのみ使い、保存しません。ビーチクリーンの写真は判定後に破棄します。カード番号や口座番号は決済事業者が扱い、運営者には届きません。',
+    },
+  },
+  {
+    heading: { en: 'Watch tracks', ja: 'ウォッチの記録' },
+    text: {
+      en: 'When you import a track, from a file, Apple Health or Health Connect, we keep only the positions and times of its part in the water, and the waves found in it. The file itself, the way to and from the beach, your heart rate and all other health data are not kept. A track is used only to fill your log and to put your clips first. Nobody else sees it, and it is never used for advertising. It is included in your export, and is deleted when you delete the track, its session or your account.',
+      ja: 'ファイル、Appleヘルスケア、ヘルスコネクトから記録を取り込むと、海に入っていた部分の位置と時刻、そこから検出した波だけを保存します。ファイルそのもの、海への行き帰りの経路、心拍数などの健康データは保存しません。記録はログの作成とクリップの並べ替えにのみ使い、ほかの利用者に表示したり、広告に利用したりすることはありません。データの書き出しに含まれ、記録・セッション・アカウントのいずれかを削除すると消去されます。',
     },
   },
   {
@@ -33,8 +40,8 @@ export const privacy = (settings: Settings): Section[] => [
   {
     heading: { en: 'Your data', ja: '開示・訂正・削除' },
     text: {
-      en: 'In Profile you can export your data or delete your account. Deletion removes your sessions, frames and unsold clips. Sales records are kept without your name or address, and buyers keep the clips they bought. For anything else, write to us.',
-      ja: 'マイページからデータの書き出しとアカウントの削除ができます。削除すると、セッション、フレーム、未販売のクリップは消去されます。販売記録は氏名やメールアドレスを除いて保管し、購入済みのクリップは購入者が引き続き利用できます。その他のご請求は下記までご連絡ください。',
+      en: 'In Profile you can export your data or delete your account. Deletion removes your sessions, tracks, frames and unsold clips. Sales records are kept without your name or address, and buyers keep the clips they bought. For anything else, write to us.',
+      ja: 'マイページからデータの書き出しとアカウントの削除ができます。削除すると、セッション、ウォッチの記録、フレーム、未販売のクリップは消去されます。販売記録は氏名やメールアドレスを除いて保管し、購入済みのクリップは購入者が引き続き利用できます。その他のご請求は下記までご連絡ください。',
     },
   },
   contact(settings),

@@ -6,12 +6,14 @@ import { orNotFound } from '../../platform/refusal.ts';
 import type { Context } from '../context.ts';
 import { sessionEnd, sessions } from '../sessions/index.ts';
 import { spots } from '../spots/index.ts';
+import { waveTotals } from '../waves/index.ts';
 
 const words = {
   en: {
-    header: ['Date', 'Start', 'End', 'Minutes', 'Spot', 'Region', 'Time zone', 'Rating', 'Note', 'Source'],
+    header: ['Date', 'Start', 'End', 'Minutes', 'Spot', 'Region', 'Time zone', 'Rating', 'Note', 'Source', 'Board', 'Waves'],
     checkin: 'Check-in',
     manual: 'Manual',
+    watch: 'Watch',
   },
   ja: {
     header: [
@@ -25,9 +27,12 @@ const words = {
       '評価',
       'メモ',
       '記録方法',
+      'ボード',
+      '波の本数',
     ],
     checkin: 'チェックイン',
     manual: '手入力',
+    watch: 'ウォッチ',
   },
 };
 
@@ -55,6 +60,8 @@ export async function logCsv(
       rating: sessions.rating,
       note: sessions.note,
       source: sessions.source,
+      board: sessions.board,
+      waves: waveTotals(sql`${sessions.id}`),
     })
     .from(sessions)
     .innerJoin(spots, eq(spots.id, sessions.spotId))
@@ -65,10 +72,10 @@ export async function logCsv(
     .from(spots)
     .where(inArray(spots.id, [...new Set(found.map(({ spotId }) => spotId))]));
   const spotsById = new Map(visited.map((spot) => [spot.id, spot]));
-  const lines = found.map(({ day, start, end, minutes, spotId, rating, note, source }) => {
+  const lines = found.map(({ day, start, end, minutes, spotId, rating, note, source, board, waves }) => {
     const spot = orNotFound(spotsById.get(spotId));
     const place = [spotName(spot, locale), spotRegion(spot, locale), spot.timeZone];
-    return [day, start, end, minutes, ...place, rating, note, words[locale][source]];
+    return [day, start, end, minutes, ...place, rating, note, words[locale][source], board, waves?.count ?? null];
   });
   return { fileName: `surf-log-${localDay(now, JST)}.csv`, csv: toCsv([words[locale].header, ...lines]) };
 }

@@ -1,11 +1,14 @@
 import { fromWallClock, JST } from '@surf/core/common';
 import { longestStreak, type YearInReview } from '@surf/core/log';
-import { and, eq, gte, lt, sql } from 'drizzle-orm';
+import type { WaveTotals } from '@surf/core/waves';
+import { and, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import { purchases } from '../purchases/index.ts';
 import { sessionEnd, sessions } from '../sessions/index.ts';
 import { spots } from '../spots/index.ts';
+import { waveTotals } from '../waves/index.ts';
 import { sessionDay, startedBetween } from './days.ts';
+import { picturesOfYear } from './own-clips.ts';
 
 const TOP_SPOTS = 5;
 
@@ -17,7 +20,7 @@ interface Total {
 }
 
 /** One row for each spot and one for each day. */
-async function totalsOf({ db, clock }: Context, userId: string, year: number): Promise<Total[]> {
+async function totalsOf({ db, clock }: Context, ofYear: SQL | undefined): Promise<Total[]> {
   const end = sessionEnd(clock.now());
   const earlierEnd = sql`max(${end}) over (order by ${sessions.startAt}, ${sessions.id} rows between unbounded preceding and 1 preceding)`;
   const surfs = db
@@ -29,7 +32,7 @@ async function totalsOf({ db, clock }: Context, userId: string, year: number): P
     })
     .from(sessions)
     .innerJoin(spots, eq(spots.id, sessions.spotId))
-    .where(and(eq(sessions.userId, userId), startedBetween(`${year}-01-01`, `${year}-12-31`)))
+    .where(ofYear)
     .as('surfs');
   return db
     .select({
@@ -47,8 +50,12 @@ const sum = (totals: Total[], field: 'sessions' | 'hours'): number =>
 
 export async function yearInReview(ctx: Context, userId: string, year: number): Promise<YearInReview> {
   const newYear = (of: number): Date => fromWallClock(`${of}-01-01`, JST);
-  const [totals, clipsBought] = await Promise.all([
-    totalsOf(ctx, userId, year),
+  const ofYear = and(eq(sessions.userId, userId), startedBetween(`${year}-01-01`, `${year}-12-31`));
+  const sessionIds = ctx.db.select({ id: sessions.id }).from(sessions).innerJoin(spots, eq(spots.id, sessions.spotId)).where(ofYear);
+  const [totals, pictures, waves, clipsBought] = await Promise.all([
+    totalsOf(ctx, ofYear),
+    picturesOfYear(ctx, userId, ofYear),
+    ctx.db.execute<{ totals: WaveTotals | null }>(sql`select ${waveTotals(sessionIds.getSQL())} as totals`),
     ctx.db.$count(
       purchases,
       and(
@@ -72,6 +79,8 @@ export async function yearInReview(ctx: Context, userId: string, year: number): 
     spots: bySpot.length,
     longestStreak: longestStreak(byDay.map(({ day }) => day)),
     clipsBought,
+    clips: pictures,
+    waveTotals: waves.rows[0]?.totals ?? null,
     months: Array.from({ length: 12 }, (_, index) => sum(inMonth(index + 1), 'sessions')),
     topSpots: bySpot
       .sort((a, b) => b.sessions - a.sessions || b.hours - a.hours || a.spotId.localeCompare(b.spotId))

@@ -5,7 +5,7 @@ import { announcedBatches, verdicts } from './tables.ts';
 import { tellWhoWaited } from './verdicts.ts';
 
 export { getOffer, listOffers, shownTo } from './offers.ts';
-export { clipMatchesSession } from './rule.ts';
+export { clipMatchesSession, overlaps } from './rule.ts';
 export { countMatchedSurfers, countSurfersOut } from './surfer-counts.ts';
 
 const { clipId, verdict, givenAt } = verdicts;

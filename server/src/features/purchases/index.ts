@@ -16,7 +16,7 @@ export { boughtLink } from './bought-files.ts';
 export { hasOpenDispute } from './end-purchases.ts';
 export { shareTakenBack } from './events.ts';
 export { recordFirstSale } from './first-sale.ts';
-export { thumbUrl } from './pictures.ts';
+export { coverUrl, thumbUrl } from './pictures.ts';
 export { rebuildCheckout, refundLostCheckout, type Obstacle } from './rebuild.ts';
 export { refundPurchases, takeDownClip } from './refund.ts';
 export { returnUrl } from './return-url.ts';

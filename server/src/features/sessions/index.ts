@@ -4,10 +4,11 @@ import { routes } from './routes.ts';
 import { sessions } from './tables.ts';
 
 export { addSession } from './manual.ts';
+export { sessionForTrack } from './from-track.ts';
 export { presentSession, sessionEnd, sessionSaved } from './store.ts';
 export * from './tables.ts';
 
-const { spotId, startAt, endAt, source, note, rating } = sessions;
+const { spotId, startAt, endAt, source, board, note, rating } = sessions;
 
 export const sessionsFeature: Feature = {
   routes: { sessions: routes },
@@ -17,7 +18,7 @@ export const sessionsFeature: Feature = {
       table: sessions,
       owner: sessions.userId,
       onDelete: 'delete',
-      exported: { spotId, startAt, endAt, source, note, rating },
+      exported: { spotId, startAt, endAt, source, board, note, rating },
     },
   ],
 };

@@ -40,6 +40,17 @@ export const getSession = async (db: Db, userId: string, id: string): Promise<Se
 export const updateSession = async (tx: Db, session: Session): Promise<SessionRow> =>
   onlyRow(await tx.update(sessions).set(toColumns(session)).where(eq(sessions.id, session.id)).returning());
 
+export async function insertSession(ctx: Context, tx: Db, userId: string, session: Session): Promise<SessionRow> {
+  const [saved] = await tx
+    .insert(sessions)
+    .values({ ...toColumns(session), userId })
+    .onConflictDoNothing({ target: sessions.id })
+    .returning();
+  if (!saved) throw idTaken();
+  await ctx.emit(tx, sessionSaved, saved);
+  return saved;
+}
+
 /** Stores what `make` gives, unless the id is known: then the stored session is the answer. */
 export function createOnce(
   ctx: Context,
@@ -48,14 +59,6 @@ export function createOnce(
 ): Promise<SessionRow> {
   return inTurn(ctx, userId, async (tx) => {
     const [known] = await tx.select().from(sessions).where(ownSession(userId, id));
-    if (known) return known;
-    const [saved] = await tx
-      .insert(sessions)
-      .values({ ...toColumns(await make(tx)), userId })
-      .onConflictDoNothing({ target: sessions.id })
-      .returning();
-    if (!saved) throw idTaken();
-    await ctx.emit(tx, sessionSaved, saved);
-    return saved;
+    return known ?? insertSession(ctx, tx, userId, await make(tx));
   });
 }

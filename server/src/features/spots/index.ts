@@ -5,6 +5,7 @@ import { loadStarterSpots } from './starter-list.ts';
 import { suggestionsCommand } from './suggestions.ts';
 import { spots, spotSuggestions } from './tables.ts';
 
+export { nearestSpots } from './nearest.ts';
 export * from './spots.ts';
 export { spots, type SpotRow } from './tables.ts';
 

@@ -1,12 +1,18 @@
 import type { Feature } from '../feature.ts';
+import { routes } from './routes.ts';
+import { mountUpload } from './upload.ts';
 import { tracks, waves } from './tables.ts';
 
 export { wavesChanged } from './events.ts';
+export { importTrack } from './import-track.ts';
+export { tracksOfSession, waveTotals } from './read.ts';
 export * from './tables.ts';
 
 const { sessionId, startAt, endAt, distanceM, topSpeedKmh, struckOut } = waves;
 
 export const wavesFeature: Feature = {
+  routes: { waves: routes },
+  mount: mountUpload,
   data: [
     {
       table: waves,

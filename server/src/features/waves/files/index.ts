@@ -1,4 +1,4 @@
-import { MAX_TRACK_BYTES, type Fix } from '@surf/core/waves';
+import { findWaves, MAX_TRACK_BYTES, type Fix, type Surf } from '@surf/core/waves';
 import { isFit, readFit } from './fit.ts';
 import { collectFixes } from './recording.ts';
 import { asDamage, trackRefusal } from './refusal.ts';
@@ -14,4 +14,10 @@ export async function readFixes(bytes: Buffer): Promise<Fix[]> {
   const read = isFit(file) ? readFit : xmlStart(file) >= 0 ? readXml : null;
   if (!read) throw trackRefusal('not_a_track');
   return collectFixes((add) => read(file, add)).catch(asDamage);
+}
+
+export async function readSurf(bytes: Buffer): Promise<Surf> {
+  const surf = findWaves(await readFixes(bytes));
+  if (typeof surf === 'string') throw trackRefusal(surf);
+  return surf;
 }
