@@ -22,6 +22,9 @@ const purposes = {
     NSPhotoLibraryUsageDescription:
       'Surf Clips reads the videos you choose to publish, with their time and place.',
     NSPhotoLibraryAddUsageDescription: 'Clips you buy and frames you make are saved to your photos.',
+    NSHealthShareUsageDescription: 'Surf Clips reads your surfing workouts and their routes to find your waves.',
+    // App Store Connect asks for this of any app whose libraries could write.
+    NSHealthUpdateUsageDescription: 'Surf Clips does not write to Health.',
   },
   ja: {
     NSLocationWhenInUseUsageDescription:
@@ -32,6 +35,8 @@ const purposes = {
     NSMicrophoneUsageDescription: '撮影するクリップの音声の録音にマイクを使います。',
     NSPhotoLibraryUsageDescription: '公開する動画と、その撮影日時・場所を読み込みます。',
     NSPhotoLibraryAddUsageDescription: '購入したクリップや作成した画像を写真に保存します。',
+    NSHealthShareUsageDescription: '乗った波を見つけるために、サーフィンのワークアウトとその経路を読み取ります。',
+    NSHealthUpdateUsageDescription: 'ヘルスケアへの書き込みは行いません。',
   },
 };
 
@@ -97,6 +102,7 @@ const config: ExpoConfig = {
           },
         ]
       : [],
+    permissions: ['android.permission.health.READ_EXERCISE'],
     // Libraries and the template ask for these. The system's picker and camera need none of them.
     blockedPermissions: [
       'READ_EXTERNAL_STORAGE',
@@ -136,6 +142,17 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#0D4F63' }],
     // It changes only the native projects, and prints its settings whenever it is loaded.
     ...(isExport ? [] : ['expo-iap']),
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        background: false,
+        NSHealthShareUsageDescription: purposes.en.NSHealthShareUsageDescription,
+        NSHealthUpdateUsageDescription: purposes.en.NSHealthUpdateUsageDescription,
+      },
+    ],
+    'react-native-health-connect',
+    // Health Connect needs Android 8.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     '@rnmapbox/maps',
     ...(googleScheme
       ? [['@react-native-google-signin/google-signin', { iosUrlScheme: googleScheme }] as [string, object]]

@@ -27,6 +27,8 @@ const NEEDS = {
   'videoMaxDuration:': { ios: ['NSMicrophoneUsageDescription'] },
   'launchImageLibraryAsync(': { ios: ['NSPhotoLibraryUsageDescription'] },
   'Asset.create(': { ios: ['NSPhotoLibraryAddUsageDescription'], android: ['WRITE_EXTERNAL_STORAGE'] },
+  'queryWorkoutSamples(': { ios: ['NSHealthShareUsageDescription', 'NSHealthUpdateUsageDescription'] },
+  "readRecords('ExerciseSession'": { android: ['health.READ_EXERCISE'] },
   'getExpoPushTokenAsync(': { android: ['POST_NOTIFICATIONS', 'WAKE_LOCK'] },
   'iap.requestPurchase(': { android: ['com.android.vending.BILLING'] },
   'NetInfo.addEventListener(': { android: ['ACCESS_NETWORK_STATE', 'ACCESS_WIFI_STATE'] },
@@ -79,6 +81,7 @@ if (Platform.OS === 'ios') {
     expect(native.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain(APP_SCHEME);
     expect(native.entitlements).toEqual({
       'aps-environment': expect.any(String),
+      'com.apple.developer.healthkit': true,
       'com.apple.developer.applesignin': ['Default'],
       'com.apple.developer.associated-domains': ['applinks:surf.example'],
     });

@@ -1,3 +1,4 @@
+export { ForecastCredit } from './credit';
 export { ForecastChip } from './forecast-chip';
 export { useForecast } from './queries';
 export { SpotForecast } from './spot-forecast';

@@ -1,7 +1,6 @@
 import type { Forecast, ForecastHour } from '@surf/core/forecasts';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { openPage } from '@/platform/browser';
 import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
 import { Badge, Notice, Stat } from '@/ui/feedback';
@@ -9,18 +8,13 @@ import { Column, Row, Section } from '@/ui/layout';
 import { Bone, Skeleton } from '@/ui/skeleton';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { TextLink } from '@/ui/text-link';
 import { space, useColors } from '@/ui/theme';
+import { ForecastCredit } from './credit';
 import { describeHour } from './describe-hour';
 import { CHART_HEIGHT, ForecastChart } from './forecast-chart';
 import { useForecast } from './queries';
 import { strings } from './strings';
 import { WindArrow } from './wind-arrow';
-
-const CREDIT_PAGES = {
-  'met-norway': 'https://api.met.no/doc/License',
-  'open-meteo': 'https://open-meteo.com/',
-};
 
 function Readout({ hour, when, withSea }: { hour: ForecastHour; when: string; withSea: boolean }): ReactNode {
   const t = useStrings(strings);
@@ -73,11 +67,7 @@ function Provenance({ forecast: { state, issuedAt, origins, timeZone } }: { fore
       {origins
         .filter((origin) => origin === 'met-norway' || origin === 'open-meteo')
         .map((origin) => (
-          <TextLink
-            key={origin}
-            label={t.credits[origin]}
-            onPress={() => void openPage(CREDIT_PAGES[origin])}
-          />
+          <ForecastCredit key={origin} origin={origin} />
         ))}
     </Column>
   );

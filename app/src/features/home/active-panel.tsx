@@ -73,7 +73,7 @@ export function ActivePanel({ session }: { session: LoggedSession }): ReactNode 
   const spot = useSpot(session.spotId);
   const finish = (): void => {
     checkOut(session);
-    showToast(t.checkedOut, { label: t.addNote, run: () => router.push(`/sessions/${session.id}`) });
+    showToast(t.checkedOut, { label: t.addNote, run: () => router.push(`/sessions/${session.id}/edit`) });
   };
   return (
     <Column gap="md">

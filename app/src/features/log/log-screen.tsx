@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router, useFocusEffect } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
+import Watch from 'lucide-react-native/icons/watch';
 import Waves from 'lucide-react-native/icons/waves';
 import { useCallback, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -37,6 +38,7 @@ export function LogScreen(): ReactNode {
   // Clips arrive long after their session, while this tab stays mounted.
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
   const add = (): void => router.push({ pathname: '/sessions/new', params: day ? { day } : {} });
+  const importTrack = (): void => router.push('/import');
   const summary = <LogSummary day={day} onChooseDay={setDay} />;
 
   const list = (
@@ -61,6 +63,7 @@ export function LogScreen(): ReactNode {
           {() => (
             <EmptyState icon={Waves} title={day ? t.emptyDay : t.empty} body={t.emptyBody}>
               <Button label={t.addSession} onPress={add} />
+              <Button kind="secondary" icon={Watch} label={t.importTrack} onPress={importTrack} />
             </EmptyState>
           )}
         </Loaded>
@@ -83,6 +86,7 @@ export function LogScreen(): ReactNode {
               disabled={csv.isPending}
               onPress={() => csv.mutate()}
             />
+            <IconButton icon={Watch} label={t.importTrack} onPress={importTrack} />
             <IconButton kind="primary" icon={Plus} label={t.addSession} onPress={add} />
           </Row>
         )

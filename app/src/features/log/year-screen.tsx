@@ -9,7 +9,8 @@ import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type Svg from 'react-native-svg';
 import { useSpot } from '@/features/spots';
-import { queries } from '@/platform/api';
+import { WaveStats } from '@/features/waves';
+import { api } from '@/platform/api';
 import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
 import { shareFile } from '@/platform/share-file';
@@ -23,6 +24,7 @@ import { EmptyState, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { radius } from '@/ui/theme';
 import { MonthChart } from './month-chart';
+import { OwnPictures } from './own-pictures';
 import { strings } from './strings';
 import { svgToPng } from './svg-to-png';
 import { CARD, YearCard } from './year-card';
@@ -87,11 +89,19 @@ function Review({ review }: { review: YearInReview }): ReactNode {
     <Split shares={[2, 3]}>
       <ShareCard review={review} />
       <>
+        {review.waveTotals && <WaveStats large totals={review.waveTotals} />}
         <Row wrap gap="lg" justify="space-between">
           <Stat label={t.days} value={format.number(review.days)} />
           <Stat label={t.longestStreak} value={t.weekCount(review.longestStreak)} />
           <Stat label={t.clipsBought} value={format.number(review.clipsBought)} />
         </Row>
+        {review.clips.length > 0 && (
+          <Section title={t.yourRides}>
+            {[0, 3, 6].map((first) => (
+              <OwnPictures key={first} clips={review.clips.slice(first, first + 3)} />
+            ))}
+          </Section>
+        )}
         <MonthChart key={review.year} months={review.months} />
         <Section title={t.topSpots}>
           <View>
@@ -110,7 +120,10 @@ export function YearScreen(): ReactNode {
   const thisYear = new Date().getFullYear();
   const asked = Math.round(Number(useLocalSearchParams<{ year: string }>().year));
   const year = asked >= FIRST_LOG_YEAR && asked <= thisYear + 1 ? asked : thisYear;
-  const review = useQuery(queries.log.year.queryOptions({ input: { year } }));
+  const review = useQuery({
+    queryKey: [['sessions', 'year'], { year }],
+    queryFn: ({ signal }) => api.log.year({ year }, { signal }),
+  });
   const show = (other: number): void => router.setParams({ year: String(other) });
   return (
     <Screen

@@ -37,8 +37,8 @@ const endsCheckIn = (write: Write, checkIn: Write): boolean =>
 /** What the session form can be filled with, if the write would have made a session. */
 function sessionIn(write: Write, checkOut: Write | undefined): Record<string, string | undefined> | null {
   if (isWriteTo(write, 'sessions.add')) {
-    const { spotId, startAt, endAt, note } = write.input;
-    return { spotId, startAt, endAt, note };
+    const { spotId, startAt, endAt, board, note } = write.input;
+    return { spotId, startAt, endAt, board, note };
   }
   if (!isWriteTo(write, 'sessions.checkIn')) return null;
   const endAt = checkOut && isWriteTo(checkOut, 'sessions.checkOut') ? checkOut.input.at : undefined;

@@ -5,11 +5,10 @@ import { useState, type ReactNode } from 'react';
 import { useSpot, useSpots } from '@/features/spots';
 import { queries } from '@/platform/api';
 import { useStrings } from '@/platform/i18n';
-import { useOutbox } from '@/platform/outbox';
 import { Screen } from '@/ui/screen';
 import { Loaded, Loading } from '@/ui/states';
-import { withPending } from './pending';
-import { cachedSession } from './queries';
+import { asEntry } from './pending';
+import { cachedSession, usePendingSession } from './queries';
 import { SessionForm } from './session-form';
 import { strings } from './strings';
 import { editSession } from './writes';
@@ -17,7 +16,6 @@ import { editSession } from './writes';
 export function EditSessionScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const t = useStrings(strings);
-  const waiting = useOutbox((state) => state.waiting);
   // Held from when it is first found, so that neither a refresh nor its deletion takes the form away.
   const [session, setSession] = useState<Session>();
   const lookup = useQuery(
@@ -28,11 +26,8 @@ export function EditSessionScreen(): ReactNode {
       meta: { transient: true },
     }),
   );
-  if (!session) {
-    const saved = cachedSession(id) ?? (lookup.data && { ...lookup.data, clipCount: 0, clips: [] });
-    const found = withPending(saved ? [saved] : [], waiting, new Date()).find((each) => each.id === id);
-    if (found) setSession(found);
-  }
+  const found = usePendingSession(id, cachedSession(id) ?? (lookup.data && asEntry(lookup.data)));
+  if (!session && found) setSession(found);
   const spots = useSpots();
   const spot = useSpot(session?.spotId);
 
@@ -44,13 +39,13 @@ export function EditSessionScreen(): ReactNode {
     );
   }
   const { spotId, startAt, endAt, rating, note } = session;
+  // A session that an earlier release left in the offline cache has no board.
+  const board = session.board || '';
   return (
     <SessionForm
       session={session}
-      initial={{ spotId, times: toClockTimes(startAt, endAt ?? new Date(), spot.timeZone), rating, note }}
-      onSave={(saved, samePlaceAndTime) =>
-        editSession(samePlaceAndTime ? { id, rating: saved.rating, note: saved.note } : { id, ...saved })
-      }
+      initial={{ spotId, times: toClockTimes(startAt, endAt ?? new Date(), spot.timeZone), rating, board, note }}
+      onSave={(_whole, changes) => Object.keys(changes).length > 0 && editSession({ id, ...changes })}
     />
   );
 }

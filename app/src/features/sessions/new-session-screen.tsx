@@ -24,6 +24,7 @@ const linkSchema = z.object({
   day: optional(logDay),
   startAt: optional(instant),
   endAt: optional(instant),
+  board: optional(z.string()),
   note: optional(z.string()),
   replaces: optional(z.string()),
 });
@@ -44,7 +45,7 @@ export function NewSessionScreen(): ReactNode {
   }
   return (
     <SessionForm
-      initial={{ spotId, times: guessTimes(link, timeZone), rating: null, note: link.note ?? '' }}
+      initial={{ spotId, times: guessTimes(link, timeZone), rating: null, board: link.board ?? '', note: link.note ?? '' }}
       onSave={(session) => {
         addSession(session);
         link.replaces?.split(',').forEach(dismissRefused);

@@ -46,6 +46,12 @@ export function useSessions(day?: string): {
   return { query, sessions: day ? all.filter((session) => dayOf(session) === day) : all };
 }
 
+/** One session with its unsent writes shown as done. It may exist only in the outbox. */
+export function usePendingSession(id: string, saved: LogEntry | undefined): LoggedSession | undefined {
+  const waiting = useOutbox((state) => state.waiting);
+  return withPending(saved ? [saved] : [], waiting, useNow(MINUTE_MS)).find((session) => session.id === id);
+}
+
 function useDayOf(): (session: LogEntry) => string {
   const spots = useSpots().data;
   return ({ spotId, startAt }) =>

@@ -35,7 +35,7 @@ export function SessionWatcher(): ReactNode {
   useEffect(() => {
     if (!session || status !== 'found' || !fix || !hasLeft(session, fix)) return;
     checkOut(session);
-    showToast(t.left, { label: t.fixTime, run: () => router.push(`/sessions/${session.id}`) });
+    showToast(t.left, { label: t.fixTime, run: () => router.push(`/sessions/${session.id}/edit`) });
   }, [session, status, fix, t]);
 
   return null;

@@ -7,6 +7,7 @@ import { PushRegistration } from '@/features/notifications';
 import { Deliveries } from '@/features/purchases';
 import { SessionWatcher } from '@/features/sessions';
 import { sendWaitingFrames } from '@/features/studio';
+import { WorkoutOffer } from '@/features/waves';
 import { flushOutbox } from '@/platform/outbox';
 import { useIsSignedIn } from '@/platform/sign-in-state';
 
@@ -27,6 +28,7 @@ export function AccountLayout(): ReactNode {
       <PushRegistration />
       <SessionWatcher />
       <UploadRunner />
+      <WorkoutOffer />
     </>
   );
 }

@@ -1,4 +1,5 @@
 export { describeDistance } from './distance';
+export { SuggestSheet } from './lazy-suggest-sheet';
 export { SpotMap } from './map/spot-map';
 export * from './queries';
 export { SpotChooser } from './spot-chooser';

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { Position } from '@surf/core/common';
 import { MAX_SPOT_NAME, MAX_SUGGESTION_NOTE, readPosition, suggestionSchema } from '@surf/core/spots';
 import { useMutation } from '@tanstack/react-query';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -23,25 +24,28 @@ const formSchema = suggestionSchema.pick({ name: true, note: true }).extend({
     .pipe(suggestionSchema.pick({ lat: true, lon: true })),
 });
 
+const asText = ({ lat, lon }: Position): string => `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+
 interface Props {
   /** The spot whose pin is wrong. Without it, the suggestion is a missing spot. */
   spotId?: string;
   name: string;
+  position?: Position;
   onClose: () => void;
 }
 
-export default function SuggestSheet({ spotId, name, onClose }: Props): ReactNode {
+export default function SuggestSheet({ spotId, name, position: known, onClose }: Props): ReactNode {
   const t = useStrings(strings);
   const title = spotId ? t.suggestPin : t.suggestSpot;
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { name, position: '', note: '' },
+    defaultValues: { name, position: known ? asText(known) : '', note: '' },
   });
   const locate = useMutation({
     mutationFn: currentPosition,
     onSuccess: (here) =>
       here
-        ? setValue('position', `${here.lat.toFixed(5)}, ${here.lon.toFixed(5)}`, { shouldValidate: true })
+        ? setValue('position', asText(here), { shouldValidate: true })
         : showToast(t.noFix),
   });
   const send = handleSubmit(({ position, ...text }) => {

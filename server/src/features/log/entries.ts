@@ -46,5 +46,6 @@ export const logEntries = (ctx: Context, userId: string, { day, ...page }: PageQ
 
 export async function sessionPage(ctx: Context, userId: string, id: string): Promise<SessionPage> {
   const entry = orNotFound((await entriesWhere(ctx, userId, eq(sessions.id, id), { limit: 1 })).items[0]);
-  return { ...entry, ...(await tracksOfSession(ctx.db, id)), wind: await windOf(ctx, entry) };
+  const { tracks, waves } = await tracksOfSession(ctx.db, id);
+  return { ...entry, tracks, waves: waves.map((wave) => ({ ...wave, clip: null })), wind: await windOf(ctx, entry) };
 }

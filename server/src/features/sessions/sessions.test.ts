@@ -143,12 +143,16 @@ describe('the log', () => {
 
     await api.sessions.edit({ id, startAt: hoursAgo(51), rating: 4 });
     expect(await found()).toEqual([1, 1]);
+    expect((await api.log.entries({})).items[0].clips).toEqual([]);
+    await api.matches.judge({ clipIds: [clip.id], verdict: 'me' });
     const [entry] = (await api.log.entries({})).items;
-    expect(entry).toMatchObject({ rating: 4, endAt: hoursAgo(48), clips: [{ id: clip.id }] });
+    expect(entry).toMatchObject({ rating: 4, endAt: hoursAgo(48), clips: [{ id: clip.id, bought: false }] });
     expect((await fetch(entry.clips[0].thumbUrl)).headers.get('content-type')).toBe('image/jpeg');
 
     await buyClips(surfer, clip);
-    expect((await api.log.year({ year: 2027 })).clipsBought).toBe(1);
+    const year = await api.log.year({ year: 2027 });
+    expect(year).toMatchObject({ clipsBought: 1, clips: [{ id: clip.id, bought: true }], waveTotals: null });
+    expect(year.clips[0].thumbUrl).toContain('/covers/');
     expect((await api.log.year({ year: 2026 })).clipsBought).toBe(0);
     await api.sessions.remove({ id });
     expect(await found()).toEqual([0, undefined]);
@@ -187,10 +191,10 @@ describe('the log', () => {
 
   test('the CSV has local times, and a note stays text', async () => {
     const { id } = await logSession(surfer, spot.id, '2027-01-04T22:30:00Z', '2027-01-05T00:00:00Z');
-    await surfer.api.sessions.edit({ id, note: '=1+1, 胸サイズ', rating: 5 });
+    await surfer.api.sessions.edit({ id, note: '=1+1, 胸サイズ', rating: 5, board: 'Fish' });
     expect((await surfer.api.log.csv()).csv.split('\r\n')).toEqual([
-      '\uFEFFDate,Start,End,Minutes,Spot,Region,Time zone,Rating,Note,Source',
-      `2027-01-05,07:30,09:00,90,Kugenuma,Kanagawa,Asia/Tokyo,5,"'=1+1, 胸サイズ",Manual`,
+      '\uFEFFDate,Start,End,Minutes,Spot,Region,Time zone,Rating,Note,Source,Board,Waves',
+      `2027-01-05,07:30,09:00,90,Kugenuma,Kanagawa,Asia/Tokyo,5,"'=1+1, 胸サイズ",Manual,Fish,`,
       '',
     ]);
   });

@@ -1,26 +1,10 @@
+import { chooseFiles } from '@/platform/choose-files.web';
 import type * as Native from './camera';
 import { PHOTO_QUALITY, sendingSize } from './photo-size';
 
-/** A phone's browser opens its camera; a laptop's asks for a file. */
-const chooseFile = (): Promise<File | undefined> =>
-  new Promise((resolve) => {
-    const input = Object.assign(document.createElement('input'), {
-      type: 'file',
-      accept: 'image/*',
-      hidden: true,
-    });
-    input.setAttribute('capture', 'environment');
-    input.onchange = input.oncancel = () => {
-      input.remove();
-      resolve(input.files?.[0]);
-    };
-    // Safari forgets an input that is not in the page while its camera is open.
-    document.body.append(input);
-    input.click();
-  });
-
 export const takePhoto: typeof Native.takePhoto = async () => {
-  const file = await chooseFile();
+  // A phone's browser opens its camera; a laptop's asks for a file.
+  const [file] = await chooseFiles({ accept: 'image/*', capture: 'environment' });
   if (!file) return 'cancelled';
   const bitmap = await createImageBitmap(file);
   const { width, height } = sendingSize(bitmap);

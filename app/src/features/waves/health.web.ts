@@ -1,0 +1,3 @@
+import type * as Native from './health';
+
+export const health: typeof Native.health = null;
