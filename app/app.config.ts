@@ -22,7 +22,8 @@ const purposes = {
     NSPhotoLibraryUsageDescription:
       'Surf Clips reads the videos you choose to publish, with their time and place.',
     NSPhotoLibraryAddUsageDescription: 'Clips you buy and frames you make are saved to your photos.',
-    NSHealthShareUsageDescription: 'Surf Clips reads your surfing workouts and their routes to find your waves.',
+    NSHealthShareUsageDescription:
+      'Surf Clips reads your surfing workouts and their routes to find your waves.',
     // App Store Connect asks for this of any app whose libraries could write.
     NSHealthUpdateUsageDescription: 'Surf Clips does not write to Health.',
   },
@@ -35,7 +36,8 @@ const purposes = {
     NSMicrophoneUsageDescription: '撮影するクリップの音声の録音にマイクを使います。',
     NSPhotoLibraryUsageDescription: '公開する動画と、その撮影日時・場所を読み込みます。',
     NSPhotoLibraryAddUsageDescription: '購入したクリップや作成した画像を写真に保存します。',
-    NSHealthShareUsageDescription: '乗った波を見つけるために、サーフィンのワークアウトとその経路を読み取ります。',
+    NSHealthShareUsageDescription:
+      '乗った波を見つけるために、サーフィンのワークアウトとその経路を読み取ります。',
     NSHealthUpdateUsageDescription: 'ヘルスケアへの書き込みは行いません。',
   },
 };

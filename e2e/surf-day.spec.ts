@@ -54,6 +54,7 @@ test('acceptance 1: a new account has no sessions and a streak of 0, and can kee
 
   await button(page, 'Back').click();
   await button(page, /Tsujido.*1h 30m/).click();
+  await button(page, 'Edit session').click();
   await page.getByLabel('Note').fill('Glassy');
   await button(page, 'Back').click();
   await expect(page.getByText('Discard your changes?')).toBeVisible();

@@ -14,7 +14,15 @@ const waves = async (): Promise<AddCommands[]> => [(await import('./cli/waves.ts
 
 // Loading the server takes longer than these commands take to run.
 const standalone = new Map(
-  Object.entries({ inspect: footage, preview: footage, art: images, litter: images, riders, models: riders, waves }),
+  Object.entries({
+    inspect: footage,
+    preview: footage,
+    art: images,
+    litter: images,
+    riders,
+    models: riders,
+    waves,
+  }),
 );
 const alone = standalone.get(process.argv[2] ?? '');
 

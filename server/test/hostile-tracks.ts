@@ -24,20 +24,29 @@ function lyingZip(): Buffer {
 }
 
 const gigabytes = (): Buffer => Buffer.concat(Array<Buffer>(4000).fill(gzipSync(Buffer.alloc(1 << 20))));
-const entities = Array.from({ length: 12 }, (_, level) => `<!ENTITY e${level + 1} "${`&e${level};`.repeat(10)}">`);
+const entities = Array.from(
+  { length: 12 },
+  (_, level) => `<!ENTITY e${level + 1} "${`&e${level};`.repeat(10)}">`,
+);
 
 /** Files that are made to cost time or memory, each with the refusal that it should get. */
 export const hostileTracks: Record<string, [make: () => Uint8Array, code: string]> = {
   'gzip of 4 GB': [gigabytes, 'track_too_large'],
   'zip of that gzip': [() => zipSync({ 'a.fit.gz': gigabytes() }), 'track_too_large'],
-  'zip past the limit': [() => zipSync({ 'a.gpx': Buffer.alloc(MAX_TRACK_BYTES + 1) }, { level: 1 }), 'track_too_large'],
+  'zip past the limit': [
+    () => zipSync({ 'a.gpx': Buffer.alloc(MAX_TRACK_BYTES + 1) }, { level: 1 }),
+    'track_too_large',
+  ],
   'zip that lies about its size': [lyingZip, 'track_damaged'],
   'zip in a zip': [() => zipSync({ 'a.gpx': zipSync({ 'b.gpx': Buffer.from('<gpx/>') }) }), 'not_a_track'],
   'zip of many entries': [
     () => zipSync(Object.fromEntries(Array.from({ length: 2000 }, (_, n) => [`${n}.txt`, new Uint8Array()]))),
     'several_tracks',
   ],
-  'nested entities': [() => Buffer.from(`<!DOCTYPE gpx [<!ENTITY e0 "a">${entities.join('')}]><gpx>&e12;</gpx>`), 'track_damaged'],
+  'nested entities': [
+    () => Buffer.from(`<!DOCTYPE gpx [<!ENTITY e0 "a">${entities.join('')}]><gpx>&e12;</gpx>`),
+    'track_damaged',
+  ],
   'endless nesting': [() => filled('<gpx>', '<a>'), 'track_damaged'],
   'endless attribute': [() => filled('<gpx a="', 'a'), 'track_damaged'],
   'endless comment': [() => filled('<gpx><!--', 'a'), 'track_damaged'],

@@ -38,12 +38,21 @@ export function toTcx(fixes: Fix[]): string {
   return `    <?xml version="1.0"?><TrainingCenterDatabase><Activities><Activity><Lap><Track>${points.join('')}</Track></Lap></Activity></Activities></TrainingCenterDatabase>`;
 }
 
-export async function sendTrack(surfer: Pick<Person, 'api'>, file: string | Uint8Array, id: string = randomUUID()): Promise<Response> {
+export async function sendTrack(
+  surfer: Pick<Person, 'api'>,
+  file: string | Uint8Array,
+  id: string = randomUUID(),
+): Promise<Response> {
   const { uploadUrl } = await surfer.api.waves.startImport({ id });
   return fetch(uploadUrl, { method: 'PUT', body: typeof file === 'string' ? file : new Uint8Array(file) });
 }
 
-export async function importSurf(surfer: Pick<Person, 'api'>, peak: Position, startAt: string, id?: string): Promise<ImportedTrack> {
+export async function importSurf(
+  surfer: Pick<Person, 'api'>,
+  peak: Position,
+  startAt: string,
+  id?: string,
+): Promise<ImportedTrack> {
   const reply = await sendTrack(surfer, toGpx(shortSurf(peak, startAt)), id);
   if (!reply.ok) throw new Error(await reply.text());
   return (await reply.json()) as ImportedTrack;

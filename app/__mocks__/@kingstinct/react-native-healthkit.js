@@ -13,7 +13,9 @@ module.exports = {
     if (!store.readable.includes('HKWorkoutTypeIdentifier')) throw new Error('Authorization not determined');
     return store.workouts
       .filter((workout) => uuid === undefined || workout.uuid === uuid)
-      .filter((workout) => workoutActivityType === undefined || workout.workoutActivityType === workoutActivityType)
+      .filter(
+        (workout) => workoutActivityType === undefined || workout.workoutActivityType === workoutActivityType,
+      )
       .filter((workout) => !date || workout.endDate >= date.startDate)
       .slice(0, limit > 0 ? limit : undefined)
       .map(({ routes, ...workout }) => ({

@@ -34,11 +34,20 @@ export type LogEntry = z.infer<typeof logEntrySchema>;
 
 const sessionPageSchema = logEntrySchema.extend({
   tracks: z.array(trackSchema),
-  waves: z.array(waveSchema.extend({ /** The likeliest clip of it. */
-clip: ownClipSchema.nullable() })),
+  waves: z.array(
+    waveSchema.extend({
+      /** The likeliest clip of it. */
+      clip: ownClipSchema.nullable(),
+    }),
+  ),
   /** What a real source last gave for the hour nearest the session's middle. Never the sample. */
   wind: z
-    .object({ at: isoTime, windKt: z.number(), fromDeg: z.number().nullable(), origin: z.enum(['import', 'met-norway']) })
+    .object({
+      at: isoTime,
+      windKt: z.number(),
+      fromDeg: z.number().nullable(),
+      origin: z.enum(['import', 'met-norway']),
+    })
     .nullable(),
 });
 export type SessionPage = z.infer<typeof sessionPageSchema>;

@@ -38,10 +38,13 @@ test('every wave is found, wherever the beach is and faces, with a fix every 1 t
   fc.assert(
     fc.property(places, fc.integer({ min: 0, max: 359 }), steps, (peak, shoreDeg, stepsS) => {
       let [next, step] = [0, 0];
-      const fixes = surf({ peak, shoreDeg }).filter(({ at }) => at >= next && (next = at + stepsS[step++ % stepsS.length] * 1000));
+      const fixes = surf({ peak, shoreDeg }).filter(
+        ({ at }) => at >= next && (next = at + stepsS[step++ % stepsS.length] * 1000),
+      );
       const found = findWaves(fixes);
       expect(found.waves).toHaveLength(TAKE_OFFS.length);
-      for (const [index, at] of takeOffs(found).entries()) expect(Math.abs(at - TAKE_OFFS[index])).toBeLessThanOrEqual(4);
+      for (const [index, at] of takeOffs(found).entries())
+        expect(Math.abs(at - TAKE_OFFS[index])).toBeLessThanOrEqual(4);
       expect(Math.cos(((found.shoreDeg - shoreDeg) * Math.PI) / 180)).toBeGreaterThan(0.8);
       expect(distanceM(found.peak, peak)).toBeLessThan(50);
     }),
@@ -51,8 +54,13 @@ test('every wave is found, wherever the beach is and faces, with a fix every 1 t
 
 test('a ride has its length and top speed', () => {
   const waiting = surf({ rides: [], lengthS: 300 });
-  const { waves } = findWaves([...waiting, ...travel(waiting.at(-1), [4, 0, 5], [4, 0, 7], [4, 0, 5], [60, 0, -1])]);
-  expect(waves).toEqual([{ startAt: START + 300_000, endAt: START + 312_000, distanceM: 68, topSpeedKmh: 25.2 }]);
+  const { waves } = findWaves([
+    ...waiting,
+    ...travel(waiting.at(-1), [4, 0, 5], [4, 0, 7], [4, 0, 5], [60, 0, -1]),
+  ]);
+  expect(waves).toEqual([
+    { startAt: START + 300_000, endAt: START + 312_000, distanceM: 68, topSpeedKmh: 25.2 },
+  ]);
 });
 
 test('dropouts lose no wave, and neither a jump in position nor a surge out to sea is one', () => {
@@ -72,7 +80,9 @@ test('the way from home and back is dropped, however long it is', () => {
   const walk = [150, 0, 1.4];
   const drive = repeat(40, [25, 3, 11], [20, 0, 0]);
   const away = (from) => travel(from, walk, [200, 0, 0], ...drive, [7200, 0, 0]);
-  const arriving = away(inWater[0]).map((fix) => ({ ...fix, at: 2 * START - fix.at })).reverse();
+  const arriving = away(inWater[0])
+    .map((fix) => ({ ...fix, at: 2 * START - fix.at }))
+    .reverse();
   const found = findWaves([...arriving, ...inWater, ...away(inWater.at(-1))]);
   expect(takeOffs(found)).toEqual(TAKE_OFFS);
   expect(START - found.startAt).toBeLessThan(90_000);
@@ -83,7 +93,14 @@ test('the way from home and back is dropped, however long it is', () => {
 test.for([
   ['a run with stops', repeat(8, [100, 3, 0], [30, 0, 0]), 'too_fast'],
   ['a windsurf', repeat(12, [50, 8, 0], [30, 0, 0], [50, -8, 0], [60, 0, 0]), 'too_fast'],
-  ['a swim out and back', [[900, 0.8, 0], [900, -0.8, 0]], 'never_waits'],
+  [
+    'a swim out and back',
+    [
+      [900, 0.8, 0],
+      [900, -0.8, 0],
+    ],
+    'never_waits',
+  ],
   ['a walk', [[1800, 1.4, 0]], 'never_waits'],
   ['a minute', [[60, 0, 0]], 'track_too_short'],
   ['a watch left on for a day', [[50_000, 0, 0]], 'track_too_long'],

@@ -42,8 +42,10 @@ function shareOfTime(points: readonly Point[], holds: (from: Point, to: Point) =
 }
 
 function otherSport(points: readonly Point[], waves: number): TrackProblem | null {
-  if (shareOfTime(points, (from, to) => speedBetween(from, to) > PADDLING) > MAX_FAST_SHARE) return 'too_fast';
-  const movesOn = (from: Point): boolean => apart(from, placeAt(points, from.t + ONWARD.seconds)) > ONWARD.metres;
+  if (shareOfTime(points, (from, to) => speedBetween(from, to) > PADDLING) > MAX_FAST_SHARE)
+    return 'too_fast';
+  const movesOn = (from: Point): boolean =>
+    apart(from, placeAt(points, from.t + ONWARD.seconds)) > ONWARD.metres;
   return waves < CONVINCING.waves && shareOfTime(points, movesOn) > ONWARD.share ? 'never_waits' : null;
 }
 

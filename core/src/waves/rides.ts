@@ -62,7 +62,9 @@ function bursts(steps: Step[]): Step[][] {
     const [first, last] = [burst?.[0], burst?.at(-1)];
     const lullS = step.from.t - (last?.to.t ?? -Infinity);
     const goesOn =
-      first && last && lullS <= MAX_LULL_S &&
+      first &&
+      last &&
+      lullS <= MAX_LULL_S &&
       (lullS === 0 || dot(heading(first.from, last.to), heading(step.from, step.to)) > 0);
     if (goesOn) burst?.push(step);
     else found.push([step]);

@@ -5,7 +5,10 @@ import type { Command } from 'commander';
 import { readSurf } from '../features/waves/files/index.ts';
 import { Refusal } from '../platform/refusal.ts';
 
-const times = ({ startAt, endAt }: Record<'startAt' | 'endAt', number>): Record<'startAt' | 'endAt', string> => ({
+const times = ({
+  startAt,
+  endAt,
+}: Record<'startAt' | 'endAt', number>): Record<'startAt' | 'endAt', string> => ({
   startAt: new Date(startAt).toISOString(),
   endAt: new Date(endAt).toISOString(),
 });
@@ -20,7 +23,15 @@ async function describe(file: string): Promise<object> {
     return { ...times(surf), lat, lon, shoreDeg: surf.shoreDeg, waves, problem: null };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    return { startAt: null, endAt: null, lat: null, lon: null, shoreDeg: null, waves: [], problem: error.message };
+    return {
+      startAt: null,
+      endAt: null,
+      lat: null,
+      lon: null,
+      shoreDeg: null,
+      waves: [],
+      problem: error.message,
+    };
   }
 }
 

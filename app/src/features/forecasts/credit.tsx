@@ -11,5 +11,10 @@ const CREDIT_PAGES = {
 
 /** Their licences ask for this wherever their data shows. */
 export function ForecastCredit({ origin }: { origin: keyof typeof CREDIT_PAGES }): ReactNode {
-  return <TextLink label={useStrings(strings).credits[origin]} onPress={() => void openPage(CREDIT_PAGES[origin])} />;
+  return (
+    <TextLink
+      label={useStrings(strings).credits[origin]}
+      onPress={() => void openPage(CREDIT_PAGES[origin])}
+    />
+  );
 }

@@ -1,7 +1,8 @@
 import type { OwnPicture } from '@surf/core/log';
 import { router } from 'expo-router';
 
-export const openClip = ({ id, bought }: OwnPicture): void => router.push(bought ? `/studio/${id}` : `/preview/${id}`);
+export const openClip = ({ id, bought }: OwnPicture): void =>
+  router.push(bought ? `/studio/${id}` : `/preview/${id}`);
 
 /** Opens Might be you at a session. */
 export const findClips = (sessionId: string): void =>

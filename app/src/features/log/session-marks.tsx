@@ -9,7 +9,11 @@ import { useColors } from '@/ui/theme';
 import { strings } from './strings';
 
 /** A session's rating and whatever is unusual about its state, if anything. */
-export function SessionMarks({ session: { rating, endAt, unsent, autoClosed } }: { session: LoggedSession }): ReactNode {
+export function SessionMarks({
+  session: { rating, endAt, unsent, autoClosed },
+}: {
+  session: LoggedSession;
+}): ReactNode {
   const t = useStrings(strings);
   const colors = useColors();
   if (rating === null && endAt && !unsent && !autoClosed) return null;

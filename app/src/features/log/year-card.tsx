@@ -49,7 +49,9 @@ export function YearCard({ review, ref }: { review: YearInReview; ref: Ref<Svg> 
   const figures = [
     [t.sessions, format.number(review.sessions)],
     [t.hours, format.number(review.hours, review.hours < 100 ? 1 : 0)],
-    review.waveTotals?.count ? [t.waves, format.number(review.waveTotals.count)] : [t.spots, format.number(review.spots)],
+    review.waveTotals?.count
+      ? [t.waves, format.number(review.waveTotals.count)]
+      : [t.spots, format.number(review.spots)],
   ];
   return (
     <Svg ref={ref} width="100%" height="100%" viewBox={`0 0 ${CARD.width} ${CARD.height}`}>

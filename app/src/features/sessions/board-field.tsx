@@ -18,13 +18,27 @@ interface Props {
 /** A quiver is small, so the boards of the latest sessions are a tap away. */
 export function BoardField({ value, error, onChange }: Props): ReactNode {
   const t = useStrings(strings);
-  const recent = [...new Set(useSessions().sessions.map(({ board }) => board))].filter(Boolean).slice(0, SUGGESTIONS);
+  const recent = [...new Set(useSessions().sessions.map(({ board }) => board))]
+    .filter(Boolean)
+    .slice(0, SUGGESTIONS);
   return (
     <Column gap="xs">
-      <TextField label={t.board} placeholder={t.boardPrompt} error={error} value={value} onChangeText={onChange} maxLength={MAX_BOARD_NAME} />
+      <TextField
+        label={t.board}
+        placeholder={t.boardPrompt}
+        error={error}
+        value={value}
+        onChangeText={onChange}
+        maxLength={MAX_BOARD_NAME}
+      />
       <Row wrap>
         {recent.map((board) => (
-          <Chip key={board} label={board} selected={board === value} onPress={() => onChange(board === value ? '' : board)} />
+          <Chip
+            key={board}
+            label={board}
+            selected={board === value}
+            onPress={() => onChange(board === value ? '' : board)}
+          />
         ))}
       </Row>
     </Column>

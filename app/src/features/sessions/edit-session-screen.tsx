@@ -44,7 +44,13 @@ export function EditSessionScreen(): ReactNode {
   return (
     <SessionForm
       session={session}
-      initial={{ spotId, times: toClockTimes(startAt, endAt ?? new Date(), spot.timeZone), rating, board, note }}
+      initial={{
+        spotId,
+        times: toClockTimes(startAt, endAt ?? new Date(), spot.timeZone),
+        rating,
+        board,
+        note,
+      }}
       onSave={(_whole, changes) => Object.keys(changes).length > 0 && editSession({ id, ...changes })}
     />
   );

@@ -1,5 +1,12 @@
 export { askForGeofence } from './geofence';
 export { guessTimes } from './guess-times';
-export { cachedSession, useActiveSession, usePendingSession, useSessions, useSurfDays, type LoggedSession } from './queries';
+export {
+  cachedSession,
+  useActiveSession,
+  usePendingSession,
+  useSessions,
+  useSurfDays,
+  type LoggedSession,
+} from './queries';
 export { geofenceAccessQuery, SessionWatcher } from './session-watcher';
 export { addSession, checkIn, checkOut } from './writes';

@@ -45,7 +45,13 @@ export function NewSessionScreen(): ReactNode {
   }
   return (
     <SessionForm
-      initial={{ spotId, times: guessTimes(link, timeZone), rating: null, board: link.board ?? '', note: link.note ?? '' }}
+      initial={{
+        spotId,
+        times: guessTimes(link, timeZone),
+        rating: null,
+        board: link.board ?? '',
+        note: link.note ?? '',
+      }}
       onSave={(session) => {
         addSession(session);
         link.replaces?.split(',').forEach(dismissRefused);

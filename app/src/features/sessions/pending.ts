@@ -5,7 +5,12 @@ import { isWriteTo, type Write } from '@/platform/outbox';
 /** `unsent` while a write about it waits in the outbox. */
 export type LoggedSession = LogEntry & { unsent?: boolean };
 
-export const asEntry = (session: Session): LogEntry => ({ ...session, clipCount: 0, clips: [], waveTotals: null });
+export const asEntry = (session: Session): LogEntry => ({
+  ...session,
+  clipCount: 0,
+  clips: [],
+  waveTotals: null,
+});
 const logged = (session: Session): LoggedSession => ({ ...asEntry(session), unsent: true });
 
 /** Safe on a list that holds the write's effect already, as it does just after sending. */

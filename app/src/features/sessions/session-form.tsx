@@ -51,7 +51,14 @@ const same = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.str
 
 function fieldsOf({ times, board, note, rating }: Draft, spotId: string, timeZone: string): Fields {
   const { startAt, endAt } = fromClockTimes(times, timeZone);
-  return { spotId, startAt: startAt.toISOString(), endAt: endAt.toISOString(), rating, board: board.trim(), note: note.trim() };
+  return {
+    spotId,
+    startAt: startAt.toISOString(),
+    endAt: endAt.toISOString(),
+    rating,
+    board: board.trim(),
+    note: note.trim(),
+  };
 }
 
 export function SessionForm({ session, initial, onSave }: Props): ReactNode {
@@ -98,8 +105,13 @@ export function SessionForm({ session, initial, onSave }: Props): ReactNode {
   const save = (): void => {
     if (!spotId || !span || timesError || boardError || noteError) return setStep('refused');
     const whole = fieldsOf(draft, spotId, timeZone);
-    const before = new Map<string, unknown>(session ? Object.entries(fieldsOf(opened, session.spotId, openedZone)) : []);
-    onSave(whole, Object.fromEntries(Object.entries(whole).filter(([name, value]) => value !== before.get(name))));
+    const before = new Map<string, unknown>(
+      session ? Object.entries(fieldsOf(opened, session.spotId, openedZone)) : [],
+    );
+    onSave(
+      whole,
+      Object.fromEntries(Object.entries(whole).filter(([name, value]) => value !== before.get(name))),
+    );
     setStep('saved');
   };
 

@@ -10,7 +10,8 @@ export const strings = defineStrings({
     editSession: 'Edit session',
     deleteSession: 'Delete session',
     deleteTitle: 'Delete this session?',
-    deleteBody: 'It leaves your log with any watch track, and its clips leave Might be you. Clips that you bought stay yours.',
+    deleteBody:
+      'It leaves your log with any watch track, and its clips leave Might be you. Clips that you bought stay yours.',
     delete: 'Delete',
     chooseSpot: 'Choose where you surfed.',
     day: 'Date',
@@ -42,7 +43,8 @@ export const strings = defineStrings({
     editSession: 'セッションを編集',
     deleteSession: 'セッションを削除',
     deleteTitle: 'このセッションを削除しますか？',
-    deleteBody: 'ウォッチの記録とともにログから消え、この時間のクリップも候補に出なくなります。購入済みのクリップは残ります。',
+    deleteBody:
+      'ウォッチの記録とともにログから消え、この時間のクリップも候補に出なくなります。購入済みのクリップは残ります。',
     delete: '削除',
     chooseSpot: 'ポイントを選んでください。',
     day: '日付',

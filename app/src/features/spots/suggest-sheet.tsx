@@ -44,9 +44,7 @@ export default function SuggestSheet({ spotId, name, position: known, onClose }:
   const locate = useMutation({
     mutationFn: currentPosition,
     onSuccess: (here) =>
-      here
-        ? setValue('position', asText(here), { shouldValidate: true })
-        : showToast(t.noFix),
+      here ? setValue('position', asText(here), { shouldValidate: true }) : showToast(t.noFix),
   });
   const send = handleSubmit(({ position, ...text }) => {
     queueWrite('spots.suggest', { id: newId(), spotId, ...text, ...position }, { label: title, refresh: [] });

@@ -24,7 +24,8 @@ export function HealthSection({ health }: { health: Health }): ReactNode {
   });
   const connect = useMutation({
     mutationFn: health.askAccess,
-    onSuccess: (granted) => (granted ? useHealthLink.setState({ connected: true }) : showToast(t.noAccess(name))),
+    onSuccess: (granted) =>
+      granted ? useHealthLink.setState({ connected: true }) : showToast(t.noAccess(name)),
     onError: () => showToast(t.noAccess(name)),
     meta: { showsOwnError: true },
   });
@@ -43,7 +44,9 @@ export function HealthSection({ health }: { health: Health }): ReactNode {
           {isLoading && <Loading />}
           {isError && <Notice tone="warning" text={t.noAccess(name)} />}
           {workouts?.length === 0 && !isError && <Notice text={t.noWorkouts(name)} />}
-          {workouts?.map((workout) => <WorkoutRow key={workout.id} workout={workout} />)}
+          {workouts?.map((workout) => (
+            <WorkoutRow key={workout.id} workout={workout} />
+          ))}
         </>
       )}
     </Section>

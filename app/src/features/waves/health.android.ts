@@ -25,7 +25,9 @@ export const health: typeof Ios.health = {
       ascendingOrder: false,
     });
     return records.flatMap(({ exerciseType, metadata, startTime, endTime }) =>
-      exerciseType === ExerciseType.SURFING && metadata?.id ? { id: metadata.id, startAt: startTime, endAt: endTime } : [],
+      exerciseType === ExerciseType.SURFING && metadata?.id
+        ? { id: metadata.id, startAt: startTime, endAt: endTime }
+        : [],
     );
   },
   async routeOf(id) {
@@ -34,7 +36,12 @@ export const health: typeof Ios.health = {
     // The module's types declare a numeric enum here, but its Kotlin sends the name.
     const needsConsent = String(exerciseRoute?.type) === 'CONSENT_REQUIRED';
     // It rejects only when the surfer declines.
-    const route = needsConsent ? await requestExerciseRoute(id).catch(() => null) : (exerciseRoute?.route ?? []);
-    return route && route.map(({ time, latitude, longitude }) => ({ at: Date.parse(time), lat: latitude, lon: longitude }));
+    const route = needsConsent
+      ? await requestExerciseRoute(id).catch(() => null)
+      : (exerciseRoute?.route ?? []);
+    return (
+      route &&
+      route.map(({ time, latitude, longitude }) => ({ at: Date.parse(time), lat: latitude, lon: longitude }))
+    );
   },
 };

@@ -13,7 +13,10 @@ import { useHealthLink } from './workouts';
 jest.mock('expo-router', () => ({ router: { push: jest.fn() }, usePathname: () => '/' }));
 jest.mock('@/platform/api', () => {
   const { queries } = jest.requireActual('@/platform/api');
-  return { queries, api: { waves: { startImport: async () => ({ uploadUrl: 'http://127.0.0.1/tracks/1' }) } } };
+  return {
+    queries,
+    api: { waves: { startImport: async () => ({ uploadUrl: 'http://127.0.0.1/tracks/1' }) } },
+  };
 });
 
 const start = new Date(Date.now() - 3_600_000);
@@ -52,7 +55,10 @@ beforeEach(async () => {
   onlineManager.setOnline(true);
   Object.assign(HealthKit.store, { workouts: [], readable: [] });
   Object.assign(HealthConnect.store, { records: [], granted: [], initialized: false, sharesRoutes: true });
-  globalThis.fetch = jest.fn(async () => ({ ok: true, json: async () => ({ sessionId: 's', waves: [{}, {}] }) }));
+  globalThis.fetch = jest.fn(async () => ({
+    ok: true,
+    json: async () => ({ sessionId: 's', waves: [{}, {}] }),
+  }));
   expect([await health.isAvailable(), await health.askAccess()]).toEqual([true, true]);
   useHealthLink.setState({ connected: true });
   // A later launch starts with no client.
@@ -86,6 +92,8 @@ test('a workout with no route, or one that is not shared, says so and sends noth
   expect((await sendWorkout('indoor')).problem).toMatch(/has no route/);
   HealthKit.store.readable = ['HKWorkoutTypeIdentifier'];
   HealthConnect.store.sharesRoutes = false;
-  expect((await sendWorkout('surf')).problem).toMatch(Platform.OS === 'ios' ? /may not be shared/ : /was not shared/);
+  expect((await sendWorkout('surf')).problem).toMatch(
+    Platform.OS === 'ios' ? /may not be shared/ : /was not shared/,
+  );
   expect(fetch).not.toHaveBeenCalled();
 });

@@ -27,7 +27,8 @@ export interface Health {
 export const health: Health | null = {
   name: 'appleHealth',
   isAvailable: () => Promise.resolve(isHealthDataAvailable()),
-  askAccess: () => requestAuthorization({ toRead: ['HKWorkoutTypeIdentifier', 'HKWorkoutRouteTypeIdentifier'] }),
+  askAccess: () =>
+    requestAuthorization({ toRead: ['HKWorkoutTypeIdentifier', 'HKWorkoutRouteTypeIdentifier'] }),
   async surfsSince(startDate) {
     const filter = { workoutActivityType: WorkoutActivityType.surfingSports, date: { startDate } };
     // A limit of 0 is none.

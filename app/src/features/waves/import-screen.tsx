@@ -49,7 +49,15 @@ export function ImportScreen(): ReactNode {
   return (
     <Screen
       title={t.importTrack}
-      footer={<Button icon={FileUp} label={t.chooseFiles} busy={sending.isPending} disabled={!online} onPress={() => void choose()} />}
+      footer={
+        <Button
+          icon={FileUp}
+          label={t.chooseFiles}
+          busy={sending.isPending}
+          disabled={!online}
+          onPress={() => void choose()}
+        />
+      }
     >
       <Column gap="sm">
         <Text kind="display">{t.pitch}</Text>

@@ -59,5 +59,10 @@ export function layOutMap(tracks: Track[], waves: Wave[]): MapLayout {
     if (start && end) rides.set(wave.id, { line: lineThrough(ride), start, end });
   }
   const metres = SCALES_M.findLast((length) => length * zoom <= 100) ?? 10;
-  return { paddling: lineThrough(points, MAX_JOIN_MS), rides, turnDeg, scale: { metres, length: metres * zoom } };
+  return {
+    paddling: lineThrough(points, MAX_JOIN_MS),
+    rides,
+    turnDeg,
+    scale: { metres, length: metres * zoom },
+  };
 }

@@ -26,7 +26,12 @@ export function OutcomeNotice({ title, outcome, onOpen }: Props): ReactNode {
       router.push(`/sessions/${sessionId}`);
     };
     return (
-      <Notice tone="good" icon={Check} title={title} text={t.found(waves.filter(({ struckOut }) => !struckOut).length)}>
+      <Notice
+        tone="good"
+        icon={Check}
+        title={title}
+        text={t.found(waves.filter(({ struckOut }) => !struckOut).length)}
+      >
         <Button kind="secondary" label={t.openSession} onPress={open} />
       </Notice>
     );
@@ -34,9 +39,13 @@ export function OutcomeNotice({ title, outcome, onOpen }: Props): ReactNode {
   return (
     <>
       <Notice tone="danger" icon={TriangleAlert} title={title} text={outcome.problem}>
-        {outcome.missingSpot && <Button kind="secondary" label={t.suggestSpot} onPress={() => setSuggesting(true)} />}
+        {outcome.missingSpot && (
+          <Button kind="secondary" label={t.suggestSpot} onPress={() => setSuggesting(true)} />
+        )}
       </Notice>
-      {suggesting && <SuggestSheet name="" position={outcome.missingSpot} onClose={() => setSuggesting(false)} />}
+      {suggesting && (
+        <SuggestSheet name="" position={outcome.missingSpot} onClose={() => setSuggesting(false)} />
+      )}
     </>
   );
 }

@@ -25,10 +25,14 @@ async function send(read: () => Promise<string | Uint8Array<ArrayBuffer>>): Prom
       headers: { 'content-type': 'application/octet-stream', 'accept-language': currentLocale() },
     });
     if (!response.ok) {
-      const { code, message, lat, lon } = (await response.json()) as Position & { code: string; message: string };
+      const { code, message, lat, lon } = (await response.json()) as Position & {
+        code: string;
+        message: string;
+      };
       return { problem: message, missingSpot: code === 'no_spot_nearby' ? { lat, lon } : undefined };
     }
-    for (const feature of CHANGED_BY_WAVES) void queryClient.invalidateQueries({ queryKey: queries[feature].key() });
+    for (const feature of CHANGED_BY_WAVES)
+      void queryClient.invalidateQueries({ queryKey: queries[feature].key() });
     return { imported: (await response.json()) as ImportedTrack };
   } catch (error) {
     return { problem: errorMessage(error) };

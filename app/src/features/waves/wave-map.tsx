@@ -8,7 +8,14 @@ import { layOutMap, MAP, SAND_HEIGHT } from './map-layout';
 import { strings } from './strings';
 
 // It stands where footage would, so it is deep sea in both schemes.
-const ink = { sea: palettes.light.sea, sand: palettes.light.sunken, onSand: palettes.light.ink, ride: palettes.light.onSea, paddle: palettes.dark.sea, chosen: palettes.dark.accent };
+const ink = {
+  sea: palettes.light.sea,
+  sand: palettes.light.sunken,
+  onSand: palettes.light.ink,
+  ride: palettes.light.onSea,
+  paddle: palettes.dark.sea,
+  chosen: palettes.dark.accent,
+};
 const BEACH = `M0 ${MAP.height - SAND_HEIGHT + 3}q45 -8 90 -2t90 0t90 1t90 -3V${MAP.height}H0Z`;
 const CAPTION_Y = MAP.height - 11;
 

@@ -39,7 +39,12 @@ export function WaveRow({ wave, number, timeZone, chosen, onChoose, onOpenClip }
   }
   return (
     <Row role="listitem" wrap={cramped} style={styles.row}>
-      <Tap aria-current={chosen} disabled={struckOut} onPress={onChoose} style={[styles.facts, cramped && styles.whole]}>
+      <Tap
+        aria-current={chosen}
+        disabled={struckOut}
+        onPress={onChoose}
+        style={[styles.facts, cramped && styles.whole]}
+      >
         <Text kind="strong" color={chosen ? 'accent' : 'ink'} style={struckOut && styles.struck}>
           {struckOut ? t.struckWave : t.wave(number)} · {time}
         </Text>
@@ -52,7 +57,11 @@ export function WaveRow({ wave, number, timeZone, chosen, onChoose, onOpenClip }
           <SignedImage url={clip.thumbUrl} style={styles.picture} />
         </Tap>
       )}
-      <IconButton icon={struckOut ? RotateCcw : X} label={`${struckOut ? t.restore : t.strike}: ${time}`} onPress={toggle} />
+      <IconButton
+        icon={struckOut ? RotateCcw : X}
+        label={`${struckOut ? t.restore : t.strike}: ${time}`}
+        onPress={toggle}
+      />
     </Row>
   );
 }

@@ -26,7 +26,9 @@ export function WaveStats({ totals, large }: { totals: WaveTotals; large?: boole
             </Text>
             <Text kind="figure">
               {format.number(value)}
-              <Text kind="strong" style={{ letterSpacing: 0 }}>{unit}</Text>
+              <Text kind="strong" style={{ letterSpacing: 0 }}>
+                {unit}
+              </Text>
             </Text>
           </Column>
         ) : (

@@ -33,7 +33,12 @@ export function WaveTimeline({ startAt, endAt, timeZone, waves, chosenId, onChoo
           const left = (place + (places[index - 1] ?? -place)) / 2;
           const width = (place + (places[index + 1] ?? 200 - place)) / 2 - left;
           return (
-            <Pressable key={id} tabIndex={-1} onPress={() => onChoose(id)} style={[styles.reach, { left: `${left}%`, width: `${width}%` }]}>
+            <Pressable
+              key={id}
+              tabIndex={-1}
+              onPress={() => onChoose(id)}
+              style={[styles.reach, { left: `${left}%`, width: `${width}%` }]}
+            >
               <View
                 style={[
                   styles.bar,

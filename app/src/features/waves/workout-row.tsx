@@ -20,7 +20,11 @@ export function WorkoutRow({ workout, onOpen }: { workout: Workout; onOpen?: () 
       <ListRow
         title={format.day(workout.startAt)}
         detail={`${format.time(workout.startAt)}–${format.time(workout.endAt)}`}
-        trailing={!done && <Button kind="secondary" label={t.import} busy={isPending} onPress={() => mutate(workout.id)} />}
+        trailing={
+          !done && (
+            <Button kind="secondary" label={t.import} busy={isPending} onPress={() => mutate(workout.id)} />
+          )
+        }
       />
       {outcome && <OutcomeNotice outcome={outcome} onOpen={onOpen} />}
     </Column>

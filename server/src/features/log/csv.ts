@@ -10,7 +10,20 @@ import { waveTotals } from '../waves/index.ts';
 
 const words = {
   en: {
-    header: ['Date', 'Start', 'End', 'Minutes', 'Spot', 'Region', 'Time zone', 'Rating', 'Note', 'Source', 'Board', 'Waves'],
+    header: [
+      'Date',
+      'Start',
+      'End',
+      'Minutes',
+      'Spot',
+      'Region',
+      'Time zone',
+      'Rating',
+      'Note',
+      'Source',
+      'Board',
+      'Waves',
+    ],
     checkin: 'Check-in',
     manual: 'Manual',
     watch: 'Watch',
@@ -75,7 +88,18 @@ export async function logCsv(
   const lines = found.map(({ day, start, end, minutes, spotId, rating, note, source, board, waves }) => {
     const spot = orNotFound(spotsById.get(spotId));
     const place = [spotName(spot, locale), spotRegion(spot, locale), spot.timeZone];
-    return [day, start, end, minutes, ...place, rating, note, words[locale][source], board, waves?.count ?? null];
+    return [
+      day,
+      start,
+      end,
+      minutes,
+      ...place,
+      rating,
+      note,
+      words[locale][source],
+      board,
+      waves?.count ?? null,
+    ];
   });
   return { fileName: `surf-log-${localDay(now, JST)}.csv`, csv: toCsv([words[locale].header, ...lines]) };
 }

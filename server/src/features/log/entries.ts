@@ -15,7 +15,12 @@ import { startedBetween } from './days.ts';
 import { picturesOfSessions } from './own-clips.ts';
 import { windOf } from './winds.ts';
 
-async function entriesWhere(ctx: Context, userId: string, where: SQL | undefined, page: PageQuery): Promise<Page<LogEntry>> {
+async function entriesWhere(
+  ctx: Context,
+  userId: string,
+  where: SQL | undefined,
+  page: PageQuery,
+): Promise<Page<LogEntry>> {
   const now = ctx.clock.now();
   const paging = newestFirst(sessions.startAt, sessions.id, page);
   const rows = await ctx.db
@@ -29,7 +34,11 @@ async function entriesWhere(ctx: Context, userId: string, where: SQL | undefined
     .where(and(eq(sessions.userId, userId), paging.where, where))
     .orderBy(...paging.order)
     .limit(paging.limit);
-  const picturesOf = await picturesOfSessions(ctx, userId, rows.map(({ session }) => session.id));
+  const picturesOf = await picturesOfSessions(
+    ctx,
+    userId,
+    rows.map(({ session }) => session.id),
+  );
   return paging.page(
     rows,
     ({ session }) => [session.startAt, session.id],
@@ -41,11 +50,19 @@ async function entriesWhere(ctx: Context, userId: string, where: SQL | undefined
   );
 }
 
-export const logEntries = (ctx: Context, userId: string, { day, ...page }: PageQuery & { day?: string }): Promise<Page<LogEntry>> =>
-  entriesWhere(ctx, userId, day ? startedBetween(day, day) : undefined, page);
+export const logEntries = (
+  ctx: Context,
+  userId: string,
+  { day, ...page }: PageQuery & { day?: string },
+): Promise<Page<LogEntry>> => entriesWhere(ctx, userId, day ? startedBetween(day, day) : undefined, page);
 
 export async function sessionPage(ctx: Context, userId: string, id: string): Promise<SessionPage> {
   const entry = orNotFound((await entriesWhere(ctx, userId, eq(sessions.id, id), { limit: 1 })).items[0]);
   const { tracks, waves } = await tracksOfSession(ctx.db, id);
-  return { ...entry, tracks, waves: waves.map((wave) => ({ ...wave, clip: null })), wind: await windOf(ctx, entry) };
+  return {
+    ...entry,
+    tracks,
+    waves: waves.map((wave) => ({ ...wave, clip: null })),
+    wind: await windOf(ctx, entry),
+  };
 }

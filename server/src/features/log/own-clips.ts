@@ -1,7 +1,7 @@
 import type { OwnPicture } from '@surf/core/log';
 import { and, eq, inArray, isNotNull, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
-import { clips } from '../clips/index.ts';
+import { clips, type ClipRow } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { clipMatchesSession, overlaps } from '../matches/index.ts';
 import { verdicts } from '../matches/tables.ts';
@@ -13,10 +13,8 @@ import { spots } from '../spots/index.ts';
 const PER_SESSION = 3;
 const PER_YEAR = 9;
 
-interface OwnClip {
-  id: string;
+interface OwnClip extends Pick<ClipRow, 'id' | 'thumbKey' | 'closeUp'> {
   sessionId: string;
-  thumbKey: string | null;
   purchase: PurchaseRow | null;
 }
 
@@ -35,7 +33,13 @@ function ownClips({ db, clock }: Context, userId: string, ofSessions: SQL | unde
       .where(and(eq(verdicts.userId, userId), eq(verdicts.verdict, 'me'))),
   );
   return db
-    .select({ id: clips.id, sessionId: sessions.id, thumbKey: clips.thumbKey, purchase: purchases })
+    .select({
+      id: clips.id,
+      sessionId: sessions.id,
+      thumbKey: clips.thumbKey,
+      closeUp: clips.closeUp,
+      purchase: purchases,
+    })
     .from(clips)
     .innerJoin(sessions, overlaps(sessions, sql`${now.toISOString()}::timestamptz`))
     .innerJoin(spots, eq(spots.id, sessions.spotId))
@@ -45,7 +49,10 @@ function ownClips({ db, clock }: Context, userId: string, ofSessions: SQL | unde
         inArray(clips.id, theirs),
         eq(sessions.userId, userId),
         ofSessions,
-        or(and(isNotNull(purchases.id), ne(clips.state, 'removed')), and(clipMatchesSession(now), visibleTo(userId))),
+        or(
+          and(isNotNull(purchases.id), ne(clips.state, 'removed')),
+          and(clipMatchesSession(now), visibleTo(userId)),
+        ),
       ),
     )
     .orderBy(isNull(purchases.id), sql`${clips.recordedStart} - ${clips.recordedEnd}`, clips.id);
@@ -56,7 +63,7 @@ const present = (ctx: Context, own: OwnClip[]): Promise<OwnPicture[]> =>
     own.map(async (clip) => ({
       id: clip.id,
       bought: clip.purchase !== null,
-      thumbUrl: clip.purchase ? coverUrl(ctx, clip.purchase) : ((await thumbUrl(ctx, clip)) ?? ''),
+      thumbUrl: clip.purchase ? coverUrl(ctx, clip.purchase, clip) : ((await thumbUrl(ctx, clip)) ?? ''),
     })),
   );
 
@@ -72,10 +79,17 @@ export async function picturesOfSessions(
 }
 
 /** Each session's best before any session's second, so that one good morning does not fill the year. */
-export async function picturesOfYear(ctx: Context, userId: string, ofYear: SQL | undefined): Promise<OwnPicture[]> {
+export async function picturesOfYear(
+  ctx: Context,
+  userId: string,
+  ofYear: SQL | undefined,
+): Promise<OwnPicture[]> {
   const once = new Map((await ownClips(ctx, userId, ofYear)).map((clip) => [clip.id, clip]));
   const ranked = [...Map.groupBy(once.values(), ({ sessionId }) => sessionId).values()]
     .flatMap((own) => own.map((clip, rank) => ({ clip, rank })))
     .sort((a, b) => a.rank - b.rank);
-  return present(ctx, ranked.slice(0, PER_YEAR).map(({ clip }) => clip));
+  return present(
+    ctx,
+    ranked.slice(0, PER_YEAR).map(({ clip }) => clip),
+  );
 }

@@ -26,6 +26,8 @@ export async function recentClips(ctx: Context, userId: string, spotId: string):
     .limit(SAMPLE_SIZE);
   return {
     clipCount: rows[0]?.total ?? 0,
-    clips: await Promise.all(rows.map(async (row) => ({ id: row.id, thumbUrl: (await thumbUrl(ctx, row)) ?? '' }))),
+    clips: await Promise.all(
+      rows.map(async (row) => ({ id: row.id, thumbUrl: (await thumbUrl(ctx, row)) ?? '' })),
+    ),
   };
 }

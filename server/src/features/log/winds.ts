@@ -37,8 +37,16 @@ export async function windOf({ db, clock }: Context, session: Session): Promise<
         between(keptWinds.at, plusMs(middle, -halfMs - HOUR_MS), plusMs(middle, halfMs + HOUR_MS)),
       ),
     )
-    .orderBy(sql`abs(extract(epoch from ${keptWinds.at} - ${middle.toISOString()}::timestamptz))`, keptWinds.at)
+    .orderBy(
+      sql`abs(extract(epoch from ${keptWinds.at} - ${middle.toISOString()}::timestamptz))`,
+      keptWinds.at,
+    )
     .limit(1);
   if (!nearest) return null;
-  return { at: nearest.at.toISOString(), windKt: toKnots(nearest.speed), fromDeg: nearest.fromDeg, origin: nearest.origin };
+  return {
+    at: nearest.at.toISOString(),
+    windKt: toKnots(nearest.speed),
+    fromDeg: nearest.fromDeg,
+    origin: nearest.origin,
+  };
 }

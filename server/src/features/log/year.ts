@@ -51,7 +51,11 @@ const sum = (totals: Total[], field: 'sessions' | 'hours'): number =>
 export async function yearInReview(ctx: Context, userId: string, year: number): Promise<YearInReview> {
   const newYear = (of: number): Date => fromWallClock(`${of}-01-01`, JST);
   const ofYear = and(eq(sessions.userId, userId), startedBetween(`${year}-01-01`, `${year}-12-31`));
-  const sessionIds = ctx.db.select({ id: sessions.id }).from(sessions).innerJoin(spots, eq(spots.id, sessions.spotId)).where(ofYear);
+  const sessionIds = ctx.db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .innerJoin(spots, eq(spots.id, sessions.spotId))
+    .where(ofYear);
   const [totals, pictures, waves, clipsBought] = await Promise.all([
     totalsOf(ctx, ofYear),
     picturesOfYear(ctx, userId, ofYear),

@@ -15,7 +15,14 @@ import { and, between, eq, gte } from 'drizzle-orm';
 import type { Db } from '../../platform/database/index.ts';
 import type { Context } from '../context.ts';
 import { nearestSpots, spots } from '../spots/index.ts';
-import { insertSession, presentSession, refusalFor, sessionEnd, sessionSaved, updateSession } from './store.ts';
+import {
+  insertSession,
+  presentSession,
+  refusalFor,
+  sessionEnd,
+  sessionSaved,
+  updateSession,
+} from './store.ts';
 import { sessions, type SessionRow } from './tables.ts';
 
 interface Surf {
@@ -54,7 +61,12 @@ async function joinLogged(ctx: Context, tx: Db, userId: string, surf: Surf): Pro
 }
 
 /** The logged session that a track belongs to, or a new one at the nearest spot. Null if no spot is near. */
-export async function sessionForTrack(ctx: Context, tx: Db, userId: string, surf: Surf): Promise<SessionRow | null> {
+export async function sessionForTrack(
+  ctx: Context,
+  tx: Db,
+  userId: string,
+  surf: Surf,
+): Promise<SessionRow | null> {
   if (isInFuture(new Date(surf.endAt), ctx.clock.now())) throw refusalFor('time_in_future');
   const joined = await joinLogged(ctx, tx, userId, surf);
   if (joined) return joined;

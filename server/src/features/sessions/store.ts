@@ -40,7 +40,12 @@ export const getSession = async (db: Db, userId: string, id: string): Promise<Se
 export const updateSession = async (tx: Db, session: Session): Promise<SessionRow> =>
   onlyRow(await tx.update(sessions).set(toColumns(session)).where(eq(sessions.id, session.id)).returning());
 
-export async function insertSession(ctx: Context, tx: Db, userId: string, session: Session): Promise<SessionRow> {
+export async function insertSession(
+  ctx: Context,
+  tx: Db,
+  userId: string,
+  session: Session,
+): Promise<SessionRow> {
   const [saved] = await tx
     .insert(sessions)
     .values({ ...toColumns(session), userId })

@@ -45,18 +45,30 @@ async function sameSurf(tx: Db, userId: string, surf: Surf): Promise<TrackRow | 
     .select()
     .from(tracks)
     .where(
-      and(eq(tracks.userId, userId), lt(tracks.startAt, new Date(surf.endAt)), gt(tracks.endAt, new Date(surf.startAt))),
+      and(
+        eq(tracks.userId, userId),
+        lt(tracks.startAt, new Date(surf.endAt)),
+        gt(tracks.endAt, new Date(surf.startAt)),
+      ),
     )
     .orderBy(tracks.startAt)
     .limit(1);
   return known;
 }
 
-async function storeTrack(ctx: Context, tx: Db, { userId, id }: Pick<TrackRow, 'userId' | 'id'>, surf: Surf): Promise<TrackRow> {
+async function storeTrack(
+  ctx: Context,
+  tx: Db,
+  { userId, id }: Pick<TrackRow, 'userId' | 'id'>,
+  surf: Surf,
+): Promise<TrackRow> {
   const session = await sessionForTrack(ctx, tx, userId, surf);
   if (!session) throw new NoSpotNearby(surf.peak);
   const owner = { userId, sessionId: session.id };
-  const dated = ({ startAt, endAt }: Pick<Surf, 'startAt' | 'endAt'>): Pick<TrackRow, 'startAt' | 'endAt'> => ({
+  const dated = ({
+    startAt,
+    endAt,
+  }: Pick<Surf, 'startAt' | 'endAt'>): Pick<TrackRow, 'startAt' | 'endAt'> => ({
     startAt: new Date(startAt),
     endAt: new Date(endAt),
   });
@@ -67,7 +79,9 @@ async function storeTrack(ctx: Context, tx: Db, { userId, id }: Pick<TrackRow, '
     .returning();
   if (!track) throw idTaken();
   if (surf.waves.length > 0)
-    await tx.insert(waves).values(surf.waves.map((wave) => ({ ...wave, ...dated(wave), ...owner, trackId: id })));
+    await tx
+      .insert(waves)
+      .values(surf.waves.map((wave) => ({ ...wave, ...dated(wave), ...owner, trackId: id })));
   await ctx.emit(tx, wavesChanged, owner);
   return track;
 }

@@ -15,10 +15,17 @@ export const presentWave = ({ id, startAt, endAt, distanceM, topSpeedKmh, struck
 export const wavesWhere = async (db: Db, where: SQL): Promise<Wave[]> =>
   (await db.select().from(waves).where(where).orderBy(waves.startAt)).map(presentWave);
 
-export async function tracksOfSession(db: Db, sessionId: string): Promise<{ tracks: Track[]; waves: Wave[] }> {
+export async function tracksOfSession(
+  db: Db,
+  sessionId: string,
+): Promise<{ tracks: Track[]; waves: Wave[] }> {
   const rows = await db.select().from(tracks).where(eq(tracks.sessionId, sessionId)).orderBy(tracks.startAt);
   return {
-    tracks: rows.map((row) => ({ ...row, startAt: row.startAt.toISOString(), endAt: row.endAt.toISOString() })),
+    tracks: rows.map((row) => ({
+      ...row,
+      startAt: row.startAt.toISOString(),
+      endAt: row.endAt.toISOString(),
+    })),
     waves: await wavesWhere(db, eq(waves.sessionId, sessionId)),
   };
 }

@@ -31,16 +31,26 @@ const stored = async () => [
 ];
 
 test('a track makes its session, and importing it again in any format changes nothing', async () => {
-  const [first, racing] = await Promise.all([importSurf(surfer, spot, START), importSurf(surfer, spot, START)]);
+  const [first, racing] = await Promise.all([
+    importSurf(surfer, spot, START),
+    importSurf(surfer, spot, START),
+  ]);
   expect(racing).toEqual(first);
-  expect(first.waves.map(({ startAt }) => startAt.slice(11, 19))).toEqual(['01:02:00', '01:06:40', '01:11:40', '01:16:40']);
+  expect(first.waves.map(({ startAt }) => startAt.slice(11, 19))).toEqual([
+    '01:02:00',
+    '01:06:40',
+    '01:11:40',
+    '01:16:40',
+  ]);
   await surfer.api.waves.strike({ id: first.waves[0].id, struckOut: true });
   const before = await surfer.api.log.session({ id: first.sessionId });
 
   const again = await (await sendTrack(surfer, gzipSync(toFit(shortSurf(spot, START))))).json();
   expect(again.sessionId).toBe(first.sessionId);
   expect(await surfer.api.log.session({ id: first.sessionId })).toEqual(before);
-  expect(await sessions()).toMatchObject([{ spotId: spot.id, startAt: START, endAt: at('01:20'), source: 'watch' }]);
+  expect(await sessions()).toMatchObject([
+    { spotId: spot.id, startAt: START, endAt: at('01:20'), source: 'watch' },
+  ]);
 
   const ridden = first.waves.slice(1);
   const totals = {
@@ -65,7 +75,13 @@ test('a track joins the session logged at its time and place, which grows to hol
 });
 
 test('an open check-in that holds the track stays open', async () => {
-  const open = await surfer.api.sessions.checkIn({ id: randomUUID(), spotId: spot.id, lat: spot.lat, lon: spot.lon, at: at('00:50') });
+  const open = await surfer.api.sessions.checkIn({
+    id: randomUUID(),
+    spotId: spot.id,
+    lat: spot.lat,
+    lon: spot.lon,
+    at: at('00:50'),
+  });
   await importSurf(surfer, spot, START);
   expect(await sessions()).toEqual([open]);
 });
@@ -81,7 +97,10 @@ test('a refusal names its cause and stores nothing', async () => {
   });
   expect(await refusal(toGpx(shortSurf(spot, at('05:00'))))).toMatchObject({ code: 'time_in_future' });
   expect(await refusal(toGpx(shortSurf(spot, START)), othersId)).toMatchObject({ code: 'id_taken' });
-  expect(await refusal(gzipSync(Buffer.alloc(MAX_TRACK_BYTES + 1)))).toMatchObject({ status: 413, code: 'track_too_large' });
+  expect(await refusal(gzipSync(Buffer.alloc(MAX_TRACK_BYTES + 1)))).toMatchObject({
+    status: 413,
+    code: 'track_too_large',
+  });
   const { uploadUrl } = await surfer.api.waves.startImport({ id: randomUUID() });
   expect((await fetch(uploadUrl.replace(surfer.id, othersId), { method: 'PUT', body: '' })).status).toBe(403);
   expect([await sessions(), await stored()]).toEqual([[], [0, 0]]);
@@ -110,9 +129,15 @@ test('a session keeps the wind of its hour after the forecast has moved on, and 
   const wind = async () => (await surfer.api.log.session({ id })).wind;
   async function publish(issuedAt, speeds) {
     const { db } = server.ctx;
-    const readings = Object.entries(speeds).map(([time, wind_speed]) => ({ time: at(time), wind_speed, wind_from_direction: 20 }));
+    const readings = Object.entries(speeds).map(([time, wind_speed]) => ({
+      time: at(time),
+      wind_speed,
+      wind_from_direction: 20,
+    }));
     await db.delete(forecasts).where(eq(forecasts.origin, 'met-norway'));
-    await db.insert(forecasts).values({ spotId: spot.id, origin: 'met-norway', issuedAt: new Date(at(issuedAt)), readings });
+    await db
+      .insert(forecasts)
+      .values({ spotId: spot.id, origin: 'met-norway', issuedAt: new Date(at(issuedAt)), readings });
     await server.ctx.emit(db, forecastsUpdated, null);
   }
   await publish('00:00', { '09:00': 9 });
@@ -120,5 +145,10 @@ test('a session keeps the wind of its hour after the forecast has moved on, and 
   await publish('00:10', { '00:00': 1, '01:00': 2, '02:00': 3 });
   await publish('00:50', { '01:00': 5, '02:00': 6 });
   await publish('03:00', { '03:00': 7 });
-  expect(await wind()).toEqual({ at: at('01:00'), windKt: expect.closeTo(9.7, 0), fromDeg: 20, origin: 'met-norway' });
+  expect(await wind()).toEqual({
+    at: at('01:00'),
+    windKt: expect.closeTo(9.7, 0),
+    fromDeg: 20,
+    origin: 'met-norway',
+  });
 });

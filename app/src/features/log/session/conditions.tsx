@@ -10,7 +10,10 @@ import { useColors } from '@/ui/theme';
 import { strings } from './strings';
 
 /** The sea and sky during a session, a row each. Only what real data exists for is shown. */
-export function Conditions({ wind, timeZone }: Pick<SessionPage, 'wind'> & { timeZone: string | undefined }): ReactNode {
+export function Conditions({
+  wind,
+  timeZone,
+}: Pick<SessionPage, 'wind'> & { timeZone: string | undefined }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
   const locale = useLocale();
@@ -21,7 +24,10 @@ export function Conditions({ wind, timeZone }: Pick<SessionPage, 'wind'> & { tim
     <Section title={t.conditions}>
       <ListRow
         leading={fromDeg !== null && <WindArrow fromDeg={fromDeg} size={26} color={colors.sea} />}
-        title={t.wind(format.number(windKt), fromDeg === null ? null : compassName(compassPoint(fromDeg))[locale])}
+        title={t.wind(
+          format.number(windKt),
+          fromDeg === null ? null : compassName(compassPoint(fromDeg))[locale],
+        )}
         detail={t.forecastFor(format.time(at, timeZone))}
       />
       {origin === 'met-norway' && <ForecastCredit origin={origin} />}

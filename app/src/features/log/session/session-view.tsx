@@ -75,7 +75,12 @@ export function SessionView({ session, details, missing }: Props): ReactNode {
       {totals && <WaveStats large totals={totals} />}
       <Diary session={session} />
       {session.clipCount > 0 && (
-        <Button kind={best ? 'secondary' : 'primary'} icon={Clapperboard} label={t.seeClips(session.clipCount)} onPress={() => findClips(session.id)} />
+        <Button
+          kind={best ? 'secondary' : 'primary'}
+          icon={Clapperboard}
+          label={t.seeClips(session.clipCount)}
+          onPress={() => findClips(session.id)}
+        />
       )}
       <Conditions wind={details.wind} timeZone={timeZone} />
     </>
@@ -84,7 +89,14 @@ export function SessionView({ session, details, missing }: Props): ReactNode {
     <Column gap="lg">
       <WaveMap tracks={tracks} waves={ridden} chosenId={chosen?.id} />
       {chosen && (
-        <WaveTimeline startAt={first.startAt} endAt={last.endAt} timeZone={timeZone} waves={ridden} chosenId={chosen.id} onChoose={choose} />
+        <WaveTimeline
+          startAt={first.startAt}
+          endAt={last.endAt}
+          timeZone={timeZone}
+          waves={ridden}
+          chosenId={chosen.id}
+          onChoose={choose}
+        />
       )}
       {waves.length === 0 ? (
         <Text color="muted">{t.noRides}</Text>
@@ -123,7 +135,12 @@ export function SessionView({ session, details, missing }: Props): ReactNode {
       ) : (
         <>
           {summary}
-          <ListRow icon={Watch} title={t.addTrack} detail={t.addTrackDetail} onPress={() => router.push('/import')} />
+          <ListRow
+            icon={Watch}
+            title={t.addTrack}
+            detail={t.addTrackDetail}
+            onPress={() => router.push('/import')}
+          />
         </>
       )}
     </Screen>

@@ -14,7 +14,8 @@ export const strings = defineStrings({
     wind: (knots: string, from: string | null) => `Wind ${knots} kt${from ? ` from ${from}` : ''}`,
     forecastFor: (time: string) => `As forecast for ${time}`,
     waveByWave: 'Wave by wave',
-    noRides: 'The track shows no clear ride. Short rides are missed when a watch loses its signal under water.',
+    noRides:
+      'The track shows no clear ride. Short rides are missed when a watch loses its signal under water.',
     addTrack: 'Import a watch track',
     addTrackDetail: 'See your waves on a map, and their clips first.',
   },
@@ -30,7 +31,8 @@ export const strings = defineStrings({
     wind: (knots: string, from: string | null) => `${from ? `${from}の` : ''}風 ${knots}ノット`,
     forecastFor: (time: string) => `${time}の予報`,
     waveByWave: '1本ずつ見る',
-    noRides: 'はっきりしたライディングは見つかりませんでした。水中で電波が途切れると、短いライドは検出できないことがあります。',
+    noRides:
+      'はっきりしたライディングは見つかりませんでした。水中で電波が途切れると、短いライドは検出できないことがあります。',
     addTrack: 'ウォッチの記録を取り込む',
     addTrackDetail: '乗った波を地図で見て、そのクリップを先頭に並べます。',
   },

@@ -24,9 +24,15 @@ const files = {
   'gpx in reverse order': Buffer.from(toGpx(fixes.toReversed())),
   'chained fit': Buffer.concat([toFit(fixes.slice(0, 600)), toFit(fixes.slice(600))]),
   'gzipped tcx': gzipSync(tcx),
-  'zipped fit': Buffer.from(zipSync({ '1_ACTIVITY.fit': fit, '__MACOSX/._1_ACTIVITY.fit': fit.subarray(0, 9) })),
+  'zipped fit': Buffer.from(
+    zipSync({ '1_ACTIVITY.fit': fit, '__MACOSX/._1_ACTIVITY.fit': fit.subarray(0, 9) }),
+  ),
 };
-const codeOf = (bytes) => readSurf(Buffer.from(bytes)).then(() => null, (error) => error.code ?? error);
+const codeOf = (bytes) =>
+  readSurf(Buffer.from(bytes)).then(
+    () => null,
+    (error) => error.code ?? error,
+  );
 
 function sealed(file) {
   file.writeUInt16LE(FitEncoder.calculateCRC(file.subarray(0, -2)), file.length - 2);
@@ -40,7 +46,10 @@ test.for(Object.keys(files))('%s gives the same waves', async (name) => {
 
 test('FIT records may be big-endian, and carry their time in the header', async () => {
   const field = (number) => [number, 4, 0x86];
-  const [one, two] = [[0x10, 0, 0, 0], [0x20, 0, 0, 0]];
+  const [one, two] = [
+    [0x10, 0, 0, 0],
+    [0x20, 0, 0, 0],
+  ];
   const messages = [
     [0x40, 0, 1, 0, 21, 1, ...field(253)],
     [0x00, 0x40, 0, 0, 30],
@@ -48,7 +57,9 @@ test('FIT records may be big-endian, and carry their time in the header', async 
     [0xa0 | 31, ...one, ...two, 9, 9],
     [0xa0 | 2, ...two, ...one, 9, 9],
   ].flat();
-  const file = sealed(Buffer.from([12, 0x20, 0, 0, messages.length, 0, 0, 0, ...Buffer.from('.FIT'), ...messages, 0, 0]));
+  const file = sealed(
+    Buffer.from([12, 0x20, 0, 0, messages.length, 0, 0, 0, ...Buffer.from('.FIT'), ...messages, 0, 0]),
+  );
   const at = (seconds) => Date.parse('1989-12-31T00:00:00Z') + (2 ** 30 + seconds) * 1000;
   expect(await readFixes(file)).toEqual([
     { at: at(31), lat: 22.5, lon: 45 },
@@ -71,14 +82,20 @@ test('a file that is cut short is refused', async () => {
   const whole = fc.constantFrom(gpx, tcx, fit, files['gzipped tcx'], files['zipped fit']);
   await fc.assert(
     fc.asyncProperty(whole, fc.nat(), async (file, cut) => {
-      expect(await codeOf(file.subarray(0, cut % (file.length - 2)))).toBeOneOf(['track_damaged', 'not_a_track']);
+      expect(await codeOf(file.subarray(0, cut % (file.length - 2)))).toBeOneOf([
+        'track_damaged',
+        'not_a_track',
+      ]);
     }),
     { seed: 16, numRuns: 60 },
   );
 });
 
 test('a file with bytes changed gives a surf or a refusal, and never crashes', async () => {
-  const changes = fc.array(fc.tuple(fc.oneof(fc.nat(60), fc.nat()), fc.nat(255)), { minLength: 1, maxLength: 8 });
+  const changes = fc.array(fc.tuple(fc.oneof(fc.nat(60), fc.nat()), fc.nat(255)), {
+    minLength: 1,
+    maxLength: 8,
+  });
   await fc.assert(
     fc.asyncProperty(fc.constantFrom(...Object.values(files)), changes, async (file, bytes) => {
       const changed = Buffer.from(file);
@@ -105,7 +122,9 @@ test('bombs are refused within a 48 MB heap, and 300 MB in all', async () => {
     }
     console.log(JSON.stringify({ codes, peakMb: process.resourceUsage().maxRSS / 1024 }));`;
   const flags = ['--max-old-space-size=48', '--expose-gc', '--input-type=module', '--eval', script];
-  const { stdout } = await promisify(execFile)(process.execPath, [...flags, ...Object.keys(hostileTracks)], { cwd: dir });
+  const { stdout } = await promisify(execFile)(process.execPath, [...flags, ...Object.keys(hostileTracks)], {
+    cwd: dir,
+  });
   const { codes, peakMb } = JSON.parse(stdout);
   expect(codes).toEqual(Object.values(hostileTracks).map(([, code]) => code));
   expect(peakMb).toBeLessThan(300);

@@ -22,7 +22,11 @@ interface Definition {
 
 export const isFit = (bytes: Buffer): boolean => bytes.toString('latin1', 8, 12) === '.FIT';
 
-function readDefinition(data: DataView, start: number, hasDeveloperFields: boolean): [Definition, end: number] {
+function readDefinition(
+  data: DataView,
+  start: number,
+  hasDeveloperFields: boolean,
+): [Definition, end: number] {
   const littleEndian = data.getUint8(start + 1) === 0;
   const isRecord = data.getUint16(start + 2, littleEndian) === RECORD_MESSAGE;
   const offsets = new Map<number, number>();
@@ -69,7 +73,7 @@ function readMessages(data: DataView, add: AddPoint): void {
 
 /** A file may be several FIT files, one after another. */
 export function readFit(bytes: Buffer, add: AddPoint): void {
-  for (let rest = bytes; isFit(rest); ) {
+  for (let rest = bytes; isFit(rest);) {
     const [headerSize, dataSize] = [rest.readUInt8(0), rest.readUInt32LE(4)];
     const end = headerSize + dataSize;
     if (headerSize < 12 || rest.readUInt16LE(end) !== FitEncoder.calculateCRC(rest.subarray(0, end)))

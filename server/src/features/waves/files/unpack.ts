@@ -9,7 +9,8 @@ const MAX_ENTRIES = 1000;
 /** macOS adds a hidden twin of each file to the archives that it makes. */
 const TRACK_NAME = /(^|\/)[^./][^/]*\.(fit|gpx|tcx)(\.gz)?$/i;
 
-const startsWith = (bytes: Buffer, magic: string): boolean => bytes.toString('latin1', 0, magic.length) === magic;
+const startsWith = (bytes: Buffer, magic: string): boolean =>
+  bytes.toString('latin1', 0, magic.length) === magic;
 
 async function gunzip(bytes: Buffer): Promise<Buffer> {
   try {
