@@ -84,7 +84,7 @@ export function cropAround(rider: Box, framing: Framing): Box {
 function zoom(riders: Box[], framing: Framing, fps: number): Pick<Box, 'w' | 'h'>[] {
   const wanted = riders.map((rider) => Math.log(wantedHeight(rider, framing)));
   const eased = ease(wanted, EASE_S.zoom * fps);
-  const sorted = eased.toSorted((a, b) => a - b);
+  const sorted = [...eased].sort((a, b) => a - b);
   const steady = at(sorted, Infinity) - at(sorted, 0) < STEADY_ZOOM;
   return eased.map((height) => sized(Math.exp(steady ? at(sorted, sorted.length >> 1) : height), framing));
 }

@@ -23,6 +23,7 @@ import { radius, space, themedStyles, useColors, useIsCramped } from '@/ui/theme
 import { SignInFirst } from './sign-in-first';
 import { strings } from './strings';
 import { judge } from './verdicts';
+import { WhatIsBought } from './what-is-bought';
 
 function BasketRow({ clip }: { clip: Offer }): ReactNode {
   const styles = useStyles();
@@ -57,6 +58,7 @@ export function BasketSheet({ clips, onClose }: { clips: Offer[]; onClose: () =>
           <BasketRow key={clip.id} clip={clip} />
         ))}
       </View>
+      <WhatIsBought clips={clips} />
       {ready.length < clips.length && <Notice icon={Hourglass} title={t.uploading} text={t.willTell} />}
       {ready.length > MAX_CHECKOUT_CLIPS && <Notice text={t.oneCheckout(MAX_CHECKOUT_CLIPS)} />}
       <SignInFirst reason={t.signInToBuy}>

@@ -94,7 +94,17 @@ test('a preview that fails gets one fresh link by itself, and then offers Retry'
   const lens = { scale: new Animated.Value(1), pan: new Animated.ValueXY() };
   const fetchClip = jest.fn(async () => clip('1', { previewUrl: `fresh-${fetchClip.mock.calls.length}` }));
   const fail = (url) => act(async () => mockPlayers.get(url).statusChange({ status: 'error' }));
-  await render(<Player clip={clip('1')} current slow paused={false} lens={lens} fetchClip={fetchClip} />);
+  await render(
+    <Player
+      clip={clip('1')}
+      current
+      slow
+      paused={false}
+      lens={lens}
+      room={{ width: 390, height: 700 }}
+      fetchClip={fetchClip}
+    />,
+  );
   expect(mockPlayers.get('preview-1')).toMatchObject({ muted: true, loop: true, playbackRate: 0.25 });
 
   await fail('preview-1');

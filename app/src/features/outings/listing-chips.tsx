@@ -13,7 +13,7 @@ import { overFootage } from '@/ui/theme';
 import type { Edit } from './edits';
 import { strings } from './strings';
 
-function Player({ url }: { url: string }): ReactNode {
+function Player({ url, upright }: { url: string; upright: boolean }): ReactNode {
   // The list's next refresh brings a new link, which must not restart the clip.
   const player = useVideoPlayer(useState(url)[0], (created) => {
     created.loop = created.muted = true;
@@ -23,7 +23,7 @@ function Player({ url }: { url: string }): ReactNode {
     <VideoView
       player={player}
       playsInline
-      style={{ aspectRatio: 16 / 9, backgroundColor: overFootage.ground }}
+      style={{ aspectRatio: upright ? 3 / 4 : 16 / 9, backgroundColor: overFootage.ground }}
     />
   );
 }
@@ -62,7 +62,7 @@ export function ListingChips({
       {neverSold.length > 0 && <Chip icon={Trash} label={t.discard} onPress={() => setSheet('discard')} />}
       {sheet === 'watch' && only?.previewUrl && (
         <Sheet title={only.fileName} onClose={close}>
-          <Player url={only.previewUrl} />
+          <Player url={only.closeUpUrl ?? only.previewUrl} upright={Boolean(only.closeUpUrl)} />
         </Sheet>
       )}
       {sheet === 'discard' && (

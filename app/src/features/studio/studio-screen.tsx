@@ -35,7 +35,10 @@ function Opening<Data>({ clip, query, children }: OpeningProps<Data>): ReactNode
 /** The first frames are fetched while Skia loads. */
 function WithFrames({ clip, source }: { clip: BoughtClip; source: FrameSource }): ReactNode {
   const { frameMs } = useLocalSearchParams<{ frameMs?: string }>();
-  const start = nearestFrame(source.timesMs, Number(frameMs) || 0);
+  const start = nearestFrame(
+    source.timesMs,
+    frameMs ? Number(frameMs) || 0 : (clip.closeUp?.bestS ?? 0) * 1000,
+  );
   const graphics = useGraphics();
   useRun(source, start, !graphics.data);
   return (

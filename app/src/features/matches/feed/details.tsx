@@ -62,10 +62,11 @@ export function ClipFacts({ tile, clip }: { tile: Tile; clip: Offer }): ReactNod
   const spot = useSpot(clip.spotId);
   const cramped = useIsCramped();
   const verdict = tileVerdict(tile);
+  const rides = clip.closeUp?.shots.length ?? 0;
   return (
-    <Column>
+    <Column style={styles.facts}>
       <Row wrap={cramped} style={{ rowGap: 0 }}>
-        <Text kind="title" numberOfLines={1} style={styles.shrink}>
+        <Text kind="strong" numberOfLines={1} style={styles.shrink}>
           {filmer}
         </Text>
         {verdict && (
@@ -73,19 +74,20 @@ export function ClipFacts({ tile, clip }: { tile: Tile; clip: Offer }): ReactNod
             <Badge tone={verdict === 'me' ? 'good' : 'muted'} label={verdict === 'me' ? t.me : t.notMe} />
           </Column>
         )}
-        <Text kind="title" style={styles.price}>
+        <Text kind="strong" style={styles.price}>
           {clip.owned ? t.owned : format.yen(clip.priceJpy)}
         </Text>
       </Row>
-      <Text kind="small" color="muted">
+      <Text kind="small">
         {[spot?.label, format.dayAndTime(clip.recordedStart, spot?.timeZone)].filter(Boolean).join(' · ')}
       </Text>
-      <Text kind="small" color="muted">
+      <Text kind="small">
         {t.original(
           `${clip.width} × ${clip.height}`,
           format.number(clip.fps, 2),
           format.length(clip.durationS),
         )}
+        {rides > 1 && ` · ${t.rides(rides)}`}
       </Text>
     </Column>
   );
@@ -151,10 +153,12 @@ export function BuyTile({
 }
 
 const useStyles = themedStyles((colors) => ({
+  // A swipe may start on the words where they lie over the picture.
+  facts: { pointerEvents: 'none' },
   grow: { flex: 1 },
   shrink: { flexShrink: 1 },
   price: { marginLeft: 'auto' },
-  verdict: { flex: 1, minWidth: 104, minHeight: 56, paddingHorizontal: space.xs },
+  verdict: { flex: 1, minWidth: 104, minHeight: 52, paddingHorizontal: space.xs },
   stack: { gap: space.xs },
   member: {
     width: 72,

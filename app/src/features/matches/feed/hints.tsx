@@ -8,7 +8,15 @@ import { useFeedStrings } from './strings';
 export function SortingHints(): ReactNode {
   const t = useFeedStrings();
   const styles = useStyles();
-  const keys = { '←': t.notMe, '→': t.me, '↑ ↓': t.browse, Z: t.undo, S: t.slow, Space: t.pause };
+  const keys = {
+    '←': t.notMe,
+    '→': t.me,
+    '↑ ↓': t.browse,
+    Z: t.undo,
+    S: t.slow,
+    W: t.wholeFrame,
+    Space: t.pause,
+  };
   if (!useIsWide()) {
     return (
       <Text kind="tiny" color="muted" center>

@@ -12,7 +12,8 @@ import { SignedImage } from '@/ui/signed-image';
 import { EmptyState } from '@/ui/states';
 import { overFootage } from '@/ui/theme';
 import { bufferAhead } from './desktop';
-import { Scrubber } from './scrubber';
+import { fitOf, type Size } from './picture';
+import { useDrivePlayhead } from './playhead';
 import { useFeedStrings } from './strings';
 import type { Gestures } from './use-gestures';
 
@@ -24,6 +25,9 @@ export interface PlayerProps {
   current: boolean;
   paused: boolean;
   slow: boolean;
+  /** Plays the whole frame even where there is a close-up. */
+  whole: boolean;
+  room: Size;
   lens: Pick<Gestures, 'scale' | 'pan'>;
   /** Gives the clip with fresh links. */
   fetchClip: (id: string) => Promise<Offer>;
@@ -39,15 +43,21 @@ function Video({
   current,
   paused,
   slow,
+  whole,
+  room,
   lens,
 }: PlayerProps & { links: Offer; onError: () => void }): ReactNode {
-  const player = useVideoPlayer(links.previewUrl, silentLoop);
+  const closeUp = whole ? null : links.closeUp;
+  const player = useVideoPlayer(closeUp?.videoUrl ?? links.previewUrl, silentLoop);
   const view = useRef<VideoView>(null);
   const [ready, setReady] = useState(false);
+  const [loaded, setLoaded] = useState(false);
   useEventListener(player, 'statusChange', ({ status }) => {
     setReady(status === 'readyToPlay');
+    if (status === 'readyToPlay') setLoaded(true);
     if (status === 'error') onError();
   });
+  useDrivePlayhead(player, clip.id, closeUp?.shots ?? null, current && loaded);
   useEffect(() => bufferAhead(view.current), []);
   useEffect(() => {
     // On iOS, setting the rate starts playback, so the pause must follow it.
@@ -60,13 +70,22 @@ function Video({
   return (
     <>
       <Animated.View pointerEvents="none" style={[StyleSheet.absoluteFill, current && zoom]}>
-        <SignedImage url={links.thumbUrl} contentFit="contain" style={[styles.layer, styles.clear]} />
+        {closeUp ? (
+          // Blurred, it stands in while the video loads, and fills a wide window on either side of it.
+          <SignedImage url={links.thumbUrl} blurRadius={32} style={[styles.layer, styles.backdrop]} />
+        ) : (
+          <SignedImage
+            url={links.closeUp?.frameUrl ?? links.thumbUrl}
+            contentFit="contain"
+            style={[styles.layer, styles.clear]}
+          />
+        )}
         <VideoView
           ref={view}
           player={player}
           nativeControls={false}
           playsInline
-          contentFit="contain"
+          contentFit={fitOf(closeUp, room)}
           // Android's default surface ignores transforms.
           surfaceType="textureView"
           style={styles.layer}
@@ -75,7 +94,6 @@ function Video({
       {current && !ready && (
         <ActivityIndicator aria-hidden size="large" color={overFootage.ink} style={StyleSheet.absoluteFill} />
       )}
-      {current && <Scrubber player={player} durationS={clip.durationS} />}
     </>
   );
 }
@@ -101,7 +119,9 @@ export function Player(props: PlayerProps): ReactNode {
 
   if (!problem) {
     const onError = (): void => (Date.now() - attempt.at > MINUTE_MS ? renew() : setProblem('failed'));
-    return <Video key={attempt.number} {...props} links={attempt.links} onError={onError} />;
+    return (
+      <Video key={`${attempt.number} ${props.whole}`} {...props} links={attempt.links} onError={onError} />
+    );
   }
   if (!props.current) return null;
   return (
@@ -119,5 +139,6 @@ export function Player(props: PlayerProps): ReactNode {
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', width: '100%', height: '100%' },
+  backdrop: { opacity: 0.35 },
   clear: { backgroundColor: 'transparent' },
 });

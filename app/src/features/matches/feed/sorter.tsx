@@ -5,8 +5,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ReportOrBlock } from '@/features/safety';
 import { useFormat } from '@/platform/format';
 import { Button, IconButton } from '@/ui/button';
@@ -15,19 +15,25 @@ import { Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { space, useIsCramped, useIsWide } from '@/ui/theme';
+import { space, useIsCramped } from '@/ui/theme';
 import { BasketSheet } from '../basket';
 import { SignInFirst } from '../sign-in-first';
+import { WholeFrameLine } from '../what-is-bought';
 import { useDesktopInput } from './desktop';
 import { BuyTile, ClipFacts, StackRow, VerdictButtons } from './details';
+import { FeedLayout } from './feed-layout';
 import { SortingHints } from './hints';
-import { PlaybackBar } from './playback-bar';
+import { pictureSize } from './picture';
+import { Paging, PlaybackBar } from './playback-bar';
+import { forgetPlayhead } from './playhead';
+import { Scrubber } from './scrubber';
 import type { FeedSource } from './source';
 import { Stage } from './stage';
 import { useFeedStrings } from './strings';
 import { UpNext } from './up-next';
 import { useGestures } from './use-gestures';
 import { useSorting } from './use-sorting';
+import { StillsSheet, Views } from './views';
 
 const BUTTON_ZOOM = 2.5;
 
@@ -41,25 +47,24 @@ interface Props {
 export function Sorter({ source, startKey, fetchClip, onClose }: Props): ReactNode {
   const t = useFeedStrings();
   const format = useFormat();
-  const wide = useIsWide();
   const BasketControl = useIsCramped() ? IconButton : Chip;
-  const window = useWindowDimensions();
-  const sideBySide = window.width > window.height * 1.2;
   const sorting = useSorting(source, startKey);
   const { tiles, index } = sorting;
   const [memberId, setMemberId] = useState<string | null>(null);
   const [paused, setPaused] = useState(false);
+  const [whole, setWhole] = useState(false);
   const [slow, setSlow] = useState(false);
-  const [sheet, setSheet] = useState<'basket' | 'tile' | 'report' | null>(null);
+  const [sheet, setSheet] = useState<'basket' | 'tile' | 'report' | 'stills' | null>(null);
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const focused = useIsFocused();
   const tile = tiles[index];
   const clip = tile?.clips.find(({ id }) => id === memberId) ?? tile?.cover;
+  const closeUp = (!whole && clip?.closeUp) || null;
+  useEffect(() => forgetPlayhead, [clip?.id]);
 
-  const fit = clip ? Math.min(room.width / clip.width, room.height / clip.height) : 0;
   const gestures = useGestures({
     room,
-    picture: { width: (clip?.width ?? 0) * fit, height: (clip?.height ?? 0) * fit },
+    picture: pictureSize(clip, closeUp, room),
     onTap: () => setPaused(!paused),
     onSwipe: (swipe) =>
       ({ right: () => decide('me'), left: () => decide('not_me'), up: () => move(1), down: () => move(-1) })[
@@ -70,15 +75,20 @@ export function Sorter({ source, startKey, fetchClip, onClose }: Props): ReactNo
     if (index + by < 0 || index + by > tiles.length) return gestures.settle(0);
     change();
     setPaused(false);
+    setWhole(false);
     gestures.zoomBy(0);
     gestures.settle(Math.sign(by) * room.height);
   }
   const move = (by: number): void => turnPage(by, () => sorting.move(by));
   const decide = (verdict: Verdict): void => turnPage(1, () => sorting.decide(verdict));
   const toggleZoom = (): void => gestures.zoomBy(gestures.zoomed ? 0 : BUTTON_ZOOM);
+  function switchView(): void {
+    setWhole(!whole);
+    gestures.zoomBy(0);
+  }
 
   const toBuy = sheet === 'tile' ? (tile?.clips.filter(isForSale) ?? []) : source.basket;
-  if (sheet && (sheet === 'report' ? !clip : toBuy.length === 0)) setSheet(null);
+  if (sheet && (sheet === 'report' || sheet === 'stills' ? !clip : toBuy.length === 0)) setSheet(null);
   const shortcuts = {
     arrowright: () => decide('me'),
     arrowleft: () => decide('not_me'),
@@ -86,6 +96,7 @@ export function Sorter({ source, startKey, fetchClip, onClose }: Props): ReactNo
     arrowup: () => move(-1),
     z: sorting.undo,
     s: () => setSlow(!slow),
+    w: clip?.closeUp ? switchView : null,
     ' ': () => setPaused(!paused),
     escape: onClose,
   };
@@ -101,62 +112,82 @@ export function Sorter({ source, startKey, fetchClip, onClose }: Props): ReactNo
       {sorting.undo && <Button kind="plain" icon={Undo2} label={t.undo} onPress={sorting.undo} />}
     </EmptyState>
   );
+  const header = (
+    <Row gap="xs" style={styles.header}>
+      <IconButton icon={X} label={t.close} onPress={onClose} />
+      <Text
+        kind="strong"
+        role="heading"
+        aria-level={1}
+        aria-live="polite"
+        numberOfLines={1}
+        style={styles.grow}
+      >
+        {tile && tiles.length > 1 ? `${index + 1} / ${tiles.length}` : t.preview}
+      </Text>
+      {tile && source.basket.length > 0 && (
+        <BasketControl icon={ShoppingBasket} label={basketLabel} onPress={() => setSheet('basket')} />
+      )}
+      {clip && !clip.own && <IconButton icon={Flag} label={t.report} onPress={() => setSheet('report')} />}
+    </Row>
+  );
+  const panel = tile &&
+    clip && {
+      upNext: tiles.length > 1 && <UpNext tiles={tiles.slice(index + 1)} onSkip={move} />,
+      about: (
+        <>
+          {clip.closeUp && (
+            <Views
+              {...{ clip, whole }}
+              closeUp={clip.closeUp}
+              onSwitch={switchView}
+              onStills={() => setSheet('stills')}
+            />
+          )}
+          <ClipFacts tile={tile} clip={clip} />
+          <PlaybackBar
+            {...{ paused, slow }}
+            zoomed={gestures.zoomed}
+            onPause={shortcuts[' ']}
+            onZoom={toggleZoom}
+            onSlow={shortcuts.s}
+          >
+            <Scrubber clip={clip} whole={!closeUp} />
+          </PlaybackBar>
+        </>
+      ),
+      actions: (
+        <>
+          {tile.clips.length > 1 && (
+            <View>
+              <StackRow tile={tile} clip={clip} onChoose={setMemberId} />
+            </View>
+          )}
+          {clip.closeUp && isForSale(clip) && <WholeFrameLine />}
+          <BuyTile tile={tile} clip={clip} onReview={() => setSheet('tile')} />
+          {/* Last, so that they stay under the thumb whatever the rows above them hold. */}
+          {!clip.own && <VerdictButtons onDecide={decide} onUndo={sorting.undo} />}
+          {!clip.own && tiles.length > 1 && <SortingHints />}
+        </>
+      ),
+    };
   return (
     <>
-      <Row gap="xs" style={styles.header}>
-        <IconButton icon={X} label={t.close} onPress={onClose} />
-        <Text
-          kind="strong"
-          role="heading"
-          aria-level={1}
-          aria-live="polite"
-          numberOfLines={1}
-          style={styles.grow}
-        >
-          {tile && tiles.length > 1 ? `${index + 1} / ${tiles.length}` : t.preview}
-        </Text>
-        {tile && source.basket.length > 0 && (
-          <BasketControl icon={ShoppingBasket} label={basketLabel} onPress={() => setSheet('basket')} />
-        )}
-        {clip && !clip.own && <IconButton icon={Flag} label={t.report} onPress={() => setSheet('report')} />}
-      </Row>
-      <View style={[styles.grow, sideBySide && styles.row]}>
-        <Stage
-          {...{ tiles, index, clip, gestures, slow, fetchClip, end }}
-          paused={paused || !focused}
-          height={room.height}
-          onLayout={setRoom}
-        />
-        {tile && clip && (
-          <ScrollView
-            style={[styles.panel, sideBySide && styles.side]}
-            contentContainerStyle={[styles.controls, sideBySide && styles.sideControls]}
-          >
-            {sideBySide && wide && tiles.length > 1 && (
-              <UpNext tiles={tiles.slice(index + 1)} onSkip={move} />
-            )}
-            <PlaybackBar
-              paused={paused}
-              zoomed={gestures.zoomed}
-              slow={slow}
-              onPause={shortcuts[' ']}
-              onZoom={toggleZoom}
-              onSlow={shortcuts.s}
-              paging={tiles.length > 1 ? { atStart: index === 0, move } : null}
-            />
-            {tile.clips.length > 1 && (
-              <View>
-                <StackRow tile={tile} clip={clip} onChoose={setMemberId} />
-              </View>
-            )}
-            <ClipFacts tile={tile} clip={clip} />
-            <BuyTile tile={tile} clip={clip} onReview={() => setSheet('tile')} />
-            {/* Last, so that they stay under the thumb whatever the rows above them hold. */}
-            {!clip.own && <VerdictButtons onDecide={decide} onUndo={sorting.undo} />}
-            {!clip.own && tiles.length > 1 && <SortingHints />}
-          </ScrollView>
-        )}
-      </View>
+      <FeedLayout
+        header={header}
+        panel={panel ?? null}
+        paging={tile && tiles.length > 1 && <Paging atStart={index === 0} move={move} />}
+        stage={
+          <Stage
+            {...{ tiles, index, clip, gestures, slow, whole, room, fetchClip, end }}
+            paused={paused || !focused}
+            onLayout={setRoom}
+          />
+        }
+      />
+      {sheet === 'stills' && clip?.closeUp && (
+        <StillsSheet closeUp={clip.closeUp} onClose={() => setSheet(null)} />
+      )}
       {(sheet === 'basket' || sheet === 'tile') && (
         <BasketSheet clips={toBuy} onClose={() => setSheet(null)} />
       )}
@@ -173,10 +204,5 @@ export function Sorter({ source, startKey, fetchClip, onClose }: Props): ReactNo
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
-  row: { flexDirection: 'row' },
   header: { minHeight: 56, paddingHorizontal: space.xs },
-  panel: { flexGrow: 0, width: '100%', maxWidth: 560, alignSelf: 'center' },
-  side: { width: 360, alignSelf: 'stretch' },
-  sideControls: { flexGrow: 1, justifyContent: 'center' },
-  controls: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
 });

@@ -11,13 +11,12 @@ import { SWIPE_DISTANCE, type Gestures } from './use-gestures';
 /** The pages kept loaded, counted from the current one. */
 const NEIGHBOURS = [-1, 0, 1, 2];
 
-interface Props extends Pick<PlayerProps, 'paused' | 'slow' | 'fetchClip'> {
+interface Props extends Pick<PlayerProps, 'paused' | 'slow' | 'whole' | 'room' | 'fetchClip'> {
   tiles: Tile[];
   index: number;
   /** The current tile's clip on show. */
   clip: Offer | undefined;
   gestures: Gestures;
-  height: number;
   onLayout: (layout: LayoutRectangle) => void;
   /** Shown after the last tile. */
   end: ReactNode;
@@ -44,16 +43,7 @@ function Stamp({ drag, side }: { drag: Animated.Value; side: 1 | -1 }): ReactNod
 }
 
 /** The current preview between its neighbours, which wait off screen, loaded. */
-export function Stage({
-  tiles,
-  index,
-  clip,
-  gestures,
-  height,
-  onLayout,
-  end,
-  ...playback
-}: Props): ReactNode {
+export function Stage({ tiles, index, clip, gestures, whole, onLayout, end, ...playback }: Props): ReactNode {
   const { drag } = gestures;
   return (
     <View
@@ -71,9 +61,17 @@ export function Stage({
                 key={shown.id}
                 testID={step === 0 ? 'current-preview' : undefined}
                 aria-hidden={step !== 0}
-                style={[styles.page, { top: step * (height || 9999) }]}
+                style={[styles.page, { top: step * (playback.room.height || 9999) }]}
               >
-                <Player clip={shown} current={step === 0} lens={gestures} {...playback} />
+                <Player
+                  // A player keeps its first links, so a close-up that arrives later needs a new one.
+                  key={shown.closeUp ? 'close-up' : 'whole'}
+                  whole={whole && step === 0}
+                  clip={shown}
+                  current={step === 0}
+                  lens={gestures}
+                  {...playback}
+                />
               </View>
             )
           );
@@ -94,7 +92,7 @@ const styles = StyleSheet.create({
   page: { position: 'absolute', width: '100%', height: '100%', overflow: 'hidden' },
   stamp: {
     position: 'absolute',
-    top: space.xl,
+    top: 72,
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
     borderRadius: radius.md,

@@ -1,9 +1,11 @@
+import { TILE_ASPECT } from '@surf/core/clips';
 import { tileVerdict, totalJpy, type Offer, type Tile } from '@surf/core/matches';
 import { LinearGradient } from 'expo-linear-gradient';
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Layers from 'lucide-react-native/icons/layers';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import Waves from 'lucide-react-native/icons/waves-horizontal';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
@@ -15,6 +17,7 @@ import { Text } from '@/ui/text';
 import { overFootage, palettes, radius, space, TARGET, themedStyles } from '@/ui/theme';
 import { strings } from '../strings';
 import { judge } from '../verdicts';
+import type { Caption } from './captions';
 import { Strip } from './strip';
 
 /** Narrower tiles leave the filmer's name to screen readers. */
@@ -30,9 +33,11 @@ interface Frame {
 
 /** Fills the tile with the strip. It keeps its first link, as each refresh signs a new one, unless that fails. */
 function MovingPicture({ clip, width, height, moving }: Frame & { clip: Offer }): ReactNode {
-  const [link, setLink] = useState({ url: clip.stripUrl, failed: false });
-  if (link.failed && link.url !== clip.stripUrl) setLink({ url: clip.stripUrl, failed: false });
-  const shape = clip.width / clip.height || 16 / 9;
+  const url = clip.closeUp?.stripUrl ?? clip.stripUrl;
+  const [link, setLink] = useState({ url, failed: false });
+  const isAnotherPicture = link.url.split('?')[0] !== url.split('?')[0];
+  if (isAnotherPicture || (link.failed && link.url !== url)) setLink({ url, failed: false });
+  const shape = clip.closeUp ? TILE_ASPECT : clip.width / clip.height || 16 / 9;
   const frameWidth = Math.ceil(Math.max(width, height * shape)) + 2;
   const frameHeight = frameWidth / shape;
   return (
@@ -69,13 +74,13 @@ function VerdictButton({ tile, name }: { tile: Tile; name: string }): ReactNode 
   );
 }
 
-interface Props extends Frame {
+interface Props extends Frame, Partial<Caption> {
   tile: Tile;
   timeZone: string | undefined;
   onOpen: (tile: Tile) => void;
 }
 
-function TileView({ tile, timeZone, onOpen, ...frame }: Props): ReactNode {
+function TileView({ tile, timeZone, onOpen, namesFilmer, showsPrice, ...frame }: Props): ReactNode {
   const styles = useStyles();
   const t = useStrings(strings);
   const format = useFormat();
@@ -88,8 +93,16 @@ function TileView({ tile, timeZone, onOpen, ...frame }: Props): ReactNode {
   const verdict = tileVerdict(tile);
   const name = `${time}, ${filmer}`;
   const roomy = frame.width >= ROOMY_WIDTH;
+  const rides = cover.closeUp?.shots.length ?? 0;
   // Voice control needs the label to start with the caption's words, in their order.
-  const label = [time, price, filmer, clips.length > 1 && t.stackOf(clips.length), waits && t.uploading];
+  const label = [
+    time,
+    price,
+    filmer,
+    clips.length > 1 && t.stackOf(clips.length),
+    rides > 1 && t.rides(rides),
+    waits && t.uploading,
+  ];
   const caption = {
     kind: roomy ? 'label' : 'tiny',
     numberOfLines: 1,
@@ -105,13 +118,15 @@ function TileView({ tile, timeZone, onOpen, ...frame }: Props): ReactNode {
             {time}
           </Text>
           {waits && <Hourglass size={13} color={overFootage.ink} />}
-          <Text {...caption} style={styles.ink}>
-            {price}
-          </Text>
+          {(showsPrice === true || verdict === 'me' || unbought.length === 0) && (
+            <Text {...caption} style={styles.ink}>
+              {price}
+            </Text>
+          )}
         </LinearGradient>
-        {/* Along the top, where they cover the sky and not the rider. */}
+        {/* Along the top edge: the rider fills the middle half. */}
         <View style={styles.badges}>
-          {roomy && (
+          {roomy && namesFilmer && (
             <View style={[styles.badge, styles.filmer]}>
               <Text {...caption} kind="tiny" style={[styles.ink, styles.filmer]}>
                 {filmer}
@@ -123,6 +138,14 @@ function TileView({ tile, timeZone, onOpen, ...frame }: Props): ReactNode {
               <Layers size={13} color={overFootage.ink} />
               <Text {...caption} kind="tiny" style={styles.ink}>
                 {clips.length}
+              </Text>
+            </View>
+          )}
+          {rides > 1 && (
+            <View style={styles.badge}>
+              <Waves size={13} color={overFootage.ink} />
+              <Text {...caption} kind="tiny" style={styles.ink}>
+                {rides}
               </Text>
             </View>
           )}
@@ -152,13 +175,13 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: 7,
-    paddingTop: space.lg,
-    paddingBottom: 5,
+    paddingTop: space.sm,
+    paddingBottom: 3,
   },
   time: { flex: 1 },
   filmer: { flexShrink: 1 },
   ink: { color: overFootage.ink, fontVariant: ['tabular-nums'] },
-  badges: { position: 'absolute', top: 7, left: 7, right: 38, flexDirection: 'row', gap: space.xs },
+  badges: { position: 'absolute', top: 4, left: 4, right: 38, flexDirection: 'row', gap: space.xs },
   badge: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,6 +5,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { deviceStore } from '@/platform/store';
 import { BasketBar } from '../basket';
 import { useLendToFeed } from '../feed/source';
+import { tileCaptions } from './captions';
 import { ClipTile } from './clip-tile';
 import { tilesOf, toEntries, type Entry, type Group } from './entries';
 import { GridLine } from './grid-line';
@@ -70,6 +71,7 @@ export function Gallery({
   const filmerId =
     filmers.length > 1 && filmers.some(({ id }) => id === chosenFilmerId) ? chosenFilmerId : null;
   const entries = useMemo(() => toEntries(groups, { filmerId, unfolded }), [groups, filmerId, unfolded]);
+  const captions = useMemo(() => tileCaptions(entries), [entries]);
 
   // The group on screen is fetched whole, since the filter and the times must cover all of it.
   const wantsMore = place.nearEnd || place.first?.group.key === groups.at(-1)?.key;
@@ -152,7 +154,7 @@ export function Gallery({
                   tile={entry.tile}
                   timeZone={entry.group.timeZone}
                   onOpen={open}
-                  {...{ width, height, moving }}
+                  {...{ width, height, moving, ...captions.get(entry.tile.key) }}
                 />
               ) : (
                 <GridLine entry={entry} onToggleFold={toggleFold} />
