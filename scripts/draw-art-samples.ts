@@ -20,7 +20,9 @@ const part = { left: Math.round(x) - 170, top: Math.round(y) - 140, width: 288, 
 // The rider is drawn again over the enlarged sea, to be sharp.
 const rider = `<svg xmlns="http://www.w3.org/2000/svg" width="${part.width * zoom}" height="${part.height * zoom}">
   <g transform="scale(${zoom}) translate(${x - part.left} ${y - part.top})">${drawRider(ride, t, take.light)}</g></svg>`;
-const frame = await sharp(await (await stageTake(take))(t), { raw: { width: WIDTH, height: HEIGHT, channels: 4 } })
+const frame = await sharp(await (await stageTake(take))(t), {
+  raw: { width: WIDTH, height: HEIGHT, channels: 4 },
+})
   .extract(part)
   .resize(part.width * zoom)
   .composite([{ input: Buffer.from(rider) }])

@@ -4,6 +4,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useOutbox } from '@/platform/outbox';
 import { queryClient } from '@/platform/query-client';
 import { Player } from './feed/player';
+import { usePlayhead } from './feed/playhead';
+import { tileCaptions } from './grid/captions';
 import { ClipTile } from './grid/clip-tile';
 import { toEntries } from './grid/entries';
 import { keepPlace, layOut } from './grid/layout';
@@ -112,4 +114,38 @@ test('a preview that fails gets one fresh link by itself, and then offers Retry'
   await fail('fresh-1');
   await fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
   expect(mockPlayers.get('fresh-2').play).toHaveBeenCalled();
+});
+
+test('a filmer is named once, and after that only an unusual price is shown', () => {
+  const clips = [
+    clip('1'),
+    clip('2'),
+    clip('3', { priceJpy: 2000 }),
+    clip('4', { filmer: { id: 'b' } }),
+    clip('5'),
+  ];
+  const shown = [...tileCaptions(entriesOf(clips)).values()];
+  expect(shown.map(({ namesFilmer }) => namesFilmer)).toEqual([true, false, false, true, false]);
+  expect(shown.map(({ showsPrice }) => showsPrice)).toEqual([true, false, true, true, false]);
+});
+
+test('the whole frame goes on from where the close-up was', async () => {
+  const { Animated } = require('react-native');
+  const shots = [
+    { startS: 2, endS: 4 },
+    { startS: 7, endS: 9 },
+  ];
+  const props = {
+    clip: clip('9', { closeUp: { videoUrl: 'close-9', aspect: 9 / 16, shots } }),
+    lens: { scale: new Animated.Value(1), pan: new Animated.ValueXY() },
+    room: { width: 390, height: 700 },
+  };
+  const load = (url) => act(async () => mockPlayers.get(url).statusChange({ status: 'readyToPlay' }));
+  await render(<Player {...props} current />);
+  await load('close-9');
+  usePlayhead.getState().seek(8);
+  expect(mockPlayers.get('close-9').currentTime).toBe(3);
+  await screen.rerender(<Player {...props} current whole />);
+  await load('preview-9');
+  expect(mockPlayers.get('preview-9').currentTime).toBe(8);
 });

@@ -45,7 +45,7 @@ const pictureLimit = new ExpirationPlugin({
   purgeOnQuotaError: true,
 });
 /** Tiles, a buyer's covers and the gallery's thumbnails, from this server or from a bucket. */
-const SMALL_PICTURE = /\/(clips\/[^/]+\/(thumb|strip)|covers\/[^/]+|frames\/[^/]+\.thumb)\.jpg$/;
+const SMALL_PICTURE = /\/(clips\/.+\/(thumb|strip)|covers\/.+|frames\/[^/]+\.thumb)\.jpg$/;
 registerRoute(
   ({ url }) => SMALL_PICTURE.test(url.pathname),
   new CacheFirst({
