@@ -18,6 +18,14 @@ export const ownClipSchema = z.object({
   hold: clipHoldSchema.nullable(),
   /** Only a `verified` original is sold, and only then is the filmer's own file safe to erase. */
   original: z.enum(['awaited', 'checking', 'verified']),
+  /** While the original is awaited: when the clip will be removed for want of it. */
+  originalDueAt: isoTime.nullable(),
+  /** A fault on the server is holding up processing. Nothing is lost, and it carries on by itself. */
+  delayed: z.boolean(),
+  /** The server holds the filmer's file, and `download` gives it back. */
+  downloadable: z.boolean(),
+  /** When a refused file will be deleted. */
+  keptUntil: isoTime.nullable(),
   /** A surfer has marked the clip as theirs, so its original should go first. */
   wanted: z.boolean(),
   spotId: id,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Localized } from '../common/index.ts';
+import { HOUR_MS, plusMs, type Localized } from '../common/index.ts';
 
 export const MIN_PRICE_JPY = 300;
 export const MAX_PRICE_JPY = 10_000;
@@ -15,6 +15,9 @@ export const MAX_UNFINISHED_CLIPS = 1000;
 export const MAX_UNFINISHED_BYTES = 512 * 1024 ** 3;
 /** A clip whose original has not arrived this long after it was created is removed. */
 export const ORIGINAL_DUE_HOURS = 72;
+export const originalDueAt = (createdAt: Date): Date => plusMs(createdAt, ORIGINAL_DUE_HOURS * HOUR_MS);
+/** Its filmer can fetch a refused file for this long. */
+export const REFUSED_KEPT_DAYS = 7;
 
 export const priceSchema = z.int().min(MIN_PRICE_JPY).max(MAX_PRICE_JPY);
 

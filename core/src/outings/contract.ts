@@ -25,6 +25,9 @@ const outingSchema = z.object({
   }),
   /** Clips, removed ones aside, whose originals are not verified yet. */
   originalsAwaited: z.int(),
+  /** Of those, the ones that have not arrived at all, and the ones that a fault on the server is holding up. */
+  originalsMissing: z.int(),
+  delayed: z.int(),
   /** Up to four, in time order. */
   thumbUrls: z.array(z.string()),
   /** Those who match at least one published clip. */
@@ -46,6 +49,14 @@ export const outingsContract = {
     .route({ method: 'GET', path: '/outings/{id}/clips', summary: "An outing's clips in time order" })
     .input(pageQuery.extend({ id }))
     .output(pageOf(outingClipSchema)),
+  download: oc
+    .route({
+      method: 'GET',
+      path: '/outings/{id}/download',
+      summary: "A 15-minute link to a ZIP of an outing's originals",
+    })
+    .input(byId)
+    .output(z.object({ url: z.string(), fileName: z.string(), clipCount: z.int(), sizeBytes: z.int() })),
   /** By the match rule, over at most 24 hours, leaving out the caller. */
   surfersOut: oc
     .route({ method: 'GET', path: '/spots/{spotId}/surfers-out', summary: 'How many surfers were out then' })

@@ -74,7 +74,7 @@ export const purchasesContract = {
     .route({
       method: 'GET',
       path: '/clips/{id}/download',
-      summary: 'A 15-minute link to the original, for its buyers',
+      summary: 'A 15-minute link to the original, for its buyers and its filmer',
     })
     .input(byId)
     .output(z.object({ url: z.string(), fileName: z.string(), sizeBytes: z.int() })),

@@ -47,7 +47,7 @@ export interface Queue<Ctx> {
 
 /** Each may hold a 4K decode of some 500 MB. */
 const SPARE_PLACES = 4;
-const FOREVER = { retryLimit: 2 ** 30, retryBackoff: true, retryDelayMax: 40 };
+export const FOREVER = { retryLimit: 2 ** 30, retryBackoff: true, retryDelayMax: 40 };
 
 const givenUpQueue = (job: { name: string }): string => `${job.name}.given-up`;
 

@@ -47,7 +47,7 @@ const OWNER_ONLY = {
   }),
   'clips.correctCamera': (its) => ({ id: its.clipId, wallClock: '2026-11-01T07:00:00' }),
   'clips.setChecksum': (its) => ({ id: its.clipId, sha256: '0'.repeat(64) }),
-  ...each('outings.get outings.clips sharing.open sharing.set', (its) => ({
+  ...each('outings.get outings.clips outings.download sharing.open sharing.set', (its) => ({
     id: its.outingId,
     enabled: false,
   })),

@@ -20,7 +20,13 @@ const get = (path, headers) => fetch(server.url + path, { headers });
 
 test('reports health and readiness, and describes the API', async () => {
   expect((await get('/healthz')).status).toBe(200);
-  expect(await (await get('/readyz')).json()).toEqual({ database: true, storage: true });
+  expect(await (await get('/readyz')).json()).toEqual({
+    database: true,
+    storage: true,
+    room: true,
+    video: true,
+    delayedClips: 0,
+  });
   expect((await (await get('/api/openapi.json')).json()).paths).toHaveProperty('/check-ins');
 });
 

@@ -6,6 +6,7 @@ import { Gauge, Histogram, Registry } from 'prom-client';
 import type { Context } from '../features/context.ts';
 import { unauthorized } from '../features/request.ts';
 import type { Log } from '../platform/log.ts';
+import { watchReadiness } from './readiness.ts';
 
 export interface RequestState {
   log: Log;
@@ -51,15 +52,15 @@ export function observe(router: Router, ctx: Context): Middleware<RequestState> 
     registers: [registry],
   });
 
+  const readiness = watchReadiness(ctx);
+
   router.get('/healthz', (http) => {
     http.body = { ok: true };
   });
   router.get('/readyz', async (http) => {
-    const [database, storage] = (
-      await Promise.allSettled([ctx.db.execute(sql`select 1`), ctx.storage.size('health/none')])
-    ).map(({ status }) => status === 'fulfilled');
-    http.status = database && storage ? 200 : 503;
-    http.body = { database, storage };
+    const { ready, ...checks } = await readiness();
+    http.status = ready ? 200 : 503;
+    http.body = checks;
   });
   router.get('/metrics', async (http) => {
     const signer = ctx.signer('metrics');

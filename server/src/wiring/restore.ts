@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { loadBackup, readManifest, requeueJobs } from '../features/operator/index.ts';
+import { mendRestoredUploads } from '../features/uploads/index.ts';
 import { chooseStorage } from '../services/storage/index.ts';
 import type { Settings } from '../settings.ts';
 import { openContext } from './context.ts';
@@ -15,5 +16,10 @@ export async function restore(settings: Settings, dir: string): Promise<void> {
     await database.close();
   }
   const { ctx, close } = await openContext(settings, { schedule: false });
-  await requeueJobs(ctx, dir).finally(close);
+  try {
+    await requeueJobs(ctx, dir);
+    await mendRestoredUploads(ctx);
+  } finally {
+    await close();
+  }
 }

@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { MINUTE_MS } from '@surf/core/common';
+import { clearAbandonedScratch } from '../platform/scratch.ts';
 import type { Settings } from '../settings.ts';
 import { acceptCommands } from './commands.ts';
 import { openContext, type OpenContext, type Overrides } from './context.ts';
@@ -25,6 +27,11 @@ export async function serve(settings: Settings, overrides?: Overrides): Promise<
   });
   const handle = createHttpApp(ctx).callback();
   server.off('request', starting).on('request', (request, response) => void handle(request, response));
+  const clearScratch = (): Promise<void> =>
+    clearAbandonedScratch().catch((err: unknown) => ctx.log.warn({ err }, 'scratch folders not cleared'));
+  await clearScratch();
+  // Other processes on this machine may be killed and never come back.
+  const clearing = setInterval(() => void clearScratch(), MINUTE_MS).unref();
   if (settings.SURF_ROLE !== 'api') await ctx.queue.work(ctx);
   const stopCommands = settings.DATABASE_URL ? undefined : await acceptCommands(ctx);
 
@@ -32,6 +39,7 @@ export async function serve(settings: Settings, overrides?: Overrides): Promise<
     ctx,
     async close() {
       stopCommands?.();
+      clearInterval(clearing);
       // Uploads and downloads resume by themselves, so they are not waited for long.
       const cutOff = setTimeout(() => server.closeAllConnections(), 3000);
       await once(server.close(), 'close');

@@ -35,6 +35,8 @@ const ICONS: Record<string, LucideIcon> = {
   refund: JapaneseYen,
   clip_taken_down: Video,
   clip_needs_filmer: Video,
+  original_awaited: Video,
+  clip_changed: CirclePlay,
 };
 
 function Entry({ entry }: { entry: Notification }): ReactNode {

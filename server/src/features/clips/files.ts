@@ -25,6 +25,10 @@ export const receivedKey = (clip: ClipIds, part: Part): string =>
 
 export const repackagedKey = (clipId: string): string => `clips/${clipId}/master-repackaged.mp4`;
 
+/** Whether the server holds the file that the filmer sent, and may give it back. */
+export const holdsOriginal = (clip: ClipRow): boolean =>
+  clip.state === 'removed' ? clip.keptUntil !== null : clip.originalReceived || clip.masterKey !== null;
+
 export const uploadOf = (clip: ClipRow, part: Part): { id: string; size: number; received: boolean } => ({
   id: uploadIdOf(clip, part),
   size: part === 'copy' ? (clip.copyBytes ?? 0) : clip.sizeBytes,
@@ -42,27 +46,20 @@ export async function discardUpload({ storage }: Context, uploadId: string): Pro
   await storage.uploads.remove(uploadId).catch(ignoreMissingUpload);
 }
 
-/** Deletes whatever a verified, removed or deleted clip no longer refers to. */
+/** Deletes whatever a verified, removed or deleted clip no longer refers to. The filmer's own file goes last of all. */
 export const tidyClip: Job<ClipIds> = {
   name: 'clips.tidy',
+  retries: 'forever',
   async run(ctx, ids) {
     const { id } = ids;
     const [clip] = await ctx.db.select().from(clips).where(eq(clips.id, id));
-    const gone = !clip || clip.state === 'removed';
-    if (!gone && !clip.masterKey) return;
+    if (clip && clip.state !== 'removed' && !clip.masterKey) return;
     await discardUpload(ctx, uploadIdOf(ids, 'original'));
     if (ids.copyId) await discardUpload(ctx, uploadIdOf(ids, 'copy'));
-    const inUse = gone ? [] : [clip.masterKey, clip.previewKey, clip.closeUp?.folder];
-    const candidates = gone
-      ? [`clips/${id}/`]
-      : [
-          receivedKey(ids, 'original'),
-          copiesFolder(id),
-          previewFolder(id, 'copy'),
-          closeUpFolder(id, 'copy'),
-        ];
-    for (const key of candidates) {
-      if (!inUse.some((used) => used?.startsWith(key))) await ctx.storage.remove(key);
+    if (!clip || !holdsOriginal(clip)) return ctx.storage.remove(`clips/${id}/`);
+    const inUse = [clip.previewKey, clip.closeUp?.folder];
+    for (const folder of [copiesFolder(id), previewFolder(id, 'copy'), closeUpFolder(id, 'copy')]) {
+      if (!inUse.some((used) => used?.startsWith(folder))) await ctx.storage.remove(folder);
     }
   },
 };

@@ -9,6 +9,7 @@ export * from './files.ts';
 export * from './lifecycle.ts';
 export { masterDownload } from './master-download.ts';
 export { ownClips } from './own-clips.ts';
+export * from './own-original.ts';
 export * from './present.ts';
 export * from './tables.ts';
 

@@ -1,6 +1,12 @@
-import { isFutureStart, type ClipHold, type ClipProblem, type ClipState } from '@surf/core/clips';
-import { plusMs } from '@surf/core/common';
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import {
+  isFutureStart,
+  REFUSED_KEPT_DAYS,
+  type ClipHold,
+  type ClipProblem,
+  type ClipState,
+} from '@surf/core/clips';
+import { DAY_MS, plusMs } from '@surf/core/common';
+import { and, eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/index.ts';
 import { users } from '../accounts/index.ts';
 import type { Context } from '../context.ts';
@@ -123,11 +129,14 @@ export async function discardClip(
   tx: Db,
   clip: ClipRow,
   problem: ClipProblem,
+  keptUntil: Date | null = null,
 ): Promise<ClipRow> {
   await ctx.queue.send(tx, tidyClip, { id: clip.id, copyId: clip.copyId });
   return saveClip(ctx, tx, clip, {
     state: 'removed',
     problem,
+    keptUntil,
+    fault: null,
     hold: null,
     masterKey: null,
     previewKey: null,
@@ -140,30 +149,40 @@ export async function discardClip(
 /** Takes a clip down for everyone, buyers included, and deletes its files once `tx` commits. Safe to repeat. */
 export async function removeClip(ctx: Context, tx: Db, clipId: string): Promise<void> {
   const clip = await lockClip(tx, clipId);
-  if (!clip || clip.state === 'removed') return;
+  if (!clip || (clip.state === 'removed' && !clip.keptUntil)) return;
   await discardClip(ctx, tx, clip, 'taken_down');
   await ctx.emit(tx, clipRemoved, { clipId });
 }
 
-/** Turns down a clip that has not been verified, and tells its filmer. */
+/** Turns down a clip that has not been verified, and tells its filmer, who can still fetch the file for a week. */
 export const refuseClip = (ctx: Context, clipId: string, problem: ClipProblem): Promise<void> =>
   ctx.db.transaction(async (tx) => {
     const clip = await lockClip(tx, clipId);
     if (!clip || clip.state === 'removed' || clip.masterKey) return;
     if (problem === 'original_missing' && clip.originalReceived) return;
-    await ctx.emit(tx, clipNeedsFilmer, await discardClip(ctx, tx, clip, problem));
+    const keptUntil = clip.originalReceived ? plusMs(ctx.clock.now(), REFUSED_KEPT_DAYS * DAY_MS) : null;
+    await ctx.emit(tx, clipNeedsFilmer, await discardClip(ctx, tx, clip, problem, keptUntil));
+  });
+
+/** Queues the removal of refused files whose week is over. */
+export const dropKeptFiles = (ctx: Context): Promise<void> =>
+  ctx.db.transaction(async (tx) => {
+    const due = lte(clips.keptUntil, ctx.clock.now());
+    const found = await tx.select({ id: clips.id, copyId: clips.copyId }).from(clips).where(due);
+    await relabel(tx, due, { keptUntil: null });
+    for (const clip of found) await ctx.queue.send(tx, tidyClip, clip);
   });
 
 /** Records what a job made, unless the clip was verified or removed meanwhile: then its files are cleared away. */
 export const commitWork = (
   ctx: Context,
   { id, copyId }: ClipRow,
-  changesFor: (current: ClipRow) => Partial<ClipRow>,
+  changesFor: (current: ClipRow, tx: Db) => Partial<ClipRow> | Promise<Partial<ClipRow>>,
 ): Promise<void> =>
   ctx.db.transaction(async (tx) => {
     const clip = await lockClip(tx, id);
     const open = clip && clip.state !== 'removed' && !clip.masterKey;
-    const saved = open ? await saveClip(ctx, tx, clip, changesFor(clip)) : null;
+    const saved = open ? await saveClip(ctx, tx, clip, await changesFor(clip, tx)) : null;
     if (!saved || saved.masterKey) await ctx.queue.send(tx, tidyClip, { id, copyId });
   });
 

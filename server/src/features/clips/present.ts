@@ -1,7 +1,8 @@
-import type { ClipCard, CloseUp, OwnClip } from '@surf/core/clips';
+import { originalDueAt, type ClipCard, type CloseUp, type OwnClip } from '@surf/core/clips';
 import { stillName } from '../../services/video/close-ups.ts';
 import { users, type User } from '../accounts/index.ts';
 import type { Context } from '../context.ts';
+import { holdsOriginal } from './files.ts';
 import { clips, type ClipRow } from './tables.ts';
 
 /** Select these, with `users` joined on the clip's filmer, to present a card. */
@@ -77,6 +78,11 @@ export const presentOwnClip = async ({ storage }: Context, clip: ClipRow): Promi
   ...clip,
   recordedStart: clip.recordedStart.toISOString(),
   original: originalOf(clip),
+  originalDueAt:
+    clip.state === 'removed' || holdsOriginal(clip) ? null : originalDueAt(clip.createdAt).toISOString(),
+  delayed: clip.fault !== null,
+  downloadable: holdsOriginal(clip),
+  keptUntil: clip.keptUntil?.toISOString() ?? null,
   previewUrl: clip.previewKey && (await storage.signedUrl(clip.previewKey)),
   thumbUrl: clip.thumbKey && (await storage.signedUrl(clip.thumbKey)),
   closeUpUrl: clip.closeUp && (await storage.signedUrl(`${clip.closeUp.folder}video.mp4`)),

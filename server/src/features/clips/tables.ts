@@ -24,6 +24,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
+import type { Fault } from '../../platform/faults.ts';
 import { accountColumn } from '../accounts/tables.ts';
 import { cameras, outings } from '../outings/tables.ts';
 import { spots } from '../spots/tables.ts';
@@ -79,6 +80,10 @@ export const clips = pgTable(
     copyBytes: integer(),
     copyReceived: boolean().notNull().default(false),
     copyFailed: boolean().notNull().default(false),
+    /** Why the last try at processing failed through no fault of the file. It is being tried again. */
+    fault: text().$type<Fault>(),
+    /** Until when a refused original is kept for its filmer. */
+    keptUntil: instantColumn(),
     wanted: boolean().notNull().default(false),
     createdAt: instantColumn().notNull(),
   },
@@ -104,6 +109,9 @@ export const clips = pgTable(
     index('unverified_clips')
       .on(table.filmerId)
       .where(sql`${table.masterKey} is null and ${table.state} <> 'removed'`),
+    index('kept_files')
+      .on(table.keptUntil)
+      .where(sql`${table.keptUntil} is not null`),
     check('price_in_range', sql`${table.priceJpy} between 300 and 10000`),
   ],
 );

@@ -6,6 +6,7 @@ import { tellWhoWaited } from './verdicts.ts';
 
 export { getOffer, listOffers, shownTo } from './offers.ts';
 export { clipMatchesSession, overlaps } from './rule.ts';
+export { takeBackMarks } from './take-back-marks.ts';
 export { countMatchedSurfers, countSurfersOut } from './surfer-counts.ts';
 
 const { clipId, verdict, givenAt } = verdicts;

@@ -32,7 +32,7 @@ async function dumpDatabase(db: Db, dir: string): Promise<Manifest['rows']> {
         tx,
         dir,
         OPEN_JOBS,
-        sql`select name, data, priority, start_after as "startAfter" from pgboss.job where state <= 'active' and name not like '\\_\\_%'`,
+        sql`select name, data, priority, start_after as "startAfter", group_id as owner from pgboss.job where state <= 'active' and name not like '\\_\\_%'`,
       );
     },
     { isolationLevel: 'repeatable read', accessMode: 'read only' },
@@ -65,7 +65,7 @@ export const backupCommand: Command = {
     if ((await readdir(dir)).length > 0) return { failed: true, summary: `${dir} is not empty` };
     for (const part of ['tables', 'files']) await mkdir(path.join(dir, part));
     await cp(migrationsDir, path.join(dir, 'migrations'), { recursive: true });
-    // Rows first: a file is stored before any row names it, so every file that the rows name is found.
+    // Rows first: a file is stored before any row names it. Restoring mends the uploads that moved on meanwhile.
     const rows = await dumpDatabase(ctx.db, path.join(dir, 'tables'));
     const manifest: Manifest = {
       format: 1,
@@ -113,13 +113,18 @@ export async function loadBackup(db: Db, storage: Storage, dir: string, manifest
 export async function requeueJobs(ctx: Context, dir: string): Promise<void> {
   for await (const lines of readBatches(path.join(dir, 'tables'), OPEN_JOBS)) {
     for (const line of lines) {
-      const { name, data, startAfter, priority } = JSON.parse(line) as {
+      const { name, data, startAfter, priority, owner } = JSON.parse(line) as {
         name: string;
         data: object;
         priority: number;
         startAfter: string;
+        owner?: string | null;
       };
-      await ctx.queue.boss.send(name, data, { priority, startAfter: new Date(startAfter) });
+      await ctx.queue.boss.send(name, data, {
+        priority,
+        startAfter: new Date(startAfter),
+        ...(owner && { group: { id: owner } }),
+      });
     }
   }
 }

@@ -36,6 +36,7 @@ const VIEWS = [
   'owed',
   'disputes',
   'refunds-due',
+  'delayed-clips',
   'commands',
 ] as const;
 const showInput = z.object({

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { accountDeleted } from '../accounts/index.ts';
 import { auditBy } from '../audit.ts';
 import { on, type Feature } from '../feature.ts';
+import { mountArchives } from './archive.ts';
 import { clipRoutes } from './clip-routes.ts';
 import { retireFilmer } from './retire-filmer.ts';
 import { routes } from './routes.ts';
@@ -13,6 +14,7 @@ export { placeNewClip } from './placing.ts';
 const withSoldClips = { keep: 'Those of sold clips stay with them, naming nobody; the others are deleted' };
 
 export const outingsFeature: Feature = {
+  mount: mountArchives,
   routes: { outings: routes, clips: clipRoutes },
   parts: [sharingPart],
   listeners: [on(accountDeleted, retireFilmer)],

@@ -4,7 +4,7 @@ import { and, count, desc, eq, inArray, isNotNull, isNull, min, ne, sql, type SQ
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { readCursor, toPage } from '../../platform/paging.ts';
-import { clips, notCancelled } from '../clips/index.ts';
+import { awaitsOriginal, clips, notCancelled } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { resultsOf } from './results.ts';
 import { findOuting } from './store.ts';
@@ -31,6 +31,8 @@ const summary = {
     removed: countWhere(eq(clips.state, 'removed')),
   },
   originalsAwaited: countWhere(isNull(clips.masterKey), ne(clips.state, 'removed')),
+  originalsMissing: countWhere(awaitsOriginal),
+  delayed: countWhere(isNotNull(clips.fault)),
   thumbKeys: sql<string[]>`to_json((array_remove(array_agg(${clips.thumbKey} ${inTimeOrder}), null))[1:4])`,
 };
 

@@ -3,6 +3,7 @@ import { outingsContract, shownSurfers } from '@surf/core/outings';
 import { orNotFound } from '../../platform/refusal.ts';
 import { signedIn, type RequestContext } from '../request.ts';
 import { getSpot } from '../spots/index.ts';
+import { archiveDownload } from './archive.ts';
 import { listOutingClips } from './outing-clips.ts';
 import { getOuting, listOutings } from './outings.ts';
 import { countSurfersOut } from '../matches/index.ts';
@@ -16,6 +17,9 @@ export const routes = api.router({
   ),
   clips: api.clips.handler(({ context: { ctx, userId }, input }) =>
     listOutingClips(ctx, userId, input.id, input),
+  ),
+  download: api.download.handler(({ context: { ctx, userId }, input }) =>
+    archiveDownload(ctx, userId, input.id),
   ),
   surfersOut: api.surfersOut.handler(async ({ context: { ctx, userId }, input: { spotId, from, to } }) => {
     await getSpot(ctx.db, spotId);

@@ -111,18 +111,16 @@ export async function insertCheckout(
   if (!created) return undefined;
   // Lists order one payment's purchases by id, highest first, so this keeps the lines in reverse order.
   const ids = lines.map(() => randomUUID()).sort();
-  await tx
-    .insert(purchases)
-    .values(
-      lines.map((line, index) => ({
-        ...line,
-        id: ids[index],
-        checkoutId,
-        buyerId,
-        createdAt,
-        state: 'pending' as const,
-      })),
-    );
+  await tx.insert(purchases).values(
+    lines.map((line, index) => ({
+      ...line,
+      id: ids[index],
+      checkoutId,
+      buyerId,
+      createdAt,
+      state: 'pending' as const,
+    })),
+  );
   return created;
 }
 

@@ -2,7 +2,7 @@ import { implement } from '@orpc/server';
 import { purchasesContract } from '@surf/core/purchases';
 import { and, eq } from 'drizzle-orm';
 import { orNotFound } from '../../platform/refusal.ts';
-import { clips, masterDownload } from '../clips/index.ts';
+import { clips, masterDownload, ownClips, ownDownload } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { signedIn, type RequestContext } from '../request.ts';
 import { getBoughtClip } from './access.ts';
@@ -41,7 +41,13 @@ export const routes = api.router({
   myClip: api.myClip.handler(async ({ context: { ctx, userId }, input }) =>
     orNotFound((await listBoughtClips(ctx, userId, { limit: 1 }, eq(clips.id, input.id))).items[0]),
   ),
-  download: api.download.handler(async ({ context: { ctx, userId }, input }) =>
-    masterDownload(ctx, await getBoughtClip(ctx.db, userId, input.id), boughtLink(ctx, userId, input.id)),
-  ),
+  download: api.download.handler(async ({ context: { ctx, userId }, input }) => {
+    const [own] = await ownClips(ctx, userId, eq(clips.id, input.id));
+    if (own) return ownDownload(ctx, own);
+    return masterDownload(
+      ctx,
+      await getBoughtClip(ctx.db, userId, input.id),
+      boughtLink(ctx, userId, input.id),
+    );
+  }),
 });

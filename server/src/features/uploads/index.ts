@@ -6,6 +6,7 @@ import { routes } from './routes.ts';
 import { mountUploads } from './upload.ts';
 
 export { publishFile } from './publish-file.ts';
+export { mendRestoredUploads } from './restored.ts';
 
 export const uploadsFeature: Feature = {
   routes: { clips: routes },

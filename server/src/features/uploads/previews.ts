@@ -6,6 +6,7 @@ import {
   PREVIEW_FILES,
   probeVideo,
   VideoRejected,
+  withProof,
   type Video,
 } from '../../services/video/index.ts';
 import {
@@ -43,26 +44,33 @@ export async function storePreview(
   };
 }
 
-/** Leaves a clip to its original. The copy still counts as received, so no other is taken. */
-export const ignoreCopy = (ctx: Context, clipId: string): Promise<void> =>
+/** Records how processing is going, unless the clip has been verified or removed meanwhile. */
+export const noteOnUnverified = (
+  ctx: Context,
+  clipId: string,
+  note: Partial<Pick<ClipRow, 'fault' | 'copyFailed'>>,
+): Promise<void> =>
   ctx.db.transaction(async (tx) => {
     const clip = await lockClip(tx, clipId);
-    if (clip) await saveClip(ctx, tx, clip, { copyFailed: true });
+    if (clip && clip.state !== 'removed' && !clip.masterKey) await saveClip(ctx, tx, clip, note);
   });
 
 /** Lists a clip from its small copy. The copy is untrusted: only what the server draws from it is ever served. */
 export async function previewCopy(ctx: Context, clip: ClipRow, signal: AbortSignal): Promise<void> {
   if (!clip.copyReceived || clip.copyFailed || clip.previewKey) return;
   try {
-    await ctx.storage.withFile(receivedKey(clip, 'copy'), async (file) => {
-      const facts = await probeVideo(file);
-      if (videoProblem(facts) || facts.width * facts.height > MAX_COPY_PIXELS)
-        throw new VideoRejected('Over a limit');
-      const keys = await storePreview(ctx, clip.id, 'copy', { file, facts }, signal);
-      await commitWork(ctx, clip, () => ({ ...keys, durationS: facts.durationS }));
-    });
+    await ctx.storage.withFile(receivedKey(clip, 'copy'), (file) =>
+      withProof(async () => {
+        const facts = await probeVideo(file);
+        if (videoProblem(facts) || facts.width * facts.height > MAX_COPY_PIXELS)
+          throw new VideoRejected('Over a limit');
+        const keys = await storePreview(ctx, clip.id, 'copy', { file, facts }, signal);
+        await commitWork(ctx, clip, () => ({ ...keys, durationS: facts.durationS, fault: null }));
+      }),
+    );
   } catch (error) {
     if (!(error instanceof VideoRejected)) throw error;
-    await ignoreCopy(ctx, clip.id);
+    // The clip is left to its original. The copy still counts as received, so no other is taken.
+    await noteOnUnverified(ctx, clip.id, { copyFailed: true, fault: null });
   }
 }

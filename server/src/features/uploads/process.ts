@@ -1,10 +1,12 @@
 import { availableParallelism } from 'node:os';
 import { and, count, eq, isNull, not, or } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/index.ts';
-import { clips, refuseClip, unverified, type ClipRow, type Part } from '../clips/index.ts';
+import { faultOf } from '../../platform/faults.ts';
+import { checkVideoTools } from '../../services/video/index.ts';
+import { clips, unverified, type ClipRow, type Part } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import type { Job } from '../feature.ts';
-import { ignoreCopy, previewCopy } from './previews.ts';
+import { noteOnUnverified, previewCopy } from './previews.ts';
 import { verifyOriginal } from './verify.ts';
 
 const findUnverified = async (ctx: Context, clipId: string): Promise<ClipRow | undefined> =>
@@ -15,20 +17,39 @@ const findUnverified = async (ctx: Context, clipId: string): Promise<ClipRow | u
       .where(and(eq(clips.id, clipId), unverified))
   )[0];
 
+async function advance(ctx: Context, waiting: ClipRow, part: Part, signal: AbortSignal): Promise<void> {
+  // While a fault lasts, this spares reading gigabytes again at every try.
+  if (waiting.fault) await checkVideoTools('small');
+  if (part === 'copy') return previewCopy(ctx, waiting, signal);
+  // An original that overtakes its copy's job does that work too, which is far less than previewing itself.
+  await previewCopy(ctx, waiting, signal).catch((err: unknown) =>
+    ctx.log.warn({ err, clipId: waiting.id }, 'going on without the copy'),
+  );
+  const clip = await findUnverified(ctx, waiting.id);
+  if (clip?.originalReceived) await verifyOriginal(ctx, clip, signal);
+}
+
+/** Only a verdict on the file ends this job early. Any other failure is shown on the clip, and outwaited. */
 export const processClip: Job<{ clipId: string; part: Part }> = {
   name: 'clips.process',
   concurrency: availableParallelism(),
   cpu: 'fresh',
+  retries: 'forever',
   timeLimitS: 6 * 3600,
   async run(ctx, { clipId, part }, signal) {
-    // An original that overtakes its copy's job does that work too, which is far less than previewing itself.
-    const waiting = await findUnverified(ctx, clipId);
-    if (waiting) await previewCopy(ctx, waiting, signal);
-    const clip = waiting && part === 'original' && (await findUnverified(ctx, clipId));
-    if (clip) await verifyOriginal(ctx, clip, signal);
+    const clip = await findUnverified(ctx, clipId);
+    try {
+      if (clip) await advance(ctx, clip, part, signal);
+    } catch (error) {
+      if (!signal.aborted) await noteOnUnverified(ctx, clipId, { fault: faultOf(error) });
+      throw error;
+    }
   },
-  giveUp: (ctx, { clipId, part }) =>
-    part === 'copy' ? ignoreCopy(ctx, clipId) : refuseClip(ctx, clipId, 'processing_failed'),
+  // A job keeps the limit on tries that it was queued with.
+  async giveUp(ctx, { clipId, part }) {
+    const clip = await findUnverified(ctx, clipId);
+    if (clip) await queueProcessing(ctx, ctx.db, clip, part);
+  },
 };
 
 /** A job ranks by how many of its filmer's clips are already waiting, so one clip goes ahead of someone's 200th. */

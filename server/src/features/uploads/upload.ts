@@ -20,6 +20,16 @@ import { queueProcessing } from './process.ts';
 
 const LOCK_WAIT_MS = 30_000;
 
+/** Whatever went wrong in storing, the device keeps its file and tries again. */
+function refusalFor({ log }: Context, err: unknown): Refusal {
+  if (err instanceof Refusal) return err;
+  log.warn({ err }, 'upload failed');
+  return new Refusal(503, 'storage_unavailable', {
+    en: 'The upload could not be stored. Try again.',
+    ja: 'アップロードを保存できませんでした。もう一度お試しください。',
+  });
+}
+
 export const uploadUrl = (ctx: Context, clip: ClipRow, part: Part): string =>
   ctx.links.sign(`/uploads/${uploadOf(clip, part).id}`);
 
@@ -85,10 +95,9 @@ export function mountUploads(router: Router, ctx: Context): void {
       return {};
     },
     onResponseError(_request, err) {
-      if (err instanceof Refusal) return { status_code: err.status, body: err.message };
       if (!(err instanceof Error)) return undefined;
-      ctx.log.warn({ err }, 'upload failed');
-      return { status_code: 503, body: 'The upload could not be stored. Try again.' };
+      const { status, message } = refusalFor(ctx, err);
+      return { status_code: status, body: message };
     },
   });
 
@@ -99,7 +108,10 @@ export function mountUploads(router: Router, ctx: Context): void {
       ctx.links.check(http.url);
       const { clip, part } = await findUpload(ctx, String(http.params.id));
       if (clip.problem) throw new Refusal(410, clip.problem, clipProblems[clip.problem]);
-      if (await isFinished(ctx, clip, part)) {
+      const finished = await isFinished(ctx, clip, part).catch((error: unknown) => {
+        throw refusalFor(ctx, error);
+      });
+      if (finished) {
         const size = String(uploadOf(clip, part).size);
         http.set({
           'Tus-Resumable': '1.0.0',

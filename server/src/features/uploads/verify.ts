@@ -4,15 +4,18 @@ import path from 'node:path';
 import { holdFor } from '@surf/core/clips';
 import { withScratchDir } from '../../platform/scratch.ts';
 import {
-  copyAgrees,
+  compareWithCopy,
   inspectVideo,
   probeVideo,
   repackage,
   VideoRejected,
+  withProof,
+  type Likeness,
   type Video,
 } from '../../services/video/index.ts';
 import { commitWork, receivedKey, refuseClip, repackagedKey, type ClipRow } from '../clips/index.ts';
 import type { Context } from '../context.ts';
+import { takeBackMarks } from '../matches/index.ts';
 import { storePreview } from './previews.ts';
 
 /** Reads into one buffer: a stream's fresh ones would cost more in garbage collection than the hash does. */
@@ -27,16 +30,19 @@ async function sha256Of(file: string, signal: AbortSignal): Promise<string> {
   }
 }
 
-/** Whether what surfers have been watching, if anything, is true to the original. */
-async function previewStands(
+/** How true to the original is what surfers have been watching. Doubtful where there is nothing to go by. */
+async function likenessToPreview(
   ctx: Context,
   clip: ClipRow,
   original: Video,
   signal: AbortSignal,
-): Promise<boolean> {
-  if (!clip.previewKey) return false;
-  return ctx.storage.withFile(receivedKey(clip, 'copy'), async (file) =>
-    copyAgrees(original, { file, facts: await probeVideo(file) }, signal),
+): Promise<Likeness> {
+  const copyKey = receivedKey(clip, 'copy');
+  if (!clip.previewKey) return 'doubtful';
+  // A backup taken as the original arrived may have neither.
+  for (const key of [copyKey, clip.previewKey]) if (!(await ctx.storage.size(key))) return 'doubtful';
+  return ctx.storage.withFile(copyKey, async (file) =>
+    compareWithCopy(original, { file, facts: await probeVideo(file) }, signal),
   );
 }
 
@@ -58,27 +64,34 @@ async function storeMaster(
 
 async function verify(ctx: Context, clip: ClipRow, file: string, signal: AbortSignal): Promise<void> {
   const sha256 = await sha256Of(file, signal);
-  if (clip.sha256 && clip.sha256 !== sha256) return refuseClip(ctx, clip.id, 'checksum_mismatch');
+  if (clip.sha256 && clip.sha256 !== sha256) throw new VideoRejected('Another hash', 'checksum_mismatch');
   const { problem, facts, time } = await inspectVideo(file, clip.fileName);
-  if (problem) return refuseClip(ctx, clip.id, problem);
+  if (problem) throw new VideoRejected('Failed inspection', problem);
 
   const original = { file, facts };
-  const newPreview = (await previewStands(ctx, clip, original, signal))
-    ? null
-    : await storePreview(ctx, clip.id, 'original', original, signal);
+  const likeness = await likenessToPreview(ctx, clip, original, signal);
+  const newPreview =
+    likeness === 'same' ? null : await storePreview(ctx, clip.id, 'original', original, signal);
   const masterKey = await storeMaster(ctx, clip, original, signal);
   const { width, height, durationS, fps } = facts;
-  await commitWork(ctx, clip, (current) => ({
-    ...{ width, height, durationS, fps, masterKey, sha256, ...newPreview },
-    fileTime: time,
-    hold: holdFor(current, time),
-  }));
+  await commitWork(ctx, clip, async (current, tx) => {
+    // First, or those surfers would hear that the clip is ready to buy.
+    if (likeness === 'differs') await takeBackMarks(ctx, tx, current);
+    return {
+      ...{ width, height, durationS, fps, masterKey, sha256, ...newPreview },
+      fileTime: time,
+      hold: holdFor(current, time),
+      fault: null,
+    };
+  });
 }
 
 /** Checks an original's bytes, limits, time and likeness to its preview. Only then can the clip be bought. */
 export async function verifyOriginal(ctx: Context, clip: ClipRow, signal: AbortSignal): Promise<void> {
   try {
-    await ctx.storage.withFile(receivedKey(clip, 'original'), (file) => verify(ctx, clip, file, signal));
+    await ctx.storage.withFile(receivedKey(clip, 'original'), (file) =>
+      withProof(() => verify(ctx, clip, file, signal)),
+    );
   } catch (error) {
     if (!(error instanceof VideoRejected)) throw error;
     ctx.log.info({ err: error, clipId: clip.id }, 'original refused');

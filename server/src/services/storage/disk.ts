@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { copyFile, glob, link, mkdir, open, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { copyFile, glob, link, mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { MINUTE_MS } from '@surf/core/common';
 import type { Locker } from '@tus/server';
 import send from 'send';
 import type { Links } from '../../platform/signing.ts';
@@ -14,8 +15,11 @@ async function sync(file: string): Promise<void> {
 }
 
 /** After a crash, `target` is either whole or as it was. */
-async function writeDurably(target: string, write: (draft: string) => Promise<void>): Promise<void> {
-  const draft = `${target}.${randomUUID()}.draft`;
+async function writeThrough(
+  draft: string,
+  target: string,
+  write: (draft: string) => Promise<void>,
+): Promise<void> {
   await mkdir(path.dirname(target), { recursive: true });
   try {
     await write(draft);
@@ -27,9 +31,21 @@ async function writeDurably(target: string, write: (draft: string) => Promise<vo
   }
 }
 
+/** Another node may be writing a fresh one. A link keeps its file's times, all but `ctime`. */
+async function clearOldDrafts(dir: string): Promise<void> {
+  for (const name of await readdir(dir)) {
+    const draft = await stat(path.join(dir, name), { throwIfNoEntry: false });
+    if (draft && Date.now() - draft.ctimeMs > 10 * MINUTE_MS) await rm(path.join(dir, name), { force: true });
+  }
+}
+
 export async function openDiskStorage(dir: string, links: Links, uploadLocker: Locker): Promise<Storage> {
   const [filesDir, uploadsDir] = [path.join(dir, 'files'), path.join(dir, 'uploads')];
-  await mkdir(uploadsDir, { recursive: true });
+  const draftsDir = path.join(filesDir, '.drafts');
+  for (const folder of [uploadsDir, draftsDir]) await mkdir(folder, { recursive: true });
+  await clearOldDrafts(draftsDir);
+  const writeDurably = (target: string, write: (draft: string) => Promise<void>): Promise<void> =>
+    writeThrough(path.join(draftsDir, randomUUID()), target, write);
   const pathOf = (key: string): string => path.join(filesDir, key);
   const serve: Storage['serve'] = (http, key, { downloadAs }) => {
     if (downloadAs) http.attachment(downloadAs);

@@ -3,7 +3,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { withScratchDir } from '../../platform/scratch.ts';
 import type { CloseUpPlan, Grab, PlannedShot } from './close-up-plan.ts';
-import type { Video } from './compare.ts';
+import type { Video } from './pictures.ts';
 import { displayFilters, quickDisplayFilters } from './display.ts';
 import { runVideoTool, untrustedInput, VideoRejected } from './ffmpeg.ts';
 import { fullSize, movingCrop, stillCrop } from './moving-crop.ts';

@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import type { ClipProblem } from '@surf/core/clips';
 import { exiftoolPath } from 'exiftool-vendored';
 import { shareCpuWith } from '../../platform/cpu.ts';
+import { MachineFault, type Fault } from '../../platform/faults.ts';
 
 /** Camera containers only: a playlist or concat file could make ffmpeg read other files or URLs. */
 const CONTAINERS = 'mov,mp4,matroska,webm,mpegts,avi';
@@ -17,7 +18,7 @@ export const untrustedInput = (file: string): string[] => [
   ...['-max_pixels', String(MAX_DECODED_PIXELS), '-i', `file:${file}`],
 ];
 
-/** The file is at fault, as opposed to the tool being stopped, missing or short of room. */
+/** The file seems to be at fault. Before acting on that for good, see `withProof`. */
 export class VideoRejected extends Error {
   readonly problem: ClipProblem;
 
@@ -32,9 +33,37 @@ export interface RunOptions {
   signal?: AbortSignal;
 }
 
-const MACHINE_FAULT = /No space left|quota exceeded|Input\/output error|Too many open files|No such file/;
-/** ffmpeg exits with this after a signal, and a shell with 126 or 127 when an interpreter is missing. */
-const NOT_A_VERDICT = [126, 127, 255];
+/** The tools say why they failed only in words, and ffmpeg exits with 0 after losing frames or a file's end to these. */
+const FAULT_WORDS: [Fault, RegExp][] = [
+  ['no_room', /No space left|quota exceeded|File too large/],
+  ['no_memory', /Cannot allocate memory|out of memory|malloc.* failed|failed to map segment|pthread_create/i],
+  [
+    'no_memory',
+    /get_buffer\(\) failed|Resource temporarily unavailable|(Could not|Failed to|Unable to) allocate/,
+  ],
+  ['no_tools', /No such filter|Unknown encoder|Unrecognized option|error while loading shared/],
+  [
+    'other',
+    /Too many open files|Read-only file system|Permission denied|Error (writing|closing) .*output error/,
+  ],
+];
+/** A decoder gets no buffer for a picture of an impossible size either. */
+const IMPOSSIBLE_PICTURE = /exceeds specified max pixel count|image parameters invalid/;
+/** ffmpeg exits with 255 after a signal, and a shell with 126 or 127 for a missing program, or 128 plus a signal. */
+const FAULT_EXITS = new Map<unknown, Fault>([
+  ...['ENOENT', 'EACCES', 126, 127].map((code) => [code, 'no_tools'] as const),
+  ...['ENOMEM', 'EAGAIN'].map((code) => [code, 'no_memory'] as const),
+  ...[132, 134, 135, 137, 139, 143, 152, 153, 255].map((code) => [code, 'other'] as const),
+]);
+
+function throwIfMachineFault(tool: string, complaints: string): void {
+  if (IMPOSSIBLE_PICTURE.test(complaints)) return;
+  const lines = complaints.split('\n');
+  for (const [fault, words] of FAULT_WORDS) {
+    const line = lines.find((each) => words.test(each));
+    if (line) throw new MachineFault(fault, `${tool}: ${line.slice(-300)}`);
+  }
+}
 
 /** Runs a tool on its fair share of the CPU, and gives its standard output. */
 export async function runVideoTool(
@@ -52,14 +81,20 @@ export async function runVideoTool(
   });
   running.child.stdin?.end();
   shareCpuWith(running.child);
-  try {
-    return (await running).stdout;
-  } catch (error) {
-    const { code, stderr } = error as { code?: unknown; stderr?: Buffer };
-    const detail = String(stderr).slice(-500);
-    const rejected = typeof code === 'number' && !NOT_A_VERDICT.includes(code) && !MACHINE_FAULT.test(detail);
-    throw rejected ? new VideoRejected(detail) : error;
-  }
+  const { stdout, stderr } = await running.catch((error: unknown) => {
+    options.signal?.throwIfAborted();
+    const {
+      code,
+      signal,
+      stderr = '',
+    } = error as { code?: string | number; signal?: string; stderr?: Buffer };
+    throwIfMachineFault(tool, String(stderr));
+    if (typeof code === 'number' && !FAULT_EXITS.has(code))
+      throw new VideoRejected(String(stderr).slice(-500));
+    throw new MachineFault(FAULT_EXITS.get(code) ?? 'other', `${tool} did not finish: ${code ?? signal}`);
+  });
+  throwIfMachineFault(tool, String(stderr));
+  return stdout;
 }
 
 /** Like `runVideoTool`, for output too large to hold. ffmpeg is ended when the reader leaves. */

@@ -1,8 +1,10 @@
-export { copyAgrees, type Video } from './compare.ts';
-
+export { compareWithCopy } from './compare.ts';
 export * from './ffmpeg.ts';
 export { bytesOf } from './container.ts';
 export { inspectVideo } from './inspect.ts';
 export * from './preview.ts';
 export { probeVideo, type VideoFacts } from './probe.ts';
 export { repackage } from './repackage.ts';
+export type { Likeness } from './likeness.ts';
+export type { Video } from './pictures.ts';
+export { checkVideoTools, withProof } from './proof.ts';

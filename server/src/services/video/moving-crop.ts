@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import type { Box } from '@surf/core/riders';
-import type { Video } from './compare.ts';
+import type { Video } from './pictures.ts';
 import { displayFilters } from './display.ts';
 import { runVideoTool, untrustedInput, VideoRejected } from './ffmpeg.ts';
 

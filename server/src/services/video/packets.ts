@@ -4,6 +4,7 @@ export interface Packet {
   /** When it is shown, on the file's own clock. */
   timeS: number;
   key: boolean;
+  bytes: number;
 }
 
 /** The frames that a file shows, in decode order, and those before its first keyframe, which cannot be decoded. */
@@ -11,18 +12,18 @@ export async function readPackets(file: string): Promise<{ shown: Packet[]; lead
   const args = [
     // ffprobe would otherwise decode a frame as it opens the file.
     ...['-skip_frame', 'all', '-select_streams', 'V:0'],
-    ...['-show_entries', 'packet=pts_time,flags', '-of', 'csv=p=0'],
+    ...['-show_entries', 'packet=pts_time,size,flags', '-of', 'csv=p=0'],
   ];
   const listing = await runVideoTool('ffprobe', [...args, ...untrustedInput(file)], { timeLimitMs: 120_000 });
-  const stored = [...String(listing).matchAll(/^(-?[\d.]+),([K_])([D_])/gm)];
+  const stored = [...String(listing).matchAll(/^(-?[\d.]+),(\d+),([K_])([D_])/gm)];
   const firstKey = Math.max(
     0,
-    stored.findIndex(([, , key]) => key === 'K'),
+    stored.findIndex(([, , , key]) => key === 'K'),
   );
   const packets = (lines: RegExpExecArray[]): Packet[] =>
     // D marks frames that a trimmed file still holds but does not show.
-    lines.flatMap(([, time, key, hidden]) =>
-      hidden === 'D' ? [] : { timeS: Number(time), key: key === 'K' },
+    lines.flatMap(([, time, size, key, hidden]) =>
+      hidden === 'D' ? [] : { timeS: Number(time), key: key === 'K', bytes: Number(size) },
     );
   return { shown: packets(stored.slice(firstKey)), leadIn: packets(stored.slice(0, firstKey)) };
 }
@@ -39,7 +40,7 @@ export const spanOf = (packets: Packet[]): { firstS: number; lastS: number } => 
  * Whether the frames that others refer to would fill `fps` by themselves. Order gives them away: a frame
  * can be spare only if it is shown before one decoded earlier, and nothing decoded next is shown before it.
  */
-export function referencesSuffice(packets: Packet[], fps: number): boolean {
+export function referencesSuffice(packets: Pick<Packet, 'timeS' | 'key'>[], fps: number): boolean {
   let latestS = -Infinity;
   const kept = packets
     .filter(({ timeS }, index) => {
