@@ -1,0 +1,81 @@
+import { mean, median, ramp } from '../numbers.ts';
+import type { Look, Shift, Sighting, Trail } from '../trail.ts';
+
+/** What a moment of a trail shows, read over the second or two around it. Lengths are in bodies, so no zoom changes them. */
+export interface Signs {
+  /** From 0 to 1: how surely something stands out there. */
+  clear: number;
+  /** Bodies a second, against the water. */
+  speed: number;
+  wake: number;
+  churn: number;
+  warmth: number;
+  /** The detector's mean scores. */
+  person: number;
+  boardUnderfoot: number;
+  boardCarried: number;
+  /** Height over width, where the detector is sure enough to tell. */
+  posture: number | null;
+}
+
+const NEAR_S = 0.65;
+/** The detector looks less often than specks are found. */
+const LOOKS_NEAR_S = 0.95;
+
+function neighbours(trail: Trail, place: number, reachS: number): Trail {
+  const t = trail[place]?.t ?? 0;
+  let [first, last] = [place, place];
+  while (t - (trail[first - 1]?.t ?? -Infinity) <= reachS) first--;
+  while ((trail[last + 1]?.t ?? Infinity) - t <= reachS) last++;
+  return trail.slice(first, last + 1);
+}
+
+function speedAgainst(near: Trail, water: 'flow' | 'pan'): number {
+  const steps = near.flatMap((seen, place): Shift[] => {
+    const [earlier, drift] = [near[place - 1], seen.around?.[water]];
+    if (!earlier || !drift) return [];
+    const elapsedS = seen.t - earlier.t;
+    return [{ dx: (seen.x - earlier.x) / elapsedS - drift.dx, dy: (seen.y - earlier.y) / elapsedS - drift.dy }];
+  });
+  if (steps.length < 3) return 0;
+  // Swell lifts everyone, but only a rider drops down its face for long.
+  const drop = Math.max(0, median(steps.map(({ dy }) => dy)));
+  return Math.hypot(median(steps.map(({ dx }) => dx)), 0.6 * drop) / median(near.map(({ size }) => size));
+}
+
+export function signsAt(trail: Trail, place: number): Signs {
+  const near = neighbours(trail, place, NEAR_S);
+  const arounds = near.flatMap(({ around }) => around ?? []);
+  const looks = neighbours(trail, place, LOOKS_NEAR_S).flatMap(({ look }) => look ?? []);
+  const score = (pick: (look: Look) => number): number => mean(looks.map(pick));
+  const shapes = looks.flatMap(({ person, body }) => (body && person > 0.4 ? body.h / body.w : []));
+  const clearness = ({ contrast, clutter, look }: Sighting): number =>
+    Math.max(ramp(contrast / clutter, 1.3, 2.6), ramp(look?.person ?? 0, 0.15, 0.45));
+  return {
+    clear: Math.max(mean(neighbours(trail, place, 0.25).map(clearness)), 0.8 * ramp(score(({ person }) => person), 0.25, 0.6)),
+    // Either measure of the water can be fooled, by a passing wave or by a blank sky, but seldom both.
+    speed: Math.min(speedAgainst(near, 'flow'), speedAgainst(near, 'pan')),
+    wake: median(arounds.map(({ wake }) => wake)),
+    churn: median(arounds.map(({ churn }) => churn)),
+    warmth: median(arounds.map(({ warmth }) => warmth)),
+    person: score(({ person }) => person),
+    boardUnderfoot: score(({ boardUnderfoot }) => boardUnderfoot),
+    boardCarried: score(({ boardCarried }) => boardCarried),
+    posture: shapes.length > 0 ? median(shapes) : null,
+  };
+}
+
+export const standsOnBoard = ({ posture, boardUnderfoot }: Signs): number =>
+  ramp(posture ?? 0, 0.85, 1.2) * ramp(boardUnderfoot, 0.01, 0.08);
+
+/** For riding when above 0, and against it when below, from -2 to 2. */
+export function ridingOdds(signs: Signs): number {
+  const { clear, speed, wake, churn, warmth, boardUnderfoot, boardCarried, posture } = signs;
+  const travels = ramp(speed, 0.7, 2.8);
+  const inFavour = 2.8 * ramp(wake, 0.08, 0.36) + 1.5 * travels + 0.9 * standsOnBoard(signs);
+  const lies = posture === null ? 0 : ramp(posture, 1, 0.7) * (1 - travels);
+  const carriesBoard = ramp(boardCarried - boardUnderfoot, 0.12, 0.4);
+  const onLand = Math.max(ramp(churn, 0.33, 0.2), 0.7 * ramp(warmth, 0.1, 0.3));
+  const odds = inFavour - 1.5 - 1.5 * lies - 3 * carriesBoard - 4 * onLand;
+  return Math.max(-2, Math.min(odds, 4 * clear - 2));
+}

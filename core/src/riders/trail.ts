@@ -1,0 +1,57 @@
+import type { Rect } from './picture.ts';
+
+export interface Shift {
+  dx: number;
+  dy: number;
+}
+
+/** What is around someone. */
+export interface Surroundings {
+  /** How fast the water there crosses the picture, a second. It holds the camera's pan and zoom too. */
+  flow: Shift;
+  /** The same for the picture as a whole. */
+  pan: Shift;
+  /** From 0 for solid ground to 1 where no texture lasts from one frame to the next. */
+  churn: number;
+  /** From 0 to 1: white water beside them. */
+  wake: number;
+  /** Above 0 where the ground is redder than grey. */
+  warmth: number;
+}
+
+/** What the detector made of them. Scores run from 0 to 1. */
+export interface Look {
+  person: number;
+  body: Rect | null;
+  boardUnderfoot: number;
+  boardCarried: number;
+}
+
+/** Someone, or something, in one frame. Lengths are in any one unit; `x` and `y` are the middle. */
+export interface Sighting {
+  t: number;
+  x: number;
+  y: number;
+  /** The longer side of the body, as far as is known by then. */
+  size: number;
+  /** Against the water on every side; 0 when only the detector saw them. */
+  contrast: number;
+  /** The contrast that ripples and rocks reach in this frame. */
+  clutter: number;
+  /** Their darkness, by which they are known again. */
+  tone: number;
+  around?: Surroundings;
+  look?: Look;
+}
+
+/** One thing's sightings, in order, with no long gap. */
+export type Trail = Sighting[];
+
+/** Footage between two cuts, and its size in the sightings' unit. */
+export interface Shot {
+  width: number;
+  height: number;
+  startS: number;
+  /** The time of its latest frame. */
+  lastS: number;
+}
