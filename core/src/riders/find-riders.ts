@@ -12,7 +12,10 @@ export const TRACKING_FPS = 10;
  * Finds the rides in footage of any length. A frame is not read again once the next is asked for. Without a
  * detector it goes by motion and white water alone, and misses riders who hardly move in the picture.
  */
-export async function findRiders(frames: AsyncIterable<Frame> | Iterable<Frame>, detect?: Detect): Promise<Riders> {
+export async function findRiders(
+  frames: AsyncIterable<Frame> | Iterable<Frame>,
+  detect?: Detect,
+): Promise<Riders> {
   const shots = new Map<Shot, Run[]>();
   for await (const { trail, shot } of watch(frames, detect)) {
     const runs = runsIn(trail);

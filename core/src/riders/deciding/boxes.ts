@@ -37,7 +37,13 @@ export const rounded = (value: number): number => Math.round(value * 1e4) / 1e4;
 function inFrame({ t, x, y, w, h }: RiderBox, { width, height }: Shot): RiderBox {
   const [left, top] = [Math.min(0.99, ramp(x, 0, width)), Math.min(0.99, ramp(y, 0, height))];
   const [right, bottom] = [Math.max(0.01, ramp(x + w, 0, width)), Math.max(0.01, ramp(y + h, 0, height))];
-  return { t: rounded(t), x: rounded(left), y: rounded(top), w: rounded(right - left), h: rounded(bottom - top) };
+  return {
+    t: rounded(t),
+    x: rounded(left),
+    y: rounded(top),
+    w: rounded(right - left),
+    h: rounded(bottom - top),
+  };
 }
 
 /** Evenly timed boxes for a run. Where the rider is hidden, they cross in a straight line. */
@@ -49,7 +55,8 @@ export function boxesOf(run: Run, shot: Shot): RiderBox[] {
     const t = startOf(run) + tick / BOXES_A_SECOND;
     while ((known[place + 1]?.t ?? Infinity) <= t) place++;
     const [before, after = before] = [known[place], known[place + 1]];
-    if (before && after) even.push(after === before ? before : mix(before, after, ramp(t, before.t, after.t)));
+    if (before && after)
+      even.push(after === before ? before : mix(before, after, ramp(t, before.t, after.t)));
   }
   return even.map((box, at) => {
     const [before, after] = [even[at - 1], even[at + 1]];

@@ -17,9 +17,23 @@ const lengthOf = (run: Run): number => endOf(run) - startOf(run);
  */
 export function confidenceOf(run: Run): number {
   const signs = run.map((moment) => moment.signs);
-  const travels = ramp(quantile(signs.map(({ speed }) => speed), 0.75), 0.4, 1.4);
+  const travels = ramp(
+    quantile(
+      signs.map(({ speed }) => speed),
+      0.75,
+    ),
+    0.4,
+    1.4,
+  );
   const stands = ramp(mean(signs.map(standsOnBoard)), 0.1, 0.6);
-  const isPerson = ramp(quantile(signs.map(({ person }) => person), 0.8), 0.03, 0.3);
+  const isPerson = ramp(
+    quantile(
+      signs.map(({ person }) => person),
+      0.8,
+    ),
+    0.03,
+    0.3,
+  );
   const evidence = evidenceOf(run) * Math.max(travels, stands) ** 2;
   const needed = 4.5 - 2.8 * isPerson;
   return lengthOf(run) < SHORTEST_RIDE_S ? 0 : evidence ** 2 / (evidence ** 2 + needed ** 2);
@@ -33,14 +47,22 @@ function claimOf(run: Run, { width }: Shot): number {
 /** A limb, a board or a reflection keeps to its owner. */
 function shadows(run: Run, owner: Run): boolean {
   const together = run.flatMap(({ t, x, y }) =>
-    within(owner, t, 0.05).map((seen) => Number(Math.abs(x - seen.x) < seen.size && Math.abs(y - seen.y - seen.size / 2) < 1.5 * seen.size)),
+    within(owner, t, 0.05).map((seen) =>
+      Number(Math.abs(x - seen.x) < seen.size && Math.abs(y - seen.y - seen.size / 2) < 1.5 * seen.size),
+    ),
   );
   return mean(together) > 0.5;
 }
 
 function rideOf(run: Run, confidence: number, shot: Shot): OtherRide {
   const [startS, endS] = [rounded(startOf(run)), rounded(endOf(run))];
-  return { startS, endS, bestS: bestMomentOf(run, shot), confidence: rounded(confidence), boxes: boxesOf(run, shot) };
+  return {
+    startS,
+    endS,
+    bestS: bestMomentOf(run, shot),
+    confidence: rounded(confidence),
+    boxes: boxesOf(run, shot),
+  };
 }
 
 /** Decides who rides when, from the runs of one shot. */
@@ -57,8 +79,10 @@ export function decideRides(runs: Run[], shot: Shot): Riders {
     people.push(run);
     for (const { isFree, part } of splitBy(run, main)) {
       const isWhole = part.length === run.length;
-      if (isFree && (isWhole || lengthOf(part) >= (isShadow ? SHORTEST_RIDE_S : SHORTEST_REST_S))) main.push(rideOf(part, confidence, shot));
-      else if (!isFree && !isShadow && lengthOf(part) >= SHORTEST_RIDE_S) others.push(rideOf(part, confidence, shot));
+      if (isFree && (isWhole || lengthOf(part) >= (isShadow ? SHORTEST_RIDE_S : SHORTEST_REST_S)))
+        main.push(rideOf(part, confidence, shot));
+      else if (!isFree && !isShadow && lengthOf(part) >= SHORTEST_RIDE_S)
+        others.push(rideOf(part, confidence, shot));
     }
   }
   for (const rides of [main, others]) rides.sort((a, b) => a.startS - b.startS);

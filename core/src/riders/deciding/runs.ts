@@ -30,7 +30,11 @@ export function runsIn(trail: Trail): Run[] {
     const signs = signsAt(trail, place);
     const sinceS = seen.t - (trail[place - 1]?.t ?? seen.t - stepS);
     // A trail with gaps is often one ripple after another, unless it is the detector that keeps it.
-    return { ...seen, signs, evidence: ridingOdds(signs) * (signs.person > 0.3 ? sinceS : Math.min(stepS, 0.25)) };
+    return {
+      ...seen,
+      signs,
+      evidence: ridingOdds(signs) * (signs.person > 0.3 ? sinceS : Math.min(stepS, 0.25)),
+    };
   });
   const runs: Run[] = [];
   let [first, last, total, best] = [0, 0, 0, 0];
@@ -67,14 +71,19 @@ function costOfJoining(earlier: Run, later: Run, shot: Shot): number {
   const hiddenS = to.t - from.t;
   const [a, b] = [edgeOf(earlier.slice(-10)), edgeOf(later.slice(place, place + 10))];
   // A camera that follows keeps them in place; before a still one they carry on.
-  const across = Math.min(...[0, a.dx, (a.dx + b.dx) / 2].map((dx) => Math.abs(to.x - from.x - dx * hiddenS)));
+  const across = Math.min(
+    ...[0, a.dx, (a.dx + b.dx) / 2].map((dx) => Math.abs(to.x - from.x - dx * hiddenS)),
+  );
   const size = Math.max(a.size, b.size);
-  const stray = Math.hypot(across, 1.5 * (to.y - from.y)) / (1.3 * size + hiddenS * (1.2 * size + 0.06 * shot.height));
+  const stray =
+    Math.hypot(across, 1.5 * (to.y - from.y)) / (1.3 * size + hiddenS * (1.2 * size + 0.06 * shot.height));
   const resized = Math.abs(Math.log(a.size / b.size));
   if (stray > 1.2 || resized > 1.1) return Infinity;
   const twice = from.t - startOf(later) > HANDOVER_S ? 0.3 : 0;
   const countedTwice = Math.max(0, evidenceOf(later.slice(0, place)));
-  return countedTwice + twice + 0.2 * hiddenS + 0.7 * stray ** 2 + 0.4 * resized + 0.4 * Math.abs(a.tone - b.tone);
+  return (
+    countedTwice + twice + 0.2 * hiddenS + 0.7 * stray ** 2 + 0.4 * resized + 0.4 * Math.abs(a.tone - b.tone)
+  );
 }
 
 /** Joins one shot's runs into whole rides, strongest first, using each run once. */

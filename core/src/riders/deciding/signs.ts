@@ -35,7 +35,9 @@ function speedAgainst(near: Trail, water: 'flow' | 'pan'): number {
     const [earlier, drift] = [near[place - 1], seen.around?.[water]];
     if (!earlier || !drift) return [];
     const elapsedS = seen.t - earlier.t;
-    return [{ dx: (seen.x - earlier.x) / elapsedS - drift.dx, dy: (seen.y - earlier.y) / elapsedS - drift.dy }];
+    return [
+      { dx: (seen.x - earlier.x) / elapsedS - drift.dx, dy: (seen.y - earlier.y) / elapsedS - drift.dy },
+    ];
   });
   if (steps.length < 3) return 0;
   // Swell lifts everyone, but only a rider drops down its face for long.
@@ -52,7 +54,15 @@ export function signsAt(trail: Trail, place: number): Signs {
   const clearness = ({ contrast, clutter, look }: Sighting): number =>
     Math.max(ramp(contrast / clutter, 1.3, 2.6), ramp(look?.person ?? 0, 0.15, 0.45));
   return {
-    clear: Math.max(mean(neighbours(trail, place, 0.25).map(clearness)), 0.8 * ramp(score(({ person }) => person), 0.25, 0.6)),
+    clear: Math.max(
+      mean(neighbours(trail, place, 0.25).map(clearness)),
+      0.8 *
+        ramp(
+          score(({ person }) => person),
+          0.25,
+          0.6,
+        ),
+    ),
     // Either measure of the water can be fooled, by a passing wave or by a blank sky, but seldom both.
     speed: Math.min(speedAgainst(near, 'flow'), speedAgainst(near, 'pan')),
     wake: median(arounds.map(({ wake }) => wake)),

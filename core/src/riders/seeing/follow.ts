@@ -35,7 +35,14 @@ export function sightingsOf(specks: Speck[], planes: Planes, t: number): Sightin
   const clutter = specks[6] ? median(specks.slice(6).map(({ contrast }) => contrast)) : 0.1;
   return specks.map(({ x, y, w, h, contrast }) => {
     const middle = { x: x + w / 2, y: y + h / 2 };
-    return { t, ...middle, size: h * BODY_PER_SPECK, contrast, clutter, tone: toneAt(planes, middle.x, middle.y, h) };
+    return {
+      t,
+      ...middle,
+      size: h * BODY_PER_SPECK,
+      contrast,
+      clutter,
+      tone: toneAt(planes, middle.x, middle.y, h),
+    };
   });
 }
 
@@ -57,11 +64,18 @@ export function expectedAt({ last, velocity }: Lead, t: number): { x: number; y:
 }
 
 /** How far a point is from where the lead should be, as a share of how far it could be. */
-export function strayOf(lead: Lead, { t, x, y }: { t: number; x: number; y: number }, frameSide: number): number {
+export function strayOf(
+  lead: Lead,
+  { t, x, y }: { t: number; x: number; y: number },
+  frameSide: number,
+): number {
   const expected = expectedAt(lead, t);
   const [dx, dy] = [x - expected.x, y - expected.y];
   // The pan is measured on moving water, so it may be wrong: either answer will do.
-  const jolt = lead.trail.length > 1 ? lead.jolt : { dx: lead.jolt.dx + lead.panPace.dx * (t - lead.last.t), dy: lead.jolt.dy };
+  const jolt =
+    lead.trail.length > 1
+      ? lead.jolt
+      : { dx: lead.jolt.dx + lead.panPace.dx * (t - lead.last.t), dy: lead.jolt.dy };
   const distance = Math.min(Math.hypot(dx, dy), Math.hypot(dx - jolt.dx, dy - jolt.dy));
   return distance / (0.5 * lead.size + (t - lead.last.t) * (1.5 * lead.size + 0.08 * frameSide));
 }
@@ -71,7 +85,12 @@ const isMeasured = (lead: Lead, t: number): boolean => t - lead.measuredAt < TRU
 /** A second speck on one body belongs to it. */
 function isLimbOf(lead: Lead, seen: Sighting): boolean {
   const { last, size } = lead;
-  const body = (isMeasured(lead, seen.t) && lead.body) || { x: -0.3 * size, y: -0.5 * size, w: 0.6 * size, h: size };
+  const body = (isMeasured(lead, seen.t) && lead.body) || {
+    x: -0.3 * size,
+    y: -0.5 * size,
+    w: 0.6 * size,
+    h: size,
+  };
   const [across, down] = [(seen.x - last.x - body.x) / body.w, (seen.y - last.y - body.y) / body.h];
   return Math.abs(across - 0.5) < 0.6 && Math.abs(down - 0.5) < 0.6;
 }
@@ -102,8 +121,13 @@ export function follow(leads: Lead[], sightings: Sighting[], panPace: Shift, fra
     return sightings.flatMap((seen) => {
       const stray = strayOf(lead, seen, frameSide);
       if (stray > 1.25) return [];
-      const misfit = stray ** 2 + 0.4 * Math.abs(Math.log(seen.size / lead.speckSize)) + 0.7 * Math.abs(seen.tone - lead.tone);
-      return misfit < 1.8 ? { lead, seen, cost: misfit - seniority - 1.2 * Math.min(0.7, seen.contrast) } : [];
+      const misfit =
+        stray ** 2 +
+        0.4 * Math.abs(Math.log(seen.size / lead.speckSize)) +
+        0.7 * Math.abs(seen.tone - lead.tone);
+      return misfit < 1.8
+        ? { lead, seen, cost: misfit - seniority - 1.2 * Math.min(0.7, seen.contrast) }
+        : [];
     });
   });
   const taken = new Set<Lead | Sighting>();
@@ -116,5 +140,8 @@ export function follow(leads: Lead[], sightings: Sighting[], panPace: Shift, fra
     extend(lead, seen, panPace);
     extended.push(lead);
   }
-  return [...leads, ...sightings.filter((seen) => !taken.has(seen) && !isLimb(seen)).map((seen) => startLead(seen, panPace))];
+  return [
+    ...leads,
+    ...sightings.filter((seen) => !taken.has(seen) && !isLimb(seen)).map((seen) => startLead(seen, panPace)),
+  ];
 }

@@ -19,7 +19,11 @@ export interface Sitting {
 const middleOf = ({ x, y, w, h }: Rect): { x: number; y: number } => ({ x: x + w / 2, y: y + h / 2 });
 const sizeOf = ({ w, h }: Rect): number => Math.max(w, h);
 
-async function detectIn({ frame, planes: { cellPx }, detect }: Sitting, part: Rect, zoom: number): Promise<Detection[]> {
+async function detectIn(
+  { frame, planes: { cellPx }, detect }: Sitting,
+  part: Rect,
+  zoom: number,
+): Promise<Detection[]> {
   const scaled = ({ x, y, w, h }: Rect, by: number): Rect => ({ x: x * by, y: y * by, w: w * by, h: h * by });
   const found = await detect(frame, scaled(part, cellPx), zoom / cellPx);
   return found.map((one) => ({ ...one, ...scaled(one, 1 / cellPx) }));
@@ -43,25 +47,45 @@ function hand(found: Detection[], leads: Lead[], { frame: { t }, planes }: Sitti
   const bodies: Rect[] = [];
   for (const body of found.filter(({ kind, score }) => kind === 'person' && score > 0.08)) {
     const [middle, size] = [middleOf(body), sizeOf(body)];
-    if (bodies.some((other) => Math.abs(middleOf(other).x - middle.x) < other.w / 2 && Math.abs(middleOf(other).y - middle.y) < other.h / 2)) continue;
+    if (
+      bodies.some(
+        (other) =>
+          Math.abs(middleOf(other).x - middle.x) < other.w / 2 &&
+          Math.abs(middleOf(other).y - middle.y) < other.h / 2,
+      )
+    )
+      continue;
     bodies.push(body);
     const misfitOf = (lead: Lead): number => {
       const place = expectedAt(lead, t);
       const apart = Math.hypot(place.x - middle.x, place.y - middle.y) / (0.6 * size);
-      const stray = lead.last.t === t ? apart : Math.min(apart, strayOf(lead, { t, ...middle }, planes.height));
+      const stray =
+        lead.last.t === t ? apart : Math.min(apart, strayOf(lead, { t, ...middle }, planes.height));
       const resized = Math.abs(Math.log(size / (body.score > 0.5 ? lead.size : lead.speckSize)));
-      return stray > 1 || resized > 0.7 + 1.4 * body.score ** 2 ? Infinity : stray + 0.5 * resized - 0.1 * Math.min(10, lead.trail.length) + (t - lead.last.t);
+      return stray > 1 || resized > 0.7 + 1.4 * body.score ** 2
+        ? Infinity
+        : stray + 0.5 * resized - 0.1 * Math.min(10, lead.trail.length) + (t - lead.last.t);
     };
-    const [lead] = leads.filter((one) => one.lookedAt < t && misfitOf(one) < Infinity).sort((a, b) => misfitOf(a) - misfitOf(b));
+    const [lead] = leads
+      .filter((one) => one.lookedAt < t && misfitOf(one) < Infinity)
+      .sort((a, b) => misfitOf(a) - misfitOf(b));
     if ((!lead && body.score < 0.35) || (lead && lead.last.t < t && body.score < 0.15)) continue;
-    const seen: Sighting = { t, ...middle, size, contrast: 0, clutter: 0.1, tone: toneAt(planes, middle.x, middle.y, size / 1.5) };
+    const seen: Sighting = {
+      t,
+      ...middle,
+      size,
+      contrast: 0,
+      clutter: 0.1,
+      tone: toneAt(planes, middle.x, middle.y, size / 1.5),
+    };
     const owner = lead ?? startLead(seen, { dx: 0, dy: 0 });
     if (!lead) started.push(owner);
     else if (lead.last.t < t) extend(lead, seen, lead.panPace);
     owner.last.look = lookOf(body, found);
     owner.lookedAt = t;
     if (body.score < 0.2) continue;
-    owner.size *= (size / owner.size) ** (t - owner.measuredAt > 1 ? Math.min(1, 2 * body.score) : body.score);
+    owner.size *=
+      (size / owner.size) ** (t - owner.measuredAt > 1 ? Math.min(1, 2 * body.score) : body.score);
     owner.last.size = owner.size;
     owner.measuredAt = t;
     owner.body = { x: body.x - owner.last.x, y: body.y - owner.last.y, w: body.w, h: body.h };
@@ -73,19 +97,27 @@ export async function lookWide(leads: Lead[], sitting: Sitting): Promise<Lead[]>
   const { width: w, height: h } = sitting.planes;
   const longPx = Math.round(Math.sqrt((WIDE_AREA_PX * Math.max(w, h)) / Math.min(w, h)) / 32) * 32;
   const found = await detectIn(sitting, { x: 0, y: 0, w, h }, longPx / Math.max(w, h));
-  return hand(found.filter(({ kind, score }) => kind === 'board' || score > 0.3), leads, sitting);
+  return hand(
+    found.filter(({ kind, score }) => kind === 'board' || score > 0.3),
+    leads,
+    sitting,
+  );
 }
 
 export async function lookClose(lead: Lead, leads: Lead[], sitting: Sitting): Promise<Lead[]> {
   const { frame, planes } = sitting;
   const { x, y } = expectedAt(lead, frame.t);
-  const side = Math.min(Math.max((lead.size * CLOSE_PX) / BODY_PX, 40 / planes.cellPx), Math.max(planes.height, 1.8 * lead.size));
+  const side = Math.min(
+    Math.max((lead.size * CLOSE_PX) / BODY_PX, 40 / planes.cellPx),
+    Math.max(planes.height, 1.8 * lead.size),
+  );
   // Real water tells the detector more than padding does.
   const inside = (middle: number, length: number): number =>
     side > length ? (length - side) / 2 : Math.min(length - side, Math.max(0, middle - side / 2));
   const part = { x: inside(x, planes.width), y: inside(y, planes.height), w: side, h: side };
   const started = hand(await detectIn(sitting, part, CLOSE_PX / side), leads, sitting);
-  if (lead.last.t === frame.t) lead.last.look ??= { person: 0, body: null, boardUnderfoot: 0, boardCarried: 0 };
+  if (lead.last.t === frame.t)
+    lead.last.look ??= { person: 0, body: null, boardUnderfoot: 0, boardCarried: 0 };
   lead.lookedAt = frame.t;
   return started;
 }

@@ -2,7 +2,7 @@ import type { Rect } from '../picture.ts';
 import type { Shift } from '../trail.ts';
 import { gridOf, type Plane } from './planes.ts';
 
- interface Match extends Shift {
+interface Match extends Shift {
   /** What the shift leaves unexplained: near 0 for solid ground, and near 1 where nothing lasts. */
   churn: number;
 }
@@ -40,7 +40,12 @@ export function matchTexture(before: Plane, now: Plane, { area, step, guess, rea
   const [wide, tall] = [columns + 2 * reachX, rows + 2 * reachY];
   const [guessX, guessY] = [Math.round(guess.dx), Math.round(guess.dy)];
   const current = textureOf(now, { ...area, w: columns * step, h: rows * step }, columns, rows);
-  const searched = { x: area.x - guessX - reachX * step, y: area.y - guessY - reachY * step, w: wide * step, h: tall * step };
+  const searched = {
+    x: area.x - guessX - reachX * step,
+    y: area.y - guessY - reachY * step,
+    w: wide * step,
+    h: tall * step,
+  };
   const earlier = textureOf(before, searched, wide, tall);
   const across = 2 * reachX + 1;
   const costs = new Float32Array(across * (2 * reachY + 1));
@@ -49,7 +54,8 @@ export function matchTexture(before: Plane, now: Plane, { area, step, guess, rea
     for (let column = 0; column < columns; column++) {
       const value = current[row * columns + column] ?? NaN;
       const [x, y] = [area.x + (column + 1) * step, area.y + (row + 0.5) * step];
-      const isLeftOut = except && x > except.x && x < except.x + except.w && y > except.y && y < except.y + except.h;
+      const isLeftOut =
+        except && x > except.x && x < except.x + except.w && y > except.y && y < except.y + except.h;
       if (Number.isNaN(value) || isLeftOut) continue;
       count++;
       for (let down = 0, cost = 0; down <= 2 * reachY; down++) {
@@ -83,7 +89,10 @@ export function cameraMove(before: Plane, now: Plane): Shift & { change: number 
   const current = gridOf(now, area, 24, 24);
   const changeAfter = (x: number, y: number): number => {
     const earlier = gridOf(before, { ...area, x, y }, 24, 24);
-    return current.reduce((total, value, at) => total + (Math.abs(value - (earlier[at] ?? 0)) || 0), 0) / current.length;
+    return (
+      current.reduce((total, value, at) => total + (Math.abs(value - (earlier[at] ?? 0)) || 0), 0) /
+      current.length
+    );
   };
   return { dx, dy, change: Math.min(changeAfter(0, 0), changeAfter(-dx, -dy)) };
 }

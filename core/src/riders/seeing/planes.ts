@@ -91,7 +91,10 @@ export function meanOf({ width, height, sums }: Plane, x: number, y: number, w: 
   const upper = top * (width + 1);
   const lower = bottom * (width + 1);
   const sum =
-    (sums[lower + right] ?? 0) - (sums[lower + left] ?? 0) - (sums[upper + right] ?? 0) + (sums[upper + left] ?? 0);
+    (sums[lower + right] ?? 0) -
+    (sums[lower + left] ?? 0) -
+    (sums[upper + right] ?? 0) +
+    (sums[upper + left] ?? 0);
   return sum / ((right - left) * (bottom - top));
 }
 

@@ -25,7 +25,11 @@ function boxMeans({ width, height, sums }: Plane, step: number): [Float32Array, 
     for (let column = 0; column < columns; column++) {
       const left = edges[column] ?? 0;
       const right = edges[column + 2] ?? 0;
-      const sum = (sums[bottom + right] ?? 0) - (sums[bottom + left] ?? 0) - (sums[top + right] ?? 0) + (sums[top + left] ?? 0);
+      const sum =
+        (sums[bottom + right] ?? 0) -
+        (sums[bottom + left] ?? 0) -
+        (sums[top + right] ?? 0) +
+        (sums[top + left] ?? 0);
       means[row * columns + column] = sum / (tall * (right - left));
     }
   }
@@ -66,12 +70,14 @@ function addSpecks(plane: Plane, step: number, specks: Speck[]): void {
 export function findSpecks(watery: Plane): Speck[] {
   const side = Math.min(watery.width, watery.height);
   const found: Speck[] = [];
-  for (let step = Math.max(1, side / 190); step < side / 10; step *= Math.SQRT2) addSpecks(watery, step, found);
+  for (let step = Math.max(1, side / 190); step < side / 10; step *= Math.SQRT2)
+    addSpecks(watery, step, found);
   // A limb has more contrast than the body that it belongs to, so size counts too.
   const merit = ({ contrast, h }: Speck): number => contrast * h ** 0.35;
   const kept: Speck[] = [];
   for (const speck of found.sort((a, b) => merit(b) - merit(a))) {
-    const isPart = (other: Speck): boolean => sharedArea(speck, other) > 0.3 * Math.min(speck.w * speck.h, other.w * other.h);
+    const isPart = (other: Speck): boolean =>
+      sharedArea(speck, other) > 0.3 * Math.min(speck.w * speck.h, other.w * other.h);
     if (!kept.some(isPart) && kept.push(speck) === MOST_SPECKS) break;
   }
   return kept;

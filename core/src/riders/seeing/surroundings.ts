@@ -22,7 +22,9 @@ function wakeBeside({ white }: Planes, { x, y, size }: Place): number {
     const patches = [...grid.subarray(row * PATCHES, (row + 1) * PATCHES)];
     const fromMiddle = (place: number): number => (Math.abs(place - (PATCHES >> 1)) * span) / PATCHES / size;
     const water = patches.filter((value, place) => value >= 0 && fromMiddle(place) > 0.6);
-    const near = patches.filter((value, place) => value >= 0 && fromMiddle(place) > 0 && fromMiddle(place) < 2.1);
+    const near = patches.filter(
+      (value, place) => value >= 0 && fromMiddle(place) > 0 && fromMiddle(place) < 2.1,
+    );
     // One bright patch may be their board.
     const brightest = mean(near.sort((a, b) => b - a).slice(0, 2));
     return water.length > 2 ? Math.max(0, brightest - quantile(water, 0.2)) : 0;
@@ -35,12 +37,20 @@ function warmthUnder({ watery, white }: Planes, { x, y, size }: Place): number {
   const area = { x: x - 1.5 * size, y: y + 0.2 * size, w: 3 * size, h: 0.8 * size };
   const whites = gridOf(white, area, 6, 2);
   const grey = (value = 0): number => 75 + WATERY_STEPS * Math.log(1 + value / 24);
-  const warmths = [...gridOf(watery, area, 6, 2)].map((value, at) => (grey(whites[at]) - value) / WATERY_STEPS);
+  const warmths = [...gridOf(watery, area, 6, 2)].map(
+    (value, at) => (grey(whites[at]) - value) / WATERY_STEPS,
+  );
   return quantile(warmths.filter(Number.isFinite), 0.4);
 }
 
 /** Reads the water around someone, `elapsedS` after the frame before. */
-export function readSurroundings(before: Planes, now: Planes, place: Place, pan: Shift, elapsedS: number): Surroundings {
+export function readSurroundings(
+  before: Planes,
+  now: Planes,
+  place: Place,
+  pan: Shift,
+  elapsedS: number,
+): Surroundings {
   const { x, y, size } = place;
   const unit = Math.min(size, now.height / 4);
   // Mostly the flat water in front: the wave itself travels with its rider.
@@ -52,5 +62,11 @@ export function readSurroundings(before: Planes, now: Planes, place: Place, pan:
     reach: [6, 2],
     except: { x: x - 0.6 * size, y: y - size, w: 1.2 * size, h: 2 * size },
   });
-  return { flow: { dx: dx / elapsedS, dy: dy / elapsedS }, pan: { dx: pan.dx / elapsedS, dy: pan.dy / elapsedS }, churn, wake: wakeBeside(now, place), warmth: warmthUnder(now, place) };
+  return {
+    flow: { dx: dx / elapsedS, dy: dy / elapsedS },
+    pan: { dx: pan.dx / elapsedS, dy: pan.dy / elapsedS },
+    churn,
+    wake: wakeBeside(now, place),
+    warmth: warmthUnder(now, place),
+  };
 }

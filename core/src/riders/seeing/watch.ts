@@ -18,7 +18,10 @@ const CUT_JUMP = 2.5;
 const LEAST_CUT_CHANGE = 5;
 
 /** Follows everything that could be a person, and gives each trail when it ends, with the unbroken shot that it is in. */
-export async function* watch(frames: AsyncIterable<Frame> | Iterable<Frame>, detect?: Detect): AsyncGenerator<{ trail: Trail; shot: Shot }> {
+export async function* watch(
+  frames: AsyncIterable<Frame> | Iterable<Frame>,
+  detect?: Detect,
+): AsyncGenerator<{ trail: Trail; shot: Shot }> {
   let leads: Lead[] = [];
   let shot: Shot | undefined;
   let [before, spare]: (Planes | undefined)[] = [];
@@ -29,7 +32,8 @@ export async function* watch(frames: AsyncIterable<Frame> | Iterable<Frame>, det
     const { t } = frame;
     const planes = readPlanes(frame, spare);
     const pan = before ? cameraMove(before.white, planes.white) : { dx: 0, dy: 0, change: 0 };
-    const isCut = changes.length > 1 && pan.change > Math.max(LEAST_CUT_CHANGE, CUT_JUMP * Math.max(...changes));
+    const isCut =
+      changes.length > 1 && pan.change > Math.max(LEAST_CUT_CHANGE, CUT_JUMP * Math.max(...changes));
     if (before) changes = [...changes.slice(-4), pan.change];
     if (!shot || isCut) {
       if (shot) for (const { trail } of leads) yield { trail, shot };
@@ -63,7 +67,8 @@ export async function* watch(frames: AsyncIterable<Frame> | Iterable<Frame>, det
 
     for (const { last, trail } of leads) {
       const isWorthReading = last.look ?? (trail.length > 1 && last.contrast > 1.2 * last.clutter);
-      if (before && elapsedS > 0 && last.t === t && isWorthReading) last.around = readSurroundings(before, planes, last, pan, elapsedS);
+      if (before && elapsedS > 0 && last.t === t && isWorthReading)
+        last.around = readSurroundings(before, planes, last, pan, elapsedS);
     }
     for (const { trail, last } of leads) {
       if (t - last.t > LOST_AFTER_S) yield { trail, shot };
