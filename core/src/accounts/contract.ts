@@ -1,6 +1,7 @@
 import { oc } from '@orpc/contract';
 import { z } from 'zod';
 import { id, isoTime, localeSchema, userText } from '../common/index.ts';
+import { windUnitSchema } from '../forecasts/wind.ts';
 
 export const displayNameSchema = userText(40).min(1);
 
@@ -14,6 +15,8 @@ const accountSchema = z.object({
   locale: localeSchema,
   /** Whether to hear of new clips by e-mail when no push arrives. */
   mailAboutClips: z.boolean(),
+  /** Null follows the language. */
+  windUnit: windUnitSchema.nullable(),
   createdAt: isoTime,
 });
 export type Account = z.infer<typeof accountSchema>;
@@ -29,6 +32,7 @@ export const accountsContract = {
           isFilmer: z.boolean(),
           locale: localeSchema,
           mailAboutClips: z.boolean(),
+windUnit: windUnitSchema.nullable(),
         })
         .partial(),
     )

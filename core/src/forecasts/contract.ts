@@ -1,6 +1,7 @@
 import { oc } from '@orpc/contract';
 import { z } from 'zod';
-import { id, isoTime } from '../common/index.ts';
+import { id, isoTime, userText } from '../common/index.ts';
+import { tidesRoute } from './tides.ts';
 
 const forecastHourSchema = z.object({
   time: isoTime,
@@ -29,9 +30,17 @@ const forecastSchema = z.object({
 });
 export type Forecast = z.infer<typeof forecastSchema>;
 
+const conditionsSchema = z.object({ spotId: id, isSample: z.boolean(), hour: forecastHourSchema });
+export type Conditions = z.infer<typeof conditionsSchema>;
+
 export const forecastsContract = {
   get: oc
     .route({ method: 'GET', path: '/spots/{spotId}/forecast', summary: 'The next 48 hours at a spot' })
     .input(z.object({ spotId: id }))
     .output(forecastSchema),
+  area: oc
+    .route({ method: 'GET', path: '/conditions', summary: 'The present hour at each spot of a surf area' })
+    .input(z.object({ area: userText(80) }))
+    .output(z.object({ items: z.array(conditionsSchema) })),
+  tides: tidesRoute,
 };

@@ -9,8 +9,6 @@ const FRESH_FOR_MS = DAY_MS;
 export const hasForecast = (spot: Pick<Spot, 'countryCode' | 'forecastEnabled'>): boolean =>
   spot.countryCode === 'JP' && spot.forecastEnabled;
 
-export const toKnots = (metresPerS: number): number => Math.round(metresPerS * 19.44) / 10;
-
 export const compassPointSchema = z.enum(['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW']);
 export type CompassPoint = z.infer<typeof compassPointSchema>;
 

@@ -8,6 +8,17 @@ export const spotSchema = z.object({
   nameJa: z.string().nullable(),
   region: z.string(),
   regionJa: z.string().nullable(),
+  /** The name in hiragana. */
+  reading: z.string().nullable(),
+  /** Separated by slashes. */
+  otherNames: z.string().nullable(),
+  town: z.string().nullable(),
+  townJa: z.string().nullable(),
+  /** The stretch of coast that surfers name, such as Shonan. */
+  area: z.string().nullable(),
+  areaJa: z.string().nullable(),
+  /** The compass bearing from the beach out to sea. */
+  facesDeg: z.number().nullable(),
   lat: z.number(),
   lon: z.number(),
   countryCode: z.string(),

@@ -10,7 +10,7 @@ const words = (text) => text.trim().split(/\s+/);
 /** Routes that need no account. */
 const OPEN = words(`
   auth.methods auth.requestCode auth.verifyCode auth.verifyIdentity auth.refresh auth.signOut
-  spots.list spots.get forecasts.get legal.page sharing.outing sharing.clips sharing.clip`);
+  spots.list spots.get forecasts.get forecasts.area forecasts.tides legal.page sharing.outing sharing.clips sharing.clip`);
 
 /** Routes that need an account, and whose input names nothing private: they act on the caller's own data or on listed clips. */
 const SIGNED_IN = words(`

@@ -6,9 +6,10 @@ import { useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { useIsSilent } from './describe-rule';
 import { removeAlert, saveAlert } from './queries';
 import { strings } from './strings';
-import { CompassRose, KnotStepper } from './wind-controls';
+import { CompassRose, WindStepper } from './wind-controls';
 
 interface Props {
   alert: SpotAlert;
@@ -23,7 +24,8 @@ export function AlertSheet({ alert, removable, onClose }: Props): ReactNode {
   const [draft, setDraft] = useState(alert);
   const { minWindKt: min, maxWindKt: max } = draft;
   const fitting = forecast?.hours.filter((hour) => hour.daylight && suitsRule(draft, hour)).length ?? 0;
-  const preview = forecast?.state === 'fresh' ? t.fits(fitting) : t.timing;
+  const promise = isDailySummary(draft) ? t.noConditions : forecast ? t.fits(fitting) : t.timing;
+  const silent = useIsSilent(alert.spotId);
   const closeAfter = (change: () => void) => (): void => {
     change();
     onClose();
@@ -31,7 +33,7 @@ export function AlertSheet({ alert, removable, onClose }: Props): ReactNode {
   // Each limit pushes the other along, so they can never cross.
   return (
     <Sheet title={t.conditionsAt(spot?.label ?? '')} onClose={onClose}>
-      <KnotStepper
+      <WindStepper
         label={t.minWind}
         value={min}
         start={Math.min(5, max ?? 5)}
@@ -40,7 +42,7 @@ export function AlertSheet({ alert, removable, onClose }: Props): ReactNode {
           setDraft({ ...draft, minWindKt: value, maxWindKt: max === null ? null : Math.max(max, value ?? 0) })
         }
       />
-      <KnotStepper
+      <WindStepper
         label={t.maxWind}
         value={max}
         start={Math.max(10, min ?? 10)}
@@ -55,7 +57,7 @@ export function AlertSheet({ alert, removable, onClose }: Props): ReactNode {
       />
       <CompassRose value={draft.windFrom} onChange={(windFrom) => setDraft({ ...draft, windFrom })} />
       <Text kind="small" color="muted" aria-live="polite">
-        {isDailySummary(draft) ? t.noConditions : preview}
+        {silent ? t.noForecast : promise}
       </Text>
       <Button label={t.save} onPress={closeAfter(() => saveAlert({ ...draft, enabled: true }))} />
       {removable && (

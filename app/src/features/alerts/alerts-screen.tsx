@@ -9,7 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { useAccount, useUpdateAccount } from '@/features/accounts';
 import { PushPrompt } from '@/features/notifications';
 import { SpotChooser, useSpot } from '@/features/spots';
-import { useLocale, useStrings } from '@/platform/i18n';
+import { useStrings } from '@/platform/i18n';
 import { Button, IconButton } from '@/ui/button';
 import { Column, Section } from '@/ui/layout';
 import { ListRow, SwitchRow } from '@/ui/list-row';
@@ -18,18 +18,18 @@ import { EmptyState, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { Toggle } from '@/ui/toggle';
 import { AlertSheet } from './alert-sheet';
-import { describeRule } from './describe-rule';
+import { useIsSilent, useRuleWords } from './describe-rule';
 import { newAlert, saveAlert, useAlerts } from './queries';
 import { strings } from './strings';
 
 function AlertRow({ alert, onEdit }: { alert: SpotAlert; onEdit: () => void }): ReactNode {
   const t = useStrings(strings);
-  const locale = useLocale();
+  const [rule, silent] = [useRuleWords(alert), useIsSilent(alert.spotId)];
   const name = useSpot(alert.spotId)?.label ?? t.spotAlert;
   return (
     <ListRow
       title={name}
-      detail={describeRule(alert, locale)}
+      detail={silent && alert.enabled ? `${rule}\n${t.noForecast}` : rule}
       trailing={
         <>
           <IconButton icon={SlidersHorizontal} label={t.conditionsAt(name)} onPress={onEdit} />

@@ -1,14 +1,22 @@
-import { isDailySummary, type WindRule } from '@surf/core/alerts';
-import type { Locale } from '@surf/core/common';
-import { compassName } from '@surf/core/forecasts';
+import { isDailySummary, type SpotAlert } from '@surf/core/alerts';
+import { compassName, windIn } from '@surf/core/forecasts';
+import { useForecast, useWindUnit } from '@/features/forecasts';
+import { useLocale, useStrings } from '@/platform/i18n';
 import { strings } from './strings';
 
-export function describeRule(rule: WindRule, locale: Locale): string {
-  const t = strings[locale];
+/** Samples and old data never fire an alert, so none may be promised on them. */
+export function useIsSilent(spotId: string): boolean {
+  const state = useForecast(spotId).data?.state;
+  return state !== undefined && state !== 'fresh';
+}
+
+export function useRuleWords(rule: SpotAlert): string {
+  const [t, locale, unit] = [useStrings(strings), useLocale(), useWindUnit()];
   const { minWindKt, maxWindKt, windFrom } = rule;
+  const shown = (knots: number | null): number | null => (knots === null ? null : windIn(unit, knots));
   if (isDailySummary(rule)) return t.summary;
   return [
-    (minWindKt ?? maxWindKt) !== null && t.wind(minWindKt, maxWindKt),
+    (minWindKt ?? maxWindKt) !== null && t.wind(shown(minWindKt), shown(maxWindKt), unit),
     windFrom.length > 0 && t.windFrom(windFrom.map((point) => compassName(point)[locale])),
   ]
     .filter(Boolean)

@@ -3,29 +3,29 @@ import Bell from 'lucide-react-native/icons/bell';
 import Wind from 'lucide-react-native/icons/wind';
 import { useState, type ReactNode } from 'react';
 import { useSpot } from '@/features/spots';
-import { useLocale, useStrings } from '@/platform/i18n';
+import { useStrings } from '@/platform/i18n';
 import { Column } from '@/ui/layout';
 import { ListRow, SwitchRow } from '@/ui/list-row';
 import { AlertSheet } from './alert-sheet';
-import { describeRule } from './describe-rule';
+import { useIsSilent, useRuleWords } from './describe-rule';
 import { newAlert, saveAlert, useAlerts } from './queries';
 import { strings } from './strings';
 
 /** Absent for a spot with no forecast, and until the person's alerts are known, lest it overwrite one. */
 export function SpotAlertToggle({ spotId }: { spotId: string }): ReactNode {
   const t = useStrings(strings);
-  const locale = useLocale();
   const spot = useSpot(spotId);
   const alerts = useAlerts().data;
   const [editing, setEditing] = useState(false);
+  const alert = alerts?.find((each) => each.spotId === spotId) ?? newAlert(spotId);
+  const [rule, silent] = [useRuleWords(alert), useIsSilent(spotId)];
   if (!spot || !hasForecast(spot) || !alerts) return null;
-  const alert = alerts.find((each) => each.spotId === spotId) ?? newAlert(spotId);
   return (
     <Column>
       <SwitchRow
         icon={Bell}
         title={t.spotAlert}
-        detail={t.timing}
+        detail={silent ? t.noForecast : t.timing}
         value={alert.enabled}
         onChange={(enabled) => saveAlert({ ...alert, enabled })}
       />
@@ -33,7 +33,7 @@ export function SpotAlertToggle({ spotId }: { spotId: string }): ReactNode {
         <ListRow
           icon={Wind}
           title={t.conditions}
-          detail={describeRule(alert, locale)}
+          detail={rule}
           onPress={() => setEditing(true)}
         />
       )}

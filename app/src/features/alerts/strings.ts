@@ -6,11 +6,12 @@ export const strings = defineStrings({
     spotAlert: 'Spot alert',
     spotAlerts: 'Spot alerts',
     timing: 'Once a day at most, and never at night.',
+    noForecast: 'Nothing is sent yet: this spot has no current forecast.',
     conditions: 'Conditions',
     conditionsAt: (spot: string) => `Conditions at ${spot}`,
-    summary: 'A summary every morning',
-    wind: (min: number | null, max: number | null): string =>
-      max === null ? `${min} kt or more` : min === null ? `Up to ${max} kt` : `${min}–${max} kt`,
+    summary: 'The day’s forecast, whatever the wind',
+    wind: (min: number | null, max: number | null, unit: string): string =>
+      max === null ? `${min} ${unit} or more` : min === null ? `Up to ${max} ${unit}` : `${min}–${max} ${unit}`,
     windFrom: (points: string[]) => `Wind from ${points.join(', ')}`,
     minWind: 'Wind at least',
     maxWind: 'Wind at most',
@@ -39,11 +40,12 @@ export const strings = defineStrings({
     spotAlert: 'ポイントのアラート',
     spotAlerts: 'ポイントのアラート',
     timing: '1日1回まで。夜間は届きません。',
+    noForecast: '最新の予報がないため、今は通知が届きません。',
     conditions: '条件',
     conditionsAt: (spot: string) => `${spot}の通知条件`,
-    summary: '毎朝その日の予報をお知らせ',
-    wind: (min: number | null, max: number | null) =>
-      max === null ? `${min}kt以上` : min === null ? `${max}kt以下` : `${min}〜${max}kt`,
+    summary: '風を問わず、その日の予報をお知らせ',
+    wind: (min: number | null, max: number | null, unit: string) =>
+      max === null ? `${min}${unit}以上` : min === null ? `${max}${unit}以下` : `${min}〜${max}${unit}`,
     windFrom: (points: string[]) => `${points.join('・')}の風`,
     minWind: '風速の下限',
     maxWind: '風速の上限',

@@ -1,9 +1,9 @@
-import { compassName, compassPointSchema, type CompassPoint } from '@surf/core/forecasts';
+import { compassName, compassPointSchema, wholeKnots, windIn, type CompassPoint } from '@surf/core/forecasts';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { WindArrow } from '@/features/forecasts';
+import { useWindUnit, WindArrow } from '@/features/forecasts';
 import { useLocale, useStrings } from '@/platform/i18n';
 import { IconButton } from '@/ui/button';
 import { Field } from '@/ui/field';
@@ -22,9 +22,13 @@ interface StepperProps {
   onChange: (value: number | null) => void;
 }
 
-export function KnotStepper({ label, value, start, max, onChange }: StepperProps): ReactNode {
+/** Takes and gives knots, and steps in the person's own unit. */
+export function WindStepper({ label, value, start, max, onChange }: StepperProps): ReactNode {
   const t = useStrings(strings);
   const styles = useStyles();
+  const unit = useWindUnit();
+  const shown = windIn(unit, value ?? 0);
+  const knots = (speed: number): number => Math.min(max, wholeKnots(unit, speed));
   return (
     <Row wrap gap="xs" role="group" aria-label={label}>
       <Text kind="strong" style={styles.name}>
@@ -35,7 +39,7 @@ export function KnotStepper({ label, value, start, max, onChange }: StepperProps
         icon={Minus}
         label={t.less(label)}
         disabled={value === null}
-        onPress={() => onChange(value !== null && value > 1 ? value - 1 : null)}
+        onPress={() => onChange(shown > 1 ? knots(shown - 1) : null)}
       />
       <Text
         kind="title"
@@ -44,14 +48,14 @@ export function KnotStepper({ label, value, start, max, onChange }: StepperProps
         color={value === null ? 'muted' : 'ink'}
         style={styles.knots}
       >
-        {value === null ? t.any : `${value} kt`}
+        {value === null ? t.any : `${shown} ${unit}`}
       </Text>
       <IconButton
         kind="secondary"
         icon={Plus}
         label={t.more(label)}
         disabled={value === max}
-        onPress={() => onChange(value === null ? start : value + 1)}
+        onPress={() => onChange(value === null ? start : knots(shown + 1))}
       />
     </Row>
   );
@@ -112,7 +116,7 @@ export function CompassRose({
 const useStyles = themedStyles((colors) => ({
   grow: { flex: 1 },
   name: { flex: 1, minWidth: 120 },
-  knots: { minWidth: 58, fontVariant: ['tabular-nums'] },
+  knots: { minWidth: 72, fontVariant: ['tabular-nums'] },
   point: {
     flex: 1,
     minHeight: TARGET,

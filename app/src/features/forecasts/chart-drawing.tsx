@@ -1,3 +1,4 @@
+import { windIn } from '@surf/core/forecasts';
 import { Fragment, memo, type ReactNode } from 'react';
 import Svg, { Line, Path, Rect, Text as SvgText, type TextProps } from 'react-native-svg';
 import { useFormat } from '@/platform/format';
@@ -6,6 +7,7 @@ import { fontFamily, useColors } from '@/ui/theme';
 import { curve, labelledColumns, type ChartColumn } from './chart-layout';
 import { strings } from './strings';
 import { ARROW_PATH } from './wind-arrow';
+import { useWindUnit } from './wind-unit';
 
 export const PLOT_TOP = 24;
 export const AXIS_HEIGHT = 22;
@@ -37,6 +39,7 @@ export const ChartDrawing = memo(function ChartDrawing({ columns, width, timeZon
   const colors = useColors();
   const format = useFormat();
   const t = useStrings(strings);
+  const windUnit = useWindUnit();
   const lanes = LANES.filter(({ key }) => columns.some(({ hour }) => hour[key] !== null));
   const windBottom = PLOT_TOP + WIND_HEIGHT;
   const barFoot = windBottom - 26;
@@ -69,7 +72,7 @@ export const ChartDrawing = memo(function ChartDrawing({ columns, width, timeZon
         </Fragment>
       ))}
       <Label x={12} y={PLOT_TOP + 15}>
-        {t.windKt}
+        {`${t.windSpeed} ${windUnit}`}
       </Label>
       {columns.map(({ hour, x, width: room }) => {
         const [barWidth, height] = [Math.min(room - 2, 22), barHeight(hour.windKt)];
@@ -82,7 +85,7 @@ export const ChartDrawing = memo(function ChartDrawing({ columns, width, timeZon
         return (
           <Fragment key={hour.time}>
             <Label x={x} y={barFoot - barHeight(tallest) - 4} textAnchor="middle" fill={colors.ink}>
-              {Math.round(hour.windKt)}
+              {windIn(windUnit, hour.windKt)}
             </Label>
             {hour.windFromDeg !== null && (
               <Path

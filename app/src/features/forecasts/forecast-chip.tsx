@@ -1,3 +1,4 @@
+import type { Spot } from '@surf/core/spots';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -6,28 +7,29 @@ import { Badge } from '@/ui/feedback';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
 import { radius, space, TARGET, themedStyles, useColors } from '@/ui/theme';
-import { describeHour } from './describe-hour';
+import { useHourWords } from './describe-hour';
 import { useForecast } from './queries';
 import { strings } from './strings';
 import { WindArrow } from './wind-arrow';
 
 /** The wind now, leading to the spot. It is absent where there is no forecast. */
-export function ForecastChip({ spotId }: { spotId: string }): ReactNode {
+export function ForecastChip({ spot }: { spot: Spot }): ReactNode {
+  const describeHour = useHourWords(spot.facesDeg);
   const t = useStrings(strings);
   const styles = useStyles();
   const { sea } = useColors();
-  const forecast = useForecast(spotId).data;
+  const forecast = useForecast(spot.id).data;
   const hour = forecast?.hours[0];
   if (!hour) return null;
   const current = forecast.state !== 'out_of_date';
   return (
-    <Tap onPress={() => router.push(`/spots/${spotId}`)} style={styles.target}>
+    <Tap onPress={() => router.push(`/spots/${spot.id}`)} style={styles.target}>
       <View style={styles.chip}>
         {current && hour.windFromDeg !== null && (
           <WindArrow fromDeg={hour.windFromDeg} size={18} color={sea} />
         )}
         <Text kind="label" style={styles.words}>
-          {current ? describeHour(t, hour) : t.chipOutOfDate}
+          {current ? describeHour(hour) : t.chipOutOfDate}
         </Text>
         {forecast.state === 'sample' && (
           <View>

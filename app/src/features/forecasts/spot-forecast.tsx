@@ -1,8 +1,9 @@
-import type { Forecast, ForecastHour } from '@surf/core/forecasts';
+import { waveSize, windIn, type Forecast, type ForecastHour } from '@surf/core/forecasts';
+import type { Spot } from '@surf/core/spots';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '@/platform/format';
-import { useStrings } from '@/platform/i18n';
+import { useLocale, useStrings } from '@/platform/i18n';
 import { Badge, Notice, Stat } from '@/ui/feedback';
 import { Column, Row, Section } from '@/ui/layout';
 import { Bone, Skeleton } from '@/ui/skeleton';
@@ -10,13 +11,18 @@ import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { space, useColors } from '@/ui/theme';
 import { ForecastCredit } from './credit';
-import { describeHour } from './describe-hour';
+import { useHourWords } from './describe-hour';
 import { CHART_HEIGHT, ForecastChart } from './forecast-chart';
 import { useForecast } from './queries';
+import { ShoreBadge } from './shore-badge';
 import { strings } from './strings';
 import { WindArrow } from './wind-arrow';
+import { useWindUnit } from './wind-unit';
 
-function Readout({ hour, when, withSea }: { hour: ForecastHour; when: string; withSea: boolean }): ReactNode {
+interface ReadoutProps { hour: ForecastHour; when: string; withSea: boolean; facesDeg: number | null }
+
+function Readout({ hour, when, withSea, facesDeg }: ReadoutProps): ReactNode {
+  const [unit, locale] = [useWindUnit(), useLocale()];
   const t = useStrings(strings);
   const format = useFormat();
   const { sea } = useColors();
@@ -31,13 +37,14 @@ function Readout({ hour, when, withSea }: { hour: ForecastHour; when: string; wi
           </Text>
           <Row wrap>
             <Text kind="figure">
-              {Math.round(hour.windKt)}
-              <Text kind="title"> {t.kt}</Text>
+              {windIn(unit, hour.windKt)}
+              <Text kind="title"> {unit}</Text>
             </Text>
             {hour.windFromDeg !== null && (
               <>
                 <WindArrow fromDeg={hour.windFromDeg} size={30} color={sea} />
                 <Text kind="strong">{t.from(hour.windFromDeg)}</Text>
+<ShoreBadge fromDeg={hour.windFromDeg} facesDeg={facesDeg} />
               </>
             )}
           </Row>
@@ -46,7 +53,7 @@ function Readout({ hour, when, withSea }: { hour: ForecastHour; when: string; wi
       </Row>
       {withSea && (
         <Row justify="space-between" wrap>
-          <Stat label={t.waves} value={shown(hour.waveM, ' m', 1)} />
+          <Stat label={t.waves} value={`${hour.waveM === null ? '' : waveSize(hour.waveM)[locale]} ${shown(hour.waveM, ' m', 1)}`.trim()} />
           <Stat label={t.period} value={shown(hour.wavePeriodS, t.seconds)} />
           <Stat label={t.seaLevel} value={shown(hour.seaLevelM, ' m', 1)} />
           <Stat label={t.water} value={shown(hour.waterC, '°')} />
@@ -73,7 +80,8 @@ function Provenance({ forecast: { state, issuedAt, origins, timeZone } }: { fore
   );
 }
 
-function ForecastSection({ forecast }: { forecast: Forecast }): ReactNode {
+function ForecastSection({ forecast, facesDeg }: { forecast: Forecast; facesDeg: number | null }): ReactNode {
+  const describeHour = useHourWords(facesDeg);
   const t = useStrings(strings);
   const format = useFormat();
   const [chosenTime, setChosenTime] = useState<string>();
@@ -95,11 +103,11 @@ function ForecastSection({ forecast }: { forecast: Forecast }): ReactNode {
   return (
     <Section title={t.forecast} action={badge}>
       {state === 'out_of_date' && <Notice tone="warning" title={t.outOfDate} text={t.outOfDateBody} />}
-      <Readout hour={hour} when={when} withSea={origins.includes('open-meteo')} />
+      <Readout hour={hour} when={when} facesDeg={facesDeg} withSea={origins.includes('open-meteo')} />
       <ForecastChart
         forecast={forecast}
         chosen={chosen}
-        description={`${when}, ${describeHour(t, hour)}`}
+        description={`${when}, ${describeHour(hour)}`}
         onChoose={(index) => setChosenTime(hours[index]?.time)}
       />
       <Provenance forecast={forecast} />
@@ -107,7 +115,7 @@ function ForecastSection({ forecast }: { forecast: Forecast }): ReactNode {
   );
 }
 
-export function SpotForecast({ spotId }: { spotId: string }): ReactNode {
+export function SpotForecast({ spot }: { spot: Spot }): ReactNode {
   const skeleton = (
     <Skeleton style={{ gap: space.md }}>
       <Bone width="45%" height={24} />
@@ -117,8 +125,8 @@ export function SpotForecast({ spotId }: { spotId: string }): ReactNode {
     </Skeleton>
   );
   return (
-    <Loaded query={useForecast(spotId)} skeleton={skeleton}>
-      {(forecast) => <ForecastSection forecast={forecast} />}
+    <Loaded query={useForecast(spot.id)} skeleton={skeleton}>
+      {(forecast) => <ForecastSection forecast={forecast} facesDeg={spot.facesDeg} />}
     </Loaded>
   );
 }

@@ -9,7 +9,7 @@ import { DemoOffer } from '@/features/demo';
 import { InboxButton } from '@/features/notifications';
 import { RefusedWrites } from '@/features/offline';
 import { useActiveSession } from '@/features/sessions';
-import { SpotList, SpotMap, SpotSearch, useSpots } from '@/features/spots';
+import { AreaChips, SpotList, SpotMap, SpotSearch, useSpots } from '@/features/spots';
 import { useStrings } from '@/platform/i18n';
 import { useWhereabouts } from '@/platform/position';
 import { IconButton } from '@/ui/button';
@@ -69,7 +69,8 @@ export function HomeScreen(): ReactNode {
           {t.mapFailed}
         </Text>
       )}
-      <SpotList search={search} from={fix} onChoose={openSpot} />
+      {spots && <AreaChips spots={spots} from={fix} search={search} onSearch={setSearch} />}
+      <SpotList compare search={search} from={fix} onChoose={openSpot} />
     </Column>
   );
   const map = spots && (

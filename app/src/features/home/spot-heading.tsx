@@ -36,7 +36,7 @@ export function SpotHeading({
           <ChevronRight size={22} color={colors.muted} />
         </Row>
       </Tap>
-      {spot.forecastEnabled && <ForecastChip spotId={spot.id} />}
+      {spot.forecastEnabled && <ForecastChip spot={spot} />}
     </Row>
   );
 }

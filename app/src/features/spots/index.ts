@@ -6,3 +6,4 @@ export { SpotChooser } from './spot-chooser';
 export { SpotField } from './spot-field';
 export { SpotList } from './spot-list';
 export { SpotSearch } from './spot-search';
+export { AreaChips } from './area-chips';

@@ -1,15 +1,15 @@
 import type { Position } from '@surf/core/common';
-import { searchSpots, spotName, spotRegion, spotsNear, type Spot } from '@surf/core/spots';
+import { searchSpots, spotArea, spotName, spotRegion, spotsNear, type Spot } from '@surf/core/spots';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
+import { Glance } from '@/features/forecasts';
 import { useFormat } from '@/platform/format';
 import { useLocale, useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';
 import { EmptyState, Loaded } from '@/ui/states';
-import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { describeDistance } from './distance';
 import { SuggestSheet } from './lazy-suggest-sheet';
@@ -22,45 +22,41 @@ export interface SpotListProps {
   from?: Position | null;
   /** Lists only the spots that pass. */
   only?: (spot: Spot) => boolean;
+  /** Shows each spot's present conditions. */
+  compare?: boolean;
   onChoose: (spot: Spot) => void;
 }
 
 function SpotRow({
   spot,
   from,
+  compare,
   onChoose,
-}: Pick<SpotListProps, 'from' | 'onChoose'> & { spot: Spot }): ReactNode {
+}: Pick<SpotListProps, 'from' | 'compare' | 'onChoose'> & { spot: Spot }): ReactNode {
   const locale = useLocale();
   const format = useFormat();
+  const places = new Set([spotArea(spot, locale), (locale === 'ja' && spot.townJa) || spot.town || spotRegion(spot, locale)]);
   return (
     <ListRow
       title={spotName(spot, locale)}
-      detail={spotRegion(spot, locale)}
-      trailing={
-        from && (
-          <Text kind="small" color="muted">
-            {describeDistance(format, from, spot)}
-          </Text>
-        )
-      }
+      detail={[...places, ...(from ? [describeDistance(format, from, spot)] : [])].join(' · ')}
+      trailing={compare && <Glance spot={spot} />}
       onPress={() => onChoose(spot)}
     />
   );
 }
 
 /** The spots that match a search: nearest first, or with no position Japan's first. */
-export function SpotList({ search, from, only, onChoose }: SpotListProps): ReactNode {
+export function SpotList({ search, from, only, compare, onChoose }: SpotListProps): ReactNode {
   const t = useStrings(strings);
   const spots = useSpots();
   const [suggesting, setSuggesting] = useState(false);
-  const found = useMemo(() => {
+  const ordered = useMemo(() => {
     const all = spots.data?.filter((spot) => !only || only(spot)) ?? [];
     const abroad = (spot: Spot): number => Number(spot.countryCode !== 'JP');
-    return searchSpots(
-      from ? spotsNear(all, from, Infinity) : all.sort((a, b) => abroad(a) - abroad(b)),
-      search,
-    );
-  }, [spots.data, from, only, search]);
+    return from ? spotsNear(all, from, Infinity) : all.sort((a, b) => abroad(a) - abroad(b));
+  }, [spots.data, from, only]);
+  const found = useMemo(() => searchSpots(ordered, search), [ordered, search]);
   return (
     <Loaded query={spots}>
       {() => (
@@ -71,7 +67,7 @@ export function SpotList({ search, from, only, onChoose }: SpotListProps): React
             windowSize={5}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
-            renderItem={({ item }) => <SpotRow spot={item} from={from} onChoose={onChoose} />}
+            renderItem={({ item }) => <SpotRow spot={item} from={from} compare={compare} onChoose={onChoose} />}
             ListEmptyComponent={<EmptyState icon={Search} title={t.noMatch} body={t.noMatchBody} />}
             ListFooterComponent={
               <Button

@@ -8,7 +8,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { useState, type ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 import { SpotAlertToggle } from '@/features/alerts';
-import { SpotForecast } from '@/features/forecasts';
+import { SpotForecast, SpotTides } from '@/features/forecasts';
 import { queries } from '@/platform/api';
 import { useLocale, useStrings } from '@/platform/i18n';
 import { Column, Section, Split } from '@/ui/layout';
@@ -48,7 +48,8 @@ function SpotDetail({ spot }: { spot: NamedSpot }): ReactNode {
   return (
     <Split shares={[3, 2]}>
       <>
-        <SpotForecast spotId={spot.id} />
+        <SpotForecast spot={spot} />
+{spot.countryCode === 'JP' && <SpotTides spot={spot} />}
         <SpotAlertToggle spotId={spot.id} />
       </>
       <Column>

@@ -4,7 +4,7 @@ export const strings = defineStrings({
   en: {
     spot: 'Spot',
     choose: 'Choose a spot',
-    search: 'Search by name or region',
+    search: 'Search by name, town or area',
     clearSearch: 'Clear the search',
     noMatch: 'No spot by that name',
     noMatchBody: 'Try its region or another spelling. If it is missing, tell us where it is.',
@@ -39,7 +39,7 @@ export const strings = defineStrings({
   ja: {
     spot: 'ポイント',
     choose: 'ポイントを選ぶ',
-    search: 'ポイント名・地域で検索',
+    search: 'ポイント名・町・エリアで検索',
     clearSearch: '検索をクリア',
     noMatch: 'ポイントが見つかりません',
     noMatchBody: '地域名や別の表記でもお試しください。未登録のポイントは、ぜひ教えてください。',

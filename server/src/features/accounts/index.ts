@@ -9,7 +9,7 @@ import { users } from './tables.ts';
 export * from './accounts.ts';
 export * from './tables.ts';
 
-const { displayName, email, isFilmer, locale, artTries, mailAboutClips, createdAt } = users;
+const { displayName, email, isFilmer, locale, artTries, mailAboutClips, windUnit, createdAt } = users;
 const { reference, product, state } = printOrders;
 
 export const accountsFeature: Feature = {
@@ -21,7 +21,7 @@ export const accountsFeature: Feature = {
       table: users,
       owner: users.id,
       onDelete: { keep: 'Emptied rather than deleted, because sales refer to it' },
-      exported: { displayName, email, isFilmer, locale, artTries, mailAboutClips, createdAt },
+      exported: { displayName, email, isFilmer, locale, artTries, mailAboutClips, windUnit, createdAt },
     },
     {
       table: printOrders,

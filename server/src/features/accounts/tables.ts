@@ -1,4 +1,5 @@
 import type { Locale } from '@surf/core/common';
+import type { WindUnit } from '@surf/core/forecasts';
 import { sql } from 'drizzle-orm';
 import { boolean, check, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
@@ -15,6 +16,7 @@ export const users = pgTable(
     email: text().unique(),
     locale: text().$type<Locale>().notNull().default('en'),
     mailAboutClips: boolean().notNull().default(true),
+    windUnit: text().$type<WindUnit>(),
     isDemo: boolean().notNull().default(false),
     /** A deleted account keeps an empty row, which its sales refer to. */
     deletedAt: instantColumn(),

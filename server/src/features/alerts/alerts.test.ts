@@ -47,9 +47,9 @@ describe('spot alerts', () => {
 
   test('each rule fires for the daylight hours that suit it', async () => {
     const cases: [Partial<SpotAlert>, string | null][] = [
-      [{}, '07:00–17:00: wind 4–16 kt from the SW, 20°C.'],
-      [{ minWindKt: 16 }, '12:00–17:00: wind 16 kt from the SW, 20°C.'],
-      [{ maxWindKt: 8, windFrom: ['N', 'NE'] }, '07:00–12:00: wind 4 kt from the N, 20°C.'],
+      [{}, '07:00–17:00: wind 4–16 kt from the SW, onshore, 20°C.'],
+      [{ minWindKt: 16 }, '12:00–17:00: wind 16 kt from the SW, onshore, 20°C.'],
+      [{ maxWindKt: 8, windFrom: ['N', 'NE'] }, '07:00–12:00: wind 4 kt from the N, offshore, 20°C.'],
       [{ minWindKt: 17 }, null],
       [{ minWindKt: 5, maxWindKt: 15 }, null],
       [{ minWindKt: 10, windFrom: ['N'] }, null],

@@ -1,8 +1,9 @@
 import { firstWindow, hoursToAlertOn, isDailySummary, isNight, type WindRule } from '@surf/core/alerts';
-import { HOUR_MS, JST, localDay, plusMs, toWallClock } from '@surf/core/common';
-import { compassName, compassPoint, type ForecastHour } from '@surf/core/forecasts';
+import { HOUR_MS, JST, localDay, plusMs, toWallClock, type Locale } from '@surf/core/common';
+import { compassName, compassPoint, shoreWind, shoreWindNames, windIn, windUnitFor, type ForecastHour, type WindUnit } from '@surf/core/forecasts';
 import { spotName } from '@surf/core/spots';
 import { and, eq, inArray } from 'drizzle-orm';
+import { users } from '../accounts/index.ts';
 import type { Job } from '../feature.ts';
 import { readForecast } from '../forecasts/index.ts';
 import { notifyAll, type Notice } from '../notifications/index.ts';
@@ -16,20 +17,26 @@ function range(values: number[], dash: string): string {
 
 const clockAt = (time: Date | string): string => toWallClock(time, JST).slice(11, 16);
 
-function wording(spot: SpotRow, rule: WindRule, hours: ForecastHour[]): Pick<Notice, 'title' | 'body'> {
+function wording(spot: SpotRow, rule: WindRule, hours: ForecastHour[], chosen: WindUnit | null): Pick<Notice, 'title' | 'body'> {
   const [en, ja] = [spotName(spot, 'en'), spotName(spot, 'ja')];
   const knots = hours.map(({ windKt }) => windKt);
   const air = hours.flatMap(({ airC }) => airC ?? []);
   const degrees = hours.find(({ windKt }) => windKt === Math.max(...knots))?.windFromDeg ?? null;
   const from = degrees === null ? null : compassName(compassPoint(degrees));
   const [start, end] = [clockAt(hours[0]?.time ?? ''), clockAt(plusMs(hours.at(-1)?.time ?? '', HOUR_MS))];
+  const speed = (locale: Locale, dash: string): string => {
+    const unit = windUnitFor(chosen, locale);
+    return `${range(knots.map((value) => windIn(unit, value)), dash)} ${unit}`;
+  };
+  const shore = shoreWind(degrees, spot.facesDeg);
+  const effect = shore ? { en: `, ${shoreWindNames[shore].en.toLowerCase()}`, ja: `（${shoreWindNames[shore].ja}）` } : { en: '', ja: '' };
   return {
     title: isDailySummary(rule)
       ? { en: `Today at ${en}`, ja: `今日の${ja}` }
       : { en: `Your wind is on at ${en}`, ja: `${ja}が希望の風になりそうです` },
     body: {
-      en: `${start}–${end}: wind ${range(knots, '–')} kt${from ? ` from the ${from.en}` : ''}${air.length > 0 ? `, ${range(air, ' to ')}°C` : ''}.`,
-      ja: `${start}〜${end}、${from ? `${from.ja}の` : ''}風 ${range(knots, '〜')}ノット${air.length > 0 ? `、気温${range(air, '〜')}℃` : ''}。`,
+      en: `${start}–${end}: wind ${speed('en', '–')}${from ? ` from the ${from.en}` : ''}${effect.en}${air.length > 0 ? `, ${range(air, ' to ')}°C` : ''}.`,
+      ja: `${start}〜${end}、${from ? `${from.ja}の` : ''}風 ${speed('ja', '〜')}${effect.ja}${air.length > 0 ? `、気温${range(air, '〜')}℃` : ''}。`,
     },
   };
 }
@@ -46,8 +53,8 @@ export const sendWindAlerts: Job = {
       const today = hoursToAlertOn(await readForecast(ctx.db, spot, now), now);
       if (today.length === 0) continue;
       const alerts = await ctx.db
-        .select()
-        .from(spotAlerts)
+        .select({ alert: spotAlerts, unit: users.windUnit })
+        .from(spotAlerts).innerJoin(users, eq(users.id, spotAlerts.userId))
         .where(and(enabled, eq(spotAlerts.spotId, spot.id)));
       const shared = {
         kind: 'spot_alert',
@@ -55,9 +62,9 @@ export const sendWindAlerts: Job = {
         spotId: spot.id,
         onceKey: `spot_alert ${spot.id} ${localDay(now, JST)}`,
       };
-      const notices = alerts.flatMap((alert) => {
+      const notices = alerts.flatMap(({ alert, unit }) => {
         const hours = firstWindow(alert, today);
-        return hours.length > 0 ? { ...shared, userId: alert.userId, ...wording(spot, alert, hours) } : [];
+        return hours.length > 0 ? { ...shared, userId: alert.userId, ...wording(spot, alert, hours, unit) } : [];
       });
       await ctx.db.transaction((tx) => notifyAll(ctx, tx, notices));
     }

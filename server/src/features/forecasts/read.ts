@@ -1,4 +1,3 @@
-import { HOUR_MS } from '@surf/core/common';
 import {
   FORECAST_SPAN_MS,
   hasForecast,
@@ -6,25 +5,17 @@ import {
   isDaylight,
   isFresh,
   toKnots,
+  type Conditions,
   type Forecast,
   type ForecastHour,
 } from '@surf/core/forecasts';
-import { desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database/index.ts';
 import type { Reading } from '../../services/forecast/index.ts';
-import type { SpotRow } from '../spots/index.ts';
+import { spots, type SpotRow } from '../spots/index.ts';
+import { playSample } from './sample.ts';
+import { spotHasForecast } from './store.ts';
 import { forecasts } from './tables.ts';
-
-/** The sample plays in a loop of two days, so each reading keeps its hour of the day. */
-function loopSample(readings: Reading[], now: Date): Reading[] {
-  const from = Math.floor(now.getTime() / HOUR_MS) * HOUR_MS;
-  const moved = readings.map((reading) => {
-    const time = Date.parse(reading.time);
-    const loops = Math.ceil((from - time) / FORECAST_SPAN_MS);
-    return { ...reading, time: new Date(time + loops * FORECAST_SPAN_MS).toISOString() };
-  });
-  return moved.sort((a, b) => a.time.localeCompare(b.time));
-}
 
 /** 48 hours from now, or from the start where all of it has passed. */
 function span(readings: Reading[], now: Date): Reading[] {
@@ -68,7 +59,7 @@ export async function readForecast(db: Db, spot: SpotRow, now: Date): Promise<Fo
   if (!weather) {
     const sample = rows.find(({ origin }) => origin === 'sample');
     if (!sample) return { ...nothing, state: 'missing' };
-    const hours = presentHours(spot, loopSample(sample.readings, now), []);
+    const hours = presentHours(spot, playSample(sample.readings, spot.lat, now), []);
     return { ...nothing, state: 'sample', origins: ['sample'], hours };
   }
   const sea = rows.find((row) => row.origin === 'open-meteo' && isFresh(row, now));
@@ -81,4 +72,17 @@ export async function readForecast(db: Db, spot: SpotRow, now: Date): Promise<Fo
     origins: sea ? [weather.origin, sea.origin] : [weather.origin],
     hours,
   };
+}
+
+const MOST_COMPARED = 60;
+
+/** The present hour at each of an area's spots that has one. */
+export async function readArea(db: Db, area: string, now: Date): Promise<Conditions[]> {
+  const inArea = and(spotHasForecast, eq(sql`coalesce(${spots.area}, ${spots.region})`, area));
+  const found = await db.select().from(spots).where(inArea).orderBy(spots.slug).limit(MOST_COMPARED);
+  const conditions = found.map(async (spot) => {
+    const { state, hours: [hour] } = await readForecast(db, spot, now);
+    return hour && state !== 'out_of_date' ? [{ spotId: spot.id, isSample: state === 'sample', hour }] : [];
+  });
+  return (await Promise.all(conditions)).flat();
 }

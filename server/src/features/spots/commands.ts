@@ -41,7 +41,7 @@ function requireInCountry(spot: Parameters<typeof misplaced>[0]): void {
 
 const list: Command = {
   usage: 'spots list [search]',
-  description: 'List the spots, or those whose name or region matches',
+  description: 'List the spots, or those that the app’s search finds',
   async run({ db }, input) {
     const { search } = z.object({ search: z.string().default('') }).parse(input);
     const found = searchSpots(await db.select().from(spots).orderBy(spots.slug), search);
@@ -61,6 +61,9 @@ const add: Command = {
     '--region <name>': 'The prefecture or state',
     '--name-ja <name>': 'The name in Japanese (optional)',
     '--region-ja <name>': 'The region in Japanese (optional)',
+    '--reading <kana>': 'The name in hiragana (optional)',
+    '--area <name>': 'The surf area, such as Shonan (optional)',
+    '--faces-deg <degrees>': 'The bearing from the beach out to sea (optional)',
     '--slug <slug>': 'Its name in commands and imports (made from the others if left out)',
   },
   async run({ db }, input) {
@@ -96,7 +99,7 @@ const move: Command = {
 const importFile: Command = {
   usage: 'spots import <file>',
   description:
-    'Add and update spots from CSV: name, region, country_code, lat, lon, and optionally slug, name_ja, region_ja',
+    'Add and update spots from CSV: name, region, country_code, lat, lon, and optionally slug, name_ja, region_ja, reading, other_names, town, town_ja, area, area_ja, faces_deg',
   options: { '--dry-run': 'Print what was read, and change nothing', ...encodingOption },
   async run({ db }, input) {
     const { dryRun } = z.object({ dryRun: z.boolean().default(false) }).parse(input);

@@ -2,7 +2,7 @@ import timeZoneAt from '@photostructure/tz-lookup';
 import { userText, type Position } from '@surf/core/common';
 import { MAX_SPOT_NAME } from '@surf/core/spots';
 import { z } from 'zod';
-import { decimalCell, readSpreadsheet, type CheckedRow } from '../../platform/spreadsheet.ts';
+import { decimalCell, directionCell, readSpreadsheet, type CheckedRow } from '../../platform/spreadsheet.ts';
 import type { SpotRow } from './tables.ts';
 
 const countryNames = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
@@ -22,6 +22,13 @@ export const spotInput = positionInput.extend({
   nameJa: oneLine.optional(),
   region: oneLine,
   regionJa: oneLine.optional(),
+  reading: oneLine.optional(),
+  otherNames: userText(300).transform((text) => text.normalize('NFC').split(/\s*[/／、,;|\n]\s*/).join('/')).optional(),
+  town: oneLine.optional(),
+  townJa: oneLine.optional(),
+  area: oneLine.optional(),
+  areaJa: oneLine.optional(),
+  facesDeg: directionCell.optional(),
   countryCode: z
     .string()
     .normalize('NFKC')
@@ -40,6 +47,12 @@ export const readSpots = (text: string): CheckedRow<SpotInput>[] =>
     nameJa: ['名前', 'ポイント名', '日本語名'],
     region: ['region_en', 'prefecture', 'state'],
     regionJa: ['地域', '都道府県'],
+    reading: ['kana', 'よみ', '読み', 'ふりがな', 'フリガナ'],
+    otherNames: ['aliases', '別名'],
+    town: ['city'],
+    townJa: ['municipality_ja', '市町村', '市区町村'],
+    areaJa: ['エリア'],
+    facesDeg: ['faces', '向き'],
     countryCode: ['country', '国', '国コード'],
   });
 
@@ -70,13 +83,20 @@ export const slugOf = ({
     .replace(/[^\p{L}\p{N}]+/gu, '-')
     .replace(/-$/, '');
 
+/** What a spot may lack. */
+const DETAILS = ['nameJa', 'regionJa', 'reading', 'otherNames', 'town', 'townJa', 'area', 'areaJa', 'facesDeg'] as const;
+type Details = Pick<SpotRow, (typeof DETAILS)[number]>;
+
+/** Each detail from the first of the two that has it. */
+export const mergeDetails = (first: Partial<Details>, second?: Partial<Details>): Details =>
+  Object.fromEntries(DETAILS.map((key) => [key, first[key] ?? second?.[key] ?? null])) as Details;
+
 /** What is left out keeps the value that the `known` spot has. */
 export const toSpot = (input: SpotInput, known?: SpotRow): Omit<SpotRow, 'id'> => ({
   slug: known?.slug ?? input.slug ?? slugOf(input),
   name: input.name,
-  nameJa: input.nameJa ?? known?.nameJa ?? null,
   region: input.region,
-  regionJa: input.regionJa ?? known?.regionJa ?? null,
+  ...mergeDetails(input, known),
   countryCode: input.countryCode,
   forecastEnabled:
     known?.countryCode === input.countryCode ? known.forecastEnabled : input.countryCode === 'JP',

@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { distanceM } from '@surf/core/common';
+import { eq } from 'drizzle-orm';
 import iconv from 'iconv-lite';
 import * as fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startServer } from '../../../test/server.ts';
+import { loadStarterSpots } from './starter-list.ts';
 import { spots } from './tables.ts';
 
 let server;
@@ -113,4 +115,28 @@ test('a suggestion reaches the operator once, until it is closed', async () => {
   expect((await server.command('spots suggestions')).rows).toMatchObject([{ moves: spot.slug, byM: 111 }]);
   await server.command('spots suggestions', { close: pin.id });
   expect((await server.command('spots suggestions')).rows).toEqual([]);
+});
+
+test.each([
+  ...['くげぬま', 'クゲヌマ', '鵠沼海岸', 'くげぬまかいがん', 'Kugenuma Beach', 'kugenma', 'Kugenmua', 'くげのま', '湘南 鵠沼'].map((text) => [text, 'Kugenuma']),
+  ['一ノ宮', 'Ichinomiya'],
+  ['茅ケ崎', 'Chigasaki Park'],
+  ['江の島', 'Katase Nishihama'],
+  ['パイプライン', 'Pipeline'],
+])('searching for %s finds %s first', async (search, name) => {
+  expect((await server.command('spots list [search]', { search })).rows[0].name).toBe(name);
+});
+
+test.each([['湘南', 'Kugenuma'], ['しょうなん', 'Zushi'], ['藤沢', 'Tsujido'], ['Fujisawa', 'Kugenuma'], ['ハワイ', 'Pipeline']])('the place %s holds %s', async (search, name) => {
+  const names = (await server.command('spots list [search]', { search })).rows.map((row) => row.name);
+  expect(names).toContain(name);
+  expect(names).not.toContain('Ichinomiya');
+});
+
+test('stored spots gain the details that they lack, and keep the operator’s own', async () => {
+  const slug = 'jp-chiba-onjuku';
+  const own = { nameJa: '御宿メイン', lat: 35.18, area: 'Sotobo' };
+  await server.ctx.db.update(spots).set({ ...own, reading: null, facesDeg: null }).where(eq(spots.slug, slug));
+  await loadStarterSpots(server.ctx);
+  expect(await server.spot(slug)).toMatchObject({ ...own, reading: 'おんじゅく', facesDeg: 165 });
 });

@@ -16,6 +16,13 @@ export const spots = pgTable(
     region: text().notNull(),
     regionJa: text(),
     timeZone: text().notNull(),
+    reading: text(),
+    otherNames: text(),
+    town: text(),
+    townJa: text(),
+    area: text(),
+    areaJa: text(),
+    facesDeg: doublePrecision(),
   },
   (table) => [index().on(table.lat)],
 );

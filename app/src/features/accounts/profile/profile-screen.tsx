@@ -1,4 +1,5 @@
 import type { Locale } from '@surf/core/common';
+import { windUnitFor, windUnitSchema } from '@surf/core/forecasts';
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
@@ -11,7 +12,7 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 import { useAccount, useUpdateAccount } from '..';
 import { InboxButton } from '@/features/notifications';
-import { chooseLocale, useChosenLocale, useStrings } from '@/platform/i18n';
+import { chooseLocale, useChosenLocale, useLocale, useStrings } from '@/platform/i18n';
 import { Segmented } from '@/ui/choices';
 import { Column, Split } from '@/ui/layout';
 import { ListRow, SwitchRow } from '@/ui/list-row';
@@ -40,6 +41,7 @@ export function ProfileScreen(): ReactNode {
   const t = useStrings(strings);
   const account = useAccount();
   const update = useUpdateAccount();
+  const locale = useLocale();
   const language = useChosenLocale();
   return (
     <Screen tab width="split" title={t.profile} actions={<InboxButton />}>
@@ -80,6 +82,16 @@ export function ProfileScreen(): ReactNode {
               ]}
             />
           </Group>
+          {account.data && (
+            <Group title={t.windUnit} gap="sm">
+              <Segmented
+                label={t.windUnit}
+                value={windUnitFor((update.isPending ? update.variables.windUnit : null) ?? account.data.windUnit, locale)}
+                onChange={(windUnit) => update.mutate({ windUnit })}
+                options={windUnitSchema.options.map((unit) => ({ value: unit, label: unit }))}
+              />
+            </Group>
+          )}
           <Group title={t.account}>
             <ListRow icon={KeyRound} title={t.methods} onPress={open('/sign-in-methods')} />
             <ExportRow />
