@@ -26,7 +26,7 @@ test('a surfer reads the forecast, and sets an alert while offline', async ({ pa
   );
   await openAs(page, server, surfer, `/spots/${spot.id}`);
   const chart = page.getByRole('slider', { name: 'Hour of the forecast' });
-  await expect(chart).toHaveAttribute('aria-valuetext', 'Now, 4 kt from N · 20°C');
+  await expect(chart).toHaveAttribute('aria-valuetext', 'Now, 4 kt from N · Offshore · 20°C');
   await chart.press('ArrowRight');
   await expect(chart).toHaveAttribute('aria-valuetext', /16 kt from SW/);
 

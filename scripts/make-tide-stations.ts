@@ -35,7 +35,9 @@ const GAUGES = `abashiri-347 網走 aburatsu-ma41 油津 aburatsubo-gs01 油壺 
   urakawa-hd02 浦河 wajima-gs03 輪島 wakayama-ma28 和歌山 wakkanai-ma01 稚内 yaizu-gs23 焼津 yonaguni-ma76 与那国`;
 
 const folder = path.resolve(process.argv[2] ?? '.');
-const { stations } = createRequire(path.join(folder, 'package.json'))('@neaps/tide-database') as { stations: Station[] };
+const { stations } = createRequire(path.join(folder, 'package.json'))('@neaps/tide-database') as {
+  stations: Station[];
+};
 const round = (value: number, digits: number): number => Number(value.toFixed(digits));
 
 const chosen = [...GAUGES.matchAll(/(\S+)\s+(\S+)/g)].map(([, id, nameJa]) => {

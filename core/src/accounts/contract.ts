@@ -32,7 +32,7 @@ export const accountsContract = {
           isFilmer: z.boolean(),
           locale: localeSchema,
           mailAboutClips: z.boolean(),
-windUnit: windUnitSchema.nullable(),
+          windUnit: windUnitSchema.nullable(),
         })
         .partial(),
     )

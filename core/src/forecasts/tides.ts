@@ -19,9 +19,15 @@ const tidesSchema = z.object({
 });
 export type Tides = z.infer<typeof tidesSchema>;
 
-const calendarDay = z.iso.date().refine((day) => day >= '1990' && day < '2100', { error: 'Expected a day between 1990 and 2099' });
+const calendarDay = z.iso
+  .date()
+  .refine((day) => day >= '1990' && day < '2100', { error: 'Expected a day between 1990 and 2099' });
 
 export const tidesRoute = oc
-  .route({ method: 'GET', path: '/spots/{spotId}/tides', summary: 'The tide and the sun on a day at a spot; today by default' })
+  .route({
+    method: 'GET',
+    path: '/spots/{spotId}/tides',
+    summary: 'The tide and the sun on a day at a spot; today by default',
+  })
   .input(z.object({ spotId: id, day: calendarDay.optional() }))
   .output(tidesSchema);

@@ -12,8 +12,10 @@ export const windUnitFor = (chosen: WindUnit | null | undefined, locale: Locale)
 
 export const toKnots = (metresPerS: number): number => Math.round(metresPerS * KNOTS_PER_MS * 10) / 10;
 /** In whole units, as it is shown. */
-export const windIn = (unit: WindUnit, knots: number): number => Math.round(unit === 'kt' ? knots : knots / KNOTS_PER_MS);
-export const wholeKnots = (unit: WindUnit, speed: number): number => Math.round(unit === 'kt' ? speed : speed * KNOTS_PER_MS);
+export const windIn = (unit: WindUnit, knots: number): number =>
+  Math.round(unit === 'kt' ? knots : knots / KNOTS_PER_MS);
+export const wholeKnots = (unit: WindUnit, speed: number): number =>
+  Math.round(unit === 'kt' ? speed : speed * KNOTS_PER_MS);
 
 export type ShoreWind = 'offshore' | 'cross' | 'onshore';
 

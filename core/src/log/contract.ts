@@ -95,5 +95,5 @@ export const logContract = {
       summary: 'Clips filmed at a spot in the last week',
     })
     .input(byId)
-    .output(clipSample),
+    .output(clipSample.extend({ today: z.object({ clipCount: z.int(), lastAt: isoTime }).nullable() })),
 };

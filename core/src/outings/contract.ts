@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { ownClipSchema } from '../clips/index.ts';
 import { byId, DAY_MS, id, instant, isoTime, pageOf, pageQuery } from '../common/index.ts';
 
-/** Null means "fewer than 3". */
+/** At least this many, counted over whole hours. Null means "fewer than 3". */
 const surfers = z.int().nullable();
 /** Paid purchases, and the filmer's share of them. */
 const sales = { sales: z.int(), earnedJpy: z.int() };

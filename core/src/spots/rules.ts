@@ -11,8 +11,10 @@ export const spotRegion = (spot: Pick<Spot, 'region' | 'regionJa'>, locale: Loca
   (locale === 'ja' ? spot.regionJa : null) ?? spot.region;
 
 /** A spot with no surf area is compared with the others of its region. */
-export const spotArea = (spot: Pick<Spot, 'area' | 'areaJa' | 'region' | 'regionJa'>, locale: Locale): string =>
-  spot.area ? ((locale === 'ja' ? spot.areaJa : null) ?? spot.area) : spotRegion(spot, locale);
+export const spotArea = (
+  spot: Pick<Spot, 'area' | 'areaJa' | 'region' | 'regionJa'>,
+  locale: Locale,
+): string => (spot.area ? ((locale === 'ja' ? spot.areaJa : null) ?? spot.area) : spotRegion(spot, locale));
 
 /** The spots within `radiusM` of a position, nearest first. */
 export function spotsNear<S extends Position>(

@@ -6,7 +6,8 @@ type Searchable = Partial<Pick<Spot, Names | 'town' | 'townJa' | 'area' | 'areaJ
 
 const KANA_SHIFT = 0x60;
 /** What people add to a name, or leave off. */
-const SUFFIX = /(海岸|海水浴場|かいがん|びーち|ぽいんと|えりあ|浜|市|町|村|県|beach|point|kaigan|hama|bay|city|area)$/;
+const SUFFIX =
+  /(海岸|海水浴場|かいがん|びーち|ぽいんと|えりあ|浜|市|町|村|県|beach|point|kaigan|hama|bay|city|area)$/;
 
 /** Drops case, macrons, character width and punctuation, and evens out kana, long vowels (ō, ou, oo) and 一ノ宮 or 茅ヶ崎. */
 const fold = (text: string): string =>
@@ -34,7 +35,9 @@ function foldSpot(spot: Searchable): Folded {
   const known = folded.get(spot);
   if (known) return known;
   const { name, nameJa, reading, otherNames, town, townJa, area, areaJa, region, regionJa } = spot;
-  const all = fold(['', name, nameJa, reading, otherNames, '\n', town, townJa, area, areaJa, region, regionJa].join('/'));
+  const all = fold(
+    ['', name, nameJa, reading, otherNames, '\n', town, townJa, area, areaJa, region, regionJa].join('/'),
+  );
   const made = { names: all.slice(0, all.indexOf('\n')), all };
   folded.set(spot, made);
   return made;
@@ -57,7 +60,8 @@ function withOneSlip(word: string): string[] {
 }
 
 /** Ever more forgiving patterns for a word. Kana also finds a name that is known only in Latin letters. */
-const spellings = (word: string): string[] => [...new Set([fold(word), fold(toRomaji(word))])].filter(Boolean);
+const spellings = (word: string): string[] =>
+  [...new Set([fold(word), fold(toRomaji(word))])].filter(Boolean);
 const bare = (word: string): string => fold(word).replace(SUFFIX, '');
 const READINGS: ((word: string) => string[])[] = [
   (word) => spellings(word).map(literal),
@@ -81,7 +85,8 @@ export function searchSpots<S extends Searchable>(spots: readonly S[], query: st
     const start = new RegExp(`/(?:${sources[0]})`);
     const [first, rest]: [S[], S[]] = [[], []];
     texts.forEach(({ names, all }, index) => {
-      if (patterns.every((pattern) => pattern.test(all))) (start.test(names) ? first : rest).push(spots[index] as S);
+      if (patterns.every((pattern) => pattern.test(all)))
+        (start.test(names) ? first : rest).push(spots[index] as S);
     });
     if (first.length + rest.length > 0) return first.concat(rest);
   }

@@ -30,12 +30,7 @@ export function SpotAlertToggle({ spotId }: { spotId: string }): ReactNode {
         onChange={(enabled) => saveAlert({ ...alert, enabled })}
       />
       {alert.enabled && (
-        <ListRow
-          icon={Wind}
-          title={t.conditions}
-          detail={rule}
-          onPress={() => setEditing(true)}
-        />
+        <ListRow icon={Wind} title={t.conditions} detail={rule} onPress={() => setEditing(true)} />
       )}
       {editing && <AlertSheet alert={alert} onClose={() => setEditing(false)} />}
     </Column>

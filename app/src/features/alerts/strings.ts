@@ -11,7 +11,11 @@ export const strings = defineStrings({
     conditionsAt: (spot: string) => `Conditions at ${spot}`,
     summary: 'The day’s forecast, whatever the wind',
     wind: (min: number | null, max: number | null, unit: string): string =>
-      max === null ? `${min} ${unit} or more` : min === null ? `Up to ${max} ${unit}` : `${min}–${max} ${unit}`,
+      max === null
+        ? `${min} ${unit} or more`
+        : min === null
+          ? `Up to ${max} ${unit}`
+          : `${min}–${max} ${unit}`,
     windFrom: (points: string[]) => `Wind from ${points.join(', ')}`,
     minWind: 'Wind at least',
     maxWind: 'Wind at most',

@@ -34,7 +34,11 @@ export function Glance({ spot }: { spot: Spot }): ReactNode {
         <Text kind="strong">{`${windIn(unit, hour.windKt)} ${unit}`}</Text>
       </Row>
       <Row gap="xs">
-        {found.isSample && <Text kind="tiny" color="muted">{t.sample}</Text>}
+        {found.isSample && (
+          <Text kind="tiny" color="muted">
+            {t.sample}
+          </Text>
+        )}
         <ShoreBadge fromDeg={hour.windFromDeg} facesDeg={spot.facesDeg} />
       </Row>
     </Column>

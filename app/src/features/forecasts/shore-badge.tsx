@@ -6,8 +6,20 @@ import { Badge } from '@/ui/feedback';
 
 const TONES = { offshore: 'good', cross: 'muted', onshore: 'warning' } as const;
 
-export function ShoreBadge({ fromDeg, facesDeg }: { fromDeg: number | null; facesDeg: number | null }): ReactNode {
+export function ShoreBadge({
+  fromDeg,
+  facesDeg,
+}: {
+  fromDeg: number | null;
+  facesDeg: number | null;
+}): ReactNode {
   const locale = useLocale();
   const shore = shoreWind(fromDeg, facesDeg);
-  return shore && <View><Badge tone={TONES[shore]} label={shoreWindNames[shore][locale]} /></View>;
+  return (
+    shore && (
+      <View>
+        <Badge tone={TONES[shore]} label={shoreWindNames[shore][locale]} />
+      </View>
+    )
+  );
 }

@@ -19,7 +19,12 @@ import { strings } from './strings';
 import { WindArrow } from './wind-arrow';
 import { useWindUnit } from './wind-unit';
 
-interface ReadoutProps { hour: ForecastHour; when: string; withSea: boolean; facesDeg: number | null }
+interface ReadoutProps {
+  hour: ForecastHour;
+  when: string;
+  withSea: boolean;
+  facesDeg: number | null;
+}
 
 function Readout({ hour, when, withSea, facesDeg }: ReadoutProps): ReactNode {
   const [unit, locale] = [useWindUnit(), useLocale()];
@@ -44,7 +49,7 @@ function Readout({ hour, when, withSea, facesDeg }: ReadoutProps): ReactNode {
               <>
                 <WindArrow fromDeg={hour.windFromDeg} size={30} color={sea} />
                 <Text kind="strong">{t.from(hour.windFromDeg)}</Text>
-<ShoreBadge fromDeg={hour.windFromDeg} facesDeg={facesDeg} />
+                <ShoreBadge fromDeg={hour.windFromDeg} facesDeg={facesDeg} />
               </>
             )}
           </Row>
@@ -53,7 +58,10 @@ function Readout({ hour, when, withSea, facesDeg }: ReadoutProps): ReactNode {
       </Row>
       {withSea && (
         <Row justify="space-between" wrap>
-          <Stat label={t.waves} value={`${hour.waveM === null ? '' : waveSize(hour.waveM)[locale]} ${shown(hour.waveM, ' m', 1)}`.trim()} />
+          <Stat
+            label={t.waves}
+            value={`${hour.waveM === null ? '' : waveSize(hour.waveM)[locale]} ${shown(hour.waveM, ' m', 1)}`.trim()}
+          />
           <Stat label={t.period} value={shown(hour.wavePeriodS, t.seconds)} />
           <Stat label={t.seaLevel} value={shown(hour.seaLevelM, ' m', 1)} />
           <Stat label={t.water} value={shown(hour.waterC, '°')} />

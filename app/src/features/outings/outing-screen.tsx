@@ -76,10 +76,7 @@ function OutingDetails({ outing, clips }: { outing: Outing; clips: OutingClip[] 
       <Row wrap justify="space-between" gap="md">
         <Row wrap style={{ columnGap: space.xl, flexShrink: 1 }}>
           <Stat label={t.published} value={`${outing.counts.published} / ${outing.clipCount}`} />
-          <Stat
-            label={t.surfers}
-            value={outing.surfers === null ? t.fewSurfers : format.number(outing.surfers)}
-          />
+          <Stat label={t.surfers} value={t.surferBand(outing.surfers)} />
           <Stat label={t.sales} value={format.number(outing.sales)} />
           <Stat label={t.earned} value={format.yen(outing.earnedJpy)} />
         </Row>

@@ -27,9 +27,20 @@ export function AreaChips({ spots, from, search, onSearch }: Props): ReactNode {
     return (from ? [...sizes] : [...sizes].sort((a, b) => b[1] - a[1])).slice(0, MOST_AREAS);
   }, [spots, from, locale]);
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={{ flexGrow: 0, flexShrink: 0 }} contentContainerStyle={{ gap: space.sm }}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={{ flexGrow: 0, flexShrink: 0 }}
+      contentContainerStyle={{ gap: space.sm }}
+    >
       {areas.map(([area]) => (
-        <Chip key={area} label={area} selected={search === area} onPress={() => onSearch(search === area ? '' : area)} />
+        <Chip
+          key={area}
+          label={area}
+          selected={search === area}
+          onPress={() => onSearch(search === area ? '' : area)}
+        />
       ))}
     </ScrollView>
   );

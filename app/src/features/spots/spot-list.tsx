@@ -35,7 +35,10 @@ function SpotRow({
 }: Pick<SpotListProps, 'from' | 'compare' | 'onChoose'> & { spot: Spot }): ReactNode {
   const locale = useLocale();
   const format = useFormat();
-  const places = new Set([spotArea(spot, locale), (locale === 'ja' && spot.townJa) || spot.town || spotRegion(spot, locale)]);
+  const places = new Set([
+    spotArea(spot, locale),
+    (locale === 'ja' && spot.townJa) || spot.town || spotRegion(spot, locale),
+  ]);
   return (
     <ListRow
       title={spotName(spot, locale)}
@@ -67,7 +70,9 @@ export function SpotList({ search, from, only, compare, onChoose }: SpotListProp
             windowSize={5}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
-            renderItem={({ item }) => <SpotRow spot={item} from={from} compare={compare} onChoose={onChoose} />}
+            renderItem={({ item }) => (
+              <SpotRow spot={item} from={from} compare={compare} onChoose={onChoose} />
+            )}
             ListEmptyComponent={<EmptyState icon={Search} title={t.noMatch} body={t.noMatchBody} />}
             ListFooterComponent={
               <Button

@@ -1,3 +1,4 @@
+import { localDay, MINUTE_MS } from '@surf/core/common';
 import { spotRegion } from '@surf/core/spots';
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -10,6 +11,7 @@ import { Linking, Platform } from 'react-native';
 import { SpotAlertToggle } from '@/features/alerts';
 import { SpotForecast, SpotTides } from '@/features/forecasts';
 import { queries } from '@/platform/api';
+import { useFormat } from '@/platform/format';
 import { useLocale, useStrings } from '@/platform/i18n';
 import { Column, Section, Split } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -25,17 +27,28 @@ const directionsUrl = ({ lat, lon }: NamedSpot): string =>
     ? `https://maps.apple.com/?daddr=${lat},${lon}`
     : `https://www.google.com/maps/dir/?api=1&destination=${lat},${lon}`;
 
-function RecentClips({ spotId }: { spotId: string }): ReactNode {
+/** Today's clips show the waves better than any forecast, so they lead the page. Older ones wait below it. */
+function SpotClips({ spot, leading = false }: { spot: NamedSpot; leading?: boolean }): ReactNode {
   const t = useStrings(strings);
-  const { data } = useQuery(queries.log.recentClips.queryOptions({ input: { id: spotId } }));
-  const browse = (): void => router.push(`/spots/${spotId}/clips`);
+  const format = useFormat();
+  const { data } = useQuery(
+    queries.log.recentClips.queryOptions({ input: { id: spot.id }, refetchInterval: MINUTE_MS }),
+  );
+  const dayAt = (time: Date | string): string => localDay(time, spot.timeZone);
+  const today = data?.today && dayAt(data.today.lastAt) === dayAt(new Date()) ? data.today : null;
+  if (leading !== Boolean(today)) return null;
+  const browse = (): void => router.push(`/spots/${spot.id}/clips`);
+  const title = today ? t.todaysWaves : t.recentClips;
+  const count = today
+    ? t.todayCount(today.clipCount, format.time(today.lastAt, spot.timeZone))
+    : data && t.clipCount(data.clipCount);
   return (
-    <Section title={t.recentClips}>
-      {data && <ThumbRow sample={data} label={t.recentClips} onPress={browse} />}
+    <Section title={title}>
+      {data && <ThumbRow sample={{ ...data, ...today }} label={title} onPress={browse} />}
       <ListRow
         icon={Clapperboard}
-        title={data ? t.clipCount(data.clipCount) : t.browseClips}
-        detail={data && t.browseClips}
+        title={count ?? t.browseClips}
+        detail={count && t.browseClips}
         onPress={browse}
       />
     </Section>
@@ -48,12 +61,13 @@ function SpotDetail({ spot }: { spot: NamedSpot }): ReactNode {
   return (
     <Split shares={[3, 2]}>
       <>
+        <SpotClips spot={spot} leading />
         <SpotForecast spot={spot} />
-{spot.countryCode === 'JP' && <SpotTides spot={spot} />}
+        {spot.countryCode === 'JP' && <SpotTides spot={spot} />}
         <SpotAlertToggle spotId={spot.id} />
       </>
       <Column>
-        <RecentClips spotId={spot.id} />
+        <SpotClips spot={spot} />
         <ListRow
           icon={CalendarPlus}
           title={t.addSession}

@@ -1,3 +1,4 @@
+import { counted } from '@/platform/counted';
 import { defineStrings } from '@/platform/i18n';
 
 export const strings = defineStrings({
@@ -30,6 +31,8 @@ export const strings = defineStrings({
     showMe: 'Show where I am',
     you: 'You are here',
     cluster: (name: string, count: number) => `${count} spots around ${name}`,
+    todaysWaves: 'Today’s waves',
+    todayCount: (count: number, last: string) => `${counted(count, 'clip')} today, the latest at ${last}`,
     recentClips: 'Recent clips',
     clipCount: (count: number) => `${count || 'No'} ${count === 1 ? 'clip' : 'clips'} in the last 7 days`,
     browseClips: 'Browse clips by day',
@@ -65,6 +68,8 @@ export const strings = defineStrings({
     showMe: '現在地を表示',
     you: '現在地',
     cluster: (name: string, count: number) => `${count} か所（${name}周辺）`,
+    todaysWaves: '今日の波',
+    todayCount: (count, last) => `今日は${count}本、最新は${last}`,
     recentClips: '最近のクリップ',
     clipCount: (count: number) => (count > 0 ? `この7日間で${count}本` : 'この7日間はありません'),
     browseClips: '日付ごとにクリップを見る',

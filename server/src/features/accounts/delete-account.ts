@@ -19,7 +19,15 @@ async function erase(ctx: Context, tx: Db, userId: string): Promise<void> {
   await tx.execute(sql`with ${sql.join(deletions, sql`, `)} select`);
   await tx
     .update(users)
-    .set({ displayName: '', email: null, isFilmer: false, artTries: 0, locale: 'en', mailAboutClips: false, windUnit: null })
+    .set({
+      displayName: '',
+      email: null,
+      isFilmer: false,
+      artTries: 0,
+      locale: 'en',
+      mailAboutClips: false,
+      windUnit: null,
+    })
     .where(eq(users.id, userId));
 }
 

@@ -1,6 +1,15 @@
 import { firstWindow, hoursToAlertOn, isDailySummary, isNight, type WindRule } from '@surf/core/alerts';
 import { HOUR_MS, JST, localDay, plusMs, toWallClock, type Locale } from '@surf/core/common';
-import { compassName, compassPoint, shoreWind, shoreWindNames, windIn, windUnitFor, type ForecastHour, type WindUnit } from '@surf/core/forecasts';
+import {
+  compassName,
+  compassPoint,
+  shoreWind,
+  shoreWindNames,
+  windIn,
+  windUnitFor,
+  type ForecastHour,
+  type WindUnit,
+} from '@surf/core/forecasts';
 import { spotName } from '@surf/core/spots';
 import { and, eq, inArray } from 'drizzle-orm';
 import { users } from '../accounts/index.ts';
@@ -17,7 +26,12 @@ function range(values: number[], dash: string): string {
 
 const clockAt = (time: Date | string): string => toWallClock(time, JST).slice(11, 16);
 
-function wording(spot: SpotRow, rule: WindRule, hours: ForecastHour[], chosen: WindUnit | null): Pick<Notice, 'title' | 'body'> {
+function wording(
+  spot: SpotRow,
+  rule: WindRule,
+  hours: ForecastHour[],
+  chosen: WindUnit | null,
+): Pick<Notice, 'title' | 'body'> {
   const [en, ja] = [spotName(spot, 'en'), spotName(spot, 'ja')];
   const knots = hours.map(({ windKt }) => windKt);
   const air = hours.flatMap(({ airC }) => airC ?? []);
@@ -26,10 +40,15 @@ function wording(spot: SpotRow, rule: WindRule, hours: ForecastHour[], chosen: W
   const [start, end] = [clockAt(hours[0]?.time ?? ''), clockAt(plusMs(hours.at(-1)?.time ?? '', HOUR_MS))];
   const speed = (locale: Locale, dash: string): string => {
     const unit = windUnitFor(chosen, locale);
-    return `${range(knots.map((value) => windIn(unit, value)), dash)} ${unit}`;
+    return `${range(
+      knots.map((value) => windIn(unit, value)),
+      dash,
+    )} ${unit}`;
   };
   const shore = shoreWind(degrees, spot.facesDeg);
-  const effect = shore ? { en: `, ${shoreWindNames[shore].en.toLowerCase()}`, ja: `（${shoreWindNames[shore].ja}）` } : { en: '', ja: '' };
+  const effect = shore
+    ? { en: `, ${shoreWindNames[shore].en.toLowerCase()}`, ja: `（${shoreWindNames[shore].ja}）` }
+    : { en: '', ja: '' };
   return {
     title: isDailySummary(rule)
       ? { en: `Today at ${en}`, ja: `今日の${ja}` }
@@ -54,7 +73,8 @@ export const sendWindAlerts: Job = {
       if (today.length === 0) continue;
       const alerts = await ctx.db
         .select({ alert: spotAlerts, unit: users.windUnit })
-        .from(spotAlerts).innerJoin(users, eq(users.id, spotAlerts.userId))
+        .from(spotAlerts)
+        .innerJoin(users, eq(users.id, spotAlerts.userId))
         .where(and(enabled, eq(spotAlerts.spotId, spot.id)));
       const shared = {
         kind: 'spot_alert',
@@ -64,7 +84,9 @@ export const sendWindAlerts: Job = {
       };
       const notices = alerts.flatMap(({ alert, unit }) => {
         const hours = firstWindow(alert, today);
-        return hours.length > 0 ? { ...shared, userId: alert.userId, ...wording(spot, alert, hours, unit) } : [];
+        return hours.length > 0
+          ? { ...shared, userId: alert.userId, ...wording(spot, alert, hours, unit) }
+          : [];
       });
       await ctx.db.transaction((tx) => notifyAll(ctx, tx, notices));
     }

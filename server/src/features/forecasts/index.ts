@@ -22,7 +22,9 @@ export const forecastsFeature: Feature = {
       get: api.get.handler(async ({ context: { ctx }, input }) =>
         readForecast(ctx.db, await getSpot(ctx.db, input.spotId), ctx.clock.now()),
       ),
-      area: api.area.handler(async ({ context: { ctx }, input }) => ({ items: await readArea(ctx.db, input.area, ctx.clock.now()) })),
+      area: api.area.handler(async ({ context: { ctx }, input }) => ({
+        items: await readArea(ctx.db, input.area, ctx.clock.now()),
+      })),
       tides: api.tides.handler(async ({ context: { ctx }, input }) => {
         const spot = await getSpot(ctx.db, input.spotId);
         return tidesOn(spot, input.day ?? localDay(ctx.clock.now(), spot.timeZone));

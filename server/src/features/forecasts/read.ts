@@ -81,7 +81,10 @@ export async function readArea(db: Db, area: string, now: Date): Promise<Conditi
   const inArea = and(spotHasForecast, eq(sql`coalesce(${spots.area}, ${spots.region})`, area));
   const found = await db.select().from(spots).where(inArea).orderBy(spots.slug).limit(MOST_COMPARED);
   const conditions = found.map(async (spot) => {
-    const { state, hours: [hour] } = await readForecast(db, spot, now);
+    const {
+      state,
+      hours: [hour],
+    } = await readForecast(db, spot, now);
     return hour && state !== 'out_of_date' ? [{ spotId: spot.id, isSample: state === 'sample', hour }] : [];
   });
   return (await Promise.all(conditions)).flat();

@@ -6,7 +6,8 @@ const RADIANS = Math.PI / 180;
 const MONSOON = { fromDeg: 325, speedMs: 3.5 };
 
 /** 1 in early August, and -1 in early February. */
-const summerAt = (timeMs: number): number => Math.cos((2 * Math.PI * (timeMs - Date.UTC(2026, 7, 5))) / (365.25 * DAY_MS));
+const summerAt = (timeMs: number): number =>
+  Math.cos((2 * Math.PI * (timeMs - Date.UTC(2026, 7, 5))) / (365.25 * DAY_MS));
 
 /** Moves a reading to another time of year: the air follows the season, and winter adds its north-west wind. */
 function inSeason(reading: Reading, timeMs: number, lat: number): Reading {
@@ -15,7 +16,8 @@ function inSeason(reading: Reading, timeMs: number, lat: number): Reading {
   const monsoonMs = MONSOON.speedMs * Math.max(0, -summer);
   const [east = 0, north = 0] = [Math.sin, Math.cos].map(
     (part) =>
-      (reading.wind_speed ?? 0) * part((reading.wind_from_direction ?? 0) * RADIANS) + monsoonMs * part(MONSOON.fromDeg * RADIANS),
+      (reading.wind_speed ?? 0) * part((reading.wind_from_direction ?? 0) * RADIANS) +
+      monsoonMs * part(MONSOON.fromDeg * RADIANS),
   );
   return {
     time: new Date(timeMs).toISOString(),

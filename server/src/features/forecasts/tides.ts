@@ -26,7 +26,8 @@ export async function tidesOn(spot: SpotRow, day: string): Promise<Tides> {
   const start = fromWallClock(day, spot.timeZone);
   const end = plusMs(start, DAY_MS);
   const sky = { ...sunAndMoon(start, spot), timeZone: spot.timeZone };
-  const [station] = spot.countryCode === 'JP' ? spotsNear(await (stations ??= readStations()), spot, REACH_M) : [];
+  const [station] =
+    spot.countryCode === 'JP' ? spotsNear(await (stations ??= readStations()), spot, REACH_M) : [];
   if (!station) return { ...sky, station: null, extremes: [], curve: [] };
 
   const predictor = createTidePredictor(

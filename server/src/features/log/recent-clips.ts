@@ -1,4 +1,4 @@
-import { DAY_MS, plusMs } from '@surf/core/common';
+import { DAY_MS, fromWallClock, localDay, plusMs } from '@surf/core/common';
 import { RECENT_CLIP_DAYS, type ClipSample } from '@surf/core/log';
 import { and, desc, eq, gte, sql } from 'drizzle-orm';
 import { clips } from '../clips/index.ts';
@@ -9,10 +9,27 @@ import { getSpot } from '../spots/index.ts';
 
 const SAMPLE_SIZE = 3;
 
-export async function recentClips(ctx: Context, userId: string, spotId: string): Promise<ClipSample> {
-  await getSpot(ctx.db, spotId);
+interface Today {
+  clipCount: number;
+  lastAt: string;
+}
+
+/** Once there are clips from today, only they are sampled: they are the wave report. */
+export async function recentClips(
+  ctx: Context,
+  userId: string,
+  spotId: string,
+): Promise<ClipSample & { today: Today | null }> {
+  const { timeZone } = await getSpot(ctx.db, spotId);
+  const isToday = gte(clips.recordedStart, fromWallClock(localDay(ctx.clock.now(), timeZone), timeZone));
   const rows = await ctx.db
-    .select({ id: clips.id, thumbKey: clips.thumbKey, total: sql<number>`(count(*) over ())::int` })
+    .select({
+      id: clips.id,
+      thumbKey: clips.thumbKey,
+      total: sql<number>`(count(*) over ())::int`,
+      today: sql<number>`(count(*) filter (where ${isToday}) over ())::int`,
+      at: clips.recordedStart,
+    })
     .from(clips)
     .where(
       and(
@@ -24,10 +41,14 @@ export async function recentClips(ctx: Context, userId: string, spotId: string):
     )
     .orderBy(desc(clips.recordedStart), clips.id)
     .limit(SAMPLE_SIZE);
+  const [newest] = rows;
   return {
-    clipCount: rows[0]?.total ?? 0,
+    clipCount: newest?.total ?? 0,
+    today: newest?.today ? { clipCount: newest.today, lastAt: newest.at.toISOString() } : null,
     clips: await Promise.all(
-      rows.map(async (row) => ({ id: row.id, thumbUrl: (await thumbUrl(ctx, row)) ?? '' })),
+      rows
+        .slice(0, newest?.today || undefined)
+        .map(async (row) => ({ id: row.id, thumbUrl: (await thumbUrl(ctx, row)) ?? '' })),
     ),
   };
 }

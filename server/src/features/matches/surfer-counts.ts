@@ -1,8 +1,15 @@
-import { and, sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { clips } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { sessions } from '../sessions/index.ts';
 import { isPublished, wasOut } from './rule.ts';
+
+const hourOf = (time: SQLWrapper): SQL => sql`date_trunc('hour', ${time}, 'UTC')`;
+const at = (time: Date): SQL => sql`${time.toISOString()}::timestamptz`;
+
+/** Counts cover whole hours only, or moving a span by seconds would find when one surfer came and went. */
+const wholeHours = (from: SQLWrapper, to: SQLWrapper): SQL =>
+  sql`tstzrange(${hourOf(from)}, ${hourOf(to)} + interval '59:59.999', '[]')`;
 
 /**
  * `footage` gives rows of a key, a spot and a multirange of times. A crowded spot's sessions are read once for the
@@ -16,6 +23,8 @@ async function countSurfers(ctx: Context, filmerId: string, footage: SQL): Promi
     from (${footage}) as footage (key, spot, times), lateral (
       select ${sessions.userId} from ${sessions}
       where ${sessions.spotId} = spot and ${sessions.userId} <> ${filmerId} and ${outDuring(sql`times`)}
+        -- Likewise, asking again and again must not show the moment of a check-in.
+        and ${sessions.startAt} < ${hourOf(at(ctx.clock.now()))}
         and exists (select from unnest(times) as part where ${outDuring(sql`part`)})
       -- Keeps the planner from reading all of the spot's sessions in a join.
       offset 0) as out_then
@@ -23,13 +32,13 @@ async function countSurfers(ctx: Context, filmerId: string, footage: SQL): Promi
   return new Map(rows.map(({ key, surfers }) => [key, surfers]));
 }
 
-/** How many people, the filmer aside, a clip that covered this whole span would match. */
+/** How many people, the filmer aside, were out in the hours that this span touches. */
 export async function countSurfersOut(
   ctx: Context,
   filmerId: string,
   { spotId, from, to }: { spotId: string; from: Date; to: Date },
 ): Promise<number> {
-  const times = sql`tstzrange(${from.toISOString()}, ${to.toISOString()}, '[]')`;
+  const times = wholeHours(at(from), at(to));
   const counts = await countSurfers(
     ctx,
     filmerId,
@@ -38,7 +47,7 @@ export async function countSurfersOut(
   return counts.get('span') ?? 0;
 }
 
-/** How many people match the filmer's clips that `which` picks, by clip or by outing. */
+/** How many people were out in the hours of the filmer's clips that `which` picks, by clip or by outing. */
 export const countMatchedSurfers = (
   ctx: Context,
   filmerId: string,
@@ -48,6 +57,6 @@ export const countMatchedSurfers = (
   countSurfers(
     ctx,
     filmerId,
-    sql`select ${by}, ${clips.spotId}, range_agg(tstzrange(${clips.recordedStart}, ${clips.recordedEnd}, '[]'))
+    sql`select ${by}, ${clips.spotId}, range_agg(${wholeHours(clips.recordedStart, clips.recordedEnd)})
       from ${clips} where ${and(which, isPublished)} group by 1, 2`,
   );

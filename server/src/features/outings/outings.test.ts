@@ -97,12 +97,24 @@ test('outings are paged newest first, and are nobody else’s to see or change',
   expect(unfinished?.state).toBe('uploading');
 });
 
-test('the count of surfers out follows the match rule, leaves out the filmer and hides fewer than 3', async () => {
-  const filmer = await surferOut(4, '06:00', '09:00');
-  for (const end of ['07:00', '08:00', '08:00']) await surferOut(4, '06:00', end);
-  const outFrom = async (time: string): Promise<number | null> =>
-    (await filmer.api.outings.surfersOut({ spotId, from: at(4, time), to: at(4, '09:00') })).surfers;
-  expect([await outFrom('07:10:00'), await outFrom('07:10:01')]).toEqual([3, null]);
+test('surfers out are counted over whole hours and in bands, without the filmer', async () => {
+  const filmer = await surferOut(4, '06:00', '10:00');
+  const outAt = async (time: string): Promise<number | null> =>
+    (await filmer.api.outings.surfersOut({ spotId, from: at(4, time), to: at(4, time) })).surfers;
+  // Two extra accounts bring a lone surfer to the floor, and still learn only the hours.
+  for (let extra = 0; extra < 2; extra++) await surferOut(4, '05:00', '11:00');
+  await surferOut(4, '07:23:41', '08:17:05');
+  const times = ['06:59:59', '07:00:00', '07:13:40', '08:27:06', '08:59:59', '09:00:00'];
+  expect(await Promise.all(times.map(outAt))).toEqual([null, 3, 3, 3, 3, null]);
+  await surferOut(4, '07:00', '07:30');
+  expect(await outAt('07:15')).toBe(3);
+  await surferOut(4, '07:00', '07:30');
+  expect(await outAt('07:15')).toBe(5);
+
+  // Asking while it happens does not show the moment of a check-in either.
+  server.clock.set(at(4, '07:59'));
+  expect(await outAt('07:15')).toBe(null);
+  server.clock.set(null);
 });
 
 test('a filmer who leaves takes their unsold clips along; a sold one stays for its buyer, naming nobody', async () => {

@@ -1,5 +1,5 @@
 import type { Router } from '@koa/router';
-import pLimit from 'p-limit';
+import { sharingWork, takingTurns } from '../../platform/turns.ts';
 import { CACHE_CONTROL } from '../../services/storage/index.ts';
 import { makeCover } from '../../services/video/cover.ts';
 import { tidyClip, type ClipRow } from '../clips/index.ts';
@@ -22,21 +22,23 @@ export const coverUrl = (
   // Devices keep a picture by its path, so the close-up has another.
   ctx.links.sign(`/covers/${closeUp ? 'close-up/' : ''}${clipId}.jpg?buyer=${buyerId}`);
 
-/** A list asks for a screenful at once, and a 4K decode takes hundreds of megabytes. */
-const inPairs = pLimit(2);
+/** A line of their own, since a list asks for a screenful at once and must not hold up the studio. */
+const inTurn = takingTurns();
+const makeOnce = sharingWork<string>();
 
 /** Most clips are never bought, so a cover is made when a buyer first asks for it. */
-async function coverKey(ctx: Context, clip: ClipRow & { masterKey: string }): Promise<string> {
+function coverKey(ctx: Context, clip: ClipRow & { masterKey: string; buyerId: string }): Promise<string> {
   const { storage } = ctx;
   const key = `${clip.closeUp?.folder ?? `clips/${clip.id}/`}cover.jpg`;
-  if (await storage.size(key)) return key;
-  await storage.put(
-    key,
-    await inPairs(() => storage.withFile(clip.masterKey, (file) => makeCover(file, clip.closeUp))),
-  );
-  // A clip that was removed meanwhile must not leave this file behind.
-  await ctx.queue.send(ctx.db, tidyClip, { id: clip.id, copyId: clip.copyId });
-  return key;
+  return makeOnce(key, async () => {
+    if (await storage.size(key)) return key;
+    const make = (): Promise<Buffer> =>
+      storage.withFile(clip.masterKey, (file) => makeCover(file, clip.closeUp));
+    await storage.put(key, await inTurn(clip.buyerId, make));
+    // A clip that was removed meanwhile must not leave this file behind.
+    await ctx.queue.send(ctx.db, tidyClip, { id: clip.id, copyId: clip.copyId });
+    return key;
+  });
 }
 
 export function mountCovers(router: Router, ctx: Context): void {

@@ -23,7 +23,14 @@ export const spotInput = positionInput.extend({
   region: oneLine,
   regionJa: oneLine.optional(),
   reading: oneLine.optional(),
-  otherNames: userText(300).transform((text) => text.normalize('NFC').split(/\s*[/／、,;|\n]\s*/).join('/')).optional(),
+  otherNames: userText(300)
+    .transform((text) =>
+      text
+        .normalize('NFC')
+        .split(/\s*[/／、,;|\n]\s*/)
+        .join('/'),
+    )
+    .optional(),
   town: oneLine.optional(),
   townJa: oneLine.optional(),
   area: oneLine.optional(),
@@ -84,7 +91,17 @@ export const slugOf = ({
     .replace(/-$/, '');
 
 /** What a spot may lack. */
-const DETAILS = ['nameJa', 'regionJa', 'reading', 'otherNames', 'town', 'townJa', 'area', 'areaJa', 'facesDeg'] as const;
+const DETAILS = [
+  'nameJa',
+  'regionJa',
+  'reading',
+  'otherNames',
+  'town',
+  'townJa',
+  'area',
+  'areaJa',
+  'facesDeg',
+] as const;
 type Details = Pick<SpotRow, (typeof DETAILS)[number]>;
 
 /** Each detail from the first of the two that has it. */

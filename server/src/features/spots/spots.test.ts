@@ -118,7 +118,17 @@ test('a suggestion reaches the operator once, until it is closed', async () => {
 });
 
 test.each([
-  ...['くげぬま', 'クゲヌマ', '鵠沼海岸', 'くげぬまかいがん', 'Kugenuma Beach', 'kugenma', 'Kugenmua', 'くげのま', '湘南 鵠沼'].map((text) => [text, 'Kugenuma']),
+  ...[
+    'くげぬま',
+    'クゲヌマ',
+    '鵠沼海岸',
+    'くげぬまかいがん',
+    'Kugenuma Beach',
+    'kugenma',
+    'Kugenmua',
+    'くげのま',
+    '湘南 鵠沼',
+  ].map((text) => [text, 'Kugenuma']),
   ['一ノ宮', 'Ichinomiya'],
   ['茅ケ崎', 'Chigasaki Park'],
   ['江の島', 'Katase Nishihama'],
@@ -127,7 +137,13 @@ test.each([
   expect((await server.command('spots list [search]', { search })).rows[0].name).toBe(name);
 });
 
-test.each([['湘南', 'Kugenuma'], ['しょうなん', 'Zushi'], ['藤沢', 'Tsujido'], ['Fujisawa', 'Kugenuma'], ['ハワイ', 'Pipeline']])('the place %s holds %s', async (search, name) => {
+test.each([
+  ['湘南', 'Kugenuma'],
+  ['しょうなん', 'Zushi'],
+  ['藤沢', 'Tsujido'],
+  ['Fujisawa', 'Kugenuma'],
+  ['ハワイ', 'Pipeline'],
+])('the place %s holds %s', async (search, name) => {
   const names = (await server.command('spots list [search]', { search })).rows.map((row) => row.name);
   expect(names).toContain(name);
   expect(names).not.toContain('Ichinomiya');
@@ -136,7 +152,10 @@ test.each([['湘南', 'Kugenuma'], ['しょうなん', 'Zushi'], ['藤沢', 'Tsu
 test('stored spots gain the details that they lack, and keep the operator’s own', async () => {
   const slug = 'jp-chiba-onjuku';
   const own = { nameJa: '御宿メイン', lat: 35.18, area: 'Sotobo' };
-  await server.ctx.db.update(spots).set({ ...own, reading: null, facesDeg: null }).where(eq(spots.slug, slug));
+  await server.ctx.db
+    .update(spots)
+    .set({ ...own, reading: null, facesDeg: null })
+    .where(eq(spots.slug, slug));
   await loadStarterSpots(server.ctx);
   expect(await server.spot(slug)).toMatchObject({ ...own, reading: 'おんじゅく', facesDeg: 165 });
 });

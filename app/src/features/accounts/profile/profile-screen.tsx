@@ -86,7 +86,10 @@ export function ProfileScreen(): ReactNode {
             <Group title={t.windUnit} gap="sm">
               <Segmented
                 label={t.windUnit}
-                value={windUnitFor((update.isPending ? update.variables.windUnit : null) ?? account.data.windUnit, locale)}
+                value={windUnitFor(
+                  (update.isPending ? update.variables.windUnit : null) ?? account.data.windUnit,
+                  locale,
+                )}
                 onChange={(windUnit) => update.mutate({ windUnit })}
                 options={windUnitSchema.options.map((unit) => ({ value: unit, label: unit }))}
               />

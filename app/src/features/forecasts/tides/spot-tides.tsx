@@ -19,12 +19,17 @@ import { CURVE_HEIGHT, TideCurve } from './tide-curve';
 function TideDay({ tides, marked }: { tides: Tides; marked: [Date, Date] }): ReactNode {
   const [t, format, locale] = [useStrings(strings), useFormat(), useLocale()];
   const { station, extremes, sunrise, sunset, timeZone } = tides;
-  const time = (at: string): string => format.custom(at, { hour: 'numeric', minute: '2-digit', hourCycle: 'h23', timeZone });
+  const time = (at: string): string =>
+    format.custom(at, { hour: 'numeric', minute: '2-digit', hourCycle: 'h23', timeZone });
   return (
     <Column gap="sm">
       <Row wrap justify="space-between">
         <Text kind="strong">{t.cycles[tides.cycle]}</Text>
-        {sunrise && sunset && <Text kind="small" color="muted">{t.sun(time(sunrise), time(sunset))}</Text>}
+        {sunrise && sunset && (
+          <Text kind="small" color="muted">
+            {t.sun(time(sunrise), time(sunset))}
+          </Text>
+        )}
       </Row>
       {station && (
         <>
@@ -34,7 +39,9 @@ function TideDay({ tides, marked }: { tides: Tides; marked: [Date, Date] }): Rea
               <Stat key={at} label={`${t.kinds[kind]} ${heightCm} cm`} value={time(at)} />
             ))}
           </Row>
-          <Text kind="tiny" color="muted">{t.credit(spotName(station, locale))}</Text>
+          <Text kind="tiny" color="muted">
+            {t.credit(spotName(station, locale))}
+          </Text>
         </>
       )}
     </Column>
@@ -51,13 +58,22 @@ export function SpotTides({ spot }: { spot: Spot }): ReactNode {
   const days = (
     <Row gap="xs">
       <IconButton icon={ChevronLeft} label={t.dayBefore} onPress={() => setDaysAhead(daysAhead - 1)} />
-      <Text kind="label" aria-live="polite">{format.day(shown, spot.timeZone)}</Text>
+      <Text kind="label" aria-live="polite">
+        {format.day(shown, spot.timeZone)}
+      </Text>
       <IconButton icon={ChevronRight} label={t.dayAfter} onPress={() => setDaysAhead(daysAhead + 1)} />
     </Row>
   );
   return (
     <Section title={t.tide} action={days}>
-      <Loaded query={tides} skeleton={<Skeleton><Bone height={CURVE_HEIGHT + 110} /></Skeleton>}>
+      <Loaded
+        query={tides}
+        skeleton={
+          <Skeleton>
+            <Bone height={CURVE_HEIGHT + 110} />
+          </Skeleton>
+        }
+      >
         {(found) => <TideDay tides={found} marked={[now, now]} />}
       </Loaded>
     </Section>
@@ -65,7 +81,15 @@ export function SpotTides({ spot }: { spot: Spot }): ReactNode {
 }
 
 /** The tide on the day of a session, with its time marked. Absent where there is none. */
-export function SessionTide({ spot, startAt, endAt }: { spot: Spot; startAt: string; endAt: string | null }): ReactNode {
+export function SessionTide({
+  spot,
+  startAt,
+  endAt,
+}: {
+  spot: Spot;
+  startAt: string;
+  endAt: string | null;
+}): ReactNode {
   const t = useStrings(strings);
   const tides = useTides(spot.id, localDay(startAt, spot.timeZone)).data;
   if (!tides?.station) return null;

@@ -4,11 +4,18 @@ export const strings = defineStrings({
   en: {
     tide: 'Tide',
     kinds: { high: 'High', low: 'Low' },
-    cycles: { spring: 'Spring tide', middle: 'Middle tide', neap: 'Neap tide', long: 'Long tide', young: 'Young tide' },
+    cycles: {
+      spring: 'Spring tide',
+      middle: 'Middle tide',
+      neap: 'Neap tide',
+      long: 'Long tide',
+      young: 'Young tide',
+    },
     dayBefore: 'The day before',
     dayAfter: 'The day after',
     sun: (rise: string, set: string) => `Sunrise ${rise} · Sunset ${set}`,
-    credit: (station: string) => `Computed for the gauge at ${station}, from TICON-4 (CC BY 4.0). Not for navigation.`,
+    credit: (station: string) =>
+      `Computed for the gauge at ${station}, from TICON-4 (CC BY 4.0). Not for navigation.`,
   },
   ja: {
     tide: '潮汐',

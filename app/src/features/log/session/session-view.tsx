@@ -7,6 +7,7 @@ import Watch from 'lucide-react-native/icons/watch';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { LoggedSession } from '@/features/sessions';
+import { SessionTide } from '@/features/forecasts';
 import { useSpot } from '@/features/spots';
 import { DeleteTrack, useUnsentApplied, WaveMap, WaveRow, WaveStats, WaveTimeline } from '@/features/waves';
 import { useStrings } from '@/platform/i18n';
@@ -82,7 +83,8 @@ export function SessionView({ session, details, missing }: Props): ReactNode {
           onPress={() => findClips(session.id)}
         />
       )}
-      <Conditions wind={details.wind} timeZone={timeZone} />
+      {spot && <Conditions wind={details.wind} spot={spot} />}
+      {spot && <SessionTide spot={spot} startAt={session.startAt} endAt={session.endAt} />}
     </>
   );
   const track = first && last && (

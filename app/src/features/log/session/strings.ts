@@ -11,7 +11,6 @@ export const strings = defineStrings({
     addDetails: 'Add a board, note or rating',
     seeClips: (count: number) => `See ${counted(count, 'clip')} from this session`,
     conditions: 'Conditions',
-    wind: (knots: string, from: string | null) => `Wind ${knots} kt${from ? ` from ${from}` : ''}`,
     forecastFor: (time: string) => `As forecast for ${time}`,
     waveByWave: 'Wave by wave',
     noRides:
@@ -28,7 +27,6 @@ export const strings = defineStrings({
     addDetails: 'ボード・メモ・評価を追加',
     seeClips: (count: number) => `この時間のクリップ${count}本を見る`,
     conditions: 'コンディション',
-    wind: (knots: string, from: string | null) => `${from ? `${from}の` : ''}風 ${knots}ノット`,
     forecastFor: (time: string) => `${time}の予報`,
     waveByWave: '1本ずつ見る',
     noRides:

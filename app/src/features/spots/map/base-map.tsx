@@ -45,7 +45,7 @@ function MapboxMap({ mapboxToken, label, target, markers, onRest, onFail }: Base
         maxZoomLevel={maxZoom(mapboxToken)}
       />
       {markers.map(({ key, lat, lon, content }) => (
-        <MarkerView key={key} coordinate={[lon, lat]} allowOverlap>
+        <MarkerView key={key} coordinate={[lon, lat]} allowOverlap pointerEvents="box-none">
           {content}
         </MarkerView>
       ))}

@@ -49,6 +49,8 @@ function Placed({ map, lat, lon, children }: Position & { map: MapLibre; childre
   const [element] = useState(() => Object.assign(document.createElement('div'), { role: 'none' }));
   useEffect(() => {
     const marker = new MapLibreMarker({ element }).setLngLat([lon, lat]).addTo(map);
+    // Only a pin's own button takes taps: the holder is larger, and would cover its neighbours.
+    element.style.pointerEvents = 'none';
     element.removeAttribute('aria-label');
     return () => void marker.remove();
   }, [map, element, lat, lon]);

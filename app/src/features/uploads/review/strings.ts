@@ -27,7 +27,7 @@ export const strings = defineStrings({
     noSpotHere: 'No spot within 1 km of you. Search for it by name.',
     noPosition: 'Your location is not available. Search for the spot by name.',
     surfersOut: (count: number | null) =>
-      count === null ? 'Fewer than 3 surfers were out' : `${count} surfers were out`,
+      count === null ? 'Fewer than 3 surfers were out' : `${count} or more surfers were out`,
     guessTitle: (time: string) => `Did you start filming at ${time}?`,
     guessBody: 'A camera’s clock can be off, and surfers are matched by time.',
     timeIsRight: 'The time is right',
@@ -70,7 +70,7 @@ export const strings = defineStrings({
     noSpotHere: '1km以内にポイントがありません。名前で検索してください。',
     noPosition: '現在地を取得できませんでした。名前で検索してください。',
     surfersOut: (count) =>
-      count === null ? '海にいたサーファーは3人未満' : `サーファー${count}人が海にいました`,
+      count === null ? '海にいたサーファーは3人未満' : `サーファー${count}人以上が海にいました`,
     guessTitle: (time) => `撮影開始は${time}で合っていますか？`,
     guessBody: 'カメラの時計がずれていることもあるため、念のためご確認ください。',
     timeIsRight: 'このままでOK',
