@@ -1,3 +1,5 @@
-export function startDownload(url: string, fileName: string): void {
+import type * as Native from './download';
+
+export const startDownload: typeof Native.startDownload = (url, fileName) => {
   Object.assign(document.createElement('a'), { href: url, download: fileName }).click();
-}
+};

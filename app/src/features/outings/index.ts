@@ -9,4 +9,6 @@ export { TimeWarning } from './editor/time-warning';
 export { useCameraLabel } from './editor/use-camera-label';
 export { useTimeSpan } from './editor/use-time-span';
 export { OutingList } from './outing-list';
+export { OutingScreen } from './outing-screen';
 export { useOutings, useSurfersOut } from './queries';
+export { useFileNames } from './use-file-names';

@@ -10,6 +10,7 @@ import { Chip } from '@/ui/choices';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { Sheet } from '@/ui/sheet';
 import { overFootage } from '@/ui/theme';
+import { DownloadChip } from './download-chip';
 import type { Edit } from './edits';
 import { strings } from './strings';
 
@@ -59,6 +60,7 @@ export function ListingChips({
       {withdrawn.length > 0 && (
         <Chip icon={Eye} label={t.republish} onPress={() => onEdit({ ids: withdrawn, state: 'published' })} />
       )}
+      {only?.downloadable && <DownloadChip clipId={only.id} />}
       {neverSold.length > 0 && <Chip icon={Trash} label={t.discard} onPress={() => setSheet('discard')} />}
       {sheet === 'watch' && only?.previewUrl && (
         <Sheet title={only.fileName} onClose={close}>

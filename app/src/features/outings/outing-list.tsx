@@ -17,6 +17,7 @@ import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
 import { radius, space, useColors } from '@/ui/theme';
 import { ClipPicture } from './editor/clip-picture';
+import { originalStrings } from './original-strings';
 import { useOutings } from './queries';
 import { strings } from './strings';
 import { useWhen } from './use-when';
@@ -28,6 +29,7 @@ const countNames = Object.keys(countTones) as (keyof typeof countTones)[];
 
 function OutingRow({ outing }: { outing: Outing }): ReactNode {
   const t = useStrings(strings);
+  const words = useStrings(originalStrings);
   const format = useFormat();
   const colors = useColors();
   const spot = useSpot(outing.spotId);
@@ -60,6 +62,10 @@ function OutingRow({ outing }: { outing: Outing }): ReactNode {
         <ChevronRight size={20} color={colors.muted} />
       </Row>
       <Row wrap gap="xs">
+        {outing.originalsMissing > 0 && (
+          <Badge tone="warning" label={words.missing(outing.originalsMissing)} />
+        )}
+        {outing.delayed > 0 && <Badge tone="warning" label={words.delayed(outing.delayed)} />}
         {countNames
           .filter((name) => outing.counts[name] > 0)
           .map((name) => (

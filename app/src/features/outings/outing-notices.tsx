@@ -1,16 +1,16 @@
 import { clipHolds, clipProblems, startOf, type ClipHold, type ClipProblem } from '@surf/core/clips';
 import type { OutingClip } from '@surf/core/outings';
 import Clock from 'lucide-react-native/icons/clock';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { useFormat } from '@/platform/format';
 import { useLocale, useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/feedback';
 import type { Edit } from './edits';
+import { originalStrings } from './original-strings';
+import { RefusedNotice } from './refused-notice';
 import { strings } from './strings';
-
-const NAMES_SHOWN = 3;
 
 interface Props {
   clips: OutingClip[];
@@ -33,6 +33,7 @@ function heldGroups(clips: OutingClip[], timeZone: string): { hold: ClipHold; he
 /** Why clips of an outing are not published, and the way forward for each cause. */
 export function OutingNotices({ clips, timeZone, onEdit, onSetTime }: Props): ReactNode {
   const t = useStrings(strings);
+  const words = useStrings(originalStrings);
   const locale = useLocale();
   const format = useFormat();
 
@@ -68,27 +69,15 @@ export function OutingNotices({ clips, timeZone, onEdit, onSetTime }: Props): Re
 
   const failures = (Object.keys(clipProblems) as ClipProblem[]).map((problem) => {
     const failed = clips.filter((clip) => clip.problem === problem);
-    if (failed.length === 0) return null;
-    const names = failed.slice(0, NAMES_SHOWN).map(({ fileName }) => fileName);
-    if (failed.length > NAMES_SHOWN) names.push(t.andMore(failed.length - NAMES_SHOWN));
     return (
-      <Notice
-        key={problem}
-        tone="danger"
-        icon={TriangleAlert}
-        title={names.join(', ')}
-        text={clipProblems[problem][locale]}
-      >
-        {problem !== 'taken_down' && (
-          <Button
-            kind="plain"
-            label={t.clear}
-            onPress={() => onEdit({ ids: failed.map(({ id }) => id), cancel: true })}
-          />
-        )}
-      </Notice>
+      failed.length > 0 && <RefusedNotice key={problem} problem={problem} clips={failed} onEdit={onEdit} />
     );
   });
 
-  return [...holds, ...failures];
+  const delayed = clips.filter((clip) => clip.delayed).length;
+  const delay = delayed > 0 && (
+    <Notice key="delayed" icon={Hourglass} title={words.delayed(delayed)} text={words.delayedBody} />
+  );
+
+  return [delay, ...holds, ...failures];
 }

@@ -16,6 +16,7 @@ import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { space } from '@/ui/theme';
 import { CameraSheet } from './editor/camera-sheet';
+import { DownloadChip } from './download-chip';
 import { ClipGrid, ClipGridSkeleton, useSelection } from './editor/clip-grid';
 import type { OnMove } from './editor/clock-sheet';
 import { byCamera } from './editor/editable-clip';
@@ -30,10 +31,15 @@ import { useOuting } from './queries';
 import { strings } from './strings';
 import { useWhen } from './use-when';
 
-export function OutingScreen(): ReactNode {
+interface Props {
+  /** What the upload queue has to say about these clips. */
+  uploadNotice: (clips: OutingClip[]) => ReactNode;
+}
+
+export function OutingScreen({ uploadNotice }: Props): ReactNode {
   const t = useStrings(strings);
   const query = useOuting(useLocalSearchParams<{ id: string }>().id);
-  if (query.data) return <OutingDetails {...query.data} />;
+  if (query.data) return <OutingDetails {...query.data} uploadNotice={uploadNotice} />;
   return (
     <Screen fill width="wide" title={t.myUploads}>
       <Loaded query={query} skeleton={<ClipGridSkeleton />}>
@@ -43,7 +49,11 @@ export function OutingScreen(): ReactNode {
   );
 }
 
-function OutingDetails({ outing, clips }: { outing: Outing; clips: OutingClip[] }): ReactNode {
+function OutingDetails({
+  outing,
+  clips,
+  uploadNotice,
+}: Props & { outing: Outing; clips: OutingClip[] }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
   const spot = useSpot(outing.spotId);
@@ -89,8 +99,10 @@ function OutingDetails({ outing, clips }: { outing: Outing; clips: OutingClip[] 
             label={t.selectAll}
             onPress={() => selection.set(live.map(({ id }) => id))}
           />
+          {clips.some(({ downloadable }) => downloadable) && <DownloadChip outingId={outing.id} />}
         </Row>
       </Row>
+      {uploadNotice(clips)}
       <OutingNotices
         clips={clips.filter(({ id }) => !unsavedIds.has(id))}
         timeZone={spot?.timeZone ?? 'UTC'}

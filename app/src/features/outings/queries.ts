@@ -46,7 +46,8 @@ export const useOuting = (id: string): UseQueryResult<WholeOuting> =>
     queryFn: () => fetchOuting(id),
     // A season of these would fill the browser's storage, which the upload queue needs.
     meta: { transient: true },
-    refetchInterval: ({ state }) => (state.data?.outing.counts.pending ? BUSY_POLL_MS : false),
+    refetchInterval: ({ state }) =>
+      state.data?.outing.counts.pending || state.data?.outing.delayed ? BUSY_POLL_MS : false,
   });
 
 /** Undefined until it is known; null for "fewer than 3". */

@@ -1,5 +1,6 @@
 export { ChooserButtons, ChooserCard } from './chooser';
 export { knowsNetworkKind } from './device/network';
+export { MissingOriginals } from './missing-originals';
 export { QueuePanel } from './queue/queue-panel';
 export { useQueue, useUnfinishedUploads } from './queue/store';
 export { UploadRunner } from './queue/upload-runner';

@@ -1,1 +1,1 @@
-export { OutingScreen as default } from '@/features/outings/outing-screen';
+export { OwnOutingScreen as default } from '@/features/film/own-outing-screen';
