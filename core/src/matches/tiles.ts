@@ -20,18 +20,19 @@ export function toTiles<Clip extends Offer>(clips: Clip[]): Tile<Clip>[] {
   return [...tiles.values()];
 }
 
-/** A stack folds away only when every clip in it is someone else. */
+/** A stack is ticked by what is left of it to buy, and folds away only when every clip in it is someone else. */
 export function tileVerdict({ clips }: Tile): Verdict | null {
-  if (clips.some((clip) => clip.verdict === 'me')) return 'me';
+  const unbought = clips.filter((clip) => !clip.owned);
+  if ((unbought.length > 0 ? unbought : clips).some((clip) => clip.verdict === 'me')) return 'me';
   return clips.every((clip) => clip.verdict === 'not_me') ? 'not_me' : null;
 }
 
 export const isForSale = (clip: Offer): boolean => !clip.owned && !clip.own;
 
-/** The clips marked Me that are still to be bought, each once, in time order. */
+/** The clips in the basket that are still to be bought, each once, in time order. */
 export const basketOf = (clips: Offer[]): Offer[] =>
   [...new Map(clips.map((clip) => [clip.id, clip])).values()]
-    .filter((clip) => clip.verdict === 'me' && isForSale(clip))
+    .filter((clip) => clip.inBasket && isForSale(clip))
     .sort((a, b) => a.recordedStart.localeCompare(b.recordedStart));
 
 export const totalJpy = (clips: Offer[]): number => clips.reduce((sum, clip) => sum + clip.priceJpy, 0);

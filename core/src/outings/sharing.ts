@@ -22,6 +22,8 @@ const sharedOutingSchema = z.object({
   spot: spotSchema.pick({ id: true, name: true, nameJa: true, timeZone: true }),
   startAt: isoTime,
   clipCount: z.int(),
+  /** Changes with its clips, their prices and the viewer's marks. */
+  version: z.string(),
 });
 export type SharedOuting = z.infer<typeof sharedOutingSchema>;
 

@@ -19,7 +19,7 @@ const SIGNED_IN = words(`
   earnings.outings earnings.schedule
   earnings.summary earnings.sales earnings.statement earnings.payouts earnings.requestPayout earnings.setUpAccount
   log.entries log.days log.year log.csv matches.list matches.nearMisses matches.version matches.offer matches.judge
-  matches.picks matches.spotDays matches.spotClips notifications.list notifications.unread notifications.registerDevice
+  matches.picks matches.setBasket matches.spotDays matches.spotClips notifications.list notifications.unread notifications.registerDevice
   outings.list outings.surfersOut profile.printOrders profile.exportData profile.deleteAccount purchases.history
   purchases.myClips safety.report safety.block safety.unblock safety.blocked sessions.list spots.suggest studio.list
   spots.map log.recentClips waves.startImport`);
@@ -56,6 +56,7 @@ const OWNER_ONLY = {
     note: 'changed',
     at,
   })),
+  ...each('matches.standings matches.yours', (its) => ({ id: its.sessionId })),
   'sessions.add': (its) => ({
     id: its.sessionId,
     spotId: its.spotId,

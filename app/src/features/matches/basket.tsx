@@ -22,7 +22,7 @@ import { Text } from '@/ui/text';
 import { radius, space, themedStyles, useColors, useIsCramped } from '@/ui/theme';
 import { SignInFirst } from './sign-in-first';
 import { strings } from './strings';
-import { judge } from './verdicts';
+import { setInBasket } from './verdicts';
 import { WhatIsBought } from './what-is-bought';
 
 function BasketRow({ clip }: { clip: Offer }): ReactNode {
@@ -37,8 +37,8 @@ function BasketRow({ clip }: { clip: Offer }): ReactNode {
       title={format.yen(clip.priceJpy)}
       detail={`${time}\n${clip.buyable ? filmer : t.uploading}`}
       trailing={
-        clip.verdict === 'me' && (
-          <IconButton icon={X} label={t.remove(time)} onPress={() => judge([clip], null)} />
+        clip.inBasket && (
+          <IconButton icon={X} label={t.remove(time)} onPress={() => setInBasket([clip], false)} />
         )
       }
     />

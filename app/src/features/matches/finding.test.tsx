@@ -52,7 +52,7 @@ test('stacks are per filmer; sold clips sink, near misses follow, and Not me fol
     clip('5', { unlikely: true }),
   ];
   const keys = (unfolded) => entriesOf(clips, [clip('6')], unfolded).map(({ key }) => key);
-  const folded = ['1', '4', 'unlikely s', '5', 'nearMisses s', '6', 'fold s'];
+  const folded = ['1', '4', 'sold s', '5', 'nearMisses s', '6', 'fold s'];
   expect(keys([])).toEqual(folded);
   expect(keys(['s'])).toEqual([...folded, '2']);
 });

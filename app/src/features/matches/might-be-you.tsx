@@ -1,10 +1,9 @@
 import type { Match } from '@surf/core/matches';
 import { MAX_CHECKOUT_CLIPS } from '@surf/core/purchases';
 import { spotName } from '@surf/core/spots';
-import { useQuery } from '@tanstack/react-query';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { DemoOffer, useDemoIsArriving } from '@/features/demo';
 import { useSpots } from '@/features/spots';
@@ -17,12 +16,17 @@ import type { Group } from './grid/entries';
 import { GridSkeleton } from './grid/skeleton';
 import { Gallery } from './lazy';
 import { useOfferList, type OfferList } from './offers';
+import { useDigests, useStandings, type Standings } from './standings';
 import { strings } from './strings';
-
-const POLL_MS = 5000;
+import { onJudging } from './verdicts';
 
 /** Joins two lists that run newest session first. Near misses wait until the matches have reached their session. */
-function useGroups(matches: OfferList<Match>, nearMisses: OfferList<Match>): Group[] {
+function useGroups(
+  matches: OfferList<Match>,
+  nearMisses: OfferList<Match>,
+  standings: Standings,
+  newBatches: string | undefined,
+): Group[] {
   const t = useStrings(strings);
   const format = useFormat();
   const locale = useLocale();
@@ -30,7 +34,7 @@ function useGroups(matches: OfferList<Match>, nearMisses: OfferList<Match>): Gro
   return useMemo(() => {
     const reached = matches.complete ? '' : (matches.data?.at(-1)?.sessionStartAt ?? '');
     const sessions = new Map<string, { first: Match; clips: Match[]; nearMisses: Match[] }>();
-    const add = (part: 'clips' | 'nearMisses', clip: Match): void => {
+    const add = (part: 'clips' | 'nearMisses', clip: Match & { isNew?: boolean }): void => {
       const session = sessions.get(clip.sessionId) ?? { first: clip, clips: [], nearMisses: [] };
       session[part].push(clip);
       sessions.set(clip.sessionId, session);
@@ -39,7 +43,10 @@ function useGroups(matches: OfferList<Match>, nearMisses: OfferList<Match>): Gro
     const once = (clips: Match[] = []): Match[] => [
       ...new Map(clips.map((clip) => [clip.id, clip])).values(),
     ];
-    for (const clip of once(matches.data)) add('clips', clip);
+    const rankOf = ({ id }: Match): number => standings.get(id)?.rank ?? Number.MAX_SAFE_INTEGER;
+    const isNew = ({ batch }: Match): boolean => newBatches?.split('-').includes(batch) ?? false;
+    for (const clip of once(matches.data).sort((a, b) => rankOf(a) - rankOf(b)))
+      add('clips', isNew(clip) ? { ...clip, isNew: true } : clip);
     for (const clip of once(nearMisses.data)) if (clip.sessionStartAt >= reached) add('nearMisses', clip);
 
     return [...sessions.values()]
@@ -56,26 +63,28 @@ function useGroups(matches: OfferList<Match>, nearMisses: OfferList<Match>): Gro
           heading: { title: spot ? spotName(spot, locale) : t.clips, detail },
         };
       });
-  }, [matches.data, matches.complete, nearMisses.data, spots, locale, format, t]);
+  }, [matches.data, matches.complete, nearMisses.data, standings, newBatches, spots, locale, format, t]);
 }
 
 const forgetSession = (): void => router.setParams({ session: undefined });
 
-/** `?session=` scrolls to that session's clips. */
+/** `?session=` scrolls to that session's clips, and `?new=` puts those batches first, as new. */
 export function MightBeYou(): ReactNode {
   const t = useStrings(strings);
   const focused = useIsFocused();
   const demoIsArriving = useDemoIsArriving();
-  const { session } = useLocalSearchParams<{ session?: string }>();
-  const version = useQuery(
-    queries.matches.version.queryOptions({
-      enabled: focused,
-      refetchInterval: POLL_MS,
-      meta: { transient: true },
-      gcTime: 0,
-    }),
-  ).data?.version;
-  const live = { version, stored: true };
+  const { session, new: newBatches } = useLocalSearchParams<{ session?: string; new?: string }>();
+  const { version, marks } = useDigests(focused);
+  const [onScreen, setOnScreen] = useState<string>();
+  const [judgedIn, setJudgedIn] = useState<string>();
+  const [firstMarks, setFirstMarks] = useState(marks);
+  if (marks && !firstMarks) setFirstMarks(marks);
+  // Until a mark changes, here or on another device, the pages have the order.
+  const [moved, setMoved] = useState(false);
+  if (!moved && (judgedIn || (firstMarks && marks && marks !== firstMarks))) setMoved(true);
+  const watched = moved ? [...new Set([onScreen ?? [], judgedIn ?? []].flat())] : [];
+  const standings = useStandings(watched, version && `${version} ${marks}`);
+  const live = { version, standings, stored: true };
   const matches = useOfferList({
     ...live,
     key: queries.matches.list.key(),
@@ -88,10 +97,18 @@ export function MightBeYou(): ReactNode {
   });
   const picks = useOfferList({
     ...live,
+    version: version && `${version} ${marks}`,
     key: queries.matches.picks.key(),
     fetchPage: () => api.matches.picks({ limit: MAX_CHECKOUT_CLIPS }),
   });
-  const groups = useGroups(matches, nearMisses);
+  const groups = useGroups(matches, nearMisses, standings, newBatches);
+  useEffect(
+    () =>
+      onJudging(([clipId]) =>
+        setJudgedIn(groups.find(({ clips }) => clips.some(({ id }) => id === clipId))?.key),
+      ),
+    [groups],
+  );
   const [moreMatches, moreNearMisses] = [matches.loadMore, nearMisses.loadMore];
   const loadMore = useCallback(() => {
     moreMatches();
@@ -114,6 +131,7 @@ export function MightBeYou(): ReactNode {
           groups={groups}
           picks={picks.data}
           loadMore={loadMore}
+          onGroup={setOnScreen}
           empty={demoIsArriving ? skeleton : empty}
           seek={session ? { key: session, onDone: forgetSession } : undefined}
         />

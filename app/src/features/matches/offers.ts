@@ -2,10 +2,12 @@ import { MINUTE_MS, type Page } from '@surf/core/common';
 import type { Offer } from '@surf/core/matches';
 import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { shallow } from 'zustand/shallow';
 import { useIsHidden } from '@/features/safety';
 import { byCursor } from '@/platform/api';
 import { isRefusal } from '@/platform/errors';
-import { useLatestVerdict } from './verdicts';
+import type { Standings } from './standings';
+import { useLatestMark } from './verdicts';
 
 /** A small first page puts tiles on screen sooner. */
 const PAGE_SIZE = { first: 40, later: 250 };
@@ -22,6 +24,10 @@ interface ListOptions<Clip> {
   stored?: boolean;
   /** Shows the last key's clips until the next key's arrive. */
   keepPrevious?: boolean;
+  /** Fetches it again this often, if sooner than its links need. */
+  refreshMs?: number;
+  /** Overrule the pages that were asked for before them. */
+  standings?: Standings;
 }
 
 export interface OfferList<Clip extends Offer = Offer> {
@@ -34,9 +40,19 @@ export interface OfferList<Clip extends Offer = Offer> {
   loadMore: () => void;
 }
 
+/** The first release kept its pages on the device without these, and they are shown offline. */
+const complete = <Clip extends Offer>(clip: Clip): Clip =>
+  'colours' in (clip as object)
+    ? clip
+    : { ...clip, inBasket: clip.verdict === 'me', colours: { wetsuit: [], board: [] } };
+
+/** The same object while nothing differs, so that its tile is not drawn again. */
+const overlaid = <Clip extends object>(clip: Clip, newer: object): Clip =>
+  shallow(clip, { ...clip, ...newer }) ? clip : { ...clip, ...newer };
+
 /** A paged list of clips, with this device's verdicts, reports and blocks applied at once. */
 export function useOfferList<Clip extends Offer>(options: ListOptions<Clip>): OfferList<Clip> {
-  const { key, fetchPage, version, stored, keepPrevious } = options;
+  const { key, fetchPage, version, stored, keepPrevious, refreshMs, standings } = options;
   const query = useInfiniteQuery({
     ...byCursor,
     queryKey: key,
@@ -44,21 +60,28 @@ export function useOfferList<Clip extends Offer>(options: ListOptions<Clip>): Of
       const askedAt = Date.now();
       return { askedAt, ...(await fetchPage({ cursor, limit: cursor ? PAGE_SIZE.later : PAGE_SIZE.first })) };
     },
-    refetchInterval: RENEW_LINKS_MS,
+    refetchInterval: refreshMs ?? RENEW_LINKS_MS,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     meta: { transient: !stored },
     ...(!stored && { gcTime: RENEW_LINKS_MS }),
   });
   const { refetch, fetchNextPage, hasNextPage, isFetching } = query;
 
-  const withLatestVerdict = useLatestVerdict();
+  const withLatestMark = useLatestMark();
   const isHidden = useIsHidden();
   const data = useMemo(
     () =>
       query.data?.pages.flatMap(({ items, askedAt }) =>
-        items.filter((clip) => !isHidden(clip)).map((clip) => withLatestVerdict(clip, askedAt)),
+        items
+          .filter((clip) => !isHidden(clip))
+          .map((clip) => {
+            const newer = standings?.get(clip.id);
+            return newer && newer.askedAt > askedAt
+              ? withLatestMark(overlaid(complete(clip), newer.standing), newer.askedAt)
+              : withLatestMark(complete(clip), askedAt);
+          }),
       ),
-    [query.data, withLatestVerdict, isHidden],
+    [query.data, standings, withLatestMark, isHidden],
   );
 
   const seenVersion = useRef(version);

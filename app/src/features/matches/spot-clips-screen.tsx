@@ -2,7 +2,7 @@ import { localDay } from '@surf/core/common';
 import { basketOf, daySchema } from '@surf/core/matches';
 import type { Spot } from '@surf/core/spots';
 import { useQuery } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
@@ -21,6 +21,7 @@ import { space } from '@/ui/theme';
 import { GridSkeleton } from './grid/skeleton';
 import { Gallery, preloadViewers } from './lazy';
 import { useOfferList } from './offers';
+import { useDigests } from './standings';
 import { strings } from './strings';
 import { WasThereSheet } from './was-there-sheet';
 
@@ -74,6 +75,7 @@ function DayClips({ spot, day }: { spot: Spot; day: string }): ReactNode {
   const list = useOfferList({
     key: queries.matches.spotClips.key({ input: { id: spot.id, day } }),
     fetchPage: (page) => api.matches.spotClips({ ...page, id: spot.id, day }),
+    version: useDigests(useIsFocused()).marks,
   });
   const groups = useMemo(
     () => [{ key: day, timeZone: spot.timeZone, clips: list.data ?? [] }],

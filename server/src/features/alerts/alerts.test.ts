@@ -125,7 +125,7 @@ describe('new clips', () => {
       {
         kind: 'clip_matched',
         spotId: spot.id,
-        path: '/clips',
+        path: expect.stringMatching(/^\/clips\?session=[\w-]{36}&new=\w{8}$/),
         title: 'New clips at Kugenuma · Pier camera',
         body: expect.stringContaining('May 5'),
       },

@@ -7,6 +7,7 @@ import { buyClips, logSession, publishClip } from '../../../test/actions.ts';
 import { copyClip, type ClipChanges } from '../../../test/clip-copies.ts';
 import { startServer, type Person, type TestServer } from '../../../test/server.ts';
 import { clipBuyable, clips, type ClipRow } from '../clips/index.ts';
+import { refundPurchases } from '../purchases/index.ts';
 import { sessions } from '../sessions/index.ts';
 import { spots, type SpotRow } from '../spots/index.ts';
 import { judge } from './verdicts.ts';
@@ -200,13 +201,39 @@ test('verdicts are private, can be changed and taken off, and Me fills the picks
   await surfer.api.matches.judge({ clipIds: [c.id], verdict: null });
   expect((await surfer.api.matches.list({})).items.map(({ verdict }) => verdict)).toEqual([
     'me',
-    'not_me',
     null,
+    'not_me',
   ]);
   expect((await other.api.matches.offer({ id: a.id })).verdict).toBeNull();
   expect(ids((await surfer.api.matches.picks({})).items)).toEqual([a.id]);
   await buyClips(surfer, a);
   expect((await surfer.api.matches.picks({})).items).toEqual([]);
+});
+
+test('Me outlasts the basket: taken out, put back, bought and refunded', async () => {
+  await surf('07:30', '09:00');
+  const [a, b, unmarked] = await film(
+    ...['08:00', '08:10', '08:20'].map((clock) => ({ recordedStart: at(clock) })),
+  );
+  const basket = async () => ids((await surfer.api.matches.picks({})).items).sort();
+  const digests = new Set<string>();
+  const look = async () => digests.add((await surfer.api.matches.version()).marks).size;
+  await look();
+  await surfer.api.matches.judge({ clipIds: [a.id, b.id], verdict: 'me' });
+  expect(await look()).toBe(2);
+  await surfer.api.matches.setBasket({ clipIds: [a.id], inBasket: false });
+  expect(await look()).toBe(3);
+  expect(await basket()).toEqual([b.id]);
+  expect(await surfer.api.matches.offer({ id: a.id })).toMatchObject({ verdict: 'me', inBasket: false });
+  await surfer.api.matches.setBasket({ clipIds: [a.id, unmarked.id], inBasket: true });
+  expect(await basket()).toEqual([a.id, b.id].sort());
+
+  const checkout = await buyClips(surfer, a);
+  await surfer.api.matches.judge({ clipIds: [a.id], verdict: 'me' });
+  await surfer.api.matches.setBasket({ clipIds: [a.id], inBasket: true });
+  await refundPurchases(server.ctx, checkout.id);
+  expect(await basket()).toEqual([b.id]);
+  expect(await surfer.api.matches.offer({ id: a.id })).toMatchObject({ verdict: 'me', owned: false });
 });
 
 test('Me on a clip with no original asks for it, and the surfer is told once when it can be bought', async () => {

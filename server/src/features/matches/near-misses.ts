@@ -1,18 +1,16 @@
-import { distanceM, type Page, type PageQuery } from '@surf/core/common';
-import { NEAR_MISS_M, type Match } from '@surf/core/matches';
+import { distanceM } from '@surf/core/common';
+import { NEAR_MISS_M } from '@surf/core/matches';
 import { and, between, eq, inArray, ne, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Db } from '../../platform/database/index.ts';
-import type { Context } from '../context.ts';
 import { sessions } from '../sessions/index.ts';
 import { spots } from '../spots/index.ts';
-import { listAtNeighbours } from './session-clips.ts';
 
 /** A degree of latitude is at least 110 km, so no spot outside this band is near enough. */
 export const BAND_DEGREES = NEAR_MISS_M / 110_000;
 
 /** For each spot that the surfer has a session at, the other spots within reach, if any. */
-async function neighboursOf(db: Db, userId: string): Promise<Map<string, string[]>> {
+export async function neighboursOf(db: Db, userId: string): Promise<Map<string, string[]>> {
   const near = alias(spots, 'near');
   const surfed = db.select({ id: sessions.spotId }).from(sessions).where(eq(sessions.userId, userId));
   const pairs = await db
@@ -35,11 +33,4 @@ async function neighboursOf(db: Db, userId: string): Promise<Map<string, string[
     neighbours.set(pair.spot.id, [...(neighbours.get(pair.spot.id) ?? []), pair.near.id]);
   }
   return neighbours;
-}
-
-/** Clips from the time of a session at a spot near it, unless another session makes them a match. */
-export async function listNearMisses(ctx: Context, userId: string, query: PageQuery): Promise<Page<Match>> {
-  const arrays = [...(await neighboursOf(ctx.db, userId))].map(([id, near]) => [id, `{${near.join()}}`]);
-  if (arrays.length === 0) return { items: [], nextCursor: null };
-  return listAtNeighbours(ctx, userId, query, { neighbours: JSON.stringify(Object.fromEntries(arrays)) });
 }

@@ -1,6 +1,6 @@
 import type { Locale } from '@surf/core/common';
 import { spotName } from '@surf/core/spots';
-import { and, eq, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import { clipListed, clips } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { on, type Job, type Listener } from '../feature.ts';
@@ -9,10 +9,10 @@ import { mergedOutings } from '../outings/tables.ts';
 import { visibleTo } from '../safety/index.ts';
 import { sessions, sessionSaved } from '../sessions/index.ts';
 import { spots, type SpotRow } from '../spots/index.ts';
+import { batchOf, batchTag } from './batches.ts';
 import { clipMatchesSession } from './rule.ts';
 import { announcedBatches } from './tables.ts';
-
-const batchOf = (outingId: SQLWrapper): SQL => sql`md5(${clips.filmerId}::text || ${outingId}::text)::uuid`;
+import { announceWaves, recountWavesAround } from './wave-notice.ts';
 
 const heardBeforeMerge = sql`exists (
   select from ${mergedOutings} join ${announcedBatches} on ${announcedBatches.batch} = ${batchOf(mergedOutings.outingId)}
@@ -23,14 +23,13 @@ const heardBeforeMerge = sql`exists (
 async function announce(
   ctx: Context,
   which: SQL,
-  { spot, time }: { spot: SpotRow; time: Date },
+  { spot, time, quietly }: { spot: SpotRow; time: Date; quietly?: boolean },
 ): Promise<void> {
   const day = (locale: Locale): string =>
     time.toLocaleDateString(locale, { month: 'long', day: 'numeric', timeZone: spot.timeZone });
   // The rest of the batch may still be uploading, so the text gives no count.
   const notice = {
     kind: 'clip_matched',
-    path: '/clips',
     spotId: spot.id,
     title: { en: `New clips at ${spotName(spot, 'en')}`, ja: `${spotName(spot, 'ja')}の新着クリップ` },
     body: {
@@ -40,9 +39,14 @@ async function announce(
   };
   await ctx.db.transaction(async (tx) => {
     // Jobs for one batch run side by side; inserting in one order keeps them from deadlocking.
-    const { rows } = await tx.execute<{ userId: string; filmerIds: string[] }>(sql`
+    const { rows } = await tx.execute<{
+      userId: string;
+      sessionId: string;
+      filmerIds: string[];
+      tags: string[];
+    }>(sql`
       with matched as (
-        select distinct ${sessions.userId}, ${clips.filmerId},
+        select distinct ${sessions.userId}, ${sessions.id} as session_id, ${sessions.startAt}, ${clips.filmerId}, ${batchTag} as tag,
           ${batchOf(clips.outingId)} as batch
         from ${clips} join ${sessions} on ${clipMatchesSession(ctx.clock.now())}
         where ${and(which, visibleTo(sessions.userId), sql`not ${heardBeforeMerge}`)}
@@ -52,15 +56,18 @@ async function announce(
         on conflict do nothing
         returning user_id, batch
       )
-      select user_id as "userId", jsonb_agg(distinct filmer_id) as "filmerIds"
+      select user_id as "userId", jsonb_agg(distinct filmer_id) as "filmerIds", jsonb_agg(distinct tag) as tags,
+        (array_agg(session_id order by start_at desc, session_id desc))[1] as "sessionId"
       from unheard join matched using (user_id, batch)
       group by user_id`);
+    if (quietly) return;
     await notifyAll(
       ctx,
       tx,
-      rows.map(({ userId, filmerIds }) => ({
+      rows.map(({ userId, sessionId, filmerIds, tags }) => ({
         ...notice,
         userId,
+        path: `/clips?session=${sessionId}&new=${tags.join('-')}`,
         filmerId: filmerIds.length > 1 ? null : filmerIds[0],
       })),
     );
@@ -79,6 +86,7 @@ export const announceClip: Job<{ clipId: string }> = {
       .innerJoin(spots, eq(spots.id, clips.spotId))
       .where(which);
     if (found) await announce(ctx, which, found);
+    await recountWavesAround(ctx, clipId);
   },
 };
 
@@ -91,7 +99,8 @@ export const announceToSession: Job<{ sessionId: string }> = {
       .from(sessions)
       .innerJoin(spots, eq(spots.id, sessions.spotId))
       .where(which);
-    if (found) await announce(ctx, which, found);
+    // Word of clips on the surfer's own waves says more, and leads to the same place.
+    if (found) await announce(ctx, which, { ...found, quietly: await announceWaves(ctx, sessionId) });
   },
 };
 

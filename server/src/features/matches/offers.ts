@@ -1,5 +1,5 @@
 import { id, instant, type Page, type PageQuery } from '@surf/core/common';
-import type { Offer, Verdict } from '@surf/core/matches';
+import type { KitColours, Offer, Verdict } from '@surf/core/matches';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { readCursor, toPage } from '../../platform/paging.ts';
@@ -10,36 +10,60 @@ import type { Context } from '../context.ts';
 import { purchases } from '../purchases/index.ts';
 import { visibleTo } from '../safety/index.ts';
 import { isPublished } from './rule.ts';
-import { verdicts } from './tables.ts';
+import { appearances, verdicts } from './tables.ts';
 
 /** An account's id, as a value or as SQL. Null is a visitor with no account. */
 type Viewer = string | SQL | null;
 
 /** For a row of `clips`: true if the viewer bought it, false if only others did, null if nobody has. */
-export const boughtBy = (viewer: Viewer): SQL<boolean | null> => sql`(
+const boughtBy = (viewer: Viewer): SQL<boolean | null> => sql`(
   select bool_or(${purchases.buyerId} = ${viewer}) from ${purchases}
   where ${purchases.clipId} = ${clips.id} and ${purchases.state} = 'paid'
 )`;
 
-interface OfferRow extends CardRow {
+interface ViewerFacts {
   bought: boolean | null;
-  verdict: Verdict | null;
+  mark: { verdict: Verdict; inBasket: boolean } | null;
+  colours: KitColours | null;
 }
+
+/** For a row of `clips`: the viewer's mark on it. */
+export const markBy = (viewer: Viewer): SQL<ViewerFacts['mark']> => sql`(
+  select json_build_object('verdict', ${verdicts.verdict}, 'inBasket', ${verdicts.inBasket}) from ${verdicts}
+  where ${verdicts.userId} = ${viewer} and ${verdicts.clipId} = ${clips.id}
+)`;
 
 /** Select these, with `users` joined on the clip's filmer, to present an offer. */
 export const offerColumns = (
   viewer: Viewer,
-): typeof cardColumns & { bought: SQL<boolean | null>; verdict: SQL<Verdict | null> } => ({
+): typeof cardColumns & { [Fact in keyof ViewerFacts]: SQL<ViewerFacts[Fact]> } => ({
   ...cardColumns,
   bought: boughtBy(viewer),
-  verdict: sql`(select ${verdicts.verdict} from ${verdicts} where ${verdicts.userId} = ${viewer} and ${verdicts.clipId} = ${clips.id})`,
+  mark: markBy(viewer),
+  colours: sql`(select ${appearances.colours} from ${appearances} where ${appearances.clipId} = ${clips.id})`,
 });
 
-export const presentOffer = async (ctx: Context, viewerId: string | null, row: OfferRow): Promise<Offer> =>
+/** For a row of `clips`: a number that changes with what is on offer. */
+export const clipDigest = sql`hashtext(concat(
+  ${clips.id}, ${clips.spotId}, ${clips.recordedStart}, ${clips.priceJpy}, ${clips.stackId}, ${clips.masterKey}, ${clips.thumbKey},
+  (select concat(length(rides::text), colours) from ${appearances} where clip_id = ${clips.id})
+))`;
+
+/** As `clipDigest`, and with how the clip stands with the viewer. */
+export const offerDigest = (viewer: Viewer): SQL =>
+  sql`hashtext(concat(${clipDigest}, ${markBy(viewer)}, ${boughtBy(viewer)}))`;
+
+export const presentOffer = async (
+  ctx: Context,
+  viewerId: string | null,
+  row: CardRow & ViewerFacts,
+): Promise<Offer> =>
   Object.assign(await presentCard(ctx, row), {
     owned: row.bought === true,
     own: row.clip.filmerId === viewerId,
-    verdict: row.verdict,
+    verdict: row.mark?.verdict ?? null,
+    inBasket: row.mark?.inBasket ?? false,
+    colours: row.colours ?? { wetsuit: [], board: [] },
   });
 
 /** A condition on `clips`: on sale, and not hidden by the viewer. */

@@ -3,11 +3,11 @@ import { matchesContract } from '@surf/core/matches';
 import { eq } from 'drizzle-orm';
 import { clips } from '../clips/index.ts';
 import { signedIn, type RequestContext } from '../request.ts';
-import { listNearMisses } from './near-misses.ts';
 import { getOffer } from './offers.ts';
-import { listMatches } from './session-clips.ts';
+import { listMatches, listNearMisses } from './pages.ts';
 import { clipsOfDay, daysWithClips } from './spot-days.ts';
-import { judge, listPicks } from './verdicts.ts';
+import { standingsOf, yourClips } from './standings.ts';
+import { judge, listPicks, setBasket } from './verdicts.ts';
 import { matchesVersion } from './version.ts';
 
 const api = implement(matchesContract).$context<RequestContext>().use(signedIn);
@@ -17,14 +17,22 @@ export const routes = api.router({
   nearMisses: api.nearMisses.handler(({ context: { ctx, userId }, input }) =>
     listNearMisses(ctx, userId, input),
   ),
-  version: api.version.handler(async ({ context: { ctx, userId } }) => ({
-    version: await matchesVersion(ctx, userId),
+  version: api.version.handler(({ context: { ctx, userId } }) => matchesVersion(ctx, userId)),
+  standings: api.standings.handler(async ({ context: { ctx, userId }, input }) => ({
+    items: await standingsOf(ctx, userId, input.id),
+  })),
+  yours: api.yours.handler(async ({ context: { ctx, userId }, input }) => ({
+    items: await yourClips(ctx, userId, input.id),
   })),
   offer: api.offer.handler(({ context: { ctx, userId }, input }) =>
     getOffer(ctx, userId, eq(clips.id, input.id)),
   ),
   judge: api.judge.handler(async ({ context: { ctx, userId }, input }) => {
     await judge(ctx, userId, input.clipIds, input.verdict);
+    return { ok: true };
+  }),
+  setBasket: api.setBasket.handler(async ({ context: { ctx, userId }, input }) => {
+    await setBasket(ctx, userId, input.clipIds, input.inBasket);
     return { ok: true };
   }),
   picks: api.picks.handler(({ context: { ctx, userId }, input }) => listPicks(ctx, userId, input)),

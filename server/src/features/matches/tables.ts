@@ -1,9 +1,10 @@
-import type { Verdict } from '@surf/core/matches';
+import type { KitColours, Ride, Verdict } from '@surf/core/matches';
 import { sql } from 'drizzle-orm';
-import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
 import { accountColumn, users } from '../accounts/tables.ts';
-import { clips } from '../clips/tables.ts';
+import { clipColumn, clips } from '../clips/tables.ts';
+import { sessions } from '../sessions/tables.ts';
 
 export const verdicts = pgTable(
   'verdicts',
@@ -16,13 +17,14 @@ export const verdicts = pgTable(
       .references(() => clips.id, { onDelete: 'cascade' }),
     verdict: text().$type<Verdict>().notNull(),
     givenAt: instantColumn().notNull(),
+    inBasket: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.clipId] }),
     index().on(table.clipId),
     index('picks')
       .on(table.userId, table.givenAt, table.clipId)
-      .where(sql`${table.verdict} = 'me'`),
+      .where(sql`${table.inBasket}`),
   ],
 );
 
@@ -36,3 +38,29 @@ export const announcedBatches = pgTable(
   },
   (table) => [primaryKey({ columns: [table.userId, table.batch] })],
 );
+
+/** Each clip's rides as ranking reads them. `json` is sent as it was stored, which `jsonb` is too slow for. */
+export const appearances = pgTable('appearances', {
+  clipId: clipColumn().primaryKey(),
+  rides: json().$type<Ride[]>().notNull(),
+  colours: json().$type<KitColours>(),
+});
+
+/** The order in which a session's first page was given, so that its later pages follow on whatever changes meanwhile. */
+export const pagedOrders = pgTable(
+  'paged_orders',
+  {
+    id: uuid().primaryKey(),
+    userId: accountColumn(),
+    clipIds: uuid().array().notNull(),
+    createdAt: instantColumn().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+/** Sessions that already have a job on its way to count the clips on their waves. */
+export const waveCountsDue = pgTable('wave_counts_due', {
+  sessionId: uuid()
+    .primaryKey()
+    .references(() => sessions.id, { onDelete: 'cascade' }),
+});

@@ -1,14 +1,15 @@
 import { type Page, type PageQuery } from '@surf/core/common';
 import type { Offer, Verdict } from '@surf/core/matches';
-import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, not, sql } from 'drizzle-orm';
 import { newestFirst } from '../../platform/paging.ts';
 import { users } from '../accounts/index.ts';
-import { cardColumns, clipBuyable, clips, markWanted } from '../clips/index.ts';
+import { clipBuyable, clips, markWanted } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { on } from '../feature.ts';
 import { notifyAll } from '../notifications/index.ts';
+import { clipsSold, ownedBy } from '../purchases/index.ts';
 import { visibleTo } from '../safety/index.ts';
-import { boughtBy, presentOffer, shownTo } from './offers.ts';
+import { offerColumns, presentOffer, shownTo } from './offers.ts';
 import { isPublished } from './rule.ts';
 import { verdicts } from './tables.ts';
 
@@ -27,7 +28,7 @@ export async function judge(
   }
   await ctx.db.transaction(async (tx) => {
     const judged = await tx
-      .select({ id: clips.id, masterKey: clips.masterKey })
+      .select({ id: clips.id, masterKey: clips.masterKey, owned: ownedBy(userId) })
       .from(clips)
       .where(and(inArray(clips.id, clipIds), isPublished, ne(clips.filmerId, userId)))
       .orderBy(clips.id);
@@ -35,26 +36,65 @@ export async function judge(
     const given = { verdict, givenAt: ctx.clock.now() };
     await tx
       .insert(verdicts)
-      .values(judged.map(({ id }) => ({ ...given, userId, clipId: id })))
-      .onConflictDoUpdate({ target: [verdicts.userId, verdicts.clipId], set: given });
+      .values(
+        judged.map(({ id, owned }) => ({
+          ...given,
+          userId,
+          clipId: id,
+          inBasket: verdict === 'me' && !owned,
+        })),
+      )
+      .onConflictDoUpdate({
+        target: [verdicts.userId, verdicts.clipId],
+        set: { ...given, inBasket: sql`excluded.in_basket` },
+      });
     const awaited = judged.filter((clip) => verdict === 'me' && !clip.masterKey).map((clip) => clip.id);
     if (awaited.length > 0) await markWanted(tx, awaited);
   });
 }
 
+/** Leaves the marks as they are. Only a clip that is marked Me and not yet bought can be in the basket. */
+export async function setBasket(
+  { db }: Context,
+  userId: string,
+  clipIds: string[],
+  inBasket: boolean,
+): Promise<void> {
+  await db
+    .update(verdicts)
+    .set({ inBasket })
+    .from(clips)
+    .where(
+      and(
+        eq(verdicts.userId, userId),
+        inArray(verdicts.clipId, clipIds),
+        isMe,
+        eq(clips.id, verdicts.clipId),
+        not(ownedBy(userId)),
+      ),
+    );
+}
+
+export const emptyBasket = on(clipsSold, async (_ctx, tx, { buyerId, clipIds }) => {
+  await tx
+    .update(verdicts)
+    .set({ inBasket: false })
+    .where(and(eq(verdicts.userId, buyerId), inArray(verdicts.clipId, clipIds)));
+});
+
 export async function listPicks(ctx: Context, userId: string, query: PageQuery): Promise<Page<Offer>> {
   const paging = newestFirst(verdicts.givenAt, verdicts.clipId, query);
   const rows = await ctx.db
-    .select({ ...cardColumns, givenAt: verdicts.givenAt })
+    .select({ ...offerColumns(userId), givenAt: verdicts.givenAt })
     .from(verdicts)
     .innerJoin(clips, eq(clips.id, verdicts.clipId))
     .innerJoin(users, eq(users.id, clips.filmerId))
     .where(
       and(
         eq(verdicts.userId, userId),
-        isMe,
+        sql`${verdicts.inBasket}`,
         shownTo(userId),
-        sql`${boughtBy(userId)} is not true`,
+        not(ownedBy(userId)),
         paging.where,
       ),
     )
@@ -63,7 +103,7 @@ export async function listPicks(ctx: Context, userId: string, query: PageQuery):
   return paging.page(
     rows,
     (row) => [row.givenAt, row.clip.id],
-    (row) => presentOffer(ctx, userId, { ...row, bought: null, verdict: 'me' }),
+    (row) => presentOffer(ctx, userId, row),
   );
 }
 

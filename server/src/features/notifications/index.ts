@@ -8,7 +8,7 @@ import { routes } from './routes.ts';
 import { devices, notifications } from './tables.ts';
 import { mountUnsubscribe } from './unsubscribe.ts';
 
-export { notify, notifyAll, type Notice } from './notify.ts';
+export { notify, notifyAll, notifyOrRevise, retract, type Notice } from './notify.ts';
 
 const forgetOld: Job = {
   name: 'notifications.forget-old',

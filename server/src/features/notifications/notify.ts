@@ -1,9 +1,10 @@
 import type { Localized } from '@surf/core/common';
-import { sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/database/index.ts';
 import { PUSHES_AT_ONCE } from '../../services/notifier/index.ts';
 import type { Context } from '../context.ts';
 import { pushNotifications } from './push.ts';
+import { notifications } from './tables.ts';
 
 /** Keep other people's names out of the text: it would outlive their account. */
 export interface Notice {
@@ -40,3 +41,18 @@ export async function notifyAll(ctx: Context, tx: Db, notices: Notice[]): Promis
 }
 
 export const notify = (ctx: Context, tx: Db, notice: Notice): Promise<void> => notifyAll(ctx, tx, [notice]);
+
+type Once = Required<Pick<Notice, 'userId' | 'onceKey'>>;
+
+const theOne = ({ userId, onceKey }: Once): SQL | undefined =>
+  and(eq(notifications.userId, userId), eq(notifications.onceKey, onceKey));
+
+/** Only the first is pushed. Later ones change its words in the inbox. */
+export async function notifyOrRevise(ctx: Context, tx: Db, notice: Notice & Once): Promise<void> {
+  await tx.update(notifications).set({ title: notice.title, body: notice.body }).where(theOne(notice));
+  await notify(ctx, tx, notice);
+}
+
+export async function retract(tx: Db, notice: Once): Promise<void> {
+  await tx.delete(notifications).where(theOne(notice));
+}

@@ -20,6 +20,7 @@ export { coverUrl, thumbUrl } from './pictures.ts';
 export { rebuildCheckout, refundLostCheckout, type Obstacle } from './rebuild.ts';
 export { refundPurchases, takeDownClip } from './refund.ts';
 export { returnUrl } from './return-url.ts';
+export { clipsSold } from './sell.ts';
 export { expireCheckouts, refreshCheckout, settleCheckout } from './settle.ts';
 export { checkouts, disputes, filmerTerms, purchases, type PurchaseRow } from './tables.ts';
 

@@ -4,7 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database/index.ts';
 import { users } from '../accounts/index.ts';
 import { clips } from '../clips/index.ts';
-import type { Context } from '../context.ts';
+import type { Context, DomainEvent } from '../context.ts';
 import { cashEntry, post, shareEntry } from '../payments/ledger/index.ts';
 import { notify } from '../notifications/index.ts';
 import { ownedBy } from './access.ts';
@@ -12,6 +12,9 @@ import { tellBuyer } from './end-purchases.ts';
 import { recordFirstSale } from './first-sale.ts';
 import { mailReceipt } from './receipt-mail.ts';
 import { checkouts, purchases, type CheckoutRow, type PurchaseRow } from './tables.ts';
+
+/** A checkout's money has arrived, whether or not each of its clips could be delivered. */
+export const clipsSold: DomainEvent<{ buyerId: string; clipIds: string[] }> = { name: 'clips sold' };
 
 interface Sale {
   filmerId: string;
@@ -78,5 +81,6 @@ export async function sell(ctx: Context, tx: Db, checkout: CheckoutRow, paidAt: 
   for (const [filmerId, own] of Map.groupBy(sales, (sale) => sale.filmerId))
     await announceSales(ctx, tx, filmerId, own);
   for (const [reason, ended] of unsold) await tellBuyer(ctx, tx, ended, reason);
+  await ctx.emit(tx, clipsSold, { buyerId, clipIds: lines.map(({ purchase }) => purchase.clipId) });
   await ctx.queue.send(tx, mailReceipt, { checkoutId });
 }

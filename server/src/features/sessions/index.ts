@@ -5,7 +5,7 @@ import { sessions } from './tables.ts';
 
 export { addSession } from './manual.ts';
 export { sessionForTrack } from './from-track.ts';
-export { presentSession, sessionEnd, sessionSaved } from './store.ts';
+export { getSession, presentSession, sessionEnd, sessionSaved } from './store.ts';
 export * from './tables.ts';
 
 const { spotId, startAt, endAt, source, board, note, rating } = sessions;

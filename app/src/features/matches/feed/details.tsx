@@ -18,7 +18,9 @@ import { SignedImage } from '@/ui/signed-image';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
 import { radius, space, TARGET, themedStyles, useIsCramped } from '@/ui/theme';
+import { setInBasket } from '../verdicts';
 import { useFeedStrings } from './strings';
+import { WhyHere } from './why-here';
 
 export function StackRow({
   tile,
@@ -65,6 +67,7 @@ export function ClipFacts({ tile, clip }: { tile: Tile; clip: Offer }): ReactNod
   const rides = clip.closeUp?.shots.length ?? 0;
   return (
     <Column style={styles.facts}>
+      <WhyHere clip={clip} timeZone={spot?.timeZone} />
       <Row wrap={cramped} style={{ rowGap: 0 }}>
         <Text kind="strong" numberOfLines={1} style={styles.shrink}>
           {filmer}
@@ -123,7 +126,7 @@ export function VerdictButtons({
   );
 }
 
-/** Buys the whole tile, or says why it cannot be bought. */
+/** Buys the whole tile or the one clip on show, or says why it cannot be bought. */
 export function BuyTile({
   tile,
   clip,
@@ -131,7 +134,7 @@ export function BuyTile({
 }: {
   tile: Tile;
   clip: Offer;
-  onReview: () => void;
+  onReview: (what: 'tile' | 'clip') => void;
 }): ReactNode {
   const t = useFeedStrings();
   const format = useFormat();
@@ -148,8 +151,29 @@ export function BuyTile({
       />
     );
   }
-  if (signedIn && tile.clips.length === 1) return <BuyButton clips={ready} />;
-  return <Button label={t.buyFor(ready.length, format.yen(totalJpy(ready)))} onPress={onReview} />;
+  const leftOut = tile.clips.filter((each) => isForSale(each) && each.verdict === 'me' && !each.inBasket);
+  return (
+    <>
+      {signedIn && tile.clips.length === 1 ? (
+        <BuyButton clips={ready} />
+      ) : (
+        <Button
+          label={t.buyFor(ready.length, format.yen(totalJpy(ready)))}
+          onPress={() => onReview('tile')}
+        />
+      )}
+      {ready.length > 1 && clip.buyable && (
+        <Button
+          kind="plain"
+          label={t.buyOnlyThis(format.yen(clip.priceJpy))}
+          onPress={() => onReview('clip')}
+        />
+      )}
+      {leftOut.length > 0 && (
+        <Button kind="plain" label={t.addToBasket} onPress={() => setInBasket(leftOut, true)} />
+      )}
+    </>
+  );
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -12,8 +12,11 @@ import { EmptyState, Loaded } from '@/ui/states';
 import { ForcedScheme, overFootage, space } from '@/ui/theme';
 import { useOfferList } from '../offers';
 import { Sorter } from './sorter';
-import { useFeedSource } from './source';
+import { riderOf, useFeedSource } from './source';
 import { useFeedStrings } from './strings';
+
+/** Its price, and a mark from another device, may change while it is open. */
+const LONE_REFRESH_MS = 15_000;
 
 export interface FeedProps {
   clipId: string;
@@ -30,12 +33,13 @@ function LoneClip({ clipId, fetchClip, queryKey, onClose }: FeedProps & { onClos
     key: queryKey,
     fetchPage: async () => ({ items: [await fetchClip(clipId)], nextCursor: null }),
     keepPrevious: true,
+    refreshMs: useIsFocused() ? LONE_REFRESH_MS : undefined,
   });
   const { data: clips, loadMore } = list;
-  const source = useMemo(
-    () => clips?.[0] && { order: [clips[0].id], tiles: toTiles(clips), basket: basketOf(clips), loadMore },
-    [clips, loadMore],
-  );
+  const source = useMemo(() => {
+    const tiles = toTiles(clips ?? []);
+    return clips?.[0] && { order: tiles.map(riderOf), lifted: [], tiles, basket: basketOf(clips), loadMore };
+  }, [clips, loadMore]);
   const refused = isRefusal(list.error);
   if (source && !refused)
     return <Sorter source={source} startKey={clipId} fetchClip={fetchClip} onClose={onClose} />;
@@ -55,7 +59,9 @@ function LoneClip({ clipId, fetchClip, queryKey, onClose }: FeedProps & { onClos
 /** The full-screen feed: the clips of the grid that opened it, or the one clip of a link. */
 export function Feed(props: FeedProps): ReactNode {
   const { source } = useFeedSource();
-  const [fromGrid] = useState(() => source?.order.includes(props.clipId));
+  const [fromGrid] = useState(() =>
+    source?.tiles.some((tile) => tile.key === props.clipId && source.order.includes(riderOf(tile))),
+  );
   const focused = useIsFocused();
   const navigation = useNavigation();
   // A swipe to the right means Me here, not back.

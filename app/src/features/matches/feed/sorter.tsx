@@ -54,7 +54,7 @@ export function Sorter({ source, startKey, fetchClip, onClose }: Props): ReactNo
   const [paused, setPaused] = useState(false);
   const [whole, setWhole] = useState(false);
   const [slow, setSlow] = useState(false);
-  const [sheet, setSheet] = useState<'basket' | 'tile' | 'report' | 'stills' | null>(null);
+  const [sheet, setSheet] = useState<'basket' | 'tile' | 'clip' | 'report' | 'stills' | null>(null);
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const focused = useIsFocused();
   const tile = tiles[index];
@@ -87,7 +87,12 @@ export function Sorter({ source, startKey, fetchClip, onClose }: Props): ReactNo
     gestures.zoomBy(0);
   }
 
-  const toBuy = sheet === 'tile' ? (tile?.clips.filter(isForSale) ?? []) : source.basket;
+  const chosen = tile?.clips.filter((each) => isForSale(each) && (sheet === 'tile' || each === clip)) ?? [];
+  // These are bought apart from the basket, so they have nothing to be taken out of.
+  const toBuy =
+    sheet === 'tile' || sheet === 'clip'
+      ? chosen.map((each) => ({ ...each, inBasket: false }))
+      : source.basket;
   if (sheet && (sheet === 'report' || sheet === 'stills' ? !clip : toBuy.length === 0)) setSheet(null);
   const shortcuts = {
     arrowright: () => decide('me'),
@@ -164,7 +169,7 @@ export function Sorter({ source, startKey, fetchClip, onClose }: Props): ReactNo
             </View>
           )}
           {clip.closeUp && isForSale(clip) && <WholeFrameLine />}
-          <BuyTile tile={tile} clip={clip} onReview={() => setSheet('tile')} />
+          <BuyTile tile={tile} clip={clip} onReview={setSheet} />
           {/* Last, so that they stay under the thumb whatever the rows above them hold. */}
           {!clip.own && <VerdictButtons onDecide={decide} onUndo={sorting.undo} />}
           {!clip.own && tiles.length > 1 && <SortingHints />}
@@ -188,7 +193,7 @@ export function Sorter({ source, startKey, fetchClip, onClose }: Props): ReactNo
       {sheet === 'stills' && clip?.closeUp && (
         <StillsSheet closeUp={clip.closeUp} onClose={() => setSheet(null)} />
       )}
-      {(sheet === 'basket' || sheet === 'tile') && (
+      {(sheet === 'basket' || sheet === 'tile' || sheet === 'clip') && (
         <BasketSheet clips={toBuy} onClose={() => setSheet(null)} />
       )}
       {sheet === 'report' && clip && (

@@ -2,9 +2,15 @@ import type { Offer, Tile } from '@surf/core/matches';
 import { useCallback, useEffect, useId, useRef } from 'react';
 import { create } from 'zustand';
 
+/** Names a tile by its stack, which outlasts any one of its clips. */
+export const riderOf = ({ cover }: Tile<Offer & { sessionId?: string }>): string =>
+  cover.stackId ? [cover.filmer.id, cover.stackId, cover.spotId, cover.sessionId].join() : cover.id;
+
 export interface FeedSource {
-  /** The keys of the tiles to go through. */
+  /** The tiles to go through, by `riderOf`. */
   order: string[];
+  /** Those of them that ranking has put first. */
+  lifted: string[];
   /** Includes those that have folded away since, so that they can be gone back to. */
   tiles: Tile[];
   basket: Offer[];

@@ -1,7 +1,7 @@
 import type { Offer, Tile, Verdict } from '@surf/core/matches';
 import { useEffect, useMemo, useState } from 'react';
-import { judge } from '../verdicts';
-import type { FeedSource } from './source';
+import { judge, setInBasket } from '../verdicts';
+import { riderOf, type FeedSource } from './source';
 
 /** Another page is asked for when this few tiles are left. */
 const LOAD_AHEAD = 15;
@@ -16,23 +16,63 @@ export interface Sorting {
   undo: (() => void) | null;
 }
 
-/** The feed's place and history. Its order only grows, so that nothing moves under a thumb. */
-export function useSorting(source: FeedSource, startKey: string): Sorting {
-  const [order, setOrder] = useState(source.order);
-  const [position, setPosition] = useState(() => Math.max(0, order.indexOf(startKey)));
-  const [history, setHistory] = useState<{ position: number; before: Offer[] }[]>([]);
+interface Course {
+  source: FeedSource;
+  order: string[];
+  position: number;
+  /** What has been on screen, and how far along the order that goes. */
+  shown: string[];
+  reached: number;
+  /** The tiles that rose while the feed was open. */
+  soon: string[];
+}
 
-  const arrived = useMemo(() => {
-    const known = new Set(order);
-    return source.order.filter((key) => !known.has(key));
-  }, [order, source.order]);
-  if (arrived.length > 0) setOrder([...order, ...arrived]);
+/** Nothing moves up to the furthest tile shown. Tiles that have just risen come next, unless they were shown already. */
+function reroute(course: Course, source: FeedSource): Course {
+  const settled = new Set([...course.source.lifted, ...course.shown]);
+  const known = new Set(course.order);
+  const risen = source.lifted.filter((key) => known.has(key) && !settled.has(key));
+  const stay = (keys: string[]): string[] => keys.filter((key) => !risen.includes(key));
+  const behind = stay(course.order.slice(0, course.reached + 1));
+  const soon = source.lifted.filter((key) => risen.includes(key) || course.soon.includes(key));
+  return {
+    ...course,
+    source,
+    soon,
+    order: [...new Set([...behind, ...soon, ...source.order])],
+    position: stay(course.order.slice(0, course.position)).length,
+    reached: behind.length - 1,
+  };
+}
+
+function restore(before: Offer[]): void {
+  for (const verdict of new Set(before.map((clip) => clip.verdict))) {
+    judge(
+      before.filter((clip) => clip.verdict === verdict),
+      verdict,
+    );
+  }
+  const leftOut = before.filter((clip) => clip.verdict === 'me' && !clip.inBasket);
+  if (leftOut.length > 0) setInBasket(leftOut, false);
+}
+
+/** The feed's place and history. */
+export function useSorting(source: FeedSource, startId: string): Sorting {
+  const [course, setCourse] = useState((): Course => {
+    const start = source.tiles.find(({ clips }) => clips.some(({ id }) => id === startId));
+    const position = Math.max(0, start ? source.order.indexOf(riderOf(start)) : 0);
+    const shown = source.order.slice(position, position + 1);
+    return { source, order: source.order, position, shown, reached: position, soon: [] };
+  });
+  const [history, setHistory] = useState<{ key: string; before: Offer[] }[]>([]);
+  if (course.source !== source) setCourse(reroute(course, source));
+  const { order, position } = course;
 
   const present = useMemo(() => {
-    const byKey = new Map(source.tiles.map((tile) => [tile.key, tile]));
+    const byKey = new Map(source.tiles.map((tile) => [riderOf(tile), tile]));
     return order.flatMap((key, place) => {
       const tile = byKey.get(key);
-      return tile ? [{ tile, place }] : [];
+      return tile ? [{ tile, key, place }] : [];
     });
   }, [order, source.tiles]);
   const index = present.filter(({ place }) => place < position).length;
@@ -43,7 +83,13 @@ export function useSorting(source: FeedSource, startKey: string): Sorting {
     if (runningLow) loadMore();
   }, [runningLow, loadMore]);
 
-  const move: Sorting['move'] = (by) => setPosition(present[Math.max(0, index + by)]?.place ?? order.length);
+  const goTo = (key: string | undefined): void =>
+    setCourse((now) => {
+      const place = key && now.order.includes(key) ? now.order.indexOf(key) : now.order.length;
+      const shown = key ? [...now.shown, key] : now.shown;
+      return { ...now, position: place, shown, reached: Math.max(now.reached, place) };
+    });
+  const move: Sorting['move'] = (by) => goTo(present[Math.max(0, index + by)]?.key);
   const last = history.at(-1);
   return {
     tiles: present.map(({ tile }) => tile),
@@ -54,18 +100,13 @@ export function useSorting(source: FeedSource, startKey: string): Sorting {
       if (!current) return;
       move(1);
       if (current.tile.cover.own) return;
-      setHistory([...history, { position: current.place, before: current.tile.clips }]);
+      setHistory([...history, { key: current.key, before: current.tile.clips }]);
       judge(current.tile.clips, verdict);
     },
     undo: last
       ? () => {
-          for (const verdict of new Set(last.before.map((clip) => clip.verdict))) {
-            judge(
-              last.before.filter((clip) => clip.verdict === verdict),
-              verdict,
-            );
-          }
-          setPosition(last.position);
+          restore(last.before);
+          goTo(last.key);
           setHistory(history.slice(0, -1));
         }
       : null,

@@ -150,7 +150,7 @@ function TileView({ tile, timeZone, onOpen, namesFilmer, showsPrice, ...frame }:
             </View>
           )}
         </View>
-        {verdict === 'me' && unbought.length > 0 && <View style={styles.chosenFrame} />}
+        {unbought.some((clip) => clip.inBasket) && <View style={styles.chosenFrame} />}
       </Tap>
       {!cover.own && (unbought.length > 0 || verdict === 'not_me') && (
         <VerdictButton tile={tile} name={name} />

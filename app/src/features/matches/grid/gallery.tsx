@@ -1,15 +1,21 @@
-import { basketOf, toTiles, type Offer, type Tile } from '@surf/core/matches';
+import { basketOf, type Offer, type Tile } from '@surf/core/matches';
 import { router, useIsFocused } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useStrings } from '@/platform/i18n';
 import { deviceStore } from '@/platform/store';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/states';
 import { BasketBar } from '../basket';
-import { useLendToFeed } from '../feed/source';
+import { riderOf, useLendToFeed } from '../feed/source';
+import { strings } from '../strings';
 import { tileCaptions } from './captions';
 import { ClipTile } from './clip-tile';
-import { tilesOf, toEntries, type Entry, type Group } from './entries';
+import { isLifted, tileEntriesOf, tilesIn, toEntries, type Entry, type Group } from './entries';
 import { GridLine } from './grid-line';
 import { Toolbar } from './toolbar';
+import { useHolding, useView } from './use-view';
 import { VirtualGrid, type GridHandle } from './virtual-grid';
 
 /** The width that tiles aim for at each size, on a phone and in a wide window. */
@@ -28,6 +34,8 @@ export interface GalleryProps {
   empty?: ReactNode;
   /** A group to scroll to. Pages are fetched until it is among them. */
   seek?: { key: string; onDone: () => void };
+  /** Tells which group is at the top of the screen. */
+  onGroup?: (key: string | undefined) => void;
   /** The feed's route, up to the clip's id. */
   feedPath?: string;
 }
@@ -47,30 +55,29 @@ export function Gallery({
   picks,
   empty,
   seek,
+  onGroup,
   feedPath = '/preview',
 }: GalleryProps): ReactNode {
   // A verdict in the feed changes the grid under it, which must not hold up the next preview.
   const groups = useDeferredValue(latestGroups);
   const [frame, setFrame] = useState({ width: 0, height: 0 });
-  const [chosenFilmerId, setFilmerId] = useState<string | null>(null);
-  const [unfolded, setUnfolded] = useState<string[]>([]);
+  const t = useStrings(strings);
   const [place, setPlace] = useState<{ first?: Entry; nearEnd: boolean }>({ nearEnd: false });
   const grid = useRef<GridHandle>(null);
   const { size } = useTileSize();
   const moving = [useMotionAllowed(), useIsFocused()].every(Boolean);
 
-  const { filmers, basket, everyTile } = useMemo(() => {
+  const { clips, basket, everyTile } = useMemo(() => {
     const parts = groups.flatMap((group) => [group.clips, group.nearMisses ?? []]);
-    const clips = parts.flat();
     return {
-      filmers: [...new Map(clips.map(({ filmer }) => [filmer.id, filmer])).values()],
-      basket: basketOf([...(picks ?? []), ...clips]),
-      everyTile: parts.flatMap((part) => toTiles(part)),
+      clips: parts.flat(),
+      basket: basketOf([...parts.flat(), ...(picks ?? [])]),
+      everyTile: parts.flatMap((part) => tilesIn(part)),
     };
   }, [groups, picks]);
-  const filmerId =
-    filmers.length > 1 && filmers.some(({ id }) => id === chosenFilmerId) ? chosenFilmerId : null;
-  const entries = useMemo(() => toEntries(groups, { filmerId, unfolded }), [groups, filmerId, unfolded]);
+  const { view, filters, change, setUnfolded, setHold } = useView(clips);
+  const entries = useMemo(() => toEntries(groups, view), [groups, view]);
+  const holdAt = useHolding(entries, grid, setHold);
   const captions = useMemo(() => tileCaptions(entries), [entries]);
 
   // The group on screen is fetched whole, since the filter and the times must cover all of it.
@@ -81,41 +88,64 @@ export function Gallery({
   }, [wantsMore, loadMore]);
 
   const lendToFeed = useLendToFeed(
-    useMemo(
-      () => ({ order: tilesOf(entries).map(({ key }) => key), tiles: everyTile, basket, loadMore }),
-      [entries, everyTile, basket, loadMore],
-    ),
+    useMemo(() => {
+      const tiles = tileEntriesOf(entries);
+      const order = tiles.map(({ tile }) => riderOf(tile));
+      const lifted = tiles.filter(({ part }) => isLifted(part)).map(({ tile }) => riderOf(tile));
+      return { order, lifted, tiles: everyTile, basket, loadMore };
+    }, [entries, everyTile, basket, loadMore]),
   );
   const open = useCallback(
     (tile: Tile) => {
+      holdAt(tile.key);
       lendToFeed();
       router.push(`${feedPath}/${tile.key}`);
     },
-    [feedPath, lendToFeed],
+    [feedPath, holdAt, lendToFeed],
   );
 
+  const soughtKey = seek?.key;
+  useEffect(() => (soughtKey ? change({ filters: {}, byTime: false }) : undefined), [soughtKey, change]);
   const sought = seek && entries.find(({ group }) => group.key === seek.key);
   useEffect(() => {
     if (!seek || frame.width === 0) return;
     if (!sought) {
-      setFilmerId(null);
       return loadMore();
     }
     grid.current?.scrollTo(sought.key);
     seek.onDone();
   }, [seek, sought, frame.width, loadMore]);
 
+  // A new order is read from the start of the group.
+  const [pendingTop, setPendingTop] = useState<string>();
+  useEffect(() => {
+    const top = entries.find(({ group }) => group.key === pendingTop);
+    if (top) grid.current?.scrollTo(top.key);
+    setPendingTop(undefined);
+  }, [pendingTop, entries]);
+
+  const groupOnScreen = place.first?.group.key;
+  useEffect(() => onGroup?.(groupOnScreen), [groupOnScreen, onGroup]);
   const onPlace = useCallback(
     (first: Entry | undefined, nearEnd: boolean) => setPlace({ first, nearEnd }),
     [],
   );
   const toggleFold = ({ key }: Group): void =>
-    setUnfolded(unfolded.includes(key) ? unfolded.filter((other) => other !== key) : [...unfolded, key]);
+    setUnfolded(
+      view.unfolded.includes(key) ? view.unfolded.filter((other) => other !== key) : [...view.unfolded, key],
+    );
   const widths = frame.width < 600 ? TILE_WIDTHS.narrow : TILE_WIDTHS.wide;
   const resize = (to: number): (() => void) | null =>
     widths[to] ? () => useTileSize.setState({ size: to }) : null;
+  const isRanked = groups.some((group) =>
+    group.clips.some((clip) => clip.reason || clip.unlikely || clip.isNew),
+  );
+  const toggleOrder = (): void => {
+    change({ byTime: !view.byTime });
+    setPendingTop(place.first?.group.key);
+  };
 
-  if (entries.length === 0) {
+  if (clips.length === 0) {
     return (
       <View style={{ flex: 1 }}>
         {empty}
@@ -129,9 +159,10 @@ export function Gallery({
         entries={entries}
         place={place.first}
         onJump={(tile) => grid.current?.scrollTo(tile.key)}
-        filmers={filmers}
-        filmerId={filmerId}
-        onFilmer={setFilmerId}
+        clips={clips}
+        filters={filters}
+        onFilters={(chosen) => change({ filters: chosen })}
+        order={isRanked ? { byTime: !!view.byTime, toggle: toggleOrder } : null}
         onSmaller={resize(size - 1)}
         onLarger={resize(size + 1)}
       />
@@ -140,7 +171,12 @@ export function Gallery({
         style={{ flex: 1 }}
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setFrame(layout)}
       >
-        {frame.width > 0 && (
+        {entries.length === 0 && (
+          <EmptyState icon={SearchX} title={t.noneFit} body={t.noneFitBody}>
+            <Button kind="secondary" label={t.clearFilters} onPress={() => change({ filters: {} })} />
+          </EmptyState>
+        )}
+        {frame.width > 0 && entries.length > 0 && (
           <VirtualGrid
             ref={grid}
             entries={entries}

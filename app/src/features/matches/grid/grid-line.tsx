@@ -58,7 +58,7 @@ export function GridLine({
     );
   }
   if (entry.kind === 'nearMisses') return <NearMissHeading group={entry.group} />;
-  if (entry.kind === 'unlikely') return <Heading level={3} title={t.unlikely} />;
+  if (entry.kind !== 'heading') return <Heading level={3} {...t.parts[entry.kind]} />;
   return entry.group.heading && <Heading level={2} {...entry.group.heading} />;
 }
 

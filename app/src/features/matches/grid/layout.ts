@@ -2,7 +2,7 @@ import type { Entry } from './entries';
 
 export const GAP = 2;
 export const TILE_SHAPE = 3 / 2;
-export const LINE_HEIGHTS = { heading: 64, unlikely: 52, nearMisses: 72, fold: 56 };
+export const LINE_HEIGHTS = { heading: 64, part: 60, fold: 56 };
 
 export interface Cell {
   entry: Entry;
@@ -19,10 +19,12 @@ export function layOut(entries: Entry[], width: number, columns: number, fontSca
   let [top, bottom, column] = [0, 0, 0];
   return entries.map((entry) => {
     const isTile = entry.kind === 'tile';
+    if (isTile && entry.opensRow) column = 0;
+    const line = LINE_HEIGHTS[entry.kind === 'heading' || entry.kind === 'fold' ? entry.kind : 'part'];
     if (!isTile || column === 0) top = bottom;
     const left = isTile ? Math.round(column * pitch) : 0;
     const right = isTile ? Math.round((column + 1) * pitch) - GAP : width;
-    const height = isTile ? tileHeight : Math.round(LINE_HEIGHTS[entry.kind] * Math.max(1, fontScale));
+    const height = isTile ? tileHeight : Math.round(line * Math.max(1, fontScale));
     bottom = top + height + GAP;
     column = isTile ? (column + 1) % columns : 0;
     return { entry, left, top, width: right - left, height };

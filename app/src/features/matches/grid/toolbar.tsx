@@ -3,7 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import Clock from 'lucide-react-native/icons/clock';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
@@ -16,16 +16,19 @@ import { Sheet } from '@/ui/sheet';
 import { SignedImage } from '@/ui/signed-image';
 import { radius, space, TARGET, useColors } from '@/ui/theme';
 import { strings } from '../strings';
-import { tilesOf, type Entry } from './entries';
+import { tileEntriesOf, type Entry, type Filters } from './entries';
+import { KitFilter } from './kit-filter';
 
 interface Props {
   entries: Entry[];
   /** The entry at the top of the screen. */
   place: Entry | undefined;
   onJump: (tile: Tile) => void;
-  filmers: Offer['filmer'][];
-  filmerId: string | null;
-  onFilmer: (filmerId: string | null) => void;
+  clips: Offer[];
+  filters: Filters;
+  onFilters: (filters: Filters) => void;
+  /** Null while ranking has moved nothing. */
+  order: { byTime: boolean; toggle: () => void } | null;
   /** Null at the smallest or largest size. */
   onSmaller: (() => void) | null;
   onLarger: (() => void) | null;
@@ -41,6 +44,10 @@ function TimeJump({
   const [open, setOpen] = useState(false);
   const { key, timeZone, heading } = place.group;
   const label = place.kind === 'tile' ? format.time(place.tile.cover.recordedStart, timeZone) : t.time;
+  // A quarter of an hour begins where most of its tiles are, not at one that was lifted away.
+  const tiles = tileEntriesOf(open ? entries : [])
+    .filter(({ group }) => group.key === key)
+    .sort((a, b) => Number(a.part !== 'rest') - Number(b.part !== 'rest'));
   const jump = (tile: Tile): void => {
     setOpen(false);
     onJump(tile);
@@ -51,7 +58,7 @@ function TimeJump({
       {open && (
         <Sheet title={heading ? `${t.jump} · ${heading.title}` : t.jump} onClose={() => setOpen(false)}>
           <View>
-            {timeSlots(tilesOf(entries.filter(({ group }) => group.key === key))).map((slot) => (
+            {timeSlots(tiles.map(({ tile }) => tile)).map((slot) => (
               <ListRow
                 key={slot.first.key}
                 leading={<SignedImage url={slot.first.cover.thumbUrl} style={styles.thumb} />}
@@ -69,9 +76,10 @@ function TimeJump({
 
 export function Toolbar({
   place,
-  filmers,
-  filmerId,
-  onFilmer,
+  clips,
+  filters,
+  onFilters,
+  order,
   onSmaller,
   onLarger,
   ...jump
@@ -79,17 +87,34 @@ export function Toolbar({
   const t = useStrings(strings);
   const { ground } = useColors();
   const nameOf = useFilmerName();
+  const filmers = useMemo(
+    () => [...new Map(clips.map(({ filmer }) => [filmer.id, filmer])).values()],
+    [clips],
+  );
+  const { filmerId } = filters;
   return (
     <Row style={styles.toolbar}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+        {order && <Chip label={t.byTime} selected={order.byTime} onPress={order.toggle} />}
         {place && <TimeJump place={place} {...jump} />}
+        {(['wetsuit', 'board'] as const).map((part) => (
+          <KitFilter
+            key={part}
+            part={part}
+            clips={clips}
+            chosen={filters[part]}
+            onChoose={(colour) => onFilters({ ...filters, [part]: colour })}
+          />
+        ))}
         {filmers.length > 1 &&
           filmers.map((filmer) => (
             <Chip
               key={filmer.id}
               label={nameOf(filmer)}
               selected={filmer.id === filmerId}
-              onPress={() => onFilmer(filmer.id === filmerId ? null : filmer.id)}
+              onPress={() =>
+                onFilters({ ...filters, filmerId: filmer.id === filmerId ? undefined : filmer.id })
+              }
             />
           ))}
       </ScrollView>

@@ -20,6 +20,8 @@ const END_ROOM = 96;
 
 export interface GridHandle {
   scrollTo(key: string): void;
+  /** The entries from the top of the screen to the end of this one's row. */
+  seenThrough(key: string): Entry[];
 }
 
 interface Props {
@@ -59,6 +61,10 @@ export function VirtualGrid({ ref, entries, columns, width, height, renderCell, 
   useImperativeHandle(ref, () => ({
     scrollTo: (key) =>
       scroller.current?.scrollTo({ y: cells.find((cell) => cell.entry.key === key)?.top, animated: false }),
+    seenThrough(key) {
+      const top = cells.find((cell) => cell.entry.key === key)?.top ?? -1;
+      return cellsBetween(cells, offset.current, top + 1).map((cell) => cell.entry);
+    },
   }));
 
   const end = bottomOf(cells.at(-1));

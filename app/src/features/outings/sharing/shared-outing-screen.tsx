@@ -86,7 +86,7 @@ export function SharedOutingScreen(): ReactNode {
   const list = useOfferList({
     key: queries.sharing.clips.key({ input: visit }),
     fetchPage: (page) => api.sharing.clips({ ...visit, ...page }),
-    version: outing.data?.clipCount,
+    version: outing.data?.version,
     keepPrevious: true,
   });
   const timeZone = outing.data?.spot.timeZone;

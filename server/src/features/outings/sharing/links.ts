@@ -7,7 +7,7 @@ import { orNotFound } from '../../../platform/refusal.ts';
 import { users } from '../../accounts/index.ts';
 import { clips } from '../../clips/index.ts';
 import type { Context } from '../../context.ts';
-import { shownTo } from '../../matches/index.ts';
+import { offerDigest, shownTo } from '../../matches/index.ts';
 import { spots } from '../../spots/index.ts';
 import { clipsOf, findOuting } from '../store.ts';
 import { mergedOutings } from '../tables.ts';
@@ -106,6 +106,7 @@ export async function summarise(
       spot: { id: spots.id, name: spots.name, nameJa: spots.nameJa, timeZone: spots.timeZone },
       startAt: clips.recordedStart,
       clipCount: sql`count(*) over ()`.mapWith(Number),
+      version: sql<string>`(sum(${offerDigest(viewerId)}) over ())::text`,
       coverKey: clips.thumbKey,
       filmerLocale: users.locale,
     })
