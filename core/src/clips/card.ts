@@ -1,5 +1,13 @@
 import { z } from 'zod';
 import { id, isoTime } from '../common/index.ts';
+import { MIN_PRICE_JPY } from './limits.ts';
+
+/** "Up to `maxClips` clips of one outing for `priceJpy`". */
+export const sessionPriceSchema = z.object({
+  priceJpy: z.int().min(MIN_PRICE_JPY).max(1_000_000),
+  maxClips: z.int().min(2).max(1000),
+});
+export type SessionPrice = z.infer<typeof sessionPriceSchema>;
 import { closeUpSchema } from './close-up.ts';
 
 /** A strip is one JPEG of this many evenly spaced frames, side by side. */
@@ -17,6 +25,7 @@ export const clipCardSchema = z.object({
   height: z.int(),
   fps: z.number(),
   priceJpy: z.int(),
+  sessionPrice: sessionPriceSchema.extend({ outingId: id }).nullable(),
   /** Shared by the clips that the filmer marked as one rider. */
   stackId: id.nullable(),
   /** False until the server holds the verified original. */

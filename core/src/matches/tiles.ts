@@ -35,7 +35,7 @@ export const basketOf = (clips: Offer[]): Offer[] =>
     .filter((clip) => clip.inBasket && isForSale(clip))
     .sort((a, b) => a.recordedStart.localeCompare(b.recordedStart));
 
-export const totalJpy = (clips: Offer[]): number => clips.reduce((sum, clip) => sum + clip.priceJpy, 0);
+export { totalJpy } from '../purchases/index.ts';
 
 export interface TimeSlot {
   startAt: Date;

@@ -1,6 +1,6 @@
 import { oc } from '@orpc/contract';
 import { z } from 'zod';
-import { ownClipSchema } from '../clips/index.ts';
+import { ownClipSchema, sessionPriceSchema } from '../clips/index.ts';
 import { byId, DAY_MS, id, instant, isoTime, pageOf, pageQuery } from '../common/index.ts';
 
 /** At least this many, counted over whole hours. Null means "fewer than 3". */
@@ -14,6 +14,9 @@ const outingSchema = z.object({
   spotId: id,
   startAt: isoTime,
   endAt: isoTime,
+  sessionPrice: sessionPriceSchema.nullable(),
+  /** Of the removed clips, those that an operator took down. */
+  takenDown: z.int(),
   clipCount: z.int(),
   /** These add up to `clipCount`. `pending` is uploading or processing; `held` waits for its time. */
   counts: z.object({
@@ -40,6 +43,10 @@ const outingClipSchema = ownClipSchema.extend({ cameraName: z.string(), surfers,
 export type OutingClip = z.infer<typeof outingClipSchema>;
 
 export const outingsContract = {
+  update: oc
+    .route({ method: 'PATCH', path: '/outings/{id}', summary: 'Set its session price, also for later outings; null removes it' })
+    .input(z.object({ id, sessionPrice: sessionPriceSchema.nullable().optional() }))
+    .output(outingSchema),
   list: oc
     .route({ method: 'GET', path: '/outings', summary: 'My uploads by outing, newest first' })
     .input(pageQuery)

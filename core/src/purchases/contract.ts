@@ -51,6 +51,10 @@ const boughtClipSchema = clipCardSchema.extend({ purchaseId: id, paidAt: isoTime
 export type BoughtClip = z.infer<typeof boughtClipSchema>;
 
 export const purchasesContract = {
+  quote: oc
+    .route({ method: 'POST', path: '/quotes', summary: 'What a checkout of these clips costs' })
+    .input(newCheckoutSchema.pick({ clipIds: true }))
+    .output(z.object({ amountJpy: z.int() })),
   startCheckout: oc
     .route({ method: 'POST', path: '/checkouts' })
     .input(newCheckoutSchema)

@@ -16,7 +16,7 @@ const OPEN = words(`
 const SIGNED_IN = words(`
   accounts.me accounts.update alerts.list alerts.set alerts.remove auth.linked auth.linkEmail auth.linkIdentity auth.unlink
   art.tries art.redeem art.testPurchase cleanup.today cleanup.start clips.list clips.known demo.status demo.start
-  earnings.outings earnings.schedule
+  purchases.quote earnings.outings earnings.schedule
   earnings.summary earnings.sales earnings.statement earnings.payouts earnings.requestPayout earnings.setUpAccount
   log.entries log.days log.year log.csv matches.list matches.nearMisses matches.version matches.offer matches.judge
   matches.picks matches.setBasket matches.spotDays matches.spotClips notifications.list notifications.unread notifications.registerDevice
@@ -46,6 +46,7 @@ const OWNER_ONLY = {
     original: { width: 9, height: 9, fps: 30 },
   }),
   'clips.correctCamera': (its) => ({ id: its.clipId, wallClock: '2026-11-01T07:00:00' }),
+  'outings.update': (its) => ({ id: its.outingId, sessionPrice: { priceJpy: 300, maxClips: 2 } }),
   'clips.setChecksum': (its) => ({ id: its.clipId, sha256: '0'.repeat(64) }),
   ...each('outings.get outings.clips outings.download sharing.open sharing.set', (its) => ({
     id: its.outingId,

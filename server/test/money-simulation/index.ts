@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@surf/core/common';
-import { sql } from 'drizzle-orm';
+import { and, isNotNull, sql } from 'drizzle-orm';
 import { reconcile, runPayouts } from '../../src/features/payments/index.ts';
+import { purchases } from '../../src/features/purchases/index.ts';
 import { withScratchDir } from '../../src/platform/scratch.ts';
 import { Refusal } from '../../src/platform/refusal.ts';
 import { startServer } from '../server.ts';
@@ -13,6 +14,8 @@ export interface Outcome {
   /** What the audit and the comparison with the provider found. */
   mismatches: string[];
   restores: number;
+  /** Purchases paid at a session price. */
+  discounted: number;
   /** The number and the sum of the entries of each kind. One seed always gives the same. */
   books: Record<string, { entries: number; jpy: number }>;
 }
@@ -77,6 +80,7 @@ export async function simulateMoney(seed: number, count: number, fault?: Fault):
     return {
       mismatches: [...found, ...world.overpayments, ...(await compareWithProvider(db, world.fees))],
       restores,
+      discounted: await db.$count(purchases, and(isNotNull(purchases.listPriceJpy), isNotNull(purchases.paidAt))),
       books: Object.fromEntries(rows.map(({ kind, ...sums }) => [kind, sums])),
     };
   } finally {

@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@surf/core/common';
+import { totalJpy } from '@surf/core/purchases';
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import { users } from '../../src/features/accounts/index.ts';
 import { clips, type ClipRow } from '../../src/features/clips/index.ts';
@@ -10,6 +11,7 @@ import { requestPayout } from '../../src/features/earnings/payout-request.ts';
 import { handleEvent } from '../../src/features/payments/provider-events.ts';
 import { balanceOf } from '../../src/features/payments/ledger/index.ts';
 import { deleteAccount } from '../../src/features/accounts/delete-account.ts';
+import { setSessionPrice } from '../../src/features/outings/session-price.ts';
 import { startCheckout } from '../../src/features/purchases/checkout.ts';
 import { purchases, refundPurchases, takeDownClip } from '../../src/features/purchases/index.ts';
 import type { Webhook } from '../../src/services/payments/stand-in/index.ts';
@@ -39,8 +41,11 @@ export async function join({ ctx, dice }: World, group: string[]): Promise<void>
   group.push(id);
 }
 
+/** Each filmer has one outing, so that baskets often hold several of its clips. */
+const outingOf = (filmerId: string): string => filmerId;
+
 export const publish = to(aFilmer, async (world, filmerId) =>
-  world.clips.push(await world.stock(filmerId, aPrice(world), { id: world.dice.uuid() })),
+  world.clips.push(await world.stock(filmerId, aPrice(world), { id: world.dice.uuid(), outingId: outingOf(filmerId) })),
 );
 
 async function deliver({ ctx }: World, { body, headers }: Webhook): Promise<void> {
@@ -56,10 +61,15 @@ const editClip = ({ ctx }: World, id: string, changes: Partial<ClipRow>): Promis
 
 async function buy(world: World, buyerId: string): Promise<void> {
   const { ctx, dice } = world;
-  const basket = [...new Set(Array.from({ length: 1 + dice.below(3) }, () => aClip(world) ?? []).flat())];
+  const basket = [...new Set(Array.from({ length: 1 + dice.below(4) }, () => aClip(world) ?? []).flat())];
+  const clipIds = basket.map(({ id }) => id);
+  const priced = basket.map(({ filmerId, ...clip }) => {
+    const offer = world.sessionPrices[filmerId];
+    return { ...clip, filmer: { id: filmerId }, sessionPrice: offer ? { ...offer, outingId: outingOf(filmerId) } : null };
+  });
   const order = {
-    clipIds: basket.map(({ id }) => id),
-    amountJpy: basket.reduce((sum, { priceJpy }) => sum + priceJpy, 0),
+    clipIds,
+    amountJpy: totalJpy(priced),
     channel: 'web',
     locale: 'ja',
   } as const;
@@ -101,6 +111,14 @@ const operations: Record<string, [number, Operation]> = {
   editPrice: [
     30,
     to(aClip, (world, clip) => editClip(world, clip.id, { priceJpy: (clip.priceJpy = aPrice(world)) })),
+  ],
+  setSessionPrice: [
+    10,
+    to(aFilmer, async ({ ctx, dice, sessionPrices }, filmerId) => {
+      const offer = dice.chance(0.8) ? { priceJpy: 300 + dice.below(9000), maxClips: 2 + dice.below(3) } : null;
+      await setSessionPrice(ctx, filmerId, outingOf(filmerId), offer);
+      sessionPrices[filmerId] = offer;
+    }),
   ],
   withdraw: [
     10,

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import type { SessionPrice } from '@surf/core/clips';
 import { plusMs } from '@surf/core/common';
 import type { Context } from '../../src/features/context.ts';
 import type { Movement, Payments } from '../../src/services/payments/index.ts';
@@ -45,6 +46,8 @@ export interface World {
   buyers: string[];
   filmers: string[];
   clips: { id: string; filmerId: string; priceJpy: number }[];
+  /** By filmer. */
+  sessionPrices: Record<string, SessionPrice | null>;
   unpaid: string[];
   paid: string[];
   disputed: string[];
@@ -115,6 +118,7 @@ export async function openWorld({ ctx }: TestServer, seed: number, fault?: Fault
       buyers: [],
       filmers: [],
       clips: [],
+      sessionPrices: {},
       unpaid: [],
       paid: [],
       disputed: [],

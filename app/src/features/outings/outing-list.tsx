@@ -24,8 +24,13 @@ import { useWhen } from './use-when';
 
 const STRIP_HEIGHT = 116;
 
-const countTones = { held: 'warning', removed: 'danger', pending: 'sea', withdrawn: 'muted' } as const;
+const countTones = { held: 'warning', removed: 'danger', takenDown: 'danger', pending: 'sea', withdrawn: 'muted' } as const;
 const countNames = Object.keys(countTones) as (keyof typeof countTones)[];
+const countsOf = ({ counts, takenDown = 0 }: Outing): Record<keyof typeof countTones, number> => ({
+  ...counts,
+  takenDown,
+  removed: counts.removed - takenDown,
+});
 
 function OutingRow({ outing }: { outing: Outing }): ReactNode {
   const t = useStrings(strings);
@@ -67,9 +72,9 @@ function OutingRow({ outing }: { outing: Outing }): ReactNode {
         )}
         {outing.delayed > 0 && <Badge tone="warning" label={words.delayed(outing.delayed)} />}
         {countNames
-          .filter((name) => outing.counts[name] > 0)
+          .filter((name) => countsOf(outing)[name] > 0)
           .map((name) => (
-            <Badge key={name} tone={countTones[name]} label={t.counts[name](outing.counts[name])} />
+            <Badge key={name} tone={countTones[name]} label={t.counts[name](countsOf(outing)[name])} />
           ))}
       </Row>
     </Tap>

@@ -28,6 +28,7 @@ import { ListingChips } from './listing-chips';
 import { OutingNotices } from './outing-notices';
 import { useEditableClips } from './own-clips';
 import { useOuting } from './queries';
+import { SessionPriceChip } from './session-price';
 import { strings } from './strings';
 import { useWhen } from './use-when';
 
@@ -91,6 +92,7 @@ function OutingDetails({
           <Stat label={t.earned} value={format.yen(outing.earnedJpy)} />
         </Row>
         <Row wrap style={{ flexShrink: 1 }}>
+          <SessionPriceChip outing={outing} />
           {timed.length > 0 && (
             <Chip icon={Clock} label={t.correctClock} onPress={() => setTiming(timed.map(({ id }) => id))} />
           )}

@@ -18,6 +18,7 @@ export const strings = defineStrings({
     counts: {
       held: (count: number) => `${count} waiting for a time`,
       removed: (count: number) => `${count} failed`,
+      takenDown: (count: number) => `${count} taken down`,
       pending: (count: number) => `${count} on the way`,
       withdrawn: (count: number) => `${count} withdrawn`,
     },
@@ -67,6 +68,7 @@ export const strings = defineStrings({
     counts: {
       held: (count) => `時刻の確認待ち ${count}本`,
       removed: (count) => `失敗 ${count}本`,
+      takenDown: (count) => `運営により削除 ${count}本`,
       pending: (count) => `準備中 ${count}本`,
       withdrawn: (count) => `公開停止 ${count}本`,
     },

@@ -1,4 +1,4 @@
-import type { ClipCard } from '@surf/core/clips';
+import { totalJpy, type Priced } from '@surf/core/purchases';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -15,15 +15,14 @@ import { awaitCheckout } from './delivery';
 import { strings } from './strings';
 
 /** Buys these clips in one checkout, at the total shown. The payment page shows the terms of sale. */
-export function BuyButton({ clips }: { clips: Pick<ClipCard, 'id' | 'priceJpy'>[] }): ReactNode {
+export function PayButton({ clipIds, amountJpy }: { clipIds: string[]; amountJpy: number }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
-  const amountJpy = clips.reduce((sum, clip) => sum + clip.priceJpy, 0);
   const buy = useMutation({
     async mutationFn() {
       const { id, checkoutUrl } = await api.purchases.startCheckout({
         id: newId(),
-        clipIds: clips.map((clip) => clip.id),
+        clipIds,
         amountJpy,
         channel,
       });
@@ -36,9 +35,13 @@ export function BuyButton({ clips }: { clips: Pick<ClipCard, 'id' | 'priceJpy'>[
   });
   return (
     <Button
-      label={t.buy(clips.length, format.yen(amountJpy))}
+      label={t.buy(clipIds.length, format.yen(amountJpy))}
       busy={buy.isPending}
       onPress={() => buy.mutate()}
     />
   );
 }
+
+export const BuyButton = ({ clips }: { clips: Priced[] }): ReactNode => (
+  <PayButton clipIds={clips.map(({ id }) => id)} amountJpy={totalJpy(clips)} />
+);

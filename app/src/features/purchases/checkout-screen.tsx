@@ -13,7 +13,7 @@ import { SignedImage } from '@/ui/signed-image';
 import { EmptyState, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { radius } from '@/ui/theme';
-import { BuyButton } from './buy-button';
+import { BuyAgain } from './buy-again';
 import { PurchaseRow } from './purchase-row';
 import { useCheckout } from './queries';
 import { ReceiptButton } from './receipt-button';
@@ -63,7 +63,8 @@ function Paid({ checkout }: { checkout: Checkout }): ReactNode {
   );
 }
 
-function Unpaid({ checkout: { state, checkoutUrl, purchases } }: { checkout: Checkout }): ReactNode {
+function Unpaid({ checkout }: { checkout: Checkout }): ReactNode {
+  const { state, checkoutUrl } = checkout;
   const t = useStrings(strings);
   const back = (): void => router.replace('/clips');
   return state === 'pending' ? (
@@ -73,7 +74,7 @@ function Unpaid({ checkout: { state, checkoutUrl, purchases } }: { checkout: Che
     </EmptyState>
   ) : (
     <EmptyState icon={CircleX} title={t.failed} body={t.failedBody}>
-      <BuyButton clips={purchases.map(({ clipId, amountJpy }) => ({ id: clipId, priceJpy: amountJpy }))} />
+      <BuyAgain checkout={checkout} />
       <Button kind="plain" label={t.backToClips} onPress={back} />
     </EmptyState>
   );

@@ -11,6 +11,7 @@ export { masterDownload } from './master-download.ts';
 export { ownClips } from './own-clips.ts';
 export * from './own-original.ts';
 export * from './present.ts';
+export { sessionPriceColumn } from './session-price.ts';
 export * from './tables.ts';
 
 const { id, spotId, recordedStart, priceJpy, state, fileName } = clips;

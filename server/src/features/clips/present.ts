@@ -3,6 +3,7 @@ import { stillName } from '../../services/video/close-ups.ts';
 import { users, type User } from '../accounts/index.ts';
 import type { Context } from '../context.ts';
 import { holdsOriginal } from './files.ts';
+import { sessionPriceColumn } from './session-price.ts';
 import { clips, type ClipRow } from './tables.ts';
 
 /** Select these, with `users` joined on the clip's filmer, to present a card. */
@@ -17,6 +18,7 @@ export const cardColumns = {
     height: clips.height,
     fps: clips.fps,
     priceJpy: clips.priceJpy,
+    sessionPrice: sessionPriceColumn,
     stackId: clips.stackId,
     masterKey: clips.masterKey,
     previewKey: clips.previewKey,
@@ -27,7 +29,7 @@ export const cardColumns = {
   filmer: { displayName: users.displayName, isDemo: users.isDemo },
 };
 export interface CardRow {
-  clip: Pick<ClipRow, keyof typeof cardColumns.clip>;
+  clip: Pick<ClipRow & Pick<ClipCard, 'sessionPrice'>, keyof typeof cardColumns.clip>;
   filmer: Pick<User, 'displayName' | 'isDemo'>;
 }
 
@@ -60,6 +62,7 @@ export async function presentCard(ctx: Context, { clip, filmer }: CardRow): Prom
     height: clip.height,
     fps: clip.fps,
     priceJpy: clip.priceJpy,
+    sessionPrice: clip.sessionPrice,
     stackId: clip.stackId,
     buyable: clip.masterKey !== null,
     previewUrl: await link(clip.previewKey),

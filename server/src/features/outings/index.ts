@@ -23,7 +23,7 @@ export const outingsFeature: Feature = {
       table: outings,
       owner: outings.filmerId,
       onDelete: withSoldClips,
-      exported: { id: outings.id, spotId: outings.spotId },
+      exported: { id: outings.id, spotId: outings.spotId, sessionPrice: outings.sessionPrice },
     },
     {
       table: cameras,

@@ -20,6 +20,8 @@ const notHeld = isNull(clips.hold);
 const summary = {
   id: clips.outingId,
   spotId: outings.spotId,
+  sessionPrice: outings.sessionPrice,
+  takenDown: countWhere(eq(clips.problem, 'taken_down')),
   startAt: sql`min(${clips.recordedStart})`.mapWith(clips.recordedStart),
   endAt: sql`max(${clips.recordedEnd})`.mapWith(clips.recordedEnd),
   clipCount: count(),

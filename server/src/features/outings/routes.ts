@@ -7,10 +7,15 @@ import { archiveDownload } from './archive.ts';
 import { listOutingClips } from './outing-clips.ts';
 import { getOuting, listOutings } from './outings.ts';
 import { countSurfersOut } from '../matches/index.ts';
+import { setSessionPrice } from './session-price.ts';
 
 const api = implement(outingsContract).$context<RequestContext>().use(signedIn);
 
 export const routes = api.router({
+  update: api.update.handler(async ({ context: { ctx, userId }, input: { id, sessionPrice } }) => {
+    if (sessionPrice !== undefined) await setSessionPrice(ctx, userId, id, sessionPrice);
+    return orNotFound(await getOuting(ctx, userId, id));
+  }),
   list: api.list.handler(({ context: { ctx, userId }, input }) => listOutings(ctx, userId, input)),
   get: api.get.handler(async ({ context: { ctx, userId }, input }) =>
     orNotFound(await getOuting(ctx, userId, input.id)),

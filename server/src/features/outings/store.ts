@@ -3,6 +3,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/index.ts';
 import { clips, refileClips } from '../clips/index.ts';
 import type { Context } from '../context.ts';
+import { filmerTerms } from '../purchases/tables.ts';
 import { cameras, mergedOutings, outings, type OutingRow } from './tables.ts';
 
 export const isOuting = ({ filmerId, id }: Pick<OutingRow, 'filmerId' | 'id'>): SQL | undefined =>
@@ -32,7 +33,7 @@ export const startOuting = async (
   onlyRow(
     await tx
       .insert(outings)
-      .values({ filmerId, spotId, id: id ?? randomUUID(), named: Boolean(id), createdAt: ctx.clock.now() })
+      .values({ filmerId, spotId, id: id ?? randomUUID(), named: Boolean(id), createdAt: ctx.clock.now(), sessionPrice: sql`(select ${filmerTerms.sessionPrice} from ${filmerTerms} where ${filmerTerms.filmerId} = ${filmerId})` })
       .returning(),
   );
 

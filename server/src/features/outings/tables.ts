@@ -1,4 +1,5 @@
-import { boolean, foreignKey, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import type { SessionPrice } from '@surf/core/clips';
+import { boolean, foreignKey, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
 import { accountColumn } from '../accounts/tables.ts';
 import { spots } from '../spots/tables.ts';
@@ -15,6 +16,7 @@ export const outings = pgTable(
     /** A client chose its clips by naming it, so it keeps them whatever their times, and is merged into no other. */
     named: boolean().notNull().default(false),
     createdAt: instantColumn().notNull(),
+    sessionPrice: jsonb().$type<SessionPrice>(),
   },
   (table) => [primaryKey({ columns: [table.filmerId, table.id] })],
 );

@@ -4,8 +4,9 @@ import { overlookMissedEvents, simulateMoney } from '../../../test/money-simulat
 const [SEED, OPERATIONS] = [1, 700];
 
 test('after crashes, restores and unruly webhooks the audit is clean, and the books equal the provider’s', async () => {
-  const { mismatches, books, restores } = await simulateMoney(SEED, OPERATIONS);
+  const { mismatches, books, restores, discounted } = await simulateMoney(SEED, OPERATIONS);
   expect([mismatches, restores]).toEqual([[], 2]);
+  expect(discounted).toBeGreaterThan(0);
   expect(Object.keys(books)).toEqual(
     expect.arrayContaining(['sale', 'refund', 'repayment', 'dispute', 'payout_sent']),
   );

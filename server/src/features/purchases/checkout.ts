@@ -1,18 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { formatYen, MINUTE_MS, plusMs, type Locale } from '@surf/core/common';
 import { CHECKOUT_LIFETIME_MS, SALE_TERMS, type NewCheckout } from '@surf/core/purchases';
-import { and, desc, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/index.ts';
 import { idTaken, Refusal } from '../../platform/refusal.ts';
 import { providerUnreachable } from '../../services/payments/index.ts';
 import { inTurn } from '../accounts/index.ts';
-import { clips, filmerStays, type ClipRow } from '../clips/index.ts';
 import type { Context } from '../context.ts';
-import { ownedBy } from './access.ts';
 import { lineName, readLines } from './lines.ts';
 import { checkoutMemo } from './memo.ts';
+import { quote, type NewLine } from './quote.ts';
 import { returnUrl } from './return-url.ts';
-import { checkouts, purchases, type CheckoutRow, type PurchaseRow } from './tables.ts';
+import { checkouts, purchases, type CheckoutRow } from './tables.ts';
 
 /** Reconciliation asks the provider about each of these every minute. */
 const MAX_UNPAID_CHECKOUTS = 100;
@@ -26,47 +25,11 @@ async function checkRoom(tx: Db, buyerId: string): Promise<void> {
   });
 }
 
-async function clipsOnSale(tx: Db, buyerId: string, { clipIds, amountJpy }: NewCheckout): Promise<ClipRow[]> {
-  // A statement of its own, so that the next one sees what a deletion in flight has removed.
-  await tx.$count(clips, and(inArray(clips.id, clipIds), filmerStays));
-  const rows = await tx
-    .select({ clip: clips, owned: ownedBy(buyerId) })
-    .from(clips)
-    .where(and(inArray(clips.id, clipIds), eq(clips.state, 'published')))
-    .orderBy(desc(clips.recordedStart));
-  if (rows.length < new Set(clipIds).size) {
-    throw new Refusal(409, 'clip_unavailable', {
-      en: 'A clip is no longer on sale.',
-      ja: '販売が終了したクリップがあります。',
-    });
-  }
-  if (rows.some(({ clip }) => !clip.masterKey)) {
-    throw new Refusal(409, 'original_pending', {
-      en: 'The original is still uploading.',
-      ja: 'オリジナルをアップロード中です。',
-    });
-  }
-  if (rows.some(({ clip }) => clip.filmerId === buyerId)) {
-    throw new Refusal(409, 'own_clip', {
-      en: 'You cannot buy your own clip.',
-      ja: '自分のクリップは購入できません。',
-    });
-  }
-  if (rows.some(({ owned }) => owned)) {
-    throw new Refusal(409, 'already_owned', {
-      en: 'You already own this clip.',
-      ja: 'このクリップは購入済みです。',
-    });
-  }
-  const total = rows.reduce((sum, { clip }) => sum + clip.priceJpy, 0);
-  if (total !== amountJpy) {
-    throw new Refusal(409, 'price_changed', {
-      en: `The price has changed to ${formatYen(total)}.`,
-      ja: `価格が${formatYen(total)}に変更されました。`,
-    });
-  }
-  return rows.map(({ clip }) => clip);
-}
+const priceChanged = (amountJpy: number): Refusal =>
+  new Refusal(409, 'price_changed', {
+    en: `The price has changed to ${formatYen(amountJpy)}.`,
+    ja: `価格が${formatYen(amountJpy)}に変更されました。`,
+  });
 
 const COLON = { en: ': ', ja: '：' };
 const legalNoticeLabel = { en: 'Seller’s legal notice', ja: '特定商取引法に基づく表記' };
@@ -93,8 +56,6 @@ async function openPaymentPage(ctx: Context, checkout: CheckoutRow): Promise<Che
     .catch(providerUnreachable(ctx.log));
   return onlyRow(await ctx.db.update(checkouts).set(page).where(eq(checkouts.id, id)).returning());
 }
-
-export type NewLine = Pick<PurchaseRow, 'clipId' | 'filmerId' | 'amountJpy' | 'listPriceJpy'>;
 
 /** Gives nothing when the id is taken. */
 export async function insertCheckout(
@@ -135,13 +96,8 @@ export async function startCheckout(
     if (known && known.buyerId !== buyerId) throw idTaken();
     if (known) return known;
     await checkRoom(tx, buyerId);
-    const wanted = await clipsOnSale(tx, buyerId, input);
-    const lines = wanted.map((clip) => ({
-      clipId: clip.id,
-      filmerId: clip.filmerId,
-      amountJpy: clip.priceJpy,
-      listPriceJpy: null,
-    }));
+    const { lines, amountJpy: dueJpy } = await quote(tx, buyerId, input.clipIds);
+    if (dueJpy !== amountJpy) throw priceChanged(dueJpy);
     const created = await insertCheckout(
       tx,
       { id, buyerId, amountJpy, channel, locale, createdAt: ctx.clock.now() },

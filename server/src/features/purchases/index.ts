@@ -25,7 +25,7 @@ export { expireCheckouts, refreshCheckout, settleCheckout } from './settle.ts';
 export { checkouts, disputes, filmerTerms, purchases, type PurchaseRow } from './tables.ts';
 
 const { clipId, amountJpy, state, paidAt } = purchases;
-const { firstSaleAt, earlyRateUntil } = filmerTerms;
+const { firstSaleAt, earlyRateUntil, sessionPrice } = filmerTerms;
 
 export const purchasesFeature: Feature = {
   routes: { purchases: routes },
@@ -41,7 +41,7 @@ export const purchasesFeature: Feature = {
     { table: purchases, owner: purchases.buyerId, onDelete, exported: { clipId, amountJpy, state, paidAt } },
     { table: checkouts, owner: checkouts.buyerId, onDelete },
     { table: disputes, onDelete },
-    { table: filmerTerms, owner: filmerTerms.filmerId, onDelete, exported: { firstSaleAt, earlyRateUntil } },
+    { table: filmerTerms, owner: filmerTerms.filmerId, onDelete, exported: { firstSaleAt, earlyRateUntil, sessionPrice } },
     ...Object.values(standInTables).map((table) => ({
       table,
       onDelete: { keep: 'The test provider’s own books, which name nobody' },

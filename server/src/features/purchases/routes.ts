@@ -10,6 +10,7 @@ import { listBoughtClips } from './bought-clips.ts';
 import { boughtLink } from './bought-files.ts';
 import { startCheckout } from './checkout.ts';
 import { listPaidCheckouts, presentCheckout } from './history.ts';
+import { quote } from './quote.ts';
 import { receiptUrl } from './receipt-page.ts';
 import { checkouts, type CheckoutRow } from './tables.ts';
 
@@ -24,6 +25,7 @@ async function ownCheckout({ db }: Context, buyerId: string, id: string): Promis
 const api = implement(purchasesContract).$context<RequestContext>().use(signedIn);
 
 export const routes = api.router({
+  quote: api.quote.handler(({ context: { ctx, userId }, input }) => quote(ctx.db, userId, input.clipIds)),
   startCheckout: api.startCheckout.handler(async ({ context: { ctx, userId, locale }, input }) =>
     presentCheckout(ctx, await startCheckout(ctx, userId, { ...input, locale })),
   ),

@@ -1,3 +1,4 @@
+import type { SessionPrice } from '@surf/core/clips';
 import type { Locale } from '@surf/core/common';
 import type { Channel, RefundReason } from '@surf/core/purchases';
 import { sql } from 'drizzle-orm';
@@ -7,6 +8,7 @@ import {
   date,
   index,
   integer,
+  jsonb,
   numeric,
   pgTable,
   text,
@@ -105,4 +107,6 @@ export const filmerTerms = pgTable('filmer_terms', {
     .references(() => users.id),
   firstSaleAt: instantColumn(),
   earlyRateUntil: date(),
+  /** The last one that the filmer set, with which their next outing starts. */
+  sessionPrice: jsonb().$type<SessionPrice>(),
 });

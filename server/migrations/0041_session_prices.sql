@@ -1,0 +1,2 @@
+ALTER TABLE "outings" ADD COLUMN "session_price" jsonb;--> statement-breakpoint
+ALTER TABLE "filmer_terms" ADD COLUMN "session_price" jsonb;
