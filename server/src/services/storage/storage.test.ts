@@ -90,10 +90,14 @@ describe.for(['disk', 's3'])('%s storage', (kind) => {
       spotId: (await server.spot()).id,
       recordedStart: '2026-11-01T08:00:00+09:00',
     });
-    await buyClips(surfer, clip);
+    const { id } = await buyClips(surfer, clip);
     const { url } = await surfer.api.purchases.download({ id: clip.id });
     expect(
       Buffer.from(await (await fetch(url)).arrayBuffer()).equals(await readFile(await sampleVideo())),
     ).toBe(true);
+    const head = await fetch(url, { method: 'HEAD' });
+    expect([head.status, head.url.includes('X-Amz-Expires=60&')]).toEqual([200, kind === 's3']);
+    await server.command('refund <id>', { id });
+    expect((await fetch(url)).status).toBe(404);
   });
 });
