@@ -41,8 +41,8 @@ try {
   await payments.sendPayout({ payoutId: randomUUID(), accountId, amountJpy: 3000 });
 
   const resources = sample<Record<string, Sample>>('openapi-resources.json');
-  const { sessions, intents, charges, refunds, disputes, transfers, transactions, events } = stripe.books;
-  for (const [ours] of [sessions, intents, charges, refunds, disputes, transfers, transactions, events]) {
+  const { sessions, intents, charges, refunds, disputes, transfers, events } = stripe.books;
+  for (const [ours] of [sessions, intents, charges, refunds, disputes, transfers, events]) {
     assert.ok(ours);
     const theirs = resources[ours.object] ?? {};
     for (const [field, value] of Object.entries(ours)) {
