@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { buyClips, pay, publishClip } from '../server/test/actions.ts';
+import { buyClips, logSession, pay, publishClip } from '../server/test/actions.ts';
+import { copyClip } from '../server/test/clip-copies.ts';
 import { openStock } from '../server/test/market.ts';
 import { expect, openAs, test } from './support/test.ts';
 
@@ -21,6 +22,10 @@ test('acceptance 7: shares are 85% and 75%, and the filmer goes on to a sent pay
   );
   await expect(page.getByText('You keep 75% of each sale')).toBeVisible();
   await expect(page.getByRole('radio', { name: 'This week, ¥1,500, 1 sale' })).toBeChecked();
+
+  await page.getByRole('radio', { name: 'Months' }).click();
+  await page.getByRole('button', { name: 'Earlier year' }).click();
+  await expect(page.getByRole('radio', { name: 'November 2026, ¥3,400, 1 sale' })).toBeChecked();
 
   await page.getByRole('button', { name: 'Set up payouts' }).click();
   await page.getByRole('button', { name: 'Use a test bank account' }).click();
@@ -71,4 +76,48 @@ test('a payment made late, with the app closed, is delivered at the next opening
   await expect(page.getByRole('main')).toContainText(/Receipt.*¥1,000.*Kugenuma 2026-03-03 08:00/s);
   await page.getByRole('link', { name: 'Back to Surf Clips' }).click();
   await expect(page.getByRole('heading', { name: 'Purchase history' })).toBeVisible();
+});
+
+test('a filmer sets a session price, a surfer sees the saving, and a retry takes the price of the moment', async ({
+  page,
+  browser,
+  server,
+}) => {
+  const [filmer, surfer] = [await server.person(), await server.person()];
+  const spotId = (await server.spot()).id;
+  const first = await publishClip(filmer, {
+    spotId,
+    recordedStart: '2026-03-04T08:00:00+09:00',
+    priceJpy: 1500,
+  });
+  const later = await copyClip(
+    server,
+    first.id,
+    ['08:10', '08:20', '08:30'].map((time) => ({ recordedStart: new Date(`2026-03-04T${time}+09:00`) })),
+  );
+  await logSession(surfer, spotId, '2026-03-04T07:30:00+09:00', '2026-03-04T09:00:00+09:00');
+  await surfer.api.matches.judge({ clipIds: [first, ...later].map(({ id }) => id), verdict: 'me' });
+
+  const filming = await browser.newPage();
+  await openAs(filming, server, filmer, `/outings/${first.outingId}`);
+  await filming.getByRole('button', { name: 'Session price' }).click();
+  await filming.getByLabel('Up to this many clips').fill('6');
+  await filming.getByLabel('For this price').fill('４，０００');
+  await filming.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(filming.getByRole('button', { name: 'Up to 6 for ¥4,000' })).toBeVisible();
+  await filming.close();
+
+  await openAs(page, server, surfer, '/clips');
+  await expect(page.getByText('Up to 6 clips for ¥4,000 · save up to ¥2,000')).toBeVisible();
+  await page.getByRole('button', { name: /Basket.*You save ¥2,000.*¥4,000/ }).click();
+  await page.getByRole('button', { name: 'Buy 4 clips for ¥4,000' }).click();
+  await page.getByRole('button', { name: 'Decline the payment' }).click();
+  await expect(page.getByRole('button', { name: 'Buy 4 clips for ¥4,000' })).toBeVisible();
+
+  await filmer.api.outings.update({ id: first.outingId, sessionPrice: { priceJpy: 4500, maxClips: 6 } });
+  await page.getByRole('button', { name: 'Buy 4 clips for ¥4,000' }).click();
+  await expect(page.getByText('The price has changed from ¥4,000 to ¥4,500.')).toBeVisible();
+  await page.getByRole('button', { name: 'Buy 4 clips for ¥4,500' }).click();
+  await page.getByRole('button', { name: 'Pay', exact: true }).click();
+  await expect(page.getByText('All 4 are yours')).toBeVisible();
 });

@@ -44,7 +44,11 @@ export type OutingClip = z.infer<typeof outingClipSchema>;
 
 export const outingsContract = {
   update: oc
-    .route({ method: 'PATCH', path: '/outings/{id}', summary: 'Set its session price, also for later outings; null removes it' })
+    .route({
+      method: 'PATCH',
+      path: '/outings/{id}',
+      summary: 'Set its session price, also for later outings; null removes it',
+    })
     .input(z.object({ id, sessionPrice: sessionPriceSchema.nullable().optional() }))
     .output(outingSchema),
   list: oc

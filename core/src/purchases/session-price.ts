@@ -13,14 +13,19 @@ const sum = (amounts: number[]): number => amounts.reduce((total, amount) => tot
 /** Whole yen in proportion to the prices. The yen that rounding down leaves go to the largest remainders. */
 function spread(totalJpy: number, prices: number[]): number[] {
   const whole = sum(prices);
-  const parts = prices.map((price) => ({ jpy: Math.floor((totalJpy * price) / whole), rest: (totalJpy * price) % whole }));
+  const parts = prices.map((price) => ({
+    jpy: Math.floor((totalJpy * price) / whole),
+    rest: (totalJpy * price) % whole,
+  }));
   const leftJpy = totalJpy - sum(parts.map(({ jpy }) => jpy));
   for (const part of [...parts].sort((a, b) => b.rest - a.rest).slice(0, leftJpy)) part.jpy++;
   return parts.map(({ jpy }) => jpy);
 }
 
 /** Clips by their outing, for the outings that have a session price. */
-export function bySessionPrice<Clip extends Priced>(clips: Clip[]): (SessionPrice & { key: string; clips: Clip[] })[] {
+export function bySessionPrice<Clip extends Priced>(
+  clips: Clip[],
+): (SessionPrice & { key: string; clips: Clip[] })[] {
   const outings = new Map<string, SessionPrice & { key: string; clips: Clip[] }>();
   for (const clip of clips) {
     if (!clip.sessionPrice) continue;
@@ -49,4 +54,5 @@ export function checkoutAmounts(clips: Priced[]): Map<string, number> {
 /** What these clips cost in one checkout. */
 export const totalJpy = (clips: Priced[]): number => sum([...checkoutAmounts(clips).values()]);
 
-export const savingJpy = (clips: Priced[]): number => sum(clips.map(({ priceJpy }) => priceJpy)) - totalJpy(clips);
+export const savingJpy = (clips: Priced[]): number =>
+  sum(clips.map(({ priceJpy }) => priceJpy)) - totalJpy(clips);

@@ -80,7 +80,10 @@ export async function simulateMoney(seed: number, count: number, fault?: Fault):
     return {
       mismatches: [...found, ...world.overpayments, ...(await compareWithProvider(db, world.fees))],
       restores,
-      discounted: await db.$count(purchases, and(isNotNull(purchases.listPriceJpy), isNotNull(purchases.paidAt))),
+      discounted: await db.$count(
+        purchases,
+        and(isNotNull(purchases.listPriceJpy), isNotNull(purchases.paidAt)),
+      ),
       books: Object.fromEntries(rows.map(({ kind, ...sums }) => [kind, sums])),
     };
   } finally {

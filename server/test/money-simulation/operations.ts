@@ -45,7 +45,9 @@ export async function join({ ctx, dice }: World, group: string[]): Promise<void>
 const outingOf = (filmerId: string): string => filmerId;
 
 export const publish = to(aFilmer, async (world, filmerId) =>
-  world.clips.push(await world.stock(filmerId, aPrice(world), { id: world.dice.uuid(), outingId: outingOf(filmerId) })),
+  world.clips.push(
+    await world.stock(filmerId, aPrice(world), { id: world.dice.uuid(), outingId: outingOf(filmerId) }),
+  ),
 );
 
 async function deliver({ ctx }: World, { body, headers }: Webhook): Promise<void> {
@@ -65,7 +67,11 @@ async function buy(world: World, buyerId: string): Promise<void> {
   const clipIds = basket.map(({ id }) => id);
   const priced = basket.map(({ filmerId, ...clip }) => {
     const offer = world.sessionPrices[filmerId];
-    return { ...clip, filmer: { id: filmerId }, sessionPrice: offer ? { ...offer, outingId: outingOf(filmerId) } : null };
+    return {
+      ...clip,
+      filmer: { id: filmerId },
+      sessionPrice: offer ? { ...offer, outingId: outingOf(filmerId) } : null,
+    };
   });
   const order = {
     clipIds,
@@ -115,7 +121,9 @@ const operations: Record<string, [number, Operation]> = {
   setSessionPrice: [
     10,
     to(aFilmer, async ({ ctx, dice, sessionPrices }, filmerId) => {
-      const offer = dice.chance(0.8) ? { priceJpy: 300 + dice.below(9000), maxClips: 2 + dice.below(3) } : null;
+      const offer = dice.chance(0.8)
+        ? { priceJpy: 300 + dice.below(9000), maxClips: 2 + dice.below(3) }
+        : null;
       await setSessionPrice(ctx, filmerId, outingOf(filmerId), offer);
       sessionPrices[filmerId] = offer;
     }),

@@ -20,6 +20,7 @@ import { SignedImage } from '@/ui/signed-image';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles, useColors, useIsCramped } from '@/ui/theme';
+import { Savings, useSavingLabel } from './session-prices';
 import { SignInFirst } from './sign-in-first';
 import { strings } from './strings';
 import { setInBasket } from './verdicts';
@@ -59,6 +60,7 @@ export function BasketSheet({ clips, onClose }: { clips: Offer[]; onClose: () =>
         ))}
       </View>
       <WhatIsBought clips={clips} />
+      <Savings clips={ready.slice(0, MAX_CHECKOUT_CLIPS)} />
       {ready.length < clips.length && <Notice icon={Hourglass} title={t.uploading} text={t.willTell} />}
       {ready.length > MAX_CHECKOUT_CLIPS && <Notice text={t.oneCheckout(MAX_CHECKOUT_CLIPS)} />}
       <SignInFirst reason={t.signInToBuy}>
@@ -75,6 +77,7 @@ export function BasketBar({ clips }: { clips: Offer[] }): ReactNode {
   const format = useFormat();
   const colors = useColors();
   const cramped = useIsCramped();
+  const saving = useSavingLabel(clips);
   const [open, setOpen] = useState(false);
   if (open && clips.length === 0) setOpen(false);
   if (clips.length === 0) return null;
@@ -92,6 +95,11 @@ export function BasketBar({ clips }: { clips: Offer[] }): ReactNode {
           <Text kind="strong" color="onAccent">
             {t.basket} · {t.clipCount(clips.length)}
           </Text>
+          {saving && (
+            <Text kind="small" color="onAccent">
+              {saving}
+            </Text>
+          )}
         </Column>
         <Text kind="strong" color="onAccent">
           {format.yen(totalJpy(clips))}

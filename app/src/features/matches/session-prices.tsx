@@ -40,7 +40,11 @@ export function SessionPriceStrip({ clips }: { clips: Offer[] | undefined }): Re
   );
   if (offers.length === 0) return null;
   const words = offers.map(({ maxClips, priceJpy, saving, clips: [first] }) =>
-    [t.offer(maxClips, format.yen(priceJpy)), offers.length === 1 && t.saveUpTo(format.yen(saving)), first && nameOf(first.filmer)]
+    [
+      t.offer(maxClips, format.yen(priceJpy)),
+      offers.length === 1 && t.saveUpTo(format.yen(saving)),
+      first && nameOf(first.filmer),
+    ]
       .filter(Boolean)
       .join(' · '),
   );

@@ -24,7 +24,13 @@ import { useWhen } from './use-when';
 
 const STRIP_HEIGHT = 116;
 
-const countTones = { held: 'warning', removed: 'danger', takenDown: 'danger', pending: 'sea', withdrawn: 'muted' } as const;
+const countTones = {
+  held: 'warning',
+  removed: 'danger',
+  takenDown: 'danger',
+  pending: 'sea',
+  withdrawn: 'muted',
+} as const;
 const countNames = Object.keys(countTones) as (keyof typeof countTones)[];
 const countsOf = ({ counts, takenDown = 0 }: Outing): Record<keyof typeof countTones, number> => ({
   ...counts,

@@ -62,7 +62,13 @@ function SessionPriceSheet({ outing, onClose }: { outing: Outing; onClose: () =>
   return (
     <Sheet title={t.title} onClose={onClose}>
       <Text color="muted">{t.body}</Text>
-      <TextField {...numeric} label={t.maxClips} value={count} onChangeText={setCount} error={maxClips ? null : t.countRange} />
+      <TextField
+        {...numeric}
+        label={t.maxClips}
+        value={count}
+        onChangeText={setCount}
+        error={maxClips ? null : t.countRange}
+      />
       <TextField
         {...numeric}
         label={t.price}
@@ -78,7 +84,12 @@ function SessionPriceSheet({ outing, onClose }: { outing: Outing; onClose: () =>
         onPress={() => maxClips && priceJpy && save.mutate({ maxClips, priceJpy })}
       />
       {outing.sessionPrice && (
-        <Button kind="plain" label={t.remove} busy={save.isPending && save.variables === null} onPress={() => save.mutate(null)} />
+        <Button
+          kind="plain"
+          label={t.remove}
+          busy={save.isPending && save.variables === null}
+          onPress={() => save.mutate(null)}
+        />
       )}
     </Sheet>
   );

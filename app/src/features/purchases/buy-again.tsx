@@ -18,7 +18,12 @@ export function BuyAgain({ checkout }: { checkout: Checkout }): ReactNode {
   const format = useFormat();
   const clipIds = checkout.purchases.map(({ clipId }) => clipId);
   const quote = useQuery(
-    queries.purchases.quote.queryOptions({ input: { clipIds }, staleTime: 0, gcTime: 0, meta: { transient: true } }),
+    queries.purchases.quote.queryOptions({
+      input: { clipIds },
+      staleTime: 0,
+      gcTime: 0,
+      meta: { transient: true },
+    }),
   );
   if (isRefusal(quote.error)) return <Notice tone="warning" text={quote.error.message} />;
   const skeleton = (
@@ -31,7 +36,10 @@ export function BuyAgain({ checkout }: { checkout: Checkout }): ReactNode {
       {({ amountJpy }) => (
         <>
           {amountJpy !== checkout.amountJpy && (
-            <Notice tone="warning" text={t.priceChanged(format.yen(checkout.amountJpy), format.yen(amountJpy))} />
+            <Notice
+              tone="warning"
+              text={t.priceChanged(format.yen(checkout.amountJpy), format.yen(amountJpy))}
+            />
           )}
           <PayButton clipIds={clipIds} amountJpy={amountJpy} />
         </>

@@ -7,7 +7,12 @@ import { findOuting, isOuting } from './store.ts';
 import { outings } from './tables.ts';
 
 /** Sets or removes it, for this outing and for those that the filmer starts later. */
-export const setSessionPrice = (ctx: Context, filmerId: string, id: string, sessionPrice: SessionPrice | null): Promise<void> =>
+export const setSessionPrice = (
+  ctx: Context,
+  filmerId: string,
+  id: string,
+  sessionPrice: SessionPrice | null,
+): Promise<void> =>
   inTurn(ctx, filmerId, async (tx) => {
     const outing = orNotFound(await findOuting(tx, filmerId, id));
     await tx.update(outings).set({ sessionPrice }).where(isOuting(outing));

@@ -33,7 +33,14 @@ export const startOuting = async (
   onlyRow(
     await tx
       .insert(outings)
-      .values({ filmerId, spotId, id: id ?? randomUUID(), named: Boolean(id), createdAt: ctx.clock.now(), sessionPrice: sql`(select ${filmerTerms.sessionPrice} from ${filmerTerms} where ${filmerTerms.filmerId} = ${filmerId})` })
+      .values({
+        filmerId,
+        spotId,
+        id: id ?? randomUUID(),
+        named: Boolean(id),
+        createdAt: ctx.clock.now(),
+        sessionPrice: sql`(select ${filmerTerms.sessionPrice} from ${filmerTerms} where ${filmerTerms.filmerId} = ${filmerId})`,
+      })
       .returning(),
   );
 

@@ -41,7 +41,12 @@ export const purchasesFeature: Feature = {
     { table: purchases, owner: purchases.buyerId, onDelete, exported: { clipId, amountJpy, state, paidAt } },
     { table: checkouts, owner: checkouts.buyerId, onDelete },
     { table: disputes, onDelete },
-    { table: filmerTerms, owner: filmerTerms.filmerId, onDelete, exported: { firstSaleAt, earlyRateUntil, sessionPrice } },
+    {
+      table: filmerTerms,
+      owner: filmerTerms.filmerId,
+      onDelete,
+      exported: { firstSaleAt, earlyRateUntil, sessionPrice },
+    },
     ...Object.values(standInTables).map((table) => ({
       table,
       onDelete: { keep: 'The test provider’s own books, which name nobody' },

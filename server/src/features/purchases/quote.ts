@@ -9,7 +9,11 @@ import type { PurchaseRow } from './tables.ts';
 export type NewLine = Pick<PurchaseRow, 'clipId' | 'filmerId' | 'amountJpy' | 'listPriceJpy'>;
 
 /** What a checkout of these clips would hold, latest filmed first. Refuses what this buyer cannot buy. */
-export async function quote(tx: Db, buyerId: string, clipIds: string[]): Promise<{ amountJpy: number; lines: NewLine[] }> {
+export async function quote(
+  tx: Db,
+  buyerId: string,
+  clipIds: string[],
+): Promise<{ amountJpy: number; lines: NewLine[] }> {
   // A statement of its own, so that the next one sees what a deletion in flight has removed.
   await tx.$count(clips, and(inArray(clips.id, clipIds), filmerStays));
   const rows = await tx
@@ -41,7 +45,9 @@ export async function quote(tx: Db, buyerId: string, clipIds: string[]): Promise
       ja: 'このクリップは購入済みです。',
     });
   }
-  const amounts = checkoutAmounts(rows.map(({ clip, sessionPrice }) => ({ ...clip, sessionPrice, filmer: { id: clip.filmerId } })));
+  const amounts = checkoutAmounts(
+    rows.map(({ clip, sessionPrice }) => ({ ...clip, sessionPrice, filmer: { id: clip.filmerId } })),
+  );
   const lines = rows.map(({ clip: { id: clipId, filmerId, priceJpy } }) => {
     const amountJpy = amounts.get(clipId) ?? priceJpy;
     return { clipId, filmerId, amountJpy, listPriceJpy: amountJpy < priceJpy ? priceJpy : null };

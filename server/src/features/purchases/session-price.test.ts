@@ -27,7 +27,8 @@ async function film(prices, who = filmer) {
 }
 const offer = (sessionPrice) => filmer.api.outings.update({ id: outingId, sessionPrice });
 const quote = async (clipIds) => (await buyer.api.purchases.quote({ clipIds })).amountJpy;
-const order = (clipIds, amountJpy) => buyer.api.purchases.startCheckout({ id: randomUUID(), clipIds, amountJpy });
+const order = (clipIds, amountJpy) =>
+  buyer.api.purchases.startCheckout({ id: randomUUID(), clipIds, amountJpy });
 const earned = async () => (await filmer.api.earnings.summary()).earnedJpy;
 
 test('it covers one outing’s dearest clips, and shares, refunds, disputes and the receipt follow its parts', async () => {
@@ -48,7 +49,10 @@ test('it covers one outing’s dearest clips, and shares, refunds, disputes and 
   expect((await server.ctx.payments.readCheckout(checkout.id)).refunds).toMatchObject([{ amountJpy: 1333 }]);
   const receipt = await (await fetch((await buyer.api.purchases.receipt(checkout)).url)).text();
   expect(receipt).toMatch(/session price, usually ¥2,000 · Refunded[^¥]*¥1,333/);
-  for (const [dispute, earnedJpy] of [['open', 0], ['won', 375 + 750 + 500]]) {
+  for (const [dispute, earnedJpy] of [
+    ['open', 0],
+    ['won', 375 + 750 + 500],
+  ]) {
     await submit(checkout.checkoutUrl, { dispute });
     expect(await earned()).toBe(earnedJpy);
   }
@@ -62,7 +66,9 @@ test('a clip whose part is nothing is sold and refunded like any other', async (
   await pay(checkout);
   expect(await buyer.api.purchases.myClip({ id: free.clipId })).toMatchObject({ priceJpy: 0 });
   await server.command('refund <id>', { id: free.id });
-  expect((await filmer.api.earnings.summary()).months).toEqual([{ month: '2027-02', earnedJpy: 220, sales: 20 }]);
+  expect((await filmer.api.earnings.summary()).months).toEqual([
+    { month: '2027-02', earnedJpy: 220, sales: 20 },
+  ]);
 });
 
 test('a buyer is told when it has changed, and a quote gives the retry its price', async () => {
@@ -82,7 +88,11 @@ test('it is remembered for the next outing, and so is its removal', async () => 
     await filmer.api.clips.create(clip);
     return filmer.api.outings.get({ id: (await filmer.api.clips.get(clip)).outingId });
   }
-  for (const refused of [{ priceJpy: 299, maxClips: 2 }, { priceJpy: 300, maxClips: 1 }, { priceJpy: 300.5, maxClips: 2 }])
+  for (const refused of [
+    { priceJpy: 299, maxClips: 2 },
+    { priceJpy: 300, maxClips: 1 },
+    { priceJpy: 300.5, maxClips: 2 },
+  ])
     await expect(offer(refused)).rejects.toMatchObject({ status: 400 });
   const sessionPrice = { priceJpy: 4000, maxClips: 6 };
   await offer(sessionPrice);

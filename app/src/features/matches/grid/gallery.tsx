@@ -8,6 +8,7 @@ import { deviceStore } from '@/platform/store';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/states';
 import { BasketBar } from '../basket';
+import { SessionPriceStrip } from '../session-prices';
 import { riderOf, useLendToFeed } from '../feed/source';
 import { strings } from '../strings';
 import { tileCaptions } from './captions';
@@ -166,6 +167,7 @@ export function Gallery({
         onSmaller={resize(size - 1)}
         onLarger={resize(size + 1)}
       />
+      <SessionPriceStrip clips={(place.first?.group ?? groups[0])?.clips} />
       {/* A covered screen measures zero on the web. */}
       <View
         style={{ flex: 1 }}
