@@ -120,4 +120,6 @@ test('a filmer sets a session price, a surfer sees the saving, and a retry takes
   await page.getByRole('button', { name: 'Buy 4 clips for ¥4,500' }).click();
   await page.getByRole('button', { name: 'Pay', exact: true }).click();
   await expect(page.getByText('All 4 are yours')).toBeVisible();
+  // Their covers are being made, in the folder that the server's end removes.
+  await page.waitForLoadState('networkidle');
 });
