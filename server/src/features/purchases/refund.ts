@@ -1,5 +1,5 @@
 import { eq, or, sql } from 'drizzle-orm';
-import { onlyRow, type Db } from '../../platform/database/index.ts';
+import { type Db } from '../../platform/database/index.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { clips, removeClip } from '../clips/index.ts';
 import type { Context } from '../context.ts';
@@ -39,13 +39,13 @@ export async function refundPurchases(ctx: Context, id: string): Promise<Purchas
 
 async function announceTakedown(ctx: Context, tx: Db, clipId: string): Promise<void> {
   const { filmerId, outingId, recordedStart } = clips;
-  const clip = onlyRow(
-    await tx
-      .select({ filmerId, outingId, recordedStart, spot: spots })
-      .from(clips)
-      .innerJoin(spots, eq(spots.id, clips.spotId))
-      .where(eq(clips.id, clipId)),
-  );
+  const [clip] = await tx
+    .select({ filmerId, outingId, recordedStart, spot: spots })
+    .from(clips)
+    .innerJoin(spots, eq(spots.id, clips.spotId))
+    .where(eq(clips.id, clipId));
+  // Its filmer may have deleted it since it was reported.
+  if (!clip) return;
   await notify(ctx, tx, {
     userId: clip.filmerId,
     kind: 'clip_taken_down',
