@@ -24,6 +24,8 @@ export const clipCardSchema = z.object({
   width: z.int(),
   height: z.int(),
   fps: z.number(),
+  /** The name of the original's log curve, such as S-Log3. It looks flat until graded; previews and frames are converted. */
+  log: z.string().nullable(),
   priceJpy: z.int(),
   sessionPrice: sessionPriceSchema.extend({ outingId: id }).nullable(),
   /** Shared by the clips that the filmer marked as one rider. */

@@ -1,4 +1,5 @@
 import type { FileTime } from '../clips/index.ts';
+import { DAY_MS } from '../common/index.ts';
 import { laterBy } from './tag-rules.ts';
 
 /** One file of a card. */
@@ -34,7 +35,7 @@ export function chapterTime({ fileName, time }: Omit<Take, 'durationS'>, others:
     if (earlier?.recording !== chapter.recording || earlier.number >= chapter.number) continue;
     // A chapter that has the satellites' time no longer shows its stamp.
     const sameStamp = other.time.timeTrusted
-      ? time.wallClock !== null
+      ? time.wallClock !== null && Math.abs(clockMs(other.time) - clockMs(time)) < DAY_MS
       : Math.abs(clockMs(other.time) - clockMs(time)) < 2000;
     if (sameStamp && other.durationS > 0) lengths.set(earlier.number, other.durationS);
   }

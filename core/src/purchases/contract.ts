@@ -50,6 +50,15 @@ export type Checkout = z.infer<typeof checkoutSchema>;
 const boughtClipSchema = clipCardSchema.extend({ purchaseId: id, paidAt: isoTime });
 export type BoughtClip = z.infer<typeof boughtClipSchema>;
 
+const fileSchema = z.object({ fileName: z.string(), sizeBytes: z.int() });
+const downloadSchema = fileSchema.extend({
+  url: z.string(),
+  /** A file that a phone can save: `url` itself where that will do, and null while another is being made. */
+  phoneUrl: z.string().nullable(),
+  phoneFile: fileSchema.nullable(),
+});
+export type Download = z.infer<typeof downloadSchema>;
+
 export const purchasesContract = {
   quote: oc
     .route({ method: 'POST', path: '/quotes', summary: 'What a checkout of these clips costs' })
@@ -81,5 +90,5 @@ export const purchasesContract = {
       summary: 'A 15-minute link to the original, for its buyers and its filmer',
     })
     .input(byId)
-    .output(z.object({ url: z.string(), fileName: z.string(), sizeBytes: z.int() })),
+    .output(downloadSchema),
 };

@@ -64,10 +64,10 @@ export const studioContract = {
     .route({
       method: 'GET',
       path: '/clips/{id}/playback',
-      summary: 'A 15-minute link that any player can play',
+      summary: 'A 15-minute link that any player can play. While `preparing`, it leads to the preview',
     })
     .input(byId)
-    .output(z.object({ url: z.string() })),
+    .output(z.object({ url: z.string(), preparing: z.boolean() })),
   save: oc
     .route({ method: 'POST', path: '/frames', summary: 'A link to PUT a JPEG to, which saves the frame' })
     .input(newFrameSchema)

@@ -1,8 +1,22 @@
-import { mkdir } from 'node:fs/promises';
+import { mkdir, readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { clipProblems } from '@surf/core/clips';
+import { chapterOf, chapterTime, readFootage, type Take } from '@surf/core/footage';
 import type { Command } from 'commander';
-import { inspectVideo, makePreview, PREVIEW_FILES, VideoRejected } from '../services/video/index.ts';
+import { bytesOf, inspectVideo, makePreview, PREVIEW_FILES, VideoRejected } from '../services/video/index.ts';
+
+/** The other chapters of a GoPro's recording that lie beside a file. */
+async function chaptersBeside(file: string): Promise<Take[]> {
+  const [dir, recording] = [path.dirname(file), chapterOf(path.basename(file))?.recording];
+  if (!recording) return [];
+  const names = (await readdir(dir)).filter((name) => chapterOf(name)?.recording === recording);
+  return Promise.all(
+    names.map(async (fileName) => {
+      const footage = await readFootage(await bytesOf(path.join(dir, fileName)), fileName);
+      return { fileName, time: footage, durationS: footage.video?.durationS ?? 0 };
+    }),
+  );
+}
 
 async function inspect(file: string): Promise<void> {
   const { facts, location, time, problem } = await inspectVideo(file, path.basename(file));
@@ -11,8 +25,9 @@ async function inspect(file: string): Promise<void> {
     height: facts?.height ?? null,
     durationS: facts?.durationS ?? null,
     hdr: Boolean(facts?.hdr),
+    log: facts?.log ?? null,
     location,
-    ...time,
+    ...chapterTime({ fileName: path.basename(file), time }, await chaptersBeside(file)),
     problem: problem && clipProblems[problem].en,
   };
   console.log(JSON.stringify(report));

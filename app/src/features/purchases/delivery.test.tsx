@@ -1,6 +1,7 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { api } from '@/platform/api';
 import { keptOriginal } from '@/platform/originals';
 import { awaitCheckout, deliver, followCheckout, useOwed } from './delivery';
 import { SaveAll } from './save-all';
@@ -10,17 +11,18 @@ jest.mock('expo-media-library', () => ({ Asset: { create: jest.fn() }, requestPe
 jest.mock('@/features/spots', () => ({ useSpot: () => undefined }));
 jest.mock('@/platform/api', () => ({
   queries: new Proxy({}, { get: (_queries, feature) => ({ key: () => [feature] }) }),
-  api: {
-    purchases: {
-      download: async () => ({ url: 'http://localhost/master', fileName: 'ride.mp4', sizeBytes: 8 }),
-    },
-  },
+  api: { purchases: { download: jest.fn() } },
 }));
+
+const original = { url: 'http://localhost/master', fileName: 'ride.mp4', sizeBytes: 8 };
+const asItIs = { ...original, phoneUrl: original.url, phoneFile: original };
+const converted = { ...original, phoneUrl: 'http://localhost/phone', phoneFile: { fileName: 'ride-phone.mp4', sizeBytes: 8 } };
 
 let clipId, download;
 beforeEach(async () => {
   clipId = crypto.randomUUID();
   jest.clearAllMocks();
+  api.purchases.download.mockResolvedValue(asItIs);
   requestPermissionsAsync.mockResolvedValue({ granted: true });
   download = jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, file) => {
     await file.write('original');
@@ -48,6 +50,25 @@ test('a failed save is retried from the kept file', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
   expect(await screen.findByText('Saved to your camera roll')).toBeTruthy();
   expect(download).toHaveBeenCalledTimes(1);
+});
+
+test('a clip waits for its phone file without holding up the next, and that file is what is saved', async () => {
+  api.purchases.download.mockResolvedValueOnce({ ...original, phoneUrl: null, phoneFile: null });
+  await act(() => deliver(clipId));
+  expect(screen.getByText('Making a version that your phone can save')).toBeTruthy();
+  await act(() => deliver(crypto.randomUUID()));
+  api.purchases.download.mockResolvedValue(converted);
+  expect(await screen.findByText('Saved to your camera roll', {}, { timeout: 30_000 })).toBeTruthy();
+  expect(download.mock.calls.map(([url]) => url)).toEqual([original.url, converted.phoneUrl]);
+});
+
+test('a kept original that the camera roll refuses gives way to the phone file', async () => {
+  Asset.create.mockRejectedValueOnce(new Error('3302')).mockRejectedValueOnce(new Error('3302'));
+  await act(() => deliver(clipId));
+  api.purchases.download.mockResolvedValue(converted);
+  await act(() => deliver(clipId));
+  expect(Asset.create).toHaveBeenLastCalledWith(expect.stringMatching(/ride-phone\.mp4$/));
+  expect(keptOriginal(clipId)).toMatch(/ride-phone\.mp4$/);
 });
 
 test('a download that was cut off is not kept, and is still owed', async () => {

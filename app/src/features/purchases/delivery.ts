@@ -1,5 +1,6 @@
 import { DAY_MS } from '@surf/core/common';
-import type { Checkout } from '@surf/core/purchases';
+import type { Checkout, Download } from '@surf/core/purchases';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { api, queries } from '@/platform/api';
 import { isRefusal } from '@/platform/errors';
@@ -10,6 +11,8 @@ import { accountStore, onSignOut } from '@/platform/store';
 /** A failed checkout is still watched for this long, since late money is honoured. */
 const LATE_MONEY_MS = 7 * DAY_MS;
 
+const ASK_AGAIN_MS = 3000;
+
 /** What this device still owes its user. It survives a restart, so a purchase made meanwhile is delivered. */
 export const useOwed = accountStore<{ checkouts: { id: string; startedAt: number }[]; clipIds: string[] }>(
   'deliveries',
@@ -18,26 +21,37 @@ export const useOwed = accountStore<{ checkouts: { id: string; startedAt: number
 
 export type Delivery =
   | { state: 'downloading'; fraction: number }
-  | { state: 'waiting' | 'saved' | 'denied' | 'failed' | 'interrupted' };
+  | { state: 'waiting' | 'preparing' | 'denied' | 'failed' | 'interrupted' }
+  /** `hasPhoneFile`: what was saved is an original that a phone's camera roll may refuse. */
+  | { state: 'saved'; hasPhoneFile: boolean };
 export const useDeliveries = create<Record<string, Delivery | undefined>>(() => ({}));
 onSignOut(() => useDeliveries.setState({}, true));
 
 export const isUnderWay = (delivery: Delivery | undefined): boolean =>
-  delivery?.state === 'waiting' || delivery?.state === 'downloading';
+  ['waiting', 'preparing', 'downloading'].includes(delivery?.state ?? '');
 
 const report = (clipId: string, delivery: Delivery): void => useDeliveries.setState({ [clipId]: delivery });
 const without = (ids: string[], id: string): string[] => ids.filter((other) => other !== id);
 let queue = Promise.resolve();
 
-async function save(clipId: string): Promise<void> {
+const saveInTurn = (clipId: string, forPhone: boolean): Promise<void> =>
+  (queue = queue.then(() => save(clipId, forPhone)));
+
+async function save(clipId: string, forPhone: boolean): Promise<void> {
   // Signing out empties the list, and what was waiting is then not this user's.
   if (!useOwed.getState().clipIds.includes(clipId)) return;
-  const progress = (fraction: number): void => report(clipId, { state: 'downloading', fraction });
-  progress(0);
+  const onProgress = (fraction: number): void => report(clipId, { state: 'downloading', fraction });
+  let hasPhoneFile = false;
+  const getLink = async (): Promise<Download> => {
+    const link = await api.purchases.download({ id: clipId });
+    hasPhoneFile = link.phoneUrl !== link.url;
+    return link;
+  };
   try {
-    report(clipId, {
-      state: await saveOriginal(clipId, () => api.purchases.download({ id: clipId }), progress),
-    });
+    const state = await saveOriginal(clipId, { getLink, onProgress, forPhone });
+    report(clipId, state === 'saved' ? { state, hasPhoneFile: hasPhoneFile && !forPhone } : { state });
+    // The clips behind it need not wait.
+    if (state === 'preparing') return void setTimeout(() => void saveInTurn(clipId, forPhone), ASK_AGAIN_MS);
   } catch (error) {
     report(clipId, { state: 'interrupted' });
     if (!isRefusal(error)) return;
@@ -46,11 +60,11 @@ async function save(clipId: string): Promise<void> {
 }
 
 /** Downloads and saves a bought clip, after those already under way. */
-export function deliver(clipId: string): Promise<void> {
+export function deliver(clipId: string, forPhone = Platform.OS !== 'web'): Promise<void> {
   if (isUnderWay(useDeliveries.getState()[clipId])) return queue;
   useOwed.setState(({ clipIds }) => ({ clipIds: [...without(clipIds, clipId), clipId] }));
   report(clipId, { state: 'waiting' });
-  return (queue = queue.then(() => save(clipId)));
+  return saveInTurn(clipId, forPhone);
 }
 
 export const awaitCheckout = (id: string): void =>

@@ -41,16 +41,20 @@ export function SaveOriginal({ clipId }: { clipId: string }): ReactNode {
   if (!delivery) return <Button kind="secondary" icon={Download} label={t.download} onPress={start} />;
   if (problem) return <DeliveryProblem problem={problem} onRetry={start} />;
   if (delivery.state === 'saved')
-    return <Notice tone="good" icon={CircleCheck} text={Platform.OS === 'web' ? t.downloaded : t.saved} />;
+    return (
+      <Notice tone="good" icon={CircleCheck} text={Platform.OS === 'web' ? t.downloaded : t.saved}>
+        {delivery.hasPhoneFile && (
+          <Button kind="plain" label={t.downloadForPhone} onPress={() => void deliver(clipId, true)} />
+        )}
+      </Notice>
+    );
+  const label = delivery.state === 'preparing' ? t.preparing : t.downloading;
   return (
     <Column gap="sm">
       <Text kind="small" color="muted">
-        {t.downloading}
+        {label}
       </Text>
-      <ProgressBar
-        label={t.downloading}
-        fraction={delivery.state === 'downloading' ? delivery.fraction : 0}
-      />
+      <ProgressBar label={label} fraction={delivery.state === 'downloading' ? delivery.fraction : 0} />
     </Column>
   );
 }

@@ -16,6 +16,8 @@ export const strings = defineStrings({
     openMyClips: 'Open My clips',
     download: 'Download the video',
     downloading: 'Downloading',
+    preparing: 'Making a version that your phone can save',
+    downloadForPhone: 'Download a version for phones',
     saved: 'Saved to your camera roll',
     downloaded: 'Sent to your downloads',
     denied:
@@ -64,6 +66,8 @@ export const strings = defineStrings({
     openMyClips: 'マイクリップを開く',
     download: '動画を保存',
     downloading: 'ダウンロード中',
+    preparing: 'スマホに保存できる形式に変換しています',
+    downloadForPhone: 'スマホ用をダウンロード',
     saved: 'カメラロールに保存しました',
     downloaded: 'ダウンロードを開始しました',
     denied:

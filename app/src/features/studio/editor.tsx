@@ -1,6 +1,6 @@
 import type { BoughtClip } from '@surf/core/purchases';
 import { useState, type ReactNode } from 'react';
-import { SaveOriginal } from '@/features/purchases';
+import { LogNote, SaveOriginal } from '@/features/purchases';
 import { useSpot } from '@/features/spots';
 import { useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
@@ -108,6 +108,7 @@ export function Editor({ clip, graphics, source, start }: Props): ReactNode {
               setViewport(WHOLE);
             }}
           />
+          <LogNote clip={clip} />
           <SaveOriginal clipId={clip.id} />
         </>
       }

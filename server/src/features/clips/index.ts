@@ -1,5 +1,6 @@
 import type { Feature } from '../feature.ts';
 import { tidyClip } from './files.ts';
+import { renditionsPart } from './renditions/index.ts';
 import { routes } from './routes.ts';
 import { clips } from './tables.ts';
 
@@ -12,12 +13,14 @@ export { ownClips } from './own-clips.ts';
 export * from './own-original.ts';
 export * from './present.ts';
 export { sessionPriceColumn } from './session-price.ts';
+export { renditionKey, withPhoneFile } from './renditions/index.ts';
 export * from './tables.ts';
 
 const { id, spotId, recordedStart, priceJpy, state, fileName } = clips;
 
 export const clipsFeature: Feature = {
   routes: { clips: routes },
+  parts: [renditionsPart],
   jobs: [tidyClip],
   data: [
     {

@@ -1,4 +1,5 @@
 import { originalDueAt, type ClipCard, type CloseUp, type OwnClip } from '@surf/core/clips';
+import { logCurveName } from '@surf/core/footage';
 import { stillName } from '../../services/video/close-ups.ts';
 import { users, type User } from '../accounts/index.ts';
 import type { Context } from '../context.ts';
@@ -17,6 +18,7 @@ export const cardColumns = {
     width: clips.width,
     height: clips.height,
     fps: clips.fps,
+    format: clips.format,
     priceJpy: clips.priceJpy,
     sessionPrice: sessionPriceColumn,
     stackId: clips.stackId,
@@ -61,6 +63,7 @@ export async function presentCard(ctx: Context, { clip, filmer }: CardRow): Prom
     width: clip.width,
     height: clip.height,
     fps: clip.fps,
+    log: clip.format?.log ? logCurveName(clip.format.log) : null,
     priceJpy: clip.priceJpy,
     sessionPrice: clip.sessionPrice,
     stackId: clip.stackId,

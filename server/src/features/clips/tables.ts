@@ -25,6 +25,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
 import type { Fault } from '../../platform/faults.ts';
+import type { MasterFormat } from '../../services/video/renditions.ts';
 import { accountColumn } from '../accounts/tables.ts';
 import { cameras, outings } from '../outings/tables.ts';
 import { spots } from '../spots/tables.ts';
@@ -56,6 +57,8 @@ export const clips = pgTable(
     thumbKey: text(),
     stripKey: text(),
     closeUp: jsonb().$type<StoredCloseUp>(),
+    /** Null until the master has been looked at. */
+    format: jsonb().$type<MasterFormat>(),
     width: integer().notNull().default(0),
     height: integer().notNull().default(0),
     durationS: real().notNull().default(0),

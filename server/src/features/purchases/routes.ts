@@ -2,7 +2,8 @@ import { implement } from '@orpc/server';
 import { purchasesContract } from '@surf/core/purchases';
 import { and, eq } from 'drizzle-orm';
 import { orNotFound } from '../../platform/refusal.ts';
-import { clips, masterDownload, ownClips, ownDownload } from '../clips/index.ts';
+import type { FileLink } from '../../services/storage/index.ts';
+import { clips, masterDownload, ownClips, ownDownload, withPhoneFile } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { signedIn, type RequestContext } from '../request.ts';
 import { getBoughtClip } from './access.ts';
@@ -45,11 +46,11 @@ export const routes = api.router({
   ),
   download: api.download.handler(async ({ context: { ctx, userId }, input }) => {
     const [own] = await ownClips(ctx, userId, eq(clips.id, input.id));
-    if (own) return ownDownload(ctx, own);
-    return masterDownload(
-      ctx,
-      await getBoughtClip(ctx.db, userId, input.id),
-      boughtLink(ctx, userId, input.id),
-    );
+    if (own) {
+      const link: FileLink = (key, options) => ctx.storage.signedUrl(key, options);
+      return withPhoneFile(ctx, own, await ownDownload(ctx, own), { askerId: userId, link });
+    }
+    const [clip, link] = [await getBoughtClip(ctx.db, userId, input.id), boughtLink(ctx, userId, input.id)];
+    return withPhoneFile(ctx, clip, await masterDownload(ctx, clip, link), { askerId: userId, link });
   }),
 });

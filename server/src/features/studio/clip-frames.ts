@@ -3,10 +3,11 @@ import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { notFound } from '../../platform/refusal.ts';
 import { sharingWork, takingTurns } from '../../platform/turns.ts';
-import type { FileLink } from '../../services/storage/index.ts';
 import { extractFrames, readTimeline } from '../../services/video/frames.ts';
 import { probeVideo } from '../../services/video/index.ts';
+import { renditionKey, type ClipRow } from '../clips/index.ts';
 import type { Context } from '../context.ts';
+import { boughtLink } from '../purchases/index.ts';
 import { withHeldFile } from './held-files.ts';
 import { clipTimelines } from './tables.ts';
 
@@ -44,18 +45,15 @@ export async function frameTimesMs(ctx: Context, clip: Master): Promise<number[]
   return framesUs.map((time) => (time - originUs) / 1000);
 }
 
-/** A heavier master stalls on a phone's signal, and its buffering starves the frames that are stepped through. */
-const MOST_STREAMED_BIT_RATE = 30e6;
-
-/** The master where every browser can stream it and play it as the frames look, and otherwise the preview. */
+/** The clip with no watermark, in a form that every browser streams, and until that has been made, the preview. */
 export async function playbackLink(
   ctx: Context,
-  clip: Master & { previewKey: string | null },
-  link: FileLink,
-): Promise<string> {
-  const { codec, hdr, bitRate } = (await describe(ctx, clip)).facts;
-  const playsAnywhere = codec === 'h264' && !hdr && bitRate <= MOST_STREAMED_BIT_RATE;
-  return link((playsAnywhere ? null : clip.previewKey) ?? clip.masterKey);
+  clip: ClipRow & Master,
+  buyerId: string,
+): Promise<{ url: string; preparing: boolean }> {
+  const key = await renditionKey(ctx, clip, 'playback', buyerId);
+  const url = await boughtLink(ctx, buyerId, clip.id)(key ?? clip.previewKey ?? clip.masterKey);
+  return { url, preparing: key === null };
 }
 
 /** A run of small JPEGs from `first` on, or that one frame at the source's size. */

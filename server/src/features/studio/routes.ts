@@ -2,7 +2,7 @@ import { implement } from '@orpc/server';
 import { studioContract } from '@surf/core/studio';
 import { and, eq } from 'drizzle-orm';
 import { notFound } from '../../platform/refusal.ts';
-import { boughtLink, getBoughtClip } from '../purchases/index.ts';
+import { getBoughtClip } from '../purchases/index.ts';
 import { signedIn, type RequestContext } from '../request.ts';
 import { frameTimesMs, playbackLink } from './clip-frames.ts';
 import { getFrame, listFrames } from './gallery.ts';
@@ -20,13 +20,9 @@ export const routes = api.router({
     await getBoughtClip(ctx.db, userId, input.id);
     return { url: decodeLink(ctx, { ...input, userId }) };
   }),
-  playback: api.playback.handler(async ({ context: { ctx, userId }, input }) => ({
-    url: await playbackLink(
-      ctx,
-      await getBoughtClip(ctx.db, userId, input.id),
-      boughtLink(ctx, userId, input.id),
-    ),
-  })),
+  playback: api.playback.handler(async ({ context: { ctx, userId }, input }) =>
+    playbackLink(ctx, await getBoughtClip(ctx.db, userId, input.id), userId),
+  ),
   save: api.save.handler(async ({ context: { ctx, userId }, input }) => {
     await getBoughtClip(ctx.db, userId, input.clipId);
     return { uploadUrl: uploadLink(ctx, userId, input) };

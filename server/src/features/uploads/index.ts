@@ -3,6 +3,7 @@ import { expireUploads } from './expire.ts';
 import { tellFilmer } from './notices.ts';
 import { processClip } from './process.ts';
 import { routes } from './routes.ts';
+import { startSurvey, surveyMasters } from './survey.ts';
 import { mountUploads } from './upload.ts';
 
 export { publishFile } from './publish-file.ts';
@@ -11,6 +12,7 @@ export { mendRestoredUploads } from './restored.ts';
 export const uploadsFeature: Feature = {
   routes: { clips: routes },
   mount: mountUploads,
-  jobs: [processClip, expireUploads],
+  prepare: startSurvey,
+  jobs: [processClip, surveyMasters, expireUploads],
   listeners: [tellFilmer],
 };

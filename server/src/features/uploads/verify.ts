@@ -13,9 +13,11 @@ import {
   type Likeness,
   type Video,
 } from '../../services/video/index.ts';
+import { formatOf } from '../../services/video/renditions.ts';
 import { commitWork, receivedKey, refuseClip, repackagedKey, type ClipRow } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { takeBackMarks } from '../matches/index.ts';
+import { timeAmongChapters } from './chapters.ts';
 import { storePreview } from './previews.ts';
 
 /** Reads into one buffer: a stream's fresh ones would cost more in garbage collection than the hash does. */
@@ -46,20 +48,20 @@ async function likenessToPreview(
   );
 }
 
-/** The key of what buyers get: the filmer's own bytes, unless phones cannot save their container. */
+/** What buyers get: the filmer's own bytes, unless phones cannot save their container. */
 async function storeMaster(
   ctx: Context,
   clip: ClipRow,
   { file, facts }: Video,
   signal: AbortSignal,
-): Promise<string> {
-  if (facts.container === 'mp4') return receivedKey(clip, 'original');
-  await withScratchDir(async (dir) => {
+): Promise<Pick<ClipRow, 'masterKey' | 'format'>> {
+  if (facts.container === 'mp4') return { masterKey: receivedKey(clip, 'original'), format: formatOf(facts) };
+  return withScratchDir(async (dir) => {
     const target = path.join(dir, 'master.mp4');
     await repackage(file, facts, target, signal);
     await ctx.storage.put(repackagedKey(clip.id), { path: target });
+    return { masterKey: repackagedKey(clip.id), format: formatOf(await probeVideo(target)) };
   });
-  return repackagedKey(clip.id);
 }
 
 async function verify(ctx: Context, clip: ClipRow, file: string, signal: AbortSignal): Promise<void> {
@@ -72,14 +74,15 @@ async function verify(ctx: Context, clip: ClipRow, file: string, signal: AbortSi
   const likeness = await likenessToPreview(ctx, clip, original, signal);
   const newPreview =
     likeness === 'same' ? null : await storePreview(ctx, clip.id, 'original', original, signal);
-  const masterKey = await storeMaster(ctx, clip, original, signal);
+  const master = await storeMaster(ctx, clip, original, signal);
+  const fileTime = await timeAmongChapters(ctx, clip, time);
   const { width, height, durationS, fps } = facts;
   await commitWork(ctx, clip, async (current, tx) => {
     // First, or those surfers would hear that the clip is ready to buy.
     if (likeness === 'differs') await takeBackMarks(ctx, tx, current);
     return {
-      ...{ width, height, durationS, fps, masterKey, sha256, ...newPreview },
-      fileTime: time,
+      ...{ width, height, durationS, fps, ...master, sha256, ...newPreview },
+      fileTime,
       hold: holdFor(current, time),
       fault: null,
     };

@@ -41,20 +41,25 @@ async function readMp4(file: string): Promise<Container> {
 export const mp4DurationS = async (file: string): Promise<number> =>
   (await readMp4(file)).shown?.durationS ?? 0;
 
+async function probeHdr(file: string, options: string[]): Promise<Presentation['hdr']> {
+  const args = ['-select_streams', 'V:0', '-show_entries', 'stream=color_transfer', '-of', 'csv=p=0'];
+  const transfer = await runVideoTool('ffprobe', [...options, ...args, ...untrustedInput(file)], { timeLimitMs: 30_000 });
+  return HDR_TRANSFERS[/^[\w-]*/.exec(String(transfer))?.[0] ?? ''] ?? null;
+}
+
+export const streamStatesHdr = async (file: string): Promise<boolean> => (await probeHdr(file, [])) !== null;
+
 type Size = { width: number; height: number };
 
 async function readMatroska(file: string, stored: Size): Promise<Container> {
-  const args = ['-nofind_stream_info', '-select_streams', 'V:0', '-show_entries', 'stream=color_transfer'];
-  const [transfer, [left = 0, right = 0, top = 0, bottom = 0]] = await Promise.all([
-    runVideoTool('ffprobe', [...args, '-of', 'csv=p=0', ...untrustedInput(file)], { timeLimitMs: 30_000 }),
-    readMatroskaCrop(file),
-  ]);
+  const [left = 0, right = 0, top = 0, bottom = 0] = await readMatroskaCrop(file);
   const [width, height] = [stored.width - left - right, stored.height - top - bottom];
   const kept = { width, height, offsetX: (left - right) / 2, offsetY: (top - bottom) / 2 };
   const cropped = left + right + top + bottom > 0 && Math.min(width, height) >= 2;
   return {
     ...NOTHING_STATED,
-    hdr: HDR_TRANSFERS[/^[\w-]*/.exec(String(transfer))?.[0] ?? ''] ?? null,
+    // Left undecoded, the stream cannot overrule the container.
+    hdr: await probeHdr(file, ['-nofind_stream_info']),
     aperture: cropped ? { stored: kept, upright: kept } : null,
   };
 }

@@ -97,7 +97,7 @@ export function previewEncoder(facts: VideoFacts): string[] {
 }
 
 /** Rounding to the preview's frames may cost this much of a clip's length. */
-const slackS = (facts: VideoFacts): number => 0.1 + 1.5 / previewFps(facts);
+export const previewSlackS = (facts: VideoFacts): number => 0.1 + 1.5 / previewFps(facts);
 
 interface Drawing {
   /** Holds `watermark.png`, and takes the stills' pixels. */
@@ -124,7 +124,7 @@ async function draw(file: string, facts: VideoFacts, drawing: Drawing): Promise<
     ],
     { timeLimitMs: 120_000 + facts.durationS * 20_000, signal },
   );
-  return (await stat(starts)).size === 1 && (await mp4DurationS(target)) >= facts.durationS - slackS(facts);
+  return (await stat(starts)).size === 1 && (await mp4DurationS(target)) >= facts.durationS - previewSlackS(facts);
 }
 
 /** For a file whose picture changes midway, or whose last frame lingers: draws from a small copy of one size. */

@@ -1,3 +1,4 @@
+import type { LogCurve } from '@surf/core/footage';
 import { encode, type Encoding } from './encode.ts';
 import type { VideoFacts } from './probe.ts';
 import { canCopyPicture, repackage } from './repackage.ts';
@@ -40,6 +41,17 @@ export function remedyFor(rendition: Rendition, facts: VideoFacts): Remedy {
     return 'none';
   return canCopyPicture(facts) ? 'repackage' : 'encode';
 }
+
+/** What is kept on a clip about its master, so that no request has to open the file. */
+export interface MasterFormat {
+  remedies: Record<Rendition, Remedy>;
+  log: LogCurve | null;
+}
+
+export const formatOf = (facts: VideoFacts): MasterFormat => ({
+  remedies: { phone: remedyFor('phone', facts), playback: remedyFor('playback', facts) },
+  log: facts.log,
+});
 
 /** For a master that needs some remedy. */
 export const makeRendition = (

@@ -7,6 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { BuyButton } from '@/features/purchases';
+import { LogNote } from '@/features/purchases';
 import { useSpot } from '@/features/spots';
 import { useFormat } from '@/platform/format';
 import { useIsSignedIn } from '@/platform/sign-in-state';
@@ -92,6 +93,7 @@ export function ClipFacts({ tile, clip }: { tile: Tile; clip: Offer }): ReactNod
         )}
         {rides > 1 && ` · ${t.rides(rides)}`}
       </Text>
+      <LogNote clip={clip} />
     </Column>
   );
 }

@@ -1,3 +1,4 @@
+import { readHeaders, readShown } from '@surf/core/footage';
 import { screenSize, seekTimeS, type Size } from '@surf/core/studio';
 import { File, FileMode } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
@@ -7,7 +8,7 @@ import {
   type VideoThumbnail,
   type VideoThumbnailOptions,
 } from 'expo-video';
-import { CustomSource, EncodedPacketSink, Input, MP4, QTFF } from 'mediabunny';
+import { EncodedPacketSink } from 'mediabunny';
 import { keptOriginal } from '@/platform/originals';
 import type { FrameSource } from './source';
 
@@ -23,23 +24,22 @@ async function readTimesMs(file: File): Promise<number[]> {
     handle.offset = start;
     return handle.readBytesSync(end - start);
   };
-  const input = new Input({
-    source: new CustomSource({ getSize: () => file.size, read }),
-    formats: [MP4, QTFF],
-  });
   try {
-    const track = await input.getPrimaryVideoTrack();
+    const headers = await readHeaders({ size: file.size, read: (start, end) => Promise.resolve(read(start, end)) });
+    if (headers.kind !== 'mp4') throw new Error('No index');
+    const track = await headers.input.getPrimaryVideoTrack();
     if (!track) throw new Error('No video track');
+    const { spans, leadInS } = await readShown(track, headers.presentation);
+    const [span] = spans;
+    if (!span || spans.length > 1 || leadInS > 0 || headers.presentation.log || headers.presentation.aperture)
+      throw new Error('Only the server shows these frames as they should look');
     const times: number[] = [];
-    for await (const packet of new EncodedPacketSink(track).packets(undefined, undefined, {
-      metadataOnly: true,
-    })) {
-      // A trimmed file still holds frames from before its start.
-      if (packet.timestamp >= 0) times.push(packet.timestamp * 1000);
+    for await (const { timestamp } of new EncodedPacketSink(track).packets(undefined, undefined, { metadataOnly: true })) {
+      // A trimmed file still holds frames from before its start and after its end.
+      if (timestamp >= span.startS && timestamp < span.endS - 1e-4) times.push(timestamp * 1000);
     }
     return times.sort((a, b) => a - b);
   } finally {
-    input.dispose();
     handle.close();
   }
 }

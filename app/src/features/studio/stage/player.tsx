@@ -78,6 +78,8 @@ function Video({ uri, source: { timesMs }, transport, onStatus }: Props & { uri:
   );
 }
 
+const ASK_AGAIN_MS = 3000;
+
 /** Shows the clip while it plays or is dragged through. What is saved never comes from here. */
 export function Player(props: Props): ReactNode {
   const { clipId, kind } = props.source;
@@ -87,7 +89,7 @@ export function Player(props: Props): ReactNode {
       input: { id: clipId },
       enabled: !kept,
       staleTime: RENEW_LINK_MS,
-      refetchInterval: RENEW_LINK_MS,
+      refetchInterval: ({ state }) => (state.data?.preparing ? ASK_AGAIN_MS : RENEW_LINK_MS),
       gcTime: 0,
       meta: { transient: true },
     }),
@@ -95,6 +97,9 @@ export function Player(props: Props): ReactNode {
   // A player starts to buffer as it opens, which would hold up the first frames.
   const [wanted, setWanted] = useState(false);
   if (props.transport.byPlayer && !wanted) setWanted(true);
-  const uri = kept ?? link.data?.url;
+  // Each answer signs the stand-in's link afresh, and a new address would restart the player.
+  const [standIn, setStandIn] = useState<string>();
+  if (link.data?.preparing && !standIn) setStandIn(link.data.url);
+  const uri = kept ?? (link.data?.preparing ? standIn : link.data?.url);
   return uri && wanted ? <Video key={uri} uri={uri} {...props} /> : null;
 }
