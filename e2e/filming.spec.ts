@@ -44,7 +44,7 @@ test('a clip is watchable from its small copy, and on sale once its original is 
   await page.context().unroute(isOriginal);
   await page.context().setOffline(true);
   await page.context().setOffline(false);
-  await expect(page.getByText('It is safe to erase the card')).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByText('safe to erase')).toBeVisible({ timeout: 60_000 });
   expect(await offered()).toEqual([['Pier camera', true]]);
 
   await dropOnPage(page, file);

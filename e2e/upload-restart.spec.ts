@@ -62,7 +62,7 @@ test('one tab runs the queue, and it resumes where a killed server left off', as
     await expect(page.getByText('Cannot reach the server')).toBeVisible();
     server = await spawnServer({ ...env, PORT: new URL(server.url).port });
     for (const tab of [page, otherTab])
-      await expect(tab.getByText('It is safe to erase the card')).toBeVisible({ timeout: 60_000 });
+      await expect(tab.getByText('safe to erase')).toBeVisible({ timeout: 60_000 });
     expect(offsets.length).toBeGreaterThan(0);
     expect(offsets).not.toContain(0);
     expect(filesOnServer('**/clips/*/master.*').map((bytes) => hash('sha256', bytes))).toEqual([

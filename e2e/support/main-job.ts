@@ -20,7 +20,7 @@ export async function chooseVideos(page: Page, ...files: string[]): Promise<void
 
 export async function publishReviewed(page: Page): Promise<void> {
   await press(page, 'Publish 1 clip');
-  await expect(page.getByText('It is safe to erase the card')).toBeVisible(PATIENT);
+  await expect(page.getByText('safe to erase')).toBeVisible(PATIENT);
 }
 
 /** From any tab to the filmer's clip, playing. */

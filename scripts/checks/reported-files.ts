@@ -18,7 +18,8 @@ import { startServer } from '../../server/test/server.ts';
 const [sharedDir] = process.argv.slice(2);
 if (!sharedDir) throw new Error('Give the shared folder as the first argument');
 const at = (name: string): string => path.join(sharedDir, 'reported-inputs', name);
-const onDevice = async (name: string): Promise<Footage> => readFootage(await bytesOf(at(name)), path.basename(name));
+const onDevice = async (name: string): Promise<Footage> =>
+  readFootage(await bytesOf(at(name)), path.basename(name));
 
 const server = await startServer();
 const [filmer, surfer, spot] = [await server.person(), await server.person(), await server.spot()];
@@ -39,7 +40,8 @@ async function sell(name: string, dir: string): Promise<Sold> {
   const clip = await upload(name);
   const { id } = clip;
   await buyClips(surfer, clip);
-  const links = () => Promise.all([surfer.api.purchases.download({ id }), surfer.api.studio.playback({ id })]);
+  const links = () =>
+    Promise.all([surfer.api.purchases.download({ id }), surfer.api.studio.playback({ id })]);
   await links();
   await server.idle();
   const [[download, played], card] = [await links(), await surfer.api.purchases.myClip({ id })];
@@ -53,7 +55,13 @@ async function sell(name: string, dir: string): Promise<Sold> {
   assert.deepEqual(await readFile(master.file), await readFile(at(name)));
   assert.ok(Math.abs(preview.durationS - card.durationS) < 0.1, 'The preview is as long as the clip');
   assert.deepEqual([played.preparing, playback.codecTag, playback.pixelFormat], [false, 'avc1', 'yuv420p']);
-  return { card, preview, phone, playback, frames: (await surfer.api.studio.frameTimes({ id })).timesMs.length };
+  return {
+    card,
+    preview,
+    phone,
+    playback,
+    frames: (await surfer.api.studio.frameTimes({ id })).timesMs.length,
+  };
 }
 
 const checks: Record<string, (name: string, dir: string) => Promise<void>> = {
@@ -92,7 +100,10 @@ const checks: Record<string, (name: string, dir: string) => Promise<void>> = {
     const [first, second] = [await onDevice('08/GX010123.MP4'), await onDevice('08/GX020123.MP4')];
     const earlier = { fileName: 'GX010123.MP4', time: first, durationS: first.video?.durationS ?? 0 };
     await upload('08/GX010123.MP4');
-    const times = [chapterTime({ fileName: 'GX020123.MP4', time: second }, [earlier]), (await upload('08/GX020123.MP4')).fileTime];
+    const times = [
+      chapterTime({ fileName: 'GX020123.MP4', time: second }, [earlier]),
+      (await upload('08/GX020123.MP4')).fileTime,
+    ];
     for (const time of times) assert.equal(time?.wallClock, '2026-12-06T07:50:52');
   },
   async '09'(folder) {
@@ -108,7 +119,10 @@ const checks: Record<string, (name: string, dir: string) => Promise<void>> = {
     assert.deepEqual([(await onDevice(name)).video?.hdr, phone.hdr, playback.hdr], [true, 'hlg', null]);
   },
   async '12-slow-motion-edit.mov'(name) {
-    assert.deepEqual([(await onDevice(name)).problem, (await upload(name)).problem], ['speed_edit', 'speed_edit']);
+    assert.deepEqual(
+      [(await onDevice(name)).problem, (await upload(name)).problem],
+      ['speed_edit', 'speed_edit'],
+    );
   },
 };
 

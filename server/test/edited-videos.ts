@@ -31,14 +31,21 @@ const changeFile = async (file: string, change: (bytes: Buffer) => Buffer): Prom
   fileHolding(path.basename(file), change(await readFile(file)));
 
 /** Gives the video track these edits: where each starts in the frames, how long it shows, and its speed. */
-export const withEdits = (file: string, edits: [fromS: number, durationS: number, rate?: number][]): Promise<string> =>
+export const withEdits = (
+  file: string,
+  edits: [fromS: number, durationS: number, rate?: number][],
+): Promise<string> =>
   changeFile(file, (bytes) => {
     const ticks = bytes.readUInt32BE(bytes.indexOf('mdhd', bytes.lastIndexOf('moov')) + 16);
     return rewrite(bytes, ['moov', 'trak', 'edts', 'elst'], (old) =>
       int32s(
         ...[0, edits.length],
         // The encoder's own edit says how late its first frame is stored.
-        ...edits.flatMap(([fromS, durationS, rate = 1]) => [durationS * 1000, old.readInt32BE(12) + fromS * ticks, rate * 65_536]),
+        ...edits.flatMap(([fromS, durationS, rate = 1]) => [
+          durationS * 1000,
+          old.readInt32BE(12) + fromS * ticks,
+          rate * 65_536,
+        ]),
       ),
     );
   });
@@ -47,7 +54,10 @@ export const withEdits = (file: string, edits: [fromS: number, durationS: number
 export const withExtension = (file: string, extension: Buffer): Promise<string> =>
   changeFile(file, (bytes) =>
     rewrite(bytes, ['moov', 'trak', 'mdia', 'minf', 'stbl', 'stsd'], (stsd) =>
-      Buffer.concat([stsd.subarray(0, 8), box(stsd.toString('latin1', 12, 16), stsd.subarray(16), extension)]),
+      Buffer.concat([
+        stsd.subarray(0, 8),
+        box(stsd.toString('latin1', 12, 16), stsd.subarray(16), extension),
+      ]),
     ),
   );
 
@@ -80,7 +90,10 @@ export async function joinedSizes(parts: [size: string, seconds: number][]): Pro
       lavfi('part.h264', `color=gray:size=${size}:rate=10`, `-t ${seconds} -c:v libx264 -preset ultrafast`),
     ),
   );
-  const joined = await fileHolding('joined.h264', Buffer.concat(await Promise.all(streams.map((file) => readFile(file)))));
+  const joined = await fileHolding(
+    'joined.h264',
+    Buffer.concat(await Promise.all(streams.map((file) => readFile(file)))),
+  );
   return generateVideo('joined.mp4', ['-r', '10', '-i', joined, '-c', 'copy']);
 }
 
@@ -89,12 +102,16 @@ export async function lumaRows(file: string, across: number, filters = 'null'): 
   const shrink = `${filters},extractplanes=y,scale=${across}:1:flags=area:in_range=pc:out_range=pc`;
   const args = ['-i', file, '-vf', shrink, '-fps_mode', 'passthrough', '-f', 'rawvideo', '-'];
   const bytes = await runVideoTool('ffmpeg', args, { timeLimitMs: 60_000 });
-  return Array.from({ length: bytes.length / across }, (_, n) => [...bytes.subarray(n * across, (n + 1) * across)]);
+  return Array.from({ length: bytes.length / across }, (_, n) => [
+    ...bytes.subarray(n * across, (n + 1) * across),
+  ]);
 }
 
 /** The median luma of each third of a video's first frame, which looks past the watermark. */
 export async function patchLumas(file: string): Promise<number[]> {
   const args = ['-i', file, '-vf', 'scale=48:27:flags=neighbor', '-frames:v', '1', '-f', 'rawvideo', '-'];
   const luma = (await runVideoTool('ffmpeg', args, { timeLimitMs: 60_000 })).subarray(0, 48 * 27);
-  return [0, 1, 2].map((third) => luma.filter((_, at) => Math.floor((at % 48) / 16) === third).sort()[100] ?? NaN);
+  return [0, 1, 2].map(
+    (third) => luma.filter((_, at) => Math.floor((at % 48) / 16) === third).sort()[100] ?? NaN,
+  );
 }

@@ -41,7 +41,10 @@ async function download(
 }
 
 /** Downloads a bought clip, keeps it in the app, and adds it to the camera roll. Rejects if the download fails. */
-export async function saveOriginal(clipId: string, { getLink, onProgress }: Saving): Promise<OriginalOutcome> {
+export async function saveOriginal(
+  clipId: string,
+  { getLink, onProgress }: Saving,
+): Promise<OriginalOutcome> {
   const kept = keptOriginal(clipId);
   const outcome = kept ? await addToCameraRoll(kept) : null;
   if (outcome && outcome !== 'failed') return outcome;

@@ -8,6 +8,7 @@ import {
   QueuePanel,
   ReviewScreen,
   Skipped,
+  UnsavedRecordings,
   useDraft,
   useIntake,
   useQueue,
@@ -33,6 +34,7 @@ function Uploading({ intake }: { intake: Intake }): ReactNode {
     <Column gap="md">
       {queued && <QueuePanel intake={intake} />}
       <Skipped />
+      <UnsavedRecordings />
       {hasRoom ? <ChooserCard intake={intake} /> : <ChooserButtons intake={intake} quiet={queued} />}
       {knowsNetworkKind && (
         <SwitchRow

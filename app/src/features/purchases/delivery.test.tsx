@@ -16,7 +16,11 @@ jest.mock('@/platform/api', () => ({
 
 const original = { url: 'http://localhost/master', fileName: 'ride.mp4', sizeBytes: 8 };
 const asItIs = { ...original, phoneUrl: original.url, phoneFile: original };
-const converted = { ...original, phoneUrl: 'http://localhost/phone', phoneFile: { fileName: 'ride-phone.mp4', sizeBytes: 8 } };
+const converted = {
+  ...original,
+  phoneUrl: 'http://localhost/phone',
+  phoneFile: { fileName: 'ride-phone.mp4', sizeBytes: 8 },
+};
 
 let clipId, download;
 beforeEach(async () => {

@@ -7,4 +7,5 @@ export { UploadRunner } from './queue/upload-runner';
 export { useDraft } from './review/draft';
 export { ReviewScreen } from './review/review-screen';
 export { Skipped } from './review/skipped';
+export { UnsavedRecordings } from './unsaved-recordings';
 export { useIntake, type Intake } from './use-intake';

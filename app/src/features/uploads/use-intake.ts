@@ -6,14 +6,15 @@ import { useSpots } from '@/features/spots';
 import { useStrings } from '@/platform/i18n';
 import { showToast } from '@/platform/toast';
 import { openSettingsLabel } from '@/ui/settings-button';
-import { watchDrops, type PickedFile } from './device/picker';
+import { watchDrops, type Picked } from './device/picker';
 import { loadEngine } from './load-engine';
+import { clearFinished } from './queue/actions';
 import { addFiles } from './review/add-files';
 import { strings } from './strings';
 
 export interface Intake {
   /** Takes what a picker gives. Open the picker in the press itself, or a browser will refuse it. */
-  take: (picking: Promise<PickedFile[] | 'denied'>) => void;
+  take: (picking: Promise<Picked[] | 'denied'>) => void;
   busy: boolean;
   /** Files are being dragged over the page. */
   hovering: boolean;
@@ -27,13 +28,13 @@ export function useIntake(): Intake {
   const [hovering, setHovering] = useState(false);
   const { mutate: take, isPending: busy } = useMutation({
     // Two drops read side by side would each miss the other's repeats.
-    async mutationFn(picking: Promise<PickedFile[] | 'denied'>) {
+    async mutationFn(picking: Promise<Picked[] | 'denied'>) {
       const files = await picking;
       if (files === 'denied')
         return showToast(t.noCamera, { label: openSettings, run: () => void Linking.openSettings() });
       if (files.length === 0) return;
-      const { videos, resumed } = await addFiles(files, spots.data ?? (await spots.refetch()).data ?? []);
-      if (videos === 0) showToast(t.noVideos);
+      clearFinished();
+      const resumed = await addFiles(files, spots.data ?? (await spots.refetch()).data ?? []);
       if (resumed > 0) showToast(t.resumed(resumed));
     },
     scope: { id: 'intake' },

@@ -20,7 +20,11 @@ const nextUnsurveyed = async ({ db }: Context, { after }: Cursor): Promise<ClipR
       .limit(1)
   )[0];
 
-async function previewMisleads(ctx: Context, { previewKey }: ClipRow, { file, facts }: Video): Promise<boolean> {
+async function previewMisleads(
+  ctx: Context,
+  { previewKey }: ClipRow,
+  { file, facts }: Video,
+): Promise<boolean> {
   if (!previewKey) return false;
   if (facts.log || facts.crop || facts.edited || facts.leadInS > 0) return true;
   if (facts.hdr && !(await streamStatesHdr(file))) return true;
@@ -38,7 +42,8 @@ async function survey(ctx: Context, clip: ClipRow, file: string, signal: AbortSi
     const current = await lockClip(tx, clip.id);
     // A close-up has a thumbnail of its own.
     const kept = current?.closeUp && { thumbKey: current.thumbKey };
-    if (current?.masterKey) await saveClip(ctx, tx, current, { format: formatOf(master.facts), ...remade, ...kept });
+    if (current?.masterKey)
+      await saveClip(ctx, tx, current, { format: formatOf(master.facts), ...remade, ...kept });
     if (remade) await ctx.queue.send(tx, tidyClip, { id: clip.id, copyId: clip.copyId });
   });
 }

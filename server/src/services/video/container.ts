@@ -43,7 +43,9 @@ export const mp4DurationS = async (file: string): Promise<number> =>
 
 async function probeHdr(file: string, options: string[]): Promise<Presentation['hdr']> {
   const args = ['-select_streams', 'V:0', '-show_entries', 'stream=color_transfer', '-of', 'csv=p=0'];
-  const transfer = await runVideoTool('ffprobe', [...options, ...args, ...untrustedInput(file)], { timeLimitMs: 30_000 });
+  const transfer = await runVideoTool('ffprobe', [...options, ...args, ...untrustedInput(file)], {
+    timeLimitMs: 30_000,
+  });
   return HDR_TRANSFERS[/^[\w-]*/.exec(String(transfer))?.[0] ?? ''] ?? null;
 }
 

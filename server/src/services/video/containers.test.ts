@@ -52,25 +52,43 @@ const tenSeconds = numberedClips['long keyframe gaps'].make;
 describe.concurrent('an edit list', () => {
   test.for([
     { edits: [[1.5, 3]], frames: range(45, 135) },
-    { edits: [[0, 1], [8.5, 1.5]], frames: [...range(0, 30), ...range(255, 300)] },
+    {
+      edits: [
+        [0, 1],
+        [8.5, 1.5],
+      ],
+      frames: [...range(0, 30), ...range(255, 300)],
+    },
   ] as { edits: [number, number][]; frames: number[] }[])(
     'of $edits shows only those frames, everywhere',
     async ({ edits, frames }, { expect }) => {
       const file = await withEdits(await tenSeconds(), edits);
       const facts = await probeVideo(file);
       const durationS = expect.closeTo(frames.length / 30, 2);
-      expect([facts, (await onDevice(file)).video]).toMatchObject([{ durationS }, { durationS, partial: true }]);
+      expect([facts, (await onDevice(file)).video]).toMatchObject([
+        { durationS },
+        { durationS, partial: true },
+      ]);
       expect(await numbersIn(await previewOf(file))).toEqual(frames);
       expect(await numbersIn(await playbackOf(file))).toEqual(frames);
       const timeline = await readTimeline(file, facts);
-      const last = { first: frames.length - 1, count: 1, width: 320, height: 180, quality: 'screen' } as const;
+      const last = {
+        first: frames.length - 1,
+        count: 1,
+        width: 320,
+        height: 180,
+        quality: 'screen',
+      } as const;
       expect(timeline.framesUs).toHaveLength(frames.length);
       expect(await readFrameNumber(await extractFrames(file, facts, timeline, last))).toBe(frames.at(-1));
     },
   );
 
   test.for([0.25, 2, 0])('with a speed of %d is refused for that', async (rate, { expect }) => {
-    const file = await withEdits(await tenSeconds(), [[0, 1], [1, 4, rate]]);
+    const file = await withEdits(await tenSeconds(), [
+      [0, 1],
+      [1, 4, rate],
+    ]);
     const problems = [(await onDevice(file)).problem, (await inspectVideo(file, 'clip.mp4')).problem];
     expect(problems).toEqual(['speed_edit', 'speed_edit']);
   });
@@ -78,8 +96,18 @@ describe.concurrent('an edit list', () => {
 
 describe.concurrent('a picture that changes size', () => {
   test.for([
-    [[['320x180', 2], ['480x270', 2]]],
-    [[['320x180', 0.1], ['160x90', 3.9]]],
+    [
+      [
+        ['320x180', 2],
+        ['480x270', 2],
+      ],
+    ],
+    [
+      [
+        ['320x180', 0.1],
+        ['160x90', 3.9],
+      ],
+    ],
   ] as [[string, number][]][])('as %j keeps its length and its watermark', async ([parts], { expect }) => {
     const preview = await previewOf(await joinedSizes(parts));
     expect(await probeVideo(preview)).toMatchObject({ width: 320, height: 180, durationS: 4 });
@@ -88,8 +116,12 @@ describe.concurrent('a picture that changes size', () => {
   });
 
   test('to another shape gets bars, and is not stretched', async ({ expect }) => {
-    const file = await joinedSizes([['320x180', 1], ['180x320', 2]]);
-    const [left, middle] = (await lumaRows(await playbackOf(file), 5)).at(-1)?.filter((_, n) => n % 2 === 0) ?? [];
+    const file = await joinedSizes([
+      ['320x180', 1],
+      ['180x320', 2],
+    ]);
+    const [left, middle] =
+      (await lumaRows(await playbackOf(file), 5)).at(-1)?.filter((_, n) => n % 2 === 0) ?? [];
     expect([left, middle]).toEqual([expect.closeTo(16, -1), expect.closeTo(126, -1)]);
   });
 });
@@ -98,28 +130,41 @@ test.concurrent('a file whose later frames cannot be decoded gets no short previ
   const bytes = await readFile(await tenSeconds());
   const [start, end] = [bytes.indexOf('mdat'), bytes.lastIndexOf('moov') - 4];
   const file = await fileHolding('damaged.mp4', bytes.fill(0, (start + end) >> 1, end));
-  await expect(previewOf(file)).rejects.toMatchObject({ problem: expect.stringMatching(/cut_off|unreadable/) });
+  await expect(previewOf(file)).rejects.toMatchObject({
+    problem: expect.stringMatching(/cut_off|unreadable/),
+  });
 });
 
 test.concurrent.for([
   ['H.264', 'cut.mp4', numberedClips['60 fps'], 15],
   ['H.264 in MPEG-TS', 'cut.ts', numberedClips['60 fps'], 15],
   ['HEVC', 'cut.mp4', numberedClips.HEVC, 20],
-] as const)('%s that starts between keyframes starts at the next one', async ([, name, clip, key], { expect }) => {
-  const args = ['-i', await clip.make(), '-c', 'copy', '-copyinkf', '-bsf:v', 'noise=amount=0:drop=lt(n\\,3)'];
-  const file = await generateVideo(name, args);
-  const facts = await probeVideo(file);
-  const frames = range(key, clip.frames);
-  expect(facts.durationS).toBeCloseTo(frames.length / facts.nominalFps, 1);
-  expect(await numbersIn(await playbackOf(file))).toEqual(frames);
-  expect((await numbersIn(await previewOf(file)))[0]).toBeLessThanOrEqual(key + 1);
-  if (facts.container !== 'mp4') return;
-  expect((await onDevice(file)).video?.durationS).toBe(facts.durationS);
-  const timeline = await readTimeline(file, facts);
-  expect(timeline.framesUs).toHaveLength(frames.length);
-  const second = { first: 1, count: 1, width: 320, height: 180, quality: 'screen' } as const;
-  expect(await readFrameNumber(await extractFrames(file, facts, timeline, second))).toBe(key + 1);
-});
+] as const)(
+  '%s that starts between keyframes starts at the next one',
+  async ([, name, clip, key], { expect }) => {
+    const args = [
+      '-i',
+      await clip.make(),
+      '-c',
+      'copy',
+      '-copyinkf',
+      '-bsf:v',
+      'noise=amount=0:drop=lt(n\\,3)',
+    ];
+    const file = await generateVideo(name, args);
+    const facts = await probeVideo(file);
+    const frames = range(key, clip.frames);
+    expect(facts.durationS).toBeCloseTo(frames.length / facts.nominalFps, 1);
+    expect(await numbersIn(await playbackOf(file))).toEqual(frames);
+    expect((await numbersIn(await previewOf(file)))[0]).toBeLessThanOrEqual(key + 1);
+    if (facts.container !== 'mp4') return;
+    expect((await onDevice(file)).video?.durationS).toBe(facts.durationS);
+    const timeline = await readTimeline(file, facts);
+    expect(timeline.framesUs).toHaveLength(frames.length);
+    const second = { first: 1, count: 1, width: 320, height: 180, quality: 'screen' } as const;
+    expect(await readFrameNumber(await extractFrames(file, facts, timeline, second))).toBe(key + 1);
+  },
+);
 
 test.concurrent.for([
   // The code values of black, 18% grey and 90% white in each maker's paper.
@@ -127,7 +172,8 @@ test.concurrent.for([
   { log: 's-log2', make: async () => withSonyGamma(await patches([90, 347, 582], 'pc'), 's-log2') },
   {
     log: 'apple-log',
-    make: async () => withExtension(await patches([196, 492, 661], 'tv'), box('logs', 'com.apple.rec2020.apple-log')),
+    make: async () =>
+      withExtension(await patches([196, 492, 661], 'tv'), box('logs', 'com.apple.rec2020.apple-log')),
   },
 ])('$log is shown with an ordinary picture’s tones', async ({ log, make }, { expect }) => {
   const file = await make();
@@ -150,7 +196,10 @@ test.concurrent.for([
   [180, 100, 120],
 ])('a crop is followed everywhere, turned by %d°', async ([degrees = 0, width, height], { expect }) => {
   const marked = 'color=black:size=320x180:rate=10,drawbox=200:10:100:120:white:fill';
-  const cropped = await withExtension(await lavfi('marked.mp4', marked, `-t 2 ${H264}`), clap(100, 120, 90, -20));
+  const cropped = await withExtension(
+    await lavfi('marked.mp4', marked, `-t 2 ${H264}`),
+    clap(100, 120, 90, -20),
+  );
   const file = await rotated(cropped, degrees);
   const size = { width, height };
   expect([await probeVideo(file), (await onDevice(file)).video]).toMatchObject([size, size]);

@@ -124,7 +124,9 @@ async function draw(file: string, facts: VideoFacts, drawing: Drawing): Promise<
     ],
     { timeLimitMs: 120_000 + facts.durationS * 20_000, signal },
   );
-  return (await stat(starts)).size === 1 && (await mp4DurationS(target)) >= facts.durationS - previewSlackS(facts);
+  return (
+    (await stat(starts)).size === 1 && (await mp4DurationS(target)) >= facts.durationS - previewSlackS(facts)
+  );
 }
 
 /** For a file whose picture changes midway, or whose last frame lingers: draws from a small copy of one size. */

@@ -25,7 +25,10 @@ async function readTimesMs(file: File): Promise<number[]> {
     return handle.readBytesSync(end - start);
   };
   try {
-    const headers = await readHeaders({ size: file.size, read: (start, end) => Promise.resolve(read(start, end)) });
+    const headers = await readHeaders({
+      size: file.size,
+      read: (start, end) => Promise.resolve(read(start, end)),
+    });
     if (headers.kind !== 'mp4') throw new Error('No index');
     const track = await headers.input.getPrimaryVideoTrack();
     if (!track) throw new Error('No video track');
@@ -34,7 +37,9 @@ async function readTimesMs(file: File): Promise<number[]> {
     if (!span || spans.length > 1 || leadInS > 0 || headers.presentation.log || headers.presentation.aperture)
       throw new Error('Only the server shows these frames as they should look');
     const times: number[] = [];
-    for await (const { timestamp } of new EncodedPacketSink(track).packets(undefined, undefined, { metadataOnly: true })) {
+    for await (const { timestamp } of new EncodedPacketSink(track).packets(undefined, undefined, {
+      metadataOnly: true,
+    })) {
       // A trimmed file still holds frames from before its start and after its end.
       if (timestamp >= span.startS && timestamp < span.endS - 1e-4) times.push(timestamp * 1000);
     }

@@ -7,11 +7,14 @@ export interface CopyOptions {
   /** The original's size as displayed. */
   width: number;
   height: number;
+  partial?: boolean;
   signal: AbortSignal;
 }
 
 /** Makes a small, silent H.264 copy in a file of its own. Rejects where the device cannot. */
 export async function makeCopy(file: LocalFile, options: CopyOptions): Promise<LocalFile> {
+  // Android's extractor ignores a crop and where a trim ends, so its copy would show what was cut off.
+  if (options.partial) throw new Error('Only the server can follow this file’s edits');
   const { width, height } = copySize(options);
   const uri = await Video.compress(fileUrl(file), {
     compressionMethod: 'manual',

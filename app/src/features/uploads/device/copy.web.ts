@@ -6,13 +6,12 @@ import {
   Output,
   StreamTarget,
   VideoSampleSink,
-  type InputVideoTrack,
   type StreamTargetChunk,
   type VideoSample,
 } from 'mediabunny';
 import { holdBlob } from './blobs.web';
 import type * as Native from './copy';
-import { withVideoTrack } from './video-track.web';
+import { withPicture, type Picture } from './video-track.web';
 
 /** H.264 Baseline, which every browser with an encoder has. */
 const CODEC = 'avc1.42001f';
@@ -25,14 +24,25 @@ const MAX_WAITING_FRAMES = 4;
  * Only HDR goes through a canvas, where the browser maps its tones.
  */
 async function frameMaker(
-  track: InputVideoTrack,
+  { track, crop }: Picture,
   { width, height }: { width: number; height: number },
 ): Promise<(sample: VideoSample) => VideoFrame> {
-  if (!(await track.hasHighDynamicRange())) return (sample) => sample.toVideoFrame();
+  const cropped = (sample: VideoSample): VideoFrame => {
+    const whole = sample.toVideoFrame();
+    if (!crop) return whole;
+    try {
+      return new VideoFrame(whole, { visibleRect: crop });
+    } finally {
+      whole.close();
+    }
+  };
+  if (!(await track.hasHighDynamicRange())) return cropped;
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d', { alpha: false });
   return (sample) => {
-    context?.drawImage(sample.toCanvasImageSource(), 0, 0, width, height);
+    const frame = cropped(sample);
+    context?.drawImage(frame, 0, 0, width, height);
+    frame.close();
     return new VideoFrame(canvas, {
       timestamp: sample.microsecondTimestamp,
       duration: sample.microsecondDuration,
@@ -40,14 +50,28 @@ async function frameMaker(
   };
 }
 
+/** The frames that the file shows, timed from 0. Whoever takes one closes it. */
+async function* shownSamples({ track, spans }: Picture): AsyncGenerator<VideoSample> {
+  let elapsedS = 0;
+  for (const { startS, endS } of spans) {
+    // The margin keeps a rounded time from reaching the frame on the other side of a cut.
+    for await (const sample of new VideoSampleSink(track).samples(startS + 1e-4, endS - 1e-4)) {
+      sample.setTimestamp(elapsedS + Math.max(0, sample.timestamp - startS));
+      yield sample;
+    }
+    elapsedS += endS - startS;
+  }
+}
+
 export const makeCopy: typeof Native.makeCopy = (file, { signal }) =>
-  withVideoTrack(file, async (track) => {
+  withPicture(file, async (picture) => {
+    const { track, crop } = picture;
     const size = copySize({
-      width: await track.getSquarePixelWidth(),
-      height: await track.getSquarePixelHeight(),
+      width: (await track.getSquarePixelWidth()) * (crop ? crop.width / (await track.getCodedWidth()) : 1),
+      height:
+        (await track.getSquarePixelHeight()) * (crop ? crop.height / (await track.getCodedHeight()) : 1),
     });
-    const toFrame = await frameMaker(track, size);
-    const startS = Math.max(0, await track.getFirstTimestamp());
+    const toFrame = await frameMaker(picture, size);
     const packets = new EncodedVideoPacketSource('avc');
     // A fragmented file is written front to back, so its parts can go to blobs, which the browser may put on disk.
     const parts: Blob[] = [];
@@ -72,10 +96,9 @@ export const makeCopy: typeof Native.makeCopy = (file, { signal }) =>
       encoder.configure({ codec: CODEC, ...size, bitrate: COPY_BIT_RATE, framerate: COPY_MAX_FPS });
       let frames = 0;
       let dueS = 0;
-      for await (const sample of new VideoSampleSink(track).samples(startS)) {
+      for await (const sample of shownSamples(picture)) {
         try {
           signal.throwIfAborted();
-          sample.setTimestamp(Math.max(0, sample.timestamp - startS));
           // The slack keeps every frame of a 30 fps clip whose times wobble.
           if (sample.timestamp < dueS - 0.4 / COPY_MAX_FPS) continue;
           dueS = Math.max(dueS, sample.timestamp) + 1 / COPY_MAX_FPS;

@@ -1,12 +1,15 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { newId } from '@/platform/new-id';
 import { onSignOut } from '@/platform/store';
+import { isUnsaved, recordingFile, releaseRecordings } from './recordings';
 
 /** A file on this device. It is plain data, so that the queue can save it. */
 export interface LocalFile {
   uri: string;
   name: string;
   size: number;
+  /** Where it lies in the folder that was chosen. */
+  path?: string;
 }
 
 /** The most that an upload holds in memory. */
@@ -17,7 +20,7 @@ onSignOut(() => keptFolder().exists && keptFolder().delete());
 
 // iOS moves the app's folder at each update, so a kept file is named from inside it.
 const nativeFile = ({ uri }: LocalFile): File =>
-  uri.includes(':') ? new File(uri) : new File(keptFolder(), uri);
+  uri.includes(':') ? new File(uri) : (recordingFile(uri) ?? new File(keptFolder(), uri));
 
 export const fileUrl = (file: LocalFile): string => nativeFile(file).uri;
 
@@ -25,15 +28,21 @@ export const isAvailable = (file: LocalFile): boolean => nativeFile(file).exists
 
 /** Moves the picker's duplicate out of the cache, which the system may empty before it is sent. */
 export async function keepFile(file: LocalFile): Promise<LocalFile> {
+  if (!file.uri.includes(':') || isUnsaved(file.uri)) return file;
   const kept = { ...file, uri: `${newId()}${Paths.extname(file.uri)}` };
   keptFolder().create({ idempotent: true });
   await nativeFile(file).move(nativeFile(kept));
   return kept;
 }
 
-/** Deletes the app's duplicate. The photo library's own file is never touched. */
+/** Deletes the app's duplicate. The photo library's own file is never touched, nor a recording that it lacks. */
 export function discardFile(file: LocalFile): void {
-  if (isAvailable(file)) nativeFile(file).delete();
+  if (isUnsaved(file.uri)) return releaseRecordings(file.uri);
+  try {
+    if (isAvailable(file)) nativeFile(file).delete();
+  } catch {
+    // A duplicate that cannot be deleted only takes up room, and must not stop the files after it.
+  }
 }
 
 /** Goes through a handle, because `File.slice()` loads the whole file. */

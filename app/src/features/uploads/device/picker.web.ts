@@ -2,12 +2,16 @@ import { isHiddenName } from '@surf/core/uploads';
 import { currentPosition } from '@/platform/position';
 import { holdBlob } from './blobs.web';
 import type * as Native from './picker';
+import { secureRecording } from './recordings';
 
 const onTouchScreen = window.matchMedia('(pointer: coarse)').matches;
 export const canRecord: typeof Native.canRecord = onTouchScreen;
 export const canChooseFolder: typeof Native.canChooseFolder = !onTouchScreen;
 
-const hold = (file: File): Native.PickedFile => holdBlob(file, file.name);
+const hold = (file: File, path: string): Native.PickedFile => ({
+  ...holdBlob(file, file.name),
+  path: path || undefined,
+});
 
 function choose(attributes: Record<string, string>): Promise<Native.PickedFile[]> {
   const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
@@ -18,7 +22,9 @@ function choose(attributes: Record<string, string>): Promise<Native.PickedFile[]
     input.onchange = input.oncancel = () => {
       const files = [...(input.files ?? [])];
       resolve(
-        files.filter((file) => !file.webkitRelativePath.split('/').slice(1).some(isHiddenName)).map(hold),
+        files
+          .filter((file) => !file.webkitRelativePath.split('/').slice(1).some(isHiddenName))
+          .map((file) => hold(file, file.webkitRelativePath)),
       );
       input.remove();
     };
@@ -35,22 +41,27 @@ export const chooseFolder: typeof Native.chooseFolder = () =>
 export const recordVideo: typeof Native.recordVideo = async () => {
   const [file] = await choose({ accept: 'video/*', capture: 'environment' });
   const endedAt = new Date();
-  return file ? [{ ...file, capture: { endedAt, position: await currentPosition() } }] : [];
+  return file
+    ? [{ ...(await secureRecording(file)), capture: { endedAt, position: await currentPosition() } }]
+    : [];
 };
 
-async function filesUnder(entry: FileSystemEntry): Promise<File[]> {
+async function filesUnder(entry: FileSystemEntry): Promise<Native.Picked[]> {
   if (isHiddenName(entry.name)) return [];
-  if (entry.isFile) return [await new Promise((ok, fail) => (entry as FileSystemFileEntry).file(ok, fail))];
-  const reader = (entry as FileSystemDirectoryEntry).createReader();
-  const files: File[] = [];
-  // A folder comes a hundred entries at a time.
-  for (;;) {
-    const entries = await new Promise<FileSystemEntry[]>((ok, fail) => reader.readEntries(ok, fail));
-    if (entries.length === 0) return files;
-    // A card's system folders may refuse to be read.
-    for (const found of await Promise.allSettled(entries.map(filesUnder))) {
-      if (found.status === 'fulfilled') files.push(...found.value);
+  const path = entry.fullPath.slice(1);
+  const found: Native.Picked[][] = [];
+  try {
+    if (entry.isFile)
+      return [hold(await new Promise((ok, fail) => (entry as FileSystemFileEntry).file(ok, fail)), path)];
+    const reader = (entry as FileSystemDirectoryEntry).createReader();
+    // A folder comes a hundred entries at a time.
+    for (;;) {
+      const entries = await new Promise<FileSystemEntry[]>((ok, fail) => reader.readEntries(ok, fail));
+      if (entries.length === 0) return found.flat();
+      found.push(...(await Promise.all(entries.map(filesUnder))));
     }
+  } catch {
+    return [...found.flat(), { unopened: path }];
   }
 }
 
@@ -71,7 +82,7 @@ export const watchDrops: typeof Native.watchDrops = ({ onHover, onDrop }) => {
   on('drop', (event) => {
     onHover(false);
     const entries = [...(event.dataTransfer?.items ?? [])].flatMap((item) => item.webkitGetAsEntry() ?? []);
-    onDrop(Promise.all(entries.map(filesUnder)).then((files) => files.flat().map(hold)));
+    onDrop(Promise.all(entries.map(filesUnder)).then((files) => files.flat()));
   });
   return () => watching.abort();
 };

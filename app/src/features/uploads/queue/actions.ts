@@ -1,15 +1,21 @@
 import { newId } from '@/platform/new-id';
 import { queueWrite } from '@/platform/outbox';
 import { discardFile } from '../device/files';
-import { changeEntry, useQueue, type Entry } from './store';
+import { joinLeft, type LeftGroup } from '../left-out/left-out';
+import { changeEntry, leftWith, useQueue, type Entry } from './store';
+
+/** Puts away the account of a queue that has finished, which says nothing about the next card. */
+export function clearFinished(): void {
+  const { entries, left, paused } = useQueue.getState();
+  // A tab with nothing to clear must not write over the queue that another tab is running.
+  if ((entries.length + left.length > 0 || paused) && entries.every(({ stage }) => stage === 'verified'))
+    useQueue.setState({ entries: [], left: [], leftOut: 0, paused: false });
+}
 
 /** Clips that join a finished queue start a new one, so that its totals are theirs. */
-export function enqueue(added: Entry[], leftOut = 0): void {
-  useQueue.setState((queue) =>
-    queue.entries.every(({ stage }) => stage === 'verified')
-      ? { entries: added, leftOut, paused: false }
-      : { entries: [...queue.entries, ...added], leftOut: queue.leftOut + leftOut },
-  );
+export function enqueue(added: Entry[], left: LeftGroup[]): void {
+  clearFinished();
+  useQueue.setState((queue) => ({ entries: [...queue.entries, ...added], left: joinLeft(queue.left, left) }));
 }
 
 export function cancelOnServer(entries: Entry[]): void {
@@ -23,9 +29,9 @@ export function cancelOnServer(entries: Entry[]): void {
 
 export function cancel(cancelled: Entry[]): void {
   const ids = new Set(cancelled.map(({ clip }) => clip.id));
-  useQueue.setState(({ entries, leftOut }) => ({
+  useQueue.setState(({ entries }) => ({
     entries: entries.filter(({ clip }) => !ids.has(clip.id)),
-    leftOut: leftOut + ids.size,
+    left: leftWith(cancelled),
   }));
   cancelOnServer(cancelled.filter(({ stage, refusal }) => stage !== 'new' && !refusal));
   for (const { file } of cancelled) discardFile(file);
@@ -48,5 +54,3 @@ export function retry(entry: Entry): void {
 }
 
 export const setPaused = (id: string, paused: boolean): void => changeEntry(id, { paused });
-
-export const clearFinished = (): void => useQueue.setState({ entries: [], leftOut: 0 });

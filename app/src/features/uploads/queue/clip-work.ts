@@ -33,8 +33,8 @@ export class ClipWork {
     this.entry = entry;
     this.missing = !isAvailable(entry.file);
     this.sentBytes = entry.sentBytes;
-    // A clip with no time is not listed, so a copy would gain nothing.
-    const copyable = entry.video && entry.clip.timeSource !== 'unknown';
+    // A clip with no time is not listed, so a copy would gain nothing. Log looks right only from the server.
+    const copyable = entry.video && !entry.video.log && entry.clip.timeSource !== 'unknown';
     this.copyState = entry.copySent ? 'sent' : copyable ? 'possible' : 'none';
   }
 

@@ -1,7 +1,6 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useFormat } from '@/platform/format';
@@ -15,7 +14,8 @@ import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { canChooseFolder, chooseFolder } from '../device/picker';
 import type { Intake } from '../use-intake';
-import { cancel, clearFinished } from './actions';
+import { cancel } from './actions';
+import { Finished } from './finished';
 import { QueueRow } from './queue-row';
 import { isOpen, isUnsent, useProgress, useQueue, type Entry } from './store';
 import { strings } from './strings';
@@ -29,25 +29,13 @@ const sum = (entries: Entry[], value: (entry: Entry) => number): number =>
 export function QueuePanel({ intake }: { intake: Intake }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
-  const { entries, paused, leftOut } = useQueue();
+  const { entries, paused } = useQueue();
   const { clips, secondsLeft, waitingFor } = useProgress();
   const [sheet, setSheet] = useState<'all' | 'stop' | null>(null);
   const close = (): void => setSheet(null);
 
   const verified = entries.filter(({ stage }) => stage === 'verified');
-  if (verified.length === entries.length) {
-    return (
-      <Notice
-        tone="good"
-        icon={ShieldCheck}
-        title={t.doneTitle}
-        text={leftOut > 0 ? t.safeExcept(leftOut) : canChooseFolder ? t.cardIsSafe : t.videosAreSafe}
-      >
-        <Button kind="plain" label={t.done} onPress={clearFinished} />
-      </Notice>
-    );
-  }
-
+  if (verified.length === entries.length) return <Finished />;
   if (waitingFor === 'tab') return <Notice title={t.otherTab} text={t.otherTabBody} />;
 
   const unsent = entries.filter(isUnsent);

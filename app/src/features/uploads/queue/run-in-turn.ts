@@ -6,12 +6,12 @@ import { findEntry, isUnsent, NO_PROGRESS, useProgress, useQueue } from './store
 
 /** Reads the queue as the other tab left it, keeping the clips that were added in this one meanwhile. */
 function takeOver(): void {
-  const { entries, leftOut } = useQueue.getState();
+  const { entries, left } = useQueue.getState();
   void useQueue.persist.rehydrate();
   const added = entries.filter(
     (entry) => isUnsent(entry) && isAvailable(entry.file) && !findEntry(entry.clip.id),
   );
-  if (added.length > 0) enqueue(added, leftOut);
+  if (added.length > 0) enqueue(added, left);
 }
 
 /** A browser's tabs share one saved queue, so one runs it and the others wait. Returns the way to stop. */

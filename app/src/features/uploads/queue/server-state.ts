@@ -5,7 +5,7 @@ import { errorCode, isRefusal } from '@/platform/errors';
 import { queryClient } from '@/platform/query-client';
 import { discardFile } from '../device/files';
 import { cancelOnServer } from './actions';
-import { changeEntry, findEntry, isOpen, useQueue, type Entry } from './store';
+import { changeEntry, findEntry, isOpen, leftWith, useQueue, type Entry } from './store';
 
 const stages = { awaited: 'sending', checking: 'checking', verified: 'verified' } as const;
 
@@ -26,16 +26,18 @@ function updated(entry: Entry, own: OwnClip): Entry {
 function apply(asked: Entry[], replies: OwnClip[]): boolean {
   const stageAsked = new Map(asked.map(({ clip, stage }) => [clip.id, stage]));
   const byId = new Map(replies.map((own) => [own.id, own]));
-  const { entries, leftOut } = useQueue.getState();
+  const { entries } = useQueue.getState();
+  const cancelled: Entry[] = [];
   const next = entries.flatMap((entry) => {
     if (stageAsked.get(entry.clip.id) !== entry.stage) return entry;
     const own = byId.get(entry.clip.id);
     const gone = !own || own.problem === 'cancelled';
     if (gone || own.original === 'verified') discardFile(entry.file);
+    if (gone) cancelled.push(entry);
     return gone ? [] : updated(entry, own);
   });
   const changed = entries.some((entry, index) => entry !== next[index]);
-  if (changed) useQueue.setState({ entries: next, leftOut: leftOut + entries.length - next.length });
+  if (changed) useQueue.setState({ entries: next, left: leftWith(cancelled) });
   return changed;
 }
 

@@ -3,6 +3,7 @@ import type { FootageVideo } from '@surf/core/footage';
 import { create } from 'zustand';
 import { accountStore } from '@/platform/store';
 import type { LocalFile } from '../device/files';
+import { joinLeft, leftAs, type LeftGroup } from '../left-out/left-out';
 
 /** One clip in the upload queue. */
 export interface Entry {
@@ -24,6 +25,8 @@ export interface Entry {
 interface Queue {
   entries: Entry[];
   /** Files that were chosen along with these and will not reach the server. */
+  left: LeftGroup[];
+  /** More of those, in a queue that was saved without their names. */
   leftOut: number;
   paused: boolean;
   wifiOnly: boolean;
@@ -31,6 +34,7 @@ interface Queue {
 
 export const useQueue = accountStore<Queue>('uploads', {
   entries: [],
+  left: [],
   leftOut: 0,
   paused: false,
   wifiOnly: false,
@@ -41,6 +45,16 @@ export const isOpen = (entry: Entry): boolean => isUnsent(entry) || entry.stage 
 
 /** How many clips have not left this device in full. */
 export const useUnfinishedUploads = (): number => useQueue(({ entries }) => entries.filter(isUnsent).length);
+
+/** What is left out once these entries are cancelled. */
+export const leftWith = (cancelled: Entry[]): LeftGroup[] =>
+  joinLeft(
+    useQueue.getState().left,
+    leftAs(
+      'cancelled',
+      cancelled.map(({ file }) => file.path ?? file.name),
+    ),
+  );
 
 export const findEntry = (id: string): Entry | undefined =>
   useQueue.getState().entries.find(({ clip }) => clip.id === id);

@@ -42,10 +42,12 @@ export const strings = defineStrings({
     sameFolder: 'Choose the same folder',
     sameVideos: 'Choose the same videos',
     doneTitle: 'Uploaded and verified',
-    cardIsSafe: 'It is safe to erase the card.',
-    videosAreSafe: 'It is safe to delete these videos from your device.',
-    safeExcept: (count: number) =>
-      `These clips are safe to erase. ${counted(count, 'other file was', 'other files were')} left out, so keep what you need of those.`,
+    held: (count: number, names: string) =>
+      `The server holds ${counted(count, 'video')}, safe to erase: ${names}.`,
+    restOfCard:
+      'Nothing else on the card went up with them, such as files that you did not choose or folders that could not be opened.',
+    notHeld: 'Not on the server, so keep what you need',
+    line: (title: string, names: string) => (names ? `${title}: ${names}` : title),
     done: 'Done',
     activity: {
       waiting: 'Waiting',
@@ -98,10 +100,11 @@ export const strings = defineStrings({
     sameFolder: '同じフォルダを選ぶ',
     sameVideos: '同じ動画を選ぶ',
     doneTitle: 'アップロードが完了しました',
-    cardIsSafe: 'カードを消去しても大丈夫です。',
-    videosAreSafe: '端末から元の動画を削除しても大丈夫です。',
-    safeExcept: (count) =>
-      `これらのクリップは消去しても大丈夫です。ほかの${count}件はアップロードされていないため、必要なら消去の前に保存してください。`,
+    held: (count, names) => `次の${count}本はサーバーに保管済みで、消去しても大丈夫です：${names}`,
+    restOfCard:
+      '選ばなかったファイルや開けなかったフォルダなど、カード内のほかのものは今回アップロードされていません。',
+    notHeld: 'サーバーにないもの（必要なら残してください）',
+    line: (title, names) => (names ? `${title}：${names}` : title),
     done: '完了',
     activity: {
       waiting: '待機中',

@@ -1,38 +1,18 @@
-import { isClipName } from '@surf/core/uploads';
-import { MAX_UNFINISHED_CLIPS, type ClipProblem, type OwnClip } from '@surf/core/clips';
+import { MAX_UNFINISHED_CLIPS, type OwnClip } from '@surf/core/clips';
 import { plusMs } from '@surf/core/common';
-import type { Footage } from '@surf/core/footage';
 import { spotsNear, type Spot } from '@surf/core/spots';
 import { api } from '@/platform/api';
 import { newId } from '@/platform/new-id';
-import { discardFile, keepFile } from '../device/files';
-import type { PickedFile } from '../device/picker';
-import { loadEngine } from '../load-engine';
+import { discardFile, isAvailable, keepFile, type LocalFile } from '../device/files';
+import type { Picked } from '../device/picker';
+import { groupLeft, joinLeft } from '../left-out/left-out';
 import { enqueue, retry } from '../queue/actions';
 import { changeEntry, useProgress, useQueue, type Entry } from '../queue/store';
-import { addToDraft, draftClips, placeOf, useDraft, type NewDraftClip } from './draft';
+import { addToDraft, draftClips, placeOf, restoreFiles, useDraft, type NewDraftClip } from './draft';
+import { readCard, useReading, type Read } from './read-card';
 
-/** Reading a header is a dozen small reads in a row, so most of it is waiting. */
-const READS_AT_ONCE = 25;
 /** On a weak signal the review does not wait: the server spots a repeat at upload too. */
 const KNOWN_TIMEOUT_MS = 3000;
-
-type Read = { file: PickedFile; footage: Footage };
-
-async function readAll(files: PickedFile[]): Promise<{ file: PickedFile; footage: Footage | null }[]> {
-  const { inspectFile } = await loadEngine();
-  const read = [];
-  for (let done = 0; done < files.length; done += READS_AT_ONCE) {
-    useDraft.setState({ reading: { done, total: files.length } });
-    const some = files.slice(done, done + READS_AT_ONCE);
-    read.push(
-      ...(await Promise.all(
-        some.map(async (file) => ({ file, footage: await inspectFile(file).catch(() => null) })),
-      )),
-    );
-  }
-  return read;
-}
 
 async function knownClips(read: Read[]): Promise<Map<string, OwnClip>> {
   const fingerprints = read.slice(0, MAX_UNFINISHED_CLIPS).map(({ footage }) => footage.fingerprint);
@@ -68,19 +48,17 @@ function toDraftClip({ file: { capture, ...file }, footage }: Read, spots: Spot[
   };
 }
 
-/** Gives a queued clip its file back. False if it has no need of it. */
-async function reattach(entry: Entry, picked: PickedFile): Promise<boolean> {
-  const failed = entry.stage === 'failed';
-  if (!failed && useProgress.getState().clips[entry.clip.id]?.activity !== 'missing') return false;
-  const file = await keepFile(picked);
+const needsFile = ({ stage, clip }: Entry): boolean =>
+  stage === 'failed' || useProgress.getState().clips[clip.id]?.activity === 'missing';
+
+function reattach(entry: Entry, file: LocalFile): void {
   discardFile(entry.file);
-  if (failed) retry({ ...entry, file });
+  if (entry.stage === 'failed') retry({ ...entry, file });
   else changeEntry(entry.clip.id, { file });
-  return true;
 }
 
 /** An upload that was begun on another device, or before this one's data was cleared. */
-async function adopt(own: OwnClip, { file, footage }: Read): Promise<Entry> {
+function adopt(own: OwnClip, { file, footage }: Read): Entry {
   const { id, spotId, recordedStart, timeSource, priceJpy, fileName, sizeBytes } = own;
   const clip = {
     id,
@@ -93,58 +71,63 @@ async function adopt(own: OwnClip, { file, footage }: Read): Promise<Entry> {
     fingerprint: footage.fingerprint,
   };
   const copySent = own.state === 'published';
-  return { clip, file: await keepFile(file), video: footage.video, stage: 'sending', sentBytes: 0, copySent };
+  return { clip, file, video: footage.video, stage: 'sending', sentBytes: 0, copySent };
 }
 
-/** Reads what was chosen. Unfinished uploads resume, new clips go to the review, and the rest is accounted for. */
-export async function addFiles(
-  picked: PickedFile[],
-  spots: Spot[],
-): Promise<{ videos: number; resumed: number }> {
-  const files = picked.filter(({ name }) => isClipName(name));
-  for (const file of picked) if (!isClipName(file.name)) discardFile(file);
-  try {
-    const refused: { name: string; problem: ClipProblem }[] = [];
-    const good: Read[] = [];
-    for (const { file, footage } of await readAll(files)) {
-      if (footage && !footage.problem) good.push({ file, footage });
-      else {
-        refused.push({ name: file.name, problem: footage?.problem ?? 'unreadable' });
-        discardFile(file);
-      }
-    }
+/** A file that cannot be moved out of the picker's cache is sent from there. */
+const kept = async (read: Read): Promise<Read> => ({
+  ...read,
+  file: { ...read.file, ...(await keepFile(read.file).catch(() => null)) },
+});
 
-    const known = await knownClips(good);
-    const seen = new Set(draftClips().map(({ fingerprint }) => fingerprint));
-    const queued = new Map(useQueue.getState().entries.map((entry) => [entry.clip.fingerprint, entry]));
-    const fresh: NewDraftClip[] = [];
-    const adopted: Entry[] = [];
-    let reattached = 0;
-    for (const read of good) {
-      const { fingerprint } = read.footage;
-      const [entry, own, first] = [queued.get(fingerprint), known.get(fingerprint), !seen.has(fingerprint)];
-      seen.add(fingerprint);
-      if (first && !entry && !own) fresh.push(toDraftClip(read, spots));
-      else if (first && !entry && own?.original === 'awaited') adopted.push(await adopt(own, read));
-      else if (first && entry && (await reattach(entry, read.file))) reattached++;
-      else discardFile(read.file);
-    }
-
-    if (adopted.length > 0) enqueue(adopted, refused.length);
-    const resumed = adopted.length + reattached;
-    // A card that is chosen again to carry on has had its other files accounted for already.
-    if (reattached > 0 && fresh.length + adopted.length === 0) return { videos: files.length, resumed };
-    useDraft.setState((draft) => {
-      const adding = draft.outings.length > 0;
-      const earlier = adding
-        ? draft.refused.filter(({ name }) => !refused.some((each) => each.name === name))
-        : [];
-      const repeats = good.length - fresh.length - resumed;
-      return { refused: [...earlier, ...refused], repeats: repeats + (adding ? draft.repeats : 0) };
-    });
-    addToDraft(fresh);
-    return { videos: files.length, resumed };
-  } finally {
-    useDraft.setState({ reading: null });
+async function sortIn(picked: Picked[], spots: Spot[]): Promise<number> {
+  const { good, left } = await readCard(picked);
+  const known = await knownClips(good);
+  const drafted = new Map(draftClips().map((clip) => [clip.fingerprint, clip]));
+  const queued = new Map(useQueue.getState().entries.map((entry) => [entry.clip.fingerprint, entry]));
+  const seen = new Set<string>();
+  const restored = new Map<string, LocalFile>();
+  const fresh: NewDraftClip[] = [];
+  const adopted: Entry[] = [];
+  let reattached = 0;
+  for (const read of good) {
+    const { fingerprint } = read.footage;
+    const [inReview, entry, own] = [
+      drafted.get(fingerprint),
+      queued.get(fingerprint),
+      known.get(fingerprint),
+    ];
+    const wanted = inReview
+      ? !isAvailable(inReview.file)
+      : entry
+        ? needsFile(entry)
+        : !own || own.original === 'awaited';
+    if (!wanted || seen.has(fingerprint)) {
+      left.push({ name: read.file.path ?? read.file.name, why: 'repeat' });
+      discardFile(read.file);
+    } else if (inReview) restored.set(fingerprint, (await kept(read)).file);
+    else if (entry) {
+      reattach(entry, (await kept(read)).file);
+      reattached++;
+    } else if (own) adopted.push(adopt(own, await kept(read)));
+    else fresh.push(toDraftClip(await kept(read), spots));
+    seen.add(fingerprint);
   }
+
+  const resumed = adopted.length + reattached;
+  // Files that were sent before a card is chosen again, to carry on, are no news.
+  const account = groupLeft(left.filter(({ why }) => why !== 'repeat' || resumed + restored.size === 0));
+  if (resumed > 0) enqueue(adopted, account);
+  if (resumed > 0 && fresh.length + restored.size === 0) return resumed;
+  useDraft.setState((draft) => ({ left: joinLeft(draft.outings.length > 0 ? draft.left : [], account) }));
+  restoreFiles(restored);
+  addToDraft(fresh);
+  return resumed;
 }
+
+/**
+ * Reads what was chosen. New clips go to the review, those that wait for their files get them, and the rest is
+ * accounted for. Gives the number of uploads that resume.
+ */
+export const addFiles = (picked: Picked[], spots: Spot[]): Promise<number> =>
+  sortIn(picked, spots).finally(() => useReading.setState({ reading: null }));

@@ -1,11 +1,11 @@
 import { moveClips, outingsOnCard, type CardClip, type Place } from '@surf/core/uploads';
-import type { ClipProblem, TimeSource } from '@surf/core/clips';
+import type { TimeSource } from '@surf/core/clips';
 import type { Camera, FootageVideo } from '@surf/core/footage';
 import { correctedWith, type OnCamera } from '@surf/core/outings';
-import { create } from 'zustand';
 import { newId } from '@/platform/new-id';
-import { accountStore, onSignOut } from '@/platform/store';
+import { accountStore } from '@/platform/store';
 import { discardFile, type LocalFile } from '../device/files';
+import { joinLeft, leftAs, type LeftGroup } from '../left-out/left-out';
 
 export interface DraftClip extends CardClip {
   id: string;
@@ -35,21 +35,16 @@ export interface DraftOuting {
 }
 
 interface Draft {
-  reading: { done: number; total: number } | null;
   outings: DraftOuting[];
-  refused: { name: string; problem: ClipProblem }[];
-  /** Files that were chosen twice, or that the server already has. */
-  repeats: number;
-  /** Clips that the filmer took out. */
-  removed: number;
+  /** What was chosen along with the clips, and what the filmer took out. */
+  left: LeftGroup[];
 }
 
-const EMPTY: Draft = { reading: null, outings: [], refused: [], repeats: 0, removed: 0 };
+const EMPTY: Draft = { outings: [], left: [] };
 
-/** The batch under review. It lasts while the app is open, whichever screen is shown. */
-export const useDraft = create<Draft>(() => EMPTY);
+/** The batch under review, with its spots, times and prices. It outlasts a reload. */
+export const useDraft = accountStore<Draft>('draft', EMPTY);
 export const clearDraft = (): void => useDraft.setState(EMPTY);
-onSignOut(clearDraft);
 
 export const useLastPrice = accountStore('last-price', { priceJpy: 1000 });
 
@@ -106,6 +101,15 @@ export function changeClips(ids: string[], change: (clip: DraftClip) => Partial<
   regroup(draftClips().map((clip) => (chosen.has(clip.id) ? { ...clip, ...change(clip) } : clip)));
 }
 
+/** Gives clips their files back, by fingerprint. */
+export const restoreFiles = (files: Map<string, LocalFile>): void =>
+  useDraft.setState(({ outings }) => ({
+    outings: outings.map((outing) => ({
+      ...outing,
+      clips: outing.clips.map((clip) => ({ ...clip, file: files.get(clip.fingerprint) ?? clip.file })),
+    })),
+  }));
+
 export const setPrice = (id: string, price: string): void =>
   useDraft.setState(({ outings }) => ({
     outings: outings.map((outing) => (outing.id === id ? { ...outing, price } : outing)),
@@ -128,9 +132,16 @@ export function acceptTimes(clipId: string): void {
 }
 
 export function removeClips(ids: string[]): void {
-  for (const { id, file } of draftClips()) if (ids.includes(id)) discardFile(file);
-  useDraft.setState(({ outings, removed }) => ({
-    removed: removed + ids.length,
+  const files = draftClips().flatMap(({ id, file }) => (ids.includes(id) ? file : []));
+  for (const file of files) discardFile(file);
+  useDraft.setState(({ outings, left }) => ({
+    left: joinLeft(
+      left,
+      leftAs(
+        'removed',
+        files.map((file) => file.path ?? file.name),
+      ),
+    ),
     outings: outings
       .map((outing) => ({ ...outing, clips: outing.clips.filter(({ id }) => !ids.includes(id)) }))
       .filter(({ clips }) => clips.length > 0),
@@ -142,17 +153,15 @@ export function correctClock(
   ids: string[],
   really: { clipId: string; wallClock: string; wholeCamera: boolean },
 ): void {
-  const clips = useDraft
-    .getState()
-    .outings.flatMap(({ spot, clips }) =>
-      clips
-        .filter(({ id }) => ids.includes(id))
-        .map((clip) => ({
-          ...clip,
-          timeZone: spot?.timeZone ?? deviceZone,
-          durationS: clip.video?.durationS ?? 0,
-        })),
-    );
+  const clips = useDraft.getState().outings.flatMap(({ spot, clips }) =>
+    clips
+      .filter(({ id }) => ids.includes(id))
+      .map((clip) => ({
+        ...clip,
+        timeZone: spot?.timeZone ?? deviceZone,
+        durationS: clip.video?.durationS ?? 0,
+      })),
+  );
   const stamps = moveClips(clips, really);
   changeClips(ids, ({ id }) => ({
     stamp: stamps.get(id) ?? null,

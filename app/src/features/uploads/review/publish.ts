@@ -1,7 +1,6 @@
 import { instantOf, parsePrice } from '@surf/core/uploads';
 import { isFutureStart, type NewClip } from '@surf/core/clips';
 import { plusMs } from '@surf/core/common';
-import { keepFile } from '../device/files';
 import { enqueue } from '../queue/actions';
 import type { Entry } from '../queue/store';
 import { clearDraft, useDraft, useLastPrice, type DraftClip, type DraftOuting } from './draft';
@@ -47,24 +46,18 @@ function newClip(outing: DraftOuting, clip: DraftClip, index: number): NewClip {
   };
 }
 
-/** Moves the reviewed batch to the upload queue. It needs no connection. */
-export async function publishDraft(): Promise<void> {
-  const { outings, refused, removed } = useDraft.getState();
-  const entries: Entry[] = [];
-  for (const outing of outings) {
-    for (const [index, clip] of outing.clips.entries()) {
-      // A file that has gone missing is asked for again by the queue, and holds up no other.
-      const file = await keepFile(clip.file).catch(() => clip.file);
-      entries.push({
-        clip: newClip(outing, clip, index),
-        file,
-        video: clip.video,
-        stage: 'new',
-        sentBytes: 0,
-      });
-    }
-    useLastPrice.setState(({ priceJpy }) => ({ priceJpy: parsePrice(outing.price) ?? priceJpy }));
-  }
-  enqueue(entries, refused.length + removed);
+/** Moves the reviewed batch to the upload queue, which asks for any file that has gone missing. It needs no connection. */
+export function publishDraft(): void {
+  const { outings, left } = useDraft.getState();
+  const entries = outings.flatMap((outing) =>
+    outing.clips.map((clip, index): Entry => {
+      const { file, video } = clip;
+      return { clip: newClip(outing, clip, index), file, video, stage: 'new', sentBytes: 0 };
+    }),
+  );
+  useLastPrice.setState(({ priceJpy }) => ({
+    priceJpy: parsePrice(outings.at(-1)?.price ?? '') ?? priceJpy,
+  }));
+  enqueue(entries, left);
   clearDraft();
 }

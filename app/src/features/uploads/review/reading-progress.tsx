@@ -3,12 +3,12 @@ import { useStrings } from '@/platform/i18n';
 import { ProgressBar } from '@/ui/feedback';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { useDraft } from './draft';
+import { useReading } from './read-card';
 import { strings } from './strings';
 
 export function ReadingProgress(): ReactNode {
   const t = useStrings(strings);
-  const reading = useDraft((draft) => draft.reading);
+  const reading = useReading((state) => state.reading);
   if (!reading) return null;
   const label = t.reading(reading.done, reading.total);
   return (

@@ -1,6 +1,5 @@
 import { parsePrice } from '@surf/core/uploads';
 import { displayNameSchema } from '@surf/core/accounts';
-import { useMutation } from '@tanstack/react-query';
 import Minus from 'lucide-react-native/icons/circle-minus';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
@@ -20,8 +19,10 @@ import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
+import { isAvailable } from '../device/files';
 import { chooseVideos } from '../device/picker';
 import { LocalThumbnail } from '../local-thumbnail';
+import { UnsavedRecordings } from '../unsaved-recordings';
 import type { Intake } from '../use-intake';
 import {
   changeClips,
@@ -34,6 +35,7 @@ import {
   useDraft,
   type DraftOuting,
 } from './draft';
+import { MissingFiles } from './missing-files';
 import { OutingHeader, useDayOf } from './outing-header';
 import { publishDraft, stillNeeded } from './publish';
 import { ReadingProgress } from './reading-progress';
@@ -56,7 +58,7 @@ function useEditable(): (outing: DraftOuting) => EditableClip[] {
       timeZone: spot?.timeZone ?? deviceZone,
       spotId: spot?.id ?? null,
       priceJpy: own.priceJpy ?? parsePrice(price),
-      picture: <LocalThumbnail fingerprint={fingerprint} file={file} />,
+      picture: <LocalThumbnail fingerprint={fingerprint} file={isAvailable(file) ? file : undefined} />,
       badge: own.priceJpy ? { label: format.yen(own.priceJpy), tone: 'sea' } : undefined,
     }));
 }
@@ -68,19 +70,17 @@ export function ReviewScreen({ intake }: { intake: Intake }): ReactNode {
   const spots = useSpots().data ?? [];
   const nameless = useAccount().data?.displayName === '';
   const outings = useDraft((draft) => draft.outings);
-  const skipped = useDraft(({ refused, repeats }) => refused.length + repeats > 0);
+  const skipped = useDraft(({ left }) => left.length > 0);
   const wide = useIsWide();
   const selection = useSelection();
   const [name, setName] = useState('');
   const [discarding, setDiscarding] = useState(false);
-  const publish = useMutation({
-    mutationFn() {
-      const displayName = displayNameSchema.safeParse(name).data;
-      if (displayName)
-        queueWrite('accounts.update', { displayName }, { label: displayName, refresh: ['accounts'] });
-      return publishDraft();
-    },
-  });
+  const publish = (): void => {
+    const displayName = displayNameSchema.safeParse(name).data;
+    if (displayName)
+      queueWrite('accounts.update', { displayName }, { label: displayName, refresh: ['accounts'] });
+    publishDraft();
+  };
 
   const editable = useEditable();
   const dayOf = useDayOf();
@@ -97,6 +97,8 @@ export function ReviewScreen({ intake }: { intake: Intake }): ReactNode {
   const top = (
     <Column gap="sm">
       <ReadingProgress />
+      <MissingFiles files={files} intake={intake} />
+      <UnsavedRecordings />
       <Column gap={wide ? 'xl' : 'sm'} style={wide && styles.beside}>
         {skipped && (
           <Column gap="sm" grow={wide}>
@@ -146,12 +148,7 @@ export function ReviewScreen({ intake }: { intake: Intake }): ReactNode {
             {needed ? t.needs[needed] : t.stackHint}
           </Text>
         )}
-        <Button
-          label={t.publish(files.length)}
-          disabled={Boolean(needed) || intake.busy}
-          busy={publish.isPending}
-          onPress={() => publish.mutate()}
-        />
+        <Button label={t.publish(files.length)} disabled={Boolean(needed) || intake.busy} onPress={publish} />
       </>
     );
 

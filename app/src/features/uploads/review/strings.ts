@@ -42,6 +42,10 @@ export const strings = defineStrings({
     stackHint: 'Select clips to edit them or group them by rider.',
     refused: (count: number) => `${counted(count, 'file')} cannot be published`,
     repeats: (count: number) => `${counted(count, 'clip')} already added or uploaded, so skipped.`,
+    notIncluded: 'Not part of this upload',
+    noVideos: 'There were no videos to publish among those files',
+    editsKept: (count: number) =>
+      `Your spots, times and prices were kept. ${counted(count, 'clip needs its file', 'clips need their files')} again before uploading.`,
     why: 'See why',
     dismiss: 'Dismiss',
   },
@@ -84,6 +88,10 @@ export const strings = defineStrings({
     stackHint: 'クリップを選ぶと、個別に編集できます。',
     refused: (count) => `${count}件のファイルは公開できません`,
     repeats: (count) => `追加済み・アップロード済みの${count}本はスキップしました。`,
+    notIncluded: 'アップロードされないもの',
+    noVideos: '公開できる動画がありませんでした',
+    editsKept: (count) =>
+      `ポイント・日時・価格はそのまま残っています。アップロードするには${count}本のファイルが必要です。`,
     why: '理由を見る',
     dismiss: '閉じる',
   },

@@ -43,11 +43,13 @@ const renditionJob = (kind: Rendition): Job<{ clipId: string }> => ({
     const masterKey = found?.clip.masterKey;
     if (!masterKey) return;
     const { clip } = found;
-    const key = await withProof(() => store(ctx, { ...clip, masterKey }, kind, signal)).catch((err: unknown) => {
-      if (!(err instanceof VideoRejected)) throw err;
-      ctx.log.error({ err, clipId, kind }, 'a master could not be converted');
-      return (kind === 'playback' && clip.previewKey) || masterKey;
-    });
+    const key = await withProof(() => store(ctx, { ...clip, masterKey }, kind, signal)).catch(
+      (err: unknown) => {
+        if (!(err instanceof VideoRejected)) throw err;
+        ctx.log.error({ err, clipId, kind }, 'a master could not be converted');
+        return (kind === 'playback' && clip.previewKey) || masterKey;
+      },
+    );
     await ctx.db.update(clipRenditions).set({ key }).where(rowOf(clipId, kind));
     // A clip that was removed meanwhile must not leave this file behind.
     await ctx.queue.send(ctx.db, tidyClip, { id: clipId, copyId: clip.copyId });
@@ -81,7 +83,8 @@ export async function renditionKey(
         setWhere: lt(clipRenditions.requestedAt, plusMs(requestedAt, -ASK_AGAIN_MS)),
       })
       .returning();
-    if (asked.length > 0) await ctx.queue.send(tx, renditionJobs[kind], { clipId: clip.id }, { owner: askerId });
+    if (asked.length > 0)
+      await ctx.queue.send(tx, renditionJobs[kind], { clipId: clip.id }, { owner: askerId });
   });
   return null;
 }

@@ -21,5 +21,9 @@ export async function withPhoneFile(
   if (key === masterKey && (key !== repackagedKey(clip.id) || sizeBytes === original.sizeBytes))
     return { ...original, phoneUrl: original.url, phoneFile: { fileName: original.fileName, sizeBytes } };
   const fileName = `${original.fileName.replace(/\.\w+$/, '')}-phone.mp4`;
-  return { ...original, phoneUrl: await link(key, { downloadAs: fileName }), phoneFile: { fileName, sizeBytes } };
+  return {
+    ...original,
+    phoneUrl: await link(key, { downloadAs: fileName }),
+    phoneFile: { fileName, sizeBytes },
+  };
 }

@@ -1,0 +1,81 @@
+import { chapterOf, chapterTime, type Footage, type Take } from '@surf/core/footage';
+import { kindOfName, proxiesAmong } from '@surf/core/uploads';
+import { create } from 'zustand';
+import { discardFile } from '../device/files';
+import type { Picked, PickedFile } from '../device/picker';
+import type { Why } from '../left-out/left-out';
+import { loadEngine } from '../load-engine';
+
+/** Reading a header is a dozen small reads in a row, so most of it is waiting. */
+const READS_AT_ONCE = 25;
+
+export const useReading = create<{ reading: { done: number; total: number } | null }>(() => ({
+  reading: null,
+}));
+
+export interface Read {
+  file: PickedFile;
+  footage: Footage;
+}
+
+/** Kept while the app runs, since a recording's chapters may be chosen one at a time. */
+const chapters: Take[] = [];
+
+async function inspectAll(files: PickedFile[]): Promise<{ file: PickedFile; footage: Footage | null }[]> {
+  const { inspectFile } = await loadEngine();
+  const read = [];
+  for (let done = 0; done < files.length; done += READS_AT_ONCE) {
+    useReading.setState({ reading: { done, total: files.length } });
+    const some = files.slice(done, done + READS_AT_ONCE);
+    read.push(
+      ...(await Promise.all(
+        some.map(async (file) => ({ file, footage: await inspectFile(file).catch(() => null) })),
+      )),
+    );
+  }
+  for (const { file, footage } of read) {
+    if (footage?.video && chapterOf(file.name))
+      chapters.push({ fileName: file.name, time: footage, durationS: footage.video.durationS });
+  }
+  return read;
+}
+
+/** Sorts what was chosen into the clips that can be published, and the rest, each with its reason. */
+export async function readCard(
+  picked: Picked[],
+): Promise<{ good: Read[]; left: { name: string; why: Why }[] }> {
+  const left: { name: string; why: Why }[] = [];
+  const leave = (file: PickedFile, why: Why): [] => {
+    left.push({ name: file.path ?? file.name, why });
+    discardFile(file);
+    return [];
+  };
+  const files = picked.flatMap((file) => {
+    if ('unopened' in file) {
+      left.push({ name: file.unopened, why: 'unopened' });
+      return [];
+    }
+    const kind = kindOfName(file.name);
+    return kind === 'clip' ? file : leave(file, kind);
+  });
+  const readable = (await inspectAll(files)).flatMap(({ file, footage }) => {
+    if (!footage || footage.problem) return leave(file, footage?.problem ?? 'unopened');
+    return {
+      file,
+      footage,
+      name: file.name,
+      stamp: footage.recordedStart ?? footage.wallClock,
+      video: footage.video,
+    };
+  });
+  const proxies = proxiesAmong(readable);
+  const good = readable.flatMap((read) => {
+    const { file, footage } = read;
+    if (proxies.has(read)) return leave(file, 'proxy');
+    return {
+      file,
+      footage: { ...footage, ...chapterTime({ fileName: file.name, time: footage }, chapters) },
+    };
+  });
+  return { good, left };
+}

@@ -1,0 +1,72 @@
+import { request } from 'node:http';
+import { runInThisContext } from 'node:vm';
+
+/** Node's own, from outside the test's sandbox. React Native's has no `body`, which the API client looks for. */
+const Response = runInThisContext('Response');
+
+/**
+ * `fetch` and `XMLHttpRequest` over real HTTP, in place of the phone's. `route` may change each request's address.
+ * `link.sent` logs every request that left, and one for which `link.drop` is true fails as a lost signal would.
+ */
+export function createNetwork(route) {
+  const link = { sent: [], drop: () => false };
+
+  const send = ({ method, url, headers, body, signal }) =>
+    new Promise((resolve, reject) => {
+      const call = { method, url: new URL(route(url)), headers, bytes: body?.length ?? 0 };
+      if (link.drop(call)) return reject(new TypeError('Network request failed'));
+      link.sent.push(call);
+      const sending = request(call.url.href, { method, headers, agent: false }, (reply) => {
+        const chunks = [];
+        reply.on('data', (chunk) => chunks.push(chunk)).on('error', reject);
+        reply.on('end', () =>
+          resolve({ status: reply.statusCode, headers: reply.headers, body: Buffer.concat(chunks) }),
+        );
+      });
+      signal?.addEventListener('abort', () => sending.destroy(new Error('Aborted')));
+      sending.on('error', reject).end(body);
+    });
+
+  async function fetch(input, init) {
+    const asked = new Request(input, init);
+    const { method, url, signal } = asked;
+    const sent = { headers: Object.fromEntries(asked.headers), body: Buffer.from(await asked.arrayBuffer()) };
+    const { status, headers, body } = await send({ method, url, signal, ...sent });
+    return new Response(body.length > 0 ? body : null, { status, headers });
+  }
+
+  /** As much of it as tus uses. */
+  class XMLHttpRequest {
+    upload = {};
+    headers = {};
+    stopping = new AbortController();
+    open(method, url) {
+      Object.assign(this, { method, url });
+    }
+    setRequestHeader(name, value) {
+      this.headers[name.toLowerCase()] = String(value);
+    }
+    getResponseHeader(name) {
+      return this.reply.headers[name.toLowerCase()] ?? null;
+    }
+    send(bytes) {
+      const { method, url, headers, stopping } = this;
+      send({
+        method,
+        url,
+        headers,
+        body: bytes ? Buffer.from(bytes) : undefined,
+        signal: stopping.signal,
+      }).then(
+        (reply) =>
+          Object.assign(this, { reply, status: reply.status, responseText: String(reply.body) }).onload(),
+        (error) => stopping.signal.aborted || this.onerror(error),
+      );
+    }
+    abort() {
+      this.stopping.abort();
+    }
+  }
+
+  return { link, fetch, XMLHttpRequest };
+}

@@ -1,0 +1,26 @@
+// The server that the app's Jest tests fork. See app/test/real-server.js, which sends these calls.
+import { accountForEmail, startSignIn } from '../src/features/auth/index.ts';
+import { startServer } from './server.ts';
+
+const server = await startServer();
+
+const calls: Record<string, (...args: never[]) => unknown> = {
+  url: () => server.url,
+  signIn: async (email: string) => startSignIn(server.ctx, await accountForEmail(server.ctx, email, 'en')),
+  idle: () => server.idle(),
+  setClock: (time: string | null) => server.clock.set(time),
+  command: (usage: string, input?: Record<string, unknown>) => server.command(usage, input),
+  mailbox: () => server.mailbox,
+};
+
+async function answer({ id, name, args }: { id: number; name: string; args: never[] }): Promise<void> {
+  try {
+    process.send?.({ id, result: await calls[name]?.(...args) });
+  } catch (error) {
+    process.send?.({ id, error: String(error) });
+  }
+}
+
+process.on('message', (call: Parameters<typeof answer>[0]) => void answer(call));
+process.on('disconnect', () => void server.stop().finally(() => process.exit()));
+process.send?.({ id: 0 });
