@@ -1,7 +1,7 @@
 FROM node:24-bookworm-slim AS package
 WORKDIR /source
 COPY . .
-RUN npm ci && npm pack --ignore-scripts --pack-destination /tmp
+RUN ONNXRUNTIME_NODE_INSTALL=skip npm ci && npm pack --ignore-scripts --pack-destination /tmp
 
 FROM node:24-bookworm-slim
 # exiftool, which reads camera tags, is a Perl program.
@@ -11,6 +11,9 @@ COPY --from=package /tmp/surf-video-marketplace-*.tgz /tmp/
 RUN echo '{"private":true,"allowScripts":{"node":true}}' > package.json \
   && npm install /tmp/surf-video-marketplace-*.tgz && npm cache clean --force \
   && install -d -o node /data
+ENV SURF_MODELS_DIR=/opt/surf/models
+# Without the models the server still sells, with whole frames, and says how to get them.
+RUN install -d -o node models && (node_modules/.bin/surf models fetch || true)
 USER node
 ENV PATH=/opt/surf/node_modules/.bin:$PATH SURF_MODE=production SURF_HOST=0.0.0.0 SURF_DATA_DIR=/data LOG_LEVEL=info
 EXPOSE 3000

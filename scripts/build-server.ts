@@ -1,4 +1,4 @@
-import { globSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, globSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { build, type Plugin } from 'esbuild';
 import { root } from './run.ts';
@@ -13,6 +13,20 @@ const workerUrls: Plugin = {
     }));
   },
 };
+
+/**
+ * The ONNX runtime travels inside the package, for Linux and for the machine that packs it. As a dependency, its
+ * install script would download CUDA, and fail the whole install where it cannot.
+ */
+function copyOnnxRuntime(outdir: string): void {
+  const binaries = ['linux', process.platform].map((platform) => `onnxruntime-node/bin/napi-v6/${platform}`);
+  const code = ['node', 'common'].flatMap((name) => ['package.json', 'README.md', 'dist'].map((part) => `onnxruntime-${name}/${part}`));
+  for (const part of new Set([...code, ...binaries]))
+    cpSync(path.join(root, 'node_modules', part), path.join(outdir, 'node_modules', part), {
+      recursive: true,
+      filter: (file) => !/providers_(cuda|tensorrt)/.test(file),
+    });
+}
 
 /** Bundles the server with core, leaving out the packages that an install brings. */
 export async function buildServer(): Promise<void> {
@@ -31,7 +45,8 @@ export async function buildServer(): Promise<void> {
     format: 'esm',
     platform: 'node',
     target: 'node24',
-    external: Object.keys(dependencies),
+    external: [...Object.keys(dependencies), 'onnxruntime-node'],
     plugins: [workerUrls],
   });
+  copyOnnxRuntime(outdir);
 }

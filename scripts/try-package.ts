@@ -57,6 +57,7 @@ await withScratchDir(async (dir) => {
   try {
     await mainJob(server);
     await run(surf, ['audit'], { env });
+    if (process.env.SURF_MODELS_DIR) await run(surf, ['riders', await sampleVideo()]);
     await run(surf, [
       'art',
       path.join(root, 'app/public/icon-192.png'),
