@@ -20,7 +20,9 @@ const workerUrls: Plugin = {
  */
 function copyOnnxRuntime(outdir: string): void {
   const binaries = ['linux', process.platform].map((platform) => `onnxruntime-node/bin/napi-v6/${platform}`);
-  const code = ['node', 'common'].flatMap((name) => ['package.json', 'README.md', 'dist'].map((part) => `onnxruntime-${name}/${part}`));
+  const code = ['node', 'common'].flatMap((name) =>
+    ['package.json', 'README.md', 'dist'].map((part) => `onnxruntime-${name}/${part}`),
+  );
   for (const part of new Set([...code, ...binaries]))
     cpSync(path.join(root, 'node_modules', part), path.join(outdir, 'node_modules', part), {
       recursive: true,

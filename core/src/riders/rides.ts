@@ -17,7 +17,7 @@ export interface Ride {
   endS: number;
   /** When the rider is seen best: large, clear of spray and inside the frame. */
   bestS: number;
-  /** From 0 to 1. A ride under `SURE_RIDE` is too doubtful to crop to. */
+  /** From 0 to 1. A ride under `SURE_RIDE` is too doubtful to crop to, and the finder leaves it out. */
   confidence: number;
 }
 

@@ -15,8 +15,8 @@ export interface Surroundings {
   churn: number;
   /** From 0 to 1: white water beside them. */
   wake: number;
-  /** Above 0 where the ground is redder than grey. */
-  warmth: number;
+  /** Near 0 where they stand on sand or anything grey, and 0.5 or more on blue or green. */
+  tint: number;
 }
 
 /** What the detector made of them. Scores run from 0 to 1. */

@@ -16,7 +16,8 @@ function boxAt(run: Run, { t, x, y }: Moment): RiderBox {
     ...near.flatMap(({ look, ...seen }) => {
       if (!look?.body) return [];
       const { w, h } = look.body;
-      const weight = look.person ** 2 / (1 + ((seen.t - t) / 0.25) ** 2);
+      const oddness = Math.log(Math.max(w, h) / size) / 0.5;
+      const weight = look.person ** 2 / (1 + ((seen.t - t) / 0.25) ** 2) / (1 + oddness ** 4);
       return { weight, dx: look.body.x + w / 2 - seen.x, dy: look.body.y + h / 2 - seen.y, w, h };
     }),
   ];
@@ -64,12 +65,18 @@ export function boxesOf(run: Run, shot: Shot): RiderBox[] {
   });
 }
 
+/** From 0 where the frame cuts someone to 1 where they have room around them. */
+export const clearOfEdges = ({ x, y, size }: Moment, { width, height }: Shot): number =>
+  ramp(Math.min(x, y, width - x, height - y) / Math.min(size, height / 4), 0.5, 1.1);
+
 /** When the rider is largest, clearest and wholly in the frame, away from the take-off and the fall. */
-export function bestMomentOf(run: Run, { width, height }: Shot): number {
-  const merit = ({ t, x, y, size, contrast, look, signs }: Moment): number =>
-    Math.sqrt(size) *
-    (0.3 + Math.min(0.7, contrast) + (look?.person ?? 0.7 * signs.person) + signs.boardUnderfoot) *
-    (0.3 + ramp(Math.min(x, y, width - x, height - y) / size, 0.4, 0.9)) *
-    (0.3 + ramp(Math.min(t - startOf(run), endOf(run) - t), 0.2, 1));
+export function bestMomentOf(run: Run, shot: Shot): number {
+  const merit = (moment: Moment): number => {
+    const { t, size, contrast, look, signs } = moment;
+    const isClear =
+      0.3 + Math.min(0.7, contrast) + (look?.person ?? 0.7 * signs.person) + signs.boardUnderfoot;
+    const isUnderWay = 0.3 + ramp(Math.min(t - startOf(run), endOf(run) - t), 0.2, 1);
+    return Math.sqrt(size) * isClear * isUnderWay * (0.3 + clearOfEdges(moment, shot));
+  };
   return rounded(run.reduce((best, moment) => (merit(moment) > merit(best) ? moment : best)).t);
 }

@@ -1,8 +1,9 @@
 import { mean, quantile, ramp, within } from '../numbers.ts';
 import { SURE_RIDE, type OtherRide, type Riders } from '../rides.ts';
 import type { Shot } from '../trail.ts';
-import { bestMomentOf, boxesOf, rounded } from './boxes.ts';
-import { endOf, evidenceOf, joinRuns, startOf, type Run } from './runs.ts';
+import { bestMomentOf, boxesOf, clearOfEdges, rounded } from './boxes.ts';
+import { joinRuns } from './join.ts';
+import { endOf, evidenceOf, startOf, type Run } from './runs.ts';
 import { standsOnBoard } from './signs.ts';
 
 const SHORTEST_RIDE_S = 1.2;
@@ -15,7 +16,7 @@ const lengthOf = (run: Run): number => endOf(run) - startOf(run);
  * White water beside something is not enough: rocks and waders have that. A rider also travels, or is seen to stand
  * on a board. And what the detector never takes for a person has to do so for longer.
  */
-export function confidenceOf(run: Run): number {
+export function confidenceOf(run: Run, shot: Shot): number {
   const signs = run.map((moment) => moment.signs);
   const travels = ramp(
     quantile(
@@ -34,20 +35,30 @@ export function confidenceOf(run: Run): number {
     0.03,
     0.3,
   );
-  const evidence = evidenceOf(run) * Math.max(travels, stands) ** 2;
-  const needed = 4.5 - 2.8 * isPerson;
+  const wake = quantile(
+    signs.map((each) => each.wake),
+    0.75,
+  );
+  // Sitting up on a board looks much like standing on it, so that takes more white water.
+  const proof = Math.max(travels * ramp(wake, 0.1, 0.24), stands * ramp(wake, 0.2, 0.38));
+  // A filmer does not leave their rider at the edge.
+  const framed = 0.3 + 0.7 * mean(run.map((moment) => clearOfEdges(moment, shot)));
+  const evidence = evidenceOf(run) * framed * proof ** 2;
+  const needed = 4.5 - 2.3 * isPerson;
   return lengthOf(run) < SHORTEST_RIDE_S ? 0 : evidence ** 2 / (evidence ** 2 + needed ** 2);
 }
 
 /** The filmer's choice shows: their rider stays in the picture, near its middle. */
-function claimOf(run: Run, { width }: Shot): number {
-  return evidenceOf(run) * confidenceOf(run) * (1 - mean(run.map(({ x }) => Math.abs(x / width - 0.5))));
+function claimOf(run: Run, shot: Shot): number {
+  return (
+    evidenceOf(run) * confidenceOf(run, shot) * (1 - mean(run.map(({ x }) => Math.abs(x / shot.width - 0.5))))
+  );
 }
 
 /** A limb, a board or a reflection keeps to its owner. */
 function shadows(run: Run, owner: Run): boolean {
   const together = run.flatMap(({ t, x, y }) =>
-    within(owner, t, 0.05).map((seen) =>
+    within(owner, t, 0.15).map((seen) =>
       Number(Math.abs(x - seen.x) < seen.size && Math.abs(y - seen.y - seen.size / 2) < 1.5 * seen.size),
     ),
   );
@@ -68,7 +79,7 @@ function rideOf(run: Run, confidence: number, shot: Shot): OtherRide {
 /** Decides who rides when, from the runs of one shot. */
 export function decideRides(runs: Run[], shot: Shot): Riders {
   const sure = joinRuns(runs, shot)
-    .map((run) => ({ run, confidence: confidenceOf(run), claim: claimOf(run, shot) }))
+    .map((run) => ({ run, confidence: confidenceOf(run, shot), claim: claimOf(run, shot) }))
     .filter(({ confidence }) => confidence >= SURE_RIDE)
     .sort((a, b) => b.claim - a.claim);
   const [main, others]: [OtherRide[], OtherRide[]] = [[], []];

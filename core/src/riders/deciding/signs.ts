@@ -9,7 +9,8 @@ export interface Signs {
   speed: number;
   wake: number;
   churn: number;
-  warmth: number;
+  tint: number;
+
   /** The detector's mean scores. */
   person: number;
   boardUnderfoot: number;
@@ -48,6 +49,7 @@ function speedAgainst(near: Trail, water: 'flow' | 'pan'): number {
 export function signsAt(trail: Trail, place: number): Signs {
   const near = neighbours(trail, place, NEAR_S);
   const arounds = near.flatMap(({ around }) => around ?? []);
+  const churn = median(arounds.map((around) => around.churn));
   const looks = neighbours(trail, place, LOOKS_NEAR_S).flatMap(({ look }) => look ?? []);
   const score = (pick: (look: Look) => number): number => mean(looks.map(pick));
   const shapes = looks.flatMap(({ person, body }) => (body && person > 0.4 ? body.h / body.w : []));
@@ -64,10 +66,12 @@ export function signsAt(trail: Trail, place: number): Signs {
         ),
     ),
     // Either measure of the water can be fooled, by a passing wave or by a blank sky, but seldom both.
-    speed: Math.min(speedAgainst(near, 'flow'), speedAgainst(near, 'pan')),
+    // Where no texture lasts, there is nothing to measure against.
+    speed: Math.min(speedAgainst(near, 'flow'), speedAgainst(near, 'pan')) * ramp(churn, 0.83, 0.72),
     wake: median(arounds.map(({ wake }) => wake)),
-    churn: median(arounds.map(({ churn }) => churn)),
-    warmth: median(arounds.map(({ warmth }) => warmth)),
+    churn,
+    tint: median(arounds.map(({ tint }) => tint)),
+
     person: score(({ person }) => person),
     boardUnderfoot: score(({ boardUnderfoot }) => boardUnderfoot),
     boardCarried: score(({ boardCarried }) => boardCarried),
@@ -80,12 +84,17 @@ export const standsOnBoard = ({ posture, boardUnderfoot }: Signs): number =>
 
 /** For riding when above 0, and against it when below, from -2 to 2. */
 export function ridingOdds(signs: Signs): number {
-  const { clear, speed, wake, churn, warmth, boardUnderfoot, boardCarried, posture } = signs;
-  const travels = ramp(speed, 0.7, 2.8);
-  const inFavour = 2.8 * ramp(wake, 0.08, 0.36) + 1.5 * travels + 0.9 * standsOnBoard(signs);
+  const { clear, speed, wake, churn, tint, person, boardUnderfoot, boardCarried, posture } = signs;
+  // Nobody surfs as fast as a bird flies, or as a trail leaps from ripple to ripple.
+  const travels = ramp(speed, 0.7, 2.8) * ramp(speed, 16, 10);
+  const inFavour =
+    2.8 * ramp(wake, 0.1, 0.44) + 0.6 * ramp(wake, 0.5, 0.75) + 1.5 * travels + 0.9 * standsOnBoard(signs);
   const lies = posture === null ? 0 : ramp(posture, 1, 0.7) * (1 - travels);
   const carriesBoard = ramp(boardCarried - boardUnderfoot, 0.12, 0.4);
-  const onLand = Math.max(ramp(churn, 0.33, 0.2), 0.7 * ramp(warmth, 0.1, 0.3));
-  const odds = inFavour - 1.5 - 1.5 * lies - 3 * carriesBoard - 4 * onLand;
+  // Glassy water and slow motion hold as still as sand, but keep the sea's colour.
+  const onLand = ramp(churn, 0.33, 0.2) * (1 - 0.8 * ramp(tint, 0.2, 0.5));
+  // Where the detector sees someone this well, it would see a board too.
+  const onFoot = ramp(person, 0.5, 0.75) * ramp(boardUnderfoot, 0.02, 0) * ramp(posture ?? 0, 1.6, 2.3);
+  const odds = inFavour - 1.5 - 1.5 * lies - 1.5 * onFoot - 3 * carriesBoard - 4 * onLand;
   return Math.max(-2, Math.min(odds, 4 * clear - 2));
 }

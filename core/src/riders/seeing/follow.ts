@@ -22,11 +22,12 @@ export interface Lead {
   /** When the detector last looked, and last measured a body. */
   lookedAt: number;
   measuredAt: number;
+  /** Until when that measure holds. A splash can pass for a body once, so it takes a second look to last. */
+  measuredUntil: number;
 }
 
 /** A speck is a body's dark core. */
 const BODY_PER_SPECK = 1.45;
-const TRUST_BODY_S = 1.5;
 
 export const toneAt = ({ watery }: Planes, x: number, y: number, side: number): number =>
   meanOf(watery, x - side / 4, y - side / 3, side / 2, side / 1.5) / WATERY_STEPS || 0;
@@ -57,6 +58,7 @@ export const startLead = (first: Sighting, panPace: Shift): Lead => ({
   tone: first.tone,
   lookedAt: -Infinity,
   measuredAt: -Infinity,
+  measuredUntil: -Infinity,
 });
 
 export function expectedAt({ last, velocity }: Lead, t: number): { x: number; y: number } {
@@ -80,11 +82,14 @@ export function strayOf(
   return distance / (0.5 * lead.size + (t - lead.last.t) * (1.5 * lead.size + 0.08 * frameSide));
 }
 
-const isMeasured = (lead: Lead, t: number): boolean => t - lead.measuredAt < TRUST_BODY_S;
+const isMeasured = (lead: Lead, t: number): boolean => t < lead.measuredUntil;
 
 /** A second speck on one body belongs to it. */
 function isLimbOf(lead: Lead, seen: Sighting): boolean {
   const { last, size } = lead;
+  // A dark wave face makes a large, faint speck, which must not swallow the rider on it.
+  if (!isMeasured(lead, seen.t) && seen.size < 0.5 * size && seen.contrast > 0.8 * last.contrast)
+    return false;
   const body = (isMeasured(lead, seen.t) && lead.body) || {
     x: -0.3 * size,
     y: -0.5 * size,
@@ -102,8 +107,8 @@ export function extend(lead: Lead, seen: Sighting, panPace: Shift): void {
   velocity.dx += gain * ((seen.x - last.x) / elapsedS - velocity.dx);
   velocity.dy += gain * ((seen.y - last.y) / elapsedS - velocity.dy);
   const settling = Math.max(1 / (lead.trail.length + 1), 0.15);
-  lead.speckSize *= (seen.size / lead.speckSize) ** settling;
-  if (!isMeasured(lead, seen.t)) lead.size *= (seen.size / lead.size) ** settling;
+  if (seen.contrast > 0) lead.speckSize *= (seen.size / lead.speckSize) ** settling;
+  if (!isMeasured(lead, seen.t)) lead.size *= (seen.size / lead.size) ** Math.max(settling, 0.2);
   lead.tone += settling * (seen.tone - lead.tone);
   seen.size = lead.size;
   lead.trail.push(seen);
@@ -136,6 +141,7 @@ export function follow(leads: Lead[], sightings: Sighting[], panPace: Shift, fra
   for (const { lead, seen } of pairs.sort((a, b) => a.cost - b.cost)) {
     if (taken.has(lead) || taken.has(seen)) continue;
     if (!isMeasured(lead, seen.t) && isLimb(seen)) continue;
+    if (lead.speckSize > 3.5 * seen.size && !isMeasured(lead, seen.t)) continue;
     taken.add(lead).add(seen);
     extend(lead, seen, panPace);
     extended.push(lead);

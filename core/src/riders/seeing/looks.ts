@@ -62,7 +62,7 @@ function hand(found: Detection[], leads: Lead[], { frame: { t }, planes }: Sitti
       const stray =
         lead.last.t === t ? apart : Math.min(apart, strayOf(lead, { t, ...middle }, planes.height));
       const resized = Math.abs(Math.log(size / (body.score > 0.5 ? lead.size : lead.speckSize)));
-      return stray > 1 || resized > 0.7 + 1.4 * body.score ** 2
+      return stray > 1 || resized > 0.6 + 1.3 * body.score
         ? Infinity
         : stray + 0.5 * resized - 0.1 * Math.min(10, lead.trail.length) + (t - lead.last.t);
     };
@@ -84,8 +84,9 @@ function hand(found: Detection[], leads: Lead[], { frame: { t }, planes }: Sitti
     owner.last.look = lookOf(body, found);
     owner.lookedAt = t;
     if (body.score < 0.2) continue;
-    owner.size *=
-      (size / owner.size) ** (t - owner.measuredAt > 1 ? Math.min(1, 2 * body.score) : body.score);
+    const isConfirmed = t - owner.measuredAt < 2 && Math.abs(Math.log(size / owner.size)) < 0.45;
+    owner.size *= (size / owner.size) ** (t < owner.measuredUntil ? body.score : Math.min(1, 2 * body.score));
+    owner.measuredUntil = t + (isConfirmed ? 0.5 + 1.5 * body.score : body.score ** 2);
     owner.last.size = owner.size;
     owner.measuredAt = t;
     owner.body = { x: body.x - owner.last.x, y: body.y - owner.last.y, w: body.w, h: body.h };
@@ -128,6 +129,6 @@ export function worthOfLook({ trail, last, lookedAt, measuredAt }: Lead, t: numb
   const isPerson = t - measuredAt < 1;
   if (recent.length < 3 && !isPerson) return 0;
   const clear = isPerson ? 1 : ramp(mean(recent.map(({ contrast, clutter }) => contrast / clutter)), 1, 3);
-  const wake = ramp(mean(recent.map(({ around }) => around?.wake ?? 0.2)), 0.05, 0.3);
+  const wake = ramp(mean(recent.map(({ around }) => around?.wake ?? 0.2)), 0.06, 0.36);
   return clear * (0.2 + wake) * Math.min(1.5, t - lookedAt) * (last.t < t && isPerson ? 3 : 1);
 }

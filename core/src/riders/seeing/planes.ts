@@ -22,9 +22,13 @@ export interface Planes {
   watery: Plane;
   /** The weakest of the three colours, which only foam, glare and cloud make high. */
   white: Plane;
+  /** From the frame's shadows to its foam, which haze and exposure narrow. */
+  whiteRange: number;
 }
 
 const MOST_ROWS = 400;
+/** A calm sea has no foam to measure by. */
+const LEAST_WHITE_RANGE = 145;
 const WARMTH = 0.7;
 /** Keeps the noise of shadows from counting as contrast. */
 const BLACK = 24;
@@ -35,6 +39,10 @@ const logs = (weight: number): Int16Array =>
   Int16Array.from({ length: 511 }, (_, twice) => weight * WATERY_STEPS * Math.log(1 + twice / 2 / BLACK));
 const [COOL, WARM] = [logs(1 + WARMTH), logs(WARMTH)];
 const WATERY_ZERO = WARM[510] ?? 0;
+
+/** How much bluer or greener a place is than the grey of its whiteness, from its values in the two planes. */
+export const tintOf = (watery: number, white: number): number =>
+  (watery - WATERY_ZERO) / WATERY_STEPS - Math.log(1 + white / BLACK);
 
 const emptyPlane = (width: number, height: number): Plane => ({
   width,
@@ -50,7 +58,14 @@ export function readPlanes(picture: Picture, spare?: Planes): Planes {
   const planes =
     spare?.width === width && spare.height === height && spare.cellPx === cellPx
       ? spare
-      : { width, height, cellPx, watery: emptyPlane(width, height), white: emptyPlane(width, height) };
+      : {
+          width,
+          height,
+          cellPx,
+          watery: emptyPlane(width, height),
+          white: emptyPlane(width, height),
+          whiteRange: 0,
+        };
   const { data } = picture;
   const { values: wateryValues, sums: waterySums } = planes.watery;
   const { values: whiteValues, sums: whiteSums } = planes.white;
@@ -78,6 +93,8 @@ export function readPlanes(picture: Picture, spare?: Planes): Planes {
       whiteSums[sum] = (whiteSums[sum - width - 1] ?? 0) + (whiteRow += white);
     }
   }
+  const whites = gridOf(planes.white, { x: 0, y: 0, w: width, h: height }, 32, 24).sort();
+  planes.whiteRange = Math.max(LEAST_WHITE_RANGE, (whites.at(-4) ?? 0) - (whites[4] ?? 0));
   return planes;
 }
 

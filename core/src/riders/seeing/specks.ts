@@ -9,6 +9,8 @@ export interface Speck extends Rect {
 
 const LEAST_CONTRAST = 0.1 * WATERY_STEPS;
 const MOST_SPECKS = 16;
+/** In cells. Finer specks are mostly noise. */
+const FINEST_STEP = 1.4;
 
 let scratch = new Float32Array(0);
 
@@ -66,12 +68,11 @@ function addSpecks(plane: Plane, step: number, specks: Speck[]): void {
   }
 }
 
-/** The clearest specks of every size from a fortieth of the frame to nearly half of it, clearest first. */
+/** The clearest specks of every size from six cells to nearly half of the frame, clearest first. */
 export function findSpecks(watery: Plane): Speck[] {
   const side = Math.min(watery.width, watery.height);
   const found: Speck[] = [];
-  for (let step = Math.max(1, side / 190); step < side / 10; step *= Math.SQRT2)
-    addSpecks(watery, step, found);
+  for (let step = FINEST_STEP; step < side / 10; step *= Math.SQRT2) addSpecks(watery, step, found);
   // A limb has more contrast than the body that it belongs to, so size counts too.
   const merit = ({ contrast, h }: Speck): number => contrast * h ** 0.35;
   const kept: Speck[] = [];

@@ -1,7 +1,7 @@
-import { mean, quantile } from '../numbers.ts';
+import { mean, median, quantile } from '../numbers.ts';
 import type { Shift, Surroundings } from '../trail.ts';
 import { matchTexture } from './motion.ts';
-import { gridOf, WATERY_STEPS, type Planes } from './planes.ts';
+import { gridOf, tintOf, type Planes } from './planes.ts';
 
 interface Place {
   x: number;
@@ -15,7 +15,7 @@ const PATCHES = 15;
  * How much whiter the water is somewhere beside a person than elsewhere at the same height. The horizon, the shore
  * and a line of spent foam all run level, so they do not count; a wake and the breaking end of a wave do.
  */
-function wakeBeside({ white }: Planes, { x, y, size }: Place): number {
+function wakeBeside({ white, whiteRange }: Planes, { x, y, size }: Place): number {
   const span = Math.min(7.5 * size, 1.2 * white.width);
   const grid = gridOf(white, { x: x - span / 2, y: y - 0.6 * size, w: span, h: 1.2 * size }, PATCHES, 3);
   const rows = [0, 1, 2].map((row) => {
@@ -29,18 +29,14 @@ function wakeBeside({ white }: Planes, { x, y, size }: Place): number {
     const brightest = mean(near.sort((a, b) => b - a).slice(0, 2));
     return water.length > 2 ? Math.max(0, brightest - quantile(water, 0.2)) : 0;
   });
-  return (mean(rows) + Math.max(...rows)) / 2 / 255;
+  return (mean(rows) + Math.max(...rows)) / 2 / whiteRange;
 }
 
-/** How warm the colour is around the feet: sand, skin and floors are, and water seldom is. */
-function warmthUnder({ watery, white }: Planes, { x, y, size }: Place): number {
+function tintUnder({ watery, white }: Planes, { x, y, size }: Place): number {
   const area = { x: x - 1.5 * size, y: y + 0.2 * size, w: 3 * size, h: 0.8 * size };
   const whites = gridOf(white, area, 6, 2);
-  const grey = (value = 0): number => 75 + WATERY_STEPS * Math.log(1 + value / 24);
-  const warmths = [...gridOf(watery, area, 6, 2)].map(
-    (value, at) => (grey(whites[at]) - value) / WATERY_STEPS,
-  );
-  return quantile(warmths.filter(Number.isFinite), 0.4);
+  const tints = [...gridOf(watery, area, 6, 2)].map((value, at) => tintOf(value, whites[at] ?? NaN));
+  return median(tints.filter(Number.isFinite));
 }
 
 /** Reads the water around someone, `elapsedS` after the frame before. */
@@ -67,6 +63,6 @@ export function readSurroundings(
     pan: { dx: pan.dx / elapsedS, dy: pan.dy / elapsedS },
     churn,
     wake: wakeBeside(now, place),
-    warmth: warmthUnder(now, place),
+    tint: tintUnder(now, place),
   };
 }

@@ -3,9 +3,10 @@ import { fitSize, loopFilterShortcut, quickDisplayFilters } from '../video/displ
 import { streamFromFfmpeg, untrustedInput } from '../video/ffmpeg.ts';
 import type { VideoFacts } from '../video/probe.ts';
 
-const SHORT_SIDE = 540;
+/** A copy is read as it is. An original's further pixels show smaller riders. */
+const SHORT_SIDE = 1080;
 
-/** The upright frames on show at each tick of the tracking rate. ffmpeg waits while they are not taken. */
+/** The upright frames on show at each tick of the tracking rate. Each is written over by the next. */
 export async function* trackingFrames(
   file: string,
   facts: VideoFacts,
@@ -26,7 +27,7 @@ export async function* trackingFrames(
     ...['-map', '0:V:0', '-vf', filters, '-t', String(facts.durationS)],
     ...['-threads', '1', '-pix_fmt', 'rgb24', '-f', 'rawvideo', 'pipe:1'],
   ];
-  let data = new Uint8Array(width * height * 3);
+  const data = new Uint8Array(width * height * 3);
   let [filled, count] = [0, 0];
   for await (const chunk of streamFromFfmpeg(args, signal)) {
     for (let taken = 0; taken < chunk.length;) {
@@ -35,7 +36,7 @@ export async function* trackingFrames(
       filled += copied;
       if (filled < data.length) continue;
       yield { t: count++ / TRACKING_FPS, width, height, data };
-      [data, filled] = [new Uint8Array(data.length), 0];
+      filled = 0;
     }
   }
 }

@@ -1,0 +1,130 @@
+import { expect, test } from 'vitest';
+import { findRiders } from './find-riders.ts';
+import type { Detect, Frame } from './picture.ts';
+import type { RiderBox } from './rides.ts';
+
+const [WIDTH, HEIGHT, TALL] = [320, 180, 16];
+
+/** A dark figure, in pixels of the sea. `foam` lies to its left. */
+interface Figure {
+  x: number;
+  y: number;
+  foam?: boolean;
+}
+
+interface Scene {
+  seconds: number;
+  fps?: number;
+  figures: (t: number) => Figure[];
+  /** The camera's left edge on the sea. */
+  pan?: (t: number) => number;
+  brightness?: (t: number) => number;
+}
+
+const noise = (x: number, y: number, seed: number): number =>
+  Math.abs((Math.sin(x * 12.99 + y * 78.23 + seed * 37.7) * 43758.5) % 1);
+
+function* film({ seconds, fps = 10, figures, pan = () => 0, brightness = () => 0 }: Scene): Generator<Frame> {
+  const data = new Uint8ClampedArray(WIDTH * HEIGHT * 4);
+  for (let tick = 0; tick < seconds * fps; tick++) {
+    const t = tick / fps;
+    const [left, light, people] = [Math.round(pan(t)), brightness(t), figures(t)];
+    for (let pixel = 0; pixel < WIDTH * HEIGHT; pixel++) {
+      const [x, y] = [left + (pixel % WIDTH), Math.floor(pixel / WIDTH)];
+      const ripple = light + 14 * noise(x >> 3, y >> 2, 0) + 12 * noise(x >> 2, y >> 1, tick + 1);
+      let colour = [50, 110, 130];
+      if (people.some((one) => one.foam && x < one.x - 6 && x > one.x - 50 && Math.abs(y - one.y) < 9))
+        colour = [210, 215, 220];
+      if (people.some((one) => Math.abs(x - one.x) < 4 && Math.abs(y - one.y) < TALL / 2))
+        colour = [15, 15, 15];
+      colour.forEach((value, channel) => (data[4 * pixel + channel] = value + ripple));
+    }
+    yield { t, width: WIDTH, height: HEIGHT, data };
+  }
+}
+
+const riding = (t: number, y = 80): Figure => ({ x: 40 + 40 * t, y, foam: true });
+const crowd: Figure[] = [
+  { x: 120, y: 104 },
+  { x: 200, y: 58 },
+  { x: 260, y: 120 },
+];
+
+/** The furthest that a box's middle is from the figure, in body heights. */
+const worstMiss = (boxes: RiderBox[], figure: (t: number) => Figure): number =>
+  Math.max(
+    ...boxes.map(
+      ({ t, x, y, w, h }) =>
+        Math.hypot((x + w / 2) * WIDTH - figure(t).x, (y + h / 2) * HEIGHT - figure(t).y) / TALL,
+    ),
+  );
+
+const near = (seconds: number): unknown =>
+  expect.toSatisfy((value: number) => Math.abs(value - seconds) <= 0.5);
+
+test.each([10, 5])(
+  'a distant rider is followed through a crowd and a barrel, at %i frames a second',
+  async (fps) => {
+    const isSeen = (t: number): boolean => t >= 1 && t < 6.5 && (t < 3 || t > 4.2);
+    const { rides, boxes, others } = await findRiders(
+      film({ seconds: 7.5, fps, figures: (t) => [...crowd, ...(isSeen(t) ? [riding(t)] : [])] }),
+    );
+    expect(rides).toMatchObject([{ startS: near(1), endS: near(6.5) }]);
+    expect(isSeen(rides[0]?.bestS ?? 0)).toBe(true);
+    expect(boxes.length).toBeGreaterThan(45);
+    expect(worstMiss(boxes, riding)).toBeLessThan(0.5);
+    expect(others).toEqual([]);
+  },
+);
+
+test('under a pan, the rider is the one who stays in place and not those who slide by', async () => {
+  const pan = (t: number): number => riding(t).x - 160;
+  const { rides, boxes, others } = await findRiders(
+    film({ seconds: 5, pan, figures: (t) => [...crowd, riding(t)] }),
+  );
+  expect(rides).toMatchObject([{ startS: near(0), endS: near(5) }]);
+  expect(worstMiss(boxes, () => ({ x: 160, y: 80 }))).toBeLessThan(0.5);
+  expect(others).toEqual([]);
+});
+
+test.each<[string, Omit<Scene, 'seconds'>]>([
+  ['a crowd that sits under a pan', { figures: () => crowd, pan: (t) => 30 * t }],
+  ['a paddler', { figures: (t) => [{ x: 60 + 14 * t, y: 90 }] }],
+  ['a rock in white water', { figures: () => [{ x: 160, y: 90, foam: true }] }],
+])('%s is no ride', async (_, scene) => {
+  expect(await findRiders(film({ seconds: 5, ...scene }))).toEqual({ rides: [], boxes: [], others: [] });
+});
+
+test('of two riders at once, the longer ride is the main one', async () => {
+  const second = (t: number): Figure => riding(t + 1, 140);
+  const { rides, boxes, others } = await findRiders(
+    film({ seconds: 6, figures: (t) => [riding(t), ...(t > 1 && t < 5 ? [second(t)] : [])] }),
+  );
+  expect(rides).toHaveLength(1);
+  expect(worstMiss(boxes, riding)).toBeLessThan(0.5);
+  expect(others).toMatchObject([{ startS: near(1), endS: near(5) }]);
+  expect(worstMiss(others[0]?.boxes ?? [], second)).toBeLessThan(0.5);
+});
+
+test('a cut ends a ride', async () => {
+  const { rides } = await findRiders(
+    film({ seconds: 7, figures: (t) => [riding(t)], brightness: (t) => (t < 3.5 ? 0 : 25) }),
+  );
+  expect(rides).toMatchObject([{ endS: near(3.5) }, { startS: near(3.5) }]);
+});
+
+test.each([
+  ['underfoot', 96, 1],
+  ['under the arm', 87, 0],
+])('someone who comes straight on through white water with a board %s', async (_, boardY, rides) => {
+  const detect: Detect = () =>
+    Promise.resolve([
+      { kind: 'person', score: 0.8, x: 155, y: 82, w: 10, h: TALL },
+      { kind: 'board', score: 0.6, x: 150, y: boardY, w: 20, h: 4 },
+    ]);
+  const found = await findRiders(
+    film({ seconds: 4, figures: () => [{ x: 160, y: 90, foam: true }] }),
+    detect,
+  );
+  expect(found.rides).toHaveLength(rides);
+});
