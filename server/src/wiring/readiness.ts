@@ -33,7 +33,7 @@ async function checkReadiness({ db, storage: store, settings }: Context): Promis
     passes(checkWritable(store)),
     passes(withScratchDir((dir) => writeFile(path.join(dir, 'probe'), Buffer.alloc(64 * 1024)))),
     // One odd file can delay itself, so a delay only makes the check harder.
-    passes(checkVideoTools(delayedClips > 0 ? '4k' : 'small')),
+    passes(checkVideoTools(delayedClips > 0 ? 'thorough' : 'quick')),
   ]);
   const database = delays !== null;
   const room = writable && scratch && !delays?.some(({ fault }) => fault === 'no_room');

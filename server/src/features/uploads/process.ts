@@ -19,7 +19,7 @@ const findUnverified = async (ctx: Context, clipId: string): Promise<ClipRow | u
 
 async function advance(ctx: Context, waiting: ClipRow, part: Part, signal: AbortSignal): Promise<void> {
   // While a fault lasts, this spares reading gigabytes again at every try.
-  if (waiting.fault) await checkVideoTools('small');
+  if (waiting.fault) await checkVideoTools('quick');
   if (part === 'copy') return previewCopy(ctx, waiting, signal);
   // An original that overtakes its copy's job does that work too, which is far less than previewing itself.
   await previewCopy(ctx, waiting, signal).catch((err: unknown) =>

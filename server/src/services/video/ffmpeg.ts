@@ -41,6 +41,7 @@ const FAULT_WORDS: [Fault, RegExp][] = [
     'no_memory',
     /get_buffer\(\) failed|Resource temporarily unavailable|(Could not|Failed to|Unable to) allocate/,
   ],
+  ['no_memory', /Error while opening encoder/],
   ['no_tools', /No such filter|Unknown encoder|Unrecognized option|error while loading shared/],
   [
     'other',

@@ -3,14 +3,18 @@ import { MachineFault } from '../../platform/faults.ts';
 import { withScratchDir } from '../../platform/scratch.ts';
 import { runVideoTool, untrustedInput, VideoRejected } from './ffmpeg.ts';
 
-const SIZES = { small: '64x36', '4k': '3840x2160' };
+/**
+ * Short of memory, a decoder may blame its input. Each thread reserves some 8 MB without using it, so `thorough`
+ * shows cheaply that a tool may have the gigabyte that a large picture can need.
+ */
+const THREADS = { quick: 1, thorough: 128 };
 
-/** Throws unless the tools can write a good video of this size and read it back. */
-export const checkVideoTools = (size: keyof typeof SIZES): Promise<void> =>
+/** Throws unless the tools can write a good video and read it back. */
+export const checkVideoTools = (depth: keyof typeof THREADS): Promise<void> =>
   withScratchDir(async (dir) => {
     const [file, options] = [path.join(dir, 'control.mp4'), { timeLimitMs: 30_000 }];
-    const write = `-f lavfi -i color=size=${SIZES[size]} -frames:v 2 -c:v libx264 -threads 1 -preset ultrafast`;
-    const count = '-count_frames -show_entries stream=nb_read_frames -of csv=p=0';
+    const write = '-f lavfi -i color=size=64x36 -frames:v 2 -c:v libx264 -threads 1 -preset ultrafast';
+    const count = `-threads ${THREADS[depth]} -count_frames -show_entries stream=nb_read_frames -of csv=p=0`;
     try {
       await runVideoTool('ffmpeg', [...write.split(' '), file], options);
       const frames = await runVideoTool('ffprobe', [...count.split(' '), ...untrustedInput(file)], options);
@@ -30,7 +34,7 @@ export async function withProof<T>(work: () => Promise<T>): Promise<T> {
     return await work();
   } catch (error) {
     if (!(error instanceof VideoRejected) || error.problem !== 'unreadable') throw error;
-    await checkVideoTools('4k');
+    await checkVideoTools('thorough');
     return work();
   }
 }
