@@ -46,7 +46,7 @@ export function QueueRow({ entry }: { entry: Entry }): ReactNode {
   const statuses = {
     new: sending,
     sending,
-    checking: t.verifying,
+    checking: entry.delayed ? t.delayed : t.verifying,
     verified: t.verified,
     failed: problem ? clipProblems[problem][locale] : entry.refusal,
   };

@@ -18,8 +18,13 @@ function updated(entry: Entry, own: OwnClip): Entry {
     return { ...entry, clip, stage: 'failed', problem: own.problem ?? 'processing_failed' };
   }
   const [stage, watchable] = [stages[own.original], own.state === 'published'];
-  const same = stage === entry.stage && watchable === entry.watchable && own.wanted === entry.wanted;
-  return same ? entry : { ...entry, stage, watchable, wanted: own.wanted };
+  const { wanted, delayed } = own;
+  const same =
+    stage === entry.stage &&
+    watchable === entry.watchable &&
+    wanted === entry.wanted &&
+    delayed === entry.delayed;
+  return same ? entry : { ...entry, stage, watchable, wanted, delayed };
 }
 
 /** Applies replies about `asked`. An entry that has moved on since the question is newer than its reply. */

@@ -16,6 +16,8 @@ export interface Entry {
   copySent?: boolean;
   watchable?: boolean;
   wanted?: boolean;
+  /** A fault on the server is holding up its check. */
+  delayed?: boolean;
   paused?: boolean;
   /** Why it failed. A refusal that is not about the file is kept in the server's words. */
   problem?: ClipProblem;

@@ -8,6 +8,7 @@ export const strings = defineStrings({
   en: {
     uploading: 'Uploading',
     verifying: 'Verifying',
+    delayed: 'Received. Our server has a problem, and will carry on by itself',
     paused: 'Paused',
     stopped: 'Some clips did not upload',
     waitingFor: {
@@ -66,6 +67,7 @@ export const strings = defineStrings({
   ja: {
     uploading: 'アップロード中',
     verifying: 'ファイルを確認中',
+    delayed: '受信済み。サーバーの復旧後に自動で再開します',
     paused: '一時停止中',
     stopped: 'アップロードできなかったクリップがあります',
     waitingFor: {
