@@ -92,6 +92,7 @@ const leave = (group: 'buyers' | 'filmers'): Operation =>
     (world) => world.dice.take(world[group]),
     async (world, userId) => {
       await deleteAccount(world.ctx, userId);
+      if (group === 'filmers') world.deletedFilmers.push(userId);
       await join(world, world[group]);
     },
   );
@@ -199,6 +200,17 @@ const operations: Record<string, [number, Operation]> = {
       await openAccountPage(ctx, filmerId, 'web');
       await bank.setUpAccount(filmerId, dice.chance(0.8) ? 'open' : 'closed');
     }),
+  ],
+  mendDeletedAccount: [
+    3,
+    to(
+      ({ deletedFilmers }) => deletedFilmers[0],
+      async ({ ctx, bank, deletedFilmers }, filmerId) => {
+        await openAccountPage(ctx, filmerId, 'web');
+        await bank.setUpAccount(filmerId, 'open');
+        deletedFilmers.shift();
+      },
+    ),
   ],
   requestPayout: [
     50,

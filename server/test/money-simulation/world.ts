@@ -45,6 +45,8 @@ export interface World {
   jobs: (() => Promise<void>)[];
   buyers: string[];
   filmers: string[];
+  /** Those whom the operator has not yet helped to a working payout account. */
+  deletedFilmers: string[];
   clips: { id: string; filmerId: string; priceJpy: number }[];
   /** By filmer. */
   sessionPrices: Record<string, SessionPrice | null>;
@@ -117,6 +119,7 @@ export async function openWorld({ ctx }: TestServer, seed: number, fault?: Fault
       jobs: [],
       buyers: [],
       filmers: [],
+      deletedFilmers: [],
       clips: [],
       sessionPrices: {},
       unpaid: [],

@@ -183,6 +183,7 @@ describe('someone who has surfed, filmed, sold and bought', () => {
       'filmer_terms',
       'payout_accounts',
       'stand_in_accounts',
+      'stand_in_checkouts',
     ];
     // A report stays, without its note, because the operator still has to act on it.
     expect(stillReferring.sort()).toEqual(

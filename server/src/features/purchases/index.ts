@@ -49,7 +49,7 @@ export const purchasesFeature: Feature = {
     },
     ...Object.values(standInTables).map((table) => ({
       table,
-      onDelete: { keep: 'The test provider’s own books, which name nobody' },
+      onDelete: { keep: 'The test provider’s own books, which refer only to the emptied account' },
     })),
   ],
 };
