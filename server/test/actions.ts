@@ -23,7 +23,7 @@ export const sendBytes = (uploadUrl: string, bytes: Uint8Array, offset = 0): Pro
 
 type ClipDetails = Partial<NewClip> & Pick<NewClip, 'spotId' | 'recordedStart'> & { file?: string };
 
-/** Uploads a file over HTTP and waits until it is published or refused. */
+/** Uploads a file over HTTP and waits until it is published, held or refused. */
 export async function publishClip(filmer: Actor, { file, ...details }: ClipDetails): Promise<OwnClip> {
   const source = file ?? (await sampleVideo());
   const bytes = await readFile(source);
@@ -43,7 +43,7 @@ export async function publishClip(filmer: Actor, { file, ...details }: ClipDetai
 export async function settled(filmer: Actor, id: string): Promise<OwnClip> {
   for (;;) {
     const clip = await filmer.api.clips.get({ id });
-    if (clip.state !== 'processing') return clip;
+    if (clip.state !== 'processing' || (clip.hold && clip.original === 'verified')) return clip;
     await sleep(40);
   }
 }

@@ -5,6 +5,7 @@ import { on, type Feature } from '../feature.ts';
 import { mountArchives } from './archive.ts';
 import { clipRoutes } from './clip-routes.ts';
 import { retireFilmer } from './retire-filmer.ts';
+import { rereadClocks } from './rezoned-spots.ts';
 import { routes } from './routes.ts';
 import { sharingPart } from './sharing/index.ts';
 import { cameras, mergedOutings, outings } from './tables.ts';
@@ -17,7 +18,7 @@ export const outingsFeature: Feature = {
   mount: mountArchives,
   routes: { outings: routes, clips: clipRoutes },
   parts: [sharingPart],
-  listeners: [on(accountDeleted, retireFilmer)],
+  listeners: [on(accountDeleted, retireFilmer), rereadClocks],
   data: [
     {
       table: outings,

@@ -7,6 +7,7 @@ import type { Command } from '../feature.ts';
 import { applyImport, planImport, type Change } from './import.ts';
 import { samePinFinder } from './same-pin.ts';
 import { misplaced, pinAt, positionInput, readSpots, spotInput, toSpot } from './spot-input.ts';
+import { changeSpot } from './spots.ts';
 import { spots, type SpotRow } from './tables.ts';
 
 const shown = ({
@@ -83,12 +84,12 @@ const move: Command = {
   usage: 'spots move <slug>',
   description: "Move a spot's pin. Its sessions and clips stay with it",
   options: positionOptions,
-  async run({ db }, input) {
+  async run(ctx, input) {
     const { slug, ...position } = positionInput.extend({ slug: z.string() }).parse(input);
-    const [spot] = await db.select().from(spots).where(eq(spots.slug, slug));
+    const [spot] = await ctx.db.select().from(spots).where(eq(spots.slug, slug));
     if (!spot) throw new Error(`There is no spot ${slug}. spots list shows the slugs.`);
     requireInCountry({ ...spot, ...position });
-    await db.update(spots).set(pinAt(position)).where(eq(spots.id, spot.id));
+    await ctx.db.transaction((tx) => changeSpot(ctx, tx, slug, pinAt(position)));
     return {
       summary: `Moved ${slug} by ${Math.round(distanceM(spot, position))} m, from ${spot.lat}, ${spot.lon}.`,
       rows: [shown({ ...spot, ...position })],
@@ -101,10 +102,10 @@ const importFile: Command = {
   description:
     'Add and update spots from CSV: name, region, country_code, lat, lon, and optionally slug, name_ja, region_ja, reading, other_names, town, town_ja, area, area_ja, faces_deg',
   options: { '--dry-run': 'Print what was read, and change nothing', ...encodingOption },
-  async run({ db }, input) {
+  async run(ctx, input) {
     const { dryRun } = z.object({ dryRun: z.boolean().default(false) }).parse(input);
-    const changes = await planImport(db, readSpots(await readTextFile(input)));
-    if (!dryRun) await applyImport(db, changes);
+    const changes = await planImport(ctx.db, readSpots(await readTextFile(input)));
+    if (!dryRun) await applyImport(ctx, changes);
     const count = (kind: Change['kind']): string =>
       `${changes.filter((change) => change.kind === kind).length} ${kind}`;
     const twins = changes.filter((change) => change.likelyDuplicateOf).length;

@@ -1,9 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
-import { eq } from 'drizzle-orm';
 import type { Db } from '../../platform/database/index.ts';
 import { refuseRows, type CheckedRow } from '../../platform/spreadsheet.ts';
 import { samePinFinder } from './same-pin.ts';
+import type { Context } from '../context.ts';
 import { misplaced, slugOf, toSpot, type SpotInput } from './spot-input.ts';
+import { changeSpot } from './spots.ts';
 import { spots, type SpotRow } from './tables.ts';
 
 /** Keeps a statement's parameters under the protocol's limit. */
@@ -44,12 +45,12 @@ export async function planImport(db: Db, rows: CheckedRow<SpotInput>[]): Promise
   );
 }
 
-export function applyImport(db: Db, changes: Change[]): Promise<void> {
-  return db.transaction(async (tx) => {
+export function applyImport(ctx: Context, changes: Change[]): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
     const added = changes.filter(({ kind }) => kind === 'added').map(({ spot }) => spot);
     for (let first = 0; first < added.length; first += ROWS_A_STATEMENT)
       await tx.insert(spots).values(added.slice(first, first + ROWS_A_STATEMENT));
     for (const { kind, spot } of changes)
-      if (kind === 'changed') await tx.update(spots).set(spot).where(eq(spots.slug, spot.slug));
+      if (kind === 'changed') await changeSpot(ctx, tx, spot.slug, spot);
   });
 }
