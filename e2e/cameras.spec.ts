@@ -10,7 +10,11 @@ test('three cameras on one card are corrected one by one, before or after publis
   page,
   server,
 }, info) => {
-  const [filmer, spot, card] = [await server.person('Beach camera'), await server.spot(), info.outputPath('card')];
+  const [filmer, spot, card] = [
+    await server.person('Beach camera'),
+    await server.spot(),
+    info.outputPath('card'),
+  ];
   await mkdir(card, { recursive: true });
   await copyFile(await goProClip(at('08:05'), spot), path.join(card, 'GX010001.MP4'));
   const plain = await readFile(await tinyClip());

@@ -35,7 +35,10 @@ async function shownTo(server: TestServer, userId: string): Promise<Record<strin
     id,
     sha256: await sha256At((await api.purchases.download({ id })).url),
   }));
-  const frames = (await api.studio.list(all)).items.map(async ({ id, imageUrl }) => ({ id, sha256: await sha256At(imageUrl) }));
+  const frames = (await api.studio.list(all)).items.map(async ({ id, imageUrl }) => ({
+    id,
+    sha256: await sha256At(imageUrl),
+  }));
   return {
     me: await api.accounts.me(),
     sessions: (await api.sessions.list(all)).items,
@@ -60,7 +63,9 @@ const inIdOrder = (value: unknown): unknown =>
   Array.isArray(value) ? rows.parse(value).sort((a, b) => String(a.id).localeCompare(String(b.id))) : value;
 
 async function check(name: string, env: Record<string, string>, seenFile: string): Promise<void> {
-  const { links, ...accounts } = z.record(z.string(), z.unknown()).parse(JSON.parse(readFileSync(seenFile, 'utf8')));
+  const { links, ...accounts } = z
+    .record(z.string(), z.unknown())
+    .parse(JSON.parse(readFileSync(seenFile, 'utf8')));
   const server = await startServer({ DATABASE_URL: '', ...env });
   try {
     const { db } = server.ctx;
@@ -75,7 +80,8 @@ async function check(name: string, env: Record<string, string>, seenFile: string
     }
     await server.idle();
     const told = await db.$count(notifications);
-    for (const { id } of await db.select().from(sessions)) await server.runJob(announceToSession, { sessionId: id });
+    for (const { id } of await db.select().from(sessions))
+      await server.runJob(announceToSession, { sessionId: id });
     assert.equal(await db.$count(notifications), told, 'Surfers were told again of clips that they knew of');
     const audit = await server.command('audit');
     assert.ok(!audit.failed, JSON.stringify(audit));

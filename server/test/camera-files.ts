@@ -26,8 +26,7 @@ export async function datedAvi(date: string): Promise<string> {
   return beside(source, bytes);
 }
 
-const words = (...values: number[]): Buffer =>
-  Buffer.from(new Int32Array(values).buffer).swap32();
+const words = (...values: number[]): Buffer => Buffer.from(new Int32Array(values).buffer).swap32();
 const box = (type: string, ...parts: Buffer[]): Buffer =>
   Buffer.concat([words(8 + Buffer.concat(parts).length), Buffer.from(type), ...parts]);
 
@@ -53,7 +52,12 @@ function gpsSample(kind: 'GPS5' | 'GPS9', time: Date, { lat, lon }: Position, fi
         ]
       : [
           entry('SCAL', 'l', 4, words(1e7, 1e7, 1000, 1000, 100, 1, 1000, 100, 1)),
-          entry('GPS9', '?', 32, words(...place, Math.floor(sinceMs / 86_400_000), sinceMs % 86_400_000, fix)),
+          entry(
+            'GPS9',
+            '?',
+            32,
+            words(...place, Math.floor(sinceMs / 86_400_000), sinceMs % 86_400_000, fix),
+          ),
         ];
   return entry('DEVC', '\0', 4, entry('STRM', '\0', 4, ...entries));
 }
@@ -67,7 +71,9 @@ export async function goProClip(
   const source = await generateVideo('plain.mp4', [...PICTURE, '-c:v', 'libx264', '-pix_fmt', 'yuv420p']);
   const bytes = await readFile(source);
   const moovAt = bytes.lastIndexOf('moov') - 4;
-  const samples = [0, 1, 2].map((second) => gpsSample(kind, new Date(start.getTime() + second * 1000), position, fix));
+  const samples = [0, 1, 2].map((second) =>
+    gpsSample(kind, new Date(start.getTime() + second * 1000), position, fix),
+  );
   const size = Buffer.concat(samples).length / samples.length;
   const tables = box(
     'stbl',
@@ -83,7 +89,10 @@ export async function goProClip(
     box('hdlr', words(0, 0), Buffer.from('meta'), words(0, 0, 0), Buffer.from('GoPro MET\0')),
     box('minf', tables),
   );
-  const header = box('tkhd', words(3, 0, 0, 2, 0, 3000, 0, 0, 0, 0, 0x10000, 0, 0, 0, 0x10000, 0, 0, 0, 0x40000000, 0, 0));
+  const header = box(
+    'tkhd',
+    words(3, 0, 0, 2, 0, 3000, 0, 0, 0, 0, 0x10000, 0, 0, 0, 0x10000, 0, 0, 0, 0x40000000, 0, 0),
+  );
   const moov = box('moov', bytes.subarray(moovAt + 8), box('trak', header, media));
   return beside(source, Buffer.concat([bytes.subarray(0, moovAt), box('mdat', ...samples), moov]));
 }

@@ -28,7 +28,12 @@ function namingScheme(fileName: string): Camera | null {
   if (/^(GOPR\d{4}|G[HLPSX][\dA-Z]{2}\d{4})/.test(name)) return { key: 'GoPro', name: 'GoPro' };
   if (/^DJI[_-]/.test(name)) return { key: 'DJI', name: 'DJI' };
   const [, letters, extension] = /^([A-Z]{0,4})[_-]?\d{4}.*(\.\w+)$/.exec(name) ?? [];
-  return extension ? { key: `${letters}${extension}`, name: letters ? `${letters} (${extension.slice(1)})` : extension.slice(1) } : null;
+  return extension
+    ? {
+        key: `${letters}${extension}`,
+        name: letters ? `${letters} (${extension.slice(1)})` : extension.slice(1),
+      }
+    : null;
 }
 
 /** Sony's XAVC files end in XML that names the body. */

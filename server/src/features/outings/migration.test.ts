@@ -28,17 +28,18 @@ async function storeAsReleased(statements: string[]): Promise<void> {
   await cp(migrationsDir, migrations, { recursive: true });
   const file = path.join(migrations, 'meta/_journal.json');
   const journal = JSON.parse(await readFile(file, 'utf8'));
-  await writeFile(file, JSON.stringify({ ...journal, entries: journal.entries.slice(0, RELEASED_MIGRATIONS) }));
+  await writeFile(
+    file,
+    JSON.stringify({ ...journal, entries: journal.entries.slice(0, RELEASED_MIGRATIONS) }),
+  );
   const { database } = await openTools(readSettings(env), { migrations });
   for (const statement of statements) await database.query(statement, []);
   await database.close();
 }
 
 test('outings that shared an id or spanned two spots keep their links, and nobody hears of them twice', async () => {
-  const [filmer, other, surfer, here, there, outingId, sessionId, first, strayed, theirs, future] = Array.from(
-    { length: 11 },
-    () => randomUUID(),
-  );
+  const [filmer, other, surfer, here, there, outingId, sessionId, first, strayed, theirs, future] =
+    Array.from({ length: 11 }, () => randomUUID());
   const clip = (id, filmerId, spotId, start) => `
     insert into clips (id, filmer_id, spot_id, outing_id, recorded_start, recorded_end, price_jpy, state,
       preview_key, master_key, original_received, file_name, size_bytes, created_at)

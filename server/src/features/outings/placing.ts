@@ -5,7 +5,17 @@ import { onlyRow, type Db } from '../../platform/database/index.ts';
 import { orNotFound } from '../../platform/refusal.ts';
 import { clips, notCancelled, type ClipRow } from '../clips/index.ts';
 import type { Context } from '../context.ts';
-import { addCamera, clipsOf, findOuting, isOuting, mergeOuting, moveInto, startOuting } from './store.ts';
+import {
+  addCamera,
+  clipsOf,
+  findOuting,
+  isOuting,
+  linksOf,
+  mergeOuting,
+  moveInto,
+  startOuting,
+} from './store.ts';
+import { shareLinks } from './sharing/tables.ts';
 import { outings, type OutingRow } from './tables.ts';
 
 // Everything here runs in the filmer's turn (`inTurn`), so that two requests cannot each start the same outing.
@@ -79,6 +89,35 @@ export async function placeNewClip(
   return { outingId: outing.id, cameraId: await addCamera(tx, outing, camera) };
 }
 
+const visitsOf = (rows: ClipRow[]): (ClipRow & Filmed)[][] =>
+  groupIntoOutings(
+    rows.map((clip) => ({
+      ...clip,
+      startMs: clip.recordedStart.getTime(),
+      placeholder: clip.timeSource === 'unknown',
+    })),
+  );
+
+/** A clip at a wrong time may have held two visits together. They part, unless a card may already show them both. */
+async function splitAtGaps(ctx: Context, tx: Db, outing: OutingRow): Promise<void> {
+  if (outing.named || (await tx.$count(shareLinks, linksOf(tx, outing))) > 0) return;
+  const rows = await tx
+    .select()
+    .from(clips)
+    .where(and(clipsOf(outing), ne(clips.state, 'removed')));
+  for (const visit of visitsOf(rows).slice(1)) {
+    const own = await startOuting(ctx, tx, { filmerId: outing.filmerId, spotId: outing.spotId });
+    await moveInto(
+      tx,
+      own,
+      inArray(
+        clips.id,
+        visit.map(({ id }) => id),
+      ),
+    );
+  }
+}
+
 /**
  * Puts clips whose spot or time has changed in the outings that they now belong to.
  * An outing whose clips all move goes with them, so its printed card still shows them.
@@ -96,13 +135,8 @@ export async function placeMovedClips(
     leaving.push(...own.filter((clip) => !named || clip.spotId !== spotId));
   }
   let unplaced = leaving.map(({ id }) => id);
-  const filmed = leaving.map((clip) => ({
-    ...clip,
-    startMs: clip.recordedStart.getTime(),
-    placeholder: clip.timeSource === 'unknown',
-  }));
 
-  for (const visit of groupIntoOutings(filmed)) {
+  for (const visit of visitsOf(leaving)) {
     const { spotId } = onlyRow(visit);
     const ids = visit.map(({ id }) => id);
     const emptied = new Map<string, OutingRow>();
@@ -123,4 +157,6 @@ export async function placeMovedClips(
     await moveInto(tx, home, inArray(clips.id, ids));
     for (const outing of carried) await mergeOuting(tx, outing, home);
   }
+  for (const id of new Set(leaving.map(({ outingId }) => outingId)))
+    await splitAtGaps(ctx, tx, await homeOf(id));
 }

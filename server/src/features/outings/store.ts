@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/index.ts';
 import { clips, refileClips } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { filmerTerms } from '../purchases/tables.ts';
+import { shareLinks } from './sharing/tables.ts';
 import { cameras, mergedOutings, outings, type OutingRow } from './tables.ts';
 
 export const isOuting = ({ filmerId, id }: Pick<OutingRow, 'filmerId' | 'id'>): SQL | undefined =>
@@ -11,6 +12,18 @@ export const isOuting = ({ filmerId, id }: Pick<OutingRow, 'filmerId' | 'id'>): 
 
 export const clipsOf = ({ filmerId, id }: Pick<OutingRow, 'filmerId' | 'id'>): SQL | undefined =>
   and(eq(clips.filmerId, filmerId), eq(clips.outingId, id));
+
+/** An outing's link, and those of the outings that were merged into it. */
+export function linksOf(db: Db, { filmerId, id }: OutingRow): SQL | undefined {
+  const merged = db
+    .select({ id: mergedOutings.outingId })
+    .from(mergedOutings)
+    .where(and(eq(mergedOutings.filmerId, filmerId), eq(mergedOutings.intoId, id)));
+  return and(
+    eq(shareLinks.filmerId, filmerId),
+    or(eq(shareLinks.outingId, id), inArray(shareLinks.outingId, merged)),
+  );
+}
 
 /** The filmer's outing with this id, or the one that it has been merged into. */
 export async function findOuting(db: Db, filmerId: string, id: string): Promise<OutingRow | undefined> {

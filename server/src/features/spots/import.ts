@@ -50,7 +50,6 @@ export function applyImport(ctx: Context, changes: Change[]): Promise<void> {
     const added = changes.filter(({ kind }) => kind === 'added').map(({ spot }) => spot);
     for (let first = 0; first < added.length; first += ROWS_A_STATEMENT)
       await tx.insert(spots).values(added.slice(first, first + ROWS_A_STATEMENT));
-    for (const { kind, spot } of changes)
-      if (kind === 'changed') await changeSpot(ctx, tx, spot.slug, spot);
+    for (const { kind, spot } of changes) if (kind === 'changed') await changeSpot(ctx, tx, spot.slug, spot);
   });
 }

@@ -14,9 +14,16 @@ export async function getSpot(db: Db, spotId: string): Promise<SpotRow> {
 }
 
 /** A spot's pin moved from one time zone to another. */
-export const spotRezoned: DomainEvent<{ spotId: string; from: string; to: string }> = { name: 'spot rezoned' };
+export const spotRezoned: DomainEvent<{ spotId: string; from: string; to: string }> = {
+  name: 'spot rezoned',
+};
 
-export async function changeSpot(ctx: Context, tx: Db, slug: string, changes: Partial<SpotRow>): Promise<void> {
+export async function changeSpot(
+  ctx: Context,
+  tx: Db,
+  slug: string,
+  changes: Partial<SpotRow>,
+): Promise<void> {
   const which = eq(spots.slug, slug);
   const { id, timeZone: from } = onlyRow(await tx.select().from(spots).where(which).for('no key update'));
   await tx.update(spots).set(changes).where(which);

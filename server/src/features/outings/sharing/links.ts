@@ -9,7 +9,7 @@ import { clips } from '../../clips/index.ts';
 import type { Context } from '../../context.ts';
 import { offerDigest, shownTo } from '../../matches/index.ts';
 import { spots } from '../../spots/index.ts';
-import { clipsOf, findOuting } from '../store.ts';
+import { clipsOf, findOuting, linksOf } from '../store.ts';
 import { mergedOutings } from '../tables.ts';
 import { qrCode } from './qr.ts';
 import { linkedClips, shareLinks, type ShareLink } from './tables.ts';
@@ -32,16 +32,8 @@ export async function saveLink(
   outingId: string,
   enabled?: boolean,
 ): Promise<ShareLink> {
-  const { id } = orNotFound(await findOuting(db, filmerId, outingId));
-  const merged = db
-    .select({ id: mergedOutings.outingId })
-    .from(mergedOutings)
-    .where(and(eq(mergedOutings.filmerId, filmerId), eq(mergedOutings.intoId, id)));
-  // Cards printed for outings that were merged into this one are turned on and off with its own.
-  const itsLinks = and(
-    eq(shareLinks.filmerId, filmerId),
-    or(eq(shareLinks.outingId, id), inArray(shareLinks.outingId, merged)),
-  );
+  const outing = orNotFound(await findOuting(db, filmerId, outingId));
+  const [{ id }, itsLinks] = [outing, linksOf(db, outing)];
   if ((await db.$count(shareLinks, itsLinks)) === 0) {
     const token = randomBytes(12).toString('base64url');
     await db
