@@ -50,5 +50,5 @@ export const hostileTracks: Record<string, [make: () => Uint8Array, code: string
   'endless nesting': [() => filled('<gpx>', '<a>'), 'track_damaged'],
   'endless attribute': [() => filled('<gpx a="', 'a'), 'track_damaged'],
   'endless comment': [() => filled('<gpx><!--', 'a'), 'track_damaged'],
-  'empty FIT records': [emptyRecords, 'no_positions'],
+  'empty FIT records': [emptyRecords, 'track_too_long'],
 };

@@ -63,6 +63,12 @@ test('a ride has its length and top speed', () => {
   ]);
 });
 
+test('a file that repeats each position until the next fix gives the same waves', () => {
+  const fixes = surf();
+  const held = fixes.map(({ at }, t) => ({ ...fixes[t - (t % 5)], at }));
+  expect(takeOffs(findWaves(held))).toEqual(TAKE_OFFS);
+});
+
 test('dropouts lose no wave, and neither a jump in position nor a surge out to sea is one', () => {
   const shifted = (fix, north) => {
     const { x, y } = toPlane(PEAK, fix);

@@ -7,6 +7,8 @@ import { PADDLING, possibleRides, isWave, shoreDirection, type Ride } from './ri
 import { atTheBreak, visitOf } from './water.ts';
 
 const MIN_TRACK_S = 120;
+/** Watches that save power take a fix at least this often. */
+const LONGEST_STEP_S = 8;
 /** Surfs spend under a sixth of their time faster than paddling; runs, rides and windsurfs nearly a third or more. */
 const MAX_FAST_SHARE = 0.25;
 /** More than twelve hours could hold. */
@@ -32,6 +34,18 @@ export interface Surf {
   /** Only those in the water. */
   fixes: Fix[];
   waves: FoundWave[];
+}
+
+/** Some exports repeat a position each second until the next real fix, which would turn a ride into hops. */
+function withoutRepeats(points: Point[]): Point[] {
+  if (pairs(points).filter(([from, to]) => apart(from, to) === 0).length < points.length / 3) return points;
+  let since = 0;
+  return points.filter((point, index) => {
+    const [before, after] = [points[index - 1], points[index + 1]];
+    if (!before || apart(before, point) > 0) since = point.t;
+    // The end of a longer stillness is kept, since that is when the surfer moved off.
+    return since === point.t || !after || (apart(point, after) > 0 && point.t - since >= LONGEST_STEP_S);
+  });
 }
 
 const lengthS = (points: readonly Point[]): number => (points.at(-1)?.t ?? 0) - (points[0]?.t ?? 0);
@@ -60,7 +74,7 @@ const asWave = ({ from, to, distanceM, topSpeed }: Ride): FoundWave => ({
 export function findWaves(fixes: readonly Fix[]): Surf | TrackProblem {
   const origin = fixes[fixes.length >> 1];
   if (!origin) return 'no_positions';
-  const points = fixes.map((fix) => ({ ...toPlane(origin, fix), t: fix.at / 1000, fix }));
+  const points = withoutRepeats(fixes.map((fix) => ({ ...toPlane(origin, fix), t: fix.at / 1000, fix })));
   if (lengthS(points) < MIN_TRACK_S) return 'track_too_short';
   const possible = possibleRides(points);
   if (possible.length > MAX_RIDES) return 'too_fast';

@@ -8,6 +8,8 @@ import { trackRefusal } from './refusal.ts';
 
 const RECORD_MESSAGE = 20;
 const FIELD = { lat: 0, lon: 1, timestamp: 253 };
+/** Over twenty a second for twelve hours. A message can be one byte, so the file's size is no bound on the work. */
+const MAX_MESSAGES = 1_000_000;
 const NO_POSITION = 0x7fffffff;
 const NO_TIME = 0xffffffff;
 const DEGREES_PER_SEMICIRCLE = 180 / 2 ** 31;
@@ -41,10 +43,11 @@ function readDefinition(
   return [{ isRecord, littleEndian, size, offsets }, at];
 }
 
-function readMessages(data: DataView, add: AddPoint): void {
+function readMessages(data: DataView, add: AddPoint, count: () => void): void {
   const definitions: (Definition | undefined)[] = [];
   let [at, time] = [0, NO_TIME];
   while (at < data.byteLength) {
+    count();
     const header = data.getUint8(at++);
     const isCompressed = header >= 0x80;
     if (!isCompressed && header & 0x40) {
@@ -73,12 +76,17 @@ function readMessages(data: DataView, add: AddPoint): void {
 
 /** A file may be several FIT files, one after another. */
 export function readFit(bytes: Buffer, add: AddPoint): void {
+  let messages = 0;
+  const count = (): void => {
+    if (++messages > MAX_MESSAGES) throw trackRefusal('track_too_long');
+  };
   for (let rest = bytes; isFit(rest);) {
+    count();
     const [headerSize, dataSize] = [rest.readUInt8(0), rest.readUInt32LE(4)];
     const end = headerSize + dataSize;
-    if (headerSize < 12 || rest.readUInt16LE(end) !== FitEncoder.calculateCRC(rest.subarray(0, end)))
-      throw trackRefusal('track_damaged');
-    readMessages(new DataView(rest.buffer, rest.byteOffset + headerSize, dataSize), add);
+    if (headerSize < 12 || end + 2 > rest.length) throw trackRefusal('track_damaged');
+    readMessages(new DataView(rest.buffer, rest.byteOffset + headerSize, dataSize), add, count);
+    if (rest.readUInt16LE(end) !== FitEncoder.calculateCRC(rest.subarray(0, end))) throw trackRefusal('track_damaged');
     rest = rest.subarray(end + 2);
   }
 }
