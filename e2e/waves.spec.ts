@@ -44,7 +44,7 @@ test('a watch track becomes a session page, whose waves can be struck out and wh
   await button(page, 'Save').click();
   await expect(page.getByText('Written on another device').last()).toBeVisible();
 
-  await button(page, 'Back').click();
+  await button(page, /^Back$/).click();
   await expect(page.getByRole('article')).toHaveText(
     /5′8″ fish.*Onjuku.*Waves3.*Look for yourself in 1 clip/,
   );
