@@ -31,6 +31,7 @@ test('a newcomer signs in with Google, tries the demo and buys a clip', async ({
     await visitGoogle('approve');
 
     await button('Try a demo session').click();
+    await expect(page.getByText('Your waves').first()).toBeVisible({ timeout: 90_000 });
     await page
       .getByTestId('clip-grid')
       .getByRole('button', { name: /^6:51.*Jetty Cam.*demo/ })

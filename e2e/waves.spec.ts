@@ -34,6 +34,7 @@ test('a watch track becomes a session page, whose waves can be struck out and wh
   await chooseFile(page, 'surf.fit.gz', gzipSync(toFit(shortSurf(spot, START))));
   await expect(page.getByRole('heading', { name: 'Onjuku' })).toBeVisible();
   await expect(page.getByRole('img', { name: 'Map of the session, with 4 waves' })).toBeVisible();
+  await expect(button(page, /^Clip of wave/)).toHaveAccessibleName('Clip of wave 2');
   await button(page, /^Not a wave: 7:02/).click();
   await expect(page.getByRole('img', { name: 'Map of the session, with 3 waves' })).toBeVisible();
 

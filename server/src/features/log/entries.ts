@@ -12,7 +12,7 @@ import { presentSession, sessions } from '../sessions/index.ts';
 import { spots } from '../spots/index.ts';
 import { tracksOfSession, waveTotals } from '../waves/index.ts';
 import { startedBetween } from './days.ts';
-import { picturesOfSessions } from './own-clips.ts';
+import { picturesOfSessions, withClips } from './own-clips.ts';
 import { windOf } from './winds.ts';
 
 async function entriesWhere(
@@ -62,7 +62,7 @@ export async function sessionPage(ctx: Context, userId: string, id: string): Pro
   return {
     ...entry,
     tracks,
-    waves: waves.map((wave) => ({ ...wave, clip: null })),
+    waves: await withClips(ctx, userId, id, waves),
     wind: await windOf(ctx, entry),
   };
 }

@@ -1,9 +1,10 @@
-import type { OwnPicture } from '@surf/core/log';
+import type { OwnPicture, SessionPage } from '@surf/core/log';
+import type { Wave } from '@surf/core/waves';
 import { and, eq, inArray, isNotNull, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import { clips, type ClipRow } from '../clips/index.ts';
 import type { Context } from '../context.ts';
-import { clipMatchesSession, overlaps } from '../matches/index.ts';
+import { clipMatchesSession, overlaps, yourClips } from '../matches/index.ts';
 import { verdicts } from '../matches/tables.ts';
 import { coverUrl, purchases, thumbUrl, type PurchaseRow } from '../purchases/index.ts';
 import { visibleTo } from '../safety/index.ts';
@@ -92,4 +93,17 @@ export async function picturesOfYear(
     ctx,
     ranked.slice(0, PER_YEAR).map(({ clip }) => clip),
   );
+}
+
+/** Gives each of a session's waves its likeliest clip. */
+export async function withClips(ctx: Context, userId: string, sessionId: string, waves: Wave[]): Promise<SessionPage['waves']> {
+  if (waves.length === 0) return [];
+  const ranked = await yourClips(ctx, userId, sessionId);
+  const own = await present(ctx, await ownClips(ctx, userId, eq(sessions.id, sessionId)));
+  return waves.map((wave) => {
+    const match = ranked.find(({ waveStartAt }) => waveStartAt === wave.startAt);
+    if (!match) return { ...wave, clip: null };
+    const { id, thumbUrl, owned } = match;
+    return { ...wave, clip: own.find((clip) => clip.id === id) ?? { id, thumbUrl, bought: owned } };
+  });
 }

@@ -53,7 +53,7 @@ async function joinLogged(ctx: Context, tx: Db, userId: string, surf: Surf): Pro
       return { row, before, after, grownMs: sessionLengthMs(after, now) - sessionLengthMs(before, now) };
     })
     .filter(({ after }) => sessionLengthMs(after, now) <= MAX_MANUAL_SESSION_MS)
-    .sort((a, b) => a.grownMs - b.grownMs);
+    .sort((a, b) => a.grownMs - b.grownMs || sessionLengthMs(a.after, now) - sessionLengthMs(b.after, now));
   if (!best || !isMoved(best.before, best.after)) return best?.row ?? null;
   const saved = await updateSession(tx, best.after);
   await ctx.emit(tx, sessionSaved, saved);

@@ -3,7 +3,7 @@ import { gzipSync } from 'node:zlib';
 import { MAX_TRACK_BYTES, toGpx } from '@surf/core/waves';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { logSession } from '../../../test/actions.ts';
+import { buyClips, logSession, publishClip } from '../../../test/actions.ts';
 import { startServer } from '../../../test/server.ts';
 import { importSurf, sendTrack, shortSurf, toFit } from '../../../test/tracks.ts';
 import { forecastsUpdated } from '../forecasts/index.ts';
@@ -72,6 +72,17 @@ test('a track joins the session logged at its time and place, which grows to hol
   expect((await importSurf(surfer, spot, at('02:00'))).sessionId).toBe(logged.id);
   expect(await sessions()).toMatchObject([{ startAt: START, endAt: at('02:30'), note: 'Glassy' }, elsewhere]);
   expect((await surfer.api.log.session({ id: logged.id })).waveTotals.count).toBe(8);
+});
+
+test("each wave shows its clip, and only a bought or marked one becomes the session's picture", async () => {
+  const { sessionId: id, waves: found } = await importSurf(surfer, spot, at('00:00'));
+  const clip = await publishClip(await server.person(), { spotId: spot.id, recordedStart: found[1].startAt });
+  const page = await surfer.api.log.session({ id });
+  expect(page.waves.map((wave) => wave.clip?.id)).toEqual([undefined, clip.id, undefined, undefined]);
+  expect(page).toMatchObject({ clipCount: 1, clips: [] });
+  await buyClips(surfer, clip);
+  const bought = { id: clip.id, bought: true, thumbUrl: expect.stringContaining('/covers/') };
+  expect(await surfer.api.log.session({ id })).toMatchObject({ clips: [bought], waves: [{}, { clip: bought }, {}, {}] });
 });
 
 test('an open check-in that holds the track stays open', async () => {
