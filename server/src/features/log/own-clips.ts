@@ -96,7 +96,12 @@ export async function picturesOfYear(
 }
 
 /** Gives each of a session's waves its likeliest clip. */
-export async function withClips(ctx: Context, userId: string, sessionId: string, waves: Wave[]): Promise<SessionPage['waves']> {
+export async function withClips(
+  ctx: Context,
+  userId: string,
+  sessionId: string,
+  waves: Wave[],
+): Promise<SessionPage['waves']> {
   if (waves.length === 0) return [];
   const ranked = await yourClips(ctx, userId, sessionId);
   const own = await present(ctx, await ownClips(ctx, userId, eq(sessions.id, sessionId)));

@@ -82,7 +82,10 @@ test("each wave shows its clip, and only a bought or marked one becomes the sess
   expect(page).toMatchObject({ clipCount: 1, clips: [] });
   await buyClips(surfer, clip);
   const bought = { id: clip.id, bought: true, thumbUrl: expect.stringContaining('/covers/') };
-  expect(await surfer.api.log.session({ id })).toMatchObject({ clips: [bought], waves: [{}, { clip: bought }, {}, {}] });
+  expect(await surfer.api.log.session({ id })).toMatchObject({
+    clips: [bought],
+    waves: [{}, { clip: bought }, {}, {}],
+  });
 });
 
 test('an open check-in that holds the track stays open', async () => {

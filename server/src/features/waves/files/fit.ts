@@ -86,7 +86,8 @@ export function readFit(bytes: Buffer, add: AddPoint): void {
     const end = headerSize + dataSize;
     if (headerSize < 12 || end + 2 > rest.length) throw trackRefusal('track_damaged');
     readMessages(new DataView(rest.buffer, rest.byteOffset + headerSize, dataSize), add, count);
-    if (rest.readUInt16LE(end) !== FitEncoder.calculateCRC(rest.subarray(0, end))) throw trackRefusal('track_damaged');
+    if (rest.readUInt16LE(end) !== FitEncoder.calculateCRC(rest.subarray(0, end)))
+      throw trackRefusal('track_damaged');
     rest = rest.subarray(end + 2);
   }
 }
