@@ -7,7 +7,7 @@ import { clipRiders } from './tables.ts';
 
 export { ridersFound } from './events.ts';
 export { withFootage } from './footage.ts';
-export { clipRiders, severalRides } from './tables.ts';
+export { clipRiders } from './tables.ts';
 
 export const ridersFeature: Feature = {
   jobs: [followRiders, followStored, catchUp],

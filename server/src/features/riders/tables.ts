@@ -2,7 +2,7 @@ import type { OtherRide, Ride, RiderBox } from '@surf/core/riders';
 import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, real, text } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
-import { clipColumn, clips } from '../clips/tables.ts';
+import { clipColumn } from '../clips/tables.ts';
 
 export const clipRiders = pgTable(
   'clip_riders',
@@ -28,8 +28,3 @@ export const clipRiders = pgTable(
       .where(sql`${table.work} <> 'done'`),
   ],
 );
-
-/** A condition on `clips`: it shows more than one ride, so perhaps more than one person's. */
-export const severalRides = sql<boolean>`exists (
-  select from ${clipRiders} where ${clipRiders.clipId} = ${clips.id} and cardinality(${clipRiders.rideStartsS}) > 1
-)`;
