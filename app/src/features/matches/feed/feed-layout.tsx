@@ -8,14 +8,14 @@ const shade = (...alphas: [string, string, string]) =>
 /** Dark enough for white text over white water. */
 const [TOP_SHADE, BOTTOM_SHADE] = [shade('B3', '99', '00'), shade('00', 'B8', 'FF')];
 /** In points at the normal text size. In a shorter window, words laid over the picture would reach the rider. */
-const TALL = 600;
+const TALL = 560;
 
 interface Props {
   header: ReactNode;
   stage: ReactNode;
   paging: ReactNode;
   /** Null after the last clip. */
-  panel: { upNext: ReactNode; about: ReactNode; actions: ReactNode } | null;
+  panel: { upNext: ReactNode; views: ReactNode; about: ReactNode; actions: ReactNode } | null;
 }
 
 /** On an upright phone the picture fills the screen down to the buttons. Elsewhere a panel stands under or beside it. */
@@ -27,16 +27,21 @@ export function FeedLayout({ header, stage, paging, panel }: Props): ReactNode {
   return (
     <>
       <View pointerEvents="box-none" style={overlaid && styles.top}>
-        {overlaid && <LinearGradient colors={TOP_SHADE} style={[styles.shade, { bottom: -space.xl }]} />}
+        {overlaid && <LinearGradient colors={TOP_SHADE} style={[styles.shade, styles.topShade]} />}
         {header}
+        {overlaid && (
+          <View pointerEvents="box-none" style={[styles.column, styles.views]}>
+            {panel?.views}
+          </View>
+        )}
       </View>
       <View style={[styles.grow, sideBySide && styles.row]}>
         <View style={styles.picture}>
           {stage}
-          <View style={[styles.paging, overlaid && { top: 56 }]}>{paging}</View>
+          <View style={[styles.paging, overlaid && { top: panel?.views ? 116 : 56 }]}>{paging}</View>
           {panel && overlaid && (
             <View pointerEvents="box-none" style={styles.bottom}>
-              <LinearGradient colors={BOTTOM_SHADE} locations={[0, 0.4, 1]} style={styles.shade} />
+              <LinearGradient colors={BOTTOM_SHADE} locations={[0, 0.3, 1]} style={styles.shade} />
               <View pointerEvents="box-none" style={[styles.column, styles.about]}>
                 {panel.about}
               </View>
@@ -49,6 +54,7 @@ export function FeedLayout({ header, stage, paging, panel }: Props): ReactNode {
             contentContainerStyle={[styles.controls, sideBySide && styles.sideControls]}
           >
             {sideBySide && wide && panel.upNext}
+            {!overlaid && panel.views}
             {!overlaid && panel.about}
             {panel.actions}
           </ScrollView>
@@ -66,8 +72,10 @@ const styles = StyleSheet.create({
   paging: { position: 'absolute', top: space.xs, right: space.xs, gap: space.xs },
   bottom: { position: 'absolute', bottom: 0, width: '100%' },
   shade: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  topShade: { bottom: undefined, height: 80 },
+  views: { paddingHorizontal: space.md },
   column: { width: '100%', maxWidth: 560, alignSelf: 'center' },
-  about: { gap: space.xs, paddingHorizontal: space.lg, paddingTop: space.sm },
+  about: { paddingHorizontal: space.lg, paddingTop: space.xxl },
   panel: { flexGrow: 0 },
   side: { width: 360, alignSelf: 'stretch' },
   sideControls: { flexGrow: 1, justifyContent: 'center' },

@@ -139,16 +139,16 @@ export function Sorter({ source, startKey, fetchClip, onClose }: Props): ReactNo
   const panel = tile &&
     clip && {
       upNext: tiles.length > 1 && <UpNext tiles={tiles.slice(index + 1)} onSkip={move} />,
+      views: clip.closeUp && (
+        <Views
+          {...{ clip, whole }}
+          closeUp={clip.closeUp}
+          onSwitch={switchView}
+          onStills={() => setSheet('stills')}
+        />
+      ),
       about: (
         <>
-          {clip.closeUp && (
-            <Views
-              {...{ clip, whole }}
-              closeUp={clip.closeUp}
-              onSwitch={switchView}
-              onStills={() => setSheet('stills')}
-            />
-          )}
           <ClipFacts tile={tile} clip={clip} />
           <PlaybackBar
             {...{ paused, slow }}

@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
   page: { position: 'absolute', width: '100%', height: '100%', overflow: 'hidden' },
   stamp: {
     position: 'absolute',
-    top: 72,
+    top: 124,
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
     borderRadius: radius.md,

@@ -13,7 +13,7 @@ import { overFootage, radius, space } from '@/ui/theme';
 import { usePlayhead } from './playhead';
 import { useFeedStrings } from './strings';
 
-const HEIGHT = 56;
+const HEIGHT = 52;
 
 interface Props {
   clip: Offer;
@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     borderColor: `${overFootage.ink}99`,
   },
   still: { width: HEIGHT },
-  other: { width: 100, justifyContent: 'flex-end' },
+  other: { width: 92, justifyContent: 'flex-end' },
   label: { color: overFootage.ink, backgroundColor: overFootage.scrim, paddingVertical: 1 },
   large: { width: '100%', aspectRatio: 1, borderRadius: radius.md },
 });
