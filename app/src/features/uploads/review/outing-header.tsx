@@ -46,7 +46,6 @@ export function useDayOf(): (clips: EditableClip[]) => string {
 /** What the clips of one outing share: when, where and for how much. */
 export function OutingHeader({ outing, clips, among, onMove }: Props): ReactNode {
   const t = useStrings(strings);
-  const format = useFormat();
   const wide = useIsWide();
   const dayOf = useDayOf();
   const timeSpan = useTimeSpan();
