@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { printSize } from '../goods/index.ts';
+import { printSize } from './print-size.ts';
 import {
   cropRect,
   cropSchema,
