@@ -30,7 +30,7 @@ export function createNetwork(route) {
   async function fetch(input, init) {
     const asked = new Request(input, init);
     const { method, url, signal } = asked;
-    const sent = { headers: Object.fromEntries(asked.headers), body: Buffer.from(await asked.arrayBuffer()) };
+    const sent = { headers: Object.fromEntries(asked.headers), body: Buffer.from(await asked.text()) };
     const { status, headers, body } = await send({ method, url, signal, ...sent });
     return new Response(body.length > 0 ? body : null, { status, headers });
   }

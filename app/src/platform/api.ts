@@ -34,6 +34,8 @@ function renewTokens(staleAccessToken: string): Promise<void> {
 
 const link = new OpenAPILink(contract, {
   url: `${serverUrl}/api`,
+  // Left to itself, the link would keep whichever `fetch` there was when this module loaded.
+  fetch: (request, init) => fetch(request, init),
   headers() {
     const tokens = currentTokens();
     return {
