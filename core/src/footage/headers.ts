@@ -3,6 +3,7 @@ import type { Position } from '../common/index.ts';
 import { listBoxes, readCreationMs } from './boxes.ts';
 import { inBlocks, latin1, viewOf, type FileBytes } from './bytes.ts';
 import { readPresentation, type Presentation } from './presentation.ts';
+import { hiddenStartS } from './shown.ts';
 import type { CameraTags } from './tag-rules.ts';
 
 type RawTags = NonNullable<MetadataTags['raw']>;
@@ -77,7 +78,8 @@ export async function readHeaders(file: FileBytes): Promise<Headers> {
   if (!metadata) return { kind: 'other' };
   const containerMs = await readCreationMs(blocks, moov);
   const presentation = await readPresentation(blocks, boxes, moov);
-  const trimmedS = presentation.edits[0]?.fromS;
+  const track = (presentation.edits[0]?.fromS ?? 0) >= 1 ? await input.getPrimaryVideoTrack() : null;
+  const trimmedS = track ? await hiddenStartS(track).catch(() => 0) : 0;
   return {
     kind: 'mp4',
     input,

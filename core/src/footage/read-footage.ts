@@ -6,7 +6,7 @@ import { readCamera, type Camera } from './camera.ts';
 import { fingerprintOf } from './fingerprint.ts';
 import { readHeaders } from './headers.ts';
 import type { Presentation } from './presentation.ts';
-import { changesSpeed, readShown } from './shown.ts';
+import { changesSpeed, hiddenStartS, readShown } from './shown.ts';
 import { readStreamClock } from './stream-clock.ts';
 import { NO_TIME, placeOf, timeOf } from './tag-rules.ts';
 import { readTelemetry } from './telemetry.ts';
@@ -38,13 +38,11 @@ export interface Footage extends FileTime {
 
 /** Enough for a frame rate, without walking a long clip's index. */
 const SAMPLED_FRAMES = 240;
-/** An edit list that skips more than this hides footage. */
-const ENCODER_DELAY_S = 0.25;
 
 async function measure(input: Input, presentation: Presentation): Promise<FootageVideo | 'no_video' | null> {
   const track = await input.getPrimaryVideoTrack();
   if (!track) return 'no_video';
-  const { aperture, edits, hdr, log } = presentation;
+  const { aperture, hdr, log } = presentation;
   const shown = await readShown(track, presentation);
   const coded = [await track.getCodedWidth(), await track.getCodedHeight()];
   const [across = 1, down = 1] = (await track.getRotation()) % 180 === 0 ? coded : coded.reverse();
@@ -56,7 +54,7 @@ async function measure(input: Input, presentation: Presentation): Promise<Footag
     fps: (await track.computePacketStats(SAMPLED_FRAMES)).averagePacketRate,
     hdr: hdr !== null || (await track.hasHighDynamicRange()),
     log: log !== null,
-    partial: aperture !== null || shown.cut || shown.leadInS > 0 || (edits[0]?.fromS ?? 0) > ENCODER_DELAY_S,
+    partial: aperture !== null || shown.cut || shown.leadInS > 0 || (await hiddenStartS(track)) > 0.1,
   };
   return video.width > 0 && video.durationS > 0 ? video : null;
 }

@@ -25,6 +25,9 @@ const SLACK_S = 0.1;
 export const changesSpeed = (edits: Edit[]): boolean =>
   edits.some(({ rate, durationS }) => Math.abs(rate - 1) * durationS > SLACK_S);
 
+/** The footage that an edit list hides at the start. Its own offset also counts the delay of reordered frames. */
+export const hiddenStartS = async (track: InputVideoTrack): Promise<number> => Math.max(0, -(await track.getFirstTimestamp()));
+
 export async function readShown(
   track: InputVideoTrack,
   { edits, opensOnKeyframe }: Presentation,

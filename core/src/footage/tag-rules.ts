@@ -119,7 +119,7 @@ export function laterBy(time: FileTime, seconds: number): FileTime {
 
 /** When a clip began: the first rule that applies, from proof down to guesses. */
 export function timeOf(tags: CameraTags, fileName: string, timing: Timing): FileTime {
-  // Encoders hide a few frames as a matter of course.
+  // Clocks count whole seconds.
   const trimmedS = Math.floor(tags.trimmedS ?? 0);
   const bySatellite = fromGps(tags.gpsTimes);
   if (bySatellite) return laterBy(bySatellite, trimmedS);
