@@ -2,7 +2,7 @@ import { EncodedPacketSink, type InputVideoTrack } from 'mediabunny';
 import type { Edit, Presentation } from './presentation.ts';
 
 /** Seconds on mediabunny's clock for the track. */
-export interface Span {
+interface Span {
   startS: number;
   endS: number;
 }
@@ -26,7 +26,8 @@ export const changesSpeed = (edits: Edit[]): boolean =>
   edits.some(({ rate, durationS }) => Math.abs(rate - 1) * durationS > SLACK_S);
 
 /** The footage that an edit list hides at the start. Its own offset also counts the delay of reordered frames. */
-export const hiddenStartS = async (track: InputVideoTrack): Promise<number> => Math.max(0, -(await track.getFirstTimestamp()));
+export const hiddenStartS = async (track: InputVideoTrack): Promise<number> =>
+  Math.max(0, -(await track.getFirstTimestamp()));
 
 export async function readShown(
   track: InputVideoTrack,

@@ -24,7 +24,7 @@ export function UnsavedRecordings(): ReactNode {
       text={t.unsavedBody[problem ?? (Platform.OS === 'web' ? 'inPage' : 'inApp')]}
     >
       {problem === 'denied' && <SettingsButton />}
-      <Button kind="secondary" label={t.saveRecordings} busy={save.isPending} onPress={() => save.mutate()} />
+      <Button kind="plain" label={t.saveRecordings} busy={save.isPending} onPress={() => save.mutate()} />
     </Notice>
   );
 }

@@ -84,11 +84,16 @@ describe.concurrent('an edit list', () => {
     },
   );
 
-  test('moves the start by the footage that it hides, and not by the delay of reordered frames', async ({ expect }) => {
+  test('moves the start by the footage that it hides, and not by the delay of reordered frames', async ({
+    expect,
+  }) => {
     const args = '-t 20 -c:v libx264 -bf 2 -metadata creation_time=2026-07-01T00:00:00Z';
     const slow = await lavfi('slow.mp4', 'color=size=32x32:rate=0.5', args);
     const starts = await Promise.all([slow, await withEdits(slow, [[6, 10]])].map(onDevice));
-    expect(starts.map(({ recordedStart }) => recordedStart)).toEqual(['2026-07-01T00:00:00.000Z', '2026-07-01T00:00:06.000Z']);
+    expect(starts.map(({ recordedStart }) => recordedStart)).toEqual([
+      '2026-07-01T00:00:00.000Z',
+      '2026-07-01T00:00:06.000Z',
+    ]);
   });
 
   test.for([0.25, 2, 0])('with a speed of %d is refused for that', async (rate, { expect }) => {

@@ -60,9 +60,8 @@ export function FilesSheet({ groups, held = [], onClose }: Props): ReactNode {
       <FlatList
         data={sections}
         tabIndex={0}
-        contentContainerStyle={{ gap: space.lg }}
         renderItem={({ item: { title, advice, names, count } }) => (
-          <Column gap="xs">
+          <Column gap="xs" style={{ paddingBottom: space.lg }}>
             <Text kind="strong">{title}</Text>
             {advice && <Text kind="small">{advice}</Text>}
             <Text kind="small" color="muted" selectable>

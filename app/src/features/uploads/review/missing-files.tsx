@@ -19,7 +19,6 @@ export function MissingFiles({ files, intake }: { files: LocalFile[]; intake: In
   return (
     <Notice tone="warning" icon={FolderOpen} title={missingTitle} text={t.editsKept(missing.length)}>
       <Button
-        kind="secondary"
         label={fromFolder ? sameFolder : sameVideos}
         busy={intake.busy}
         onPress={() => intake.take(fromFolder ? chooseFolder() : chooseVideos())}
