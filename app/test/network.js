@@ -1,7 +1,7 @@
 import { request } from 'node:http';
 import { runInThisContext } from 'node:vm';
 
-/** Node's own, from outside the test's sandbox. React Native's has no `body`, which the API client looks for. */
+/** Node's own, from outside the test's sandbox. React Native's does not read bytes as UTF-8. */
 const Response = runInThisContext('Response');
 
 /**
