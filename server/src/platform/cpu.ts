@@ -14,21 +14,24 @@ interface Turn {
 
 /** Added to this process's own niceness. Each step gives away a fifth of a contested core, and nothing of an idle one. */
 const NICENESS = { interactive: 1, fresh: 4, hogging: 15, background: 19 };
-/** Owners whose programs have run for times this close count as equals. */
-const SLACK_MS = 300;
-/** From here on owners share alike, so that a newer long job cannot starve an older one. */
+/** An owner's load is how many programs they had running, averaged over about this long. */
+const MEMORY_MS = 5000;
+/** Loads this close count as equal. */
+const SLACK = 0.05;
+/** Programs this old all step back, so that a newer long job cannot starve an older one. */
 const HOGGING_MS = 30_000;
-/** The next of a filmer's 200 clips starts well within this, and so inherits the account. */
-const FORGET_AFTER_MS = 5000;
 const REVIEW_EVERY_MS = 1000;
 
+interface Program {
+  pid: number;
+  startedAt: number;
+  niceness: number;
+}
+
 interface Account {
-  /** The running time of its programs, added up. */
-  usedMs: number;
+  load: number;
   countedAt: number;
-  busyAt: number;
-  /** The niceness of each running program, by process id. */
-  running: Map<number, number>;
+  running: Set<Program>;
 }
 
 const turns = new AsyncLocalStorage<Turn>();
@@ -50,24 +53,25 @@ function renice(pid: number, niceness: number): void {
 function count(): void {
   const now = performance.now();
   for (const [owner, account] of accounts) {
-    account.usedMs += account.running.size * (now - account.countedAt);
+    const { size } = account.running;
+    account.load = size + (account.load - size) * Math.exp((account.countedAt - now) / MEMORY_MS);
     account.countedAt = now;
-    if (account.running.size > 0) account.busyAt = now;
-    else if (now - account.busyAt > FORGET_AFTER_MS) accounts.delete(owner);
+    if (size === 0 && account.load < SLACK) accounts.delete(owner);
   }
 }
 
-/** Whoever has had the least goes first. Only a privileged process could raise a priority, so the others step back. */
+/** Whoever has had the least lately goes first. Only a privileged process could raise a priority, so the others step back. */
 function review(): void {
   count();
   const busy = [...accounts.values()].filter(({ running }) => running.size > 0);
-  const allowedMs = Math.min(HOGGING_MS, ...busy.map(({ usedMs }) => usedMs + SLACK_MS));
-  for (const { usedMs, running } of busy) {
-    const due = usedMs > allowedMs ? NICENESS.hogging : NICENESS.fresh;
-    for (const [pid, niceness] of running) {
-      if (niceness >= due) continue;
-      running.set(pid, due);
-      renice(pid, due);
+  const lightest = Math.min(...busy.map(({ load }) => load));
+  for (const { load, running } of busy) {
+    for (const program of running) {
+      const hogs = load > lightest + SLACK || performance.now() - program.startedAt > HOGGING_MS;
+      const due = hogs ? NICENESS.hogging : NICENESS.fresh;
+      if (program.niceness >= due) continue;
+      program.niceness = due;
+      renice(program.pid, due);
     }
   }
 }
@@ -80,20 +84,15 @@ export function shareCpuWith(child: ChildProcess): void {
   if (urgency !== 'fresh') return renice(pid, NICENESS[urgency]);
 
   count();
-  const now = performance.now();
-  const account: Account = accounts.get(owner) ?? {
-    usedMs: 0,
-    countedAt: now,
-    busyAt: now,
-    running: new Map(),
-  };
+  const program = { pid, startedAt: performance.now(), niceness: 0 };
+  const account = accounts.get(owner) ?? { load: 0, countedAt: program.startedAt, running: new Set() };
   accounts.set(owner, account);
-  account.running.set(pid, 0);
+  account.running.add(program);
   review();
   const reviews = setInterval(review, REVIEW_EVERY_MS).unref();
   child.once('exit', () => {
     clearInterval(reviews);
     count();
-    account.running.delete(pid);
+    account.running.delete(program);
   });
 }
