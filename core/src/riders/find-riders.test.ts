@@ -3,7 +3,7 @@ import { findRiders } from './find-riders.ts';
 import type { Detect, Frame } from './picture.ts';
 import type { RiderBox } from './rides.ts';
 
-const [WIDTH, HEIGHT, TALL] = [320, 180, 16];
+const [WIDTH, HEIGHT, TALL] = [320, 180, 12];
 
 /** A dark figure, in pixels of the sea. `foam` lies to its left. */
 interface Figure {
@@ -29,16 +29,24 @@ function* film({ seconds, fps = 10, figures, pan = () => 0, brightness = () => 0
   for (let tick = 0; tick < seconds * fps; tick++) {
     const t = tick / fps;
     const [left, light, people] = [Math.round(pan(t)), brightness(t), figures(t)];
-    for (let pixel = 0; pixel < WIDTH * HEIGHT; pixel++) {
-      const [x, y] = [left + (pixel % WIDTH), Math.floor(pixel / WIDTH)];
-      const ripple = light + 14 * noise(x >> 3, y >> 2, 0) + 12 * noise(x >> 2, y >> 1, tick + 1);
-      let colour = [50, 110, 130];
-      if (people.some((one) => one.foam && x < one.x - 6 && x > one.x - 50 && Math.abs(y - one.y) < 9))
-        colour = [210, 215, 220];
-      if (people.some((one) => Math.abs(x - one.x) < 4 && Math.abs(y - one.y) < TALL / 2))
-        colour = [15, 15, 15];
-      colour.forEach((value, channel) => (data[4 * pixel + channel] = value + ripple));
-    }
+    const paint = (x: number, y: number, w: number, h: number, colour: number[]): void => {
+      for (let row = Math.round(y); row < y + h; row++) {
+        for (
+          let column = Math.max(0, Math.round(x - left));
+          column < Math.min(WIDTH, x - left + w);
+          column++
+        ) {
+          const ripple =
+            14 * noise((left + column) >> 3, row >> 2, 0) +
+            12 * noise((left + column) >> 2, row >> 1, tick + 1);
+          for (let channel = 0; channel < 3; channel++)
+            data[4 * (row * WIDTH + column) + channel] = (colour[channel] ?? 0) + light + ripple;
+        }
+      }
+    };
+    paint(left, 0, WIDTH, HEIGHT, [50, 110, 130]);
+    for (const { x, y, foam } of people) if (foam) paint(x - 50, y - 9, 44, 18, [210, 215, 220]);
+    for (const { x, y } of people) paint(x - 3, y - TALL / 2, 6, TALL, [15, 15, 15]);
     yield { t, width: WIDTH, height: HEIGHT, data };
   }
 }
@@ -77,13 +85,26 @@ test.each([10, 5])(
   },
 );
 
+test('a line-up of thirty does not hide the rider', async () => {
+  const lineUp = Array.from({ length: 30 }, (_, place) => ({
+    x: 20 + 31 * (place % 10),
+    y: [30, 120, 155][Math.floor(place / 10)] ?? 0,
+  }));
+  const { rides, boxes, others } = await findRiders(
+    film({ seconds: 4, figures: (t) => [...lineUp, riding(t)] }),
+  );
+  expect(rides).toMatchObject([{ startS: near(0), endS: near(4) }]);
+  expect(worstMiss(boxes, riding)).toBeLessThan(0.5);
+  expect(others).toEqual([]);
+});
+
 test('under a pan, the rider is the one who stays in place and not those who slide by', async () => {
-  const pan = (t: number): number => riding(t).x - 160;
+  const pan = (t: number): number => riding(t).x - 160 + 20 * Math.sin(t);
   const { rides, boxes, others } = await findRiders(
     film({ seconds: 5, pan, figures: (t) => [...crowd, riding(t)] }),
   );
   expect(rides).toMatchObject([{ startS: near(0), endS: near(5) }]);
-  expect(worstMiss(boxes, () => ({ x: 160, y: 80 }))).toBeLessThan(0.5);
+  expect(worstMiss(boxes, (t) => ({ x: riding(t).x - pan(t), y: 80 }))).toBeLessThan(0.5);
   expect(others).toEqual([]);
 });
 
@@ -91,6 +112,7 @@ test.each<[string, Omit<Scene, 'seconds'>]>([
   ['a crowd that sits under a pan', { figures: () => crowd, pan: (t) => 30 * t }],
   ['a paddler', { figures: (t) => [{ x: 60 + 14 * t, y: 90 }] }],
   ['a rock in white water', { figures: () => [{ x: 160, y: 90, foam: true }] }],
+  ['a post that surf rushes past', { figures: (t) => [riding(t)], pan: (t) => riding(t).x - 160 }],
 ])('%s is no ride', async (_, scene) => {
   expect(await findRiders(film({ seconds: 5, ...scene }))).toEqual({ rides: [], boxes: [], others: [] });
 });
@@ -114,12 +136,12 @@ test('a cut ends a ride', async () => {
 });
 
 test.each([
-  ['underfoot', 96, 1],
+  ['underfoot', 94, 1],
   ['under the arm', 87, 0],
 ])('someone who comes straight on through white water with a board %s', async (_, boardY, rides) => {
   const detect: Detect = () =>
     Promise.resolve([
-      { kind: 'person', score: 0.8, x: 155, y: 82, w: 10, h: TALL },
+      { kind: 'person', score: 0.8, x: 156, y: 84, w: 8, h: TALL },
       { kind: 'board', score: 0.6, x: 150, y: boardY, w: 20, h: 4 },
     ]);
   const found = await findRiders(

@@ -19,7 +19,9 @@ export async function findRiders(
   const shots = new Map<Shot, Run[]>();
   for await (const { trail, shot } of watch(frames, detect)) {
     const runs = runsIn(trail);
-    if (runs.length > 0) shots.set(shot, [...(shots.get(shot) ?? []), ...runs]);
+    const earlier = shots.get(shot);
+    if (earlier) earlier.push(...runs);
+    else if (runs.length > 0) shots.set(shot, runs);
   }
   const decided = [...shots].map(([shot, runs]) => decideRides(runs, shot));
   return {

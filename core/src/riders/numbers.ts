@@ -12,5 +12,16 @@ export const median = (values: number[]): number => quantile(values, 0.5);
 export const ramp = (value: number, from: number, to: number): number =>
   Math.min(1, Math.max(0, (value - from) / (to - from)));
 
-export const within = <Timed extends { t: number }>(items: Timed[], t: number, reachS: number): Timed[] =>
-  items.filter((item) => Math.abs(item.t - t) <= reachS + 1e-6);
+/** The items, which are in order of time, that lie this near to `t`. */
+export function within<Timed extends { t: number }>(items: Timed[], t: number, reachS: number): Timed[] {
+  const placeOf = (time: number): number => {
+    let [low, high] = [0, items.length];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if ((items[middle]?.t ?? 0) < time) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  };
+  return items.slice(placeOf(t - reachS), placeOf(t + reachS + 1e-6));
+}

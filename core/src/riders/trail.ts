@@ -13,8 +13,7 @@ export interface Surroundings {
   pan: Shift;
   /** From 0 for solid ground to 1 where no texture lasts from one frame to the next. */
   churn: number;
-  /** From 0 to 1: white water beside them. */
-  wake: number;
+
   /** Near 0 where they stand on sand or anything grey, and 0.5 or more on blue or green. */
   tint: number;
 }
@@ -27,7 +26,7 @@ export interface Look {
   boardCarried: number;
 }
 
-/** Someone, or something, in one frame. Lengths are in any one unit; `x` and `y` are the middle. */
+/** Someone, or something, in one frame. Lengths are in the cells of `seeing/planes.ts`; `x` and `y` are the middle. */
 export interface Sighting {
   t: number;
   x: number;
@@ -40,6 +39,9 @@ export interface Sighting {
   clutter: number;
   /** Their darkness, by which they are known again. */
   tone: number;
+  /** From 0 to 1: white water beside them. Faint specks are not measured. */
+  wake?: number;
+  /** Read for the likeliest riders only. */
   around?: Surroundings;
   look?: Look;
 }

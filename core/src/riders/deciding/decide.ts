@@ -1,52 +1,13 @@
-import { mean, quantile, ramp, within } from '../numbers.ts';
+import { mean, within } from '../numbers.ts';
 import { SURE_RIDE, type OtherRide, type Riders } from '../rides.ts';
 import type { Shot } from '../trail.ts';
-import { bestMomentOf, boxesOf, clearOfEdges, rounded } from './boxes.ts';
+import { bestMomentOf, boxesOf, rounded } from './boxes.ts';
+import { confidenceOf, SHORTEST_RIDE_S } from './confidence.ts';
 import { joinRuns } from './join.ts';
-import { endOf, evidenceOf, startOf, type Run } from './runs.ts';
-import { standsOnBoard } from './signs.ts';
+import { endOf, evidenceOf, lengthOf, sizeOf, startOf, type Run } from './runs.ts';
 
-const SHORTEST_RIDE_S = 1.2;
 /** What is left of a ride after the main one ends is worth turning to if it lasts this long. */
 const SHORTEST_REST_S = 2.5;
-
-const lengthOf = (run: Run): number => endOf(run) - startOf(run);
-
-/**
- * White water beside something is not enough: rocks and waders have that. A rider also travels, or is seen to stand
- * on a board. And what the detector never takes for a person has to do so for longer.
- */
-export function confidenceOf(run: Run, shot: Shot): number {
-  const signs = run.map((moment) => moment.signs);
-  const travels = ramp(
-    quantile(
-      signs.map(({ speed }) => speed),
-      0.75,
-    ),
-    0.4,
-    1.4,
-  );
-  const stands = ramp(mean(signs.map(standsOnBoard)), 0.1, 0.6);
-  const isPerson = ramp(
-    quantile(
-      signs.map(({ person }) => person),
-      0.8,
-    ),
-    0.03,
-    0.3,
-  );
-  const wake = quantile(
-    signs.map((each) => each.wake),
-    0.75,
-  );
-  // Sitting up on a board looks much like standing on it, so that takes more white water.
-  const proof = Math.max(travels * ramp(wake, 0.1, 0.24), stands * ramp(wake, 0.2, 0.38));
-  // A filmer does not leave their rider at the edge.
-  const framed = 0.3 + 0.7 * mean(run.map((moment) => clearOfEdges(moment, shot)));
-  const evidence = evidenceOf(run) * framed * proof ** 2;
-  const needed = 4.5 - 2.3 * isPerson;
-  return lengthOf(run) < SHORTEST_RIDE_S ? 0 : evidence ** 2 / (evidence ** 2 + needed ** 2);
-}
 
 /** The filmer's choice shows: their rider stays in the picture, near its middle. */
 function claimOf(run: Run, shot: Shot): number {
@@ -86,6 +47,8 @@ export function decideRides(runs: Run[], shot: Shot): Riders {
   const people: Run[] = [];
   for (const { run, confidence } of sure) {
     const rivals = people.filter((other) => startOf(other) <= endOf(run) && endOf(other) >= startOf(run));
+    // People on one wave are about one size. Someone far smaller is out the back, sliding by as the camera pans.
+    if (rivals.some((other) => sizeOf(other) > 2.4 * sizeOf(run))) continue;
     const isShadow = rivals.some((other) => shadows(run, other));
     people.push(run);
     for (const { isFree, part } of splitBy(run, main)) {

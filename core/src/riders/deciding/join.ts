@@ -1,6 +1,6 @@
-import { mean, median, ramp, sum } from '../numbers.ts';
+import { mean, ramp, sum, within } from '../numbers.ts';
 import type { Shot } from '../trail.ts';
-import { endOf, evidenceOf, startOf, type Moment, type Run } from './runs.ts';
+import { endOf, evidenceOf, sizeOf, startOf, type Moment, type Run } from './runs.ts';
 
 const LONGEST_HIDDEN_S = 3.5;
 /** A trail that loses its rider strays onto ripples for about this long. */
@@ -9,11 +9,16 @@ const STRAY_END_S = 0.45;
 function edgeOf(moments: Run): { size: number; tone: number; person: number; dx: number } {
   const [first, last] = [moments[0], moments.at(-1)];
   return {
-    size: median(moments.map(({ size }) => size)),
+    size: sizeOf(moments),
     tone: mean(moments.map(({ tone }) => tone)),
     person: mean(moments.map(({ signs }) => signs.person)),
     dx: first && last && last.t > first.t ? (last.x - first.x) / (last.t - first.t) : 0,
   };
+}
+
+function secondsInView({ inView }: Moment, fromS: number, untilS: number): number {
+  const times = within(inView, (fromS + untilS) / 2, (untilS - fromS) / 2).map(({ t }) => t);
+  return sum(times.slice(1).map((t, place) => Math.min(0.2, t - (times[place] ?? t))));
 }
 
 /** The evidence that it costs to follow `earlier` until `handoverS`, and to take `later` for the same rider after it. */
@@ -31,11 +36,17 @@ function costOfHandover(earlier: Run, later: Run, handoverS: number, shot: Shot)
   const stray =
     Math.hypot(across, 1.5 * (to.y - from.y)) / (1.3 * size + hiddenS * (1.2 * size + 0.06 * shot.height));
   const resized = Math.abs(Math.log(a.size / b.size));
-  if (stray > 1.2 || resized * ramp(hiddenS, 0, 0.6) > 1.1) return Infinity;
+  // Two runs that could each be a whole ride lose little by staying apart, and may be two people's.
+  const mostStray = 1.2 - 0.35 * ramp(Math.min(evidenceOf(before), evidenceOf(after)), 3, 5);
+  const arePeople = ramp(Math.min(a.person, b.person), 0.15, 0.4);
+  if (stray > mostStray || resized * ramp(hiddenS, 0, 0.6) > 1.1 - 0.35 * arePeople) return Infinity;
+  // Someone who is seen to stop, or to wait for their wave somewhere else, was not in a barrel meanwhile.
+  const seenS = secondsInView(from, from.t, to.t) + secondsInView(to, from.t, to.t);
+  if (from.inView !== to.inView && hiddenS > 1 && stray > 0.4 && seenS > 0.75) return Infinity;
   const leftOut = evidenceOf(earlier) - evidenceOf(before) + evidenceOf(later) - evidenceOf(after);
   const doubt = 0.25 * hiddenS + 0.7 * stray ** 2 + 0.4 * resized + 0.4 * Math.abs(a.tone - b.tone);
   // Most of the doubt is whether a short run is anyone at all.
-  return Math.max(0, leftOut) + doubt * (1 - 0.5 * ramp(Math.min(a.person, b.person), 0.15, 0.4));
+  return Math.max(0, leftOut) + doubt * (1 - 0.5 * arePeople);
 }
 
 interface Link {

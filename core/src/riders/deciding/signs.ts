@@ -1,4 +1,4 @@
-import { mean, median, ramp } from '../numbers.ts';
+import { mean, median, ramp, within } from '../numbers.ts';
 import type { Look, Shift, Sighting, Trail } from '../trail.ts';
 
 /** What a moment of a trail shows, read over the second or two around it. Lengths are in bodies, so no zoom changes them. */
@@ -19,17 +19,13 @@ export interface Signs {
   posture: number | null;
 }
 
+/** In cells a second. */
+const SPEED_NOISE = 3;
+/** In cells. A smaller speck is more often the head and shoulders of someone sitting than a whole body. */
+const LEAST_BODY = 15;
 const NEAR_S = 0.65;
 /** The detector looks less often than specks are found. */
 const LOOKS_NEAR_S = 0.95;
-
-function neighbours(trail: Trail, place: number, reachS: number): Trail {
-  const t = trail[place]?.t ?? 0;
-  let [first, last] = [place, place];
-  while (t - (trail[first - 1]?.t ?? -Infinity) <= reachS) first--;
-  while ((trail[last + 1]?.t ?? Infinity) - t <= reachS) last++;
-  return trail.slice(first, last + 1);
-}
 
 function speedAgainst(near: Trail, water: 'flow' | 'pan'): number {
   const steps = near.flatMap((seen, place): Shift[] => {
@@ -43,21 +39,24 @@ function speedAgainst(near: Trail, water: 'flow' | 'pan'): number {
   if (steps.length < 3) return 0;
   // Swell lifts everyone, but only a rider drops down its face for long.
   const drop = Math.max(0, median(steps.map(({ dy }) => dy)));
-  return Math.hypot(median(steps.map(({ dx }) => dx)), 0.6 * drop) / median(near.map(({ size }) => size));
+  return (
+    Math.max(0, Math.hypot(median(steps.map(({ dx }) => dx)), 0.6 * drop) - SPEED_NOISE) /
+    Math.max(LEAST_BODY, median(near.map(({ size }) => size)))
+  );
 }
 
-export function signsAt(trail: Trail, place: number): Signs {
-  const near = neighbours(trail, place, NEAR_S);
+export function signsAt(trail: Trail, t: number): Signs {
+  const near = within(trail, t, NEAR_S);
   const arounds = near.flatMap(({ around }) => around ?? []);
   const churn = median(arounds.map((around) => around.churn));
-  const looks = neighbours(trail, place, LOOKS_NEAR_S).flatMap(({ look }) => look ?? []);
+  const looks = within(trail, t, LOOKS_NEAR_S).flatMap(({ look }) => look ?? []);
   const score = (pick: (look: Look) => number): number => mean(looks.map(pick));
   const shapes = looks.flatMap(({ person, body }) => (body && person > 0.4 ? body.h / body.w : []));
   const clearness = ({ contrast, clutter, look }: Sighting): number =>
     Math.max(ramp(contrast / clutter, 1.3, 2.6), ramp(look?.person ?? 0, 0.15, 0.45));
   return {
     clear: Math.max(
-      mean(neighbours(trail, place, 0.25).map(clearness)),
+      mean(within(trail, t, 0.25).map(clearness)),
       0.8 *
         ramp(
           score(({ person }) => person),
@@ -68,7 +67,7 @@ export function signsAt(trail: Trail, place: number): Signs {
     // Either measure of the water can be fooled, by a passing wave or by a blank sky, but seldom both.
     // Where no texture lasts, there is nothing to measure against.
     speed: Math.min(speedAgainst(near, 'flow'), speedAgainst(near, 'pan')) * ramp(churn, 0.83, 0.72),
-    wake: median(arounds.map(({ wake }) => wake)),
+    wake: median(near.flatMap(({ wake }) => wake ?? [])),
     churn,
     tint: median(arounds.map(({ tint }) => tint)),
 
@@ -80,7 +79,7 @@ export function signsAt(trail: Trail, place: number): Signs {
 }
 
 export const standsOnBoard = ({ posture, boardUnderfoot }: Signs): number =>
-  ramp(posture ?? 0, 0.85, 1.2) * ramp(boardUnderfoot, 0.01, 0.08);
+  ramp(posture ?? 0, 0.85, 1.2) * ramp(boardUnderfoot, 0.005, 0.05);
 
 /** For riding when above 0, and against it when below, from -2 to 2. */
 export function ridingOdds(signs: Signs): number {
@@ -88,7 +87,10 @@ export function ridingOdds(signs: Signs): number {
   // Nobody surfs as fast as a bird flies, or as a trail leaps from ripple to ripple.
   const travels = ramp(speed, 0.7, 2.8) * ramp(speed, 16, 10);
   const inFavour =
-    2.8 * ramp(wake, 0.1, 0.44) + 0.6 * ramp(wake, 0.5, 0.75) + 1.5 * travels + 0.9 * standsOnBoard(signs);
+    2.8 * ramp(wake, 0.1, 0.44) +
+    0.6 * ramp(wake, 0.5, 0.75) +
+    1.5 * travels * ramp(wake, 0.04, 0.13) +
+    0.9 * standsOnBoard(signs);
   const lies = posture === null ? 0 : ramp(posture, 1, 0.7) * (1 - travels);
   const carriesBoard = ramp(boardCarried - boardUnderfoot, 0.12, 0.4);
   // Glassy water and slow motion hold as still as sand, but keep the sea's colour.

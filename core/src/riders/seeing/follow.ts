@@ -1,7 +1,7 @@
 import { median } from '../numbers.ts';
 import type { Rect } from '../picture.ts';
 import type { Shift, Sighting, Trail } from '../trail.ts';
-import { meanOf, WATERY_STEPS, type Planes } from './planes.ts';
+import { gridOf, WATERY_STEPS, type Planes } from './planes.ts';
 import type { Speck } from './specks.ts';
 
 /** A trail that may still grow. */
@@ -30,10 +30,12 @@ export interface Lead {
 const BODY_PER_SPECK = 1.45;
 
 export const toneAt = ({ watery }: Planes, x: number, y: number, side: number): number =>
-  meanOf(watery, x - side / 4, y - side / 3, side / 2, side / 1.5) / WATERY_STEPS || 0;
+  (gridOf(watery, { x: x - side / 4, y: y - side / 3, w: side / 2, h: side / 1.5 }, 1, 1)[0] || 0) /
+  WATERY_STEPS;
 
 export function sightingsOf(specks: Speck[], planes: Planes, t: number): Sighting[] {
-  const clutter = specks[6] ? median(specks.slice(6).map(({ contrast }) => contrast)) : 0.1;
+  // In a crowded line-up the lesser specks are people too, hence the ceiling.
+  const clutter = Math.min(0.22, median(specks.slice(6).map(({ contrast }) => contrast)) || 0.1);
   return specks.map(({ x, y, w, h, contrast }) => {
     const middle = { x: x + w / 2, y: y + h / 2 };
     return {
@@ -115,7 +117,7 @@ export function extend(lead: Lead, seen: Sighting, panPace: Shift): void {
   Object.assign(lead, { last: seen, jolt: { dx: 0, dy: 0 }, panPace });
 }
 
-const strengthOf = ({ trail }: Lead): number =>
+export const strengthOf = ({ trail }: Lead): number =>
   trail.slice(-8).reduce((total, { contrast, look }) => total + contrast + (look?.person ?? 0), 0);
 
 /** Gives each lead the sighting that suits it best, and starts leads for the rest. */

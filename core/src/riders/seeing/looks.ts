@@ -129,6 +129,6 @@ export function worthOfLook({ trail, last, lookedAt, measuredAt }: Lead, t: numb
   const isPerson = t - measuredAt < 1;
   if (recent.length < 3 && !isPerson) return 0;
   const clear = isPerson ? 1 : ramp(mean(recent.map(({ contrast, clutter }) => contrast / clutter)), 1, 3);
-  const wake = ramp(mean(recent.map(({ around }) => around?.wake ?? 0.2)), 0.06, 0.36);
+  const wake = ramp(mean(recent.map((seen) => seen.wake ?? 0.2)), 0.06, 0.36);
   return clear * (0.2 + wake) * Math.min(1.5, t - lookedAt) * (last.t < t && isPerson ? 3 : 1);
 }

@@ -23,9 +23,16 @@ function textureOf(plane: Plane, area: Rect, columns: number, rows: number): Flo
   const grid = gridOf(plane, area, columns, rows);
   for (let at = 0; at < grid.length; at++) {
     const slope = at % columns < columns - 1 ? (grid[at + 1] ?? 0) - (grid[at] ?? 0) : NaN;
-    grid[at] = slope / (Math.abs(slope) + 4);
+    grid[at] = slope / (Math.abs(slope) + 4) || 0;
   }
   return grid;
+}
+
+function misfit(places: number[], values: number[], texture: Float32Array, offset: number): number {
+  let total = 0;
+  for (let at = 0; at < places.length; at++)
+    total += Math.abs((values[at] ?? 0) - (texture[(places[at] ?? 0) + offset] ?? 0));
+  return total;
 }
 
 /** Where, within a step, the least of three costs lies. */
@@ -47,26 +54,23 @@ export function matchTexture(before: Plane, now: Plane, { area, step, guess, rea
     h: tall * step,
   };
   const earlier = textureOf(before, searched, wide, tall);
-  const across = 2 * reachX + 1;
-  const costs = new Float32Array(across * (2 * reachY + 1));
-  let count = 0;
-  for (let row = 0; row < rows; row++) {
-    for (let column = 0; column < columns; column++) {
-      const value = current[row * columns + column] ?? NaN;
-      const [x, y] = [area.x + (column + 1) * step, area.y + (row + 0.5) * step];
-      const isLeftOut =
-        except && x > except.x && x < except.x + except.w && y > except.y && y < except.y + except.h;
-      if (Number.isNaN(value) || isLeftOut) continue;
-      count++;
-      for (let down = 0, cost = 0; down <= 2 * reachY; down++) {
-        let at = (row + down) * wide + column;
-        for (const end = cost + across; cost < end; cost++, at++) {
-          const difference = Math.abs(value - (earlier[at] ?? 0));
-          costs[cost] = (costs[cost] ?? 0) + (difference >= 0 ? difference : Math.abs(value));
-        }
-      }
-    }
+  const [places, values]: [number[], number[]] = [[], []];
+  for (let at = 0; at < current.length; at++) {
+    const column = at % columns;
+    const row = (at - column) / columns;
+    const x = area.x + (column + 1) * step;
+    const y = area.y + (row + 0.5) * step;
+    const isLeftOut =
+      except && x > except.x && x < except.x + except.w && y > except.y && y < except.y + except.h;
+    // What is quite blank says nothing: the black bars of a letterbox are not solid ground.
+    if (!current[at] || isLeftOut) continue;
+    places.push(row * wide + column);
+    values.push(current[at] ?? 0);
   }
+  const across = 2 * reachX + 1;
+  const costs = new Float32Array(across * (2 * reachY + 1)).map((_, at) =>
+    misfit(places, values, earlier, Math.floor(at / across) * wide + (at % across)),
+  );
   let [best, total] = [costs.length >> 1, 0];
   costs.forEach((cost, at) => {
     total += cost;
@@ -77,22 +81,13 @@ export function matchTexture(before: Plane, now: Plane, { area, step, guess, rea
   return {
     dx: guessX + (reachX - column - nudge) * step,
     dy: guessY + (reachY - row - between(costs[best - across], least, costs[best + across])) * step,
-    churn: least / (total / costs.length + 0.05 * count) || 0,
+    churn: least / (total / costs.length + 0.05 * places.length) || 0,
   };
 }
 
-/** The camera's pan, as the shift of the whole picture, and how much changed besides. */
-export function cameraMove(before: Plane, now: Plane): Shift & { change: number } {
+/** The camera's pan, as the shift of the whole picture. */
+export function panBetween(before: Plane, now: Plane): Shift {
   const area = { x: 0, y: 0, w: now.width, h: now.height };
   const step = Math.max(1, Math.round(Math.sqrt(area.w * area.h) / 45));
-  const { dx, dy } = matchTexture(before, now, { area, step, guess: { dx: 0, dy: 0 }, reach: [7, 3] });
-  const current = gridOf(now, area, 24, 24);
-  const changeAfter = (x: number, y: number): number => {
-    const earlier = gridOf(before, { ...area, x, y }, 24, 24);
-    return (
-      current.reduce((total, value, at) => total + (Math.abs(value - (earlier[at] ?? 0)) || 0), 0) /
-      current.length
-    );
-  };
-  return { dx, dy, change: Math.min(changeAfter(0, 0), changeAfter(-dx, -dy)) };
+  return matchTexture(before, now, { area, step, guess: { dx: 0, dy: 0 }, reach: [7, 3] });
 }

@@ -1,11 +1,11 @@
 import { channelsOf, type Picture, type Rect } from '../picture.ts';
 
-/** One value a cell, with running sums, so that the mean of any rectangle costs four reads. */
+/** One value a cell, kept as running sums, so that the mean of any rectangle costs four reads. */
 export interface Plane {
   width: number;
   height: number;
-  values: Uint8Array;
-  /** One wider and one taller than the values. */
+
+  /** One wider and one taller than the plane. */
   sums: Int32Array;
 }
 
@@ -47,7 +47,7 @@ export const tintOf = (watery: number, white: number): number =>
 const emptyPlane = (width: number, height: number): Plane => ({
   width,
   height,
-  values: new Uint8Array(width * height),
+
   sums: new Int32Array((width + 1) * (height + 1)),
 });
 
@@ -67,8 +67,8 @@ export function readPlanes(picture: Picture, spare?: Planes): Planes {
           whiteRange: 0,
         };
   const { data } = picture;
-  const { values: wateryValues, sums: waterySums } = planes.watery;
-  const { values: whiteValues, sums: whiteSums } = planes.white;
+  const waterySums = planes.watery.sums;
+  const whiteSums = planes.white.sums;
   const channels = channelsOf(picture) | 0;
   const step = cellPx * channels;
   // Two pixels on a cell's diagonal stand for all of it.
@@ -77,18 +77,17 @@ export function readPlanes(picture: Picture, spare?: Planes): Planes {
   const second = (cellPx - 1 - (cellPx >> 2)) * diagonal - first;
   for (let y = 0; y < height; y++) {
     let at = y * step * picture.width + first;
-    let cell = y * width;
+
     let sum = (y + 1) * (width + 1) + 1;
     let wateryRow = 0;
     let whiteRow = 0;
-    for (let x = 0; x < width; x++, at += step, cell++, sum++) {
+    for (let x = 0; x < width; x++, at += step, sum++) {
       const red = (data[at] ?? 0) + (data[at + second] ?? 0);
       const green = (data[at + 1] ?? 0) + (data[at + second + 1] ?? 0);
       const blue = (data[at + 2] ?? 0) + (data[at + second + 2] ?? 0);
       const watery = WATERY_ZERO + (COOL[(green + blue) >> 1] ?? 0) - (WARM[red] ?? 0);
       const white = Math.min(red, green, blue) >> 1;
-      wateryValues[cell] = watery;
-      whiteValues[cell] = white;
+
       waterySums[sum] = (waterySums[sum - width - 1] ?? 0) + (wateryRow += watery);
       whiteSums[sum] = (whiteSums[sum - width - 1] ?? 0) + (whiteRow += white);
     }
@@ -98,29 +97,45 @@ export function readPlanes(picture: Picture, spare?: Planes): Planes {
   return planes;
 }
 
-/** The mean of the part of the rectangle that is inside the plane, or NaN if none is. */
-export function meanOf({ width, height, sums }: Plane, x: number, y: number, w: number, h: number): number {
-  const left = Math.max(0, Math.round(x));
-  const top = Math.max(0, Math.round(y));
-  const right = Math.min(width, Math.max(Math.round(x + w), Math.round(x) + 1));
-  const bottom = Math.min(height, Math.max(Math.round(y + h), Math.round(y) + 1));
-  if (right <= left || bottom <= top) return NaN;
-  const upper = top * (width + 1);
-  const lower = bottom * (width + 1);
-  const sum =
-    (sums[lower + right] ?? 0) -
-    (sums[lower + left] ?? 0) -
-    (sums[upper + right] ?? 0) +
-    (sums[upper + left] ?? 0);
-  return sum / ((right - left) * (bottom - top));
+/** Where each of `count` equal parts starts and ends, in whole cells inside the plane. */
+function edgesOf(start: number, length: number, count: number, limit: number): Int32Array {
+  const edges = new Int32Array(2 * count);
+  for (let part = 0; part < count; part++) {
+    const from = Math.round(start + (part * length) / count);
+    edges[2 * part] = Math.max(0, from);
+    edges[2 * part + 1] = Math.min(
+      limit,
+      Math.max(from + 1, Math.round(start + ((part + 1) * length) / count)),
+    );
+  }
+  return edges;
 }
 
-/** The means of a rectangle cut into columns and rows, row by row. */
-export function gridOf(plane: Plane, { x, y, w, h }: Rect, columns: number, rows: number): Float32Array {
-  const grid = new Float32Array(columns * rows);
-  const [across, down] = [w / columns, h / rows];
-  for (let row = 0; row < rows; row++)
-    for (let column = 0; column < columns; column++)
-      grid[row * columns + column] = meanOf(plane, x + column * across, y + row * down, across, down);
+/** The means of a rectangle cut into columns and rows, row by row. A part outside the plane is NaN. */
+export function gridOf(
+  { width, height, sums }: Plane,
+  { x, y, w, h }: Rect,
+  columns: number,
+  rows: number,
+): Float32Array {
+  const grid = new Float32Array(columns * rows).fill(NaN);
+  const across = edgesOf(x, w, columns, width);
+  const down = edgesOf(y, h, rows, height);
+  for (let row = 0; row < rows; row++) {
+    const tall = (down[2 * row + 1] ?? 0) - (down[2 * row] ?? 0);
+    const top = (down[2 * row] ?? 0) * (width + 1);
+    const bottom = top + tall * (width + 1);
+    for (let column = 0; tall > 0 && column < columns; column++) {
+      const left = across[2 * column] ?? 0;
+      const right = across[2 * column + 1] ?? 0;
+      if (right <= left) continue;
+      const sum =
+        (sums[bottom + right] ?? 0) -
+        (sums[bottom + left] ?? 0) -
+        (sums[top + right] ?? 0) +
+        (sums[top + left] ?? 0);
+      grid[row * columns + column] = sum / (tall * (right - left));
+    }
+  }
   return grid;
 }

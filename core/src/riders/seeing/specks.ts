@@ -7,17 +7,20 @@ export interface Speck extends Rect {
   contrast: number;
 }
 
-const LEAST_CONTRAST = 0.1 * WATERY_STEPS;
-const MOST_SPECKS = 16;
+/** Means are kept as whole numbers, this many to a step of the plane, which are quicker to search. */
+const FINENESS = 16;
+const LEAST_CONTRAST = Math.round(0.1 * WATERY_STEPS * FINENESS);
+const MOST_SPECKS = 32;
 /** In cells. Finer specks are mostly noise. */
 const FINEST_STEP = 1.4;
 
-let scratch = new Float32Array(0);
+let scratch = new Int16Array(0);
 
 /** The means of boxes two steps wide and three tall, one step apart. */
-function boxMeans({ width, height, sums }: Plane, step: number): [Float32Array, number, number] {
-  const [columns, rows] = [Math.floor(width / step) - 1, Math.floor(height / step) - 2];
-  if (scratch.length < columns * rows) scratch = new Float32Array(columns * rows);
+function boxMeans({ width, height, sums }: Plane, step: number): [Int16Array, number, number] {
+  const columns = Math.max(0, Math.floor(width / step) - 1);
+  const rows = Math.max(0, Math.floor(height / step) - 2);
+  if (scratch.length < columns * rows) scratch = new Int16Array(columns * rows);
   const means = scratch;
   const edges = new Int32Array(Math.max(columns, rows) + 3).map((_, place) => place * step);
   for (let row = 0; row < rows; row++) {
@@ -32,39 +35,43 @@ function boxMeans({ width, height, sums }: Plane, step: number): [Float32Array, 
         (sums[bottom + left] ?? 0) -
         (sums[top + right] ?? 0) +
         (sums[top + left] ?? 0);
-      means[row * columns + column] = sum / (tall * (right - left));
+      means[row * columns + column] = (FINENESS * sum) / (tall * (right - left));
     }
   }
   return [means, columns, rows];
 }
 
+/** The places that are lower than their neighbours, and well below the water to their left and right. */
+function hollowsIn(means: Int16Array, columns: number, rows: number): number[] {
+  const hollows: number[] = [];
+  for (let row = 3; row < rows - 3; row++) {
+    const end = (row + 1) * columns - 3;
+    for (let at = row * columns + 3; at < end; at++) {
+      const own = means[at] ?? 0;
+      const enough = own + LEAST_CONTRAST;
+      if ((means[at - 3] ?? 0) < enough || (means[at + 3] ?? 0) < enough) continue;
+      if ((means[at - 1] ?? 0) < own || (means[at + 1] ?? 0) < own) continue;
+      if ((means[at - columns] ?? 0) >= own && (means[at + columns] ?? 0) >= own) hollows.push(at);
+    }
+  }
+  return hollows;
+}
+
 function addSpecks(plane: Plane, step: number, specks: Speck[]): void {
   const [means, columns, rows] = boxMeans(plane, step);
-  for (let row = 3; row < rows - 3; row++) {
-    for (let column = 3; column < columns - 3; column++) {
-      const at = row * columns + column;
-      const own = means[at] ?? 0;
-      const beside = Math.min(means[at - 3] ?? 0, means[at + 3] ?? 0);
-      if (beside - own < LEAST_CONTRAST) continue;
-      const [left, right] = [means[at - 1] ?? 0, means[at + 1] ?? 0];
-      const [up, down] = [means[at - columns] ?? 0, means[at + columns] ?? 0];
-      if (own > Math.min(left, right, up, down)) continue;
-      const [above, below] = [at - 3 * columns, at + 3 * columns];
-      // Straight below is left out: a rider's reflection is there.
-      const around = Math.min(
-        beside,
-        means[above] ?? 0,
-        means[above - 2] ?? 0,
-        means[above + 2] ?? 0,
-        means[below - 2] ?? 0,
-        means[below + 2] ?? 0,
-      );
-      if (around - own < LEAST_CONTRAST) continue;
-      const x = column + 1 + (left - right) / (2 * (left + right - 2 * own) || 1);
-      const y = row + 1.5 + (up - down) / (2 * (up + down - 2 * own) || 1);
-      const contrast = (around - own) / WATERY_STEPS;
-      specks.push({ x: (x - 1.6) * step, y: (y - 2.3) * step, w: 3.2 * step, h: 4.6 * step, contrast });
-    }
+  const down = 3 * columns;
+  // Straight below is left out: a rider's reflection is there.
+  const sides = [-3, 3, -down, -down - 2, -down + 2, down - 2, down + 2];
+  for (const at of hollowsIn(means, columns, rows)) {
+    const rise = (offset: number): number => (means[at + offset] ?? 0) - (means[at] ?? 0);
+    const least = sides.reduce((lowest, side) => Math.min(lowest, rise(side)), Infinity);
+    if (least < LEAST_CONTRAST) continue;
+    const nudge = (offset: number): number =>
+      (rise(-offset) - rise(offset)) / (2 * (rise(-offset) + rise(offset)) || 1);
+    const x = (at % columns) + 1 + nudge(1);
+    const y = Math.floor(at / columns) + 1.5 + nudge(columns);
+    const contrast = least / FINENESS / WATERY_STEPS;
+    specks.push({ x: (x - 1.6) * step, y: (y - 2.3) * step, w: 3.2 * step, h: 4.6 * step, contrast });
   }
 }
 
@@ -77,7 +84,9 @@ export function findSpecks(watery: Plane): Speck[] {
   const merit = ({ contrast, h }: Speck): number => contrast * h ** 0.35;
   const kept: Speck[] = [];
   for (const speck of found.sort((a, b) => merit(b) - merit(a))) {
+    // A much smaller one is kept: it may be a rider on a dark wave face.
     const isPart = (other: Speck): boolean =>
+      other.h < 3.5 * speck.h &&
       sharedArea(speck, other) > 0.3 * Math.min(speck.w * speck.h, other.w * other.h);
     if (!kept.some(isPart) && kept.push(speck) === MOST_SPECKS) break;
   }

@@ -15,7 +15,7 @@ const PATCHES = 15;
  * How much whiter the water is somewhere beside a person than elsewhere at the same height. The horizon, the shore
  * and a line of spent foam all run level, so they do not count; a wake and the breaking end of a wave do.
  */
-function wakeBeside({ white, whiteRange }: Planes, { x, y, size }: Place): number {
+export function wakeBeside({ white, whiteRange }: Planes, { x, y, size }: Place): number {
   const span = Math.min(7.5 * size, 1.2 * white.width);
   const grid = gridOf(white, { x: x - span / 2, y: y - 0.6 * size, w: span, h: 1.2 * size }, PATCHES, 3);
   const rows = [0, 1, 2].map((row) => {
@@ -62,7 +62,7 @@ export function readSurroundings(
     flow: { dx: dx / elapsedS, dy: dy / elapsedS },
     pan: { dx: pan.dx / elapsedS, dy: pan.dy / elapsedS },
     churn,
-    wake: wakeBeside(now, place),
+
     tint: tintUnder(now, place),
   };
 }

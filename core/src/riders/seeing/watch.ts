@@ -1,21 +1,21 @@
 import type { Detect, Frame } from '../picture.ts';
-import type { Shot, Trail } from '../trail.ts';
-import { follow, sightingsOf, type Lead } from './follow.ts';
+import type { Shot, Sighting, Trail } from '../trail.ts';
+import { cutFinder } from './cuts.ts';
+import { follow, sightingsOf, strengthOf, type Lead } from './follow.ts';
 import { lookClose, lookWide, worthOfLook } from './looks.ts';
-import { cameraMove } from './motion.ts';
+import { panBetween } from './motion.ts';
 import { readPlanes, type Planes } from './planes.ts';
 import { findSpecks } from './specks.ts';
-import { readSurroundings } from './surroundings.ts';
+import { readSurroundings, wakeBeside } from './surroundings.ts';
 
 /** The detector is most of the cost, so it is rationed. */
 const CLOSE_LOOKS_A_SECOND = 6;
 const WIDE_LOOK_EVERY_S = 1.5;
+/** How many leads have the water around them read in each frame. */
+const MOST_READ = 8;
 const LOST_AFTER_S = 0.55;
 /** A longer trail is handed over in parts, so that memory stays flat. */
 const LONGEST_TRAIL = 400;
-/** A cut changes the picture this many times more than the frames before it did. */
-const CUT_JUMP = 2.5;
-const LEAST_CUT_CHANGE = 5;
 
 /** Follows everything that could be a person, and gives each trail when it ends, with the unbroken shot that it is in. */
 export async function* watch(
@@ -25,17 +25,15 @@ export async function* watch(
   let leads: Lead[] = [];
   let shot: Shot | undefined;
   let [before, spare]: (Planes | undefined)[] = [];
-  let changes: number[] = [];
+  let subject: Sighting | undefined;
+  const isCut = cutFinder();
   let [closeLooks, wideLookAt] = [0, 0];
 
   for await (const frame of frames) {
     const { t } = frame;
     const planes = readPlanes(frame, spare);
-    const pan = before ? cameraMove(before.white, planes.white) : { dx: 0, dy: 0, change: 0 };
-    const isCut =
-      changes.length > 1 && pan.change > Math.max(LEAST_CUT_CHANGE, CUT_JUMP * Math.max(...changes));
-    if (before) changes = [...changes.slice(-4), pan.change];
-    if (!shot || isCut) {
+    const pan = before ? panBetween(before.white, planes.white) : { dx: 0, dy: 0 };
+    if (!shot || (before && isCut(before.white, planes.white, pan, subject))) {
       if (shot) for (const { trail } of leads) yield { trail, shot };
       shot = { width: planes.width, height: planes.height, startS: t, lastS: t };
       [leads, closeLooks, wideLookAt] = [[], 2, t];
@@ -57,24 +55,30 @@ export async function* watch(
         wideLookAt = t + WIDE_LOOK_EVERY_S;
       }
       closeLooks = Math.min(4, closeLooks + CLOSE_LOOKS_A_SECOND * elapsedS);
-      const [next] = [...leads].sort((a, b) => worthOfLook(b, t) - worthOfLook(a, t));
+      const [next] = leads
+        .map((lead) => ({ lead, worth: worthOfLook(lead, t) }))
+        .sort((a, b) => b.worth - a.worth);
       // The last looks in hand are kept for an urgent need.
-      if (next && closeLooks >= 1 && worthOfLook(next, t) > 0.8 / closeLooks) {
+      if (next && closeLooks >= 1 && next.worth > 0.8 / closeLooks) {
         closeLooks--;
-        leads.push(...(await lookClose(next, leads, sitting)));
+        leads.push(...(await lookClose(next.lead, leads, sitting)));
       }
     }
 
-    for (const { last, trail } of leads) {
-      const isWorthReading = last.look ?? (trail.length > 1 && last.contrast > 1.2 * last.clutter);
-      if (before && elapsedS > 0 && last.t === t && isWorthReading)
-        last.around = readSurroundings(before, planes, last, pan, elapsedS);
-    }
+    leads.sort((a, b) => strengthOf(b) - strengthOf(a));
+    const clear = leads.filter(
+      ({ last }) => last.t === t && (last.look ?? last.contrast > 1.2 * last.clutter),
+    );
+    for (const { last } of clear) last.wake = wakeBeside(planes, last);
+    const promise = (lead: Lead): number => strengthOf(lead) * (0.05 + (lead.last.wake ?? 0));
+    for (const { last } of clear.sort((a, b) => promise(b) - promise(a)).slice(0, MOST_READ))
+      if (before && elapsedS > 0) last.around = readSurroundings(before, planes, last, pan, elapsedS);
     for (const { trail, last } of leads) {
       if (t - last.t > LOST_AFTER_S) yield { trail, shot };
       else if (trail.length > LONGEST_TRAIL) yield { trail: trail.splice(0, LONGEST_TRAIL - 20), shot };
     }
     leads = leads.filter(({ last }) => t - last.t <= LOST_AFTER_S);
+    subject = leads.find((lead) => strengthOf(lead) > 2.5)?.last ?? subject;
     [before, spare] = [planes, before];
   }
   if (shot) for (const { trail } of leads) yield { trail, shot };
