@@ -30,25 +30,29 @@ const entities = Array.from(
 );
 
 /** Files that are made to cost time or memory, each with the refusal that it should get. */
-export const hostileTracks: Record<string, [make: () => Uint8Array, code: string]> = {
-  'gzip of 4 GB': [gigabytes, 'track_too_large'],
-  'zip of that gzip': [() => zipSync({ 'a.fit.gz': gigabytes() }), 'track_too_large'],
-  'zip past the limit': [
-    () => zipSync({ 'a.gpx': Buffer.alloc(MAX_TRACK_BYTES + 1) }, { level: 1 }),
-    'track_too_large',
-  ],
-  'zip that lies about its size': [lyingZip, 'track_damaged'],
-  'zip in a zip': [() => zipSync({ 'a.gpx': zipSync({ 'b.gpx': Buffer.from('<gpx/>') }) }), 'not_a_track'],
-  'zip of many entries': [
-    () => zipSync(Object.fromEntries(Array.from({ length: 2000 }, (_, n) => [`${n}.txt`, new Uint8Array()]))),
-    'several_tracks',
-  ],
-  'nested entities': [
-    () => Buffer.from(`<!DOCTYPE gpx [<!ENTITY e0 "a">${entities.join('')}]><gpx>&e12;</gpx>`),
-    'track_damaged',
-  ],
-  'endless nesting': [() => filled('<gpx>', '<a>'), 'track_damaged'],
-  'endless attribute': [() => filled('<gpx a="', 'a'), 'track_damaged'],
-  'endless comment': [() => filled('<gpx><!--', 'a'), 'track_damaged'],
-  'empty FIT records': [emptyRecords, 'track_too_long'],
+export const hostileTracks: Record<string, { make: () => Uint8Array; code: string }> = {
+  'gzip of 4 GB': { make: gigabytes, code: 'track_too_large' },
+  'zip of that gzip': { make: () => zipSync({ 'a.fit.gz': gigabytes() }), code: 'track_too_large' },
+  'zip past the limit': {
+    make: () => zipSync({ 'a.gpx': Buffer.alloc(MAX_TRACK_BYTES + 1) }, { level: 1 }),
+    code: 'track_too_large',
+  },
+  'zip that lies about its size': { make: lyingZip, code: 'track_damaged' },
+  'zip in a zip': {
+    make: () => zipSync({ 'a.gpx': zipSync({ 'b.gpx': Buffer.from('<gpx/>') }) }),
+    code: 'not_a_track',
+  },
+  'zip of many entries': {
+    make: () =>
+      zipSync(Object.fromEntries(Array.from({ length: 2000 }, (_, n) => [`${n}.txt`, new Uint8Array()]))),
+    code: 'several_tracks',
+  },
+  'nested entities': {
+    make: () => Buffer.from(`<!DOCTYPE gpx [<!ENTITY e0 "a">${entities.join('')}]><gpx>&e12;</gpx>`),
+    code: 'track_damaged',
+  },
+  'endless nesting': { make: () => filled('<gpx>', '<a>'), code: 'track_damaged' },
+  'endless attribute': { make: () => filled('<gpx a="', 'a'), code: 'track_damaged' },
+  'endless comment': { make: () => filled('<gpx><!--', 'a'), code: 'track_damaged' },
+  'empty FIT records': { make: emptyRecords, code: 'track_too_long' },
 };

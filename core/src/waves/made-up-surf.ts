@@ -2,7 +2,7 @@ import type { Position } from '../common/index.ts';
 import type { Fix } from './fixes.ts';
 import { apart, fromPlane, heading, type Vector } from './plane.ts';
 
-export interface SurfPlan {
+interface SurfPlan {
   peak: Position;
   /** The way to the shore, clockwise from north. */
   shoreDeg: number;

@@ -1,6 +1,6 @@
 import type { Localized } from '../common/index.ts';
 
-export const MAX_TRACK_MB = 32;
+const MAX_TRACK_MB = 32;
 /** Applies to the file as it is sent, and again to what it unpacks to. */
 export const MAX_TRACK_BYTES = MAX_TRACK_MB * 1024 * 1024;
 

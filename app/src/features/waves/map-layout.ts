@@ -7,7 +7,7 @@ const MARGIN = 22;
 const MAX_JOIN_MS = 30_000;
 const SCALES_M = [10, 20, 50, 100, 200, 500, 1000];
 
-export interface MapLayout {
+interface MapLayout {
   paddling: string;
   rides: Map<string, { line: string; start: Vector; end: Vector }>;
   /** How far the map is turned clockwise from north up. Null where it is not turned, for want of a shore. */

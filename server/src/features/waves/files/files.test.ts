@@ -111,7 +111,7 @@ test('a file with bytes changed gives a surf or a refusal, and never crashes', a
 test('bombs are refused within a 48 MB heap, and 300 MB in all', async () => {
   const dir = await mkdtemp(path.join(tmpdir(), 'tracks-'));
   onTestFinished(() => rm(dir, { recursive: true }));
-  for (const [name, [make]] of Object.entries(hostileTracks)) await writeFile(path.join(dir, name), make());
+  for (const [name, { make }] of Object.entries(hostileTracks)) await writeFile(path.join(dir, name), make());
   const script = `
     import { readFileSync } from 'node:fs';
     import { readSurf } from ${JSON.stringify(new URL('index.ts', import.meta.url).href)};
@@ -126,6 +126,6 @@ test('bombs are refused within a 48 MB heap, and 300 MB in all', async () => {
     cwd: dir,
   });
   const { codes, peakMb } = JSON.parse(stdout);
-  expect(codes).toEqual(Object.values(hostileTracks).map(([, code]) => code));
+  expect(codes).toEqual(Object.values(hostileTracks).map(({ code }) => code));
   expect(peakMb).toBeLessThan(300);
 });
