@@ -116,11 +116,16 @@ test('bombs are refused within a 48 MB heap, and 300 MB in all', async () => {
     import { readFileSync } from 'node:fs';
     import { readSurf } from ${JSON.stringify(new URL('index.ts', import.meta.url).href)};
     const codes = [];
+    // Sampled, because the system's own peak starts from that of the process that forked this one.
+    let peakMb = 0;
+    const sample = () => (peakMb = Math.max(peakMb, process.memoryUsage.rss() / 2 ** 20));
+    setInterval(sample, 1).unref();
     for (const name of process.argv.slice(1)) {
       codes.push(await readSurf(readFileSync(name)).catch(({ code }) => code));
+      sample();
       gc();
     }
-    console.log(JSON.stringify({ codes, peakMb: process.resourceUsage().maxRSS / 1024 }));`;
+    console.log(JSON.stringify({ codes, peakMb }));`;
   const flags = ['--max-old-space-size=48', '--expose-gc', '--input-type=module', '--eval', script];
   const { stdout } = await promisify(execFile)(process.execPath, [...flags, ...Object.keys(hostileTracks)], {
     cwd: dir,
