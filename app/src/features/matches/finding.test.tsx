@@ -1,13 +1,15 @@
-import { toTiles } from '@surf/core/matches';
+import { basketOf, tileVerdict, toTiles } from '@surf/core/matches';
 import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { useOutbox } from '@/platform/outbox';
 import { queryClient } from '@/platform/query-client';
+import { useSorting } from './feed/use-sorting';
+import { riderOf } from './feed/source';
 import { Player } from './feed/player';
 import { usePlayhead } from './feed/playhead';
 import { tileCaptions } from './grid/captions';
 import { ClipTile } from './grid/clip-tile';
-import { toEntries } from './grid/entries';
+import { holdOn, toEntries } from './grid/entries';
 import { keepPlace, layOut } from './grid/layout';
 import { useOfferList } from './offers';
 
@@ -64,6 +66,53 @@ test('the tile at the top stays there when clips arrive above it or tiles grow',
   const before = cells(clips, 2);
   for (const after of [cells([clip('a'), clip('b'), clip('c'), ...clips], 2), cells(clips, 1)])
     expect(keepPlace(before, after, topOf(before) + 30)).toBe(topOf(after) + 30);
+});
+
+test('likes rise to just under a marked tile, which keeps its place with all that is on screen above it', () => {
+  const clips = Array.from({ length: 30 }, (_, n) => clip(`c${n}`));
+  const liked = clips.map((each, n) => ([3, 12, 25].includes(n) ? { ...each, reason: 'likeness' } : each));
+  const before = layOut(entriesOf(clips), 390, 2, 1);
+  const hold = holdOn(entriesOf(clips), entriesOf(clips).slice(10, 14));
+  const entries = toEntries([{ key: 's', clips: liked }], { unfolded: [], hold });
+  const after = layOut(entries, 390, 2, 1);
+  const onScreen = (cells, offset) =>
+    cells.filter(({ entry }) => /^c1[0-3]$/.test(entry.key)).map(({ left, top }) => [left, top - offset]);
+  expect(onScreen(after, keepPlace(before, after, before[10].top))).toEqual(onScreen(before, before[10].top));
+  const names = entries.map(({ kind, key }) => (kind === 'tile' ? key : kind));
+  expect(names.slice(names.indexOf('c13'), names.indexOf('c15'))).toEqual(['c13', 'likeness', 'c3', 'c25', 'rest', 'c14']);
+  expect(toEntries([{ key: 's', clips: liked }], { unfolded: [], byTime: true })).toHaveLength(30);
+});
+
+const sourceOf = (clips, lifted = []) => {
+  const tiles = toTiles(clips);
+  const order = [...new Set([...lifted, ...tiles.map(riderOf)])];
+  return { tiles, order, lifted, basket: [], loadMore() {} };
+};
+const sortingOf = (source, startId) =>
+  renderHook((props) => useSorting(props.source, startId), { initialProps: { source } });
+
+test('in the feed, likes come next and the clip on show stays', async () => {
+  const clips = ['a', 'b', 'c', 'd', 'e', 'f'].map((id) => clip(id));
+  const { result, rerender } = await sortingOf(sourceOf(clips), 'b');
+  await act(() => result.current.move(1));
+  for (let times = 0; times < 2; times++) await rerender({ source: sourceOf(clips, ['b', 'f', 'a']) });
+  const { tiles, index } = result.current;
+  expect([tiles.map(({ key }) => key).join(''), tiles[index].key]).toEqual(['bcfade', 'c']);
+});
+
+test("reporting a stack's first clip leaves the feed on the rest of the stack", async () => {
+  const clips = [clip('1', { stackId: 'x' }), clip('2'), clip('3', { stackId: 'x' })];
+  const { result, rerender } = await sortingOf(sourceOf(clips), '1');
+  await rerender({ source: sourceOf(clips.slice(1)) });
+  expect(result.current.tiles[result.current.index].cover.id).toBe('3');
+});
+
+test('a partly bought stack is ticked only by what is left to buy', () => {
+  const bought = clip('1', { stackId: 'x', owned: true, verdict: 'me' });
+  for (const verdict of [null, 'me']) {
+    const clips = [bought, clip('2', { stackId: 'x', verdict, inBasket: verdict === 'me' })];
+    expect([tileVerdict(toTiles(clips)[0]), basketOf(clips).length]).toEqual([verdict, verdict ? 1 : 0]);
+  }
 });
 
 test('one Me takes a whole stack at once, and waits in the outbox while offline', async () => {

@@ -24,6 +24,13 @@ export const privacy = (settings: Settings): Section[] => [
     },
   },
   {
+    heading: { en: 'How clips are put in order', ja: 'クリップの並べ替え' },
+    text: {
+      en: 'For each ride in a clip we keep a description of the wetsuit, the board, the build and the stance. It leaves out the head, and we use no face recognition. We compare it with the clips that you marked or bought only to order your own list. Nobody else is shown which clips are of one person, unless their filmer groups them. The description is deleted with its clip.',
+      ja: 'クリップ内のライディングごとに、ウェットスーツ、ボード、体格、スタンスの特徴を保存します。頭部は対象外で、顔認識は行いません。この特徴は、お客様が印を付けたクリップや購入したクリップと比べて、お客様自身の一覧を並べ替えるためにのみ使います。撮影者がまとめた場合を除き、どのクリップが同じ人物かをほかの利用者に示すことはありません。特徴はクリップの削除とともに消去されます。',
+    },
+  },
+  {
     heading: { en: 'What others see', ja: 'ほかの利用者に表示される情報' },
     text: {
       en: 'Nobody is told that you were in the water or that you bought a clip; filmers see only counts. A filmer’s name, and each clip’s spot, time and silent preview, are shown to surfers and to anyone with a shared link. Buyers receive the original file, with its sound and whatever the camera recorded in it, such as its position.',

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { DAY_MS, HOUR_MS, MINUTE_MS, plusMs, type Page } from '@surf/core/common';
+import type { Verdict } from '@surf/core/matches';
 import { eq } from 'drizzle-orm';
 import * as fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
@@ -10,6 +12,7 @@ import { clipBuyable, clips, type ClipRow } from '../clips/index.ts';
 import { refundPurchases } from '../purchases/index.ts';
 import { sessions } from '../sessions/index.ts';
 import { spots, type SpotRow } from '../spots/index.ts';
+import { verdicts } from './tables.ts';
 import { judge } from './verdicts.ts';
 
 let server: TestServer;
@@ -234,6 +237,17 @@ test('Me outlasts the basket: taken out, put back, bought and refunded', async (
   await refundPurchases(server.ctx, checkout.id);
   expect(await basket()).toEqual([b.id]);
   expect(await surfer.api.matches.offer({ id: a.id })).toMatchObject({ verdict: 'me', owned: false });
+});
+
+test('Me marks from before the basket had a column are migrated into it', async () => {
+  const [kept, bought, other] = await film(...['08:00', '08:10', '08:20'].map((clock) => ({ recordedStart: at(clock) })));
+  await buyClips(surfer, bought);
+  const mark = ({ id }: ClipRow, verdict: Verdict) => ({ userId: surfer.id, clipId: id, verdict, givenAt: midnight });
+  await server.ctx.db.insert(verdicts).values([mark(kept, 'me'), mark(bought, 'me'), mark(other, 'not_me')]);
+  const migration = await readFile(new URL('../../../migrations/0065_ranking_and_basket.sql', import.meta.url), 'utf8');
+  await server.ctx.db.execute(migration.slice(migration.indexOf('UPDATE "verdicts"')));
+  const offers = await Promise.all([kept, bought, other].map(({ id }) => surfer.api.matches.offer({ id })));
+  expect(offers.map(({ inBasket }) => inBasket)).toEqual([true, false, false]);
 });
 
 test('Me on a clip with no original asks for it, and the surfer is told once when it can be bought', async () => {
