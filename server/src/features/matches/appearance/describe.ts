@@ -28,13 +28,15 @@ export function glimpseFrame(
 
 /** Chest and arms, hips and thighs, and shins: down the box, with how much each one's colours count. */
 const BANDS = [
-  { from: HEAD, to: 0.46, scale: 95 },
-  { from: 0.46, to: 0.7, scale: 75 },
-  { from: 0.7, to: 0.9, scale: 45 },
+  { from: HEAD, to: 0.46, scale: 115 },
+  { from: 0.46, to: 0.7, scale: 90 },
+  { from: 0.7, to: 0.9, scale: 55 },
 ];
-const BOARD_SCALE = 70;
+const BOARD_SCALE = 75;
+/** The power of the mean over glimpses. */
+const STEADINESS = 0.6;
 /** The least that must stand out from the water, in squares of the rider's height. */
-const MIN_AREA = { body: 0.03, board: 0.015 };
+const MIN_AREA = { body: 0.03, board: 0.025 };
 
 const sumOf = (specks: Speck[], value: (speck: Speck) => number): number =>
   specks.reduce((sum, speck) => sum + speck.cover * value(speck), 0);
@@ -43,20 +45,33 @@ const meanOf = (specks: Speck[], value: (speck: Speck) => number): number =>
 const between = (specks: Speck[], from: number, to: number): Speck[] =>
   specks.filter(({ down }) => down >= from && down < to);
 
+const middleOf = (specks: Speck[]): number => meanOf(specks, ({ across }) => across);
+
+function asShares(shades: Float64Array): Float64Array {
+  const total = shades.reduce((a, b) => a + b) || 1;
+  return shades.map((amount) => amount / total);
+}
+
 function widthOf(specks: Speck[]): number {
-  const middle = meanOf(specks, ({ across }) => across);
+  const middle = middleOf(specks);
   return Math.sqrt(meanOf(specks, ({ across }) => (across - middle) ** 2));
 }
 
-/** Each glimpse counts alike, however large its rider. */
-function shadesOf(glimpses: Speck[][]): Float64Array {
+/** The middle counts most, since water that passed for the rider is mostly beside them. */
+function shadesIn(specks: Speck[]): Float64Array {
   const shades = new Float64Array(SHADES);
-  for (const specks of glimpses) {
-    const total = sumOf(specks, ({ purity }) => purity) * glimpses.length;
-    for (const { colour, cover, purity } of total > 0 ? specks : [])
-      addShades(shades, colour, (cover * purity) / total);
-  }
-  return shades;
+  const middle = middleOf(specks);
+  for (const { colour, cover, purity, across } of specks)
+    addShades(shades, colour, cover * purity * Math.exp(-8 * (across - middle) ** 2));
+  return asShares(shades);
+}
+
+/** Each glimpse counts alike, and a shade that only one of them has counts for less than its mean. */
+function shadesOf(glimpses: Speck[][]): Float64Array {
+  const each = glimpses.map(shadesIn);
+  const steady = (shade: number): number =>
+    each.reduce((sum, shades) => sum + (shades[shade] ?? 0) ** STEADINESS, 0) ** (1 / STEADINESS);
+  return asShares(Float64Array.from({ length: SHADES }, (_, shade) => steady(shade)));
 }
 
 /** Square roots make a patch of a rare colour count for more than a little more black. */
@@ -82,12 +97,11 @@ export function describeRider(glimpses: Glimpse[]): Description | null {
   if (seen.length === 0) return null;
   const typical = (scale: number, measure: (each: (typeof seen)[number]) => number): number =>
     Math.round(scale * median(seen.map(measure)));
-  const middleOf = (specks: Speck[]): number => meanOf(specks, ({ across }) => across);
-  const build = typical(150, ({ bulk }) => bulk);
+  const build = typical(240, ({ bulk }) => bulk);
   const stance = [
-    typical(200, ({ body }) => widthOf(between(body, 0.7, 1))),
-    typical(120, ({ body }) => widthOf(between(body, 0, 0.46))),
-    typical(100, ({ body }) => Math.abs(middleOf(between(body, 0, 0.46)) - middleOf(between(body, 0.7, 1)))),
+    typical(320, ({ body }) => widthOf(between(body, 0.7, 1))),
+    typical(190, ({ body }) => widthOf(between(body, 0, 0.46))),
+    typical(160, ({ body }) => Math.abs(middleOf(between(body, 0, 0.46)) - middleOf(between(body, 0.7, 1)))),
   ];
   const wetsuit = BANDS.flatMap(({ from, to, scale }) =>
     scaled(shadesOf(seen.map(({ body }) => between(body, from, to))), scale),

@@ -29,6 +29,8 @@ export interface Speck {
 /** The top of the box holds the head, and is never read. */
 export const HEAD = 0.2;
 const BOARD = { from: 0.78, to: 1.25, reach: 0.8 };
+/** A colour is water unless it is this many times commoner on the rider than around them. */
+const COMMONER = 5;
 const LEVELS = 20;
 const STEP = { y: 20, chroma: 8 };
 
@@ -81,7 +83,7 @@ export function separate({ width, height, data, rider }: Glimpse): Record<'body'
     for (const at of zone) {
       const cell = cells[at] ?? 0;
       const there = against.reduce((sum, each) => sum + (each[cell] ?? 0), 0);
-      covers[at] = Math.max(0, 1 - (2 * there) / (here[cell] ?? 1));
+      covers[at] = Math.max(0, 1 - (COMMONER * there) / (here[cell] ?? 1));
     }
     return zone.flatMap((at) => {
       const [colour, cover = 0] = [colours[at], covers[at]];
