@@ -9,9 +9,7 @@ export const bell = (x: number, width: number): number =>
 const priorAt = (offsetS: number): number =>
   0.6 * bell(offsetS, 1) + 0.05 * bell(offsetS, 8) + 0.3 * bell(offsetS, 80) + 0.05 / OFFSETS;
 
-export const LOG_PRIOR = Float64Array.from({ length: OFFSETS }, (_, at) =>
-  Math.log(priorAt(at - MAX_OFFSET_S)),
-);
+export const PRIOR = Float64Array.from({ length: OFFSETS }, (_, at) => priorAt(at - MAX_OFFSET_S));
 
 /** Fewer take-offs than this make no pattern. */
 const ENOUGH_TAKE_OFFS = 15;
@@ -46,15 +44,17 @@ function lead(reference: number[], other: number[]): number | null {
   }
   const around = (at: number, reach: number): number => {
     let sum = 0;
-    for (let near = at - reach; near <= at + reach; near++) sum += pairs[near] ?? 0;
+    for (let near = Math.max(0, at - reach); near <= Math.min(OFFSETS - 1, at + reach); near++) sum += pairs[near] ?? 0;
     return sum;
   };
   const peaks = pairs.map((_, at) => around(at, PEAK_S));
-  const top = Math.max(...peaks);
+  const highest = (): number => peaks.reduce((most, peak) => Math.max(most, peak));
+  const top = highest();
   const best = peaks.indexOf(top);
-  const rival = Math.max(...peaks.filter((_, at) => Math.abs(at - best) > 3 * PEAK_S));
+  peaks.fill(0, Math.max(0, best - 3 * PEAK_S), best + 3 * PEAK_S + 1);
+  const rival = highest();
   const chance = (around(best, SURROUNDINGS_S) * (2 * PEAK_S + 1)) / (2 * SURROUNDINGS_S + 1);
-  if (top - chance < 4 * Math.sqrt(chance) || top - rival < Math.sqrt(top)) return null;
+  if (top - chance <= 4 * Math.sqrt(chance) || top - rival < Math.sqrt(top)) return null;
   let moment = 0;
   for (let by = -2 * PEAK_S; by <= 2 * PEAK_S; by++) moment += by * (pairs[best + by] ?? 0);
   return best + Math.round(moment / around(best, 2 * PEAK_S)) - MAX_OFFSET_S;

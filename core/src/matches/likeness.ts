@@ -15,9 +15,9 @@ export interface Example {
  */
 function timesAsLike(riders: (Appearance | null)[], example: Appearance): number[] {
   const similarities = riders.map((rider) => (rider && rider !== example ? similarity(rider, example) : NaN));
-  let [sum, count] = [STRANGERS.count * STRANGERS.similarity, STRANGERS.count];
-  for (const each of similarities) if (each >= 0) [sum, count] = [sum + each, count + 1];
-  return similarities.map((each) => (each * count) / sum);
+  const compared = similarities.filter((each) => each >= 0);
+  const sum = compared.reduce((a, b) => a + b, STRANGERS.count * STRANGERS.similarity);
+  return similarities.map((each) => (each * (compared.length + STRANGERS.count)) / sum);
 }
 
 /** The weighted mean over examples of one person. It is 1, which says nothing, for a rider who cannot be compared. */

@@ -1,4 +1,4 @@
-import { bell, firstFrom, linkClocks, LOG_PRIOR, MAX_OFFSET_S, OFFSETS, type Linked } from './clocks.ts';
+import { bell, firstFrom, linkClocks, PRIOR, MAX_OFFSET_S, OFFSETS, type Linked } from './clocks.ts';
 
 /** Seconds since 1970, by the watch for a wave and by its camera for a ride. */
 export interface Span {
@@ -84,8 +84,10 @@ interface Clock extends Linked<Camera> {
   pairings: Pairing[][];
 }
 
-/** For one wave and camera, at each offset: the odds that the wave was filmed, and all the agreement with it. */
-function tally(pairings: Pairing[], odds: number[], filmed: Float64Array, total: Float64Array): void {
+const [filmed, total] = [new Float64Array(OFFSETS), new Float64Array(OFFSETS)];
+
+/** Sets, for one wave and camera at each offset, the odds that the wave was filmed and all the agreement with it. */
+function tally(pairings: Pairing[], odds: number[]): void {
   filmed.fill(0);
   total.fill(0);
   for (const { ride, from, agreement: values, rarity } of pairings) {
@@ -97,26 +99,29 @@ function tally(pairings: Pairing[], odds: number[], filmed: Float64Array, total:
   }
 }
 
-const [filmed, total] = [new Float64Array(OFFSETS), new Float64Array(OFFSETS)];
-
 /** The chance of each offset of the group's first camera. */
 function offsetChances(group: Clock[], odds: number[]): Float64Array {
-  const logs = new Float64Array(OFFSETS);
+  const chances = new Float64Array(OFFSETS).fill(1);
+  let sum = 1;
+  // Each step divides by the sum so far, so that any number of waves stays within range.
+  function weigh(by: Float64Array, leadS: number, plus: number, outside: number): void {
+    const scale = 1 / sum;
+    let next = 0;
+    for (let at = 0; at < OFFSETS; at++) {
+      const own = at + leadS;
+      const factor = own >= 0 && own < OFFSETS ? plus + (by[own] ?? 0) : outside;
+      next += chances[at] = (chances[at] ?? 0) * factor * scale;
+    }
+    sum = next;
+  }
   for (const { pairings, leadS } of group) {
-    const product = new Float64Array(OFFSETS).fill(1);
+    weigh(PRIOR, leadS, 0, PRIOR[0] ?? 0);
     for (const ofWave of pairings) {
       if (ofWave.length === 0) continue;
-      tally(ofWave, odds, filmed, total);
-      for (let at = 0; at < OFFSETS; at++) product[at] = (product[at] ?? 1) * (1 + (filmed[at] ?? 0));
-    }
-    for (let at = 0; at < OFFSETS; at++) {
-      const evidence = Math.log(Math.min(product[at + leadS] ?? 1, Number.MAX_VALUE));
-      logs[at] = (logs[at] ?? 0) + evidence + (LOG_PRIOR[at + leadS] ?? LOG_PRIOR[0] ?? 0);
+      tally(ofWave, odds);
+      weigh(filmed, leadS, 1, 1);
     }
   }
-  const most = Math.max(...logs);
-  const chances = logs.map((log) => Math.exp(log - most));
-  const sum = chances.reduce((a, b) => a + b);
   return chances.map((chance) => chance / sum);
 }
 
@@ -125,7 +130,7 @@ function fitGroup(group: Clock[], odds: number[], fits: WaveFit[]): void {
   const bestShare = new Map<number, number>();
   for (const { pairings, leadS } of group) {
     pairings.forEach((ofWave, wave) => {
-      if (ofWave.length > 0) tally(ofWave, odds, filmed, total);
+      if (ofWave.length > 0) tally(ofWave, odds);
       for (const { ride, from, agreement: values, rarity } of ofWave) {
         let [chance, share] = [0, 0];
         for (let step = 0; step < values.length; step++) {
