@@ -13,8 +13,8 @@ export const strings = defineStrings({
     now: 'now',
     parts: {
       new: { title: 'New', detail: 'The clips that we told you about' },
-      wave: { title: 'Your waves', detail: 'These rides begin when your watch says you took off' },
-      likeness: { title: 'Looks like you', detail: 'By wetsuit, board, build and stance, never the face' },
+      wave: { title: 'Your waves', detail: 'Rides that begin with your watch’s take-offs' },
+      likeness: { title: 'Looks like you', detail: 'By wetsuit, board and build, never the face' },
       rest: { title: 'Other clips', detail: 'In time order' },
       another: { title: 'Probably someone else', detail: 'Like a Not me, or riding while you were' },
       sold: { title: 'Less likely to be you', detail: 'Someone else has bought these' },
@@ -87,9 +87,9 @@ export const strings = defineStrings({
     parts: {
       new: { title: '新着', detail: 'お知らせしたクリップです' },
       wave: { title: 'あなたの波', detail: 'ウォッチが記録したテイクオフと一致' },
-      likeness: { title: 'あなたに似ている', detail: 'ウェット・ボード・体格・スタンスで判断（顔は不使用）' },
+      likeness: { title: 'あなたに似ている', detail: 'ウェットやボードで判断。顔は見ません' },
       rest: { title: 'そのほかのクリップ', detail: '時刻順' },
-      another: { title: 'たぶんほかの人', detail: '「自分じゃない」に似た人や、同時に乗っていた人' },
+      another: { title: 'たぶんほかの人', detail: '「自分じゃない」に似た人、同時に乗った人' },
       sold: { title: 'ほかの人が購入済み', detail: 'あなたが映っていれば購入できます' },
     },
     byTime: '時刻順',

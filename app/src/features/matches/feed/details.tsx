@@ -68,7 +68,6 @@ export function ClipFacts({ tile, clip }: { tile: Tile; clip: Offer }): ReactNod
   const rides = clip.closeUp?.shots.length ?? 0;
   return (
     <Column style={styles.facts}>
-      <WhyHere clip={clip} timeZone={spot?.timeZone} />
       <Row wrap={cramped} style={{ rowGap: 0 }}>
         <Text kind="strong" numberOfLines={1} style={styles.shrink}>
           {filmer}
@@ -82,6 +81,7 @@ export function ClipFacts({ tile, clip }: { tile: Tile; clip: Offer }): ReactNod
           {clip.owned ? t.owned : format.yen(clip.priceJpy)}
         </Text>
       </Row>
+      <WhyHere clip={clip} timeZone={spot?.timeZone} />
       <Text kind="small">
         {[spot?.label, format.dayAndTime(clip.recordedStart, spot?.timeZone)].filter(Boolean).join(' · ')}
       </Text>

@@ -35,13 +35,14 @@ function reroute(course: Course, source: FeedSource): Course {
   const stay = (keys: string[]): string[] => keys.filter((key) => !risen.includes(key));
   const behind = stay(course.order.slice(0, course.reached + 1));
   const soon = source.lifted.filter((key) => risen.includes(key) || course.soon.includes(key));
+  const position = stay(course.order.slice(0, course.position)).length;
   return {
     ...course,
     source,
     soon,
     order: [...new Set([...behind, ...soon, ...source.order])],
-    position: stay(course.order.slice(0, course.position)).length,
-    reached: behind.length - 1,
+    position,
+    reached: Math.max(position, behind.length - 1),
   };
 }
 

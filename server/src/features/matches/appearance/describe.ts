@@ -78,6 +78,9 @@ function shadesOf(glimpses: Speck[][]): Float64Array {
 const scaled = (shades: Float64Array, scale: number): number[] =>
   Array.from(shades, (share) => Math.round(scale * Math.sqrt(share)));
 
+/** The sea is seldom red, orange or yellow, so a little of those is enough to be a board. */
+const isWarm = ({ colour: [, blue, red] }: Speck): boolean => red - blue > 25;
+
 const median = (values: number[]): number => values.toSorted((a, b) => a - b)[values.length >> 1] ?? 0;
 
 export interface Description {
@@ -91,7 +94,7 @@ export function describeRider(glimpses: Glimpse[]): Description | null {
     .map((glimpse) => {
       const parts = separate(glimpse);
       const area = (specks: Speck[]): number => sumOf(specks, () => 1) / glimpse.rider.h ** 2;
-      return { ...parts, bulk: area(parts.body), boardArea: area(parts.board) };
+      return { ...parts, bulk: area(parts.body), boardArea: area(parts.board) + 2 * area(parts.board.filter(isWarm)) };
     })
     .filter(({ bulk }) => bulk >= MIN_AREA.body);
   if (seen.length === 0) return null;
@@ -108,7 +111,7 @@ export function describeRider(glimpses: Glimpse[]): Description | null {
   );
 
   const boards = seen.filter(({ boardArea }) => boardArea >= MIN_AREA.board).map(({ board }) => board);
-  const board = 2 * boards.length >= seen.length ? shadesOf(boards) : null;
+  const board = boards.length > seen.length / 3 ? shadesOf(boards) : null;
   return {
     appearance: {
       body: [...wetsuit, build, ...stance],
