@@ -236,7 +236,7 @@ test('from 300 clips, five from two filmers are picked, paid for once and receiv
   );
   await page.setViewportSize({ width: 1280, height: 800 });
   await page.goto(`${server.url}/log`);
-  await button(page, '+1, See all 4').click();
+  await button(page, 'Look for yourself in 4 clips').click();
   await tile(page, '7:01').click();
   await button(page, /^Skip to 7:04/).click();
   await expect(page.getByText(/Feb 6, 2023, 7:04/)).toBeVisible();

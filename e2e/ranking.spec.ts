@@ -8,11 +8,14 @@ import { addWaves, dress } from '../server/test/ranking.ts';
 import type { TestServer } from '../server/test/server.ts';
 import { expect, openAs, test } from './support/test.ts';
 
-const tiles = (page: Page): Locator => page.getByTestId('clip-grid').getByRole('button', { name: /^\d+:\d\d/ });
+const tiles = (page: Page): Locator =>
+  page.getByTestId('clip-grid').getByRole('button', { name: /^\d+:\d\d/ });
 const tile = (page: Page, time: string): Locator => tiles(page).filter({ hasText: time });
-const me = (page: Page, time: string): Locator => page.getByRole('checkbox', { name: new RegExp(`^Me: ${time}`) });
+const me = (page: Page, time: string): Locator =>
+  page.getByRole('checkbox', { name: new RegExp(`^Me: ${time}`) });
 const heading = (page: Page, name: string): Locator => page.getByRole('heading', { name, exact: true });
-const button = (page: Page, name: string | RegExp): Locator => page.getByRole('button', { name, exact: true });
+const button = (page: Page, name: string | RegExp): Locator =>
+  page.getByRole('button', { name, exact: true });
 const firstTimes = async (page: Page, count: number): Promise<string[]> =>
   (await tiles(page).allInnerTexts()).slice(0, count).map((text) => /\d+:\d\d/.exec(text)?.[0] ?? '');
 
@@ -27,7 +30,10 @@ async function morningAt(server: TestServer, day: string, count: number) {
   return { spot, surfer, filmer, session, source, at, clips: await copyClip(server, source.id, starts) };
 }
 
-test("the surfer's waves come first and say why, with time order and colours a tap away", async ({ page, server }) => {
+test("the surfer's waves come first and say why, with time order and colours a tap away", async ({
+  page,
+  server,
+}) => {
   const { surfer, session, at, clips } = await morningAt(server, '2023-04-01', 100);
   await dress(server.ctx.db, clips, (n) => (n === 20 ? 'blue' : 'black'));
   await addWaves(server.ctx.db, surfer.id, session.id, [70, 95].map(at));
@@ -58,7 +64,9 @@ test('one Me lifts its like under an unmoved tile, reaches a second device, and 
   const before = await tile(page, '7:03').boundingBox();
   await me(page, '7:03').click();
   await expect(heading(page, 'Looks like you')).toBeVisible();
-  await expect.poll(() => firstTimes(page, 7)).toEqual(['7:00', '7:01', '7:02', '7:03', '7:50', '8:30', '7:04']);
+  await expect
+    .poll(() => firstTimes(page, 7))
+    .toEqual(['7:00', '7:01', '7:02', '7:03', '7:50', '8:30', '7:04']);
   expect(await tile(page, '7:03').boundingBox()).toEqual(before);
   await expect(me(laptop, '7:03')).toBeChecked({ timeout: 20_000 });
 
@@ -79,9 +87,17 @@ test('a notice opens the new clips of an older session, and one clip of their st
   const { spot, surfer, source, at } = await morningAt(server, '2023-04-03', 60);
   await logSession(surfer, spot.id, at(300).toISOString(), at(400).toISOString());
   await server.idle();
-  await copyClip(server, source.id, Array.from({ length: 50 }, (_, n) => ({ recordedStart: at(300 + n) })));
+  await copyClip(
+    server,
+    source.id,
+    Array.from({ length: 50 }, (_, n) => ({ recordedStart: at(300 + n) })),
+  );
   const stack = { outingId: randomUUID(), cameraId: randomUUID(), stackId: randomUUID() };
-  const [late] = await copyClip(server, source.id, [110, 111].map((minutes) => ({ ...stack, recordedStart: at(minutes) })));
+  const [late] = await copyClip(
+    server,
+    source.id,
+    [110, 111].map((minutes) => ({ ...stack, recordedStart: at(minutes) })),
+  );
   await server.ctx.emit(server.ctx.db, clipListed, late);
   await server.idle();
 

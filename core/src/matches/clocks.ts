@@ -44,7 +44,8 @@ function lead(reference: number[], other: number[]): number | null {
   }
   const around = (at: number, reach: number): number => {
     let sum = 0;
-    for (let near = Math.max(0, at - reach); near <= Math.min(OFFSETS - 1, at + reach); near++) sum += pairs[near] ?? 0;
+    for (let near = Math.max(0, at - reach); near <= Math.min(OFFSETS - 1, at + reach); near++)
+      sum += pairs[near] ?? 0;
     return sum;
   };
   const peaks = pairs.map((_, at) => around(at, PEAK_S));

@@ -79,7 +79,14 @@ test('likes rise to just under a marked tile, which keeps its place with all tha
     cells.filter(({ entry }) => /^c1[0-3]$/.test(entry.key)).map(({ left, top }) => [left, top - offset]);
   expect(onScreen(after, keepPlace(before, after, before[10].top))).toEqual(onScreen(before, before[10].top));
   const names = entries.map(({ kind, key }) => (kind === 'tile' ? key : kind));
-  expect(names.slice(names.indexOf('c13'), names.indexOf('c15'))).toEqual(['c13', 'likeness', 'c3', 'c25', 'rest', 'c14']);
+  expect(names.slice(names.indexOf('c13'), names.indexOf('c15'))).toEqual([
+    'c13',
+    'likeness',
+    'c3',
+    'c25',
+    'rest',
+    'c14',
+  ]);
   expect(toEntries([{ key: 's', clips: liked }], { unfolded: [], byTime: true })).toHaveLength(30);
 });
 

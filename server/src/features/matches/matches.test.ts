@@ -240,11 +240,21 @@ test('Me outlasts the basket: taken out, put back, bought and refunded', async (
 });
 
 test('Me marks from before the basket had a column are migrated into it', async () => {
-  const [kept, bought, other] = await film(...['08:00', '08:10', '08:20'].map((clock) => ({ recordedStart: at(clock) })));
+  const [kept, bought, other] = await film(
+    ...['08:00', '08:10', '08:20'].map((clock) => ({ recordedStart: at(clock) })),
+  );
   await buyClips(surfer, bought);
-  const mark = ({ id }: ClipRow, verdict: Verdict) => ({ userId: surfer.id, clipId: id, verdict, givenAt: midnight });
+  const mark = ({ id }: ClipRow, verdict: Verdict) => ({
+    userId: surfer.id,
+    clipId: id,
+    verdict,
+    givenAt: midnight,
+  });
   await server.ctx.db.insert(verdicts).values([mark(kept, 'me'), mark(bought, 'me'), mark(other, 'not_me')]);
-  const migration = await readFile(new URL('../../../migrations/0065_ranking_and_basket.sql', import.meta.url), 'utf8');
+  const migration = await readFile(
+    new URL('../../../migrations/0065_ranking_and_basket.sql', import.meta.url),
+    'utf8',
+  );
   await server.ctx.db.execute(migration.slice(migration.indexOf('UPDATE "verdicts"')));
   const offers = await Promise.all([kept, bought, other].map(({ id }) => surfer.api.matches.offer({ id })));
   expect(offers.map(({ inBasket }) => inBasket)).toEqual([true, false, false]);

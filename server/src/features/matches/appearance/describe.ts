@@ -94,7 +94,11 @@ export function describeRider(glimpses: Glimpse[]): Description | null {
     .map((glimpse) => {
       const parts = separate(glimpse);
       const area = (specks: Speck[]): number => sumOf(specks, () => 1) / glimpse.rider.h ** 2;
-      return { ...parts, bulk: area(parts.body), boardArea: area(parts.board) + 2 * area(parts.board.filter(isWarm)) };
+      return {
+        ...parts,
+        bulk: area(parts.body),
+        boardArea: area(parts.board) + 2 * area(parts.board.filter(isWarm)),
+      };
     })
     .filter(({ bulk }) => bulk >= MIN_AREA.body);
   if (seen.length === 0) return null;
