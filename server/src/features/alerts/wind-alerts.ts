@@ -46,16 +46,14 @@ function wording(
     )} ${unit}`;
   };
   const shore = shoreWind(degrees, spot.facesDeg);
-  const effect = shore
-    ? { en: `, ${shoreWindNames[shore].en.toLowerCase()}`, ja: `（${shoreWindNames[shore].ja}）` }
-    : { en: '', ja: '' };
+  const effect = shore && shoreWindNames[shore];
   return {
     title: isDailySummary(rule)
       ? { en: `Today at ${en}`, ja: `今日の${ja}` }
       : { en: `Your wind is on at ${en}`, ja: `${ja}が希望の風になりそうです` },
     body: {
-      en: `${start}–${end}: wind ${speed('en', '–')}${from ? ` from the ${from.en}` : ''}${effect.en}${air.length > 0 ? `, ${range(air, ' to ')}°C` : ''}.`,
-      ja: `${start}〜${end}、${from ? `${from.ja}の` : ''}風 ${speed('ja', '〜')}${effect.ja}${air.length > 0 ? `、気温${range(air, '〜')}℃` : ''}。`,
+      en: `${start}–${end}: wind ${speed('en', '–')}${from ? ` from the ${from.en}` : ''}${effect ? `, ${effect.en.toLowerCase()}` : ''}${air.length > 0 ? `, ${range(air, ' to ')}°C` : ''}.`,
+      ja: `${start}〜${end}、${from ? `${from.ja}の` : ''}風 ${speed('ja', '〜')}${effect ? `（${effect.ja}）` : ''}${air.length > 0 ? `、気温${range(air, '〜')}℃` : ''}。`,
     },
   };
 }
