@@ -1,9 +1,10 @@
 import { fork } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { createORPCClient } from '@orpc/client';
 import { OpenAPILink } from '@orpc/openapi-client/fetch';
 import { contract } from '@surf/core/contract';
+import { File } from 'expo-file-system';
 import { serverUrl } from '@/platform/server-url';
 import { acceptSignIn } from '@/platform/sign-in-state';
 import { createNetwork } from './network';
@@ -28,6 +29,10 @@ export function withRealServer() {
   // The app's address for the server is fixed when it is built, and this one's port is whichever was free.
   const { link, fetch, XMLHttpRequest } = createNetwork((address) => address.replace(serverUrl, url));
   Object.assign(globalThis, { fetch, XMLHttpRequest });
+  // Expo's mock makes its digests up, and the server checks them.
+  File.prototype.digest = async function digest(algorithm) {
+    return hash(algorithm.replace('-', ''), Buffer.from(await this.bytes()));
+  };
 
   beforeAll(async () => {
     child = fork(path.join(__dirname, '../../server/test/serve-for-app.ts'), { execArgv: [] });
