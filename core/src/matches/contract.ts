@@ -95,14 +95,6 @@ export const matchesContract = {
     })
     .input(byId)
     .output(z.object({ items: z.array(standingSchema) })),
-  yours: oc
-    .route({
-      method: 'GET',
-      path: '/sessions/{id}/your-clips',
-      summary: "A session's clips that are bought, marked Me or on one of its waves, in that order",
-    })
-    .input(byId)
-    .output(z.object({ items: z.array(matchSchema) })),
   offer: oc.route({ method: 'GET', path: '/clips/{id}/offer' }).input(byId).output(offerSchema),
   judge: oc
     .route({ method: 'PUT', path: '/verdicts', summary: 'Mark clips Me or Not me; null takes the mark off' })

@@ -57,7 +57,7 @@ const OWNER_ONLY = {
     note: 'changed',
     at,
   })),
-  ...each('matches.standings matches.yours', (its) => ({ id: its.sessionId })),
+  'matches.standings': (its) => ({ id: its.sessionId }),
   'sessions.add': (its) => ({
     id: its.sessionId,
     spotId: its.spotId,

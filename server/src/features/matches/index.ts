@@ -10,7 +10,7 @@ import { countWaveClips, recountChangedWaves } from './wave-notice.ts';
 export { clipMatchesSession, overlaps } from './rule.ts';
 export { takeBackMarks } from './take-back-marks.ts';
 export { getOffer, listOffers, offerDigest, shownTo } from './offers.ts';
-export { clipsOfWaves, yourClips } from './standings.ts';
+export { yourClips } from './standings.ts';
 export { countMatchedSurfers, countSurfersOut } from './surfer-counts.ts';
 
 const { clipId, verdict, givenAt, inBasket } = verdicts;

@@ -11,6 +11,7 @@ import { startServer, type Person, type TestServer } from '../../../test/server.
 import { generateVideo } from '../../../test/videos.ts';
 import { clipListed } from '../clips/index.ts';
 import { waves, wavesChanged } from '../waves/index.ts';
+import { yourClips } from './standings.ts';
 import { appearances } from './tables.ts';
 
 let server: TestServer;
@@ -62,7 +63,7 @@ test("clips that begin with the surfer's waves come first, for that surfer alone
   const items = await list();
   expect(ids(items.slice(0, 3)).sort()).toEqual(ids(own).sort());
   expect(items.map(({ reason }) => reason)).toEqual(['wave', 'wave', 'wave', null, null, null, null]);
-  expect((await surfer.api.matches.yours({ id: sessionId })).items).toContainEqual(
+  expect(await yourClips(server.ctx, surfer.id, sessionId)).toContainEqual(
     expect.objectContaining({ id: own[0].id, waveStartAt: at(1000).toISOString() }),
   );
   expect(withReason(await list(other), null)).toEqual(ids(filmed));

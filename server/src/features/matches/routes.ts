@@ -6,7 +6,7 @@ import { signedIn, type RequestContext } from '../request.ts';
 import { getOffer } from './offers.ts';
 import { listMatches, listNearMisses } from './pages.ts';
 import { clipsOfDay, daysWithClips } from './spot-days.ts';
-import { standingsOf, yourClips } from './standings.ts';
+import { standingsOf } from './standings.ts';
 import { judge, listPicks, setBasket } from './verdicts.ts';
 import { matchesVersion } from './version.ts';
 
@@ -20,9 +20,6 @@ export const routes = api.router({
   version: api.version.handler(({ context: { ctx, userId } }) => matchesVersion(ctx, userId)),
   standings: api.standings.handler(async ({ context: { ctx, userId }, input }) => ({
     items: await standingsOf(ctx, userId, input.id),
-  })),
-  yours: api.yours.handler(async ({ context: { ctx, userId }, input }) => ({
-    items: await yourClips(ctx, userId, input.id),
   })),
   offer: api.offer.handler(({ context: { ctx, userId }, input }) =>
     getOffer(ctx, userId, eq(clips.id, input.id)),
