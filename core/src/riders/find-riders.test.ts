@@ -150,3 +150,16 @@ test.each([
   );
   expect(found.rides).toHaveLength(rides);
 });
+
+test.each([
+  [2, 2],
+  [1620, 2],
+  [2, 1620],
+  [97, 61],
+])('noise of %i by %i pixels has no ride', async (width, height) => {
+  const frames = Array.from({ length: 20 }, (_, tick) => {
+    const data = Uint8Array.from({ length: width * height * 3 }, (_, at) => 255 * noise(at, 0, tick));
+    return { t: tick / 10, width, height, data };
+  });
+  expect((await findRiders(frames, () => Promise.resolve([]))).rides).toEqual([]);
+});

@@ -53,7 +53,4 @@ export type Trail = Sighting[];
 export interface Shot {
   width: number;
   height: number;
-  startS: number;
-  /** The time of its latest frame. */
-  lastS: number;
 }

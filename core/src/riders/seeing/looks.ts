@@ -10,7 +10,7 @@ const BODY_PX = 48;
 /** The input's area for a look at the whole frame, which finds large people that make no speck. */
 const WIDE_AREA_PX = 320 * 192;
 
-export interface Sitting {
+interface View {
   frame: Frame;
   planes: Planes;
   detect: Detect;
@@ -20,7 +20,7 @@ const middleOf = ({ x, y, w, h }: Rect): { x: number; y: number } => ({ x: x + w
 const sizeOf = ({ w, h }: Rect): number => Math.max(w, h);
 
 async function detectIn(
-  { frame, planes: { cellPx }, detect }: Sitting,
+  { frame, planes: { cellPx }, detect }: View,
   part: Rect,
   zoom: number,
 ): Promise<Detection[]> {
@@ -42,7 +42,7 @@ function lookOf(body: Detection, found: Detection[]): Look {
 }
 
 /** Hands each detected person to the lead that they fit, and gives the leads that new people start. */
-function hand(found: Detection[], leads: Lead[], { frame: { t }, planes }: Sitting): Lead[] {
+function hand(found: Detection[], leads: Lead[], { frame: { t }, planes }: View): Lead[] {
   const started: Lead[] = [];
   const bodies: Rect[] = [];
   for (const body of found.filter(({ kind, score }) => kind === 'person' && score > 0.08)) {
@@ -94,19 +94,19 @@ function hand(found: Detection[], leads: Lead[], { frame: { t }, planes }: Sitti
   return started;
 }
 
-export async function lookWide(leads: Lead[], sitting: Sitting): Promise<Lead[]> {
-  const { width: w, height: h } = sitting.planes;
+export async function lookWide(leads: Lead[], view: View): Promise<Lead[]> {
+  const { width: w, height: h } = view.planes;
   const longPx = Math.round(Math.sqrt((WIDE_AREA_PX * Math.max(w, h)) / Math.min(w, h)) / 32) * 32;
-  const found = await detectIn(sitting, { x: 0, y: 0, w, h }, longPx / Math.max(w, h));
+  const found = await detectIn(view, { x: 0, y: 0, w, h }, longPx / Math.max(w, h));
   return hand(
     found.filter(({ kind, score }) => kind === 'board' || score > 0.3),
     leads,
-    sitting,
+    view,
   );
 }
 
-export async function lookClose(lead: Lead, leads: Lead[], sitting: Sitting): Promise<Lead[]> {
-  const { frame, planes } = sitting;
+export async function lookClose(lead: Lead, leads: Lead[], view: View): Promise<Lead[]> {
+  const { frame, planes } = view;
   const { x, y } = expectedAt(lead, frame.t);
   const side = Math.min(
     Math.max((lead.size * CLOSE_PX) / BODY_PX, 40 / planes.cellPx),
@@ -116,7 +116,7 @@ export async function lookClose(lead: Lead, leads: Lead[], sitting: Sitting): Pr
   const inside = (middle: number, length: number): number =>
     side > length ? (length - side) / 2 : Math.min(length - side, Math.max(0, middle - side / 2));
   const part = { x: inside(x, planes.width), y: inside(y, planes.height), w: side, h: side };
-  const started = hand(await detectIn(sitting, part, CLOSE_PX / side), leads, sitting);
+  const started = hand(await detectIn(view, part, CLOSE_PX / side), leads, view);
   if (lead.last.t === frame.t)
     lead.last.look ??= { person: 0, body: null, boardUnderfoot: 0, boardCarried: 0 };
   lead.lookedAt = frame.t;

@@ -7,7 +7,7 @@ import { hasModel, MODELS, ModelsMissing, startModelWorker } from '../models/ind
 import type { VideoFacts } from '../video/probe.ts';
 import type { Outcome, Search } from './riders.worker.ts';
 
-export interface SearchOptions {
+interface SearchOptions {
   signal?: AbortSignal;
   /** Counted from when the clip's turn comes. The default is a minute, and 5 s more for each second of the clip. */
   timeLimitMs?: number;
