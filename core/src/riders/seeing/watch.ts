@@ -84,7 +84,7 @@ export async function* watch(
       else if (trail.length > LONGEST_TRAIL) yield { trail: trail.splice(0, LONGEST_TRAIL - 20), shot };
     }
     leads = leads.filter(({ last }) => t - last.t <= LOST_AFTER_S);
-    
+
     [before, spare] = [planes, before];
   }
   if (shot) for (const { trail } of leads) yield { trail, shot };

@@ -23,7 +23,13 @@ function taps(count: number, start: number, zoom: number, limit: number, stride:
 }
 
 /** Planes of blue, green and red from 0 to 255, as YOLOX was trained. */
-export function detectorInput(picture: Picture, part: Rect, zoom: number, width: number, height: number): Float32Array {
+export function detectorInput(
+  picture: Picture,
+  part: Rect,
+  zoom: number,
+  width: number,
+  height: number,
+): Float32Array {
   const { data } = picture;
   const channels = channelsOf(picture);
   const input = new Float32Array(3 * width * height).fill(PADDING);
