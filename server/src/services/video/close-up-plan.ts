@@ -45,7 +45,7 @@ const STILL = { aspect: 1, tightness: 0.52, minHeight: 64 };
 
 /** A strip plays at about this pace, so its ride runs at its true speed. */
 const STRIP_STEP_S = 0.26;
-const [RIDES_IN_STRIP, FEWEST_STILLS, MOST_STILLS] = [3, 3, 6];
+const [RIDES_IN_STRIP, STILLS_OF_ONE_RIDE, MOST_STILLS] = [3, 3, 6];
 
 const even = (length: number): number => Math.max(2, 2 * Math.floor(length / 2));
 const lengthOf = ({ ride }: Shot): number => ride.endS - ride.startS;
@@ -70,9 +70,10 @@ function videoAspect(shots: Shot[], frame: Size): number {
   return Math.min(1, Math.max(PORTRAIT, needed));
 }
 
-/** The best moment of each ride, and where those are too few, the tallest stance in each part of the main one. */
+/** The best moment of each ride. A lone ride also gives its tallest stances, well apart. */
 function stillMoments(longestFirst: Shot[], main: Shot): [Shot, number][] {
   const moments = longestFirst.slice(0, MOST_STILLS).map((shot): [Shot, number] => [shot, shot.ride.bestS]);
+  if (moments.length > 1) return moments.sort(([, a], [, b]) => a - b);
   const { boxes, ride } = main;
   const apartS = lengthOf(main) / 5;
   const candidates = boxes
@@ -80,7 +81,7 @@ function stillMoments(longestFirst: Shot[], main: Shot): [Shot, number][] {
     .filter(({ x, y, w, h }) => x > 0 && y > 0 && x + w < 1 && y + h < 1)
     .sort((a, b) => b.h - a.h);
   for (const { t } of candidates) {
-    if (moments.length < FEWEST_STILLS && moments.every(([, taken]) => Math.abs(taken - t) > apartS))
+    if (moments.length < STILLS_OF_ONE_RIDE && moments.every(([, taken]) => Math.abs(taken - t) > apartS))
       moments.push([main, t]);
   }
   return moments.sort(([, a], [, b]) => a - b);
