@@ -1,10 +1,16 @@
+const { globSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 
-/** Every test runs twice: as the iOS app and as the Android app. */
+const tests = globSync('src/**/*.test.{ts,tsx}', { cwd: __dirname }).map((file) =>
+  path.join(__dirname, file),
+);
+const namesPlatform = (file) => /Platform\.OS|android/i.test(readFileSync(file, 'utf8'));
+
+/** Every test runs as the iOS app. Those that name a platform run as the Android app too, and in CI all do. */
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+  testMatch: platform === 'ios' || process.env.CI ? tests : tests.filter(namesPlatform),
   setupFiles: ['<rootDir>/test/setup.js'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',

@@ -5,7 +5,7 @@ import { tinyClip } from './support/card.ts';
 import { chooseVideos } from './support/main-job.ts';
 import { expect, openAs, test } from './support/test.ts';
 
-test('the screens for filming, buying and making are accessible', async ({ page, server }) => {
+test('the screens for filming, buying and making are accessible @sweep', async ({ page, server }) => {
   const [me, other, spot] = [await server.person('Beach camera'), await server.person(), await server.spot()];
   const where = { spotId: spot.id, recordedStart: '2022-06-01T08:00:00+09:00' };
   const [mine, theirs] = await Promise.all([publishClip(me, where), publishClip(other, where)]);

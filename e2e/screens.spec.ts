@@ -3,7 +3,7 @@ import { logSession, publishClip } from '../server/test/actions.ts';
 import { expectAccessible } from './support/a11y.ts';
 import { expect, openAs, signIn, test } from './support/test.ts';
 
-test('a surfer’s screens pass axe, survive 200% zoom and work from the keyboard', async ({
+test('a surfer’s screens pass axe, survive 200% zoom and work from the keyboard @sweep', async ({
   page,
   server,
 }) => {

@@ -44,8 +44,11 @@ async function addAssets(): Promise<void> {
 export async function buildWeb(): Promise<void> {
   const hash = sourceHash();
   if (existsSync(stampFile) && readFileSync(stampFile, 'utf8') === hash) return;
-  console.log('Building the web app…');
-  await run('expo', ['export', '--platform', 'web', '--output-dir', outDir], { cwd: path.join(root, 'app') });
+  console.log('Building the web app, which takes a minute or two the first time…');
+  await run('expo', ['export', '--platform', 'web', '--output-dir', outDir], {
+    cwd: path.join(root, 'app'),
+    quiet: true,
+  });
   await addAssets();
   await addServiceWorker(outDir);
   await Promise.all(

@@ -1,14 +1,10 @@
 import { availableParallelism } from 'node:os';
 import pLimit, { type LimitFunction } from 'p-limit';
-import { inCpuTurn, type Urgency } from './cpu.ts';
+import { inCpuTurn } from './cpu.ts';
 
 const AT_ONCE_EACH = 2;
 /** A 4K decode takes some 400 MB. There is always room beside one account's share. */
 const AT_ONCE = availableParallelism() + AT_ONCE_EACH;
-
-/** One request is someone waiting, a few are a screen reading ahead, and more are a script. */
-const urgencyOf = (unfinished: number): Urgency =>
-  unfinished === 1 ? 'interactive' : unfinished <= 4 ? 'fresh' : 'background';
 
 export type TakeTurn = <T>(owner: string, work: () => Promise<T>, signal?: AbortSignal) => Promise<T>;
 
@@ -24,7 +20,7 @@ export function takingTurns(): TakeTurn {
       return await line.own(() =>
         everyone(() => {
           signal?.throwIfAborted();
-          return inCpuTurn({ owner, urgency: urgencyOf(line.unfinished) }, work);
+          return inCpuTurn({ owner, urgency: 'fresh' }, work);
         }),
       );
     } finally {
