@@ -16,14 +16,14 @@ export async function findRiders(
   frames: AsyncIterable<Frame> | Iterable<Frame>,
   detect?: Detect,
 ): Promise<Riders> {
-  const shots = new Map<Shot, Run[]>();
+  const decided: Riders[] = [];
+  let current: { shot: Shot; runs: Run[] } | undefined;
   for await (const { trail, shot } of watch(frames, detect)) {
-    const runs = runsIn(trail);
-    const earlier = shots.get(shot);
-    if (earlier) earlier.push(...runs);
-    else if (runs.length > 0) shots.set(shot, runs);
+    if (current && current.shot !== shot) decided.push(decideRides(current.runs, current.shot));
+    if (current?.shot !== shot) current = { shot, runs: [] };
+    current.runs.push(...runsIn(trail));
   }
-  const decided = [...shots].map(([shot, runs]) => decideRides(runs, shot));
+  if (current) decided.push(decideRides(current.runs, current.shot));
   return {
     rides: decided.flatMap(({ rides }) => rides),
     boxes: decided.flatMap(({ boxes }) => boxes),

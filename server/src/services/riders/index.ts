@@ -22,12 +22,14 @@ export interface RiderFinder {
 
 /** Half of the cores are left for listing clips. */
 const inTurn = pLimit(Math.max(1, Math.min(4, availableParallelism() >> 1)));
+/** Left to itself, V8 lets a long clip's garbage pile up. */
+const HEAP = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 256 };
 const idleWorkers: Worker[] = [];
 
 /** Ending a thread inside the ONNX runtime would end the process, so it is asked to stop, and is then used again. */
 async function runSearch(search: Search, signal: AbortSignal): Promise<Riders> {
   signal.throwIfAborted();
-  const worker = idleWorkers.pop() ?? startModelWorker(new URL('./riders.worker.ts', import.meta.url));
+  const worker = idleWorkers.pop() ?? startModelWorker(new URL('./riders.worker.ts', import.meta.url), HEAP);
   const stop = (): void => worker.postMessage('stop');
   worker.ref();
   worker.postMessage(search);
