@@ -3,7 +3,7 @@ import { HOUR_MS, plusMs, type Localized } from '../common/index.ts';
 
 export const MIN_PRICE_JPY = 300;
 export const MAX_PRICE_JPY = 10_000;
-const MIN_CLIP_S = 2;
+export const MIN_CLIP_S = 2;
 export const MAX_CLIP_S = 600;
 export const MAX_CLIP_BYTES = 2 * 1024 ** 3;
 /** 8K, the most that a camera on a beach writes. */

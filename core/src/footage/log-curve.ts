@@ -14,6 +14,9 @@ export type LogCurve = keyof typeof LOG_CURVES;
 
 export const logCurveName = (curve: LogCurve): string => LOG_CURVES[curve].name;
 
+/** How a cut names its curve, since the camera's own note stays behind with the recording. */
+export const logNote = (curve: LogCurve): string => `log-curve=${curve};`;
+
 /** Apple's box in the sample entry, and those that hold Sony's and Panasonic's XML. */
 const NOTE_BOXES = ['logs', 'meta', 'uuid', 'udta'];
 /** The XML may follow a thumbnail. */
@@ -25,7 +28,9 @@ export async function readLogCurve(file: FileBytes, boxes: Box[]): Promise<LogCu
     const bytes = await contentsOf(file, box, MAX_NOTE_BYTES);
     let text = '';
     for (let at = 0; at < bytes.length; at += 256) text += latin1(bytes.subarray(at));
-    const curve = (Object.keys(LOG_CURVES) as LogCurve[]).find((each) => LOG_CURVES[each].words.test(text));
+    const curve = (Object.keys(LOG_CURVES) as LogCurve[]).find(
+      (each) => LOG_CURVES[each].words.test(text) || text.includes(logNote(each)),
+    );
     if (curve) return curve;
   }
   return null;

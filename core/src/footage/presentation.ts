@@ -46,7 +46,7 @@ const HDR_TRANSFERS: Record<number, Presentation['hdr']> = { 16: 'pq', 18: 'hlg'
 const ENTRY_FIELDS_BYTES = 78;
 const MAX_EDIT_LIST_BYTES = 1024 ** 2;
 
-async function videoTrackBox(file: FileBytes, moov: Box): Promise<Box | undefined> {
+export async function videoTrackBox(file: FileBytes, moov: Box): Promise<Box | undefined> {
   for (const trak of await listBoxes(file, moov.start, moov.end)) {
     if (trak.type !== 'trak') continue;
     const handler = await contentsOf(file, await childBox(file, trak, 'mdia', 'hdlr'), 12);

@@ -3,3 +3,4 @@ export * from './picture.ts';
 export * from './rides.ts';
 export * from './camera.ts';
 export * from './shots.ts';
+export * from './detector.ts';

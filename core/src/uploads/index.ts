@@ -5,3 +5,5 @@ export * from './grouping.ts';
 export * from './move.ts';
 export * from './price.ts';
 export * from './queue-order.ts';
+export * from './marks.ts';
+export * from './long-recordings.ts';

@@ -1,4 +1,5 @@
 import type { Feature } from '../feature.ts';
+import { detectorFile } from './detector-file.ts';
 import { expireUploads } from './expire.ts';
 import { tellFilmer } from './notices.ts';
 import { processClip } from './process.ts';
@@ -15,4 +16,5 @@ export const uploadsFeature: Feature = {
   prepare: startSurvey,
   jobs: [processClip, surveyMasters, expireUploads],
   listeners: [tellFilmer],
+  parts: [detectorFile],
 };

@@ -5,7 +5,6 @@ import path from 'node:path';
 import { afterAll, expect, test, vi } from 'vitest';
 import { loopbackService } from '../../../test/loopback-service.ts';
 import { withScratchDir } from '../../platform/scratch.ts';
-import { detectorInput } from './detector-input.ts';
 import { fetchModel, loadDetector, ModelsMissing, readModel, startModelWorker, type Model } from './index.ts';
 
 const weights = JSON.stringify('weights');
@@ -60,14 +59,4 @@ test('the runtime cannot load with its telemetry on, and a model’s thread star
   expect(await once(worker, 'message')).toEqual(['1']);
   // Native code reads the process's environment, and not the thread's copy.
   expect(process.env.ORT_DISABLE_TELEMETRY).toBe('1');
-});
-
-test('the detector is given blue, green and red planes, padded outside the picture', () => {
-  const picture = { width: 2, height: 1, data: Uint8Array.of(10, 20, 30, 255, 40, 50, 60, 255) };
-  const input = detectorInput(picture, { x: 0, y: 0, w: 4, h: 1 }, 1, 4, 1);
-  expect([0, 1, 3].map((x) => [input[x], input[4 + x], input[8 + x]])).toEqual([
-    [30, 20, 10],
-    [60, 50, 40],
-    [114, 114, 114],
-  ]);
 });

@@ -1,4 +1,4 @@
-import { channelsOf, type Picture, type Rect } from '@surf/core/riders';
+import { channelsOf, type Picture, type Rect } from '../picture.ts';
 
 const PADDING = 114;
 const WHOLE = 256;
