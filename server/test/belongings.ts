@@ -15,6 +15,7 @@ export type Belongings = Record<
   | 'boughtId'
   | 'checkoutId'
   | 'frameId'
+  | 'reelId'
   | 'generationId'
   | 'notificationId',
   string
@@ -42,11 +43,13 @@ export async function useEverything(server: TestServer, person: Person): Promise
   await fetch(uploadUrl, { method: 'PUT', body: new Uint8Array(picture) });
   await api.art.redeem(await api.art.testPurchase({ id: randomUUID(), productId: 'art_tries_5' }));
   await api.art.generate({ ...frame, id: generationId, style: 'duotone' });
+  const reel = await api.reels.create({ id: randomUUID(), clipId: bought.id, startS: 0, endS: 0.5 });
   await server.idle();
 
   return {
     spotId,
     frameId,
+    reelId: reel.id,
     generationId,
     sessionId: session.id,
     trackId,

@@ -20,7 +20,7 @@ import { safetyContract } from '../safety/index.ts';
 import { sessionsContract } from '../sessions/index.ts';
 import { sharingContract } from '../outings/sharing.ts';
 import { spotsContract } from '../spots/index.ts';
-import { studioContract } from '../studio/index.ts';
+import { reelsContract, studioContract } from '../studio/index.ts';
 import { wavesContract } from '../waves/index.ts';
 
 /** Every route under `/api`, by subject. */
@@ -42,6 +42,7 @@ export const contract = {
   outings: outingsContract,
   profile: profileContract,
   purchases: purchasesContract,
+  reels: reelsContract,
   safety: safetyContract,
   sessions: sessionsContract,
   sharing: sharingContract,

@@ -2,6 +2,8 @@ import { oc } from '@orpc/contract';
 import { z } from 'zod';
 import { MAX_CLIP_S } from '../clips/index.ts';
 import { byId, done, id, isoTime, pageOf, pageQuery } from '../common/index.ts';
+import { cropSchema } from './crops.ts';
+import { letteringSchema } from './lettering.ts';
 
 export const lookSchema = z.enum(['as-shot', 'mono', 'warm', 'cool', 'faded', 'punch']);
 export type Look = z.infer<typeof lookSchema>;
@@ -20,10 +22,16 @@ export const newFrameSchema = z.object({
   frameMs: frameMsSchema,
   look: lookSchema,
   lettered: z.boolean(),
+  /** With these two, the moment can be opened again as it was saved. */
+  crop: cropSchema.optional(),
+  lettering: letteringSchema.optional(),
 });
 export type NewFrame = z.infer<typeof newFrameSchema>;
 
 const savedFrameSchema = newFrameSchema.extend({
+  crop: cropSchema,
+  /** Null where the frame was saved without it. */
+  lettering: letteringSchema.nullable(),
   artStyle: artStyleSchema.nullable(),
   width: z.int(),
   height: z.int(),

@@ -36,10 +36,23 @@ export const placeCrop = (shape: CropShape, position: number): Crop =>
 
 /** The largest part of the frame with the crop's shape, in whole pixels. Nothing is ever scaled. */
 export function cropRect(frame: Size, crop: Crop): Rect {
-  const [shape, place = 500] = crop.split('_') as [CropShape, string?];
+  const { shape, position } = readCrop(crop);
   const aspect = ASPECTS[shape] ?? frame.width / frame.height;
   const width = Math.min(frame.width, Math.round(frame.height * aspect));
   const height = Math.min(frame.height, Math.round(frame.width / aspect));
-  const offset = (spare: number): number => Math.round((spare * Number(place)) / 1000);
+  const offset = (spare: number): number => Math.round(spare * position);
   return { left: offset(frame.width - width), top: offset(frame.height - height), width, height };
+}
+
+/** A crop's shape and its position, from 0 to 1. */
+export function readCrop(crop: Crop): { shape: CropShape; position: number } {
+  const [shape, place = 500] = crop.split('_') as [CropShape, string?];
+  return { shape, position: Number(place) / 1000 };
+}
+
+/** The shape that is nearest to that of a picture which was cut from `frame`. */
+export function shapeOf(picture: Size, frame: Size): CropShape {
+  const misfit = (shape: CropShape): number =>
+    Math.abs(Math.log(((ASPECTS[shape] ?? frame.width / frame.height) * picture.height) / picture.width));
+  return cropShapes.reduce((best, shape) => (misfit(shape) < misfit(best) ? shape : best));
 }

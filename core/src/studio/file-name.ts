@@ -1,13 +1,30 @@
-/** `kugenuma-2026-11-01-1250-mono.jpg`, for a frame 1250 ms into its clip. `day` is the day at the spot. */
-export function frameFileName(
-  spotName: string,
-  day: string,
-  frame: { frameMs: number; look: string; artStyle?: string | null },
-): string {
-  const words = `${spotName} ${day} ${frame.frameMs} ${frame.artStyle ?? frame.look}`
+import { readCrop, type Crop } from './crops.ts';
+import type { Lettering } from './lettering.ts';
+
+const slug = (...parts: (string | number | null | undefined)[]): string =>
+  parts
+    .join(' ')
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
-    .match(/[a-z0-9]+/g);
-  return `${words?.join('-')}.jpg`;
+    .match(/[a-z0-9]+/g)
+    ?.join('-') ?? '';
+
+interface Named {
+  frameMs: number;
+  look: string;
+  artStyle?: string | null;
+  crop?: Crop;
+  lettering?: Lettering | null;
 }
+
+/** `kugenuma-2026-11-01-1250-mono-square.jpg`, for a frame 1250 ms into its clip. `day` is the day at the spot. */
+export function frameFileName(spotName: string, day: string, frame: Named): string {
+  const { shape, position } = readCrop(frame.crop ?? 'original');
+  const crop = shape === 'original' ? [] : [shape, position === 0.5 ? null : Math.round(position * 1000)];
+  const lettering = frame.lettering === 'none' ? null : frame.lettering;
+  return `${slug(spotName, day, frame.frameMs, frame.artStyle ?? frame.look, ...crop, lettering)}.jpg`;
+}
+
+export const reelFileName = (spotName: string, day: string, id: string): string =>
+  `${slug(spotName, day, 'reel', id.slice(-6))}.mp4`;

@@ -5,3 +5,7 @@ export * from './frames.ts';
 export * from './lettering.ts';
 export * from './goods.ts';
 export * from './print-size.ts';
+export * from './looks.ts';
+export * from './reel-plan.ts';
+export * from './reels.ts';
+export * from './typeset.ts';

@@ -22,7 +22,7 @@ const SIGNED_IN = words(`
   matches.picks matches.setBasket matches.spotDays matches.spotClips notifications.list notifications.unread notifications.registerDevice
   outings.list outings.surfersOut profile.printOrders profile.exportData profile.deleteAccount purchases.history
   purchases.myClips safety.report safety.block safety.unblock safety.blocked sessions.list spots.suggest studio.list
-  spots.map log.recentClips waves.startImport`);
+  reels.list spots.map log.recentClips waves.startImport`);
 
 const at = '2026-11-01T08:00:00+09:00';
 const each = (names, input) => Object.fromEntries(words(names).map((name) => [name, input]));
@@ -68,14 +68,14 @@ const OWNER_ONLY = {
   ...each('purchases.checkout purchases.receipt', (its) => ({ id: its.checkoutId })),
   'purchases.startCheckout': (its) => ({ id: its.checkoutId, clipIds: [its.boughtId], amountJpy: 1000 }),
   ...each(
-    'purchases.myClip purchases.download studio.frameTimes studio.frameLink studio.playback',
+    'purchases.myClip purchases.download studio.frameTimes studio.frameLink studio.playback reels.rides reels.overlays reels.companions',
     (its) => ({
       id: its.boughtId,
       index: 0,
       size: 'full',
     }),
   ),
-  ...each('studio.save art.source art.generate', (its) => ({
+  ...each('reels.create studio.save art.source art.generate', (its) => ({
     id: randomUUID(),
     clipId: its.boughtId,
     frameMs: 0,
@@ -84,6 +84,7 @@ const OWNER_ONLY = {
     style: 'duotone',
   })),
   ...each('studio.get studio.remove goods.link', (its) => ({ id: its.frameId })),
+  ...each('reels.get reels.remove', (its) => ({ id: its.reelId })),
   'waves.removeTrack': (its) => ({ id: its.trackId }),
   'waves.strike': (its) => ({ id: its.waveId, struckOut: true }),
   'art.generation': (its) => ({ id: its.generationId }),

@@ -12,6 +12,7 @@ import { settleLater } from './settle.ts';
 import { checkouts, disputes, filmerTerms, purchases } from './tables.ts';
 
 export * from './access.ts';
+export { listBoughtClips } from './bought-clips.ts';
 export { boughtLink } from './bought-files.ts';
 export { hasOpenDispute } from './end-purchases.ts';
 export { shareTakenBack } from './events.ts';

@@ -1,5 +1,5 @@
 import { localDay, type Page, type PageQuery } from '@surf/core/common';
-import { frameFileName, type SavedFrame } from '@surf/core/studio';
+import { frameFileName, shapeOf, type SavedFrame } from '@surf/core/studio';
 import { and, eq, ne, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/database/index.ts';
 import { newestFirst } from '../../platform/paging.ts';
@@ -20,7 +20,7 @@ export async function listFrames(
 ): Promise<Page<SavedFrame>> {
   const paging = newestFirst(savedFrames.createdAt, savedFrames.id, query);
   const rows = await ctx.db
-    .select({ frame: savedFrames, recordedStart: clips.recordedStart, spot: spots })
+    .select({ frame: savedFrames, recordedStart: clips.recordedStart, source: { width: clips.width, height: clips.height }, spot: spots })
     .from(savedFrames)
     .innerJoin(clips, eq(clips.id, savedFrames.clipId))
     .innerJoin(spots, eq(spots.id, clips.spotId))
@@ -32,7 +32,8 @@ export async function listFrames(
   return paging.page(
     rows,
     ({ frame }) => [frame.createdAt, frame.id],
-    async ({ frame, recordedStart, spot }) => {
+    async ({ frame: row, recordedStart, source, spot }) => {
+      const frame = { ...row, crop: row.crop ?? shapeOf(row, source) };
       const fileName = frameFileName(spot.name, localDay(recordedStart, spot.timeZone), frame);
       const link = boughtLink(ctx, userId, frame.clipId);
       return {

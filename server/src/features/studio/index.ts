@@ -3,6 +3,7 @@ import { accountDeleted } from '../accounts/index.ts';
 import { clipRemoved } from '../clips/index.ts';
 import { on, type Feature } from '../feature.ts';
 import { goodsPart } from './goods/index.ts';
+import { reelsPart } from './reels/index.ts';
 import { routes } from './routes.ts';
 import { deleteFrames, removeFrameFiles } from './store-frame.ts';
 import { clipTimelines, savedFrames } from './tables.ts';
@@ -13,11 +14,11 @@ export { getFrame } from './gallery.ts';
 export { storeFrame } from './store-frame.ts';
 export { savedFrames } from './tables.ts';
 
-const { id, clipId, frameMs, look, artStyle, lettered, imageKey, createdAt } = savedFrames;
+const { id, clipId, frameMs, look, crop, artStyle, lettered, imageKey, createdAt } = savedFrames;
 
 export const studioFeature: Feature = {
   routes: { studio: routes },
-  parts: [goodsPart],
+  parts: [goodsPart, reelsPart],
   mount: mountTransfers,
   jobs: [removeFrameFiles],
   listeners: [
@@ -41,7 +42,7 @@ export const studioFeature: Feature = {
       table: savedFrames,
       owner: savedFrames.userId,
       onDelete: 'delete',
-      exported: { id, clipId, frameMs, look, artStyle, lettered, createdAt },
+      exported: { id, clipId, frameMs, look, crop, artStyle, lettered, createdAt },
     },
     { table: clipTimelines, onDelete: { keep: 'Names nobody' } },
   ],

@@ -1,4 +1,4 @@
-import { artStyleSchema, lookSchema } from '@surf/core/studio';
+import { artStyleSchema, lookSchema, type Crop, type Lettering } from '@surf/core/studio';
 import { boolean, index, integer, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
 import type { Timeline } from '../../services/video/frames.ts';
@@ -19,6 +19,9 @@ export const savedFrames = pgTable(
     look: frameLook().notNull(),
     artStyle: frameArtStyle(),
     lettered: boolean().notNull(),
+    /** These two are null where the frame was saved without them. */
+    crop: text().$type<Crop>(),
+    lettering: text().$type<Lettering>(),
     imageKey: text().notNull(),
     width: integer().notNull(),
     height: integer().notNull(),

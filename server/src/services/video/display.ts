@@ -10,7 +10,8 @@ const resize = (facts: VideoFacts, width: number, height: number): string =>
 const cropFilter = ({ width, height, offsetX, offsetY }: Aperture): string =>
   `crop='min(iw,${width})':'min(ih,${height})':(iw-ow)/2+${offsetX}:(ih-oh)/2+${offsetY}:exact=1`;
 
-const wholeFrames = ({ interlaced, crop }: VideoFacts): string[] => [
+/** Deinterlaces, and cuts to the part that the container says to show. */
+export const wholeFrames = ({ interlaced, crop }: VideoFacts): string[] => [
   ...(interlaced ? ['yadif'] : []),
   ...(crop ? [cropFilter(crop)] : []),
 ];

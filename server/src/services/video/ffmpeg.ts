@@ -31,6 +31,8 @@ export class VideoRejected extends Error {
 export interface RunOptions {
   timeLimitMs: number;
   signal?: AbortSignal;
+  /** Hears standard output as it comes. */
+  onOutput?: (output: Buffer) => void;
 }
 
 /** The tools say why they failed only in words, and ffmpeg exits with 0 after losing frames or a file's end to these. */
@@ -81,6 +83,7 @@ export async function runVideoTool(
     signal: options.signal,
   });
   running.child.stdin?.end();
+  if (options.onOutput) running.child.stdout?.on('data', options.onOutput);
   shareCpuWith(running.child);
   const { stdout, stderr } = await running.catch((error: unknown) => {
     options.signal?.throwIfAborted();

@@ -1,11 +1,11 @@
 import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web';
 import { JsiSkCanvas } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkCanvas';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb';
+import { applyLook } from '@surf/core/studio';
 import type { Surface } from 'canvaskit-wasm';
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import type * as Native from './graphics';
 import { drawCaption } from './lettering';
-import { applyLook } from './looks';
 import { paintPicture, type Recipe } from './paint';
 import type { SkiaApi, SkImage } from './skia-types';
 

@@ -1,15 +1,9 @@
-import type { LetteringText, Size } from '@surf/core/studio';
+import { dateRules, INKS, typeset, type Block, type LetteringText, type Line, type Size } from '@surf/core/studio';
 import { place, type Placement, type Sample, type Setting } from './placement';
 import type { SkCanvas, SkFont, SkiaApi, SkTypeface } from './skia-types';
-import { typeset, type Block, type Line } from './typeset';
 
 /** The font has this one size and the canvas is scaled, so screen and export set the same shapes. */
 const EM = 200;
-
-const INKS = {
-  light: { letters: '#FFFBF2', wash: '#041620' },
-  dark: { letters: '#0B2530', wash: '#FFFBF2' },
-};
 
 export interface Caption extends Placement {
   font: SkFont;
@@ -90,13 +84,7 @@ export function drawCaption(Skia: SkiaApi, canvas: SkCanvas, picture: Size, capt
   };
   [...block.title, block.date].forEach(drawLine);
 
-  // Rules carry the date out to the width of the name.
-  const { size, width, baseline } = block.date;
-  const inner = width / 2 + size * 1.1;
-  const length = block.width / 2 - inner;
-  if (length > size) {
-    const rule = { y: top + baseline - size * 0.42, width: length, height: size * 0.1 };
-    for (const x of [inner, -inner - length]) canvas.drawRect({ ...rule, x: picture.width / 2 + x }, paint);
-  }
+  for (const { left, top: below, ...size } of dateRules(block))
+    canvas.drawRect({ ...size, x: picture.width / 2 + left, y: top + below }, paint);
   paint.dispose();
 }

@@ -1,9 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { cropRect, cropShapes, letteringText, lookSchema } from '@surf/core/studio';
+import { applyLook, cropRect, cropShapes, letteringText, lookSchema } from '@surf/core/studio';
 import { loadSkia } from '../../../../test/canvaskit';
 import { letteringFont, planCaption } from './lettering';
-import { applyLook } from './looks';
 import { renderPicture, samplePicture } from './paint';
 
 const FONT =

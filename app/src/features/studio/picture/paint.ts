@@ -1,7 +1,6 @@
-import type { Look, Rect, Size } from '@surf/core/studio';
+import { lookMatrix, type Look, type Rect, type Size } from '@surf/core/studio';
 import { drawImage } from './images';
 import { drawCaption, type Caption } from './lettering';
-import { lookMatrix } from './looks';
 import type { Sample } from './placement';
 import { FilterMode, MipmapMode, type SkCanvas, type SkiaApi, type SkImage } from './skia-types';
 

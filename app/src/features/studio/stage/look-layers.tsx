@@ -1,7 +1,6 @@
-import type { Look } from '@surf/core/studio';
+import { gradeOf, type Grade, type Look } from '@surf/core/studio';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { gradeOf, type Grade } from '../picture/looks';
 
 const WHITE = 'rgb(255, 255, 255)';
 const BLACK = 'rgb(0, 0, 0)';

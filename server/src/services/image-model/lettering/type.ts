@@ -2,7 +2,7 @@ import { createRequire } from 'node:module';
 import { openSync, type Font } from 'fontkit';
 import type { Point } from '../raster/plane.ts';
 
-const FILES = { medium: '500Medium', black: '900Black' };
+const FILES = { medium: '500Medium', heavy: '800ExtraBold', black: '900Black' };
 type Weight = keyof typeof FILES;
 
 const fonts = new Map<Weight, Font>();

@@ -1,4 +1,10 @@
-import type { LetteringText, Size } from '@surf/core/studio';
+import type { Rect, Size } from './crops.ts';
+import type { LetteringText } from './lettering.ts';
+
+export const INKS = {
+  light: { letters: '#FFFBF2', wash: '#041620' },
+  dark: { letters: '#0B2530', wash: '#FFFBF2' },
+};
 
 export interface Line {
   text: string;
@@ -17,7 +23,7 @@ export interface Block extends Size {
 }
 
 /** The width of a text in ems, with no tracking. */
-export type Measure = (text: string) => number;
+type Measure = (text: string) => number;
 
 const SCRIPTS = {
   latin: { scale: 1, tracking: 0.11, ascent: 0.74, leading: 1.08 },
@@ -79,4 +85,13 @@ export function typeset(text: LetteringText, picture: Size, measure: Measure): B
     width: Math.max(dateEms * dateSize, ...title.map((line) => line.width)),
     height,
   };
+}
+
+/** The rules that carry the date out to the width of the name. They are placed from the middle of the block's top. */
+export function dateRules(block: Block): Rect[] {
+  const { size, width, baseline } = block.date;
+  const inner = width / 2 + size * 1.1;
+  const length = block.width / 2 - inner;
+  const rule = { top: baseline - size * 0.42, width: length, height: size * 0.1 };
+  return length > size ? [inner, -inner - length].map((left) => ({ ...rule, left })) : [];
 }

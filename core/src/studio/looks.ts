@@ -1,4 +1,4 @@
-import type { Look } from '@surf/core/studio';
+import type { Look } from './contract.ts';
 
 type Rgb = readonly [number, number, number];
 

@@ -1,0 +1,1 @@
+export { MakeReel } from './make-reel';
