@@ -6,7 +6,9 @@ import { create } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { api, queries } from './api';
 import { errorMessage, isRefusal } from './errors';
+import { fetchLink } from './fetch-link';
 import { newId } from './new-id';
+import { outboxFiles } from './outbox-files';
 import { queryClient } from './query-client';
 import { isSignedIn } from './sign-in-state';
 import { accountStorage, onSignOut } from './store';
@@ -31,6 +33,8 @@ export interface Write {
   label: string;
   /** The features whose queries are stale once it has arrived. */
   refresh: Feature[];
+  /** A file in `outboxFiles` goes to the `uploadUrl` that the route gives. */
+  hasFile?: boolean;
 }
 export type RefusedWrite = Write & { reason: string };
 
@@ -44,7 +48,7 @@ interface Outbox {
 
 const KEY = 'outbox';
 const EMPTY: Outbox = { waiting: [], refused: [] };
-const SEND_LIMIT_MS = 20_000;
+const [SEND_LIMIT_MS, UPLOAD_LIMIT_MS] = [20_000, 300_000];
 const [FIRST_RETRY_MS, LONGEST_RETRY_MS] = [1000, 60_000];
 /** A write that crashes the server this often is shown as refused, so that it cannot hold up the rest for ever. */
 const MAX_SERVER_ERRORS = 8;
@@ -75,13 +79,15 @@ const without = <W extends Write>(writes: W[], id: string): W[] => writes.filter
 type ByName<Value> = Record<string, Record<string, Value | undefined> | undefined>;
 type Call = (input: unknown, options: { signal: AbortSignal }) => Promise<unknown>;
 
-async function call({ route, input }: Write, signal: AbortSignal): Promise<void> {
+async function call({ id, route, input, hasFile }: Write, signal: AbortSignal): Promise<void> {
   const [feature = '', name = ''] = route.split('.');
   const procedure = (contract as ByName<AnyContractProcedure>)[feature]?.[name];
   // Queued by an earlier release, whose route is gone.
   if (!procedure) throw new ORPCError('NOT_FOUND');
   try {
-    await (api as unknown as ByName<Call>)[feature]?.[name]?.(input, { signal });
+    const reply = await (api as unknown as ByName<Call>)[feature]?.[name]?.(input, { signal });
+    const body = hasFile && (await outboxFiles.read(id));
+    if (body) await fetchLink((reply as { uploadUrl: string }).uploadUrl, { method: 'PUT', body, signal });
   } catch (error) {
     const alreadyGone =
       isRefusal(error) && error.status === 404 && procedure['~orpc'].route.method === 'DELETE';
@@ -105,12 +111,15 @@ async function refresh(features: Feature[]): Promise<void> {
 
 let failures = 0;
 let serverErrors = 0;
+/** A file can take minutes, so it gives way to a write that is queued meanwhile, and is sent again after it. */
+let uploading: AbortController | undefined;
 
 /** The reason if the server turns the write down. Rejects when it is worth sending again. */
 async function deliver(write: Write): Promise<string | null> {
   // On a weak signal a request can hang for minutes.
   const limit = new AbortController();
-  const timer = setTimeout(() => limit.abort(), SEND_LIMIT_MS);
+  const timer = setTimeout(() => limit.abort(), write.hasFile ? UPLOAD_LIMIT_MS : SEND_LIMIT_MS);
+  uploading = write.hasFile ? limit : undefined;
   try {
     await call(write, limit.signal);
   } catch (error) {
@@ -134,7 +143,10 @@ async function send(write: Write): Promise<void> {
     refused: reason === null ? refused : [...refused, { ...write, reason }],
   }));
   if (reason !== null) showToast(`${write.label}: ${reason}`);
+  else if (write.hasFile) await outboxFiles.drop(write.id);
 }
+
+const nextOf = ({ waiting }: Outbox): Write | undefined => waiting.find(({ hasFile }) => !hasFile) ?? waiting[0];
 
 let turn: Promise<void> = Promise.resolve();
 let retry: ReturnType<typeof setTimeout> | undefined;
@@ -142,7 +154,7 @@ let retry: ReturnType<typeof setTimeout> | undefined;
 async function sendAll(): Promise<void> {
   clearTimeout(retry);
   try {
-    for (let next; isSignedIn() && onlineManager.isOnline() && (next = stored().waiting[0]);)
+    for (let next; isSignedIn() && onlineManager.isOnline() && (next = nextOf(stored()));)
       await send(next);
   } catch {
     retry = setTimeout(
@@ -165,6 +177,18 @@ export function queueWrite<R extends Route>(
   options: Pick<Write, 'label' | 'refresh'>,
 ): void {
   change(({ waiting }) => ({ waiting: [...waiting, { id: newId(), route, input, ...options }] }));
+  uploading?.abort();
+  void flushOutbox();
+}
+
+/** The same, for a write whose file is in `outboxFiles` under the input's id. */
+export function queueUpload<R extends Route>(
+  route: R,
+  input: InputOf<R> & { id: string },
+  options: Pick<Write, 'label' | 'refresh'>,
+): void {
+  const write = { id: input.id, route, input, hasFile: true, ...options };
+  change(({ waiting }) => ({ waiting: [...without(waiting, write.id), write] }));
   void flushOutbox();
 }
 
@@ -174,8 +198,10 @@ export const useWaiting = <R extends Route>(route: R): InputOf<R>[] =>
     useShallow((state) => state.waiting.flatMap((write) => (isWriteTo(write, route) ? [write.input] : []))),
   );
 
-export const dismissRefused = (id: string): void =>
+export function dismissRefused(id: string): void {
+  if (stored().refused.some((write) => write.id === id && write.hasFile)) void outboxFiles.drop(id);
   change(({ refused }) => ({ refused: without(refused, id) }));
+}
 
 export function retryRefused(id: string): void {
   change(({ waiting, refused }) => ({

@@ -13,13 +13,16 @@ import { Text } from './text';
 import { contentWidth, space, TARGET, themedStyles, useIsCramped, useIsWide } from './theme';
 
 /** Goes back, or home when this screen was opened from a link. */
-export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
+export const goBack = (): void => goBackOr('/');
+export const goBackOr = (home: string): void => (router.canGoBack() ? router.back() : router.replace(home));
 
 interface Props {
   title: string;
   subtitle?: string;
   /** A tab's screen has a large title and no way back. */
   tab?: boolean;
+  /** Where Back leads when there is nothing to go back to. */
+  home?: string;
   /** Icon buttons beside the title. */
   actions?: ReactNode;
   /** Stays in view under the content: the place for the main action. */
@@ -35,6 +38,7 @@ export function Screen({
   title,
   subtitle,
   tab,
+  home = '/',
   actions,
   footer,
   fill,
@@ -74,7 +78,7 @@ export function Screen({
           justify="flex-end"
           style={[column, styles.header, tab && styles.tabHeader]}
         >
-          {!tab && <IconButton icon={ChevronLeft} label={t.back} onPress={goBack} />}
+          {!tab && <IconButton icon={ChevronLeft} label={t.back} onPress={() => goBackOr(home)} />}
           <Column grow style={styles.titles}>
             <Text kind={cramped ? 'strong' : tab ? 'display' : 'title'} role="heading" aria-level={1}>
               {title}

@@ -1,7 +1,7 @@
 import { oc } from '@orpc/contract';
 import { z } from 'zod';
 import { clipCardSchema, MAX_CLIP_S } from '../clips/index.ts';
-import { byId, done, id, isoTime } from '../common/index.ts';
+import { byId, done, HOUR_MS, id, isoTime } from '../common/index.ts';
 import { lookSchema } from './contract.ts';
 import { letteringSchema } from './lettering.ts';
 
@@ -16,6 +16,9 @@ export const REEL_LIMITS = {
   unfinished: 5,
   perDay: 30,
 };
+
+/** Clips of one spot that are no further apart than the longest session can be joined. */
+export const SAME_SURF_MS = 12 * HOUR_MS;
 
 export const reelShapeSchema = z.enum(['9:16', '4:5', '16:9']);
 export type ReelShape = z.infer<typeof reelShapeSchema>;

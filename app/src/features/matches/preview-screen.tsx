@@ -7,7 +7,6 @@ export function PreviewScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <Feed
-      key={id}
       clipId={id}
       queryKey={queries.matches.offer.key({ input: { id } })}
       fetchClip={(clipId) => api.matches.offer({ id: clipId })}

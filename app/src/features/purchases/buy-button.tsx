@@ -1,6 +1,6 @@
 import { totalJpy, type Priced } from '@surf/core/purchases';
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { api } from '@/platform/api';
 import { visitAndReturn } from '@/platform/browser';
@@ -12,12 +12,14 @@ import { newId } from '@/platform/new-id';
 import { queryClient } from '@/platform/query-client';
 import { Button } from '@/ui/button';
 import { awaitCheckout } from './delivery';
+import { rememberOrigin } from './origins';
 import { strings } from './strings';
 
 /** Buys these clips in one checkout, at the total shown. The payment page shows the terms of sale. */
 export function PayButton({ clipIds, amountJpy }: { clipIds: string[]; amountJpy: number }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
+  const path = usePathname();
   const buy = useMutation({
     async mutationFn() {
       const { id, checkoutUrl } = await api.purchases.startCheckout({
@@ -27,6 +29,7 @@ export function PayButton({ clipIds, amountJpy }: { clipIds: string[]; amountJpy
         channel,
       });
       awaitCheckout(id);
+      rememberOrigin(id, path);
       await visitAndReturn(checkoutUrl);
       router.navigate(`/checkout/${id}`);
     },

@@ -6,6 +6,7 @@ import { api, queries } from '@/platform/api';
 import { isRefusal } from '@/platform/errors';
 import { saveOriginal } from '@/platform/originals';
 import { queryClient } from '@/platform/query-client';
+import { sheetTakesVideos } from '@/platform/share-sheet';
 import { accountStore, onSignOut } from '@/platform/store';
 
 /** A failed checkout is still watched for this long, since late money is honoured. */
@@ -21,9 +22,9 @@ export const useOwed = accountStore<{ checkouts: { id: string; startedAt: number
 
 export type Delivery =
   | { state: 'downloading'; fraction: number }
-  | { state: 'waiting' | 'preparing' | 'denied' | 'failed' | 'interrupted' }
+  | { state: 'waiting' | 'preparing' | 'ready' | 'denied' | 'failed' | 'interrupted' }
   /** `hasPhoneFile`: what was saved is an original that a phone's camera roll may refuse. */
-  | { state: 'saved'; hasPhoneFile: boolean };
+  | { state: 'saved'; hasPhoneFile: boolean; viaSheet?: boolean };
 export const useDeliveries = create<Record<string, Delivery | undefined>>(() => ({}));
 onSignOut(() => useDeliveries.setState({}, true));
 
@@ -49,7 +50,8 @@ async function save(clipId: string, forPhone: boolean): Promise<void> {
   };
   try {
     const state = await saveOriginal(clipId, { getLink, onProgress, forPhone });
-    report(clipId, state === 'saved' ? { state, hasPhoneFile: hasPhoneFile && !forPhone } : { state });
+    if (state === 'shared') report(clipId, { state: 'saved', hasPhoneFile: false, viaSheet: true });
+    else report(clipId, state === 'saved' ? { state, hasPhoneFile: hasPhoneFile && !forPhone } : { state });
     // The clips behind it need not wait.
     if (state === 'preparing') return void setTimeout(() => void saveInTurn(clipId, forPhone), ASK_AGAIN_MS);
   } catch (error) {
@@ -60,7 +62,7 @@ async function save(clipId: string, forPhone: boolean): Promise<void> {
 }
 
 /** Downloads and saves a bought clip, after those already under way. */
-export function deliver(clipId: string, forPhone = Platform.OS !== 'web'): Promise<void> {
+export function deliver(clipId: string, forPhone = Platform.OS !== 'web' || sheetTakesVideos()): Promise<void> {
   if (isUnderWay(useDeliveries.getState()[clipId])) return queue;
   useOwed.setState(({ clipIds }) => ({ clipIds: [...without(clipIds, clipId), clipId] }));
   report(clipId, { state: 'waiting' });

@@ -1,16 +1,18 @@
 import type { BoughtClip } from '@surf/core/purchases';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
 import Film from 'lucide-react-native/icons/film';
 import Images from 'lucide-react-native/icons/images';
 import Receipt from 'lucide-react-native/icons/receipt-japanese-yen';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSpot } from '@/features/spots';
+import { MakeReel } from '@/features/studio/reels';
 import { byCursor, itemsOf, queries } from '@/platform/api';
 import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { Chip } from '@/ui/choices';
 import { Badge } from '@/ui/feedback';
 import { useFilmerName } from '@/ui/filmer-name';
@@ -39,8 +41,8 @@ function BoughtTile({ clip, columns }: { clip: BoughtClip; columns: number }): R
   return (
     <Column gap="xs" style={[styles.tile, { width: `${100 / columns}%` }]}>
       <Tap
-        aria-label={`${t.openStudio}: ${spot?.label ?? ''} ${when}, ${facts.join(' ')}`}
-        onPress={() => router.push(`/studio/${clip.id}`)}
+        aria-label={`${t.watch}: ${spot?.label ?? ''} ${when}, ${facts.join(' ')}`}
+        onPress={() => router.push(`/watch/${clip.id}`)}
       >
         <SignedImage url={clip.thumbUrl} style={styles.picture} />
         <Row gap="xs" style={styles.facts}>
@@ -56,8 +58,10 @@ function BoughtTile({ clip, columns }: { clip: BoughtClip; columns: number }): R
             {when} · {filmerName(clip.filmer)}
           </Text>
         </Column>
+        <IconButton kind="plain" icon={Camera} label={`${t.openStudio}: ${spot?.label ?? ''} ${when}`} onPress={() => router.push(`/studio/${clip.id}`)} />
         {!hasNews && <SaveIcon clipId={clip.id} />}
       </Row>
+      <MakeReel kind="secondary" clipIds={[clip.id]} />
       {hasNews && <SaveOriginal clipId={clip.id} />}
     </Column>
   );

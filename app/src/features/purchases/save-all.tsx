@@ -1,6 +1,7 @@
 import type { Purchase } from '@surf/core/purchases';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useStrings } from '@/platform/i18n';
@@ -32,6 +33,14 @@ function OverallProgress({ clipIds }: { clipIds: string[] }): ReactNode {
       </Column>
     );
   }
+  // Each share sheet needs a tap of its own.
+  const ready = clipIds.find((id) => all[id]?.state === 'ready');
+  if (ready) {
+    const label = `${t.toPhotos} (${clipIds.length - unsaved.length + 1}/${clipIds.length})`;
+    return <Button kind="secondary" icon={Share} label={label} onPress={() => void deliver(ready)} />;
+  }
+  if (deliveries.every((delivery) => delivery?.state === 'saved' && delivery.viaSheet))
+    return <Notice tone="good" icon={CircleCheck} text={t.shared} />;
   if (unsaved.length === 0) {
     const [title, text] = Platform.OS === 'web' ? [t.downloaded, t.allowSeveral] : [undefined, t.saved];
     return <Notice tone="good" icon={CircleCheck} title={title} text={text} />;

@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Platform } from 'react-native';
 import { useStrings } from '@/platform/i18n';
@@ -40,9 +41,17 @@ export function SaveOriginal({ clipId }: { clipId: string }): ReactNode {
   const problem = problemOf(delivery);
   if (!delivery) return <Button kind="secondary" icon={Download} label={t.download} onPress={start} />;
   if (problem) return <DeliveryProblem problem={problem} onRetry={start} />;
+  if (delivery.state === 'ready') return <Button kind="secondary" icon={Share} label={t.toPhotos} onPress={start} />;
+  if (delivery.state === 'saved' && delivery.viaSheet)
+    return (
+      <Notice tone="good" icon={CircleCheck} text={t.shared}>
+        <Button kind="plain" label={t.downloadOriginal} onPress={() => void deliver(clipId, false)} />
+      </Notice>
+    );
   if (delivery.state === 'saved')
     return (
       <Notice tone="good" icon={CircleCheck} text={Platform.OS === 'web' ? t.downloaded : t.saved}>
+        <Button kind="plain" label={t.saveAgain} onPress={start} />
         {delivery.hasPhoneFile && (
           <Button kind="plain" label={t.downloadForPhone} onPress={() => void deliver(clipId, true)} />
         )}
@@ -71,7 +80,7 @@ export function SaveIcon({ clipId }: { clipId: string }): ReactNode {
   const [icon, label] =
     delivery?.state === 'saved'
       ? [CircleCheck, t.downloadAgain]
-      : delivery
+      : delivery?.state === 'ready' ? [Share, t.toPhotos] : delivery
         ? [RotateCw, t.retry]
         : [Download, t.download];
   return <IconButton kind="plain" icon={icon} label={label} onPress={() => void deliver(clipId)} />;

@@ -6,7 +6,7 @@ import { UploadRunner } from '@/features/uploads';
 import { PushRegistration } from '@/features/notifications';
 import { Deliveries } from '@/features/purchases';
 import { SessionWatcher } from '@/features/sessions';
-import { sendWaitingFrames } from '@/features/studio';
+import { adoptWaitingFrames } from '@/features/studio';
 import { WorkoutOffer } from '@/features/waves';
 import { flushOutbox } from '@/platform/outbox';
 import { useIsSignedIn } from '@/platform/sign-in-state';
@@ -16,8 +16,8 @@ export function AccountLayout(): ReactNode {
   const signedIn = useIsSignedIn();
   useEffect(() => {
     if (!signedIn) return;
+    adoptWaitingFrames();
     void flushOutbox();
-    void sendWaitingFrames();
   }, [signedIn]);
   if (!signedIn) return <SignInScreen />;
   return (

@@ -1,4 +1,3 @@
-import type { Crop, Lettering } from '@surf/core/studio';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
@@ -18,11 +17,10 @@ interface Props {
   request: SaveRequest;
   /** False until the screen shows the very frame that is wanted. */
   exact: boolean;
-  crop: Crop;
-  lettering: Lettering;
 }
 
-export function Actions({ request, exact, crop, lettering }: Props): ReactNode {
+export function Actions({ request, exact }: Props): ReactNode {
+  const { crop, lettering } = request;
   const t = useStrings(strings);
   const tries = useAccount().data?.artTries;
   const saving = useMutation({ mutationFn: saveFrame, gcTime: 0 });

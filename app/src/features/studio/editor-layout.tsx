@@ -13,20 +13,23 @@ interface Props {
   scrubber?: ReactNode;
   pickers?: ReactNode;
   actions?: ReactNode;
+  /** For tools other than the frame studio's. */
+  toolsHeight?: number;
+  scrubberHeight?: number;
 }
 
 /** Fits the screen, except with large text, where all of it scrolls. */
-export function EditorLayout({ stage, scrubber, pickers, actions }: Props): ReactNode {
+export function EditorLayout({ stage, scrubber, pickers, actions, toolsHeight = TOOLS_HEIGHT, scrubberHeight = 124 }: Props): ReactNode {
   const { width, height } = useWindowDimensions();
   const sideBySide = useIsWide() || width > height;
   const fit = (!useIsCramped() || sideBySide) && styles.grow;
   const { top, bottom } = useSafeAreaInsets();
-  const stageHeight = Math.max(height * LEAST_STAGE_SHARE, height - top - bottom - TOOLS_HEIGHT);
+  const stageHeight = Math.max(height * LEAST_STAGE_SHARE, height - top - bottom - toolsHeight);
   return (
     <ScrollView bounces={false} contentContainerStyle={[fit, sideBySide && styles.sideBySide]}>
       <View style={sideBySide && styles.grow}>
         <View style={sideBySide ? styles.grow : { height: stageHeight }}>{stage}</View>
-        <Column gap="xs" style={[styles.scrubber, sideBySide && styles.flush]}>
+        <Column gap="xs" style={[styles.scrubber, { minHeight: scrubberHeight + (sideBySide ? space.xs : 0) }, sideBySide && styles.flush]}>
           {scrubber}
         </Column>
       </View>
@@ -41,8 +44,8 @@ export function EditorLayout({ stage, scrubber, pickers, actions }: Props): Reac
 const styles = StyleSheet.create({
   grow: { flex: 1 },
   sideBySide: { flexDirection: 'row', paddingLeft: space.lg, gap: space.sm },
-  scrubber: { minHeight: 124, paddingHorizontal: space.lg, paddingVertical: space.sm },
-  flush: { minHeight: 128, paddingHorizontal: 0, paddingBottom: space.md },
+  scrubber: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  flush: { paddingHorizontal: 0, paddingBottom: space.md },
   panel: { width: 372 },
   pickers: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.sm },
   actions: { paddingHorizontal: space.lg, paddingVertical: space.md },

@@ -1,3 +1,3 @@
 export { LetteringChoice } from './pickers/lettering-choice';
-export { sendWaitingFrames } from './saving/uploads';
+export { adoptWaitingFrames } from './saving/uploads';
 export { useStyleNames } from './strings';

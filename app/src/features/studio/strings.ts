@@ -44,12 +44,13 @@ export const strings = defineStrings({
     frameSaved: 'Frame saved',
     downloaded: 'Saved to your downloads',
     inCameraRoll: 'Saved to your camera roll',
-    denied:
-      'The frame is kept in Saved frames. To add it to the camera roll too, allow access to photos in Settings.',
-    notInCameraRoll:
-      'The camera roll did not take the frame. Free some space, then save it from Saved frames.',
+    readyToSave: 'It is ready. Choose Save in the share sheet, or an app to post it with.',
+    toPhotos: 'Save to Photos',
+    shared: 'Handed to the share sheet',
+    denied: 'It is kept in the app. To add it to the camera roll too, allow access to photos in Settings.',
+    notInCameraRoll: 'It is kept in the app, but the camera roll did not take it. Free some space and save it again.',
     openGallery: 'Open saved frames',
-    gallery: 'Saved frames',
+    gallery: 'Saved frames and reels',
     waiting: (count: number) =>
       count === 1
         ? '1 frame will appear in Saved frames as soon as the signal allows.'
@@ -115,12 +116,13 @@ export const strings = defineStrings({
     frameSaved: 'フレームを保存しました',
     downloaded: 'ダウンロードしました',
     inCameraRoll: 'カメラロールに保存しました',
-    denied:
-      'フレームは「保存したフレーム」に残ります。カメラロールにも保存するには、設定で写真へのアクセスを許可してください。',
-    notInCameraRoll:
-      'カメラロールに保存できませんでした。空き容量を確認して、「保存したフレーム」から保存してください。',
+    readyToSave: '準備ができました。共有メニューで「保存」か、投稿するアプリを選んでください。',
+    toPhotos: '写真アプリに保存',
+    shared: '共有メニューに送りました',
+    denied: 'アプリ内には保存されています。カメラロールにも保存するには、設定で写真へのアクセスを許可してください。',
+    notInCameraRoll: 'アプリ内には保存されていますが、カメラロールに追加できませんでした。空き容量を確認して、もう一度保存してください。',
     openGallery: '保存したフレームを見る',
-    gallery: '保存したフレーム',
+    gallery: '保存したフレーム・リール',
     waiting: (count) => `電波が戻り次第、${count}枚を「保存したフレーム」に追加します。`,
     empty: 'フレームはまだありません',
     emptyBody: '購入したクリップを開いて、お気に入りの一瞬を保存しましょう。',

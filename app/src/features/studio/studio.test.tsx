@@ -5,12 +5,15 @@ import path from 'node:path';
 import { Skia } from '@shopify/react-native-skia';
 import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { api, queries } from '@/platform/api';
+import { flushOutbox, useOutbox } from '@/platform/outbox';
 import { queryClient } from '@/platform/query-client';
+import { acceptSignIn } from '@/platform/sign-in-state';
+import { accountStorage } from '@/platform/store';
 import { loadSkia } from '../../../test/canvaskit';
-import { sendWaitingFrames, useUploads } from './saving/uploads';
+import { adoptWaitingFrames } from './saving/uploads';
 import { StudioScreen } from './studio-screen';
 
 const clip = {
@@ -45,13 +48,13 @@ jest.mock('@/platform/api', () => {
     accounts: { me: unreachable() },
     goods: { link: unreachable() },
     purchases: { myClip: unreachable(), myClips: unreachable() },
-    studio: { save: unreachable(), list: unreachable() },
+    studio: { save: unreachable(), list: unreachable(), playback: unreachable() },
   };
   const queries = require('@orpc/tanstack-query').createTanstackQueryUtils(api);
   return { ...jest.requireActual('@/platform/api'), api, queries };
 });
 jest.mock('@/platform/originals', () => ({ keptOriginal: () => mockState.original.uri }));
-jest.mock('@/features/purchases', () => ({ SaveOriginal: () => null }));
+jest.mock('@/features/purchases', () => ({ SaveOriginal: () => null, LogNote: () => null }));
 jest.mock('@/features/spots', () => ({
   useSpot: () => ({ name: 'Kugenuma', label: 'Kugenuma', timeZone: 'Asia/Tokyo' }),
 }));
@@ -90,6 +93,7 @@ jest.mock('expo-image-manipulator', () => ({
 const dir = mkdtempSync(path.join(tmpdir(), 'surf-test-'));
 beforeAll(async () => {
   Object.assign(Skia, await loadSkia());
+  await acceptSignIn({ accessToken: `.${btoa('{"sub":"surfer"}')}.a`, refreshToken: 'a' });
   const file = path.join(dir, 'ride.mp4');
   execFileSync('ffmpeg', [
     '-v',
@@ -134,16 +138,33 @@ test('acceptance 8: offline, a downloaded clip in Mono reaches the camera roll a
   expect([picture.width(), picture.height()]).toEqual([1920, 1080]);
   // The sixth frame's rgb(0, 200, 200) in Mono; its neighbours are 13 away.
   expect([...picture.readPixels().slice(0, 3)]).toEqual(Array(3).fill(expect.closeTo(144, -1)));
-  expect(useUploads.getState().waiting).toMatchObject([{ frameMs: 500, look: 'mono' }]);
+  expect(useOutbox.getState().waiting).toMatchObject([{ input: { frameMs: 500, look: 'mono' } }]);
 
   await screen.unmount();
-  await sendWaitingFrames();
   api.studio.save.mockResolvedValue({ uploadUrl: 'http://localhost/upload' });
   const network = jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response());
-  await sendWaitingFrames();
-  expect(network).toHaveBeenLastCalledWith(
-    'http://localhost/upload',
-    expect.objectContaining({ body: saved }),
-  );
-  expect(useUploads.getState().waiting).toEqual([]);
+  onlineManager.setOnline(true);
+  await flushOutbox();
+  expect(network).toHaveBeenLastCalledWith('http://localhost/upload', expect.objectContaining({ body: saved }));
+  expect(useOutbox.getState().waiting).toEqual([]);
+});
+
+test('a frame that version 0.1.0 left waiting is sent', async () => {
+  const frame = { id: crypto.randomUUID(), clipId: clip.id, frameMs: 0, look: 'warm', lettered: false };
+  const [folder, body] = [new Directory(Paths.document, 'waiting-frames'), new Uint8Array([1, 2, 3])];
+  folder.create({ intermediates: true, idempotent: true });
+  const file = new File(folder, `${frame.id}.jpg`);
+  await file.write(body);
+  accountStorage.setItem('frame uploads', JSON.stringify({ state: { waiting: [frame] }, version: 0 }));
+  api.studio.save.mockClear().mockResolvedValue({ uploadUrl: 'http://localhost/upload' });
+  const network = jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response());
+  onlineManager.setOnline(true);
+
+  adoptWaitingFrames();
+  await flushOutbox();
+  adoptWaitingFrames();
+  await flushOutbox();
+  expect(api.studio.save.mock.calls).toEqual([[frame, expect.anything()]]);
+  expect(network).toHaveBeenLastCalledWith('http://localhost/upload', expect.objectContaining({ body }));
+  expect(file.exists).toBe(false);
 });

@@ -1,14 +1,19 @@
 import type { BoughtClip } from '@surf/core/purchases';
 import {
   cropRect,
+  cropSchema,
+  letteringSchema,
   letteringText,
+  lookSchema,
   placeCrop,
+  readCrop,
   type Crop,
   type CropShape,
   type Lettering,
   type Look,
 } from '@surf/core/studio';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useSpot } from '@/features/spots';
 import type { Graphics } from './picture/graphics';
@@ -36,12 +41,13 @@ export interface Editing extends Choices {
 
 /** The user's choices, and the recipe that they make for `frame`. Screen and export get this same recipe. */
 export function useRecipe(graphics: Graphics, clip: BoughtClip, frame: SkImage | undefined): Editing {
-  const [choices, setChoices] = useState<Choices>({
-    look: 'as-shot',
-    shape: 'original',
-    position: 0.5,
-    lettering: 'none',
-  });
+  // A saved frame opens with the choices that it was saved with.
+  const opened = useLocalSearchParams();
+  const [choices, setChoices] = useState<Choices>(() => ({
+    look: lookSchema.catch('as-shot').parse(opened.look),
+    ...readCrop(cropSchema.catch('original').parse(opened.crop)),
+    lettering: letteringSchema.catch('none').parse(opened.lettering),
+  }));
   const { look, shape, position, lettering } = choices;
   const { name, nameJa = null, timeZone } = useSpot(clip.spotId) ?? {};
   const font = useLetteringFont(graphics, lettering !== 'none');

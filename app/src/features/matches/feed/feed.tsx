@@ -56,8 +56,7 @@ function LoneClip({ clipId, fetchClip, queryKey, onClose }: FeedProps & { onClos
   );
 }
 
-/** The full-screen feed: the clips of the grid that opened it, or the one clip of a link. */
-export function Feed(props: FeedProps): ReactNode {
+function Visit({ onShow, ...props }: FeedProps & { onShow: (clipId: string) => void }): ReactNode {
   const { source } = useFeedSource();
   const [fromGrid] = useState(() =>
     source?.tiles.some((tile) => tile.key === props.clipId && source.order.includes(riderOf(tile))),
@@ -72,11 +71,27 @@ export function Feed(props: FeedProps): ReactNode {
       {focused && <StatusBar style="light" />}
       <SafeAreaView role="main" style={{ flex: 1, backgroundColor: overFootage.ground }}>
         {fromGrid && source ? (
-          <Sorter source={source} startKey={props.clipId} fetchClip={props.fetchClip} onClose={close} />
+          <Sorter source={source} startKey={props.clipId} fetchClip={props.fetchClip} onShow={onShow} onClose={close} />
         ) : (
           <LoneClip {...props} onClose={close} />
         )}
       </SafeAreaView>
     </ForcedScheme>
   );
+}
+
+/**
+ * The full-screen feed: the clips of the grid that opened it, or the one clip of a link. Its address follows the clip on
+ * show, so that a reload, or Back from the payment page, offers that clip.
+ */
+export function Feed(props: FeedProps): ReactNode {
+  const navigation = useNavigation<{ setParams: (params: { id: string }) => void }>();
+  const [shown, setShown] = useState([props.clipId]);
+  // An address that the feed did not set itself starts a new visit.
+  if (!shown.includes(props.clipId)) setShown([props.clipId]);
+  function onShow(id: string): void {
+    if (!shown.includes(id)) setShown([...shown, id]);
+    if (id !== props.clipId) navigation.setParams({ id });
+  }
+  return <Visit key={shown[0]} {...props} onShow={onShow} />;
 }

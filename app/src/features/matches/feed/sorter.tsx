@@ -5,7 +5,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ReportOrBlock } from '@/features/safety';
 import { useFormat } from '@/platform/format';
@@ -41,10 +41,11 @@ interface Props {
   source: FeedSource;
   startKey: string;
   fetchClip: (id: string) => Promise<Offer>;
+  onShow?: (clipId: string) => void;
   onClose: () => void;
 }
 
-export function Sorter({ source, startKey, fetchClip, onClose }: Props): ReactNode {
+export function Sorter({ source, startKey, fetchClip, onShow, onClose }: Props): ReactNode {
   const t = useFeedStrings();
   const format = useFormat();
   const BasketControl = useIsCramped() ? IconButton : Chip;
@@ -61,6 +62,8 @@ export function Sorter({ source, startKey, fetchClip, onClose }: Props): ReactNo
   const clip = tile?.clips.find(({ id }) => id === memberId) ?? tile?.cover;
   const closeUp = (!whole && clip?.closeUp) || null;
   useEffect(() => forgetPlayhead, [clip?.id]);
+  const announce = useEffectEvent(() => clip && onShow?.(clip.id));
+  useEffect(() => void announce(), [clip?.id]);
 
   const gestures = useGestures({
     room,

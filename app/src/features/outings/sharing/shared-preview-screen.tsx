@@ -9,7 +9,6 @@ export function SharedPreviewScreen(): ReactNode {
   const visit = { token, personal: useIsSignedIn() };
   return (
     <Feed
-      key={id}
       clipId={id}
       queryKey={queries.sharing.clip.key({ input: { ...visit, id } })}
       fetchClip={(clipId) => api.sharing.clip({ ...visit, id: clipId })}

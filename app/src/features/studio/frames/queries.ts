@@ -1,33 +1,14 @@
-import type { Page } from '@surf/core/common';
 import type { BoughtClip } from '@surf/core/purchases';
 import {
   QueryObserver,
   queryOptions,
   useQuery,
-  type InfiniteData,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { itemsOf, queries } from '@/platform/api';
 import { queryClient } from '@/platform/query-client';
 import { openDeviceSource } from './device-source';
 import { openServerSource } from './server-source';
 import type { FrameSource } from './source';
-
-/** Offline, a clip that was never opened is still known from the list of My clips. */
-export const useBoughtClip = (id: string): UseQueryResult<BoughtClip> =>
-  useQuery(
-    queries.purchases.myClip.queryOptions({
-      input: { id },
-      initialDataUpdatedAt: 0,
-      initialData: () =>
-        queryClient
-          .getQueriesData<InfiniteData<Page<BoughtClip>>>({
-            queryKey: queries.purchases.myClips.key({ type: 'infinite' }),
-          })
-          .flatMap(([, data]) => itemsOf(data))
-          .find((clip) => clip.id === id),
-    }),
-  );
 
 /** Frames never change, stay in memory only, and are dropped soon after they were last near. */
 const inMemory = {

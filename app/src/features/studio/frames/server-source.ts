@@ -1,6 +1,6 @@
 import { RUN_FRAMES, splitJpegs } from '@surf/core/studio';
 import { api } from '@/platform/api';
-import { fetchLink } from '../fetch-link';
+import { fetchLink } from '@/platform/fetch-link';
 import type { FrameSource } from './source';
 
 export async function openServerSource(clipId: string): Promise<FrameSource> {

@@ -10,7 +10,7 @@ import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MakeGoods, PrintSize } from '../goods';
 import { api, queries } from '@/platform/api';
 import { isRefusal } from '@/platform/errors';
-import { useStrings } from '@/platform/i18n';
+import { useLocale, useStrings } from '@/platform/i18n';
 import { queryClient } from '@/platform/query-client';
 import { shareFile } from '@/platform/share-file';
 import { Button, IconButton } from '@/ui/button';
@@ -20,7 +20,7 @@ import { Screen } from '@/ui/screen';
 import { SignedImage } from '@/ui/signed-image';
 import { ErrorState, Loaded } from '@/ui/states';
 import { space, useIsWide } from '@/ui/theme';
-import { fetchLink } from '../fetch-link';
+import { fetchLink } from '@/platform/fetch-link';
 import type { Jpeg } from '../picture/images';
 import { OutcomeNotice } from '../saving/outcome-notice';
 import { saveToDevice } from '../saving/picture-files';
@@ -39,6 +39,9 @@ function Frame({ frame }: { frame: SavedFrame }): ReactNode {
   const sharing = useMutation({
     mutationFn: async () => shareFile(frame.fileName, 'image/jpeg', await download(frame)),
   });
+  const { clipId, frameMs, look, crop } = frame;
+  const likelyScript = useLocale() === 'ja' ? 'ja' : 'latin';
+  const lettering = frame.lettering ?? (frame.lettered ? likelyScript : 'none');
   const aspectRatio = frame.width / frame.height;
   return (
     <View style={[styles.page, wide && styles.wide]}>
@@ -64,7 +67,7 @@ function Frame({ frame }: { frame: SavedFrame }): ReactNode {
             busy={saving.isPending}
             onPress={() => saving.mutate()}
           />
-          {saving.data && <OutcomeNotice outcome={saving.data} />}
+          {saving.data && <OutcomeNotice outcome={saving.data} fileName={frame.fileName} />}
           {Platform.OS !== 'web' && (
             <Button
               kind="secondary"
@@ -78,7 +81,7 @@ function Frame({ frame }: { frame: SavedFrame }): ReactNode {
             kind="plain"
             icon={Film}
             label={t.toStudio}
-            onPress={() => router.push(`/studio/${frame.clipId}?frameMs=${frame.frameMs}`)}
+            onPress={() => router.push(`/studio/${clipId}?frameMs=${frameMs}&look=${look}&crop=${crop}&lettering=${lettering}`)}
           />
         </Column>
       </Column>

@@ -16,7 +16,9 @@ import { EmptyState, Loaded } from '@/ui/states';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
 import { radius, space, useColors, useIsWide } from '@/ui/theme';
-import { useUploads } from '../saving/uploads';
+import { useReels } from '../reels/queries';
+import { ReelShelf } from '../reels/reel-shelf';
+import { useWaitingFrames } from '../saving/uploads';
 import { strings } from '../strings';
 import { useFrameWords } from './frame-words';
 
@@ -50,12 +52,13 @@ function Print({ frame, columns }: { frame: SavedFrame; columns: number }): Reac
 export function GalleryScreen(): ReactNode {
   const t = useStrings(strings);
   const columns = useIsWide() ? 4 : 2;
-  const waiting = useUploads((uploads) => uploads.waiting.length);
+  const waiting = useWaitingFrames().length;
+  const reels = useReels();
   const frames = useInfiniteQuery(
     queries.studio.list.infiniteOptions({ ...byCursor, input: (cursor: string | undefined) => ({ cursor }) }),
   );
   return (
-    <Screen fill width="wide" title={t.gallery}>
+    <Screen fill width="wide" title={t.gallery} home="/clips?show=mine">
       {waiting > 0 && (
         <View style={styles.notice}>
           <Notice icon={CloudUpload} text={t.waiting(waiting)} />
@@ -70,8 +73,9 @@ export function GalleryScreen(): ReactNode {
             data={itemsOf(data)}
             contentContainerStyle={styles.list}
             renderItem={({ item }) => <Print frame={item} columns={columns} />}
+            ListHeaderComponent={<ReelShelf reels={reels} />}
             ListEmptyComponent={
-              waiting > 0 ? undefined : (
+              waiting > 0 || reels.length > 0 ? undefined : (
                 <EmptyState icon={Images} title={t.empty} body={t.emptyBody}>
                   <Button label={t.toClips} onPress={() => router.navigate('/clips?show=mine')} />
                 </EmptyState>

@@ -15,6 +15,7 @@ import { useStrings } from '@/platform/i18n';
 import { IconButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { usePageTitle } from '@/ui/page-title';
+import { goBackOr } from '@/ui/screen';
 import { ErrorState, Loaded } from '@/ui/states';
 import { uiStrings } from '@/ui/strings';
 import { Text } from '@/ui/text';
@@ -24,8 +25,6 @@ import { MakeReel } from '../reels/make-reel';
 import { CompareSheet } from './compare-sheet';
 import { strings } from './strings';
 import { Viewer } from './viewer';
-
-const close = (): void => (router.canGoBack() ? router.back() : router.replace('/clips?show=mine'));
 
 export function PlayerScreen(): ReactNode {
   const t = useStrings(strings);
@@ -45,7 +44,7 @@ export function PlayerScreen(): ReactNode {
       {focused && <StatusBar style="light" />}
       <SafeAreaView role="main" style={styles.screen}>
         <Row gap="xs" style={styles.header}>
-          <IconButton icon={X} label={ui.close} onPress={close} />
+          <IconButton icon={X} label={ui.close} onPress={() => goBackOr('/clips?show=mine')} />
           <Text kind="strong" role="heading" aria-level={1} numberOfLines={1} style={styles.title}>
             {title}
           </Text>

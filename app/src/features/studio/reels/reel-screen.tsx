@@ -42,7 +42,7 @@ function Handover({ reel }: { reel: Reel }): ReactNode {
   const viaSheet = sheetTakesVideos();
   return (
     <>
-      {saving.data && <OutcomeNotice outcome={saving.data} />}
+      {saving.data && <OutcomeNotice outcome={saving.data} fileName={reel.fileName} />}
       <Row wrap>
         <Button
           icon={viaSheet ? Share : Download}

@@ -11,19 +11,19 @@ import { Sheet } from '@/ui/sheet';
 import { strings } from '../strings';
 import { OutcomeNotice } from './outcome-notice';
 import type { Saved } from './save-frame';
-import { useUploads } from './uploads';
+import { useWaitingFrames } from './uploads';
 
 export function SavedSheet({ saved, onClose }: { saved: Saved; onClose: () => void }): ReactNode {
   const t = useStrings(strings);
   const online = useIsOnline();
-  const waiting = useUploads((uploads) => uploads.waiting.some(({ id }) => id === saved.id));
+  const waiting = useWaitingFrames().some(({ id }) => id === saved.id);
   const openGallery = (): void => {
     onClose();
     router.push('/frames');
   };
   return (
     <Sheet title={t.frameSaved} onClose={onClose}>
-      <OutcomeNotice outcome={saved.outcome} />
+      <OutcomeNotice outcome={saved.outcome} fileName={saved.fileName} />
       <PrintSize size={saved} />
       <Column gap="sm">
         {waiting && !online ? (

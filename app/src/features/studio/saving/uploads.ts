@@ -1,58 +1,37 @@
 import type { NewFrame } from '@surf/core/studio';
-import { onlineManager } from '@tanstack/react-query';
-import { api, queries } from '@/platform/api';
-import { isRefusal } from '@/platform/errors';
+import { queries } from '@/platform/api';
+import { currentLocale } from '@/platform/i18n';
+import { queueUpload, useOutbox, useWaiting, type Write } from '@/platform/outbox';
+import { outboxFiles } from '@/platform/outbox-files';
 import { queryClient } from '@/platform/query-client';
-import { accountStore } from '@/platform/store';
-import { showToast } from '@/platform/toast';
-import { fetchLink } from '../fetch-link';
+import { accountStorage } from '@/platform/store';
 import type { Jpeg } from '../picture/images';
-import { waitingFiles } from './picture-files';
+import { strings } from '../strings';
 
-const RETRY_MS = 15_000;
+/** Where version 0.1.0 listed the frames that it had yet to send. Their pictures are already where the outbox looks. */
+const OLD_LIST = 'frame uploads';
 
-/** Saved frames on their way to the gallery. They outlast a lost signal and a restart. */
-export const useUploads = accountStore<{ waiting: NewFrame[] }>('frame uploads', { waiting: [] });
+const queue = (frame: NewFrame): void =>
+  queueUpload('studio.save', frame, { label: strings[currentLocale()].savedFrame, refresh: ['studio'] });
 
-/** A browser's tabs share the saved list, so a change starts from what was last saved. */
-function changeWaiting(change: (waiting: NewFrame[]) => NewFrame[]): void {
-  void useUploads.persist.rehydrate();
-  useUploads.setState(({ waiting }) => ({ waiting: change(waiting) }));
-}
+const frames = (writes: Write[]): number => writes.filter(({ route }) => route === 'studio.save').length;
 
-let sending: Promise<void> | null = null;
-let retry: ReturnType<typeof setTimeout> | undefined;
+// The outbox refreshes only what is on screen, and a closed gallery would lack the frame when next opened with no signal.
+useOutbox.subscribe(({ waiting }, before) => {
+  if (frames(waiting) < frames(before.waiting))
+    void queryClient.refetchQueries({ queryKey: queries.studio.list.key(), type: 'inactive' });
+});
 
-async function send(frame: NewFrame): Promise<void> {
-  const body = await waitingFiles.read(frame.id);
-  try {
-    if (body) await fetchLink((await api.studio.save(frame)).uploadUrl, { method: 'PUT', body });
-  } catch (error) {
-    if (!isRefusal(error)) throw error;
-    showToast(error.message);
-  }
-  await waitingFiles.drop(frame.id);
-  changeWaiting((waiting) => waiting.filter(({ id }) => id !== frame.id));
-  // Also while the gallery is closed, or it would lack this frame when it is next opened with no signal.
-  void queryClient.invalidateQueries({ queryKey: queries.studio.list.key(), refetchType: 'all' });
-}
-
-async function sendAll(): Promise<void> {
-  for (let next; (next = useUploads.getState().waiting[0]);) await send(next);
-}
-
-/** Never rejects: after a network failure it tries again later. */
-export function sendWaitingFrames(): Promise<void> {
-  clearTimeout(retry);
-  sending ??= sendAll()
-    .catch(() => void (retry = setTimeout(() => void sendWaitingFrames(), RETRY_MS)))
-    .finally(() => (sending = null));
-  return sending;
-}
-onlineManager.subscribe((online) => void (online && sendWaitingFrames()));
+/** Saved frames on their way to the gallery. */
+export const useWaitingFrames = (): NewFrame[] => useWaiting('studio.save');
 
 export async function addToGallery(frame: NewFrame, jpeg: Jpeg): Promise<void> {
-  await waitingFiles.keep(frame.id, jpeg);
-  changeWaiting((waiting) => [...waiting, frame]);
-  void sendWaitingFrames();
+  await outboxFiles.keep(frame.id, jpeg);
+  queue(frame);
+}
+
+export function adoptWaitingFrames(): void {
+  const { state } = JSON.parse(accountStorage.getItem(OLD_LIST) ?? '{}') as { state?: { waiting: NewFrame[] } };
+  state?.waiting.forEach(queue);
+  accountStorage.removeItem(OLD_LIST);
 }

@@ -1,12 +1,12 @@
-import { STRIP_FRAMES } from '@surf/core/clips';
+import { STRIP_FRAMES, type ClipCard } from '@surf/core/clips';
 import type { BoughtClip } from '@surf/core/purchases';
 import { nearestFrame } from '@surf/core/studio';
-import { memo, useRef, useState, type ReactNode } from 'react';
-import { View, type GestureResponderEvent } from 'react-native';
+import { memo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView, usePanGesture } from 'react-native-gesture-handler';
 import { useStrings } from '@/platform/i18n';
 import { SignedImage } from '@/ui/signed-image';
 import { overFootage, radius, themedStyles } from '@/ui/theme';
-import { ownsTouches } from '../stage/owns-touches';
 import { strings } from '../strings';
 import type { Transport } from './use-transport';
 
@@ -18,7 +18,7 @@ interface Props {
   transport: Transport;
 }
 
-const Pictures = memo(function Pictures({ clip, width }: { clip: BoughtClip; width: number }): ReactNode {
+export const Pictures = memo(function Pictures({ clip, width }: { clip: ClipCard; width: number }): ReactNode {
   const styles = useStyles();
   // Each cell shows the middle of its frame, so that nothing is squeezed.
   const cell = width / STRIP_FRAMES;
@@ -44,16 +44,14 @@ export function Filmstrip({ clip, timesMs, transport }: Props): ReactNode {
   const styles = useStyles();
   const t = useStrings(strings);
   const [width, setWidth] = useState(0);
-  const pageLeft = useRef(0);
   const { index, count } = transport;
   const lastMs = Math.max(1, timesMs.at(-1) ?? 0);
-  const dragTo = ({ nativeEvent }: GestureResponderEvent): void =>
-    transport.drag(
-      nearestFrame(timesMs, ((nativeEvent.pageX - pageLeft.current - HEAD / 2) / (width - HEAD)) * lastMs),
-    );
+  const dragTo = ({ x }: { x: number }): void =>
+    transport.drag(nearestFrame(timesMs, ((x - HEAD / 2) / (width - HEAD)) * lastMs));
+  const drag = usePanGesture({ runOnJS: true, minDistance: 0, onBegin: dragTo, onUpdate: dragTo, onFinalize: () => transport.rest() });
 
   return (
-    <View
+    <GestureHandlerRootView style={styles.root}><GestureDetector gesture={drag}><View
       accessible
       role="slider"
       tabIndex={0}
@@ -67,23 +65,16 @@ export function Filmstrip({ clip, timesMs, transport }: Props): ReactNode {
         transport.step(nativeEvent.actionName === 'increment' ? 1 : -1)
       }
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      {...ownsTouches.props}
-      onResponderGrant={(event) => {
-        pageLeft.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
-        dragTo(event);
-      }}
-      onResponderMove={dragTo}
-      onResponderRelease={transport.rest}
-      onResponderTerminate={transport.rest}
-      style={[styles.track, ownsTouches.style]}
+      style={styles.track}
     >
       <Pictures clip={clip} width={width} />
       <View style={[styles.head, { left: ((timesMs[index] ?? 0) / lastMs) * (width - HEAD) }]} />
-    </View>
+    </View></GestureDetector></GestureHandlerRootView>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  root: { height: HEIGHT },
   track: { height: HEIGHT, justifyContent: 'center', cursor: 'pointer' },
   strip: {
     height: PICTURE_HEIGHT,

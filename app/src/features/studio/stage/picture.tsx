@@ -12,11 +12,10 @@ import { paintPicture, type Recipe } from '../picture/paint';
 import { MipmapMode, type SkCanvas } from '../picture/skia-types';
 import type { Transport } from '../scrubber/use-transport';
 import { strings } from '../strings';
+import { Gestures } from './gestures';
 import { LookLayers } from './look-layers';
-import { ownsTouches } from './owns-touches';
 import { Player, type OnPlayerStatus } from './player';
-import { useGestures } from './use-gestures';
-import { clamp, layOut, MAX_ZOOM, pan, type Viewport } from './viewport';
+import { layOut, pan, type Viewport } from './viewport';
 
 export interface PictureProps {
   graphics: Graphics;
@@ -43,13 +42,10 @@ export function Picture(props: PictureProps & { room: Size; onStatus: OnPlayerSt
   const size = { width: inner.width + 2 * marginX, height: inner.height + 2 * marginY };
   const [left, top] = [marginX + inner.left - crop.left * scale, marginY + inner.top - crop.top * scale];
 
-  const gestures = useGestures({
-    onPinch: (factor) => setViewport((now) => ({ ...now, zoom: clamp(now.zoom * factor, 1, MAX_ZOOM) })),
-    onDrag(dx, dy) {
-      if (viewport.zoom > 1) setViewport((now) => pan(crop, room, now, dx, dy));
-      else if (spareX + spareY > 0) props.onMoveCrop(-(spareX > 0 ? dx / spareX : dy / spareY) / scale);
-    },
-  });
+  function onDrag(dx: number, dy: number): void {
+    if (viewport.zoom > 1) setViewport((now) => pan(crop, room, now, dx, dy));
+    else if (spareX + spareY > 0) props.onMoveCrop(-(spareX > 0 ? dx / spareX : dy / spareY) / scale);
+  }
 
   const small = still.small?.image;
   const enlarged = small && (source.width * scale * PixelRatio.get()) / small.width() > 1.2;
@@ -76,12 +72,14 @@ export function Picture(props: PictureProps & { room: Size; onStatus: OnPlayerSt
     borderBottomWidth: marginY,
   };
   return (
-    <View
-      {...gestures}
+    <Gestures
+      zoom={viewport.zoom}
+      onZoom={(zoom) => setViewport((now) => ({ ...now, zoom }))}
+      onDrag={onDrag}
       accessible
       role="img"
       aria-label={t.picture}
-      style={[styles.window, ownsTouches.style, size]}
+      style={[styles.window, size]}
     >
       <View style={[styles.layer, wholeFrame, { opacity: showsPlayer ? 1 : 0 }]}>
         <LookLayers look={showsPlayer ? recipe.look : 'as-shot'}>
@@ -92,7 +90,7 @@ export function Picture(props: PictureProps & { room: Size; onStatus: OnPlayerSt
         <Drawing {...size} draw={draw} />
       </View>
       <View style={[styles.layer, styles.dimmed, size, margins]} />
-    </View>
+    </Gestures>
   );
 }
 

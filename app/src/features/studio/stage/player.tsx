@@ -1,17 +1,14 @@
 import { nearestFrame, seekTimeS } from '@surf/core/studio';
-import { useQuery } from '@tanstack/react-query';
 import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer, VideoView, type VideoPlayerStatus } from 'expo-video';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { queries } from '@/platform/api';
 import { keptOriginal } from '@/platform/originals';
 import type { FrameSource } from '../frames/source';
+import { usePlayback } from '../player/use-playback';
 import type { Transport } from '../scrubber/use-transport';
 
 /** A new seek cancels the last, so seeking at every move of a finger would show nothing. */
 const SEEK_EVERY_MS = 150;
-/** With a bucket, the link redirects to one that lasts five minutes. */
-const RENEW_LINK_MS = 4 * 60_000;
 /** A browser's video takes its own size unless it is given one. */
 const FILL = { width: '100%', height: '100%' } as const;
 
@@ -32,7 +29,7 @@ interface Props {
   onStatus: OnPlayerStatus;
 }
 
-function Video({ uri, source: { timesMs }, transport, onStatus }: Props & { uri: string }): ReactNode {
+function Video({ uri, source: { timesMs }, transport, onStatus, onError }: Props & { uri: string; onError: () => void }): ReactNode {
   const player = useVideoPlayer(uri, (created) => Object.assign(created, { muted: true }));
   const { index, motion, byPlayer } = transport;
   const playing = motion === 'playing';
@@ -62,7 +59,11 @@ function Video({ uri, source: { timesMs }, transport, onStatus }: Props & { uri:
     transport.track(nearestFrame(timesMs, currentTime * 1000)),
   );
   useEventListener(player, 'playToEnd', () => playing && transport.step(Infinity));
-  useEventListener(player, 'statusChange', ({ status }) => playing && status === 'error' && transport.rest());
+  useEventListener(player, 'statusChange', ({ status }) => {
+    if (status !== 'error') return;
+    if (playing) transport.rest();
+    onError();
+  });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   useEffect(() => onStatus(status), [status, onStatus]);
 
@@ -78,28 +79,13 @@ function Video({ uri, source: { timesMs }, transport, onStatus }: Props & { uri:
   );
 }
 
-const ASK_AGAIN_MS = 3000;
-
 /** Shows the clip while it plays or is dragged through. What is saved never comes from here. */
 export function Player(props: Props): ReactNode {
   const { clipId, kind } = props.source;
   const [kept] = useState(() => (kind === 'device' ? keptOriginal(clipId) : null));
-  const link = useQuery(
-    queries.studio.playback.queryOptions({
-      input: { id: clipId },
-      enabled: !kept,
-      staleTime: RENEW_LINK_MS,
-      refetchInterval: ({ state }) => (state.data?.preparing ? ASK_AGAIN_MS : RENEW_LINK_MS),
-      gcTime: 0,
-      meta: { transient: true },
-    }),
-  );
+  const { uri, onError } = usePlayback(clipId, kept);
   // A player starts to buffer as it opens, which would hold up the first frames.
   const [wanted, setWanted] = useState(false);
   if (props.transport.byPlayer && !wanted) setWanted(true);
-  // Each answer signs the stand-in's link afresh, and a new address would restart the player.
-  const [standIn, setStandIn] = useState<string>();
-  if (link.data?.preparing && !standIn) setStandIn(link.data.url);
-  const uri = kept ?? (link.data?.preparing ? standIn : link.data?.url);
-  return uri && wanted ? <Video key={uri} uri={uri} {...props} /> : null;
+  return uri && wanted ? <Video key={uri} uri={uri} onError={onError} {...props} /> : null;
 }

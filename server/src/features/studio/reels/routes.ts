@@ -1,6 +1,5 @@
 import { implement } from '@orpc/server';
-import { HOUR_MS } from '@surf/core/common';
-import { reelsContract } from '@surf/core/studio';
+import { reelsContract, SAME_SURF_MS } from '@surf/core/studio';
 import { and, between, eq } from 'drizzle-orm';
 import { notFound } from '../../../platform/refusal.ts';
 import { clips } from '../../clips/index.ts';
@@ -11,9 +10,6 @@ import { overlaysOf } from './overlays.ts';
 import { ridesOf } from './rides.ts';
 import { deleteReels, getReel, listReels } from './store.ts';
 import { reels } from './tables.ts';
-
-/** The longest that a session lasts. */
-const SAME_SURF_MS = 12 * HOUR_MS;
 
 const api = implement(reelsContract).$context<RequestContext>().use(signedIn);
 

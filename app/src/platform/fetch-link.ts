@@ -1,5 +1,5 @@
 import { ORPCError } from '@orpc/client';
-import { currentLocale } from '@/platform/i18n';
+import { currentLocale } from './i18n';
 
 /** Calls a signed link. It fails as an API call does, so that the same messages and retries apply. */
 export async function fetchLink(url: string, init?: RequestInit): Promise<Uint8Array<ArrayBuffer>> {
