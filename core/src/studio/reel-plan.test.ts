@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { frameFileName } from './file-name.ts';
 import { cropRect, cropShapes, shapeOf } from './crops.ts';
-import { cropsOf, followedRides, followPath, mainRide, planCut, reelFps, sourceTime } from './reel-plan.ts';
+import { alignRides, cropsOf, followedRides, followPath, mainRide, planCut, reelFps, sourceTime } from './reel-plan.ts';
 import { DEFAULT_REEL_STYLE, REEL_LIMITS } from './reels.ts';
 
 const footage = { width: 3840, height: 2160, fps: 60, durationS: 40 };
@@ -54,4 +54,10 @@ test('each crop and lettering of a frame has a file name of its own, and a pictu
   expect(new Set(names).size).toBe(12);
   expect(names[0]).toBe('shonan-2026-11-01-0-mono.jpg');
   expect(cropShapes.map((shape) => shapeOf(cropRect(footage, shape), footage))).toEqual(cropShapes);
+});
+
+test('two rides share a clock from the shorter run-up to the later end', () => {
+  const sides = [{ clip: footage, ride: ride(0.5, 3) }, { clip: footage, ride: ride(10, 16) }];
+  expect(alignRides(sides)).toEqual({ offsetsS: [0.5, 10], span: { startS: -0.5, endS: expect.closeTo(6.7) }, leader: 1 });
+  expect(alignRides([sides[0], { clip: footage }], 0.2)).toMatchObject({ offsetsS: [0.5, 0.2], span: { startS: -0.2 } });
 });

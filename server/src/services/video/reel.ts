@@ -112,6 +112,8 @@ export async function renderPart(
     // This does nothing to square pixels. Colour comes after the crop, which leaves a fraction of them.
     `scale=${source.width}:${source.height}`,
     await movingCrop(crops, { source, output: picture, fps }, `${target}.txt`),
+    // Asked for here, eight bits come out of the crop's own scaling. Log needs all that it has.
+    ...(facts.hdr ? ['format=yuv420p'] : []),
     quickDisplayFilters({ ...facts, ...picture, interlaced: false, crop: null }, picture.width, picture.height),
     ...lookFilters(part.look),
     ...backdrop(part),
