@@ -19,7 +19,9 @@ async function twoRides(server, day) {
   const clips = [];
   for (const [place, height] of [360, 720].entries()) {
     const recordedStart = `${day}T08:${place}0:00+09:00`;
-    clips.push(await publishClip(filmer, { file: await redRider(height), spotId: spot.id, recordedStart, outingId }));
+    clips.push(
+      await publishClip(filmer, { file: await redRider(height), spotId: spot.id, recordedStart, outingId }),
+    );
     await server.idle();
     const track = redRiderTrack([1 + place, 2.8 + place]);
     await server.ctx.db.update(clipRiders).set(track).where(eq(clipRiders.clipId, clips[place].id));
@@ -35,11 +37,17 @@ async function owner(page, server, day, path) {
 }
 
 async function riderIn(element) {
-  const { data, info } = await sharp(await element.screenshot()).removeAlpha().raw().toBuffer({ resolveWithObject: true });
+  const { data, info } = await sharp(await element.screenshot())
+    .removeAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
   return whereIsRed(data, info);
 }
 
-test('a buyer from a shared link keeps their place through a failed payment, and posts the wave in one tap', async ({ page, server }) => {
+test('a buyer from a shared link keeps their place through a failed payment, and posts the wave in one tap', async ({
+  page,
+  server,
+}) => {
   const { clips, link } = await twoRides(server, '2022-05-01');
   // A phone's browser, whose share sheet takes files.
   await page.addInitScript(() => {
@@ -118,8 +126,14 @@ test('the editor shows each change at once, and its reel outlasts the screen', a
   await button(page, 'Save the reel').click();
   const args = ['-v', 'error', '-show_streams', '-of', 'json', await (await download).path()];
   const [video] = JSON.parse(execFileSync('ffprobe', args)).streams;
-  expect([video.width, video.height, Number(video.duration)]).toEqual([1080, 1350, expect.closeTo(1.3 + 2.8, 0.5)]);
-  expect((await surfer.api.reels.list()).items).toMatchObject([{ style: { zoom: 'tight', lettering: 'latin' } }]);
+  expect([video.width, video.height, Number(video.duration)]).toEqual([
+    1080,
+    1350,
+    expect.closeTo(1.3 + 2.8, 0.5),
+  ]);
+  expect((await surfer.api.reels.list()).items).toMatchObject([
+    { style: { zoom: 'tight', lettering: 'latin' } },
+  ]);
 });
 
 test('the player slows and loops a ride, and lines up two at the take-off', async ({ page, server }) => {
@@ -141,7 +155,10 @@ test('the player slows and loops a ride, and lines up two at the take-off', asyn
   await expect.poll(gap).toBeCloseTo(1.1, 2);
 });
 
-test('a saved frame opens again with its look, its dragged crop and its lettering', async ({ page, server }) => {
+test('a saved frame opens again with its look, its dragged crop and its lettering', async ({
+  page,
+  server,
+}) => {
   const surfer = await owner(page, server, '2022-05-04', (id) => `/studio/${id}`);
   const choices = ['Warm', 'Latin', 'Square'].map((name) => page.getByRole('radio', { name }));
   for (const choice of choices) await choice.click();
@@ -151,7 +168,9 @@ test('a saved frame opens again with its look, its dragged crop and its letterin
   await page.mouse.move(picture.x + picture.width - 4, picture.y + picture.height / 2, { steps: 6 });
   await page.mouse.up();
   const first = await saveFrame(page);
-  await expect.poll(async () => (await surfer.api.studio.list({})).items).toMatchObject([{ fileName: 'kugenuma-2022-05-04-0-warm-square-0-latin.jpg' }]);
+  await expect
+    .poll(async () => (await surfer.api.studio.list({})).items)
+    .toMatchObject([{ fileName: 'kugenuma-2022-05-04-0-warm-square-0-latin.jpg' }]);
 
   await page.goto(`${server.url}/frames`);
   await button(page, /Warm/).click();

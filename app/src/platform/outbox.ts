@@ -146,7 +146,8 @@ async function send(write: Write): Promise<void> {
   else if (write.hasFile) await outboxFiles.drop(write.id);
 }
 
-const nextOf = ({ waiting }: Outbox): Write | undefined => waiting.find(({ hasFile }) => !hasFile) ?? waiting[0];
+const nextOf = ({ waiting }: Outbox): Write | undefined =>
+  waiting.find(({ hasFile }) => !hasFile) ?? waiting[0];
 
 let turn: Promise<void> = Promise.resolve();
 let retry: ReturnType<typeof setTimeout> | undefined;
@@ -154,8 +155,7 @@ let retry: ReturnType<typeof setTimeout> | undefined;
 async function sendAll(): Promise<void> {
   clearTimeout(retry);
   try {
-    for (let next; isSignedIn() && onlineManager.isOnline() && (next = nextOf(stored()));)
-      await send(next);
+    for (let next; isSignedIn() && onlineManager.isOnline() && (next = nextOf(stored()));) await send(next);
   } catch {
     retry = setTimeout(
       () => void flushOutbox(),

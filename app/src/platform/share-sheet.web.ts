@@ -54,5 +54,7 @@ export async function offerVideo(
     },
   });
   const video = await new Response(response.body.pipeThrough(counted)).blob();
-  return offerFile(new File([video], fileName, { type: response.headers.get('content-type') ?? 'video/mp4' }));
+  return offerFile(
+    new File([video], fileName, { type: response.headers.get('content-type') ?? 'video/mp4' }),
+  );
 }

@@ -2,13 +2,28 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { frameFileName } from './file-name.ts';
 import { cropRect, cropShapes, shapeOf } from './crops.ts';
-import { alignRides, cropsOf, followedRides, followPath, mainRide, planCut, reelFps, sourceTime } from './reel-plan.ts';
+import {
+  alignRides,
+  cropsOf,
+  followedRides,
+  followPath,
+  mainRide,
+  planCut,
+  reelFps,
+  sourceTime,
+} from './reel-plan.ts';
 import { DEFAULT_REEL_STYLE, REEL_LIMITS } from './reels.ts';
 
 const footage = { width: 3840, height: 2160, fps: 60, durationS: 40 };
 const ride = (startS, endS) => ({ startS, endS, bestS: (startS + endS) / 2, confidence: 1 });
 const boxes = (startS, endS, x) =>
-  Array.from({ length: (endS - startS) * 10 }, (_, n) => ({ t: startS + n / 10, x, y: 0.5, w: 0.02, h: 0.08 }));
+  Array.from({ length: (endS - startS) * 10 }, (_, n) => ({
+    t: startS + n / 10,
+    x,
+    y: 0.5,
+    w: 0.02,
+    h: 0.08,
+  }));
 const rides = followedRides(
   {
     rides: [ride(1, 3), ride(10, 14), ride(14, 16)],
@@ -28,28 +43,46 @@ test('a ride goes on across a cut, where the camera cuts too, and the main rider
 
 test('any request gives a part inside the clip, whose time runs forward from one end to the other', () => {
   const moment = fc.option(fc.double({ min: 0, max: 200, noNaN: true }), { nil: undefined });
-  const clips = fc.record({ durationS: fc.double({ min: 0.2, max: 180, noNaN: true }), fps: fc.constantFrom(25, 60, 240) });
+  const clips = fc.record({
+    durationS: fc.double({ min: 0.2, max: 180, noNaN: true }),
+    fps: fc.constantFrom(25, 60, 240),
+  });
   fc.assert(
-    fc.property(fc.record({ startS: moment, endS: moment }), clips, fc.boolean(), fc.boolean(), (cut, clip, slow, found) => {
-      const plan = planCut(cut, { ...DEFAULT_REEL_STYLE, slow }, { ...footage, ...clip }, found ? rides : []);
-      expect(plan.startS).toBeGreaterThanOrEqual(0);
-      expect(plan.endS).toBeLessThanOrEqual(clip.durationS);
-      expect(plan.endS).toBeGreaterThan(plan.startS);
-      expect(plan.endS - plan.startS).toBeLessThan(REEL_LIMITS.longestCutS + 1e-6);
-      expect(sourceTime(plan, 0)).toBeCloseTo(plan.startS);
-      expect(sourceTime(plan, plan.lengthS)).toBeCloseTo(plan.endS);
-    }),
+    fc.property(
+      fc.record({ startS: moment, endS: moment }),
+      clips,
+      fc.boolean(),
+      fc.boolean(),
+      (cut, clip, slow, found) => {
+        const plan = planCut(
+          cut,
+          { ...DEFAULT_REEL_STYLE, slow },
+          { ...footage, ...clip },
+          found ? rides : [],
+        );
+        expect(plan.startS).toBeGreaterThanOrEqual(0);
+        expect(plan.endS).toBeLessThanOrEqual(clip.durationS);
+        expect(plan.endS).toBeGreaterThan(plan.startS);
+        expect(plan.endS - plan.startS).toBeLessThan(REEL_LIMITS.longestCutS + 1e-6);
+        expect(sourceTime(plan, 0)).toBeCloseTo(plan.startS);
+        expect(sourceTime(plan, plan.lengthS)).toBeCloseTo(plan.endS);
+      },
+    ),
     { seed: 1 },
   );
 });
 
 test('a reel’s rate divides its clip’s', () => {
-  expect([15, 23.976, 25, 29.97, 50, 59.94, 100, 240].map(reelFps)).toEqual([30, 23.976, 25, 29.97, 25, 29.97, 25, 30]);
+  expect([15, 23.976, 25, 29.97, 50, 59.94, 100, 240, 119.88, 59.894, 40].map(reelFps)).toEqual([
+    30, 23.976, 25, 29.97, 25, 29.97, 25, 30, 29.97, 29.97, 30,
+  ]);
 });
 
 test('each crop and lettering of a frame has a file name of its own, and a picture tells its shape', () => {
   const names = ['original_500', 'square', 'square_0', 'story'].flatMap((crop) =>
-    ['none', 'ja', 'latin'].map((lettering) => frameFileName('Shōnan', '2026-11-01', { frameMs: 0, look: 'mono', crop, lettering })),
+    ['none', 'ja', 'latin'].map((lettering) =>
+      frameFileName('Shōnan', '2026-11-01', { frameMs: 0, look: 'mono', crop, lettering }),
+    ),
   );
   expect(new Set(names).size).toBe(12);
   expect(names[0]).toBe('shonan-2026-11-01-0-mono.jpg');
@@ -57,7 +90,17 @@ test('each crop and lettering of a frame has a file name of its own, and a pictu
 });
 
 test('two rides share a clock from the shorter run-up to the later end', () => {
-  const sides = [{ clip: footage, ride: ride(0.5, 3) }, { clip: footage, ride: ride(10, 16) }];
-  expect(alignRides(sides)).toEqual({ offsetsS: [0.5, 10], span: { startS: -0.5, endS: expect.closeTo(6.7) }, leader: 1 });
-  expect(alignRides([sides[0], { clip: footage }], 0.2)).toMatchObject({ offsetsS: [0.5, 0.2], span: { startS: -0.2 } });
+  const sides = [
+    { clip: footage, ride: ride(0.5, 3) },
+    { clip: footage, ride: ride(10, 16) },
+  ];
+  expect(alignRides(sides)).toEqual({
+    offsetsS: [0.5, 10],
+    span: { startS: -0.5, endS: expect.closeTo(6.7) },
+    leader: 1,
+  });
+  expect(alignRides([sides[0], { clip: footage }], 0.2)).toMatchObject({
+    offsetsS: [0.5, 0.2],
+    span: { startS: -0.2 },
+  });
 });

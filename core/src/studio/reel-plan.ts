@@ -1,6 +1,13 @@
 import { boxAt, cameraPath, shotsOf, type Box, type RiderBox, type Riders } from '../riders/index.ts';
 import type { Rect, Size } from './crops.ts';
-import { REEL_LIMITS, type Cut, type FollowedRide, type ReelShape, type ReelStyle, type ReelZoom } from './reels.ts';
+import {
+  REEL_LIMITS,
+  type Cut,
+  type FollowedRide,
+  type ReelShape,
+  type ReelStyle,
+  type ReelZoom,
+} from './reels.ts';
 
 export const REEL_SIZES: Record<ReelShape, Size> = {
   '9:16': { width: 1080, height: 1920 },
@@ -49,7 +56,9 @@ const clamp = (value: number, least: number, most: number): number => Math.max(l
 const lengthOf = ({ startS, endS }: Span): number => endS - startS;
 
 const jumps = (from: Box | undefined, to: Box | undefined): boolean =>
-  !from || !to || Math.hypot(from.x + from.w / 2 - to.x - to.w / 2, from.y + from.h / 2 - to.y - to.h / 2) > JUMP;
+  !from ||
+  !to ||
+  Math.hypot(from.x + from.w / 2 - to.x - to.w / 2, from.y + from.h / 2 - to.y - to.h / 2) > JUMP;
 
 /** Everyone who can be followed, in the order of their take-offs. */
 export function followedRides(riders: Riders, durationS: number): FollowedRide[] {
@@ -111,9 +120,14 @@ export function followPath(
   });
 }
 
-/** A whole share of the clip's rate that is near 30, so that motion stays even. */
-export const reelFps = (sourceFps: number): number =>
-  sourceFps < 23 ? 30 : Math.round((sourceFps / Math.ceil(sourceFps / 31)) * 1000) / 1000;
+const USUAL_RATES = [30, 29.97, 25, 24, 23.976];
+
+/** The usual rate that is a whole share of the clip's, so that motion stays even, or else 30. */
+export function reelFps(sourceFps: number): number {
+  const misfit = (fps: number): number => Math.abs(sourceFps / fps / Math.round(sourceFps / fps) - 1);
+  const best = USUAL_RATES.reduce((best, fps) => (misfit(fps) < misfit(best) - 1e-4 ? fps : best));
+  return misfit(best) < 0.02 ? best : 30;
+}
 
 function chooseSpan(cut: Cut, around: Span, bestS: number, durationS: number): Span {
   const { shortestCutS, longestCutS } = REEL_LIMITS;

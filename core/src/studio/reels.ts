@@ -126,7 +126,11 @@ export const reelsContract = {
     .input(byId)
     .output(z.object({ items: z.array(clipCardSchema) })),
   create: oc
-    .route({ method: 'POST', path: '/reels', summary: 'Starts a reel. Ask for it until it is done or failed' })
+    .route({
+      method: 'POST',
+      path: '/reels',
+      summary: 'Starts a reel. Ask for it until it is done or failed',
+    })
     .input(newReelSchema)
     .output(reelSchema),
   list: oc

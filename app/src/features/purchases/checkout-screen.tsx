@@ -36,7 +36,13 @@ function Playing({ purchase: { clipId, thumbUrl } }: { purchase: Purchase }): Re
       <Suspense>
         <Wave clipId={clipId} />
       </Suspense>
-      <IconButton kind="secondary" icon={Maximize} label={t.watch} onPress={() => router.push(`/watch/${clipId}`)} style={styles.corner} />
+      <IconButton
+        kind="secondary"
+        icon={Maximize}
+        label={t.watch}
+        onPress={() => router.push(`/watch/${clipId}`)}
+        style={styles.corner}
+      />
     </View>
   );
 }
@@ -45,7 +51,10 @@ function Playing({ purchase: { clipId, thumbUrl } }: { purchase: Purchase }): Re
 const surfOf = (first: Purchase, paid: Purchase[]): string[] =>
   paid
     .filter(({ spotId }) => spotId === first.spotId)
-    .filter(({ recordedStart }) => Math.abs(Date.parse(recordedStart) - Date.parse(first.recordedStart)) <= SAME_SURF_MS)
+    .filter(
+      ({ recordedStart }) =>
+        Math.abs(Date.parse(recordedStart) - Date.parse(first.recordedStart)) <= SAME_SURF_MS,
+    )
     .sort((a, b) => a.recordedStart.localeCompare(b.recordedStart))
     .map(({ clipId }) => clipId);
 
@@ -67,7 +76,11 @@ function Paid({ checkout }: { checkout: Checkout }): ReactNode {
           ) : (
             <>
               <SaveOriginal clipId={first.clipId} />
-              <Button kind="plain" label={t.openStudio} onPress={() => router.push(`/studio/${first.clipId}`)} />
+              <Button
+                kind="plain"
+                label={t.openStudio}
+                onPress={() => router.push(`/studio/${first.clipId}`)}
+              />
             </>
           )}
         </Column>
@@ -120,13 +133,23 @@ export function CheckoutScreen(): ReactNode {
       footer={
         checkout.data?.state === 'paid' && (
           <Row wrap>
-{origin !== '/clips' && <Button kind="secondary" label={t.backToClips} onPress={back} style={styles.grow} />}
-<Button kind="secondary" label={t.openMyClips} onPress={() => router.replace('/clips?show=mine')} style={styles.grow} /></Row>
+            {origin !== '/clips' && (
+              <Button kind="secondary" label={t.backToClips} onPress={back} style={styles.grow} />
+            )}
+            <Button
+              kind="secondary"
+              label={t.openMyClips}
+              onPress={() => router.replace('/clips?show=mine')}
+              style={styles.grow}
+            />
+          </Row>
         )
       }
     >
       <Loaded query={checkout}>
-        {(data) => (data.state === 'paid' ? <Paid checkout={data} /> : <Unpaid checkout={data} back={back} />)}
+        {(data) =>
+          data.state === 'paid' ? <Paid checkout={data} /> : <Unpaid checkout={data} back={back} />
+        }
       </Loaded>
     </Screen>
   );

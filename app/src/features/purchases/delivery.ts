@@ -62,7 +62,10 @@ async function save(clipId: string, forPhone: boolean): Promise<void> {
 }
 
 /** Downloads and saves a bought clip, after those already under way. */
-export function deliver(clipId: string, forPhone = Platform.OS !== 'web' || sheetTakesVideos()): Promise<void> {
+export function deliver(
+  clipId: string,
+  forPhone = Platform.OS !== 'web' || sheetTakesVideos(),
+): Promise<void> {
   if (isUnderWay(useDeliveries.getState()[clipId])) return queue;
   useOwed.setState(({ clipIds }) => ({ clipIds: [...without(clipIds, clipId), clipId] }));
   report(clipId, { state: 'waiting' });

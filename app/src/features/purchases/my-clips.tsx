@@ -58,7 +58,12 @@ function BoughtTile({ clip, columns }: { clip: BoughtClip; columns: number }): R
             {when} · {filmerName(clip.filmer)}
           </Text>
         </Column>
-        <IconButton kind="plain" icon={Camera} label={`${t.openStudio}: ${spot?.label ?? ''} ${when}`} onPress={() => router.push(`/studio/${clip.id}`)} />
+        <IconButton
+          kind="plain"
+          icon={Camera}
+          label={`${t.openStudio}: ${spot?.label ?? ''} ${when}`}
+          onPress={() => router.push(`/studio/${clip.id}`)}
+        />
         {!hasNews && <SaveIcon clipId={clip.id} />}
       </Row>
       <MakeReel kind="secondary" clipIds={[clip.id]} />

@@ -3,7 +3,9 @@ import { accountStore } from '@/platform/store';
 const REMEMBERED = 10;
 
 /** The page that each recent checkout began on. A browser leaves the app to pay, and loses its history. */
-const useOrigins = accountStore<{ recent: { id: string; path: string }[] }>('checkout origins', { recent: [] });
+const useOrigins = accountStore<{ recent: { id: string; path: string }[] }>('checkout origins', {
+  recent: [],
+});
 
 const originOf = (id: string, recent = useOrigins.getState().recent): string =>
   recent.find((origin) => origin.id === id)?.path ?? '/clips';
@@ -17,6 +19,8 @@ function listOf(path: string): string {
 }
 
 export const rememberOrigin = (id: string, path: string): void =>
-  useOrigins.setState(({ recent }) => ({ recent: [{ id, path: listOf(path) }, ...recent].slice(0, REMEMBERED) }));
+  useOrigins.setState(({ recent }) => ({
+    recent: [{ id, path: listOf(path) }, ...recent].slice(0, REMEMBERED),
+  }));
 
 export const useOrigin = (id: string): string => useOrigins(({ recent }) => originOf(id, recent));

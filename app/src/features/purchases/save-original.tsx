@@ -41,7 +41,8 @@ export function SaveOriginal({ clipId }: { clipId: string }): ReactNode {
   const problem = problemOf(delivery);
   if (!delivery) return <Button kind="secondary" icon={Download} label={t.download} onPress={start} />;
   if (problem) return <DeliveryProblem problem={problem} onRetry={start} />;
-  if (delivery.state === 'ready') return <Button kind="secondary" icon={Share} label={t.toPhotos} onPress={start} />;
+  if (delivery.state === 'ready')
+    return <Button kind="secondary" icon={Share} label={t.toPhotos} onPress={start} />;
   if (delivery.state === 'saved' && delivery.viaSheet)
     return (
       <Notice tone="good" icon={CircleCheck} text={t.shared}>
@@ -80,8 +81,10 @@ export function SaveIcon({ clipId }: { clipId: string }): ReactNode {
   const [icon, label] =
     delivery?.state === 'saved'
       ? [CircleCheck, t.downloadAgain]
-      : delivery?.state === 'ready' ? [Share, t.toPhotos] : delivery
-        ? [RotateCw, t.retry]
-        : [Download, t.download];
+      : delivery?.state === 'ready'
+        ? [Share, t.toPhotos]
+        : delivery
+          ? [RotateCw, t.retry]
+          : [Download, t.download];
   return <IconButton kind="plain" icon={icon} label={label} onPress={() => void deliver(clipId)} />;
 }

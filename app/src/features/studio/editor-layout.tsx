@@ -19,7 +19,14 @@ interface Props {
 }
 
 /** Fits the screen, except with large text, where all of it scrolls. */
-export function EditorLayout({ stage, scrubber, pickers, actions, toolsHeight = TOOLS_HEIGHT, scrubberHeight = 124 }: Props): ReactNode {
+export function EditorLayout({
+  stage,
+  scrubber,
+  pickers,
+  actions,
+  toolsHeight = TOOLS_HEIGHT,
+  scrubberHeight = 124,
+}: Props): ReactNode {
   const { width, height } = useWindowDimensions();
   const sideBySide = useIsWide() || width > height;
   const fit = (!useIsCramped() || sideBySide) && styles.grow;
@@ -29,7 +36,14 @@ export function EditorLayout({ stage, scrubber, pickers, actions, toolsHeight = 
     <ScrollView bounces={false} contentContainerStyle={[fit, sideBySide && styles.sideBySide]}>
       <View style={sideBySide && styles.grow}>
         <View style={sideBySide ? styles.grow : { height: stageHeight }}>{stage}</View>
-        <Column gap="xs" style={[styles.scrubber, { minHeight: scrubberHeight + (sideBySide ? space.xs : 0) }, sideBySide && styles.flush]}>
+        <Column
+          gap="xs"
+          style={[
+            styles.scrubber,
+            { minHeight: scrubberHeight + (sideBySide ? space.xs : 0) },
+            sideBySide && styles.flush,
+          ]}
+        >
           {scrubber}
         </Column>
       </View>

@@ -114,7 +114,16 @@ export function Editor({ clip, graphics, source, start }: Props): ReactNode {
       }
       actions={
         <Actions
-          request={{ graphics, source, index, recipe, crop, lettering, spot, recordedStart: clip.recordedStart }}
+          request={{
+            graphics,
+            source,
+            index,
+            recipe,
+            crop,
+            lettering,
+            spot,
+            recordedStart: clip.recordedStart,
+          }}
           exact={exact}
         />
       }

@@ -48,7 +48,8 @@ export const strings = defineStrings({
     toPhotos: 'Save to Photos',
     shared: 'Handed to the share sheet',
     denied: 'It is kept in the app. To add it to the camera roll too, allow access to photos in Settings.',
-    notInCameraRoll: 'It is kept in the app, but the camera roll did not take it. Free some space and save it again.',
+    notInCameraRoll:
+      'It is kept in the app, but the camera roll did not take it. Free some space and save it again.',
     openGallery: 'Open saved frames',
     gallery: 'Saved frames and reels',
     waiting: (count: number) =>
@@ -119,8 +120,10 @@ export const strings = defineStrings({
     readyToSave: '準備ができました。共有メニューで「保存」か、投稿するアプリを選んでください。',
     toPhotos: '写真アプリに保存',
     shared: '共有メニューに送りました',
-    denied: 'アプリ内には保存されています。カメラロールにも保存するには、設定で写真へのアクセスを許可してください。',
-    notInCameraRoll: 'アプリ内には保存されていますが、カメラロールに追加できませんでした。空き容量を確認して、もう一度保存してください。',
+    denied:
+      'アプリ内には保存されています。カメラロールにも保存するには、設定で写真へのアクセスを許可してください。',
+    notInCameraRoll:
+      'アプリ内には保存されていますが、カメラロールに追加できませんでした。空き容量を確認して、もう一度保存してください。',
     openGallery: '保存したフレームを見る',
     gallery: '保存したフレーム・リール',
     waiting: (count) => `電波が戻り次第、${count}枚を「保存したフレーム」に追加します。`,

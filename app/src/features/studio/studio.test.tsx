@@ -145,7 +145,10 @@ test('acceptance 8: offline, a downloaded clip in Mono reaches the camera roll a
   const network = jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response());
   onlineManager.setOnline(true);
   await flushOutbox();
-  expect(network).toHaveBeenLastCalledWith('http://localhost/upload', expect.objectContaining({ body: saved }));
+  expect(network).toHaveBeenLastCalledWith(
+    'http://localhost/upload',
+    expect.objectContaining({ body: saved }),
+  );
   expect(useOutbox.getState().waiting).toEqual([]);
 });
 

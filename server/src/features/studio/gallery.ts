@@ -20,7 +20,12 @@ export async function listFrames(
 ): Promise<Page<SavedFrame>> {
   const paging = newestFirst(savedFrames.createdAt, savedFrames.id, query);
   const rows = await ctx.db
-    .select({ frame: savedFrames, recordedStart: clips.recordedStart, source: { width: clips.width, height: clips.height }, spot: spots })
+    .select({
+      frame: savedFrames,
+      recordedStart: clips.recordedStart,
+      source: { width: clips.width, height: clips.height },
+      spot: spots,
+    })
     .from(savedFrames)
     .innerJoin(clips, eq(clips.id, savedFrames.clipId))
     .innerJoin(spots, eq(spots.id, clips.spotId))

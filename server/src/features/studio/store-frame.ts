@@ -36,7 +36,11 @@ export async function deleteFrames(ctx: Context, tx: Db, which: SQL | undefined)
   return deleted.length;
 }
 
-type Details = Pick<SavedFrameRow, 'id' | 'userId' | 'clipId' | 'frameMs' | 'look' | 'artStyle' | 'lettered'> & Partial<Pick<SavedFrameRow, 'crop' | 'lettering'>>;
+type Details = Pick<
+  SavedFrameRow,
+  'id' | 'userId' | 'clipId' | 'frameMs' | 'look' | 'artStyle' | 'lettered'
+> &
+  Partial<Pick<SavedFrameRow, 'crop' | 'lettering'>>;
 
 /**
  * Writes the picture and its thumbnail, then the row. Call it outside a transaction: `alongside` runs in

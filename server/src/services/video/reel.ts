@@ -68,7 +68,11 @@ function slowFilters({ startS, slow }: CutPlan): string[] {
 }
 
 /** The clip's sound, deepened where it is slowed, or silence. It lasts exactly `lengthS`, so that parts join in step. */
-function soundGraph({ audioTracks: [track] }: VideoFacts, { startS, slow }: CutPlan, lengthS: number): string {
+function soundGraph(
+  { audioTracks: [track] }: VideoFacts,
+  { startS, slow }: CutPlan,
+  lengthS: number,
+): string {
   const end = `atrim=end=${lengthS},afade=d=${FADE_S},afade=t=out:st=${Math.max(0, lengthS - FADE_S)}:d=${FADE_S}[sound]`;
   if (!track) return `anullsrc=r=${SAMPLE_RATE}:cl=stereo,${end}`;
   const plain = `[0:${track.index}]aresample=${SAMPLE_RATE}:async=1:first_pts=0,aformat=channel_layouts=stereo,apad=whole_dur=${lengthS + 1}`;
@@ -114,7 +118,11 @@ export async function renderPart(
     await movingCrop(crops, { source, output: picture, fps }, `${target}.txt`),
     // Asked for here, eight bits come out of the crop's own scaling. Log needs all that it has.
     ...(facts.hdr ? ['format=yuv420p'] : []),
-    quickDisplayFilters({ ...facts, ...picture, interlaced: false, crop: null }, picture.width, picture.height),
+    quickDisplayFilters(
+      { ...facts, ...picture, interlaced: false, crop: null },
+      picture.width,
+      picture.height,
+    ),
     ...lookFilters(part.look),
     ...backdrop(part),
   ];
@@ -126,12 +134,18 @@ export async function renderPart(
       `[layer${place}][png${place}]overlay=${left}:${top}[layer${place + 1}]`,
     );
   }
-  const best = Math.max(0, crops.findLastIndex(({ t }) => t <= plan.bestS));
+  const best = Math.max(
+    0,
+    crops.findLastIndex(({ t }) => t <= plan.bestS),
+  );
   const shrink = POSTER_SIDE / Math.max(size.width, size.height);
   const still = `select='eq(n,${best})',scale=${Math.round(size.width * shrink)}:-2:in_color_matrix=bt709:out_color_matrix=bt601,format=yuvj420p`;
-  graph.push(`[layer${layers.length}]${poster ? `split[video][still];[still]${still}[poster]` : 'null[video]'}`);
+  graph.push(
+    `[layer${layers.length}]${poster ? `split[video][still];[still]${still}[poster]` : 'null[video]'}`,
+  );
 
-  const framesIn = (output: Buffer): number => Number([...String(output).matchAll(/^frame=(\d+)/gm)].at(-1)?.[1] ?? 0);
+  const framesIn = (output: Buffer): number =>
+    Number([...String(output).matchAll(/^frame=(\d+)/gm)].at(-1)?.[1] ?? 0);
   // A quarter of a frame early, so that rounding cannot lose the first one.
   const seekS = Math.max(0, facts.leadInS + plan.startS - 0.25 / facts.nominalFps);
   const report = await runVideoTool(
@@ -143,7 +157,9 @@ export async function renderPart(
       ...['-reinit_filter:v', '0', ...untrustedInput(file), '-filter_complex', graph.join(';')],
       ...['-map', '[video]', '-map', '[sound]', ...reelEncoder(fps), '-c:a', 'pcm_s16le'],
       ...['-map_metadata', '-1', '-map_chapters', '-1', '-f', 'mov', target],
-      ...(poster ? ['-map', '[poster]', '-fps_mode', 'passthrough', '-q:v', '3', '-update', '1', poster] : []),
+      ...(poster
+        ? ['-map', '[poster]', '-fps_mode', 'passthrough', '-q:v', '3', '-update', '1', poster]
+        : []),
     ],
     {
       timeLimitMs: 300_000 + lengthS * 60_000,

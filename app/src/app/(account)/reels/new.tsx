@@ -2,4 +2,6 @@ import { lazy } from 'react';
 
 export { ScreenFailed as ErrorBoundary } from '@/features/offline';
 
-export default lazy(async () => ({ default: (await import('@/features/studio/reels/editor-screen')).ReelEditorScreen }));
+export default lazy(async () => ({
+  default: (await import('@/features/studio/reels/editor-screen')).ReelEditorScreen,
+}));

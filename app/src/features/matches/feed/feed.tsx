@@ -71,7 +71,13 @@ function Visit({ onShow, ...props }: FeedProps & { onShow: (clipId: string) => v
       {focused && <StatusBar style="light" />}
       <SafeAreaView role="main" style={{ flex: 1, backgroundColor: overFootage.ground }}>
         {fromGrid && source ? (
-          <Sorter source={source} startKey={props.clipId} fetchClip={props.fetchClip} onShow={onShow} onClose={close} />
+          <Sorter
+            source={source}
+            startKey={props.clipId}
+            fetchClip={props.fetchClip}
+            onShow={onShow}
+            onClose={close}
+          />
         ) : (
           <LoneClip {...props} onClose={close} />
         )}

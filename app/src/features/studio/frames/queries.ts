@@ -1,10 +1,5 @@
 import type { BoughtClip } from '@surf/core/purchases';
-import {
-  QueryObserver,
-  queryOptions,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { QueryObserver, queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { queryClient } from '@/platform/query-client';
 import { openDeviceSource } from './device-source';
 import { openServerSource } from './server-source';

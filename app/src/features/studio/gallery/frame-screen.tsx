@@ -81,7 +81,11 @@ function Frame({ frame }: { frame: SavedFrame }): ReactNode {
             kind="plain"
             icon={Film}
             label={t.toStudio}
-            onPress={() => router.push(`/studio/${clipId}?frameMs=${frameMs}&look=${look}&crop=${crop}&lettering=${lettering}`)}
+            onPress={() =>
+              router.push(
+                `/studio/${clipId}?frameMs=${frameMs}&look=${look}&crop=${crop}&lettering=${lettering}`,
+              )
+            }
           />
         </Column>
       </Column>

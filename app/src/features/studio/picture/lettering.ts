@@ -1,4 +1,12 @@
-import { dateRules, INKS, typeset, type Block, type LetteringText, type Line, type Size } from '@surf/core/studio';
+import {
+  dateRules,
+  INKS,
+  typeset,
+  type Block,
+  type LetteringText,
+  type Line,
+  type Size,
+} from '@surf/core/studio';
 import { place, type Placement, type Sample, type Setting } from './placement';
 import type { SkCanvas, SkFont, SkiaApi, SkTypeface } from './skia-types';
 

@@ -35,7 +35,10 @@ interface Props {
 export function CompareSheet({ clipId, onChoose, onClose }: Props): ReactNode {
   const t = useStrings(strings);
   const clips = useInfiniteQuery(
-    queries.purchases.myClips.infiniteOptions({ ...byCursor, input: (cursor: string | undefined) => ({ cursor }) }),
+    queries.purchases.myClips.infiniteOptions({
+      ...byCursor,
+      input: (cursor: string | undefined) => ({ cursor }),
+    }),
   );
   return (
     <Sheet fill title={t.compareWith} onClose={onClose}>

@@ -37,7 +37,8 @@ export function PlayerScreen(): ReactNode {
   const spot = useSpot(clip.data?.spotId);
   const [other, setOther] = useState<ClipCard | null>(null);
   const [choosing, setChoosing] = useState(false);
-  const title = clip.data && spot ? `${spot.label} · ${format.day(clip.data.recordedStart, spot.timeZone)}` : t.player;
+  const title =
+    clip.data && spot ? `${spot.label} · ${format.day(clip.data.recordedStart, spot.timeZone)}` : t.player;
   usePageTitle(title);
   return (
     <ForcedScheme value="dark">

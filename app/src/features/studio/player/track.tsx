@@ -29,7 +29,11 @@ interface Props {
 }
 
 /** Has the value that a screen reader announces, apart from the track, which would otherwise render each second. */
-function Position({ range, playhead, onSeek }: Pick<Props, 'range' | 'playhead'> & { onSeek: (toS: number) => void }): ReactNode {
+function Position({
+  range,
+  playhead,
+  onSeek,
+}: Pick<Props, 'range' | 'playhead'> & { onSeek: (toS: number) => void }): ReactNode {
   const t = useStrings(strings);
   const seconds = useStore(playhead, ({ atS }) => Math.max(0, Math.floor(atS - range.startS)));
   return (
@@ -84,22 +88,34 @@ export function Track({ range, playhead, onHold, trim, ground }: Props): ReactNo
 
   return (
     <GestureDetector gesture={drag}>
-      <View collapsable={false} onLayout={({ nativeEvent }) => setOuter(nativeEvent.layout.width)} style={styles.track}>
+      <View
+        collapsable={false}
+        onLayout={({ nativeEvent }) => setOuter(nativeEvent.layout.width)}
+        style={styles.track}
+      >
         {ground ? ground(width) : <View style={styles.line} />}
         <Position range={range} playhead={playhead} onSeek={seek} />
         {trim && (
           <>
             <View style={[styles.cutOff, { left: HANDLE, width: xOf(kept.startS) - HANDLE }]} />
             <View style={[styles.cutOff, { left: xOf(kept.endS), right: HANDLE }]} />
-            <View style={[styles.kept, { left: xOf(kept.startS), width: (kept.endS - kept.startS) * perS }]} />
+            <View
+              style={[styles.kept, { left: xOf(kept.startS), width: (kept.endS - kept.startS) * perS }]}
+            />
             {(['startS', 'endS'] as const).map((end) => (
               <View
                 key={end}
-                {...sliderProps(t[end], (steps) => trim.onMove(end, clamp(kept[end] + steps * STEP_S, startS, range.endS)))}
+                {...sliderProps(t[end], (steps) =>
+                  trim.onMove(end, clamp(kept[end] + steps * STEP_S, startS, range.endS)),
+                )}
                 aria-valuemin={0}
                 aria-valuemax={range.endS}
                 aria-valuenow={Math.round(kept[end] * 10) / 10}
-                style={[styles.handle, styles[end], { left: xOf(kept[end]) - (end === 'startS' ? HANDLE : 0) }]}
+                style={[
+                  styles.handle,
+                  styles[end],
+                  { left: xOf(kept[end]) - (end === 'startS' ? HANDLE : 0) },
+                ]}
               >
                 <View style={styles.grip} />
               </View>
@@ -118,8 +134,20 @@ const useStyles = themedStyles((colors) => ({
   track: { height: TARGET + 4, justifyContent: 'center', paddingHorizontal: HANDLE, cursor: 'pointer' },
   line: { height: 4, borderRadius: radius.round, backgroundColor: colors.chosen },
   cutOff: { ...across, backgroundColor: `${colors.ground}B8`, pointerEvents: 'none' },
-  kept: { ...across, borderTopWidth: 3, borderBottomWidth: 3, borderColor: colors.sea, pointerEvents: 'none' },
-  handle: { ...across, width: HANDLE, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.sea },
+  kept: {
+    ...across,
+    borderTopWidth: 3,
+    borderBottomWidth: 3,
+    borderColor: colors.sea,
+    pointerEvents: 'none',
+  },
+  handle: {
+    ...across,
+    width: HANDLE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.sea,
+  },
   startS: { borderTopLeftRadius: radius.sm, borderBottomLeftRadius: radius.sm },
   endS: { borderTopRightRadius: radius.sm, borderBottomRightRadius: radius.sm },
   grip: { width: 3, height: 18, borderRadius: radius.round, backgroundColor: colors.onSea },

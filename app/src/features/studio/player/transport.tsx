@@ -49,7 +49,11 @@ export function TransportBar({
     <Row gap="xs">
       <IconButton icon={paused ? Play : Pause} label={paused ? t.play : t.pause} onPress={toggle} />
       <Column grow>{children}</Column>
-      <IconButton icon={muted ? VolumeX : Volume2} label={muted ? t.soundOn : t.soundOff} onPress={() => setMuted(!muted)} />
+      <IconButton
+        icon={muted ? VolumeX : Volume2}
+        label={muted ? t.soundOn : t.soundOff}
+        onPress={() => setMuted(!muted)}
+      />
     </Row>
   );
 }

@@ -31,7 +31,10 @@ type PaneProps = Omit<FollowProps, 'camera' | 'size'> & { room: Size; ride: Foll
 function Pane({ room, ride, ...props }: PaneProps): ReactNode {
   const { width, height } = props.clip;
   const aspect = ride ? Math.max(NARROWEST, room.width / room.height) : width / height;
-  const camera = useMemo(() => followPath({ width, height }, ride, aspect, 'normal'), [width, height, ride, aspect]);
+  const camera = useMemo(
+    () => followPath({ width, height }, ride, aspect, 'normal'),
+    [width, height, ride, aspect],
+  );
   const size = fit(room, aspect);
   return (
     <Lens size={size}>
@@ -80,9 +83,17 @@ export function Viewer({ clips, action }: { clips: ClipCard[]; action: ReactNode
                 )}
                 {side > 0 && (
                   <Row gap="xs" style={styles.nudge}>
-                    <IconButton icon={ChevronLeft} label={t.earlier} onPress={() => setNudgeS(nudgeS - NUDGE_S)} />
+                    <IconButton
+                      icon={ChevronLeft}
+                      label={t.earlier}
+                      onPress={() => setNudgeS(nudgeS - NUDGE_S)}
+                    />
                     <Text kind="label">{t.takeOff}</Text>
-                    <IconButton icon={ChevronRight} label={t.later} onPress={() => setNudgeS(nudgeS + NUDGE_S)} />
+                    <IconButton
+                      icon={ChevronRight}
+                      label={t.later}
+                      onPress={() => setNudgeS(nudgeS + NUDGE_S)}
+                    />
                   </Row>
                 )}
               </>
@@ -96,9 +107,19 @@ export function Viewer({ clips, action }: { clips: ClipCard[]; action: ReactNode
             <Track range={span} playhead={playhead} onHold={transport.onHold} />
           </TransportBar>
         </View>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller} contentContainerStyle={styles.chips}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.scroller}
+          contentContainerStyle={styles.chips}
+        >
           {Object.entries(SLOW_RATES).map(([label, slow]) => (
-            <Chip key={label} label={label} selected={rate === slow} onPress={() => setRate(rate === slow ? 1 : slow)} />
+            <Chip
+              key={label}
+              label={label}
+              selected={rate === slow}
+              onPress={() => setRate(rate === slow ? 1 : slow)}
+            />
           ))}
           {sides.some(({ rides }) => rides.length > 0) && (
             <Chip icon={Focus} label={t.follow} selected={follows} onPress={() => setFollows(!follows)} />
@@ -129,5 +150,11 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 1 },
   chips: { gap: space.sm, paddingHorizontal: space.md },
   action: { paddingHorizontal: space.md, paddingVertical: space.xs },
-  nudge: { position: 'absolute', bottom: space.sm, right: space.sm, borderRadius: radius.round, backgroundColor: overFootage.scrim },
+  nudge: {
+    position: 'absolute',
+    bottom: space.sm,
+    right: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: overFootage.scrim,
+  },
 });

@@ -13,7 +13,10 @@ function Looping({ clip, room }: { clip: ClipCard; room: Size }): ReactNode {
   const [{ rides, loading } = NO_RIDES] = useRides([clip.id]);
   const ride = rides[mainRide(rides) ?? -1];
   const aspect = ride ? room.width / room.height : width / height;
-  const camera = useMemo(() => followPath({ width, height }, ride, aspect, 'normal'), [width, height, ride, aspect]);
+  const camera = useMemo(
+    () => followPath({ width, height }, ride, aspect, 'normal'),
+    [width, height, ride, aspect],
+  );
   const span = spanAround(ride, clip);
   if (loading) return null;
   return (
@@ -31,5 +34,9 @@ function Looping({ clip, room }: { clip: ClipCard; room: Size }): ReactNode {
 /** A bought clip's ride, silent and looping, over the whole of its parent. */
 export default function Wave({ clipId }: { clipId: string }): ReactNode {
   const clip = useBoughtClip(clipId).data;
-  return <Room style={StyleSheet.absoluteFill}>{(room) => clip && <Looping key={clip.id} clip={clip} room={room} />}</Room>;
+  return (
+    <Room style={StyleSheet.absoluteFill}>
+      {(room) => clip && <Looping key={clip.id} clip={clip} room={room} />}
+    </Room>
+  );
 }

@@ -30,7 +30,15 @@ interface Props {
 }
 
 /** The reel's clips, to choose among, add to, reorder and take out. */
-export function ClipOrder({ joined, companions, current, playsAll, onPlayAll, onSelect, onChange }: Props): ReactNode {
+export function ClipOrder({
+  joined,
+  companions,
+  current,
+  playsAll,
+  onPlayAll,
+  onSelect,
+  onChange,
+}: Props): ReactNode {
   const styles = useStyles();
   const t = useStrings(strings);
   const [adding, setAdding] = useState(false);
@@ -38,7 +46,10 @@ export function ClipOrder({ joined, companions, current, playsAll, onPlayAll, on
   const spare = companions.filter(({ id }) => !ids.includes(id));
   const rest = ids.filter((_, place) => place !== current);
   const moveEarlier = (): void =>
-    onChange([...rest.slice(0, current - 1), ...ids.slice(current, current + 1), ...rest.slice(current - 1)], current - 1);
+    onChange(
+      [...rest.slice(0, current - 1), ...ids.slice(current, current + 1), ...rest.slice(current - 1)],
+      current - 1,
+    );
   if (ids.length === 1 && spare.length === 0) return null;
   return (
     <Column>
@@ -59,20 +70,30 @@ export function ClipOrder({ joined, companions, current, playsAll, onPlayAll, on
             ))}
           </View>
         )}
-        {spare.length > 0 && ids.length < REEL_LIMITS.clips && <Chip icon={Plus} label={t.add} onPress={() => setAdding(true)} />}
+        {spare.length > 0 && ids.length < REEL_LIMITS.clips && (
+          <Chip icon={Plus} label={t.add} onPress={() => setAdding(true)} />
+        )}
       </Row>
       {ids.length > 1 && (
         <Row wrap gap="xs">
           <Chip icon={ListVideo} label={t.playAll} selected={playsAll} onPress={() => onPlayAll(!playsAll)} />
           <IconButton icon={ArrowLeft} label={t.moveEarlier} disabled={current === 0} onPress={moveEarlier} />
-          <IconButton icon={Trash} label={t.takeOut} onPress={() => onChange(rest, Math.max(0, current - 1))} />
+          <IconButton
+            icon={Trash}
+            label={t.takeOut}
+            onPress={() => onChange(rest, Math.max(0, current - 1))}
+          />
         </Row>
       )}
       {adding && (
         <Sheet title={t.add} onClose={() => setAdding(false)}>
           <Column>
             {spare.map((clip) => (
-              <ClipRow key={clip.id} clip={clip} onPress={() => (onChange([...ids, clip.id], ids.length), setAdding(false))} />
+              <ClipRow
+                key={clip.id}
+                clip={clip}
+                onPress={() => (onChange([...ids, clip.id], ids.length), setAdding(false))}
+              />
             ))}
           </Column>
         </Sheet>

@@ -36,7 +36,12 @@ export function ReelEditorScreen(): ReactNode {
         {from ? (
           <Loaded query={earlier}>{(reel) => <WithClips start={reel} />}</Loaded>
         ) : (
-          <WithClips start={{ cuts: [...new Set(clips.split(','))].map((clipId) => ({ clipId })), style: DEFAULT_REEL_STYLE }} />
+          <WithClips
+            start={{
+              cuts: [...new Set(clips.split(','))].map((clipId) => ({ clipId })),
+              style: DEFAULT_REEL_STYLE,
+            }}
+          />
         )}
       </Screen>
     </ForcedScheme>

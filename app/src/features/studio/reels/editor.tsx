@@ -102,7 +102,11 @@ export function ReelEditor({ start, companions }: Props): ReactNode {
             {part.looking && <Notice text={t.looking} />}
             {rides.length > 1 && (
               <Row wrap>
-                <RideChips rides={rides} value={plan.ride} onChange={(ride) => replace({ clipId: clip.id, ride })} />
+                <RideChips
+                  rides={rides}
+                  value={plan.ride}
+                  onChange={(ride) => replace({ clipId: clip.id, ride })}
+                />
               </Row>
             )}
             <StylePickers
@@ -127,7 +131,9 @@ export function ReelEditor({ start, companions }: Props): ReactNode {
         actions={
           <Button
             icon={Clapperboard}
-            label={totalS > lengthS ? t.tooLong(format.length(lengthS)) : `${t.make(1)} · ${format.length(totalS)}`}
+            label={
+              totalS > lengthS ? t.tooLong(format.length(lengthS)) : `${t.make(1)} · ${format.length(totalS)}`
+            }
             disabled={totalS > lengthS}
             busy={order.isPending}
             onPress={() => order.mutate({ cuts: parts.map((each) => each.cut), style })}

@@ -1,5 +1,12 @@
 import type { ClipCard } from '@surf/core/clips';
-import { followPath, REEL_SIZES, type CutPlan, type FollowedRide, type ReelStyle, type Size } from '@surf/core/studio';
+import {
+  followPath,
+  REEL_SIZES,
+  type CutPlan,
+  type FollowedRide,
+  type ReelStyle,
+  type Size,
+} from '@surf/core/studio';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -25,19 +32,30 @@ interface Props extends Pick<FollowProps, 'playhead' | 'playing' | 'muted' | 'on
 export function ReelPreview({ clip, rides, plan, style, room, ...playback }: Props): ReactNode {
   const t = useStrings(strings);
   const overlays = useQuery(
-    queries.reels.overlays.queryOptions({ input: { id: clip.id }, gcTime: 60_000, meta: { transient: true } }),
+    queries.reels.overlays.queryOptions({
+      input: { id: clip.id },
+      gcTime: 60_000,
+      meta: { transient: true },
+    }),
   ).data?.[style.shape];
   const { picture, slow } = plan;
   const { width, height } = clip;
   const [ride, aspect] = [rides[plan.ride ?? -1], picture.width / picture.height];
-  const camera = useMemo(() => followPath({ width, height }, ride, aspect, style.zoom), [width, height, ride, aspect, style.zoom]);
+  const camera = useMemo(
+    () => followPath({ width, height }, ride, aspect, style.zoom),
+    [width, height, ride, aspect, style.zoom],
+  );
   const reel = REEL_SIZES[style.shape];
   const size = fit(room, reel.width / reel.height);
   const scale = size.width / reel.width;
   return (
     <View role="group" aria-label={t.preview} style={[styles.reel, size]}>
       <LookLayers look={style.look}>
-        <SignedImage url={clip.closeUp?.frameUrl ?? clip.thumbUrl} blurRadius={24} style={[StyleSheet.absoluteFill, styles.backdrop]} />
+        <SignedImage
+          url={clip.closeUp?.frameUrl ?? clip.thumbUrl}
+          blurRadius={24}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+        />
       </LookLayers>
       <Footage
         key={clip.id}
@@ -61,7 +79,13 @@ export function ReelPreview({ clip, rides, plan, style, room, ...playback }: Pro
 }
 
 const styles = StyleSheet.create({
-  reel: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radius.md, backgroundColor: '#000' },
+  reel: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.md,
+    backgroundColor: '#000',
+  },
   backdrop: { opacity: 0.6 },
   overlay: { pointerEvents: 'none' },
 });

@@ -25,7 +25,8 @@ export const useReels = (): Reel[] =>
     }),
   ).data?.items ?? [];
 
-export const refreshReels = (): Promise<void> => queryClient.invalidateQueries({ queryKey: queries.reels.list.key() });
+export const refreshReels = (): Promise<void> =>
+  queryClient.invalidateQueries({ queryKey: queries.reels.list.key() });
 
 interface Order {
   cuts: Cut[];

@@ -52,7 +52,14 @@ function Handover({ reel }: { reel: Reel }): ReactNode {
           style={styles.half}
         />
         {shareReel && (
-          <Button kind="secondary" icon={Share} label={t.share} busy={sharing.isPending} onPress={() => sharing.mutate()} style={styles.half} />
+          <Button
+            kind="secondary"
+            icon={Share}
+            label={t.share}
+            busy={sharing.isPending}
+            onPress={() => sharing.mutate()}
+            style={styles.half}
+          />
         )}
       </Row>
     </>
@@ -86,7 +93,12 @@ function Page({ reel }: { reel: Reel }): ReactNode {
           </Notice>
         )}
         {reel.state === 'done' && <Handover reel={reel} />}
-        <Button kind="secondary" icon={SlidersHorizontal} label={t.change} onPress={() => router.push(`/reels/new?from=${reel.id}`)} />
+        <Button
+          kind="secondary"
+          icon={SlidersHorizontal}
+          label={t.change}
+          onPress={() => router.push(`/reels/new?from=${reel.id}`)}
+        />
       </Column>
     </View>
   );
@@ -117,8 +129,13 @@ export function ReelScreen(): ReactNode {
         width="wide"
         home="/frames"
         title={t.reel}
-        subtitle={reel.data && spot && `${spot.label} · ${format.day(reel.data.recordedStart, spot.timeZone)}`}
-        actions={reel.data && !gone && <IconButton icon={Trash} label={t.delete} onPress={() => setConfirming(true)} />}
+        subtitle={
+          reel.data && spot && `${spot.label} · ${format.day(reel.data.recordedStart, spot.timeZone)}`
+        }
+        actions={
+          reel.data &&
+          !gone && <IconButton icon={Trash} label={t.delete} onPress={() => setConfirming(true)} />
+        }
       >
         {gone ? (
           <ErrorState error={reel.error} onRetry={reel.refetch} />

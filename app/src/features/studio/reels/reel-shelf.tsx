@@ -21,7 +21,11 @@ function Cover({ reel }: { reel: Reel }): ReactNode {
   const day = format.day(reel.recordedStart, spot?.timeZone);
   const state = isUnderWay(reel) ? t.making : reel.durationS ? format.length(reel.durationS) : t.failed;
   return (
-    <Tap aria-label={`${t.reel}: ${spot?.label ?? ''}, ${day}, ${state}`} onPress={() => router.push(`/reels/${reel.id}`)} style={styles.cover}>
+    <Tap
+      aria-label={`${t.reel}: ${spot?.label ?? ''}, ${day}, ${state}`}
+      onPress={() => router.push(`/reels/${reel.id}`)}
+      style={styles.cover}
+    >
       <View style={styles.picture}>
         <SignedImage url={reel.thumbUrl} style={StyleSheet.absoluteFill} />
         <Badge onFootage label={state} />

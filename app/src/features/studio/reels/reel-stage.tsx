@@ -23,7 +23,14 @@ function Rehearsal({ reel: { cuts, style }, clip, room }: Props & { clip: ClipCa
   const [{ rides, loading } = NO_RIDES] = useRides([clip.id]);
   const plan = planCut(cuts[0] ?? { clipId: clip.id }, style, clip, rides);
   if (loading) return null;
-  return <ReelPreview {...{ clip, rides, plan, style, room, playhead }} playing muted onEnd={() => playhead.seek(plan.startS)} />;
+  return (
+    <ReelPreview
+      {...{ clip, rides, plan, style, room, playhead }}
+      playing
+      muted
+      onEnd={() => playhead.seek(plan.startS)}
+    />
+  );
 }
 
 function Finished({ reel, room }: Props): ReactNode {
@@ -35,14 +42,22 @@ function Finished({ reel, room }: Props): ReactNode {
     setFailed(false);
   }
   const focused = useIsFocused();
-  const player = useVideoPlayer(uri, (created) => Object.assign(created, { loop: true, muted: Platform.OS === 'web' }));
+  const player = useVideoPlayer(uri, (created) =>
+    Object.assign(created, { loop: true, muted: Platform.OS === 'web' }),
+  );
   useEventListener(player, 'statusChange', ({ status }) => setFailed(status === 'error'));
   useEffect(() => (focused ? player.play() : player.pause()), [player, focused, uri]);
   const { width, height } = REEL_SIZES[reel.style.shape];
   return (
     <View style={[styles.reel, fit(room, width / height)]}>
       <SignedImage url={reel.thumbUrl} style={StyleSheet.absoluteFill} />
-      <VideoView player={player} playsInline contentFit="contain" surfaceType="textureView" style={styles.video} />
+      <VideoView
+        player={player}
+        playsInline
+        contentFit="contain"
+        surfaceType="textureView"
+        style={styles.video}
+      />
     </View>
   );
 }

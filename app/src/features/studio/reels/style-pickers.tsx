@@ -30,7 +30,13 @@ function Looks({ style, thumbUrl, onChange }: Props): ReactNode {
   return (
     <View role="radiogroup" aria-label={t.look} style={styles.looks}>
       {lookSchema.options.map((look) => (
-        <Tap key={look} role="radio" aria-checked={look === style.look} onPress={() => onChange({ look })} style={{ width }}>
+        <Tap
+          key={look}
+          role="radio"
+          aria-checked={look === style.look}
+          onPress={() => onChange({ look })}
+          style={{ width }}
+        >
           <View style={[styles.ring, look === style.look && styles.chosen]}>
             <View style={styles.tile}>
               <LookLayers look={look}>
@@ -59,8 +65,18 @@ export function StylePickers(props: Props): ReactNode {
   return (
     <>
       <Row wrap>
-        <Chip icon={Snail} label={t.slow} selected={style.slow} onPress={() => onChange({ slow: !style.slow })} />
-        <Chip icon={Video} label={t.credit} selected={style.credit} onPress={() => onChange({ credit: !style.credit })} />
+        <Chip
+          icon={Snail}
+          label={t.slow}
+          selected={style.slow}
+          onPress={() => onChange({ slow: !style.slow })}
+        />
+        <Chip
+          icon={Video}
+          label={t.credit}
+          selected={style.credit}
+          onPress={() => onChange({ credit: !style.credit })}
+        />
       </Row>
       <Segmented
         label={t.shape}

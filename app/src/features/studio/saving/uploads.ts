@@ -31,7 +31,9 @@ export async function addToGallery(frame: NewFrame, jpeg: Jpeg): Promise<void> {
 }
 
 export function adoptWaitingFrames(): void {
-  const { state } = JSON.parse(accountStorage.getItem(OLD_LIST) ?? '{}') as { state?: { waiting: NewFrame[] } };
+  const { state } = JSON.parse(accountStorage.getItem(OLD_LIST) ?? '{}') as {
+    state?: { waiting: NewFrame[] };
+  };
   state?.waiting.forEach(queue);
   accountStorage.removeItem(OLD_LIST);
 }

@@ -18,7 +18,13 @@ interface Props {
   transport: Transport;
 }
 
-export const Pictures = memo(function Pictures({ clip, width }: { clip: ClipCard; width: number }): ReactNode {
+export const Pictures = memo(function Pictures({
+  clip,
+  width,
+}: {
+  clip: ClipCard;
+  width: number;
+}): ReactNode {
   const styles = useStyles();
   // Each cell shows the middle of its frame, so that nothing is squeezed.
   const cell = width / STRIP_FRAMES;
@@ -48,28 +54,38 @@ export function Filmstrip({ clip, timesMs, transport }: Props): ReactNode {
   const lastMs = Math.max(1, timesMs.at(-1) ?? 0);
   const dragTo = ({ x }: { x: number }): void =>
     transport.drag(nearestFrame(timesMs, ((x - HEAD / 2) / (width - HEAD)) * lastMs));
-  const drag = usePanGesture({ runOnJS: true, minDistance: 0, onBegin: dragTo, onUpdate: dragTo, onFinalize: () => transport.rest() });
+  const drag = usePanGesture({
+    runOnJS: true,
+    minDistance: 0,
+    onBegin: dragTo,
+    onUpdate: dragTo,
+    onFinalize: () => transport.rest(),
+  });
 
   return (
-    <GestureHandlerRootView style={styles.root}><GestureDetector gesture={drag}><View
-      accessible
-      role="slider"
-      tabIndex={0}
-      aria-label={t.position}
-      aria-valuemin={1}
-      aria-valuemax={count}
-      aria-valuenow={index + 1}
-      aria-valuetext={t.frameOf(index + 1, count)}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) =>
-        transport.step(nativeEvent.actionName === 'increment' ? 1 : -1)
-      }
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={styles.track}
-    >
-      <Pictures clip={clip} width={width} />
-      <View style={[styles.head, { left: ((timesMs[index] ?? 0) / lastMs) * (width - HEAD) }]} />
-    </View></GestureDetector></GestureHandlerRootView>
+    <GestureHandlerRootView style={styles.root}>
+      <GestureDetector gesture={drag}>
+        <View
+          accessible
+          role="slider"
+          tabIndex={0}
+          aria-label={t.position}
+          aria-valuemin={1}
+          aria-valuemax={count}
+          aria-valuenow={index + 1}
+          aria-valuetext={t.frameOf(index + 1, count)}
+          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+          onAccessibilityAction={({ nativeEvent }) =>
+            transport.step(nativeEvent.actionName === 'increment' ? 1 : -1)
+          }
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          style={styles.track}
+        >
+          <Pictures clip={clip} width={width} />
+          <View style={[styles.head, { left: ((timesMs[index] ?? 0) / lastMs) * (width - HEAD) }]} />
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
   );
 }
 

@@ -29,7 +29,13 @@ interface Props {
   onStatus: OnPlayerStatus;
 }
 
-function Video({ uri, source: { timesMs }, transport, onStatus, onError }: Props & { uri: string; onError: () => void }): ReactNode {
+function Video({
+  uri,
+  source: { timesMs },
+  transport,
+  onStatus,
+  onError,
+}: Props & { uri: string; onError: () => void }): ReactNode {
   const player = useVideoPlayer(uri, (created) => Object.assign(created, { muted: true }));
   const { index, motion, byPlayer } = transport;
   const playing = motion === 'playing';

@@ -27,5 +27,12 @@ export const reelsPart: Feature = {
       }
     },
   ],
-  data: [{ table: reels, owner: reels.userId, onDelete: 'delete', exported: { id, cuts, style, state, createdAt } }],
+  data: [
+    {
+      table: reels,
+      owner: reels.userId,
+      onDelete: 'delete',
+      exported: { id, cuts, style, state, createdAt },
+    },
+  ],
 };

@@ -49,14 +49,17 @@ function drawTitle(text: LetteringText | null, shape: ReelShape): Drawing {
   const markup = [
     '<defs><linearGradient id="wash" x1="0" y1="0" x2="0" y2="1">',
     ...[0.5, 0.5, 0.49, 0.46, 0.4, 0.28, 0.14, 0.04, 0].map(
-      (opacity, stop) => `<stop offset="${stop / 8}" stop-color="${INKS.light.wash}" stop-opacity="${opacity}"/>`,
+      (opacity, stop) =>
+        `<stop offset="${stop / 8}" stop-color="${INKS.light.wash}" stop-opacity="${opacity}"/>`,
     ),
     '</linearGradient></defs>',
     box(0, 0, size.width, height, 'fill="url(#wash)"'),
     ...[...block.title, block.date].map((line) =>
       centred(setAcross(line.text, { ...TYPE, ...line }), { x, y: top + line.baseline }),
     ),
-    ...dateRules(block).map((rule) => box(x + rule.left, top + rule.top, rule.width, rule.height, `fill="${TYPE.ink}"`)),
+    ...dateRules(block).map((rule) =>
+      box(x + rule.left, top + rule.top, rule.width, rule.height, `fill="${TYPE.ink}"`),
+    ),
   ];
   return { markup: markup.join(''), area: { left: 0, top: 0, width: size.width, height } };
 }
@@ -92,7 +95,10 @@ async function drawerFor(db: Db, clipId: string): Promise<(overlay: Overlay, sha
 }
 
 /** Everything that a reel of this clip can carry, each at the reel's size, for the player to lay over the clip. */
-export async function overlaysOf(db: Db, clipId: string): Promise<Record<ReelShape, Record<Overlay, string>>> {
+export async function overlaysOf(
+  db: Db,
+  clipId: string,
+): Promise<Record<ReelShape, Record<Overlay, string>>> {
   const draw = await drawerFor(db, clipId);
   const inShape = (shape: ReelShape): Record<Overlay, string> => {
     const svg = (overlay: Overlay): string => toSvg(draw(overlay, shape).markup, REEL_SIZES[shape]);
@@ -102,13 +108,25 @@ export async function overlaysOf(db: Db, clipId: string): Promise<Record<ReelSha
 }
 
 /** The same drawings for the renderer, cut to what they cover, since it blends every pixel of every frame. */
-export async function layersOf(db: Db, clipId: string, { shape, lettering, credit }: ReelStyle): Promise<Layer[]> {
+export async function layersOf(
+  db: Db,
+  clipId: string,
+  { shape, lettering, credit }: ReelStyle,
+): Promise<Layer[]> {
   const draw = await drawerFor(db, clipId);
-  const wanted: Overlay[] = [...(lettering === 'none' ? [] : [lettering]), ...(credit ? ['credit' as const] : [])];
+  const wanted: Overlay[] = [
+    ...(lettering === 'none' ? [] : [lettering]),
+    ...(credit ? ['credit' as const] : []),
+  ];
   return Promise.all(
     wanted.map(async (overlay) => {
       const { markup, area } = draw(overlay, shape);
-      return { ...area, png: await sharp(Buffer.from(toSvg(markup, area))).png({ compressionLevel: 1 }).toBuffer() };
+      return {
+        ...area,
+        png: await sharp(Buffer.from(toSvg(markup, area)))
+          .png({ compressionLevel: 1 })
+          .toBuffer(),
+      };
     }),
   );
 }

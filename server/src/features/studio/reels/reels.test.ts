@@ -36,8 +36,11 @@ async function make(input) {
   const bytes = Buffer.from(await (await fetch(reel.url)).arrayBuffer());
   const file = path.join(dir, `${id}.mp4`);
   await writeFile(file, bytes);
-  const { streams } = JSON.parse(execFileSync('ffprobe', ['-v', 'error', '-show_streams', '-of', 'json', file]));
-  const decode = (...args) => execFileSync('ffmpeg', ['-v', 'error', '-i', file, ...args, '-'], { maxBuffer: 1e8 });
+  const { streams } = JSON.parse(
+    execFileSync('ffprobe', ['-v', 'error', '-show_streams', '-of', 'json', file]),
+  );
+  const decode = (...args) =>
+    execFileSync('ffmpeg', ['-v', 'error', '-i', file, ...args, '-'], { maxBuffer: 1e8 });
   function frames(width, height) {
     const all = decode('-vf', `scale=${width}:${height}:flags=area`, '-pix_fmt', 'rgb24', '-f', 'rawvideo');
     const size = width * height * 3;
@@ -54,7 +57,10 @@ beforeAll(async () => {
   ridden = await publishClip(filmer, { ...where, file: await redRider(360) });
   fast = await publishClip(filmer, { ...where, file: await fastClip() });
   await server.idle();
-  await server.ctx.db.update(clipRiders).set(redRiderTrack([1.8, 2.6])).where(eq(clipRiders.clipId, ridden.id));
+  await server.ctx.db
+    .update(clipRiders)
+    .set(redRiderTrack([1.8, 2.6]))
+    .where(eq(clipRiders.clipId, ridden.id));
 }, 240_000);
 afterAll(() => Promise.all([server.stop(), rm(dir, { recursive: true })]));
 beforeEach(async () => {
@@ -82,7 +88,12 @@ test('one request makes a tall, fast-starting reel of the ride that keeps the ri
 test('slow motion takes real frames from a fast HDR clip, which is shown whole when nobody was found', async () => {
   const input = { clipId: fast.id, startS: 0.5, endS: 1, slow: true, shape: '4:5', credit: false };
   const { streams, frames, decode } = await make(input);
-  expect(streams[0]).toMatchObject({ width: 1080, height: 1350, pix_fmt: 'yuv420p', color_transfer: 'bt709' });
+  expect(streams[0]).toMatchObject({
+    width: 1080,
+    height: 1350,
+    pix_fmt: 'yuv420p',
+    color_transfer: 'bt709',
+  });
   const shown = frames(1, 9);
   expect(shown).toHaveLength(60);
   const middles = shown.map((frame) => frame[4 * 3]);
@@ -95,13 +106,25 @@ test('slow motion takes real frames from a fast HDR clip, which is shown whole w
 
 test('clips join in the studio’s own look, and a refund of any of them ends the reel and its links', async () => {
   const more = [{ clipId: fast.id, startS: 0, endS: 0.5 }];
-  const { reel, streams, frames } = await make({ startS: 2, endS: 2.5, shape: '16:9', look: 'warm', lettering: 'ja', more });
-  expect(streams.map(({ duration }) => Number(duration))).toEqual([expect.closeTo(1, 1), expect.closeTo(1, 1)]);
+  const { reel, streams, frames } = await make({
+    startS: 2,
+    endS: 2.5,
+    shape: '16:9',
+    look: 'warm',
+    lettering: 'ja',
+    more,
+  });
+  expect(streams.map(({ duration }) => Number(duration))).toEqual([
+    expect.closeTo(1, 1),
+    expect.closeTo(1, 1),
+  ]);
   const [first] = frames(16, 9);
   const sea = new Uint8ClampedArray([0x20, 0x60, 0x80, 255]);
   applyLook(sea, 'warm');
   // The test clip is made with BT.601's matrix and labelled BT.709, which moves its colours a little.
-  expect([...first.subarray(-3)]).toEqual([...sea.subarray(0, 3)].map((value) => expect.closeTo(value, -1.3)));
+  expect([...first.subarray(-3)]).toEqual(
+    [...sea.subarray(0, 3)].map((value) => expect.closeTo(value, -1.3)),
+  );
   expect(first[2]).toBeLessThan(first.at(-1) * 0.75);
 
   await server.ctx.db
@@ -126,7 +149,10 @@ test('what cannot be made is refused, and a repeat makes nothing more', async ()
     ...{ state, style: DEFAULT_REEL_STYLE, createdAt: new Date() },
   });
   const seed = (length, state) =>
-    server.ctx.db.insert(reels).values(Array.from({ length }, () => row(state))).returning();
+    server.ctx.db
+      .insert(reels)
+      .values(Array.from({ length }, () => row(state)))
+      .returning();
   const [{ id }] = await seed(REEL_LIMITS.unfinished, 'queued');
   await expect(start()).rejects.toMatchObject({ code: 'reels_under_way' });
   await seed(REEL_LIMITS.kept - REEL_LIMITS.unfinished, 'failed');

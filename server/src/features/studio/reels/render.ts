@@ -31,7 +31,13 @@ export const isUnfinished = inArray(reels.state, ['queued', 'rendering']);
 const unfinished = (id: string): SQL | undefined => and(eq(reels.id, id), isUnfinished);
 
 /** A reel does not wait behind the tracker's backlog, and is still made if the tracker fails. */
-async function ridesFor(ctx: Context, cut: Cut, clip: ClipRow, video: Video, signal: AbortSignal): Promise<FollowedRide[]> {
+async function ridesFor(
+  ctx: Context,
+  cut: Cut,
+  clip: ClipRow,
+  video: Video,
+  signal: AbortSignal,
+): Promise<FollowedRide[]> {
   const { rides, looking } = await ridesOf(ctx, clip);
   if (!looking || cut.ride === null) return rides;
   try {

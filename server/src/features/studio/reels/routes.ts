@@ -23,7 +23,10 @@ export const routes = api.router({
   companions: api.companions.handler(async ({ context: { ctx, userId }, input }) => {
     const { spotId, recordedStart } = await getBoughtClip(ctx.db, userId, input.id);
     const at = (ms: number): Date => new Date(recordedStart.getTime() + ms);
-    const near = and(eq(clips.spotId, spotId), between(clips.recordedStart, at(-SAME_SURF_MS), at(SAME_SURF_MS)));
+    const near = and(
+      eq(clips.spotId, spotId),
+      between(clips.recordedStart, at(-SAME_SURF_MS), at(SAME_SURF_MS)),
+    );
     const { items } = await listBoughtClips(ctx, userId, { limit: 100 }, near);
     return { items: items.sort((a, b) => a.recordedStart.localeCompare(b.recordedStart)) };
   }),
