@@ -13,7 +13,7 @@ export const sessionProblems = {
   session_too_long: { en: 'A session lasts at most 12 hours.', ja: 'セッションは最長12時間です。' },
   session_active: {
     en: 'Check out before changing the spot or the start.',
-    ja: 'ポイントや開始時刻は、チェックアウトしてから変更してください。',
+    ja: 'ポイントや開始時刻は、海から上がったあとに変更してください。',
   },
 } satisfies Record<string, Localized>;
 export type SessionProblem = keyof typeof sessionProblems;

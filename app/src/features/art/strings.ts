@@ -46,7 +46,7 @@ export const artStrings = defineStrings({
   },
   ja: {
     title: 'AIアート',
-    yourFrame: '選んだフレーム',
+    yourFrame: '選んだ写真',
     style: 'スタイル',
     aboutStyle: {
       'ukiyo-e': '藍色の海に波頭が砕ける、木版画風。',
@@ -56,11 +56,11 @@ export const artStrings = defineStrings({
       duotone: '藍とあんず色の2色で、細部まで再現。',
     },
     aboutModel:
-      '内蔵モデルは画像フィルターです。決まった手順で描き直すため、同じフレームとスタイルからは毎回同じ絵ができます。',
+      '内蔵モデルは画像フィルターです。決まった手順で描き直すため、同じ写真とスタイルからは毎回同じ絵ができます。',
     generate: '生成する',
     cost: '1回分を使います',
     drawing: '描いています…',
-    mayLeave: '完成した絵は、保存したフレームに追加されます。',
+    mayLeave: '完成した絵は、保存した写真に追加されます。',
     notUsed: '残り回数は減っていません',
     failed: '絵を生成できませんでした。もう一度お試しください。',
     tries: (count) => `${count}回分`,
@@ -79,7 +79,7 @@ export const artStrings = defineStrings({
     storeFailed: '現在ストアを利用できません。しばらくしてからお試しください。',
     pending: 'お支払いの承認待ちです。完了すると回数が追加されます。',
     paidNotCounted: '購入は完了しています。サーバーに接続でき次第、回数を追加します。',
-    noFrame: 'フレームを選んでください',
+    noFrame: '写真を選んでください',
     noFrameBody: '購入したクリップを開き、お気に入りの瞬間で「AIアート」を押してください。',
     openClips: 'マイクリップを開く',
   },

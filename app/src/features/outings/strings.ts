@@ -55,7 +55,7 @@ export const strings = defineStrings({
   ja: {
     myUploads: '公開したクリップ',
     none: 'まだクリップがありません',
-    noneBody: '公開すると、撮影ごとに届いた人数や売上がここに並びます。',
+    noneBody: '公開すると、撮影ごとに通知した人数や売上がここに並びます。',
     noTime: '撮影日時は確認待ちです',
     clips: (count) => `${count}本`,
     published: '公開中',

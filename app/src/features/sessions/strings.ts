@@ -36,7 +36,7 @@ export const strings = defineStrings({
   },
   ja: {
     checkIn: (spot: string) => `${spot}にチェックイン`,
-    checkOut: 'チェックアウト',
+    checkOut: '海から上がる',
     left: 'ポイントを離れたため、セッションを終了しました。',
     fixTime: '編集',
     addSession: 'セッションを追加',
@@ -55,7 +55,7 @@ export const strings = defineStrings({
     hours: (hours: number) => `${hours}時間`,
     overlaps: 'ほかのセッションと重なっています。重なった時間は二重には集計されません。',
     autoClosed: 'このセッションは自動で終了しました。実際に上がった時刻に直せます。',
-    stillActive: 'チェックイン中です。ポイントと時刻は、チェックアウト後に変更できます。',
+    stillActive: 'セッション中です。ポイントと時刻は、海から上がったあとに変更できます。',
     rating: '今回はどうでしたか？',
     stars: (count: number) => `5段階中${count}`,
     board: 'ボード',

@@ -6,7 +6,7 @@ export const privacy = (settings: Settings): Section[] => [
     heading: { en: 'What we keep, and why', ja: '取得する情報と利用目的' },
     text: {
       en: 'Your e-mail address or sign-in identity, your name, your sessions (spot, time, board and notes), the watch tracks you import, the clips you upload or buy, your saved frames, your alerts and your device’s push token. We use them to match clips, deliver purchases, pay filmers, notify you and keep the service safe.',
-      ja: 'メールアドレスまたはログイン情報、表示名、セッション（ポイント、時刻、ボード、メモ）、取り込んだウォッチの記録、アップロード・購入したクリップ、保存したフレーム、アラート、端末のプッシュ通知用トークンを取得します。クリップの照合、商品の提供、撮影者への支払い、通知、不正利用の防止に利用します。',
+      ja: 'メールアドレスまたはログイン情報、表示名、セッション（ポイント、時刻、ボード、メモ）、取り込んだウォッチの記録、アップロード・購入したクリップ、保存した写真、アラート、端末のプッシュ通知用トークンを取得します。クリップの照合、商品の提供、撮影者への支払い、通知、不正利用の防止に利用します。',
     },
   },
   {
@@ -48,7 +48,7 @@ export const privacy = (settings: Settings): Section[] => [
     heading: { en: 'Your data', ja: '開示・訂正・削除' },
     text: {
       en: 'In Profile you can export your data or delete your account. Deletion removes your sessions, tracks, frames and unsold clips. Sales records are kept without your name or address, and buyers keep the clips they bought. For anything else, write to us.',
-      ja: 'マイページからデータの書き出しとアカウントの削除ができます。削除すると、セッション、ウォッチの記録、フレーム、未販売のクリップは消去されます。販売記録は氏名やメールアドレスを除いて保管し、購入済みのクリップは購入者が引き続き利用できます。その他のご請求は下記までご連絡ください。',
+      ja: 'マイページからデータの書き出しとアカウントの削除ができます。削除すると、セッション、ウォッチの記録、写真、未販売のクリップは消去されます。販売記録は氏名やメールアドレスを除いて保管し、購入済みのクリップは購入者が引き続き利用できます。その他のご請求は下記までご連絡ください。',
     },
   },
   contact(settings),

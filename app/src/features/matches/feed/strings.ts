@@ -72,7 +72,7 @@ const feedStrings = defineStrings({
     sunk: { another: 'たぶんほかの人', sold: 'ほかの人が購入済み' },
     buyOnlyThis: (price) => `この1本だけ${price}で購入`,
     addToBasket: 'カートに入れる',
-    openStudio: 'フレームスタジオで開く',
+    openStudio: '写真を切り出す',
   },
 });
 

@@ -39,7 +39,7 @@ export const strings = defineStrings({
     rider: (number, at) => `${number}人目 ${at}`,
     preparing: '透かしなしの映像を準備中…',
     failed: '再生できませんでした。',
-    toStudio: 'フレームスタジオで開く',
+    toStudio: '写真を切り出す',
     compare: 'ほかのクリップと比べる',
     compareWith: '比べるクリップを選ぶ',
     alone: '比較をやめる',
