@@ -2,10 +2,10 @@ import { create } from 'zustand';
 
 export interface Toast {
   text: string;
-  action?: { label: string; run: () => void };
+  actions: { label: string; run: () => void }[];
 }
 
 export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
-export const showToast = (text: string, action?: Toast['action']): void =>
-  useToast.setState({ toast: { text, action } });
+export const showToast = (text: string, ...actions: (Toast['actions'][number] | undefined)[]): void =>
+  useToast.setState({ toast: { text, actions: actions.filter((action) => action !== undefined) } });

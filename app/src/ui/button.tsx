@@ -69,6 +69,7 @@ export function IconButton({
   const { fill, ink } = kind ? kinds[kind] : ({ fill: null, ink: 'ink' } as const);
   return (
     <Tap
+      repeats
       {...props}
       aria-label={label}
       hoverStyle={hoverStyle(fill, colors)}

@@ -51,6 +51,7 @@ export function Chip({ label, icon: Icon, selected, onPress }: ChipProps): React
     <Tap
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
+      repeats
       onPress={onPress}
       style={styles.chipTarget}
     >

@@ -6,6 +6,7 @@ import { useStrings } from '@/platform/i18n';
 import { IconButton } from './button';
 import { createLayers } from './layers';
 import { Row } from './layout';
+import { pressOnce } from './second-tap';
 import { uiStrings } from './strings';
 import { Text } from './text';
 import { overFootage, radius, space, themedStyles, useIsCramped, useIsWide } from './theme';
@@ -36,7 +37,7 @@ export function Sheet({ title, onClose, fill, children }: Props): ReactNode {
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={(event) => pressOnce(event, onClose)}
         />
         <View style={[styles.sheet, wide && styles.dialog, fill && styles.tall, { paddingBottom: bottom }]}>
           <Row style={styles.header}>

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { pressOnce } from './second-tap';
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
   /** Added while a pointer is over it. */
   hoverStyle?: StyleProp<ViewStyle>;
+  /** Each of several quick taps counts, as on a stepper. Choices and tabs repeat unless told otherwise. */
+  repeats?: boolean;
   onPress?: () => void;
 }
 
@@ -12,18 +15,26 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
 const KEYS: Record<string, string> = { checkbox: ' ', radio: ' ', switch: ' ', tab: ' ', link: 'Enter' };
 
 /** Anything that can be pressed, and shows it. */
-export function Tap({ style, hoverStyle, role = 'button', ...props }: TapProps): ReactNode {
+export function Tap({
+  style,
+  hoverStyle,
+  role = 'button',
+  repeats = role !== 'button' && role !== 'link',
+  onPress,
+  ...props
+}: TapProps): ReactNode {
   const pressByKey: PressableProps['onKeyDown'] = (event) => {
     if (event.nativeEvent.key !== KEYS[role] || props.disabled) return;
     event.preventDefault();
     event.stopPropagation();
-    if (!event.nativeEvent.repeat) props.onPress?.();
+    if (!event.nativeEvent.repeat) onPress?.();
   };
   return (
     <Pressable
       onKeyDown={Platform.OS === 'web' ? pressByKey : undefined}
       {...props}
       role={role}
+      onPress={onPress && ((event) => pressOnce(event, onPress, repeats))}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         style,
         hovered && hoverStyle,

@@ -9,6 +9,8 @@ import { Text } from './text';
 import { radius, space, TARGET, themedStyles } from './theme';
 
 const SHOWN_MS = 5000;
+/** Wet hands need longer to reach Undo. */
+const OFFERED_MS = 8000;
 const dismiss = (): void => useToast.setState({ toast: null });
 
 /** A sheet covers the root's host, so it brings its own; the newest host shows the toast. */
@@ -23,28 +25,28 @@ export function ToastHost(): ReactNode {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(dismiss, SHOWN_MS);
+    const timer = setTimeout(dismiss, toast.actions.length > 0 ? OFFERED_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
   if (!toast) return null;
-  const act = (): void => {
+  const act = (run: () => void): void => {
     dismiss();
-    toast.action?.run();
+    run();
   };
   return (
     <View pointerEvents="box-none" style={[styles.host, { top: top + space.sm }]}>
-      <Row role="status" pointerEvents={toast.action ? 'auto' : 'none'} style={styles.toast}>
+      <Row role="status" pointerEvents={toast.actions.length > 0 ? 'auto' : 'none'} style={styles.toast}>
         <Text kind="small" color="ground" style={styles.text}>
           {toast.text}
         </Text>
-        {toast.action && (
-          <Tap onPress={act} style={styles.action}>
+        {toast.actions.map(({ label, run }) => (
+          <Tap key={label} onPress={() => act(run)} style={styles.action}>
             <Text kind="strong" color="ground">
-              {toast.action.label}
+              {label}
             </Text>
           </Tap>
-        )}
+        ))}
       </Row>
     </View>
   );

@@ -24,7 +24,7 @@ export const sessionSchema = z.object({
   endAt: isoTime.nullable(),
   state: z.enum(['active', 'closed']),
   source: z.enum(['checkin', 'manual', 'watch']),
-  /** Its end is a guess: the time limit or the next check-in closed it. */
+  /** Its end is a guess: the time limit, the next check-in or being far away closed it. */
   autoClosed: z.boolean(),
   board: z.string(),
   note: z.string(),
@@ -33,6 +33,12 @@ export const sessionSchema = z.object({
 export type Session = z.infer<typeof sessionSchema>;
 
 const checkInSchema = z.object({ id, spotId: id, lat: latitude, lon: longitude, at: instant });
+const checkOutSchema = z.object({
+  id,
+  at: instant,
+  /** The surfer did not say so: the app found itself far away, and reckoned back. */
+  guessed: z.boolean().optional(),
+});
 const manualSessionSchema = z.object({
   id,
   spotId: id,
@@ -44,6 +50,7 @@ const manualSessionSchema = z.object({
 });
 const sessionEditSchema = manualSessionSchema.partial().extend({ id });
 export type CheckIn = z.infer<typeof checkInSchema>;
+export type CheckOut = z.infer<typeof checkOutSchema>;
 export type ManualSession = z.infer<typeof manualSessionSchema>;
 export type SessionEdit = z.infer<typeof sessionEditSchema>;
 
@@ -58,7 +65,11 @@ export const sessionsContract = {
     .output(sessionSchema),
   checkOut: oc
     .route({ method: 'POST', path: '/sessions/{id}/check-out' })
-    .input(z.object({ id, at: instant }))
+    .input(checkOutSchema)
+    .output(sessionSchema),
+  resume: oc
+    .route({ method: 'POST', path: '/sessions/{id}/resume', summary: 'Undo a check-out' })
+    .input(byId)
     .output(sessionSchema),
   add: oc
     .route({ method: 'POST', path: '/sessions', summary: 'Add a past session' })

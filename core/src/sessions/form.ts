@@ -1,4 +1,5 @@
 import { DAY_MS, fromWallClock, plusMs, toWallClock } from '../common/index.ts';
+import { MAX_MANUAL_SESSION_MS } from './rules.ts';
 
 /** A session's times as a surfer gives them: the spot's day, and two readings of its clock. */
 export interface ClockTimes {
@@ -16,12 +17,13 @@ export function toClockTimes(startAt: Date | string, endAt: Date | string, timeZ
   };
 }
 
-/** An evening start with a morning end runs past midnight. Any other end before the start is left as the mistake it is. */
+/** An end before the start is on the next day, unless that would be too long for a session: then it is a mistake. */
 export function fromClockTimes(
   { day, start, end }: ClockTimes,
   timeZone: string,
 ): { startAt: Date; endAt: Date } {
-  const overnight = start >= '18:00' && end <= '06:00';
+  const backMs = Date.parse(`${day}T${start}Z`) - Date.parse(`${day}T${end}Z`);
+  const overnight = DAY_MS - backMs <= MAX_MANUAL_SESSION_MS;
   const endDay = overnight ? plusMs(day, DAY_MS).toISOString().slice(0, 10) : day;
   return {
     startAt: fromWallClock(`${day}T${start}`, timeZone),

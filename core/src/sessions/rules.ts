@@ -30,3 +30,12 @@ export function manualSessionProblem(startAt: Date, endAt: Date, now: Date): Ses
 /** A rough fix, such as a mast's, counts only when all of its error lies outside the radius. */
 export const hasLeft = (spot: Position, fix: Position & { accuracyM: number }): boolean =>
   distanceM(spot, fix) - fix.accuracyM > LEAVE_RADIUS_M;
+
+/** As the crow flies, with traffic and changing. */
+const JOURNEY_M_PER_HOUR = 30_000;
+
+/** When a surfer who turns up far away came out of the water. The journey takes at most half the time since check-in. */
+export function likelyLeftAt(session: Position & { startAt: string }, here: Position, now: Date): Date {
+  const journeyMs = (distanceM(session, here) / JOURNEY_M_PER_HOUR) * HOUR_MS;
+  return new Date(now.getTime() - Math.min(journeyMs, (now.getTime() - Date.parse(session.startAt)) / 2));
+}

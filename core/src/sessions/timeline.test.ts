@@ -9,7 +9,7 @@ function play(writes) {
   const sessions = new Map<string, Session>();
   for (const { id, start, length, out } of writes) {
     const known = sessions.get(id);
-    if (out && known) sessions.set(id, checkedOut(known, at(start + length)));
+    if (out && known) sessions.set(id, checkedOut(known, { at: at(start + length) }));
     if (out || known) continue;
     const { added, ended } = placeCheckIn([...sessions.values()], { id, spotId: 'spot', at: at(start) });
     for (const session of [...ended, added]) sessions.set(session.id, session);

@@ -1,4 +1,4 @@
-import type { CheckIn, ManualSession, Session, SessionEdit } from './contract.ts';
+import type { CheckIn, CheckOut, ManualSession, Session, SessionEdit } from './contract.ts';
 import { MAX_OPEN_SESSION_MS } from './rules.ts';
 
 // The server stores what these functions give, and the app runs them on unsent writes, so both agree.
@@ -59,9 +59,20 @@ export function placeCheckIn<S extends Session>(
 }
 
 /** A check-out that arrives after an automatic close corrects the guess, but never lengthens the session. */
-export function checkedOut<S extends Session>(session: S, at: string): S {
+export function checkedOut<S extends Session>(session: S, { at, guessed = false }: Omit<CheckOut, 'id'>): S {
   if (session.state === 'closed' && !session.autoClosed) return session;
-  return closed(session, Math.min(ms(at), latestEnd(session)), ms(at) > latestEnd(session));
+  return closed(session, Math.min(ms(at), latestEnd(session)), guessed || ms(at) > latestEnd(session));
+}
+
+/** As if there had been no check-out: open again, or ended by the check-in that followed. */
+export function resumed<S extends Session>(session: S, others: readonly Session[]): S {
+  if (session.source !== 'checkin') return session;
+  const open: S = { ...session, state: 'active', endAt: null, autoClosed: false };
+  const later = others
+    .filter(({ id, source }) => id !== session.id && source === 'checkin')
+    .filter(({ startAt, state }) => state === 'active' || ms(startAt) > ms(session.startAt))
+    .map(({ startAt }) => Math.max(ms(startAt), ms(session.startAt)));
+  return later.length > 0 ? closed(open, Math.min(latestEnd(open), ...later), true) : open;
 }
 
 export const manualSession = ({

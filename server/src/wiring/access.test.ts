@@ -52,11 +52,14 @@ const OWNER_ONLY = {
     id: its.outingId,
     enabled: false,
   })),
-  ...each('log.session sessions.get sessions.edit sessions.remove sessions.checkOut', (its) => ({
-    id: its.sessionId,
-    note: 'changed',
-    at,
-  })),
+  ...each(
+    'log.session sessions.get sessions.edit sessions.remove sessions.checkOut sessions.resume',
+    (its) => ({
+      id: its.sessionId,
+      note: 'changed',
+      at,
+    }),
+  ),
   'matches.standings': (its) => ({ id: its.sessionId }),
   'sessions.add': (its) => ({
     id: its.sessionId,

@@ -72,8 +72,12 @@ export function ActivePanel({ session }: { session: LoggedSession }): ReactNode 
   const format = useFormat();
   const spot = useSpot(session.spotId);
   const finish = (): void => {
-    checkOut(session);
-    showToast(t.checkedOut, { label: t.addNote, run: () => router.push(`/sessions/${session.id}/edit`) });
+    const undo = checkOut(session);
+    showToast(
+      t.checkedOut,
+      { label: t.undo, run: undo },
+      { label: t.addNote, run: () => router.push(`/sessions/${session.id}/edit`) },
+    );
   };
   return (
     <Column gap="md">

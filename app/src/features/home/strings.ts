@@ -29,6 +29,7 @@ export const strings = defineStrings({
     allow: 'Allow',
     notNow: 'Not now',
     checkedOut: 'Session saved to your log.',
+    undo: 'Undo',
     addNote: 'Add a note',
   },
   ja: {
@@ -57,7 +58,8 @@ export const strings = defineStrings({
     autoCheckOutBody: 'ポイントから2km離れたことを知るためだけに、アプリを閉じている間も位置情報を使います。',
     allow: '許可する',
     notNow: 'あとで',
-    checkedOut: 'セッションをログに記録しました。',
+    checkedOut: 'ログに記録しました。',
+    undo: '元に戻す',
     addNote: 'メモを追加',
   },
 });

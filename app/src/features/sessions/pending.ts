@@ -1,5 +1,13 @@
 import type { LogEntry } from '@surf/core/log';
-import { asOf, checkedOut, edited, manualSession, placeCheckIn, type Session } from '@surf/core/sessions';
+import {
+  asOf,
+  checkedOut,
+  edited,
+  manualSession,
+  placeCheckIn,
+  resumed,
+  type Session,
+} from '@surf/core/sessions';
 import { isWriteTo, type Write } from '@/platform/outbox';
 
 /** `unsent` while a write about it waits in the outbox. */
@@ -29,7 +37,9 @@ function apply(sessions: LoggedSession[], write: Write): LoggedSession[] {
   if (isWriteTo(write, 'sessions.add') && !known(write.input.id))
     return [logged(manualSession(write.input)), ...sessions];
   if (isWriteTo(write, 'sessions.checkOut'))
-    return update(write.input.id, (session) => checkedOut(session, write.input.at));
+    return update(write.input.id, (session) => checkedOut(session, write.input));
+  if (isWriteTo(write, 'sessions.resume'))
+    return update(write.input.id, (session) => resumed(session, sessions));
   if (isWriteTo(write, 'sessions.edit'))
     return update(write.input.id, (session) => edited(session, write.input));
   if (isWriteTo(write, 'sessions.remove')) return sessions.filter(({ id }) => id !== write.input.id);

@@ -1,4 +1,4 @@
-import { hasLeft } from '@surf/core/sessions';
+import { hasLeft, likelyLeftAt } from '@surf/core/sessions';
 import { queryOptions, useIsRestoring, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
@@ -34,7 +34,7 @@ export function SessionWatcher(): ReactNode {
 
   useEffect(() => {
     if (!session || status !== 'found' || !fix || !hasLeft(session, fix)) return;
-    checkOut(session);
+    checkOut(session, likelyLeftAt(session, fix, new Date()));
     showToast(t.left, { label: t.fixTime, run: () => router.push(`/sessions/${session.id}/edit`) });
   }, [session, status, fix, t]);
 

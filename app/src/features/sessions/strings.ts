@@ -4,6 +4,7 @@ export const strings = defineStrings({
   en: {
     checkIn: (spot: string) => `Check in at ${spot}`,
     checkOut: 'Check out',
+    resume: 'Undo check-out',
     left: 'You left the spot, so your session has ended.',
     fixTime: 'Edit',
     addSession: 'Add a session',
@@ -37,6 +38,7 @@ export const strings = defineStrings({
   ja: {
     checkIn: (spot: string) => `${spot}にチェックイン`,
     checkOut: '海から上がる',
+    resume: 'セッションを再開',
     left: 'ポイントを離れたため、セッションを終了しました。',
     fixTime: '編集',
     addSession: 'セッションを追加',

@@ -31,11 +31,17 @@ export function checkIn(spot: Spot, { lat, lon }: Position): void {
   useWatched.setState({ session: { id, startAt: at, lat: spot.lat, lon: spot.lon } });
 }
 
-export function checkOut({ id, startAt }: Pick<Watched, 'id' | 'startAt'>): void {
+/** Returns its undo. `leftAt` is for an end that the app guessed. */
+export function checkOut({ id, startAt }: Pick<Watched, 'id' | 'startAt'>, leftAt?: Date): () => void {
   // The device that checked in may have had the faster clock.
-  const at = new Date(Math.max(Date.now(), Date.parse(startAt))).toISOString();
-  queueWrite('sessions.checkOut', { id, at }, named(t().checkOut));
+  const at = new Date(Math.max((leftAt ?? new Date()).getTime(), Date.parse(startAt))).toISOString();
+  queueWrite('sessions.checkOut', { id, at, guessed: leftAt !== undefined }, named(t().checkOut));
+  const watched = useWatched.getState();
   useWatched.setState({ session: null });
+  return () => {
+    queueWrite('sessions.resume', { id }, named(t().resume));
+    if (!useWatched.getState().session) useWatched.setState(watched);
+  };
 }
 
 export const addSession = (session: Omit<ManualSession, 'id'>): void =>

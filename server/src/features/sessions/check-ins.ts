@@ -1,5 +1,13 @@
 import { distanceM, plusMs, type Position } from '@surf/core/common';
-import { checkedOut, isInFuture, MAX_OPEN_SESSION_MS, placeCheckIn, type CheckIn } from '@surf/core/sessions';
+import {
+  checkedOut,
+  isInFuture,
+  MAX_OPEN_SESSION_MS,
+  placeCheckIn,
+  resumed,
+  type CheckIn,
+  type CheckOut,
+} from '@surf/core/sessions';
 import { AT_SPOT_M } from '@surf/core/spots';
 import { and, desc, eq, gt, lte } from 'drizzle-orm';
 import type { Db } from '../../platform/database/index.ts';
@@ -50,16 +58,20 @@ export function checkIn(ctx: Context, userId: string, input: CheckIn): Promise<S
   });
 }
 
-export function checkOut(
-  ctx: Context,
-  userId: string,
-  { id, at }: { id: string; at: string },
-): Promise<SessionRow> {
+export function checkOut(ctx: Context, userId: string, { id, at, guessed }: CheckOut): Promise<SessionRow> {
   return inTurn(ctx, userId, async (tx) => {
     const session = await getSession(tx, userId, id);
     if (isInFuture(new Date(at), ctx.clock.now())) throw refusalFor('time_in_future');
     if (new Date(at) < session.startAt && session.source === 'checkin') throw refusalFor('end_before_start');
-    return updateSession(tx, checkedOut(presentSession(session), at));
+    return updateSession(tx, checkedOut(presentSession(session), { at, guessed }));
+  });
+}
+
+export function resume(ctx: Context, userId: string, id: string): Promise<SessionRow> {
+  return inTurn(ctx, userId, async (tx) => {
+    const session = await getSession(tx, userId, id);
+    const others = await checkInsAround(tx, userId, session.startAt);
+    return updateSession(tx, resumed(presentSession(session), others.map(presentSession)));
   });
 }
 

@@ -6,7 +6,7 @@ import { orNotFound } from '../../platform/refusal.ts';
 import { inTurn } from '../accounts/index.ts';
 import type { Context } from '../context.ts';
 import { signedIn, type RequestContext } from '../request.ts';
-import { checkIn, checkOut } from './check-ins.ts';
+import { checkIn, checkOut, resume } from './check-ins.ts';
 import { addSession, editSession } from './manual.ts';
 import { getSession, ownSession, presentSession } from './store.ts';
 import { sessions, type SessionRow } from './tables.ts';
@@ -21,6 +21,9 @@ export const routes = api.router({
   ),
   checkOut: api.checkOut.handler(async ({ context: { ctx, userId }, input }) =>
     present(ctx, await checkOut(ctx, userId, input)),
+  ),
+  resume: api.resume.handler(async ({ context: { ctx, userId }, input }) =>
+    present(ctx, await resume(ctx, userId, input.id)),
   ),
   add: api.add.handler(async ({ context: { ctx, userId }, input }) =>
     present(ctx, await addSession(ctx, userId, input)),
