@@ -8,3 +8,4 @@ export { AS_STORED, type Aperture, type Presentation } from './presentation.ts';
 export { changesSpeed, readShown, type Shown } from './shown.ts';
 export type { Camera } from './camera.ts';
 export { sampleEntryOf, withSampleEntry } from './sample-entry.ts';
+export { firstLookPackets } from './first-look.ts';

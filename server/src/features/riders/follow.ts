@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { takeOffsOf, type Riders } from '@surf/core/riders';
+import { isFirstLook } from '@surf/core/uploads';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../../platform/database/index.ts';
 import { VideoRejected, type Video } from '../../services/video/index.ts';
@@ -83,7 +84,10 @@ export async function followClip(ctx: Context, clipId: string, signal: AbortSign
   if (!clip?.previewKey) return leaveClip(ctx, clipId);
   if (!ctx.riders.available()) return void (await update(ctx.db, clipId, { work: 'stored' }));
   const closeUp = await withFootage(ctx, clip, async (video) =>
-    storeCloseUps(ctx, clip, video, await findRiders(ctx, clip, video, signal), signal),
+    // Nobody can be followed through a row of stills.
+    isFirstLook(video.facts)
+      ? null
+      : storeCloseUps(ctx, clip, video, await findRiders(ctx, clip, video, signal), signal),
   ).catch(async (error: unknown) => {
     const copyHasGone = (await findClip(ctx.db, clipId))?.masterKey !== clip.masterKey;
     if (copyHasGone) return null;

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { videoProblem } from '@surf/core/clips';
+import { isFirstLook } from '@surf/core/uploads';
 import { withScratchDir } from '../../platform/scratch.ts';
 import {
   makePreview,
@@ -22,7 +23,7 @@ import type { Context } from '../context.ts';
 
 type PreviewKeys = Pick<ClipRow, 'previewKey' | 'thumbKey' | 'stripKey'>;
 
-/** Anything larger is not a small copy, and would cost as much as the original. */
+/** Anything larger would cost as much as the original, unless it is only a few keyframes. */
 const MAX_COPY_PIXELS = 1920 * 1088;
 
 export async function storePreview(
@@ -62,8 +63,8 @@ export async function previewCopy(ctx: Context, clip: ClipRow, signal: AbortSign
     await ctx.storage.withFile(receivedKey(clip, 'copy'), (file) =>
       withProof(async () => {
         const facts = await probeVideo(file);
-        if (videoProblem(facts) || facts.width * facts.height > MAX_COPY_PIXELS)
-          throw new VideoRejected('Over a limit');
+        const isSmall = facts.width * facts.height <= MAX_COPY_PIXELS || isFirstLook(facts);
+        if (videoProblem(facts) || !isSmall) throw new VideoRejected('Over a limit');
         const keys = await storePreview(ctx, clip.id, 'copy', { file, facts }, signal);
         await commitWork(ctx, clip, () => ({ ...keys, durationS: facts.durationS, fault: null }));
       }),

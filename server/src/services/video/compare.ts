@@ -1,9 +1,17 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import { isFirstLook } from '@surf/core/uploads';
 import { fitSize } from './display.ts';
 import { VideoRejected } from './ffmpeg.ts';
 import { likenessOf, type Likeness } from './likeness.ts';
-import { chooseMoments } from './moments.ts';
-import { framesShown, indexVideo, picturesAt, type Picture, type Video } from './pictures.ts';
+import { chooseMoments, chooseStills } from './moments.ts';
+import {
+  framesShown,
+  indexVideo,
+  picturesAt,
+  type IndexedVideo,
+  type Picture,
+  type Video,
+} from './pictures.ts';
 import type { VideoFacts } from './probe.ts';
 
 const LENGTH_TOLERANCE_S = 0.3;
@@ -27,20 +35,40 @@ const suitsAsPreview = (original: VideoFacts, copy: VideoFacts): boolean =>
   Math.min(copy.width, copy.height) <= 1.05 * Math.min(original.width, original.height) &&
   copy.fps >= MIN_RATE_SHARE * Math.min(30, original.fps);
 
-async function* likenesses(original: Video, copy: Video, signal?: AbortSignal): AsyncGenerator<Likeness> {
-  const [ours, theirs] = await Promise.all([indexVideo(original), indexVideo(copy)]);
-  const size = fitSize(copy.facts, SHORT_SIDE);
-  const stepS = 1 / Math.max(copy.facts.fps, 1);
+/** The frames of the original and of the copy that are held against each other. */
+interface Moment {
+  oursS: number[];
+  theirsS: number[];
+}
+
+function motionMoments(ours: IndexedVideo, theirs: IndexedVideo): Moment[] {
+  const stepS = 1 / Math.max(theirs.facts.fps, 1);
   // Whichever frames the copy dropped, it kept one of this many in a row, and near its true time.
-  const inARow = Math.max(2, Math.ceil(original.facts.fps * stepS - 0.01));
-  const spanS = (inARow - 1) / original.facts.fps;
-  const endS = Math.min(original.facts.durationS, copy.facts.durationS) - 2 * stepS;
-  const moments = chooseMoments(original.facts, ours.packets, ours.firstS)
+  const inARow = Math.max(2, Math.ceil(ours.facts.fps * stepS - 0.01));
+  const spanS = (inARow - 1) / ours.facts.fps;
+  const endS = Math.min(ours.facts.durationS, theirs.facts.durationS) - 2 * stepS;
+  return chooseMoments(ours.facts, ours.packets, ours.firstS)
     .map((atS) => Math.min(atS, endS))
     .map((atS) => ({
       oursS: framesShown(ours, atS, atS + spanS).slice(0, FRAMES_A_MOMENT),
       theirsS: framesShown(theirs, atS - stepS, atS + spanS + stepS).slice(0, FRAMES_A_MOMENT),
     }));
+}
+
+/** A first look claims nothing about what lies between its stills, so each is held against the frame of its own time. */
+function stillMoments(ours: IndexedVideo, theirs: IndexedVideo): Moment[] {
+  // A device counts from the first frame that can be decoded.
+  const lateS = (ours.framesS[0] ?? ours.firstS) - ours.firstS + 0.5 / ours.facts.fps;
+  return chooseStills(theirs.framesS).map((stillS) => {
+    const atS = stillS - theirs.firstS + lateS;
+    return { oursS: framesShown(ours, atS, atS), theirsS: [stillS] };
+  });
+}
+
+async function* likenesses(original: Video, copy: Video, signal?: AbortSignal): AsyncGenerator<Likeness> {
+  const [ours, theirs] = await Promise.all([indexVideo(original), indexVideo(copy)]);
+  const size = fitSize(copy.facts, SHORT_SIDE);
+  const moments = (isFirstLook(copy.facts) ? stillMoments : motionMoments)(ours, theirs);
   for (let first = 0; first < moments.length; first += MOMENTS_AT_ONCE) {
     const some = moments.slice(first, first + MOMENTS_AT_ONCE);
     const [originals, copies] = await Promise.all([

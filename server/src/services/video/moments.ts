@@ -36,3 +36,14 @@ export function chooseMoments(facts: VideoFacts, packets: Packet[], firstS: numb
   const drawn = Array.from({ length: parts }, (_, part) => ((part + random()) * durationS) / parts);
   return [...drawn, ...leanMoment(packets, firstS)].sort((a, b) => a - b);
 }
+
+const STILLS_COMPARED = 4;
+
+/** A random one of these times from each equal part of them. */
+export function chooseStills(timesS: number[]): number[] {
+  const parts = Math.min(STILLS_COMPARED, timesS.length);
+  const drawn = Array.from({ length: parts }, (_, part) =>
+    Math.floor(((part + random()) * timesS.length) / parts),
+  );
+  return timesS.filter((_, place) => drawn.includes(place));
+}

@@ -24,7 +24,7 @@ async function cropOf(track: InputVideoTrack, { aperture }: Presentation): Promi
   };
 }
 
-/** Opens the file's picture for `work`, and rejects where this browser cannot decode it. */
+/** Opens the file's picture for `work`. This browser may be unable to decode it. */
 export async function withPicture<Result>(
   file: LocalFile,
   work: (picture: Picture) => Promise<Result>,
@@ -35,7 +35,7 @@ export async function withPicture<Result>(
   const input = new Input({ source: new BlobSource(blobOf(file)), formats: ALL_FORMATS });
   try {
     const track = await input.getPrimaryVideoTrack();
-    if (!track || !(await track.canDecode())) throw new Error('This browser cannot decode the clip');
+    if (!track) throw new Error('The clip has no picture');
     const { spans } = await readShown(track, presentation);
     return await work({ track, spans, crop: await cropOf(track, presentation) });
   } finally {
