@@ -3,5 +3,5 @@ import { lazy } from 'react';
 export { ScreenFailed as ErrorBoundary } from '@/features/offline';
 
 export default lazy(async () => ({
-  default: (await import('@/features/studio/reels/reel-screen')).ReelScreen,
+  default: (await import('@/features/studio/screens')).ReelScreen,
 }));

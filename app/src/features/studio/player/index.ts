@@ -1,4 +1,4 @@
 import { lazy } from 'react';
 
 /** Loaded where it is shown, with the animation library that it needs. */
-export const Wave = lazy(() => import('./wave'));
+export const Wave = lazy(async () => ({ default: (await import('../screens')).Wave }));

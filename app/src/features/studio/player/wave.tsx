@@ -32,7 +32,7 @@ function Looping({ clip, room }: { clip: ClipCard; room: Size }): ReactNode {
 }
 
 /** A bought clip's ride, silent and looping, over the whole of its parent. */
-export default function Wave({ clipId }: { clipId: string }): ReactNode {
+export function Wave({ clipId }: { clipId: string }): ReactNode {
   const clip = useBoughtClip(clipId).data;
   return (
     <Room style={StyleSheet.absoluteFill}>

@@ -1,4 +1,5 @@
-import { chapterOf, chapterTime, type Footage, type Take } from '@surf/core/footage';
+import type { Footage } from '@surf/core/footage';
+import { chapterOf, chapterTime, type Take } from '@surf/core/footage/times';
 import { kindOfName, proxiesAmong } from '@surf/core/uploads';
 import { create } from 'zustand';
 import { discardFile } from '../device/files';
