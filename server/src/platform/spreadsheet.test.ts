@@ -94,3 +94,7 @@ test.each([
 ])('reads the direction %s', (text, degrees) => {
   expect(directionCell.parse(text)).toBe(degrees);
 });
+
+test('toCsv quotes a line break, guards text that would run, and leaves a negative amount a number', () => {
+  expect(toCsv([['a\nb', '-1+1', -750, null]])).toBe('\uFEFF"a\nb",\'-1+1,-750,\r\n');
+});

@@ -1,12 +1,12 @@
 import { JST, localDay, type Locale } from '@surf/core/common';
 import { spotName, spotRegion } from '@surf/core/spots';
-import { eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { toCsv } from '../../platform/csv.ts';
 import { orNotFound } from '../../platform/refusal.ts';
 import type { Context } from '../context.ts';
-import { sessionEnd, sessions } from '../sessions/index.ts';
+import { sessionEnd, sessions, type SessionRow } from '../sessions/index.ts';
 import { spots } from '../spots/index.ts';
-import { waveTotals } from '../waves/index.ts';
+import { tracks, waveTotals } from '../waves/index.ts';
 
 const words = {
   en: {
@@ -53,6 +53,14 @@ const words = {
 const onSpotClock = (time: SQLWrapper, pattern: string): SQL<string> =>
   sql`to_char(${time} at time zone ${spots.timeZone}, ${pattern})`;
 
+type Line = Pick<SessionRow, 'spotId' | 'rating' | 'note' | 'source' | 'board'> & {
+  /** The day and the time, with a space between. */
+  start: string;
+  end: string | null;
+  minutes: number;
+  waves: { count: number } | null;
+};
+
 /** Oldest first, with each spot's own clock. */
 export async function logCsv(
   { db, clock }: Context,
@@ -61,36 +69,26 @@ export async function logCsv(
 ): Promise<{ fileName: string; csv: string }> {
   const now = clock.now();
   const end = sessionEnd(now);
-  const found = await db
-    .select({
-      day: onSpotClock(sessions.startAt, 'YYYY-MM-DD'),
-      start: onSpotClock(sessions.startAt, 'HH24:MI'),
-      end: sql<
-        string | null
-      >`case when ${sessions.endAt} is not null or ${end} < ${now.toISOString()} then ${onSpotClock(end, 'HH24:MI')} end`,
-      minutes: sql<number>`greatest(0, round(extract(epoch from ${end} - ${sessions.startAt}) / 60))::int`,
-      spotId: sessions.spotId,
-      rating: sessions.rating,
-      note: sessions.note,
-      source: sessions.source,
-      board: sessions.board,
-      waves: waveTotals(sql`${sessions.id}`),
-    })
-    .from(sessions)
-    .innerJoin(spots, eq(spots.id, sessions.spotId))
-    .where(eq(sessions.userId, userId))
-    .orderBy(sessions.startAt, sessions.id);
+  // As plain SQL: drizzle's mapping of each cell would be a fifth of the time.
+  const { rows: found } = await db.execute<Line>(sql`
+    select ${onSpotClock(sessions.startAt, 'YYYY-MM-DD HH24:MI')} as start,
+      case when ${sessions.endAt} is not null or ${end} < ${now.toISOString()} then ${onSpotClock(end, 'HH24:MI')} end as "end",
+      greatest(0, floor(date_part('epoch', ${end} - ${sessions.startAt}) / 60 + 0.5))::int as minutes,
+      ${sessions.spotId} as "spotId", ${sessions.rating}, ${sessions.note}, ${sessions.source}, ${sessions.board},
+      case when ${sessions.id} in (select ${tracks.sessionId} from ${tracks} where ${tracks.userId} = ${userId})
+        then ${waveTotals(sql`${sessions.id}`)} end as waves
+    from ${sessions} join ${spots} on ${spots.id} = ${sessions.spotId}
+    where ${sessions.userId} = ${userId} order by ${sessions.startAt}, ${sessions.id}`);
   const visited = await db
     .select()
     .from(spots)
     .where(inArray(spots.id, [...new Set(found.map(({ spotId }) => spotId))]));
   const spotsById = new Map(visited.map((spot) => [spot.id, spot]));
-  const lines = found.map(({ day, start, end, minutes, spotId, rating, note, source, board, waves }) => {
+  const lines = found.map(({ start, end, minutes, spotId, rating, note, source, board, waves }) => {
     const spot = orNotFound(spotsById.get(spotId));
     const place = [spotName(spot, locale), spotRegion(spot, locale), spot.timeZone];
     return [
-      day,
-      start,
+      ...start.split(' '),
       end,
       minutes,
       ...place,
