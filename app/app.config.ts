@@ -100,7 +100,7 @@ const config: ExpoConfig = {
             action: 'VIEW',
             autoVerify: true,
             category: ['BROWSABLE', 'DEFAULT'],
-            data: [{ scheme: 'https', host: server.hostname, pathPrefix: '/o/' }],
+            data: ['/o/', '/@'].map((pathPrefix) => ({ scheme: 'https', host: server.hostname, pathPrefix })),
           },
         ]
       : [],

@@ -12,6 +12,7 @@ export type Belongings = Record<
   | 'clipId'
   | 'outingId'
   | 'shareToken'
+  | 'planId'
   | 'boughtId'
   | 'checkoutId'
   | 'frameId'
@@ -33,6 +34,9 @@ export async function useEverything(server: TestServer, person: Person): Promise
   const [clip, bought] = await Promise.all([publishClip(person, where), publishClip(customer, where)]);
   const [checkout] = await Promise.all([buyClips(person, bought), buyClips(customer, clip)]);
   const share = await api.sharing.open({ id: clip.outingId });
+  const planId = randomUUID();
+  await api.accounts.update({ handle: `cam-${planId.slice(0, 8)}` });
+  await api.filmers.plan({ id: planId, spotId });
 
   const frame = { clipId: bought.id, frameMs: 0 };
   const [frameId, generationId] = [randomUUID(), randomUUID()];
@@ -48,6 +52,7 @@ export async function useEverything(server: TestServer, person: Person): Promise
 
   return {
     spotId,
+    planId,
     frameId,
     reelId: reel.id,
     generationId,

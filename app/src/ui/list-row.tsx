@@ -15,9 +15,19 @@ interface Props {
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
+  /** Under the detail. */
+  children?: ReactNode;
 }
 
-export function ListRow({ title, detail, icon: Icon, leading, trailing, onPress }: Props): ReactNode {
+export function ListRow({
+  title,
+  detail,
+  icon: Icon,
+  leading,
+  trailing,
+  onPress,
+  children,
+}: Props): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const cramped = useIsCramped();
@@ -32,6 +42,7 @@ export function ListRow({ title, detail, icon: Icon, leading, trailing, onPress 
             {detail}
           </Text>
         ) : null}
+        {children}
       </Column>
       {trailing}
       {onPress && !cramped && <ChevronRight size={20} color={colors.muted} />}

@@ -2,6 +2,7 @@ import { oc } from '@orpc/contract';
 import { z } from 'zod';
 import { id, isoTime, localeSchema, userText } from '../common/index.ts';
 import { windUnitSchema } from '../forecasts/wind.ts';
+import { handleSchema } from './handle.ts';
 
 export const displayNameSchema = userText(40).min(1);
 
@@ -10,10 +11,12 @@ const accountSchema = z.object({
   email: z.string().nullable(),
   /** Empty until the person chooses one. It is never taken from the address, since strangers see it. */
   displayName: z.string(),
+  /** The filmer's page is at `/@handle`. Null means no page. */
+  handle: z.string().nullable(),
   isFilmer: z.boolean(),
   artTries: z.int(),
   locale: localeSchema,
-  /** Whether to hear of new clips by e-mail when no push arrives. */
+  /** Whether to hear of clips and filmers by e-mail when no push arrives. */
   mailAboutClips: z.boolean(),
   /** Null follows the language. */
   windUnit: windUnitSchema.nullable(),
@@ -29,6 +32,7 @@ export const accountsContract = {
       z
         .object({
           displayName: displayNameSchema,
+          handle: handleSchema.nullable(),
           isFilmer: z.boolean(),
           locale: localeSchema,
           mailAboutClips: z.boolean(),

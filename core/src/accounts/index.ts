@@ -1,2 +1,3 @@
 export * from './contract.ts';
 export * from './profile.ts';
+export * from './handle.ts';

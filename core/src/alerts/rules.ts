@@ -1,14 +1,8 @@
-import { JST, localDay, toWallClock } from '../common/index.ts';
+import { JST, localDay } from '../common/index.ts';
 import { compassPoint, type Forecast, type ForecastHour } from '../forecasts/index.ts';
 import type { SpotAlert } from './contract.ts';
 
 export type WindRule = Pick<SpotAlert, 'minWindKt' | 'maxWindKt' | 'windFrom'>;
-
-/** Alerts go out from 06:00 until 20:00 in Japan. */
-export function isNight(now: Date): boolean {
-  const hour = Number(toWallClock(now, JST).slice(11, 13));
-  return hour < 6 || hour >= 20;
-}
 
 export const isDailySummary = ({ minWindKt, maxWindKt, windFrom }: WindRule): boolean =>
   minWindKt === null && maxWindKt === null && windFrom.length === 0;

@@ -17,7 +17,8 @@ export const STRIP_FRAMES = 10;
 export const clipCardSchema = z.object({
   id,
   spotId: id,
-  filmer: z.object({ id, name: z.string(), isDemo: z.boolean() }),
+  /** With a `handle`, the filmer has a page at `/@handle`. */
+  filmer: z.object({ id, name: z.string(), handle: z.string().nullable(), isDemo: z.boolean() }),
   recordedStart: isoTime,
   durationS: z.number(),
   /** The original's size as displayed, and its frame rate. */

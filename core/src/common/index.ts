@@ -3,3 +3,4 @@ export * from './geo.ts';
 export * from './locale.ts';
 export * from './schemas.ts';
 export * from './time.ts';
+export * from './night.ts';

@@ -7,6 +7,7 @@ import { cleanupContract } from '../art/cleanups.ts';
 import { clipsContract } from '../clips/index.ts';
 import { demoContract } from '../demo/index.ts';
 import { earningsContract } from '../earnings/index.ts';
+import { filmersContract } from '../filmers/index.ts';
 import { forecastsContract } from '../forecasts/index.ts';
 import { goodsContract } from '../studio/goods.ts';
 import { legalContract } from '../legal/index.ts';
@@ -33,6 +34,7 @@ export const contract = {
   clips: clipsContract,
   demo: demoContract,
   earnings: earningsContract,
+  filmers: filmersContract,
   forecasts: forecastsContract,
   goods: goodsContract,
   legal: legalContract,

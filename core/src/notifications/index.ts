@@ -20,7 +20,19 @@ export type Notification = z.infer<typeof notificationSchema>;
 export const pushDataSchema = notificationSchema.pick({ id: true, kind: true, path: true, spotId: true });
 export type PushData = z.infer<typeof pushDataSchema>;
 
+/** What can be turned off: clips of my sessions, clips that I follow or wait for, who is filming, and the basket. */
+export const topicSchema = z.enum(['matches', 'outings', 'filming', 'reminders']);
+export type Topic = z.infer<typeof topicSchema>;
+
+const topicsSchema = z.record(topicSchema, z.boolean());
+export type Topics = z.infer<typeof topicsSchema>;
+
 export const notificationsContract = {
+  topics: oc.route({ method: 'GET', path: '/notifications/topics' }).output(topicsSchema),
+  setTopic: oc
+    .route({ method: 'PUT', path: '/notifications/topics/{topic}' })
+    .input(z.object({ topic: topicSchema, enabled: z.boolean() }))
+    .output(topicsSchema),
   list: oc
     .route({ method: 'GET', path: '/notifications', summary: 'The inbox, newest first' })
     .input(pageQuery)

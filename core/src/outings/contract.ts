@@ -1,7 +1,7 @@
 import { oc } from '@orpc/contract';
 import { z } from 'zod';
 import { ownClipSchema, sessionPriceSchema } from '../clips/index.ts';
-import { byId, DAY_MS, id, instant, isoTime, pageOf, pageQuery } from '../common/index.ts';
+import { byId, DAY_MS, done, id, instant, isoTime, pageOf, pageQuery } from '../common/index.ts';
 
 /** At least this many, counted over whole hours. Null means "fewer than 3". */
 const surfers = z.int().nullable();
@@ -35,6 +35,10 @@ const outingSchema = z.object({
   thumbUrls: z.array(z.string()),
   /** Those who match at least one published clip. */
   surfers,
+  /** Previews watched, counting a viewer once a day for each clip. */
+  watched: z.int(),
+  /** Clips that someone has marked Me, counted as `surfers` are. */
+  marked: surfers,
   ...sales,
 });
 export type Outing = z.infer<typeof outingSchema>;
@@ -43,6 +47,14 @@ const outingClipSchema = ownClipSchema.extend({ cameraName: z.string(), surfers,
 export type OutingClip = z.infer<typeof outingClipSchema>;
 
 export const outingsContract = {
+  watched: oc
+    .route({
+      method: 'POST',
+      path: '/clips/{id}/views',
+      summary: 'Count a watched preview; needs no account',
+    })
+    .input(byId)
+    .output(done),
   update: oc
     .route({
       method: 'PATCH',

@@ -7,13 +7,19 @@ import { spotSchema } from '../spots/index.ts';
 
 export const shareTokenSchema = z.string().regex(/^[\w-]{1,40}$/);
 
-const shareSchema = z.object({
-  enabled: z.boolean(),
+export const printedLinkSchema = z.object({
   url: z.string(),
   /** A page with the QR card, for printing. */
   cardUrl: z.string(),
   /** The link's QR code: an SVG path on a square of `size` units, margin included. */
   qr: z.object({ size: z.int(), path: z.string() }),
+});
+export type PrintedLink = z.infer<typeof printedLinkSchema>;
+
+const shareSchema = printedLinkSchema.extend({
+  enabled: z.boolean(),
+  /** On the filmer's page, while the link is on. */
+  listed: z.boolean(),
 });
 export type Share = z.infer<typeof shareSchema>;
 
@@ -24,6 +30,8 @@ const sharedOutingSchema = z.object({
   clipCount: z.int(),
   /** Changes with its clips, their prices and the viewer's marks. */
   version: z.string(),
+  /** The viewer has blocked its filmer, and is shown no clips. */
+  blocked: z.boolean(),
 });
 export type SharedOuting = z.infer<typeof sharedOutingSchema>;
 
@@ -43,8 +51,12 @@ export const sharingContract = {
     .input(byId)
     .output(shareSchema),
   set: oc
-    .route({ method: 'PUT', path: '/outings/{id}/share', summary: 'Turn the link on or off' })
-    .input(z.object({ id, enabled: z.boolean() }))
+    .route({
+      method: 'PUT',
+      path: '/outings/{id}/share',
+      summary: "Turn the link on or off, or list it on the filmer's page",
+    })
+    .input(z.object({ id, enabled: z.boolean().optional(), listed: z.boolean().optional() }))
     .output(shareSchema),
   outing: oc.route({ method: 'GET', path: '/shared/{token}' }).input(visit).output(sharedOutingSchema),
   clips: oc

@@ -20,3 +20,13 @@ export const signedIn = os.$context<RequestContext>().middleware(async ({ contex
   if (!userId) throw unauthorized();
   return next({ context: { userId } });
 });
+
+/** Who is looking at a public page. A personal visit with a stale token is refused, so that it is renewed rather than shown what its owner hid. */
+export async function visitorOf(
+  { identify }: RequestContext,
+  { personal }: { personal: boolean },
+): Promise<string | null> {
+  const viewerId = await identify();
+  if (personal && !viewerId) throw unauthorized();
+  return viewerId;
+}

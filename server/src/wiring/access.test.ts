@@ -10,7 +10,8 @@ const words = (text) => text.trim().split(/\s+/);
 /** Routes that need no account. */
 const OPEN = words(`
   auth.methods auth.requestCode auth.verifyCode auth.verifyIdentity auth.refresh auth.signOut
-  spots.list spots.get forecasts.get forecasts.area forecasts.tides legal.page sharing.outing sharing.clips sharing.clip`);
+  spots.list spots.get forecasts.get forecasts.area forecasts.tides legal.page sharing.outing sharing.clips sharing.clip
+  filmers.page outings.watched`);
 
 /** Routes that need an account, and whose input names nothing private: they act on the caller's own data or on listed clips. */
 const SIGNED_IN = words(`
@@ -22,6 +23,9 @@ const SIGNED_IN = words(`
   matches.picks matches.setBasket matches.spotDays matches.spotClips notifications.list notifications.unread notifications.registerDevice
   outings.list outings.surfersOut profile.printOrders profile.exportData profile.deleteAccount purchases.history
   purchases.myClips safety.report safety.block safety.unblock safety.blocked sessions.list spots.suggest studio.list
+  notifications.topics notifications.setTopic filmers.mine filmers.update filmers.startPicture filmers.removePicture
+  filmers.report filmers.follows filmers.followFilmer filmers.followSpot filmers.awaitClips filmers.atSpot filmers.ask
+  filmers.demand filmers.happening
   reels.list spots.map log.recentClips waves.startImport`);
 
 const at = '2026-11-01T08:00:00+09:00';
@@ -88,6 +92,7 @@ const OWNER_ONLY = {
   })),
   ...each('studio.get studio.remove goods.link', (its) => ({ id: its.frameId })),
   ...each('reels.get reels.remove', (its) => ({ id: its.reelId })),
+  ...each('filmers.plan filmers.endPlan', (its) => ({ id: its.planId, spotId: its.spotId })),
   'waves.removeTrack': (its) => ({ id: its.trackId }),
   'waves.strike': (its) => ({ id: its.waveId, struckOut: true }),
   'art.generation': (its) => ({ id: its.generationId }),

@@ -6,6 +6,7 @@ import { authFeature } from '../features/auth/index.ts';
 import { clipsFeature } from '../features/clips/index.ts';
 import { demoFeature } from '../features/demo/index.ts';
 import { earningsFeature } from '../features/earnings/index.ts';
+import { filmersFeature } from '../features/filmers/index.ts';
 import { forecastsFeature } from '../features/forecasts/index.ts';
 import { legalFeature } from '../features/legal/index.ts';
 import { logFeature } from '../features/log/index.ts';
@@ -41,6 +42,7 @@ export const features: Feature[] = [
   safetyFeature,
   matchesFeature,
   outingsFeature,
+  filmersFeature,
   uploadsFeature,
   forecastsFeature,
   logFeature,

@@ -7,7 +7,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Wind from 'lucide-react-native/icons/wind';
 import { useState, type ReactNode } from 'react';
 import { useAccount, useUpdateAccount } from '@/features/accounts';
-import { PushPrompt } from '@/features/notifications';
+import { PushPrompt, TopicSwitches } from '@/features/notifications';
 import { SpotChooser, useSpot } from '@/features/spots';
 import { useStrings } from '@/platform/i18n';
 import { Button, IconButton } from '@/ui/button';
@@ -95,6 +95,7 @@ export function AlertsScreen(): ReactNode {
       <PushPrompt />
       {account && (
         <Section title={t.newClips}>
+          <TopicSwitches />
           {account.email ? (
             <SwitchRow
               icon={Mail}

@@ -2,8 +2,9 @@ import { defineStrings } from '@/platform/i18n';
 
 export const strings = defineStrings({
   en: {
-    headline: 'Someone filmed your best wave.',
-    pitch: 'Check in when you paddle out. Your rides are waiting when you come in.',
+    headline: 'Find the clips of your waves.',
+    pitch:
+      'See who is filming, and check in when you paddle out. If they catch your ride, you hear when it is up.',
     email: 'E-mail',
     emailInvalid: 'Enter an address like name@example.com.',
     sendCode: 'Send me a code',
@@ -32,8 +33,9 @@ export const strings = defineStrings({
     removeBody: 'It will no longer open this account. Signing in with it would start a new, empty one.',
   },
   ja: {
-    headline: 'あの一本、\n誰かが撮っている。',
-    pitch: '海に入る前にチェックイン。上がるころには、あなたのライディングが届いています。',
+    headline: 'あの一本の\n映像を探そう。',
+    pitch:
+      '誰が撮影しているかをチェックして、海に入る前にチェックイン。その時間の映像が公開されたらお知らせします。',
     email: 'メールアドレス',
     emailInvalid: 'name@example.com の形式で入力してください。',
     sendCode: '確認コードを送る',

@@ -1,5 +1,6 @@
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
+import { PageRow } from '@/features/filmers';
 import { OutingList, useOutings } from '@/features/outings';
 import {
   ChooserButtons,
@@ -36,6 +37,7 @@ function Uploading({ intake }: { intake: Intake }): ReactNode {
       <Skipped />
       <UnsavedRecordings />
       {hasRoom ? <ChooserCard intake={intake} /> : <ChooserButtons intake={intake} quiet={queued} />}
+      <PageRow />
       {knowsNetworkKind && (
         <SwitchRow
           icon={Wifi}

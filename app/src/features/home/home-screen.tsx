@@ -6,6 +6,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { DemoOffer } from '@/features/demo';
+import { FilmingNow, useHappening } from '@/features/filmers';
 import { InboxButton } from '@/features/notifications';
 import { RefusedWrites } from '@/features/offline';
 import { useActiveSession } from '@/features/sessions';
@@ -21,6 +22,8 @@ import { radius, space, themedStyles, useIsWide } from '@/ui/theme';
 import { ActivePanel } from './active-panel';
 import { AwayPanel } from './away-panel';
 import { CheckInPanel } from './check-in-panel';
+import { WhatIsHappening } from './happening';
+import { MoveOn } from './move-on';
 import { openSpot } from './spot-heading';
 import { strings } from './strings';
 
@@ -41,13 +44,18 @@ export function HomeScreen(): ReactNode {
   const inReach =
     fix && status !== 'denied' ? byDistance.filter((spot) => distanceM(spot, fix) <= AT_SPOT_M) : [];
   const spot = inReach.find(({ id }) => id === chosenId) ?? inReach[0];
+  const happening = useHappening(byDistance[0]?.id).data;
+  const hereId = active?.spotId ?? spot?.id;
   const showsMap = wide ? asked !== 'failed' : asked === 'map' || (asked === null && status !== 'denied');
 
   const panel = (
     <>
       <RefusedWrites />
       {active ? (
-        <ActivePanel session={active} />
+        <>
+          <ActivePanel session={active} />
+          {status === 'found' && fix && <MoveOn from={active} inReach={inReach} here={fix} />}
+        </>
       ) : spot ? (
         <CheckInPanel
           spot={spot}
@@ -59,6 +67,8 @@ export function HomeScreen(): ReactNode {
         <AwayPanel whereabouts={whereabouts} nearest={byDistance[0]} />
       )}
       {!active && <DemoOffer kind={spot ? 'secondary' : 'primary'} />}
+      {spot && <FilmingNow spotId={spot.id} />}
+      {happening && <WhatIsHappening happening={happening} hereId={hereId} />}
     </>
   );
   const list = (
@@ -77,7 +87,8 @@ export function HomeScreen(): ReactNode {
     <SpotMap
       spots={spots}
       here={fix}
-      currentSpotId={active?.spotId ?? spot?.id}
+      currentSpotId={hereId}
+      filming={happening?.pins}
       onChoose={openSpot}
       onFail={() => setAsked('failed')}
     />

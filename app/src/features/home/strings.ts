@@ -1,3 +1,4 @@
+import { counted } from '@/platform/counted';
 import { defineStrings } from '@/platform/i18n';
 
 export const strings = defineStrings({
@@ -31,6 +32,14 @@ export const strings = defineStrings({
     checkedOut: 'Session saved to your log.',
     undo: 'Undo',
     addNote: 'Add a note',
+    endsOpenSession: 'This ends the session that is open.',
+    waiting: (count: number) => `${counted(count, 'clip')} might be you`,
+    waitingBody: 'Filmed while you were out',
+    filmingHere: 'Filming here',
+    filmingNearby: 'Filming nearby',
+    clipsToday: 'Clips today',
+    clipCount: (count: number) => counted(count, 'clip'),
+    quiet: 'Nobody is filming nearby yet. Open a spot to follow it, or to ask for a filmer.',
   },
   ja: {
     home: 'ホーム',
@@ -61,5 +70,13 @@ export const strings = defineStrings({
     checkedOut: 'ログに記録しました。',
     undo: '元に戻す',
     addNote: 'メモを追加',
+    endsOpenSession: '今のセッションは終了します。',
+    waiting: (count) => `あなたかもしれないクリップが${count}本`,
+    waitingBody: 'セッション中に撮影された映像です',
+    filmingHere: 'このポイントの撮影',
+    filmingNearby: '近くの撮影',
+    clipsToday: '今日のクリップ',
+    clipCount: (count) => `${count}本`,
+    quiet: '近くに撮影予定はまだありません。ポイントを開くと、フォローや撮影のリクエストができます。',
   },
 });

@@ -6,6 +6,8 @@ import CirclePlay from 'lucide-react-native/icons/circle-play';
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { DemoOffer, useDemoIsArriving } from '@/features/demo';
+import { NobodyFilmed } from '@/features/filmers';
+import { useSessions } from '@/features/sessions';
 import { useSpots } from '@/features/spots';
 import { api, queries } from '@/platform/api';
 import { useFormat } from '@/platform/format';
@@ -115,10 +117,12 @@ export function MightBeYou(): ReactNode {
     moreNearMisses();
   }, [moreMatches, moreNearMisses]);
 
+  const last = useSessions().sessions[0];
   const skeleton = <GridSkeleton headed />;
   const empty = (
     <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
-      <EmptyState icon={CirclePlay} title={t.empty} body={t.emptyBody}>
+      <EmptyState icon={CirclePlay} title={t.empty} body={last ? undefined : t.emptyBody}>
+        {last && <NobodyFilmed spotId={last.spotId} />}
         <DemoOffer />
         <Button kind="secondary" label={t.addSession} onPress={() => router.push('/sessions/new')} />
       </EmptyState>

@@ -107,7 +107,7 @@ function DayClips({ spot, day }: { spot: Spot; day: string }): ReactNode {
 
 export function SpotClipsScreen(): ReactNode {
   const t = useStrings(strings);
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, day: linked } = useLocalSearchParams<{ id: string; day?: string }>();
   const spot = useSpot(id);
   const listed = useQuery(
     queries.matches.spotDays.queryOptions({ input: { id }, meta: { transient: true } }),
@@ -119,7 +119,8 @@ export function SpotClipsScreen(): ReactNode {
       <Loaded query={listed} skeleton={<GridSkeleton />}>
         {({ days }) => {
           if (!spot) return <GridSkeleton />;
-          const day = chosen ?? days[0] ?? localDay(new Date(), spot.timeZone);
+          const day =
+            chosen ?? daySchema.safeParse(linked).data ?? days[0] ?? localDay(new Date(), spot.timeZone);
           return (
             <>
               <DayChips days={days} day={day} onChange={setChosen} />

@@ -28,6 +28,9 @@ import { strings } from './strings';
 
 const ICONS: Record<string, LucideIcon> = {
   clip_matched: CirclePlay,
+  outing_up: CirclePlay,
+  marks_reminder: CirclePlay,
+  filming: Video,
   spot_alert: Wind,
   clip_buyable: CirclePlay,
   sale: JapaneseYen,

@@ -12,3 +12,4 @@ export { OutingList } from './outing-list';
 export { OutingScreen } from './outing-screen';
 export { useOutings, useSurfersOut } from './queries';
 export { useFileNames } from './use-file-names';
+export { ShareUploaded } from './sharing/share-uploaded';

@@ -88,6 +88,8 @@ function OutingDetails({
         <Row wrap style={{ columnGap: space.xl, flexShrink: 1 }}>
           <Stat label={t.published} value={`${outing.counts.published} / ${outing.clipCount}`} />
           <Stat label={t.surfers} value={t.surferBand(outing.surfers)} />
+          <Stat label={t.watched} value={format.number(outing.watched)} />
+          <Stat label={t.marked} value={t.clipBand(outing.marked)} />
           <Stat label={t.sales} value={format.number(outing.sales)} />
           <Stat label={t.earned} value={format.yen(outing.earnedJpy)} />
         </Row>

@@ -15,7 +15,7 @@ import { useStrings } from '@/platform/i18n';
 import { Button, IconButton } from '@/ui/button';
 import { Chip } from '@/ui/choices';
 import { Badge } from '@/ui/feedback';
-import { useFilmerName } from '@/ui/filmer-name';
+import { FilmerLink } from '@/ui/filmer-link';
 import { Column, Row } from '@/ui/layout';
 import { PagedList } from '@/ui/paged-list';
 import { SignedImage } from '@/ui/signed-image';
@@ -33,7 +33,6 @@ const WIDEST_TILE = 520;
 function BoughtTile({ clip, columns }: { clip: BoughtClip; columns: number }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
-  const filmerName = useFilmerName();
   const spot = useSpot(clip.spotId);
   const hasNews = useDeliveries((all) => all[clip.id] !== undefined && all[clip.id]?.state !== 'saved');
   const when = format.dayAndTime(clip.recordedStart, spot?.timeZone);
@@ -54,9 +53,12 @@ function BoughtTile({ clip, columns }: { clip: BoughtClip; columns: number }): R
       <Row>
         <Column grow>
           <Text kind="strong">{spot?.label}</Text>
-          <Text kind="small" color="muted" numberOfLines={1}>
-            {when} · {filmerName(clip.filmer)}
-          </Text>
+          <Row>
+            <Text kind="small" color="muted">
+              {when}
+            </Text>
+            <FilmerLink filmer={clip.filmer} kind="small" color="muted" />
+          </Row>
         </Column>
         <IconButton
           kind="plain"

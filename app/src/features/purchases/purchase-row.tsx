@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useSpot } from '@/features/spots';
 import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
-import { useFilmerName } from '@/ui/filmer-name';
+import { FilmerLink } from '@/ui/filmer-link';
 import { ListRow } from '@/ui/list-row';
 import { RowThumb } from '@/ui/row-thumb';
 import { strings } from './strings';
@@ -13,11 +13,8 @@ export function PurchaseRow({ purchase, trailing }: { purchase: Purchase; traili
   const format = useFormat();
   const spot = useSpot(purchase.spotId);
   const { thumbUrl, recordedStart, refundReason, filmer, listPriceJpy } = purchase;
-  const nameOf = useFilmerName();
   const details = [
     format.dayAndTime(recordedStart, spot?.timeZone),
-    // A history that an earlier version stored on this device has no filmer.
-    filmer && nameOf(filmer),
     listPriceJpy && t.usually(format.yen(listPriceJpy)),
     refundReason && t.refunded[refundReason],
   ];
@@ -27,6 +24,9 @@ export function PurchaseRow({ purchase, trailing }: { purchase: Purchase; traili
       title={spot?.label ?? ''}
       detail={details.filter(Boolean).join('\n')}
       trailing={trailing}
-    />
+    >
+      {/* A history that an earlier version stored on this device has no filmer. */}
+      {filmer && <FilmerLink filmer={filmer} kind="small" color="muted" />}
+    </ListRow>
   );
 }

@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/shallow';
 import { queueWrite, useOutbox, useWaiting, type InputOf, type Write } from '@/platform/outbox';
 
 /** The lists that a report or a block changes. */
-export const CLIP_LISTS: Write['refresh'] = ['matches', 'sharing', 'safety'];
+export const CLIP_LISTS: Write['refresh'] = ['matches', 'sharing', 'safety', 'filmers'];
 
 export const setBlocked = (id: string, blocked: boolean, label: string): void =>
   queueWrite(blocked ? 'safety.block' : 'safety.unblock', { id }, { label, refresh: CLIP_LISTS });

@@ -1,2 +1,3 @@
+export { BlockedFilmer } from './blocked-filmer';
 export { useIsHidden } from './hidden';
-export { ReportOrBlock, ReportPurchase } from './report';
+export { BlockRow, ReportOrBlock, ReportPurchase } from './report';

@@ -54,6 +54,20 @@ function NoteStep({
   );
 }
 
+export function BlockRow({ filmer, onDone }: Pick<ClipCard, 'filmer'> & { onDone: () => void }): ReactNode {
+  const t = useStrings(strings);
+  const name = useFilmerName()(filmer);
+  const block = (): void => {
+    setBlocked(filmer.id, true, t.block(name));
+    showToast(t.didBlock(name), {
+      label: t.undo,
+      run: () => setBlocked(filmer.id, false, t.unblockName(name)),
+    });
+    onDone();
+  };
+  return <ListRow icon={Ban} title={t.block(name)} detail={t.blockDetail} onPress={block} />;
+}
+
 /** The content of a sheet: the reasons to report a clip, and blocking its filmer. */
 export function ReportOrBlock({
   clip,
@@ -63,7 +77,6 @@ export function ReportOrBlock({
   onDone: () => void;
 }): ReactNode {
   const t = useStrings(strings);
-  const name = useFilmerName()(clip.filmer);
   const [reason, setReason] = useState<ReportReason | null>(null);
   if (reason) {
     return (
@@ -73,14 +86,6 @@ export function ReportOrBlock({
       </>
     );
   }
-  const block = (): void => {
-    setBlocked(clip.filmer.id, true, t.block(name));
-    showToast(t.didBlock(name), {
-      label: t.undo,
-      run: () => setBlocked(clip.filmer.id, false, t.unblockName(name)),
-    });
-    onDone();
-  };
   return (
     <View>
       {reportReasonSchema.options
@@ -88,7 +93,7 @@ export function ReportOrBlock({
         .map((option) => (
           <ListRow key={option} icon={Flag} title={t.reasons[option]} onPress={() => setReason(option)} />
         ))}
-      <ListRow icon={Ban} title={t.block(name)} detail={t.blockDetail} onPress={block} />
+      <BlockRow filmer={clip.filmer} onDone={onDone} />
     </View>
   );
 }

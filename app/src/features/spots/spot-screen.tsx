@@ -9,6 +9,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { useState, type ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 import { SpotAlertToggle } from '@/features/alerts';
+import { SpotFilming } from '@/features/filmers';
 import { SpotForecast, SpotTides } from '@/features/forecasts';
 import { queries } from '@/platform/api';
 import { useFormat } from '@/platform/format';
@@ -66,23 +67,26 @@ function SpotDetail({ spot }: { spot: NamedSpot }): ReactNode {
         {spot.countryCode === 'JP' && <SpotTides spot={spot} />}
         <SpotAlertToggle spotId={spot.id} />
       </>
-      <Column>
-        <SpotClips spot={spot} />
-        <ListRow
-          icon={CalendarPlus}
-          title={t.addSession}
-          onPress={() => router.push({ pathname: '/sessions/new', params: { spotId: spot.id } })}
-        />
-        <ListRow
-          icon={Navigation}
-          title={t.directions}
-          onPress={() => void Linking.openURL(directionsUrl(spot))}
-        />
-        <ListRow icon={MapPinPen} title={t.suggestPin} onPress={() => setSuggesting(true)} />
-        {suggesting && (
-          <SuggestSheet spotId={spot.id} name={spot.name} onClose={() => setSuggesting(false)} />
-        )}
-      </Column>
+      <>
+        <SpotFilming spot={spot} />
+        <Column>
+          <SpotClips spot={spot} />
+          <ListRow
+            icon={CalendarPlus}
+            title={t.addSession}
+            onPress={() => router.push({ pathname: '/sessions/new', params: { spotId: spot.id } })}
+          />
+          <ListRow
+            icon={Navigation}
+            title={t.directions}
+            onPress={() => void Linking.openURL(directionsUrl(spot))}
+          />
+          <ListRow icon={MapPinPen} title={t.suggestPin} onPress={() => setSuggesting(true)} />
+          {suggesting && (
+            <SuggestSheet spotId={spot.id} name={spot.name} onClose={() => setSuggesting(false)} />
+          )}
+        </Column>
+      </>
     </Split>
   );
 }

@@ -3,7 +3,7 @@ import type { Db } from '../../platform/database/index.ts';
 import type { Context } from '../context.ts';
 import type { Job } from '../feature.ts';
 import { accountDeleted } from './accounts.ts';
-import { users } from './tables.ts';
+import { handles, users } from './tables.ts';
 
 // Longer than a request or an art job that began before the deletion can go on writing.
 const SWEEP_AFTER_S = 10 * 60;
@@ -17,10 +17,12 @@ async function erase(ctx: Context, tx: Db, userId: string): Promise<void> {
   );
   // Foreign keys are checked at the end of a statement, so in one statement the order of the rules cannot matter.
   await tx.execute(sql`with ${sql.join(deletions, sql`, `)} select`);
+  await tx.update(handles).set({ handle: null, userId: null }).where(eq(handles.userId, userId));
   await tx
     .update(users)
     .set({
       displayName: '',
+      handle: null,
       email: null,
       isFilmer: false,
       artTries: 0,

@@ -3,7 +3,8 @@ import { accountsContract, type Account } from '@surf/core/accounts';
 import { eq } from 'drizzle-orm';
 import { onlyRow } from '../../platform/database/index.ts';
 import { signedIn, type RequestContext } from '../request.ts';
-import { getUser } from './accounts.ts';
+import { getUser, inTurn } from './accounts.ts';
+import { claimHandle } from './handles.ts';
 import { users, type User } from './tables.ts';
 
 const presentAccount = (user: User): Account => ({ ...user, createdAt: user.createdAt.toISOString() });
@@ -12,15 +13,18 @@ const api = implement(accountsContract).$context<RequestContext>().use(signedIn)
 
 export const routes = api.router({
   me: api.me.handler(async ({ context: { ctx, userId } }) => presentAccount(await getUser(ctx.db, userId))),
-  update: api.update.handler(async ({ context: { ctx, userId }, input }) =>
-    presentAccount(
-      onlyRow(
-        await ctx.db
-          .update(users)
-          .set({ ...input, id: userId })
-          .where(eq(users.id, userId))
-          .returning(),
-      ),
-    ),
+  update: api.update.handler(({ context: { ctx, userId }, input }) =>
+    inTurn(ctx, userId, async (tx) => {
+      if (input.handle) await claimHandle(tx, userId, input.handle);
+      return presentAccount(
+        onlyRow(
+          await tx
+            .update(users)
+            .set({ ...input, id: userId })
+            .where(eq(users.id, userId))
+            .returning(),
+        ),
+      );
+    }),
   ),
 });

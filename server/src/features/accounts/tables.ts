@@ -1,7 +1,7 @@
 import type { Locale } from '@surf/core/common';
 import type { WindUnit } from '@surf/core/forecasts';
 import { sql } from 'drizzle-orm';
-import { boolean, check, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
 
 export const users = pgTable(
@@ -9,6 +9,7 @@ export const users = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     displayName: text().notNull().default(''),
+    handle: text().unique(),
     isFilmer: boolean().notNull().default(false),
     artTries: integer().notNull().default(0),
     createdAt: instantColumn().notNull(),
@@ -24,6 +25,26 @@ export const users = pgTable(
   (table) => [check('art_tries_not_negative', sql`${table.artTries} >= 0`)],
 );
 export type User = typeof users.$inferSelect;
+
+/** A filmer as surfers see one. */
+export const filmerColumns = {
+  id: users.id,
+  name: users.displayName,
+  handle: users.handle,
+  isDemo: users.isDemo,
+};
+
+/** Every handle ever held. Printed cards may carry one for years, so none goes to anyone else. */
+export const handles = pgTable(
+  'handles',
+  {
+    /** SHA-256, which is all that stays once the account is deleted. */
+    digest: text().primaryKey(),
+    handle: text(),
+    userId: uuid().references(() => users.id),
+  },
+  (table) => [index().on(table.userId)],
+);
 
 /** A column that names an account. */
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- the type is drizzle's builder

@@ -1,5 +1,5 @@
-import { firstWindow, hoursToAlertOn, isDailySummary, isNight, type WindRule } from '@surf/core/alerts';
-import { HOUR_MS, JST, localDay, plusMs, toWallClock, type Locale } from '@surf/core/common';
+import { firstWindow, hoursToAlertOn, isDailySummary, type WindRule } from '@surf/core/alerts';
+import { HOUR_MS, isNight, JST, localDay, plusMs, toWallClock, type Locale } from '@surf/core/common';
 import {
   compassName,
   compassPoint,

@@ -28,11 +28,11 @@ export const cardColumns = {
     stripKey: clips.stripKey,
     closeUp: clips.closeUp,
   },
-  filmer: { displayName: users.displayName, isDemo: users.isDemo },
+  filmer: { displayName: users.displayName, handle: users.handle, isDemo: users.isDemo },
 };
 export interface CardRow {
   clip: Pick<ClipRow & Pick<ClipCard, 'sessionPrice'>, keyof typeof cardColumns.clip>;
-  filmer: Pick<User, 'displayName' | 'isDemo'>;
+  filmer: Pick<User, 'displayName' | 'handle' | 'isDemo'>;
 }
 
 async function presentCloseUp(
@@ -57,7 +57,7 @@ export async function presentCard(ctx: Context, { clip, filmer }: CardRow): Prom
   return {
     id: clip.id,
     spotId: clip.spotId,
-    filmer: { id: clip.filmerId, name: filmer.displayName, isDemo: filmer.isDemo },
+    filmer: { id: clip.filmerId, name: filmer.displayName, handle: filmer.handle, isDemo: filmer.isDemo },
     recordedStart: clip.recordedStart.toISOString(),
     durationS: clip.durationS,
     width: clip.width,

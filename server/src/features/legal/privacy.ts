@@ -17,6 +17,13 @@ export const privacy = (settings: Settings): Section[] => [
     },
   },
   {
+    heading: { en: 'Filmers’ pages and following', ja: '撮影者ページとフォロー' },
+    text: {
+      en: 'Anyone with its address can see a filmer’s page and plans. We keep whom you follow and where you asked for a filmer; filmers see only counts. After deletion a hash of your page’s address stays, so that it never leads to someone else.',
+      ja: '撮影者ページと撮影予定は、アドレスを知っている人なら誰でも見られます。フォローと撮影のリクエストは保存しますが、撮影者に伝わるのは人数だけです。退会後も、同じアドレスがほかの人に渡らないよう、IDのハッシュ値を保持します。',
+    },
+  },
+  {
     heading: { en: 'Watch tracks', ja: 'ウォッチの記録' },
     text: {
       en: 'When you import a track, from a file, Apple Health or Health Connect, we keep only the positions and times of its part in the water, and the waves found in it. The file itself, the way to and from the beach, your heart rate and all other health data are not kept. A track is used only to fill your log and to put your clips first. Nobody else sees it, and it is never used for advertising. It is included in your export, and is deleted when you delete the track, its session or your account.',

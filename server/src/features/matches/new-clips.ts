@@ -1,6 +1,7 @@
 import type { Locale } from '@surf/core/common';
 import { spotName } from '@surf/core/spots';
-import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Db } from '../../platform/database/index.ts';
 import { clipListed, clips } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { on, type Job, type Listener } from '../feature.ts';
@@ -14,10 +15,35 @@ import { clipMatchesSession } from './rule.ts';
 import { announcedBatches } from './tables.ts';
 import { announceWaves, recountWavesAround } from './wave-notice.ts';
 
-const heardBeforeMerge = sql`exists (
+const heardBeforeMerge = (userId: SQLWrapper): SQL => sql`exists (
   select from ${mergedOutings} join ${announcedBatches} on ${announcedBatches.batch} = ${batchOf(mergedOutings.outingId)}
   where ${mergedOutings.filmerId} = ${clips.filmerId} and ${mergedOutings.intoId} = ${clips.outingId}
-    and ${announcedBatches.userId} = ${sessions.userId})`;
+    and ${announcedBatches.userId} = ${userId})`;
+
+/**
+ * For other news of an outing, so that each person hears of it once. Of the `user_id`s that `people` selects, gives those
+ * who have not heard, and records that they now have. Those whose session it matches are left for the notice here.
+ */
+export async function claimUnheard(
+  ctx: Context,
+  tx: Db,
+  { filmerId, outingId }: { filmerId: string; outingId: string },
+  people: SQL,
+): Promise<string[]> {
+  const ofOuting = and(eq(clips.filmerId, filmerId), eq(clips.outingId, outingId));
+  const { rows } = await tx.execute<{ user_id: string }>(sql`
+    insert into ${announcedBatches} (user_id, batch)
+    select told.user_id, ${batchOf(clips.outingId)}
+    from (
+      (${people}) except
+      select ${sessions.userId} from ${clips} join ${sessions} on ${clipMatchesSession(ctx.clock.now())} where ${ofOuting}
+    ) told, (select filmer_id, outing_id from ${clips} where ${ofOuting} limit 1) clips
+    where not ${heardBeforeMerge(sql`told.user_id`)}
+    order by 1
+    on conflict do nothing
+    returning user_id`);
+  return rows.map((row) => row.user_id);
+}
 
 /** Tells each surfer once, if `which` matches them with a batch that is new to them. */
 async function announce(
@@ -49,7 +75,7 @@ async function announce(
         select distinct ${sessions.userId}, ${sessions.id} as session_id, ${sessions.startAt}, ${clips.filmerId}, ${batchTag} as tag,
           ${batchOf(clips.outingId)} as batch
         from ${clips} join ${sessions} on ${clipMatchesSession(ctx.clock.now())}
-        where ${and(which, visibleTo(sessions.userId), sql`not ${heardBeforeMerge}`)}
+        where ${and(which, visibleTo(sessions.userId), sql`not ${heardBeforeMerge(sessions.userId)}`)}
       ), unheard as (
         insert into ${announcedBatches} (user_id, batch)
         select user_id, batch from matched order by 1, 2

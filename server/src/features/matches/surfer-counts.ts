@@ -7,6 +7,9 @@ import { isPublished, wasOut } from './rule.ts';
 const hourOf = (time: SQLWrapper): SQL => sql`date_trunc('hour', ${time}, 'UTC')`;
 const at = (time: Date): SQL => sql`${time.toISOString()}::timestamptz`;
 
+/** Counts that could point to a person move only on the hour. */
+export const startOfHour = (now: Date): SQL => hourOf(at(now));
+
 /** Counts cover whole hours only, or moving a span by seconds would find when one surfer came and went. */
 const wholeHours = (from: SQLWrapper, to: SQLWrapper): SQL =>
   sql`tstzrange(${hourOf(from)}, ${hourOf(to)} + interval '59:59.999', '[]')`;
@@ -24,7 +27,7 @@ async function countSurfers(ctx: Context, filmerId: string, footage: SQL): Promi
       select ${sessions.userId} from ${sessions}
       where ${sessions.spotId} = spot and ${sessions.userId} <> ${filmerId} and ${outDuring(sql`times`)}
         -- Likewise, asking again and again must not show the moment of a check-in.
-        and ${sessions.startAt} < ${hourOf(at(ctx.clock.now()))}
+        and ${sessions.startAt} < ${startOfHour(ctx.clock.now())}
         and exists (select from unnest(times) as part where ${outDuring(sql`part`)})
       -- Keeps the planner from reading all of the spot's sessions in a join.
       offset 0) as out_then

@@ -18,6 +18,7 @@ export const verdicts = pgTable(
     verdict: text().$type<Verdict>().notNull(),
     givenAt: instantColumn().notNull(),
     inBasket: boolean().notNull().default(false),
+    reminded: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.clipId] }),
@@ -25,6 +26,9 @@ export const verdicts = pgTable(
     index('picks')
       .on(table.userId, table.givenAt, table.clipId)
       .where(sql`${table.inBasket}`),
+    index('unreminded_picks')
+      .on(table.givenAt)
+      .where(sql`${table.inBasket} and not ${table.reminded}`),
   ],
 );
 

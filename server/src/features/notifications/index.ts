@@ -5,10 +5,10 @@ import { on, type Feature, type Job } from '../feature.ts';
 import { mailNotifications } from './mail.ts';
 import { pushNotifications, readReceipts } from './push.ts';
 import { routes } from './routes.ts';
-import { devices, notifications } from './tables.ts';
+import { devices, mutedTopics, notifications } from './tables.ts';
 import { mountUnsubscribe } from './unsubscribe.ts';
 
-export { notify, notifyAll, notifyOrRevise, retract, type Notice } from './notify.ts';
+export { expireAll, notify, notifyAll, notifyOrRevise, retract, retractAll, type Notice } from './notify.ts';
 
 const forgetOld: Job = {
   name: 'notifications.forget-old',
@@ -35,6 +35,12 @@ export const notificationsFeature: Feature = {
       owner: notifications.userId,
       onDelete: 'delete',
       exported: { kind, title, body, createdAt },
+    },
+    {
+      table: mutedTopics,
+      owner: mutedTopics.userId,
+      onDelete: 'delete',
+      exported: { topic: mutedTopics.topic },
     },
     { table: devices, owner: devices.userId, onDelete: 'delete' },
   ],

@@ -35,7 +35,10 @@ beforeAll(async () => {
   );
   server = await startServer({ EXPO_PUSH: 'true', EXPO_ACCESS_TOKEN: 'expo-secret' });
 });
-beforeEach(() => void (expo.requests.length = 0));
+beforeEach(() => {
+  expo.requests.length = 0;
+  server.clock.set('2026-11-01T12:00:00+09:00');
+});
 afterAll(async () => {
   await server.stop();
   vi.unstubAllGlobals();
@@ -101,6 +104,26 @@ test("a phone gets one push in its owner's language and no mail, even if the job
   ]);
   expect(expo.requests[0]?.headers.authorization).toBe('Bearer expo-secret');
   expect(mailTo(person)).toEqual([]);
+});
+
+test('a push waits out the night at its spot, and a topic that is turned off sends nothing', async () => {
+  const [sleeper, quitter] = [await withPhone(), await withPhone()];
+  server.clock.set('2026-11-01T23:00:00+09:00');
+  await tell([sleeper, quitter], { spotId: (await server.spot()).id });
+  expect([pushes(), mailTo(sleeper), await sleeper.api.notifications.unread()]).toEqual([
+    [],
+    [],
+    { count: 1 },
+  ]);
+
+  const topics = await quitter.api.notifications.setTopic({ topic: 'matches', enabled: false });
+  expect(topics).toEqual({ matches: false, outings: true, filming: true, reminders: true });
+  server.clock.set('2026-11-02T06:00:00+09:00');
+  const inboxes = await Promise.all([sleeper, quitter].map(({ api }) => api.notifications.list({})));
+  await server.runJob(pushNotifications, { ids: inboxes.flatMap(({ items }) => items.map(({ id }) => id)) });
+  await tell([quitter]);
+  expect(pushes()).toMatchObject([[{ to: sleeper.pushToken }]]);
+  expect(await quitter.api.notifications.unread()).toEqual({ count: 1 });
 });
 
 test('a request holds 100 pushes at most', async () => {

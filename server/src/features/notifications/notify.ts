@@ -5,6 +5,7 @@ import { PUSHES_AT_ONCE } from '../../services/notifier/index.ts';
 import type { Context } from '../context.ts';
 import { pushNotifications } from './push.ts';
 import { notifications } from './tables.ts';
+import { TOPIC_OF_KIND } from './topics.ts';
 
 /** Keep other people's names out of the text: it would outlive their account. */
 export interface Notice {
@@ -15,21 +16,25 @@ export interface Notice {
   /** The app route that it opens. */
   path: string;
   spotId?: string;
-  /** The inbox adds their name to the title. */
+  /** Their name is added to the title when it is read. */
   filmerId?: string | null;
   /** A person gets one notification at most with this key. */
   onceKey?: string;
+  /** From then on it is not worth a push or a mail. */
+  staleAt?: Date;
 }
 
-/** Fills the inboxes in one statement and queues the pushes. Deleted accounts are passed over. */
+/** Fills the inboxes in one statement and queues the pushes. Deleted accounts and muted topics are passed over. */
 export async function notifyAll(ctx: Context, tx: Db, notices: Notice[]): Promise<void> {
   if (notices.length === 0) return;
   const { rows } = await tx.execute<{ id: string }>(sql`
-    insert into notifications (user_id, kind, title, body, path, spot_id, filmer_id, once_key, created_at)
+    insert into notifications (user_id, kind, title, body, path, spot_id, filmer_id, once_key, stale_at, created_at)
     select notice.*, ${ctx.clock.now().toISOString()}::timestamptz
     from jsonb_to_recordset(${JSON.stringify(notices)}::text::jsonb)
-      as notice ("userId" uuid, kind text, title jsonb, body jsonb, path text, "spotId" uuid, "filmerId" uuid, "onceKey" text)
+      as notice ("userId" uuid, kind text, title jsonb, body jsonb, path text, "spotId" uuid, "filmerId" uuid, "onceKey" text, "staleAt" timestamptz)
     join users on users.id = notice."userId" and users.deleted_at is null
+    where not exists (select from muted_topics
+      where user_id = users.id and topic = ${JSON.stringify(TOPIC_OF_KIND)}::text::jsonb ->> notice.kind)
     order by users.id
     for key share of users
     on conflict do nothing
@@ -55,4 +60,17 @@ export async function notifyOrRevise(ctx: Context, tx: Db, notice: Notice & Once
 
 export async function retract(tx: Db, notice: Once): Promise<void> {
   await tx.delete(notifications).where(theOne(notice));
+}
+
+type News = Record<'filmerId' | 'onceKey', string>;
+
+const everyones = ({ filmerId, onceKey }: News): SQL | undefined =>
+  and(eq(notifications.filmerId, filmerId), eq(notifications.onceKey, onceKey));
+
+export async function retractAll(tx: Db, news: News): Promise<void> {
+  await tx.delete(notifications).where(everyones(news));
+}
+
+export async function expireAll(tx: Db, news: News, staleAt: Date): Promise<void> {
+  await tx.update(notifications).set({ staleAt }).where(everyones(news));
 }

@@ -1,8 +1,8 @@
-import { and, eq, inArray, not, sql } from 'drizzle-orm';
-import { users } from '../accounts/index.ts';
+import { inArray, sql } from 'drizzle-orm';
 import type { Job } from '../feature.ts';
-import { MAILED_KIND, mailNotifications } from './mail.ts';
-import { devices, notifications } from './tables.ts';
+import { dueNow } from './due.ts';
+import { isMailed, mailNotifications } from './mail.ts';
+import { devices } from './tables.ts';
 
 const RECEIPTS_READY_S = 15 * 60;
 
@@ -17,18 +17,19 @@ export const readReceipts: Job<{ receiptIds: string[] }> = {
 export const pushNotifications: Job<{ ids: string[] }> = {
   name: 'notifications.push',
   async run(ctx, { ids }) {
-    const unsent = and(inArray(notifications.id, ids), not(notifications.sent));
-    const targets = await ctx.db
-      .select({ notification: notifications, token: devices.pushToken, locale: users.locale })
-      .from(notifications)
-      .innerJoin(users, eq(users.id, notifications.userId))
-      .innerJoin(devices, eq(devices.userId, notifications.userId))
-      .where(unsent);
+    const due = await dueNow(ctx, pushNotifications, ids);
+    const owners = due.map(({ notification }) => notification.userId);
+    const phones = await ctx.db.select().from(devices).where(inArray(devices.userId, owners));
+    const targets = due.flatMap((each) =>
+      phones
+        .filter(({ userId }) => userId === each.notification.userId)
+        .map(({ pushToken }) => ({ ...each, token: pushToken })),
+    );
     const outcomes = await ctx.notifier.push(
-      targets.map(({ notification: { id, kind, path, spotId, title, body }, token, locale }) => ({
+      targets.map(({ notification: { id, kind, path, spotId }, token, title, body }) => ({
         token,
-        title: title[locale],
-        body: body[locale],
+        title,
+        body,
         data: { id, kind, path, spotId },
       })),
     );
@@ -50,8 +51,11 @@ export const pushNotifications: Job<{ ids: string[] }> = {
         const receiptIds = sent.map(({ receiptId }) => receiptId);
         await ctx.queue.send(tx, readReceipts, { receiptIds }, { delayS: RECEIPTS_READY_S });
       }
-      if (await tx.$count(notifications, and(unsent, eq(notifications.kind, MAILED_KIND))))
-        await ctx.queue.send(tx, mailNotifications, { ids });
+      const unreached = due
+        .filter(isMailed)
+        .map(({ notification }) => notification.id)
+        .filter((id) => !sent.some((push) => push.id === id));
+      if (unreached.length > 0) await ctx.queue.send(tx, mailNotifications, { ids: unreached });
     });
   },
   giveUp: (ctx, data) => ctx.queue.send(ctx.db, mailNotifications, data),

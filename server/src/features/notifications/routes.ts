@@ -6,11 +6,20 @@ import { orNotFound } from '../../platform/refusal.ts';
 import { inTurn, users } from '../accounts/index.ts';
 import { findSignIn } from '../auth/index.ts';
 import { signedIn, type RequestContext } from '../request.ts';
+import { titleOf } from './due.ts';
 import { devices, notifications } from './tables.ts';
+import { setTopic, topicsOf } from './topics.ts';
 
 const api = implement(notificationsContract).$context<RequestContext>().use(signedIn);
 
 export const routes = api.router({
+  topics: api.topics.handler(({ context: { ctx, userId } }) => topicsOf(ctx.db, userId)),
+  setTopic: api.setTopic.handler(({ context: { ctx, userId }, input }) =>
+    inTurn(ctx, userId, async (tx) => {
+      await setTopic(tx, userId, input.topic, input.enabled);
+      return topicsOf(tx, userId);
+    }),
+  ),
   list: api.list.handler(async ({ context: { ctx, userId, locale }, input }) => {
     const paging = newestFirst(notifications.createdAt, notifications.id, input);
     const rows = await ctx.db
@@ -25,7 +34,7 @@ export const routes = api.router({
       ({ entry }) => [entry.createdAt, entry.id],
       ({ entry, filmerName }) => ({
         ...entry,
-        title: [entry.title[locale], filmerName].filter(Boolean).join(' · '),
+        title: titleOf(entry, locale, filmerName),
         body: entry.body[locale],
         createdAt: entry.createdAt.toISOString(),
       }),

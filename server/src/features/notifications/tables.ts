@@ -1,6 +1,7 @@
 import type { Localized } from '@surf/core/common';
+import type { Topic } from '@surf/core/notifications';
 import { sql } from 'drizzle-orm';
-import { boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../platform/database/columns.ts';
 import { accountColumn } from '../accounts/tables.ts';
 import { signIns } from '../auth/tables.ts';
@@ -21,6 +22,8 @@ export const notifications = pgTable(
     read: boolean().notNull().default(false),
     /** Went out as a push or a mail, so a repeated job leaves it alone. */
     sent: boolean().notNull().default(false),
+    /** From then on it is not worth a push or a mail. */
+    staleAt: instantColumn(),
     createdAt: instantColumn().notNull(),
   },
   (table) => [
@@ -49,4 +52,10 @@ export const devices = pgTable(
     receiptId: text(),
   },
   (table) => [index().on(table.userId), index().on(table.receiptId)],
+);
+
+export const mutedTopics = pgTable(
+  'muted_topics',
+  { userId: accountColumn(), topic: text().$type<Topic>().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.topic] })],
 );

@@ -8,13 +8,13 @@ import type { Context } from '../context.ts';
 
 const words = {
   en: {
-    ask: 'Stop mail about new clips?',
+    ask: 'Stop mail about clips and filmers?',
     stop: 'Unsubscribe',
     done: 'You are unsubscribed',
     note: 'New clips still appear in the app. You can turn these mails on again under Profile, Alerts.',
   },
   ja: {
-    ask: '新着クリップのメールを停止しますか？',
+    ask: 'クリップや撮影予定のメールを停止しますか？',
     stop: '配信を停止する',
     done: '配信を停止しました',
     note: '新着クリップは引き続きアプリに表示されます。マイページの「通知設定」からいつでも再開できます。',

@@ -4,6 +4,7 @@ import { auditBy } from '../audit.ts';
 import { on, type Feature } from '../feature.ts';
 import { mountArchives } from './archive.ts';
 import { clipRoutes } from './clip-routes.ts';
+import { previewViews } from './interest/tables.ts';
 import { retireFilmer } from './retire-filmer.ts';
 import { rereadClocks } from './rezoned-spots.ts';
 import { routes } from './routes.ts';
@@ -32,6 +33,7 @@ export const outingsFeature: Feature = {
       onDelete: withSoldClips,
       exported: { outingId: cameras.outingId, name: cameras.name },
     },
+    { table: previewViews, onDelete: { keep: 'They name nobody, and go with their clip' } },
     { table: mergedOutings, owner: mergedOutings.filmerId, onDelete: 'delete' },
   ],
   audits: [

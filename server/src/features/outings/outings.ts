@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { readCursor, toPage } from '../../platform/paging.ts';
 import { awaitsOriginal, clips, notCancelled } from '../clips/index.ts';
 import type { Context } from '../context.ts';
+import { interestIn } from './interest/counts.ts';
 import { resultsOf } from './results.ts';
 import { findOuting } from './store.ts';
 import { outings } from './tables.ts';
@@ -39,7 +40,7 @@ const summary = {
 };
 
 async function summarise(ctx: Context, filmerId: string, ids: string[]): Promise<Outing[]> {
-  const [rows, results] = await Promise.all([
+  const [rows, results, interest] = await Promise.all([
     ctx.db
       .select(summary)
       .from(clips)
@@ -48,11 +49,13 @@ async function summarise(ctx: Context, filmerId: string, ids: string[]): Promise
       .groupBy(clips.outingId, outings.filmerId, outings.id)
       .orderBy(desc(min(clips.recordedStart)), desc(clips.outingId)),
     resultsOf(ctx, filmerId, clips.outingId, ids),
+    interestIn(ctx, filmerId, ids),
   ]);
   return Promise.all(
     rows.map(async ({ thumbKeys, startAt, endAt, ...outing }) => ({
       ...outing,
       ...results(outing.id),
+      ...interest(outing.id),
       startAt: startAt.toISOString(),
       endAt: endAt.toISOString(),
       thumbUrls: await Promise.all(thumbKeys.map((key) => ctx.storage.signedUrl(key))),

@@ -4,14 +4,20 @@ import { orNotFound } from '../../platform/refusal.ts';
 import { signedIn, type RequestContext } from '../request.ts';
 import { getSpot } from '../spots/index.ts';
 import { archiveDownload } from './archive.ts';
+import { countView } from './interest/counts.ts';
 import { listOutingClips } from './outing-clips.ts';
 import { getOuting, listOutings } from './outings.ts';
 import { countSurfersOut } from '../matches/index.ts';
 import { setSessionPrice } from './session-price.ts';
 
-const api = implement(outingsContract).$context<RequestContext>().use(signedIn);
+const open = implement(outingsContract).$context<RequestContext>();
+const api = open.use(signedIn);
 
-export const routes = api.router({
+export const routes = open.router({
+  watched: open.watched.handler(async ({ context: { ctx, identify, ip }, input }) => {
+    await countView(ctx, input.id, { userId: await identify(), ip });
+    return { ok: true };
+  }),
   update: api.update.handler(async ({ context: { ctx, userId }, input: { id, sessionPrice } }) => {
     if (sessionPrice !== undefined) await setSessionPrice(ctx, userId, id, sessionPrice);
     return orNotFound(await getOuting(ctx, userId, id));

@@ -17,6 +17,8 @@ export const outings = pgTable(
     named: boolean().notNull().default(false),
     createdAt: instantColumn().notNull(),
     sessionPrice: jsonb().$type<SessionPrice>(),
+    /** When its followers were told. */
+    announcedAt: instantColumn(),
   },
   (table) => [primaryKey({ columns: [table.filmerId, table.id] })],
 );

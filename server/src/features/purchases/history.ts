@@ -3,7 +3,7 @@ import type { Checkout } from '@surf/core/purchases';
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import { onlyRow } from '../../platform/database/index.ts';
 import { newestRows } from '../../platform/newest-rows.ts';
-import { users } from '../accounts/index.ts';
+import { filmerColumns, users } from '../accounts/index.ts';
 import { clips } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { coverUrl, thumbUrl } from './pictures.ts';
@@ -15,7 +15,7 @@ async function presentCheckouts(ctx: Context, rows: CheckoutRow[]): Promise<Chec
     .select({
       purchase: purchases,
       clip: { spotId, recordedStart, thumbKey, closeUp },
-      filmer: { id: users.id, name: users.displayName, isDemo: users.isDemo },
+      filmer: filmerColumns,
     })
     .from(purchases)
     .innerJoin(clips, eq(clips.id, purchases.clipId))

@@ -12,6 +12,7 @@ export interface Line {
   recordedStart: Date;
   spot: SpotRow;
   filmerName: string;
+  filmerHandle: string | null;
 }
 
 /** Purchases with what names them, in the order filmed. */
@@ -22,6 +23,7 @@ export const readLines = (db: Db, which: SQL): Promise<Line[]> =>
       recordedStart: clips.recordedStart,
       spot: spots,
       filmerName: users.displayName,
+      filmerHandle: users.handle,
     })
     .from(purchases)
     .innerJoin(clips, eq(clips.id, purchases.clipId))

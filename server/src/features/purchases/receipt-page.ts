@@ -10,7 +10,10 @@ import { returnUrl } from './return-url.ts';
 export const receiptUrl = (ctx: Context, checkoutId: string, locale: Locale): string =>
   ctx.links.sign(`/receipts/${checkoutId}?locale=${locale}`);
 
-const receiptPage = ({ t, addressee, amountJpy, lines, facts, seller }: Receipt, backUrl: string): Html =>
+const receiptPage = (
+  { t, addressee, amountJpy, lines, filmers, facts, seller }: Receipt,
+  backUrl: string,
+): Html =>
   html`<style>
       dl {
         font-size: 14px;
@@ -36,7 +39,7 @@ const receiptPage = ({ t, addressee, amountJpy, lines, facts, seller }: Receipt,
     <p>${addressee}</p>
     <p style="margin-bottom: 0">${t.total}</p>
     <p class="figure">${formatYen(amountJpy)}</p>
-    ${amountTable(lines)}
+    ${amountTable(lines)} ${filmers.map(({ credit, url }) => html`<nav><a href="${url}">${credit}</a></nav>`)}
     <dl>
       ${facts.map(
         ([name, value]) =>

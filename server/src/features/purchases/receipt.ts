@@ -1,3 +1,4 @@
+import { pagePath } from '@surf/core/accounts';
 import { formatYen, JST, localDay, type Locale } from '@surf/core/common';
 import { and, eq, inArray } from 'drizzle-orm';
 import { onlyRow } from '../../platform/database/index.ts';
@@ -17,6 +18,7 @@ const words = {
     refunded: 'Refunded',
     chargedBack: 'Charged back',
     filmedBy: (name: string) => `filmed by ${name}`,
+    moreBy: (name: string) => `More clips by ${name}`,
     sessionPrice: (own: string) => `session price, usually ${own}`,
     paidOn: 'Paid on',
     number: 'Receipt number',
@@ -32,6 +34,7 @@ const words = {
     refunded: '返金済み',
     chargedBack: 'チャージバック',
     filmedBy: (name: string) => `撮影：${name}`,
+    moreBy: (name: string) => `${name}の撮影者ページ`,
     sessionPrice: (own: string) => `まとめ買い価格（通常${own}）`,
     paidOn: 'お支払い日',
     number: '領収書番号',
@@ -47,6 +50,8 @@ export interface Receipt {
   addressee: string | null;
   amountJpy: number;
   lines: { name: string; amountJpy: number }[];
+  /** Those of its filmers who have a page. */
+  filmers: { credit: string; url: string }[];
   facts: [name: string, value: string][];
   seller: string[];
 }
@@ -65,7 +70,7 @@ function presentLine(line: Line, locale: Locale): Receipt['lines'][number] {
 
 /** Without a locale, it is in the language of the checkout. */
 export async function readReceipt(
-  { db, settings }: Context,
+  { db, settings, publicUrl }: Context,
   checkoutId: string,
   wanted?: Locale,
 ): Promise<Receipt> {
@@ -89,14 +94,20 @@ export async function readReceipt(
     [t.number, checkoutId],
   ];
   if (cashJpy < 0) facts.push([t.refunded, formatYen(-cashJpy)]);
+  const lines = await readLines(db, eq(purchases.checkoutId, checkoutId));
+  const pages = new Map(
+    lines.flatMap(({ filmerHandle, filmerName }) => (filmerHandle ? [[filmerHandle, filmerName]] : [])),
+  );
   return {
     t,
     email: buyer.email,
     addressee: buyer.displayName ? t.to(buyer.displayName) : null,
     amountJpy: checkout.amountJpy,
-    lines: (await readLines(db, eq(purchases.checkoutId, checkoutId))).map((line) =>
-      presentLine(line, locale),
-    ),
+    lines: lines.map((line) => presentLine(line, locale)),
+    filmers: [...pages].map(([handle, name]) => ({
+      credit: t.moreBy(name || `@${handle}`),
+      url: publicUrl + pagePath(handle),
+    })),
     facts,
     seller: [
       settings.OPERATOR_NAME ?? 'Surf Clips',

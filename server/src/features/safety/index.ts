@@ -5,7 +5,7 @@ import { reviewCommands } from './review.ts';
 import { routes } from './routes.ts';
 import { blocks, reports } from './tables.ts';
 
-export { visibleTo } from './visible.ts';
+export { blockedBy, hasBlocked, visibleTo } from './visible.ts';
 
 const forgetAccount = on(accountDeleted, async (_ctx, tx, { userId }) => {
   await tx.update(reports).set({ note: '' }).where(eq(reports.reporterId, userId));

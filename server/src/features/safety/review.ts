@@ -1,10 +1,11 @@
 import { id, userText, type Localized } from '@surf/core/common';
 import { MAX_REPORT_NOTE } from '@surf/core/safety';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from '../../platform/database/index.ts';
 import type { Context } from '../context.ts';
 import type { Command, CommandResult } from '../feature.ts';
+import { pageReports } from '../filmers/tables.ts';
 import { notifyAll } from '../notifications/index.ts';
 import { purchases, refundPurchases, takeDownClip } from '../purchases/index.ts';
 import { reports } from './tables.ts';
@@ -103,7 +104,9 @@ const listCommand: Command = {
         from operator_reports
         ${input.all ? sql`order by created_at desc` : sql`where state = 'open' order by created_at`} limit ${LISTED}`);
     const open = await db.$count(reports, eq(reports.state, 'open'));
-    return { rows, summary: `Open reports: ${open}.` };
+    const ofPages = await db.$count(pageReports, isNull(pageReports.resolvedAt));
+    const more = ofPages > 0 ? ` Of filmers’ pages: ${ofPages}. See: surf pages reports` : '';
+    return { rows, summary: `Open reports: ${open}.${more}` };
   },
 };
 

@@ -3,7 +3,7 @@ import { safetyContract, type NewReport } from '@surf/core/safety';
 import { and, eq, inArray } from 'drizzle-orm';
 import { newestFirst } from '../../platform/paging.ts';
 import { idTaken, notFound, orNotFound, Refusal } from '../../platform/refusal.ts';
-import { users } from '../accounts/index.ts';
+import { handles, users } from '../accounts/index.ts';
 import { clips } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { ownedBy } from '../purchases/index.ts';
@@ -35,13 +35,13 @@ async function blockFilmer(ctx: Context, userId: string, filmerId: string): Prom
       ja: '自分自身はブロックできません。',
     });
   }
-  // Only someone with clips can be blocked, or the list of blocks would give out any account's name.
+  // Only someone with clips or a page can be blocked, or the list of blocks would give out any account's name.
   const [clip] = await ctx.db
     .select({ id: clips.id })
     .from(clips)
     .where(eq(clips.filmerId, filmerId))
     .limit(1);
-  orNotFound(clip);
+  if (!clip && (await ctx.db.$count(handles, eq(handles.userId, filmerId))) === 0) throw notFound();
   await ctx.db.insert(blocks).values({ userId, filmerId, createdAt: ctx.clock.now() }).onConflictDoNothing();
 }
 

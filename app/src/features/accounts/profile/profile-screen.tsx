@@ -9,6 +9,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import Receipt from 'lucide-react-native/icons/receipt-japanese-yen';
 import UserX from 'lucide-react-native/icons/user-x';
 import Video from 'lucide-react-native/icons/video';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useAccount, useUpdateAccount } from '..';
 import { InboxButton } from '@/features/notifications';
@@ -51,6 +52,7 @@ export function ProfileScreen(): ReactNode {
             {(me) => <NameCard account={me} />}
           </Loaded>
           <Group title={t.yours}>
+            <ListRow icon={Users} title={t.following} onPress={open('/following')} />
             <ListRow icon={Receipt} title={t.purchases} onPress={open('/purchases')} />
             <ListRow icon={Images} title={t.frames} onPress={open('/frames')} />
             <ListRow icon={Printer} title={t.printOrders} onPress={open('/print-orders')} />

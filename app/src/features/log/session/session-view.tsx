@@ -7,6 +7,7 @@ import Watch from 'lucide-react-native/icons/watch';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { LoggedSession } from '@/features/sessions';
+import { NobodyFilmed } from '@/features/filmers';
 import { SessionTide } from '@/features/forecasts';
 import { useSpot } from '@/features/spots';
 import { DeleteTrack, useUnsentApplied, WaveMap, WaveRow, WaveStats, WaveTimeline } from '@/features/waves';
@@ -82,6 +83,9 @@ export function SessionView({ session, details, missing }: Props): ReactNode {
           label={t.seeClips(session.clipCount)}
           onPress={() => findClips(session.id)}
         />
+      )}
+      {session.clipCount === 0 && session.state === 'closed' && !session.unsent && (
+        <NobodyFilmed spotId={session.spotId} />
       )}
       {spot && <Conditions wind={details.wind} spot={spot} />}
       {spot && <SessionTide spot={spot} startAt={session.startAt} endAt={session.endAt} />}

@@ -13,7 +13,7 @@ import { useFormat } from '@/platform/format';
 import { useIsSignedIn } from '@/platform/sign-in-state';
 import { Button, IconButton } from '@/ui/button';
 import { Badge, Notice } from '@/ui/feedback';
-import { useFilmerName } from '@/ui/filmer-name';
+import { FilmerLink } from '@/ui/filmer-link';
 import { Column, Row } from '@/ui/layout';
 import { SignedImage } from '@/ui/signed-image';
 import { Tap } from '@/ui/tap';
@@ -61,19 +61,16 @@ export function ClipFacts({ tile, clip }: { tile: Tile; clip: Offer }): ReactNod
   const styles = useStyles();
   const t = useFeedStrings();
   const format = useFormat();
-  const filmer = useFilmerName()(clip.filmer);
   const spot = useSpot(clip.spotId);
   const cramped = useIsCramped();
   const verdict = tileVerdict(tile);
   const rides = clip.closeUp?.shots.length ?? 0;
   return (
     <Column style={styles.facts}>
-      <Row wrap={cramped} style={{ rowGap: 0 }}>
-        <Text kind="strong" numberOfLines={1} style={styles.shrink}>
-          {filmer}
-        </Text>
+      <Row wrap={cramped} style={styles.firstLine}>
+        <FilmerLink filmer={clip.filmer} kind="strong" />
         {verdict && (
-          <Column>
+          <Column style={styles.words}>
             <Badge tone={verdict === 'me' ? 'good' : 'muted'} label={verdict === 'me' ? t.me : t.notMe} />
           </Column>
         )}
@@ -81,19 +78,21 @@ export function ClipFacts({ tile, clip }: { tile: Tile; clip: Offer }): ReactNod
           {clip.owned ? t.owned : format.yen(clip.priceJpy)}
         </Text>
       </Row>
-      <WhyHere clip={clip} timeZone={spot?.timeZone} />
-      <Text kind="small">
-        {[spot?.label, format.dayAndTime(clip.recordedStart, spot?.timeZone)].filter(Boolean).join(' · ')}
-      </Text>
-      <Text kind="small">
-        {t.original(
-          `${clip.width} × ${clip.height}`,
-          format.number(clip.fps, 2),
-          format.length(clip.durationS),
-        )}
-        {rides > 1 && ` · ${t.rides(rides)}`}
-      </Text>
-      <LogNote clip={clip} />
+      <Column style={styles.words}>
+        <WhyHere clip={clip} timeZone={spot?.timeZone} />
+        <Text kind="small">
+          {[spot?.label, format.dayAndTime(clip.recordedStart, spot?.timeZone)].filter(Boolean).join(' · ')}
+        </Text>
+        <Text kind="small">
+          {t.original(
+            `${clip.width} × ${clip.height}`,
+            format.number(clip.fps, 2),
+            format.length(clip.durationS),
+          )}
+          {rides > 1 && ` · ${t.rides(rides)}`}
+        </Text>
+        <LogNote clip={clip} />
+      </Column>
     </Column>
   );
 }
@@ -180,10 +179,11 @@ export function BuyTile({
 
 const useStyles = themedStyles((colors) => ({
   // A swipe may start on the words where they lie over the picture.
-  facts: { pointerEvents: 'none' },
+  facts: { pointerEvents: 'box-none' },
+  firstLine: { rowGap: 0, pointerEvents: 'box-none' },
+  words: { pointerEvents: 'none' },
   grow: { flex: 1 },
-  shrink: { flexShrink: 1 },
-  price: { marginLeft: 'auto' },
+  price: { marginLeft: 'auto', pointerEvents: 'none' },
   verdict: { flex: 1, minWidth: 104, minHeight: 52, paddingHorizontal: space.xs },
   stack: { gap: space.xs },
   member: {

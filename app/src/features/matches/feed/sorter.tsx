@@ -27,10 +27,12 @@ import { pictureSize } from './picture';
 import { Paging, PlaybackBar } from './playback-bar';
 import { forgetPlayhead } from './playhead';
 import { Scrubber } from './scrubber';
+import { SendToFriend } from './send-to-friend';
 import type { FeedSource } from './source';
 import { Stage } from './stage';
 import { useFeedStrings } from './strings';
 import { UpNext } from './up-next';
+import { useCountView } from './use-count-view';
 import { useGestures } from './use-gestures';
 import { useSorting } from './use-sorting';
 import { StillsSheet, Views } from './views';
@@ -62,6 +64,7 @@ export function Sorter({ source, startKey, fetchClip, onShow, onClose }: Props):
   const clip = tile?.clips.find(({ id }) => id === memberId) ?? tile?.cover;
   const closeUp = (!whole && clip?.closeUp) || null;
   useEffect(() => forgetPlayhead, [clip?.id]);
+  useCountView(focused && !paused ? clip?.id : undefined);
   const announce = useEffectEvent(() => clip && onShow?.(clip.id));
   useEffect(() => void announce(), [clip?.id]);
 
@@ -136,6 +139,7 @@ export function Sorter({ source, startKey, fetchClip, onShow, onClose }: Props):
       {tile && source.basket.length > 0 && (
         <BasketControl icon={ShoppingBasket} label={basketLabel} onPress={() => setSheet('basket')} />
       )}
+      {clip && <SendToFriend clipId={clip.id} />}
       {clip && !clip.own && <IconButton icon={Flag} label={t.report} onPress={() => setSheet('report')} />}
     </Row>
   );

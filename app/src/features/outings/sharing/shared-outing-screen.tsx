@@ -8,13 +8,14 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Gallery, GridSkeleton, preloadViewers, useOfferList } from '@/features/matches';
+import { BlockedFilmer } from '@/features/safety';
 import { api, queries } from '@/platform/api';
 import { isRefusal } from '@/platform/errors';
 import { useFormat } from '@/platform/format';
 import { useLocale, useStrings } from '@/platform/i18n';
 import { useIsSignedIn } from '@/platform/sign-in-state';
 import { Button } from '@/ui/button';
-import { useFilmerName } from '@/ui/filmer-name';
+import { FilmerLink } from '@/ui/filmer-link';
 import { Column, Row } from '@/ui/layout';
 import { usePageTitle } from '@/ui/page-title';
 import { EmptyState, Loaded } from '@/ui/states';
@@ -50,7 +51,6 @@ function Masthead({ outing }: { outing: SharedOuting }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
   const cramped = useIsCramped();
-  const filmer = useFilmerName()(outing.filmer);
   const name = spotName(outing.spot, useLocale());
   usePageTitle(name);
   return (
@@ -58,9 +58,12 @@ function Masthead({ outing }: { outing: SharedOuting }): ReactNode {
       <Text kind={cramped ? 'title' : 'display'} role="heading" aria-level={1}>
         {name}
       </Text>
-      <Text kind="strong">
-        {t.summary(format.day(outing.startAt, outing.spot.timeZone), filmer, outing.clipCount)}
-      </Text>
+      <Row wrap style={{ rowGap: 0 }}>
+        <Text kind="strong">
+          {t.summary(format.day(outing.startAt, outing.spot.timeZone), outing.clipCount)}
+        </Text>
+        <FilmerLink filmer={outing.filmer} kind="strong" />
+      </Row>
       {!cramped && (
         <Text kind="small" color="muted">
           {t.invitation}
@@ -103,14 +106,20 @@ export function SharedOutingScreen(): ReactNode {
           </EmptyState>
         ) : (
           <Loaded query={outing} skeleton={<GridSkeleton headed />}>
-            {(shared) => (
-              <>
-                <Masthead outing={shared} />
-                <Loaded query={list} skeleton={<GridSkeleton />}>
-                  {() => <Gallery groups={groups} loadMore={list.loadMore} feedPath={`/o/${visit.token}`} />}
-                </Loaded>
-              </>
-            )}
+            {(shared) =>
+              shared.blocked ? (
+                <BlockedFilmer filmer={shared.filmer} />
+              ) : (
+                <>
+                  <Masthead outing={shared} />
+                  <Loaded query={list} skeleton={<GridSkeleton />}>
+                    {() => (
+                      <Gallery groups={groups} loadMore={list.loadMore} feedPath={`/o/${visit.token}`} />
+                    )}
+                  </Loaded>
+                </>
+              )
+            }
           </Loaded>
         )}
       </Column>

@@ -1,4 +1,5 @@
 import { spotName, type Pin, type Spot } from '@surf/core/spots';
+import Video from 'lucide-react-native/icons/video';
 import Waves from 'lucide-react-native/icons/waves';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -12,18 +13,23 @@ interface Props {
   pin: Pin<Spot>;
   /** The spot that the surfer is at. */
   current: boolean;
+  filming?: { now: boolean };
   onPress: () => void;
 }
 
-export function SpotPin({ pin: { spot, count, named }, current, onPress }: Props): ReactNode {
+export function SpotPin({ pin: { spot, count, named }, current, filming, onPress }: Props): ReactNode {
   const t = useStrings(strings);
   const styles = useStyles();
   const colors = useColors();
   const name = spotName(spot, useLocale());
   const ink = current ? 'onAccent' : 'onSea';
+  const label = [
+    count > 1 ? t.cluster(name, count) : name,
+    filming && (filming.now ? t.filmingNow : t.filmingSoon),
+  ];
   return (
     <View style={styles.frame}>
-      <Tap aria-label={count > 1 ? t.cluster(name, count) : name} onPress={onPress} style={styles.target}>
+      <Tap aria-label={label.filter(Boolean).join(', ')} onPress={onPress} style={styles.target}>
         <View style={[styles.disc, current && styles.current]}>
           {count > 1 ? (
             <Text kind="label" color={ink} allowFontScaling={false}>
@@ -33,6 +39,11 @@ export function SpotPin({ pin: { spot, count, named }, current, onPress }: Props
             <Waves size={16} strokeWidth={2.4} color={colors[ink]} />
           )}
         </View>
+        {filming && (
+          <View style={[styles.camera, filming.now && styles.rolling]}>
+            <Video size={12} strokeWidth={2.6} color={filming.now ? colors.surface : colors.good} />
+          </View>
+        )}
       </Tap>
       {named && (count === 1 || current) && (
         <Text aria-hidden kind="tiny" numberOfLines={1} allowFontScaling={false} style={styles.name}>
@@ -70,6 +81,19 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: '0 1px 4px rgba(4, 14, 19, 0.35)',
   },
   current: { backgroundColor: colors.accent },
+  camera: {
+    ...centred,
+    position: 'absolute',
+    top: 0,
+    right: -2,
+    width: 22,
+    height: 22,
+    borderRadius: radius.round,
+    borderWidth: 1.5,
+    borderColor: colors.good,
+    backgroundColor: colors.surface,
+  },
+  rolling: { borderColor: colors.surface, backgroundColor: colors.good },
   name: {
     position: 'absolute',
     bottom: 2,

@@ -1,4 +1,5 @@
 import { HOUR_MS, type Position } from '@surf/core/common';
+import type { Happening } from '@surf/core/filmers';
 import {
   offsetFrom,
   placePins,
@@ -57,6 +58,8 @@ interface Props {
   spots: Spot[];
   here: Position | null;
   currentSpotId?: string;
+  /** Spots with a filmer, now or soon. */
+  filming?: Happening['pins'];
   onChoose: (spot: Spot) => void;
   onFail: () => void;
 }
@@ -67,6 +70,7 @@ function PinnedMap({
   mapboxToken,
   here,
   currentSpotId,
+  filming,
   onChoose,
   onFail,
 }: Props & { size: Size; mapboxToken: string | null }): ReactNode {
@@ -91,13 +95,15 @@ function PinnedMap({
   }
 
   const pins = useMemo(() => {
-    const later = (spot: Spot): number => Number(spot.id !== currentSpotId);
+    // The first of a cluster is the one that its pin stands for.
+    const ranks = new Map(filming?.map(({ spotId, now }) => [spotId, now ? 1 : 2]));
+    const later = ({ id }: Spot): number => (id === currentSpotId ? 0 : (ranks.get(id) ?? 3));
     return placePins(
       [...spots].sort((a, b) => later(a) - later(b)),
       view,
       size,
     );
-  }, [spots, currentSpotId, view, size]);
+  }, [spots, currentSpotId, filming, view, size]);
   const markers = pins.map((pin): Marker => {
     const { id, lat, lon } = pin.spot;
     const spread = pin.count > 1 && view.zoom < maxZoom(mapboxToken);
@@ -106,7 +112,14 @@ function PinnedMap({
       key: id,
       lat,
       lon,
-      content: <SpotPin pin={pin} current={id === currentSpotId} onPress={press} />,
+      content: (
+        <SpotPin
+          pin={pin}
+          current={id === currentSpotId}
+          filming={filming?.find(({ spotId }) => spotId === id)}
+          onPress={press}
+        />
+      ),
     };
   });
   const you = here ? [{ key: 'you', lat: here.lat, lon: here.lon, content: <YouAreHere /> }] : [];

@@ -1,6 +1,7 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
+import { ShareUploaded } from '@/features/outings';
 import { useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/feedback';
@@ -49,6 +50,7 @@ export function Finished(): ReactNode {
           {buttons}
         </Notice>
       )}
+      <ShareUploaded clipIds={entries.map(({ clip }) => clip.id)} />
       {open && <FilesSheet groups={left} held={held} onClose={() => setOpen(false)} />}
     </Column>
   );

@@ -1,18 +1,23 @@
-import type { Share } from '@surf/core/outings';
+import type { Locale } from '@surf/core/common';
+import type { PrintedLink } from '@surf/core/outings';
 import { html, renderPage } from '../../../platform/html.ts';
-import type { OutingSummary } from './links.ts';
-import { outingWords } from './words.ts';
 
 const printHint = {
   en: 'Print this page from your browser’s menu, or show it on screen.',
   ja: 'ブラウザのメニューから印刷するか、この画面をそのまま見せてください。',
 };
 
-/** Black on white and in both languages, for a windscreen and for whoever walks past it. */
-export function renderCard(outing: OutingSummary, { url, qr }: Share): string {
-  const { spot, day, title } = outingWords(outing);
+interface CardWords {
+  locale: Locale;
+  title: string;
+  heading: string;
+  byline: string;
+}
+
+/** Black on white and in both languages, for a tripod or a windscreen and for whoever walks past it. */
+export function renderCard({ locale, title, heading, byline }: CardWords, { url, qr }: PrintedLink): string {
   return renderPage(
-    outing.filmerLocale,
+    locale,
     title,
     html`<style>
         .card {
@@ -58,8 +63,8 @@ export function renderCard(outing: OutingSummary, { url, qr }: Share): string {
         }
       </style>
       <div class="card">
-        <h1>${spot}</h1>
-        <p>${[day, outing.filmer.name].filter(Boolean).join(' · ')}</p>
+        <h1>${heading}</h1>
+        <p>${byline}</p>
         <svg
           viewBox="0 0 ${qr.size} ${qr.size}"
           role="img"
@@ -72,6 +77,6 @@ export function renderCard(outing: OutingSummary, { url, qr }: Share): string {
         <p class="call" lang="en">Scan to find your ride</p>
         <p><small>${url}</small></p>
       </div>
-      <p class="hint">${printHint[outing.filmerLocale]}</p>`,
+      <p class="hint">${printHint[locale]}</p>`,
   );
 }

@@ -4,7 +4,11 @@ import { mountSharedPages } from './pages.ts';
 import { routes } from './routes.ts';
 import { linkedClips, shareLinks } from './tables.ts';
 
-const { outingId, enabled } = shareLinks;
+export { renderCard } from './card.ts';
+export { listedLinks, listUnlessShared } from './links.ts';
+export { qrCode } from './qr.ts';
+
+const { outingId, enabled, listed } = shareLinks;
 
 export const sharingPart: Feature = {
   routes: { sharing: routes },
@@ -13,7 +17,12 @@ export const sharingPart: Feature = {
     mountAppLinks(router, ctx.settings);
   },
   data: [
-    { table: shareLinks, owner: shareLinks.filmerId, onDelete: 'delete', exported: { outingId, enabled } },
+    {
+      table: shareLinks,
+      owner: shareLinks.filmerId,
+      onDelete: 'delete',
+      exported: { outingId, enabled, listed },
+    },
     { table: linkedClips, onDelete: { keep: 'A row goes with its link' } },
   ],
 };

@@ -4,13 +4,13 @@ import type { Share, SharedOuting } from '@surf/core/outings';
 import { and, desc, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../../platform/database/index.ts';
 import { orNotFound } from '../../../platform/refusal.ts';
-import { users } from '../../accounts/index.ts';
+import { filmerColumns, users } from '../../accounts/index.ts';
 import { clips } from '../../clips/index.ts';
 import type { Context } from '../../context.ts';
 import { offerDigest, shownTo } from '../../matches/index.ts';
 import { spots } from '../../spots/index.ts';
 import { clipsOf, findOuting, linksOf } from '../store.ts';
-import { mergedOutings } from '../tables.ts';
+import { mergedOutings, type OutingRow } from '../tables.ts';
 import { qrCode } from './qr.ts';
 import { linkedClips, shareLinks, type ShareLink } from './tables.ts';
 
@@ -25,12 +25,12 @@ export const inOuting = ({ filmerId, outingId, linkedClipIds }: LiveLink): SQL |
     linkedClipIds.length > 0 ? inArray(clips.id, linkedClipIds) : undefined,
   );
 
-/** Makes the link if there is none. Leaving `enabled` out keeps an existing link as it is. */
+/** Makes the link if there is none. What is left out of `changes` stays as it is. */
 export async function saveLink(
   db: Db,
   filmerId: string,
   outingId: string,
-  enabled?: boolean,
+  changes: Partial<Pick<ShareLink, 'enabled' | 'listed'>> = {},
 ): Promise<ShareLink> {
   const outing = orNotFound(await findOuting(db, filmerId, outingId));
   const [{ id }, itsLinks] = [outing, linksOf(db, outing)];
@@ -41,14 +41,42 @@ export async function saveLink(
       .values({ token, filmerId, outingId: id, enabled: true })
       .onConflictDoNothing();
   }
-  if (enabled !== undefined) await db.update(shareLinks).set({ enabled }).where(itsLinks);
+  const { enabled, listed } = changes;
+  if ((enabled ?? listed) !== undefined) await db.update(shareLinks).set({ enabled, listed }).where(itsLinks);
   return onlyRow(
     await db
       .select()
       .from(shareLinks)
       .where(itsLinks)
-      .orderBy(desc(shareLinks.enabled), ne(shareLinks.outingId, id), shareLinks.token),
+      .orderBy(
+        desc(shareLinks.enabled),
+        desc(shareLinks.listed),
+        ne(shareLinks.outingId, id),
+        shareLinks.token,
+      ),
   );
+}
+
+/** Lists an outing on its filmer's page, unless they have already decided about its link. */
+export async function listUnlessShared(db: Db, outing: OutingRow): Promise<void> {
+  if ((await db.$count(shareLinks, linksOf(db, outing))) === 0)
+    await saveLink(db, outing.filmerId, outing.id, { listed: true });
+}
+
+const itsMerge = and(
+  eq(mergedOutings.filmerId, shareLinks.filmerId),
+  eq(mergedOutings.outingId, shareLinks.outingId),
+);
+
+/** The tokens on a filmer's page, by the outing that holds their clips now. */
+export async function listedLinks(db: Db, filmerId: string): Promise<Map<string, string>> {
+  const rows = await db
+    .select({ link: shareLinks, intoId: mergedOutings.intoId })
+    .from(shareLinks)
+    .leftJoin(mergedOutings, itsMerge)
+    .where(and(eq(shareLinks.filmerId, filmerId), eq(shareLinks.enabled, true), eq(shareLinks.listed, true)))
+    .orderBy(shareLinks.token);
+  return new Map(rows.map(({ link, intoId }) => [intoId ?? link.outingId, link.token]));
 }
 
 export async function findLiveLink(db: Db, token: string): Promise<LiveLink | undefined> {
@@ -60,10 +88,7 @@ export async function findLiveLink(db: Db, token: string): Promise<LiveLink | un
       linkedClipIds: sql<string[]>`to_json(array${linked})`,
     })
     .from(shareLinks)
-    .leftJoin(
-      mergedOutings,
-      and(eq(mergedOutings.filmerId, shareLinks.filmerId), eq(mergedOutings.outingId, shareLinks.outingId)),
-    )
+    .leftJoin(mergedOutings, itsMerge)
     .where(and(eq(shareLinks.token, token), eq(shareLinks.enabled, true)));
   return (
     found && {
@@ -78,11 +103,16 @@ export const pageUrl = (ctx: Context, { token }: ShareLink): string => `${ctx.pu
 
 export function presentShare(ctx: Context, link: ShareLink): Share {
   const url = pageUrl(ctx, link);
-  return { enabled: link.enabled, url, cardUrl: `${ctx.publicUrl}/card/${link.token}`, qr: qrCode(url) };
+  return {
+    enabled: link.enabled,
+    listed: link.listed,
+    url,
+    cardUrl: `${ctx.publicUrl}/card/${link.token}`,
+    qr: qrCode(url),
+  };
 }
 
-export interface OutingSummary extends SharedOuting {
-  coverKey: string | null;
+export interface OutingSummary extends Omit<SharedOuting, 'blocked'> {
   filmerLocale: Locale;
 }
 
@@ -94,12 +124,11 @@ export async function summarise(
 ): Promise<OutingSummary | undefined> {
   const [first] = await db
     .select({
-      filmer: { id: users.id, name: users.displayName, isDemo: users.isDemo },
+      filmer: filmerColumns,
       spot: { id: spots.id, name: spots.name, nameJa: spots.nameJa, timeZone: spots.timeZone },
       startAt: clips.recordedStart,
       clipCount: sql`count(*) over ()`.mapWith(Number),
       version: sql<string>`(sum(${offerDigest(viewerId)}) over ())::text`,
-      coverKey: clips.thumbKey,
       filmerLocale: users.locale,
     })
     .from(clips)

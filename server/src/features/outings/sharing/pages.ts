@@ -1,73 +1,90 @@
-import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 import type { Router, RouterContext } from '@koa/router';
+import { id } from '@surf/core/common';
 import { shareTokenSchema } from '@surf/core/outings';
-import { html, type Html } from '../../../platform/html.ts';
-import { webAppDir } from '../../../platform/paths.ts';
+import { and, eq } from 'drizzle-orm';
+import { keepUnlisted, sendAppPage, type PublicPage } from '../../../platform/app-page.ts';
 import { orNotFound } from '../../../platform/refusal.ts';
+import { requestLocale } from '../../../platform/request-locale.ts';
+import { clips } from '../../clips/index.ts';
 import type { Context } from '../../context.ts';
+import { shownTo } from '../../matches/index.ts';
 import { renderCard } from './card.ts';
-import { findLiveLink, pageUrl, presentShare, summarise, type OutingSummary } from './links.ts';
-import type { ShareLink } from './tables.ts';
+import {
+  findLiveLink,
+  inOuting,
+  pageUrl,
+  presentShare,
+  summarise,
+  type LiveLink,
+  type OutingSummary,
+} from './links.ts';
 import { outingWords } from './words.ts';
 
+const FIRST_PICTURES = 6;
+
 interface Shared {
-  link: ShareLink;
+  link: LiveLink;
   outing: OutingSummary;
+  /** The one clip that the address names, if it is on show. */
+  clipId?: string;
+  thumbKeys: string[];
 }
 
-const NO_INDEX = 'noindex, nofollow';
-
-/** Nothing is stored on the way, so that turning a link off or withdrawing a clip acts at once. */
 async function openShared(ctx: Context, http: RouterContext): Promise<Shared | undefined> {
-  http.set({ 'X-Robots-Tag': NO_INDEX, 'Cache-Control': 'no-store' });
+  keepUnlisted(http);
   const token = shareTokenSchema.safeParse(http.params.token).data;
   const link = token === undefined ? undefined : await findLiveLink(ctx.db, token);
   const outing = link && (await summarise(ctx.db, link, null));
-  return link && outing && { link, outing };
+  if (!link || !outing) return undefined;
+  const thumbsOf = async (clipId?: string): Promise<string[]> => {
+    const rows = await ctx.db
+      .select({ key: clips.thumbKey })
+      .from(clips)
+      .where(and(inOuting(link), shownTo(null), clipId ? eq(clips.id, clipId) : undefined))
+      .orderBy(clips.recordedStart, clips.id)
+      .limit(FIRST_PICTURES);
+    return rows.flatMap(({ key }) => key ?? []);
+  };
+  const clipId = id.safeParse(http.params.clipId).data;
+  const named = clipId ? await thumbsOf(clipId) : [];
+  return named.length > 0
+    ? { link, outing, clipId, thumbKeys: named }
+    : { link, outing, thumbKeys: await thumbsOf() };
 }
 
-function previewTags(ctx: Context, { link, outing }: Shared): Html {
-  const { title, description } = outingWords(outing);
-  const url = pageUrl(ctx, link);
-  return html`<title>${title}</title>
-    <meta name="description" content="${description}" />
-    <meta property="og:type" content="website" />
-    <meta property="og:site_name" content="Surf Clips" />
-    <meta property="og:title" content="${title}" />
-    <meta property="og:description" content="${description}" />
-    <meta property="og:url" content="${url}" />
-    <meta property="og:image" content="${url}/cover.jpg" />
-    <meta name="twitter:card" content="summary_large_image" />`;
+/** The tags are in the filmer's language, since messengers' crawlers name none. */
+async function publicPage(ctx: Context, http: RouterContext, shared: Shared): Promise<PublicPage> {
+  const { link, outing, clipId, thumbKeys } = shared;
+  const url = [pageUrl(ctx, link), clipId].filter(Boolean).join('/');
+  const { title, oneClip, description } = outingWords(outing, outing.filmerLocale);
+  const shown = outingWords(outing, requestLocale(http));
+  return {
+    tags: { title: clipId ? oneClip : title, description, url, imageUrl: `${url}/cover.jpg` },
+    opening: {
+      heading: shown.spot,
+      lines: [shown.byline],
+      pictureUrls: await Promise.all(thumbKeys.map((key) => ctx.storage.signedUrl(key))),
+    },
+  };
 }
-
-/** The web app's page. Messengers still get their tags from a server that has no web build. */
-const appPage = async (file = path.join(webAppDir, 'index.html')): Promise<string> =>
-  existsSync(file) ? readFile(file, 'utf8') : '<!doctype html><title></title>';
 
 export function mountSharedPages(router: Router, ctx: Context): void {
-  router.get('/o/:token/cover.jpg', async (http) => {
-    const { outing } = orNotFound(await openShared(ctx, http));
-    http.body = await ctx.storage.get(orNotFound(outing.coverKey));
+  router.get(['/o/:token/cover.jpg', '/o/:token/:clipId/cover.jpg'], async (http) => {
+    const { thumbKeys } = orNotFound(await openShared(ctx, http));
+    http.body = await ctx.storage.get(orNotFound(thumbKeys[0]));
     http.type = 'jpg';
     http.set('Cross-Origin-Resource-Policy', 'cross-origin');
   });
   // Outside /o/, which phones hand to the app.
   router.get('/card/:token', async (http) => {
     const shared = await openShared(ctx, http);
-    if (shared) http.body = renderCard(shared.outing, presentShare(ctx, shared.link));
-    else http.redirect(`/o/${encodeURIComponent(http.params.token ?? '')}`);
+    if (!shared) return http.redirect(`/o/${encodeURIComponent(http.params.token ?? '')}`);
+    const locale = shared.outing.filmerLocale;
+    const { title, spot, byline } = outingWords(shared.outing, locale);
+    http.body = renderCard({ locale, title, heading: spot, byline }, presentShare(ctx, shared.link));
   });
   router.get(['/o/:token', '/o/:token/:clipId'], async (http) => {
     const shared = await openShared(ctx, http);
-    const head = html`<meta
-        name="robots"
-        content="${NO_INDEX}"
-      />${shared ? previewTags(ctx, shared) : html`<title>Surf Clips</title>`}`;
-    http.status = shared ? 200 : 404;
-    http.type = 'html';
-    // A function, because a replacement string would expand any `$&` in the filmer's name.
-    http.body = (await appPage()).replace(/<title>.*?<\/title>/s, () => head.markup);
+    await sendAppPage(http, shared && (await publicPage(ctx, http, shared)));
   });
 }

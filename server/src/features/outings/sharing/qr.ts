@@ -1,10 +1,10 @@
-import type { Share } from '@surf/core/outings';
+import type { PrintedLink } from '@surf/core/outings';
 import QRCode from 'qrcode';
 
 /** Scanners need this many blank modules around a code. */
 const QUIET_ZONE = 4;
 
-export function qrCode(text: string): Share['qr'] {
+export function qrCode(text: string): PrintedLink['qr'] {
   const { size, data } = QRCode.create(text, { errorCorrectionLevel: 'M' }).modules;
   const squares = [...data].map((dark, at) =>
     dark ? `M${(at % size) + QUIET_ZONE} ${Math.floor(at / size) + QUIET_ZONE}h1v1h-1z` : '',

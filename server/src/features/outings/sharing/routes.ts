@@ -4,17 +4,16 @@ import { and, eq } from 'drizzle-orm';
 import { orNotFound } from '../../../platform/refusal.ts';
 import { clips } from '../../clips/index.ts';
 import { getOffer, listOffers } from '../../matches/index.ts';
-import { signedIn, unauthorized, type RequestContext } from '../../request.ts';
+import { signedIn, visitorOf, type RequestContext } from '../../request.ts';
+import { hasBlocked } from '../../safety/index.ts';
 import { findLiveLink, inOuting, presentShare, saveLink, summarise, type LiveLink } from './links.ts';
 
-/** A personal visit with a stale token is refused, so that it is renewed rather than shown hidden clips. */
 async function visit(
-  { ctx, identify }: RequestContext,
-  { token, personal }: { token: string; personal: boolean },
+  context: RequestContext,
+  input: { token: string; personal: boolean },
 ): Promise<{ link: LiveLink; viewerId: string | null }> {
-  const viewerId = await identify();
-  if (personal && !viewerId) throw unauthorized();
-  return { link: orNotFound(await findLiveLink(ctx.db, token)), viewerId };
+  const viewerId = await visitorOf(context, input);
+  return { link: orNotFound(await findLiveLink(context.ctx.db, input.token)), viewerId };
 }
 
 const api = implement(sharingContract).$context<RequestContext>();
@@ -28,11 +27,13 @@ export const routes = api.router({
   set: api.set
     .use(signedIn)
     .handler(async ({ context: { ctx, userId }, input }) =>
-      presentShare(ctx, await saveLink(ctx.db, userId, input.id, input.enabled)),
+      presentShare(ctx, await saveLink(ctx.db, userId, input.id, input)),
     ),
   outing: api.outing.handler(async ({ context, input }) => {
     const { link, viewerId } = await visit(context, input);
-    return orNotFound(await summarise(context.ctx.db, link, viewerId));
+    const { db } = context.ctx;
+    const blocked = viewerId !== null && (await hasBlocked(db, viewerId, link.filmerId));
+    return { ...orNotFound(await summarise(db, link, blocked ? null : viewerId)), blocked };
   }),
   clips: api.clips.handler(async ({ context, input }) => {
     const { link, viewerId } = await visit(context, input);

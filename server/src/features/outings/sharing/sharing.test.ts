@@ -126,7 +126,7 @@ describe('a shared outing', () => {
     await once(configured, 'listening');
     const files = {
       'apple-app-site-association': {
-        applinks: { details: [{ appIDs: ['T.app'], components: [{ '/': '/o/*' }] }] },
+        applinks: { details: [{ appIDs: ['T.app'], components: [{ '/': '/o/*' }, { '/': '/@*' }] }] },
       },
       'assetlinks.json': [{ target: { package_name: 'app', sha256_cert_fingerprints: ['AB'] } }],
     };

@@ -11,6 +11,8 @@ export const shareLinks = pgTable(
     filmerId: accountColumn(),
     outingId: uuid().notNull(),
     enabled: boolean().notNull(),
+    /** On the filmer's page. */
+    listed: boolean().notNull().default(false),
   },
   (table) => [
     unique().on(table.filmerId, table.outingId),

@@ -13,12 +13,12 @@ import {
 } from '@surf/core/studio';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
-import type { Db } from '../../../platform/database/index.ts';
 import { orNotFound } from '../../../platform/refusal.ts';
 import { box, centred, setAcross } from '../../../services/image-model/lettering/type.ts';
 import type { Layer } from '../../../services/video/reel.ts';
 import { users } from '../../accounts/index.ts';
 import { clips } from '../../clips/index.ts';
+import type { Context } from '../../context.ts';
 import { spots } from '../../spots/index.ts';
 import { creditOf } from './credit.ts';
 
@@ -80,8 +80,11 @@ function drawCredit(credit: string, shape: ReelShape): Drawing {
 const toSvg = (markup: string, { left = 0, top = 0, width, height }: Size & Partial<Rect>): string =>
   `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="${left} ${top} ${width} ${height}">${markup}</svg>`;
 
-async function drawerFor(db: Db, clipId: string): Promise<(overlay: Overlay, shape: ReelShape) => Drawing> {
-  const [found] = await db
+async function drawerFor(
+  ctx: Context,
+  clipId: string,
+): Promise<(overlay: Overlay, shape: ReelShape) => Drawing> {
+  const [found] = await ctx.db
     .select({ recordedStart: clips.recordedStart, spot: spots, filmer: users })
     .from(clips)
     .innerJoin(spots, eq(spots.id, clips.spotId))
@@ -90,16 +93,16 @@ async function drawerFor(db: Db, clipId: string): Promise<(overlay: Overlay, sha
   const { recordedStart, spot, filmer } = orNotFound(found);
   return (overlay, shape) =>
     overlay === 'credit'
-      ? drawCredit(creditOf(filmer), shape)
+      ? drawCredit(creditOf(filmer, ctx.publicUrl), shape)
       : drawTitle(letteringText(spot, recordedStart, overlay), shape);
 }
 
 /** Everything that a reel of this clip can carry, each at the reel's size, for the player to lay over the clip. */
 export async function overlaysOf(
-  db: Db,
+  ctx: Context,
   clipId: string,
 ): Promise<Record<ReelShape, Record<Overlay, string>>> {
-  const draw = await drawerFor(db, clipId);
+  const draw = await drawerFor(ctx, clipId);
   const inShape = (shape: ReelShape): Record<Overlay, string> => {
     const svg = (overlay: Overlay): string => toSvg(draw(overlay, shape).markup, REEL_SIZES[shape]);
     return { credit: svg('credit'), ja: svg('ja'), latin: svg('latin') };
@@ -109,11 +112,11 @@ export async function overlaysOf(
 
 /** The same drawings for the renderer, cut to what they cover, since it blends every pixel of every frame. */
 export async function layersOf(
-  db: Db,
+  ctx: Context,
   clipId: string,
   { shape, lettering, credit }: ReelStyle,
 ): Promise<Layer[]> {
-  const draw = await drawerFor(db, clipId);
+  const draw = await drawerFor(ctx, clipId);
   const wanted: Overlay[] = [
     ...(lettering === 'none' ? [] : [lettering]),
     ...(credit ? ['credit' as const] : []),

@@ -67,7 +67,7 @@ async function film(
       const plan = planCut(cut, style, video.facts, rides);
       const aspect = plan.picture.width / plan.picture.height;
       const camera = followPath(video.facts, rides[plan.ride ?? -1], aspect, style.zoom);
-      const layers = await layersOf(ctx.db, clip.id, style);
+      const layers = await layersOf(ctx, clip.id, style);
       fps ||= reelFps(video.facts.fps);
       return renderPart(
         video,

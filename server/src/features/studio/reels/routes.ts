@@ -18,7 +18,7 @@ export const routes = api.router({
     ridesOf(ctx, await getBoughtClip(ctx.db, userId, input.id)),
   ),
   overlays: api.overlays.handler(async ({ context: { ctx, userId }, input }) =>
-    overlaysOf(ctx.db, (await getBoughtClip(ctx.db, userId, input.id)).id),
+    overlaysOf(ctx, (await getBoughtClip(ctx.db, userId, input.id)).id),
   ),
   companions: api.companions.handler(async ({ context: { ctx, userId }, input }) => {
     const { spotId, recordedStart } = await getBoughtClip(ctx.db, userId, input.id);

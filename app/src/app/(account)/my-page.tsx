@@ -1,0 +1,1 @@
+export { OwnPageScreen as default } from '@/features/filmers/own/own-page-screen';

@@ -1,0 +1,1 @@
+export { HandleScreen as default } from '@/features/shell/handle-screen';
