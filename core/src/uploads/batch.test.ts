@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { HOUR_MS } from '../common/index.ts';
 import {
   copySize,
-  isClipName,
+  kindOfName,
   likelyShiftsMs,
   moveClips,
   nextCopies,
@@ -27,7 +27,7 @@ test('only clips are taken from a card, whatever the case of their names', () =>
     'C0003S03.MP4',
     'mp4',
   ];
-  expect([...clips, ...clutter].filter(isClipName)).toEqual(clips);
+  expect([...clips, ...clutter].filter((name) => kindOfName(name) === 'clip')).toEqual(clips);
 });
 
 test.each([

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { accountDeleted } from '../accounts/index.ts';
+import type { Audit } from '../audit.ts';
 import { clipRemoved } from '../clips/index.ts';
 import { on, type Feature } from '../feature.ts';
 import { goodsPart } from './goods/index.ts';
@@ -16,6 +17,12 @@ export { savedFrames } from './tables.ts';
 
 const { id, clipId, frameMs, look, crop, artStyle, lettered, imageKey, createdAt } = savedFrames;
 
+const auditFrames: Audit = async (ctx, report) => {
+  for (const frame of await ctx.db.select({ id, imageKey }).from(savedFrames)) {
+    if ((await ctx.storage.size(frame.imageKey)) === null) report(`Saved frame ${frame.id} has no file`);
+  }
+};
+
 export const studioFeature: Feature = {
   routes: { studio: routes },
   parts: [goodsPart, reelsPart],
@@ -30,13 +37,7 @@ export const studioFeature: Feature = {
       await tx.delete(clipTimelines).where(eq(clipTimelines.clipId, removed.clipId));
     }),
   ],
-  audits: [
-    async (ctx, report) => {
-      for (const frame of await ctx.db.select({ id, imageKey }).from(savedFrames)) {
-        if ((await ctx.storage.size(frame.imageKey)) === null) report(`Saved frame ${frame.id} has no file`);
-      }
-    },
-  ],
+  audits: [auditFrames],
   data: [
     {
       table: savedFrames,
