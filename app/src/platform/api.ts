@@ -3,10 +3,12 @@ import { OpenAPILink } from '@orpc/openapi-client/fetch';
 import { createTanstackQueryUtils } from '@orpc/tanstack-query';
 import type { Page } from '@surf/core/common';
 import { contract, type ApiClient } from '@surf/core/contract';
+import { compareClock } from './clock';
 import { currentLocale } from './i18n';
 import { newId } from './new-id';
 import { serverUrl } from './server-url';
 import { currentTokens, dropSignIn, isSignedIn } from './sign-in-state';
+import { wipeAccountData } from './store';
 import { withTokensLocked, writeTokens } from './token-vault';
 
 const isUnauthorized = (error: unknown): boolean => error instanceof ORPCError && error.status === 401;
@@ -22,10 +24,11 @@ function renewTokens(staleAccessToken: string): Promise<void> {
     const { refreshToken, attemptId = newId() } = tokens;
     writeTokens({ ...tokens, attemptId });
     try {
-      const renewed = await api.auth.refresh({ refreshToken, attemptId });
+      const renewed = await api.auth.refresh({ refreshToken, attemptId, accessToken: staleAccessToken });
       if (currentTokens()?.refreshToken === refreshToken) writeTokens(renewed);
     } catch (error) {
       if (isUnauthorized(error)) dropSignIn();
+      if (error instanceof ORPCError && error.code === 'account_deleted') await wipeAccountData();
       throw error;
     }
   }).finally(() => (renewal = null));
@@ -34,8 +37,12 @@ function renewTokens(staleAccessToken: string): Promise<void> {
 
 const link = new OpenAPILink(contract, {
   url: `${serverUrl}/api`,
-  // Left to itself, the link would keep whichever `fetch` there was when this module loaded.
-  fetch: (request, init) => fetch(request, init),
+  async fetch(request, init) {
+    const sentAtMs = Date.now();
+    const response = await fetch(request, init);
+    compareClock(sentAtMs, response.headers.get('Date'));
+    return response;
+  },
   headers() {
     const tokens = currentTokens();
     return {

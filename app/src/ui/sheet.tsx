@@ -1,15 +1,16 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '@/platform/i18n';
 import { IconButton } from './button';
 import { createLayers } from './layers';
 import { Row } from './layout';
+import { useHeldLayout, WIDE_FROM } from './page-size';
 import { pressOnce } from './second-tap';
 import { uiStrings } from './strings';
 import { Text } from './text';
-import { overFootage, radius, space, themedStyles, useIsCramped, useIsWide } from './theme';
+import { overFootage, radius, space, themedStyles, useIsCramped } from './theme';
 import { ToastHost } from './toast-host';
 
 interface Props {
@@ -26,7 +27,8 @@ const useIsCovered = createLayers();
 export function Sheet({ title, onClose, fill, children }: Props): ReactNode {
   const styles = useStyles();
   const t = useStrings(uiStrings);
-  const wide = useIsWide();
+  useHeldLayout();
+  const wide = useWindowDimensions().width >= WIDE_FROM;
   const cramped = useIsCramped();
   const { bottom } = useSafeAreaInsets();
   // On the web a sheet under another loses its role, and would be read out as part of the page.

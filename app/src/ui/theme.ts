@@ -8,6 +8,7 @@ import {
   type TextStyle,
   type ViewStyle,
 } from 'react-native';
+import { useLayoutSize, WIDE_FROM } from './page-size';
 import { create } from 'zustand';
 
 const light = {
@@ -96,7 +97,7 @@ export function useScheme(): Scheme {
 
 export const useColors = (): Colors => palettes[useScheme()];
 
-export const useIsWide = (): boolean => useWindowDimensions().width >= 900;
+export const useIsWide = (): boolean => useLayoutSize().width >= WIDE_FROM;
 
 /** With large text or a zoomed page, rows give up their ornaments and stack. */
 export function useIsCramped(): boolean {

@@ -52,6 +52,9 @@ const sessionPageSchema = logEntrySchema.extend({
 });
 export type SessionPage = z.infer<typeof sessionPageSchema>;
 
+export const TOP_SPOTS = 5;
+const spotTotals = z.array(z.object({ spotId: id, sessions: z.int(), hours: z.number() }));
+
 const yearInReviewSchema = z.object({
   year: z.int(),
   sessions: z.int(),
@@ -65,7 +68,9 @@ const yearInReviewSchema = z.object({
   waveTotals: waveTotalsSchema.nullable(),
   /** Sessions in each month, from January. */
   months: z.array(z.int()),
-  topSpots: z.array(z.object({ spotId: id, sessions: z.int(), hours: z.number() })),
+  topSpots: spotTotals,
+  /** The rest. A year that an earlier release left in the offline cache has none. */
+  otherSpots: spotTotals.optional(),
 });
 export type YearInReview = z.infer<typeof yearInReviewSchema>;
 

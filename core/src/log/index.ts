@@ -1,2 +1,3 @@
 export * from './calendar.ts';
 export * from './contract.ts';
+export * from './unsent.ts';

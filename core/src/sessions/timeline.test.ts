@@ -51,6 +51,9 @@ test('a night surf ends on the next day, and a mistyped end does not', () => {
   const endOf = (start, end) =>
     fromClockTimes({ day: '2026-12-31', start, end }, 'Asia/Tokyo').endAt.toISOString();
   expect(endOf('23:00', '01:00')).toBe('2026-12-31T16:00:00.000Z');
+  expect(endOf('17:30', '00:30')).toBe('2026-12-31T15:30:00.000Z');
+  expect(endOf('22:00', '07:00')).toBe('2026-12-31T22:00:00.000Z');
+  expect(endOf('19:00', '18:30')).toBe('2026-12-31T09:30:00.000Z');
   expect(endOf('09:00', '07:00')).toBe('2026-12-30T22:00:00.000Z');
 });
 

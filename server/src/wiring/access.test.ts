@@ -15,7 +15,7 @@ const OPEN = words(`
 
 /** Routes that need an account, and whose input names nothing private: they act on the caller's own data or on listed clips. */
 const SIGNED_IN = words(`
-  accounts.me accounts.update alerts.list alerts.set alerts.remove auth.linked auth.linkEmail auth.linkIdentity auth.unlink
+  accounts.me accounts.update alerts.list alerts.set alerts.change alerts.remove auth.linked auth.linkEmail auth.linkIdentity auth.unlink
   art.tries art.redeem art.testPurchase cleanup.today cleanup.start clips.list clips.known demo.status demo.start
   purchases.quote earnings.outings earnings.schedule
   earnings.summary earnings.sales earnings.statement earnings.payouts earnings.requestPayout earnings.setUpAccount

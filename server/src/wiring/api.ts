@@ -66,7 +66,8 @@ export function jsonApi(ctx: Context): Middleware<RequestState> {
       http.body = await (description ??= describeApi(ctx));
       return;
     }
-    http.set('Cache-Control', 'no-store');
+    // The app corrects a fast clock by this date.
+    http.set({ 'Cache-Control': 'no-store', Date: ctx.clock.now().toUTCString() });
     const context = {
       ctx,
       locale: requestLocale(http),

@@ -7,7 +7,7 @@ import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useIsSilent } from './describe-rule';
-import { removeAlert, saveAlert } from './queries';
+import { changeAlert, removeAlert } from './queries';
 import { strings } from './strings';
 import { CompassRose, WindStepper } from './wind-controls';
 
@@ -21,6 +21,7 @@ export function AlertSheet({ alert, removable, onClose }: Props): ReactNode {
   const t = useStrings(strings);
   const spot = useSpot(alert.spotId);
   const forecast = useForecast(alert.spotId).data;
+  const [opened] = useState(alert);
   const [draft, setDraft] = useState(alert);
   const { minWindKt: min, maxWindKt: max } = draft;
   const fitting = forecast?.hours.filter((hour) => hour.daylight && suitsRule(draft, hour)).length ?? 0;
@@ -30,6 +31,14 @@ export function AlertSheet({ alert, removable, onClose }: Props): ReactNode {
     change();
     onClose();
   };
+  const save = (): void =>
+    changeAlert({
+      spotId: alert.spotId,
+      enabled: true,
+      ...(min !== opened.minWindKt && { minWindKt: min }),
+      ...(max !== opened.maxWindKt && { maxWindKt: max }),
+      ...(draft.windFrom !== opened.windFrom && { windFrom: draft.windFrom }),
+    });
   // Each limit pushes the other along, so they can never cross.
   return (
     <Sheet title={t.conditionsAt(spot?.label ?? '')} onClose={onClose}>
@@ -59,7 +68,7 @@ export function AlertSheet({ alert, removable, onClose }: Props): ReactNode {
       <Text kind="small" color="muted" aria-live="polite">
         {silent ? t.noForecast : promise}
       </Text>
-      <Button label={t.save} onPress={closeAfter(() => saveAlert({ ...draft, enabled: true }))} />
+      <Button label={t.save} onPress={closeAfter(save)} />
       {removable && (
         <Button kind="danger" label={t.remove} onPress={closeAfter(() => removeAlert(alert.spotId))} />
       )}

@@ -19,7 +19,7 @@ import { Text } from '@/ui/text';
 import { Toggle } from '@/ui/toggle';
 import { AlertSheet } from './alert-sheet';
 import { useIsSilent, useRuleWords } from './describe-rule';
-import { newAlert, saveAlert, useAlerts } from './queries';
+import { changeAlert, useAlerts } from './queries';
 import { strings } from './strings';
 
 function AlertRow({ alert, onEdit }: { alert: SpotAlert; onEdit: () => void }): ReactNode {
@@ -36,7 +36,7 @@ function AlertRow({ alert, onEdit }: { alert: SpotAlert; onEdit: () => void }): 
           <Toggle
             label={name}
             value={alert.enabled}
-            onChange={(enabled) => saveAlert({ ...alert, enabled })}
+            onChange={(enabled) => changeAlert({ spotId: alert.spotId, enabled })}
           />
         </>
       }
@@ -51,7 +51,7 @@ function SpotAlerts({ alerts }: { alerts: SpotAlert[] }): ReactNode {
   const existing = alerts.find(({ spotId }) => spotId === editing);
   // It starts as a morning summary. iOS cannot open the conditions while the chooser is still closing.
   const add = ({ id }: Spot): void =>
-    saveAlert({ ...(alerts.find(({ spotId }) => spotId === id) ?? newAlert(id)), enabled: true });
+    changeAlert({ spotId: id, enabled: true });
   return (
     <Column gap="lg">
       {alerts.length === 0 ? (

@@ -1,4 +1,4 @@
-import { spotAlertSchema, type SpotAlert } from '@surf/core/alerts';
+import { changedAlert, type AlertChange, type SpotAlert } from '@surf/core/alerts';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { askForPush } from '@/features/notifications';
 import { queries } from '@/platform/api';
@@ -15,9 +15,9 @@ export function useAlerts(): UseQueryResult<SpotAlert[]> {
         const bySpot = new Map(items.map((alert) => [alert.spotId, alert]));
         for (const { route, input } of waiting) {
           if (route === 'alerts.remove') bySpot.delete((input as InputOf<typeof route>).spotId);
-          if (route !== 'alerts.set') continue;
-          const alert = spotAlertSchema.parse(input);
-          bySpot.set(alert.spotId, alert);
+          if (route !== 'alerts.change' && route !== 'alerts.set') continue;
+          const change = input as AlertChange;
+          bySpot.set(change.spotId, changedAlert(bySpot.get(change.spotId), change));
         }
         return [...bySpot.values()].sort((a, b) => a.spotId.localeCompare(b.spotId));
       },
@@ -25,16 +25,15 @@ export function useAlerts(): UseQueryResult<SpotAlert[]> {
   );
 }
 
-export const newAlert = (spotId: string): SpotAlert => spotAlertSchema.parse({ spotId, enabled: false });
-
 const inOutbox = (): Parameters<typeof queueWrite>[2] => ({
   label: strings[currentLocale()].spotAlert,
   refresh: ['alerts'],
 });
 
-export function saveAlert(alert: SpotAlert): void {
-  queueWrite('alerts.set', alert, inOutbox());
-  if (alert.enabled) void askForPush();
+/** Takes only what the surfer touched, so that a change made on another device is not undone. */
+export function changeAlert(change: AlertChange): void {
+  queueWrite('alerts.change', change, inOutbox());
+  if (change.enabled) void askForPush();
 }
 
 export const removeAlert = (spotId: string): void => queueWrite('alerts.remove', { spotId }, inOutbox());

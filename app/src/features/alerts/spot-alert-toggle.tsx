@@ -1,3 +1,4 @@
+import { newAlert } from '@surf/core/alerts';
 import { hasForecast } from '@surf/core/forecasts';
 import Bell from 'lucide-react-native/icons/bell';
 import Wind from 'lucide-react-native/icons/wind';
@@ -8,10 +9,10 @@ import { Column } from '@/ui/layout';
 import { ListRow, SwitchRow } from '@/ui/list-row';
 import { AlertSheet } from './alert-sheet';
 import { useIsSilent, useRuleWords } from './describe-rule';
-import { newAlert, saveAlert, useAlerts } from './queries';
+import { changeAlert, useAlerts } from './queries';
 import { strings } from './strings';
 
-/** Absent for a spot with no forecast, and until the person's alerts are known, lest it overwrite one. */
+/** Absent for a spot with no forecast, and until the person's alerts are known. */
 export function SpotAlertToggle({ spotId }: { spotId: string }): ReactNode {
   const t = useStrings(strings);
   const spot = useSpot(spotId);
@@ -27,7 +28,7 @@ export function SpotAlertToggle({ spotId }: { spotId: string }): ReactNode {
         title={t.spotAlert}
         detail={silent ? t.noForecast : t.timing}
         value={alert.enabled}
-        onChange={(enabled) => saveAlert({ ...alert, enabled })}
+        onChange={(enabled) => changeAlert({ spotId, enabled })}
       />
       {alert.enabled && (
         <ListRow icon={Wind} title={t.conditions} detail={rule} onPress={() => setEditing(true)} />

@@ -1,4 +1,4 @@
-import { FIRST_LOG_YEAR, type YearInReview } from '@surf/core/log';
+import { FIRST_LOG_YEAR, yearAfter, type YearInReview } from '@surf/core/log';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -8,6 +8,7 @@ import Waves from 'lucide-react-native/icons/waves';
 import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type Svg from 'react-native-svg';
+import { useSurfDays, useUnsentChange } from '@/features/sessions';
 import { useSpot } from '@/features/spots';
 import { WaveStats } from '@/features/waves';
 import { api } from '@/platform/api';
@@ -124,6 +125,7 @@ export function YearScreen(): ReactNode {
     queryKey: [['sessions', 'year'], { year }],
     queryFn: ({ signal }) => api.log.year({ year }, { signal }),
   });
+  const [{ days }, change] = [useSurfDays(), useUnsentChange()];
   const show = (other: number): void => router.setParams({ year: String(other) });
   return (
     <Screen
@@ -146,7 +148,7 @@ export function YearScreen(): ReactNode {
         </>
       }
     >
-      <Loaded query={review}>{(data) => <Review review={data} />}</Loaded>
+      <Loaded query={review}>{(data) => <Review review={yearAfter(data, days, change)} />}</Loaded>
     </Screen>
   );
 }

@@ -3,7 +3,10 @@ import { fromClockTimes, manualSessionProblem, sessionProblems } from '@surf/cor
 import type { Spot } from '@surf/core/spots';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { addSession, guessTimes } from '@/features/sessions';
+import { addSession, guessTimes, useOverlapping } from '@/features/sessions';
+import { useSpot } from '@/features/spots';
+import { trueNow } from '@/platform/clock';
+import { useFormat } from '@/platform/format';
 import { useLocale, useStrings } from '@/platform/i18n';
 import { showToast } from '@/platform/toast';
 import { Button } from '@/ui/button';
@@ -26,10 +29,18 @@ export function WasThereSheet({ spot, day, first, onClose }: Props): ReactNode {
   const locale = useLocale();
   const [error, setError] = useState<string | null>(null);
   const [times, setTimes] = useState(() => guessTimes({ day, startAt: first?.recordedStart }, spot.timeZone));
+  const span = times.start && times.end ? fromClockTimes(times, spot.timeZone) : null;
+  const other = useOverlapping(span, spot.timeZone);
+  const otherSpot = useSpot(other?.spotId);
+  const format = useFormat();
+  const edit = (id: string): void => {
+    onClose();
+    router.push(`/sessions/${id}/edit`);
+  };
   const add = (): void => {
-    const { startAt, endAt } = fromClockTimes(times, spot.timeZone);
-    const problem =
-      times.start && times.end ? manualSessionProblem(startAt, endAt, new Date()) : 'end_before_start';
+    if (!span) return setError(sessionProblems.end_before_start[locale]);
+    const { startAt, endAt } = span;
+    const problem = manualSessionProblem(startAt, endAt, trueNow());
     if (problem) return setError(sessionProblems[problem][locale]);
     addSession({
       spotId: spot.id,
@@ -46,7 +57,15 @@ export function WasThereSheet({ spot, day, first, onClose }: Props): ReactNode {
       <Text color="muted">{t.wasThereBody}</Text>
       <ClockSpanField value={times} onChange={(part) => setTimes({ ...times, ...part })} />
       {error ? <Notice tone="danger" text={error} /> : null}
-      <Button label={t.addToLog} onPress={add} />
+      {other && (
+        <Notice
+          tone="warning"
+          text={t.overlaps(otherSpot?.label ?? '', format.time(other.startAt, otherSpot?.timeZone))}
+        >
+          <Button kind="secondary" label={t.editOther} onPress={() => edit(other.id)} />
+        </Notice>
+      )}
+      <Button label={other ? t.addAnyway : t.addToLog} onPress={add} />
     </Sheet>
   );
 }

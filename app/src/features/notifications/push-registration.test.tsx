@@ -12,7 +12,6 @@ import { InboxButton, PushPrompt, PushRegistration } from '.';
 jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
 jest.mock('@/platform/api', () => {
   const api = {
-    accounts: { me: async () => ({ locale: 'en' }) },
     matches: {},
     notifications: {
       unread: async () => ({ count: 2 }),

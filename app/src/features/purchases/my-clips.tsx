@@ -6,7 +6,7 @@ import Film from 'lucide-react-native/icons/film';
 import Images from 'lucide-react-native/icons/images';
 import Receipt from 'lucide-react-native/icons/receipt-japanese-yen';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSpot } from '@/features/spots';
 import { MakeReel } from '@/features/studio/reels';
 import { byCursor, itemsOf, queries } from '@/platform/api';
@@ -17,6 +17,7 @@ import { Chip } from '@/ui/choices';
 import { Badge } from '@/ui/feedback';
 import { FilmerLink } from '@/ui/filmer-link';
 import { Column, Row } from '@/ui/layout';
+import { usePageWidth } from '@/ui/page-size';
 import { PagedList } from '@/ui/paged-list';
 import { SignedImage } from '@/ui/signed-image';
 import { Bone, Skeleton } from '@/ui/skeleton';
@@ -88,7 +89,7 @@ const TilesSkeleton = ({ columns }: { columns: number }): ReactNode => (
 
 export function MyClips(): ReactNode {
   const t = useStrings(strings);
-  const columns = Math.min(3, Math.ceil(useWindowDimensions().width / WIDEST_TILE));
+  const columns = Math.min(3, Math.ceil(usePageWidth() / WIDEST_TILE));
   const clips = useInfiniteQuery(
     queries.purchases.myClips.infiniteOptions({
       ...byCursor,

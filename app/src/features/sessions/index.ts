@@ -3,9 +3,11 @@ export { guessTimes } from './guess-times';
 export {
   cachedSession,
   useActiveSession,
+  useOverlapping,
   usePendingSession,
   useSessions,
   useSurfDays,
+  useUnsentChange,
   type LoggedSession,
 } from './queries';
 export { geofenceAccessQuery, SessionWatcher } from './session-watcher';

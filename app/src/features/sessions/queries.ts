@@ -1,5 +1,5 @@
 import { localDay, MINUTE_MS, type Page } from '@surf/core/common';
-import type { LogEntry } from '@surf/core/log';
+import { daysAfter, type LogChange, type LogEntry } from '@surf/core/log';
 import {
   useInfiniteQuery,
   useQuery,
@@ -9,7 +9,7 @@ import {
 import { useMemo } from 'react';
 import { useSpots } from '@/features/spots';
 import { api, byCursor, itemsOf } from '@/platform/api';
-import { useOutbox } from '@/platform/outbox';
+import { useOutbox, type Write } from '@/platform/outbox';
 import { queryClient } from '@/platform/query-client';
 import { useNow } from '@/platform/use-now';
 import { withPending, type LoggedSession } from './pending';
@@ -54,22 +54,62 @@ export function usePendingSession(id: string, saved: LogEntry | undefined): Logg
 
 function useDayOf(): (session: LogEntry) => string {
   const spots = useSpots().data;
-  return ({ spotId, startAt }) =>
-    localDay(startAt, spots?.find(({ id }) => id === spotId)?.timeZone ?? 'UTC');
+  const zones = useMemo(() => new Map(spots?.map(({ id, timeZone }) => [id, timeZone])), [spots]);
+  return ({ spotId, startAt }) => localDay(startAt, zones.get(spotId) ?? 'UTC');
 }
 
 export const useActiveSession = (): LoggedSession | undefined =>
   useSessions().sessions.find(({ state }) => state === 'active');
 
-/** Every day with a session, sent or not. Until `known`, the server's days are missing from it. */
+/** A session that shares time with `span`, however old. `exceptId` is the one being edited. */
+export function useOverlapping(
+  span: { startAt: Date; endAt: Date } | null,
+  timeZone: string,
+  exceptId?: string,
+): LoggedSession | undefined {
+  const day = span ? localDay(span.startAt, timeZone) : undefined;
+  const nearby = [...useSessions().sessions, ...useSessions(day).sessions];
+  return nearby.find(
+    ({ id, startAt, endAt }) =>
+      span && id !== exceptId && new Date(startAt) < span.endAt && (!endAt || new Date(endAt) > span.startAt),
+  );
+}
+
+/** Every session that this device has seen. The newest answer about a day stands for the whole day. */
+function cachedSessions(dayOf: (session: LogEntry) => string): LogEntry[] {
+  const answers = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: [ENTRIES] })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  const known = new Map<string, LogEntry>();
+  for (const { state } of answers) {
+    const days = new Set([...known.values()].map(dayOf));
+    for (const session of itemsOf(state.data as Pages | undefined))
+      if (!known.has(session.id) && !days.has(dayOf(session))) known.set(session.id, session);
+  }
+  return [...known.values()];
+}
+
+/** The sessions that this device knows, before and after its unsent writes. Both are empty when none waits. */
+export function useUnsentChange(): LogChange {
+  const waiting = useOutbox((state) => state.waiting);
+  const now = useNow(MINUTE_MS);
+  const dayOf = useDayOf();
+  if (!waiting.some(({ route }) => route.startsWith('sessions.'))) return { before: [], after: [], now };
+  const saved = cachedSessions(dayOf);
+  const dated = (writes: Write[]): LogChange['after'] =>
+    withPending(saved, writes, now).map((session) => ({ ...session, day: dayOf(session) }));
+  return { before: dated([]), after: dated(waiting), now };
+}
+
+/** Every day with a session, once the outbox is sent. Until `known`, the server's days are missing from it. */
 export function useSurfDays(): { days: string[]; known: boolean } {
   const { data } = useQuery({
     queryKey: [['sessions', 'days'], {}],
     queryFn: ({ signal }) => api.log.days(undefined, { signal }),
     meta: { essential: true },
   });
-  const dayOf = useDayOf();
-  return { days: [...(data?.days ?? []), ...usePending(undefined).map(dayOf)], known: data !== undefined };
+  return { days: daysAfter(data?.days ?? [], useUnsentChange()), known: data !== undefined };
 }
 
 /** A session from any part of the log that this device has seen. */

@@ -14,6 +14,7 @@ import { router, useNavigation, usePreventRemove } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState, type ReactNode } from 'react';
 import { SpotField, useSpot } from '@/features/spots';
+import { trueNow } from '@/platform/clock';
 import { deviceTimeZone } from '@/platform/time-zone';
 import { useLocale, useStrings } from '@/platform/i18n';
 import { Button, IconButton } from '@/ui/button';
@@ -23,7 +24,7 @@ import { TextField } from '@/ui/field';
 import { goBack, Screen } from '@/ui/screen';
 import { uiStrings } from '@/ui/strings';
 import { BoardField } from './board-field';
-import { useSessions } from './queries';
+import { useOverlapping } from './queries';
 import { RatingField } from './rating-field';
 import { strings } from './strings';
 import { TimesField } from './times-field';
@@ -74,7 +75,6 @@ export function SessionForm({ session, initial, onSave }: Props): ReactNode {
   const { spotId, times, rating, board, note } = draft;
   const timeZone = useSpot(spotId)?.timeZone ?? deviceTimeZone();
   const openedZone = useSpot(opened.spotId)?.timeZone ?? deviceTimeZone();
-  const { sessions } = useSessions();
 
   const done = step === 'saved' || step === 'deleted';
   usePreventRemove(!done && !same(draft, opened), ({ data }) =>
@@ -90,17 +90,11 @@ export function SessionForm({ session, initial, onSave }: Props): ReactNode {
   const untouched = session && spotId === opened.spotId && same(times, opened.times);
   const complete = logDay.safeParse(times.day).success && times.start !== '' && times.end !== '';
   const span = complete ? fromClockTimes(times, timeZone) : null;
-  const problem = span && !untouched ? manualSessionProblem(span.startAt, span.endAt, new Date()) : null;
+  const problem = span && !untouched ? manualSessionProblem(span.startAt, span.endAt, trueNow()) : null;
   const timesError = span ? problem && sessionProblems[problem][locale] : t.timeMissing;
   const noteError = userText(MAX_SESSION_NOTE).safeParse(note).success ? null : t.noteWrong;
   const boardError = userText(MAX_BOARD_NAME).safeParse(board).success ? null : t.noteWrong;
-  const overlaps =
-    span &&
-    !untouched &&
-    sessions.some(
-      ({ id, startAt, endAt }) =>
-        id !== session?.id && new Date(startAt) < span.endAt && (!endAt || new Date(endAt) > span.startAt),
-    );
+  const overlaps = useOverlapping(untouched ? null : span, timeZone, session?.id);
 
   const save = (): void => {
     if (!spotId || !span || timesError || boardError || noteError) return setStep('refused');

@@ -2,6 +2,7 @@ import { hasLeft, likelyLeftAt } from '@surf/core/sessions';
 import { queryOptions, useIsRestoring, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
+import { trueNow } from '@/platform/clock';
 import { useStrings } from '@/platform/i18n';
 import { useWhereabouts } from '@/platform/position';
 import { showToast } from '@/platform/toast';
@@ -34,7 +35,7 @@ export function SessionWatcher(): ReactNode {
 
   useEffect(() => {
     if (!session || status !== 'found' || !fix || !hasLeft(session, fix)) return;
-    checkOut(session, likelyLeftAt(session, fix, new Date()));
+    checkOut(session, likelyLeftAt(session, fix, trueNow()));
     showToast(t.left, { label: t.fixTime, run: () => router.push(`/sessions/${session.id}/edit`) });
   }, [session, status, fix, t]);
 

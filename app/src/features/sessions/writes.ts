@@ -1,6 +1,7 @@
 import type { Position } from '@surf/core/common';
 import type { ManualSession, SessionEdit } from '@surf/core/sessions';
 import { spotName, type Spot } from '@surf/core/spots';
+import { trueNow } from '@/platform/clock';
 import { currentLocale } from '@/platform/i18n';
 import { newId } from '@/platform/new-id';
 import { queueWrite, type Write } from '@/platform/outbox';
@@ -22,7 +23,7 @@ const named = (label: string): Pick<Write, 'label' | 'refresh'> => ({
 });
 
 export function checkIn(spot: Spot, { lat, lon }: Position): void {
-  const [id, at] = [newId(), new Date().toISOString()];
+  const [id, at] = [newId(), trueNow().toISOString()];
   queueWrite(
     'sessions.checkIn',
     { id, spotId: spot.id, lat, lon, at },
@@ -34,7 +35,7 @@ export function checkIn(spot: Spot, { lat, lon }: Position): void {
 /** Returns its undo. `leftAt` is for an end that the app guessed. */
 export function checkOut({ id, startAt }: Pick<Watched, 'id' | 'startAt'>, leftAt?: Date): () => void {
   // The device that checked in may have had the faster clock.
-  const at = new Date(Math.max((leftAt ?? new Date()).getTime(), Date.parse(startAt))).toISOString();
+  const at = new Date(Math.max((leftAt ?? trueNow()).getTime(), Date.parse(startAt))).toISOString();
   queueWrite('sessions.checkOut', { id, at, guessed: leftAt !== undefined }, named(t().checkOut));
   const watched = useWatched.getState();
   useWatched.setState({ session: null });

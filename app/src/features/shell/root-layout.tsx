@@ -2,12 +2,14 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import { OfflineSupport } from '@/features/offline';
 import { useLocale } from '@/platform/i18n';
 import { persistOptions, queryClient } from '@/platform/query-client';
+import { Column } from '@/ui/layout';
 import { ForcedScheme, useScheme } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast-host';
+import { SideRail } from './side-rail';
 
 export function RootLayout(): ReactNode {
   const locale = useLocale();
@@ -21,7 +23,12 @@ export function RootLayout(): ReactNode {
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
       <ForcedScheme value={scheme}>
         <StatusBar style="auto" />
-        <Stack screenOptions={{ headerShown: false }} />
+        <View style={{ flex: 1, flexDirection: 'row' }}>
+          <SideRail />
+          <Column grow>
+            <Stack screenOptions={{ headerShown: false }} />
+          </Column>
+        </View>
         <ToastHost />
         <OfflineSupport />
       </ForcedScheme>

@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount } from '@/features/accounts';
 import { useStrings } from '@/platform/i18n';
+import { RAIL_WIDTH } from '@/ui/page-size';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
 import { radius, space, TARGET, themedStyles, useColors, useIsCramped, useIsWide } from '@/ui/theme';
@@ -24,8 +25,14 @@ export const TABS = [
   { name: 'profile', href: '/profile', Icon: CircleUser },
 ] as const;
 
+interface Props {
+  current: string | undefined;
+  /** Sub-pages are open, which choosing a tab closes. */
+  overTabs?: boolean;
+}
+
 /** Along the bottom of a phone, and down the side of a laptop. */
-export function TabBar({ current }: { current: string | undefined }): ReactNode {
+export function TabBar({ current, overTabs }: Props): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const t = useStrings(strings);
@@ -50,7 +57,7 @@ export function TabBar({ current }: { current: string | undefined }): ReactNode 
               role="tab"
               aria-label={t.tabs[name]}
               aria-selected={name === current}
-              onPress={() => router.navigate(href)}
+              onPress={() => (overTabs ? router.dismissTo(href) : router.navigate(href))}
               style={wide ? [styles.railTab, name === current && styles.currentRailTab] : styles.barTab}
             >
               <Icon size={24} color={colors[color]} strokeWidth={name === current ? 2.3 : 1.8} />
@@ -77,7 +84,7 @@ const useStyles = themedStyles((colors) => ({
   barTabs: { flexDirection: 'row' },
   barTab: { flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: 2 },
   rail: {
-    width: 216,
+    width: RAIL_WIDTH,
     padding: space.md,
     borderRightWidth: 1,
     borderColor: colors.line,

@@ -7,8 +7,8 @@ export function TabsLayout(): ReactNode {
   const wide = useIsWide();
   return (
     <Tabs
-      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
-      tabBar={({ state }) => <TabBar current={state.routes[state.index]?.name} />}
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state }) => !wide && <TabBar current={state.routes[state.index]?.name} />}
     >
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />

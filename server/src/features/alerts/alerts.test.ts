@@ -26,6 +26,15 @@ async function inbox(person: Person) {
   return (await person.api.notifications.list({})).items;
 }
 
+test('a change to an alert leaves its other fields, and its wind limits never cross', async () => {
+  const { alerts } = (await server.person()).api;
+  const change = (fields) => alerts.change({ spotId: spot.id, ...fields });
+  expect(await change({ maxWindKt: 8 })).toMatchObject({ enabled: false, minWindKt: null, maxWindKt: 8 });
+  expect(await change({ minWindKt: 12 })).toMatchObject({ minWindKt: 12, maxWindKt: 12 });
+  expect(await change({ maxWindKt: 6 })).toMatchObject({ minWindKt: 6, maxWindKt: 6 });
+  expect(await change({ minWindKt: null })).toMatchObject({ minWindKt: null, maxWindKt: 6 });
+});
+
 describe('spot alerts', () => {
   async function watcher(rule: Partial<SpotAlert>, spotId = spot.id) {
     const person = await server.person();

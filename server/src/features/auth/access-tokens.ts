@@ -1,9 +1,11 @@
 import { subtle } from 'node:crypto';
 import { MINUTE_MS, plusMs } from '@surf/core/common';
-import { eq, sql } from 'drizzle-orm';
-import { jwtVerify, SignJWT } from 'jose';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { compactVerify, decodeJwt, jwtVerify, SignJWT } from 'jose';
 import type { Db } from '../../platform/database/index.ts';
 import { onceEach } from '../../platform/once-each.ts';
+import { Refusal } from '../../platform/refusal.ts';
+import { users } from '../accounts/tables.ts';
 import type { Context } from '../context.ts';
 import { signIns } from './tables.ts';
 
@@ -53,4 +55,16 @@ export async function identify(ctx: Context, authorization: string): Promise<str
   if (!verified) return null;
   const [live] = await findSignIn(ctx.db).execute({ id: verified.payload.sid });
   return live ? verified.payload.sub : null;
+}
+
+/** Tells a device that its account is gone, so that it wipes its copy. The token may have expired long ago. */
+export async function refuseDeleted(ctx: Context, accessToken: string): Promise<void> {
+  const ours = await compactVerify(accessToken, await accessKey(ctx), { algorithms: [ACCESS.alg] }).catch(() => null);
+  if (!ours) return;
+  const deleted = and(eq(users.id, decodeJwt<Claims>(accessToken).sub), isNotNull(users.deletedAt));
+  if ((await ctx.db.$count(users, deleted)) === 0) return;
+  throw new Refusal(401, 'account_deleted', {
+    en: 'This account has been deleted.',
+    ja: 'このアカウントは削除されました。',
+  });
 }

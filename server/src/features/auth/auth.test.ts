@@ -153,6 +153,19 @@ describe('codes', () => {
 });
 
 describe('tokens', () => {
+  test('a device hears that its account was deleted, however old its token, and nobody else does', async () => {
+    const person = await server.person();
+    const tokens = await startSignIn(server.ctx, person.id);
+    const refresh = (sent) => apiClient(server.url).auth.refresh(sent);
+    await apiClient(server.url).auth.signOut(tokens);
+    await expect(refresh(tokens)).rejects.toMatchObject({ status: 401, code: 'unauthorized' });
+    await person.api.profile.deleteAccount();
+    server.clock.advance(30 * DAY_MS);
+    await expect(refresh(tokens)).rejects.toMatchObject({ status: 401, code: 'account_deleted' });
+    const unsigned = new UnsecuredJWT({ sub: person.id }).encode();
+    await expect(refresh({ ...tokens, accessToken: unsigned })).rejects.toMatchObject({ code: 'unauthorized' });
+  });
+
   test('an access token lasts 15 minutes, and its refresh token 180 idle days', async () => {
     const tokens = await signIn();
     server.clock.advance(14 * MINUTE_MS);

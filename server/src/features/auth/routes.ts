@@ -1,6 +1,7 @@
 import { implement } from '@orpc/server';
 import { authContract } from '@surf/core/auth';
 import { signedIn, type RequestContext } from '../request.ts';
+import { refuseDeleted } from './access-tokens.ts';
 import { redeemCode, sendCode } from './codes.ts';
 import { accountForEmail, accountForIdentity } from './enrol.ts';
 import { linkedMethods, linkEmail, linkIdentity, unlink } from './links.ts';
@@ -30,9 +31,10 @@ export const routes = api.router({
   verifyIdentity: api.verifyIdentity.handler(async ({ context: { ctx, locale }, input }) =>
     startSignIn(ctx, await accountForIdentity(ctx, input, locale)),
   ),
-  refresh: api.refresh.handler(({ context: { ctx }, input }) =>
-    rotateTokens(ctx, input.refreshToken, input.attemptId),
-  ),
+  refresh: api.refresh.handler(async ({ context: { ctx }, input }) => {
+    if (input.accessToken) await refuseDeleted(ctx, input.accessToken);
+    return rotateTokens(ctx, input.refreshToken, input.attemptId);
+  }),
   signOut: api.signOut.handler(async ({ context: { ctx }, input }) => {
     await endSignIn(ctx, input.refreshToken);
     return { ok: true };

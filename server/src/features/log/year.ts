@@ -1,5 +1,5 @@
 import { fromWallClock, JST } from '@surf/core/common';
-import { longestStreak, type YearInReview } from '@surf/core/log';
+import { longestStreak, mostSurfedFirst, TOP_SPOTS, type YearInReview } from '@surf/core/log';
 import type { WaveTotals } from '@surf/core/waves';
 import { and, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context.ts';
@@ -9,8 +9,6 @@ import { spots } from '../spots/index.ts';
 import { waveTotals } from '../waves/index.ts';
 import { sessionDay, startedBetween } from './days.ts';
 import { picturesOfYear } from './own-clips.ts';
-
-const TOP_SPOTS = 5;
 
 interface Total {
   spotId: string | null;
@@ -73,7 +71,7 @@ export async function yearInReview(ctx: Context, userId: string, year: number): 
   const byDay = totals.flatMap(({ day, ...total }) => (day ? [{ day, ...total }] : []));
   const bySpot = totals.flatMap(({ spotId, sessions, hours }) =>
     spotId ? [{ spotId, sessions, hours }] : [],
-  );
+  ).sort(mostSurfedFirst);
   const inMonth = (month: number): Total[] => byDay.filter(({ day }) => Number(day.slice(5, 7)) === month);
   return {
     year,
@@ -86,8 +84,7 @@ export async function yearInReview(ctx: Context, userId: string, year: number): 
     clips: pictures,
     waveTotals: waves.rows[0]?.totals ?? null,
     months: Array.from({ length: 12 }, (_, index) => sum(inMonth(index + 1), 'sessions')),
-    topSpots: bySpot
-      .sort((a, b) => b.sessions - a.sessions || b.hours - a.hours || a.spotId.localeCompare(b.spotId))
-      .slice(0, TOP_SPOTS),
+    topSpots: bySpot.slice(0, TOP_SPOTS),
+    otherSpots: bySpot.slice(TOP_SPOTS),
   };
 }

@@ -34,6 +34,19 @@ const checkIn = (at, more = {}) =>
 const listed = async () => (await surfer.api.sessions.list({})).items;
 
 describe('check-ins', () => {
+  test('a check-out can be undone, but never past the next check-in', async () => {
+    const { id } = await checkIn(hoursAgo(3));
+    const checkOut = (more) => surfer.api.sessions.checkOut({ id, at: hoursAgo(2), ...more });
+    expect(await checkOut({ guessed: true })).toMatchObject({ endAt: hoursAgo(2), autoClosed: true });
+    for (let sent = 0; sent < 2; sent++)
+      expect(await surfer.api.sessions.resume({ id })).toMatchObject({ state: 'active', autoClosed: false });
+    await checkOut({});
+    await checkIn(hoursAgo(1));
+    expect(await surfer.api.sessions.resume({ id })).toMatchObject({ state: 'closed', endAt: hoursAgo(1) });
+    const manual = await logSession(surfer, spot.id, hoursAgo(9), hoursAgo(8));
+    expect(await surfer.api.sessions.resume({ id: manual.id })).toEqual(manual);
+  });
+
   test('a new one closes the old one, and a late one never closes a newer session', async () => {
     const [first, newest] = [await checkIn(hoursAgo(3)), await checkIn(hoursAgo(1))];
     const late = await checkIn(hoursAgo(2));

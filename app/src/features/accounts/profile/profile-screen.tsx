@@ -1,4 +1,3 @@
-import type { Locale } from '@surf/core/common';
 import { windUnitFor, windUnitSchema } from '@surf/core/forecasts';
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
@@ -13,7 +12,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useAccount, useUpdateAccount } from '..';
 import { InboxButton } from '@/features/notifications';
-import { chooseLocale, useChosenLocale, useLocale, useStrings } from '@/platform/i18n';
+import { useLocale, useStrings } from '@/platform/i18n';
 import { Segmented } from '@/ui/choices';
 import { Column, Split } from '@/ui/layout';
 import { ListRow, SwitchRow } from '@/ui/list-row';
@@ -21,6 +20,7 @@ import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { ExportRow } from './export-row';
+import { LanguageChoice } from './language-choice';
 import { NameCard, NameCardSkeleton } from './name-card';
 import { SignOutButton } from './sign-out-button';
 import { strings } from './strings';
@@ -43,7 +43,6 @@ export function ProfileScreen(): ReactNode {
   const account = useAccount();
   const update = useUpdateAccount();
   const locale = useLocale();
-  const language = useChosenLocale();
   return (
     <Screen tab width="split" title={t.profile} actions={<InboxButton />}>
       <Split>
@@ -73,16 +72,7 @@ export function ProfileScreen(): ReactNode {
         </>
         <>
           <Group title={t.language} gap="sm">
-            <Segmented<Locale | null>
-              label={t.language}
-              value={language}
-              onChange={chooseLocale}
-              options={[
-                { value: null, label: t.deviceLanguage },
-                { value: 'ja', label: '日本語' },
-                { value: 'en', label: 'English' },
-              ]}
-            />
+            <LanguageChoice />
           </Group>
           {account.data && (
             <Group title={t.windUnit} gap="sm">

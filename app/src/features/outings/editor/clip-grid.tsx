@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { usePageWidth } from '@/ui/page-size';
 import { Bone, Skeleton } from '@/ui/skeleton';
 import { contentWidth, space, useIsWide } from '@/ui/theme';
 import { ClipTile } from './clip-tile';
@@ -36,7 +37,7 @@ const TILE_WIDTH = { phone: 125, wide: 190 };
 
 function useColumns(): number {
   const wide = useIsWide();
-  const width = Math.min(useWindowDimensions().width, contentWidth.wide);
+  const width = Math.min(usePageWidth(), contentWidth.wide);
   return Math.max(2, Math.floor(width / (wide ? TILE_WIDTH.wide : TILE_WIDTH.phone)));
 }
 
