@@ -1,10 +1,8 @@
 import type { Locale } from '@surf/core/common';
 import { getLocales } from 'expo-localization';
-import { deviceStore, onSignOut } from './store';
+import { deviceStore } from './store';
 
 const useLanguage = deviceStore<{ chosen: Locale | null }>('language', { chosen: null });
-// The choice is the person's, so the next one to sign in starts from the device's language.
-onSignOut(() => useLanguage.setState({ chosen: null }));
 const deviceLocale: Locale = getLocales()[0].languageCode === 'ja' ? 'ja' : 'en';
 
 export const currentLocale = (): Locale => useLanguage.getState().chosen ?? deviceLocale;

@@ -1,7 +1,6 @@
 import type { Download } from '@surf/core/purchases';
 import { Directory, File, Paths } from 'expo-file-system';
 import { addToCameraRoll, type SaveOutcome } from './camera-roll';
-import { onSignOut } from './store';
 
 /** `preparing` means that the server is still making the file that a phone can save. */
 export type OriginalOutcome = SaveOutcome | 'preparing';
@@ -14,7 +13,7 @@ export interface Saving {
 }
 
 const folder = (...parts: string[]): Directory => new Directory(Paths.document, 'originals', ...parts);
-onSignOut(() => folder().exists && folder().delete());
+export const dropOriginals = (): void => void (folder().exists && folder().delete());
 
 /** The app's own copy of a bought clip, if it has been downloaded. */
 export function keptOriginal(clipId: string): string | null {

@@ -6,6 +6,7 @@ import { offerReady, offerVideo } from './share-sheet.web';
 const ready = new Map<string, string>();
 
 export const keptOriginal: typeof Native.keptOriginal = () => null;
+export const dropOriginals: typeof Native.dropOriginals = () => undefined;
 
 /** Where there is no share sheet, the browser streams the file to disk and shows its own progress, so memory stays flat at any size. */
 export const saveOriginal: typeof Native.saveOriginal = async (clipId, { getLink, onProgress, forPhone }) => {

@@ -1,11 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { onSignOut } from './store';
 
 export type Bytes = Uint8Array<ArrayBuffer>;
 
 const folder = (): Directory => new Directory(Paths.document, 'waiting-frames');
 const fileOf = (id: string): File => new File(folder(), `${id}.jpg`);
-onSignOut(() => folder().exists && folder().delete());
 
 /** The pictures that go with writes in the outbox, by the write's id. */
 export const outboxFiles = {
@@ -15,4 +13,5 @@ export const outboxFiles = {
   },
   read: async (id: string): Promise<Bytes | null> => (fileOf(id).exists ? await fileOf(id).bytes() : null),
   drop: (id: string): Promise<void> => Promise.resolve(void (fileOf(id).exists && fileOf(id).delete())),
+  dropAll: (): Promise<void> => Promise.resolve(void (folder().exists && folder().delete())),
 };

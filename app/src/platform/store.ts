@@ -25,7 +25,7 @@ export const accountStorage = storageOn(accountData);
 const storeOn = <State>(storage: TextStorage, name: string, initial: State): Store<State> =>
   create<State>()(persist(() => initial, { name, storage: createJSONStorage(() => storage) }));
 
-/** Registers clean-up for whatever else an account leaves on the device. */
+/** For what a module holds in memory. Whatever outlives a restart is listed in features/shell/leftovers.ts. */
 export function onSignOut(wipe: () => unknown): void {
   wipers.push(wipe);
 }

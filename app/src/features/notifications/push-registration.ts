@@ -3,12 +3,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { api } from '@/platform/api';
 import { currentTokens } from '@/platform/sign-in-state';
-import { onSignOut } from '@/platform/store';
-import { readPushToken, showBadge, stopPushes, watchPushes } from './device-push';
+import { readPushToken, showBadge, watchPushes } from './device-push';
 import { usePushPermission } from './push-permission';
 import { openNotification, POLL_MS, refreshAfterNews, useUnreadCount } from './queries';
-
-onSignOut(stopPushes);
 
 async function registerDevice(): Promise<unknown> {
   const pushToken = await readPushToken();

@@ -1,3 +1,3 @@
-export { OfflineSupport } from './offline-support';
+export { forgetPictures, OfflineSupport } from './offline-support';
 export { ScreenFailed } from './screen-failed';
 export { RefusedWrites } from './refused-writes';

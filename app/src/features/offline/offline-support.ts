@@ -1,8 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { onSignOut } from '@/platform/store';
 
-onSignOut(() => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]));
+export const forgetPictures = (): Promise<unknown> => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 
 /** A phone has the app installed and caches pictures by itself, so there is nothing to start. */
 export const OfflineSupport = (): ReactNode => null;

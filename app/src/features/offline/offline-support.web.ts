@@ -1,7 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { reloadOutbox } from '@/platform/outbox';
 import { isSignedIn, useIsSignedIn } from '@/platform/sign-in-state';
-import { onSignOut } from '@/platform/store';
 import { readTokens } from '@/platform/token-vault';
 import { FORGET_PICTURES } from './messages';
 
@@ -11,7 +10,7 @@ const INSTALL_DELAY_MS = 4000;
 // Browsers have service workers only on HTTPS and localhost.
 const workers = 'serviceWorker' in navigator && !__DEV__ ? navigator.serviceWorker : null;
 
-onSignOut(async () => (await workers?.getRegistration())?.active?.postMessage(FORGET_PICTURES));
+export const forgetPictures = async (): Promise<void> => (await workers?.getRegistration())?.active?.postMessage(FORGET_PICTURES);
 
 /** A tab that stayed open after another signed out would save the account's lists again. */
 function followOtherTabs(): void {

@@ -2,7 +2,6 @@ import { LEAVE_RADIUS_M } from '@surf/core/sessions';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { flushOutbox } from '@/platform/outbox';
-import { onSignOut } from '@/platform/store';
 import { checkOut, useWatched, type Watched } from './writes';
 
 const TASK = 'leave-spot';
@@ -16,7 +15,6 @@ async function stopGeofence(): Promise<void> {
   // Unlike expo-location's own calls, these two work after background location was taken away.
   if (await TaskManager.isTaskRegisteredAsync(TASK)) await TaskManager.unregisterTaskAsync(TASK);
 }
-onSignOut(stopGeofence);
 
 // The system may start the app with no screen just to run this, so the entry file imports this module.
 TaskManager.defineTask<Crossing>(TASK, async ({ data, error }) => {

@@ -1,4 +1,4 @@
-export { askForGeofence } from './geofence';
+export { askForGeofence, setGeofence } from './geofence';
 export { guessTimes } from './guess-times';
 export {
   cachedSession,

@@ -13,6 +13,7 @@ import { api } from '@/platform/api';
 import { addToCameraRoll } from '@/platform/camera-roll';
 import { queueWrite } from '@/platform/outbox';
 import { queryClient } from '@/platform/query-client';
+import '@/features/shell/leftovers';
 import { accountStorage, wipeAccountData } from '@/platform/store';
 import { withRealServer } from '../../../test/real-server';
 import { CHUNK_BYTES, discardFile, isAvailable } from './device/files';

@@ -1,5 +1,7 @@
 export { ChooserButtons, ChooserCard } from './chooser';
+export { dropKeptFiles } from './device/files';
 export { knowsNetworkKind } from './device/network';
+export { releaseRecordings } from './device/recordings';
 export { MissingOriginals } from './missing-originals';
 export { QueuePanel } from './queue/queue-panel';
 export { useQueue, useUnfinishedUploads } from './queue/store';

@@ -1,6 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { newId } from '@/platform/new-id';
-import { onSignOut } from '@/platform/store';
 import { isUnsaved, recordingFile, releaseRecordings } from './recordings';
 
 /** A file on this device. It is plain data, so that the queue can save it. */
@@ -16,7 +15,7 @@ export interface LocalFile {
 export const CHUNK_BYTES: number = 4 * 1024 ** 2;
 
 const keptFolder = (): Directory => new Directory(Paths.document, 'uploads');
-onSignOut(() => keptFolder().exists && keptFolder().delete());
+export const dropKeptFiles = (): void => void (keptFolder().exists && keptFolder().delete());
 
 // iOS moves the app's folder at each update, so a kept file is named from inside it.
 const nativeFile = ({ uri }: LocalFile): File =>

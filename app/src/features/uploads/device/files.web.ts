@@ -1,8 +1,7 @@
-import { onSignOut } from '@/platform/store';
 import { blobOf, blobs } from './blobs.web';
 import type * as Native from './files';
 
-onSignOut(() => blobs.clear());
+export const dropKeptFiles: typeof Native.dropKeptFiles = () => blobs.clear();
 
 /** The browser streams a slice from the disk, so its size costs no memory. */
 export const CHUNK_BYTES: typeof Native.CHUNK_BYTES = 64 * 1024 ** 2;

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { addToCameraRoll, type SaveOutcome } from '@/platform/camera-roll';
 import { newId } from '@/platform/new-id';
-import { deviceStore, onSignOut } from '@/platform/store';
+import { deviceStore } from '@/platform/store';
 import type { LocalFile } from './files';
 
 /** A recording that the camera roll did not take, so that the app's file is the only one. */
@@ -29,7 +29,6 @@ export const releaseRecordings = (uri?: string): void =>
   useUnsavedRecordings.setState(({ items }) => ({
     items: items.map((item) => (!uri || item.uri === uri ? { ...item, inUse: false } : item)),
   }));
-onSignOut(() => releaseRecordings());
 
 /** Adds a new recording to the camera roll. Failing that, moves it out of the cache, which the system may empty. */
 export async function secureRecording(file: LocalFile): Promise<LocalFile> {

@@ -17,3 +17,5 @@ export const saveRecordings: typeof Native.saveRecordings = () => {
   useUnsavedRecordings.setState({ items: [] });
   return Promise.resolve('saved');
 };
+
+export const releaseRecordings: typeof Native.releaseRecordings = () => undefined;
