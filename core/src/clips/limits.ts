@@ -65,7 +65,7 @@ export const clipProblems = {
   },
   original_missing: {
     en: `The original did not arrive within ${ORIGINAL_DUE_HOURS} hours. Upload it again.`,
-    ja: `${ORIGINAL_DUE_HOURS}時間以内に元の動画が届きませんでした。もう一度アップロードしてください。`,
+    ja: `${ORIGINAL_DUE_HOURS}時間以内にオリジナルが届きませんでした。もう一度アップロードしてください。`,
   },
   cancelled: { en: 'You cancelled this upload.', ja: 'アップロードを取り消しました。' },
   taken_down: { en: 'This clip was taken down.', ja: 'このクリップは運営により削除されました。' },

@@ -62,7 +62,7 @@ export const strings = defineStrings({
     tooFarBody: 'ビーチに着いたらチェックインできます。',
     inTheWater: 'セッション中',
     since: (start: string, limit: string) => `${start}開始 · ${limit}に自動で終了`,
-    queued: 'この端末に保存しました。電波が戻ると同期します。',
+    queued: 'この端末に保存しました。電波が戻ると送信します。',
     autoCheckOut: 'ポイントを離れたら自動で終了',
     autoCheckOutBody: 'ポイントから2km離れたことを知るためだけに、アプリを閉じている間も位置情報を使います。',
     allow: '許可する',

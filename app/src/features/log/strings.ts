@@ -74,7 +74,7 @@ export const strings = defineStrings({
     emptyBody: '海に入るときにチェックインするか、過去のセッションを追加しましょう。',
     emptyDay: 'この日のセッションはありません',
     inTheWater: 'セッション中',
-    unsent: '同期待ち',
+    unsent: '送信待ち',
     autoClosed: '自動で終了',
     length: (hours: number, minutes: number) =>
       hours === 0 ? `${minutes}分` : minutes === 0 ? `${hours}時間` : `${hours}時間${minutes}分`,

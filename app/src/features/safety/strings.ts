@@ -36,7 +36,7 @@ export const strings = defineStrings({
     report: '報告・ブロック',
     purchaseProblem: '問題を報告',
     reasons: {
-      purchase_problem: '購入に問題がある',
+      purchase_problem: '購入したクリップに問題がある',
       remove_me: '自分が映っているので削除してほしい',
       inappropriate: '不適切な内容・嫌がらせ',
       stolen_footage: '他人の映像の無断使用',

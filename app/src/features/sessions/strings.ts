@@ -46,7 +46,7 @@ export const strings = defineStrings({
     deleteSession: 'セッションを削除',
     deleteTitle: 'このセッションを削除しますか？',
     deleteBody:
-      'ウォッチの記録とともにログから消え、この時間のクリップも候補に出なくなります。購入済みのクリップは残ります。',
+      'ウォッチの記録とともにログから消え、この時間のクリップも「あなたかも」に出なくなります。購入済みのクリップは残ります。',
     delete: '削除',
     chooseSpot: 'ポイントを選んでください。',
     day: '日付',
@@ -58,7 +58,7 @@ export const strings = defineStrings({
     overlaps: 'ほかのセッションと重なっています。重なった時間は二重には集計されません。',
     autoClosed: 'このセッションは自動で終了しました。実際に上がった時刻に直せます。',
     stillActive: 'セッション中です。ポイントと時刻は、海から上がったあとに変更できます。',
-    rating: '今回はどうでしたか？',
+    rating: '今回のサーフィンはどうでしたか？',
     stars: (count: number) => `5段階中${count}`,
     board: 'ボード',
     boardPrompt: '6′2″ ショート',

@@ -71,7 +71,7 @@ export const strings = defineStrings({
     filmingNow: '撮影中',
     filmingSoon: '撮影予定あり',
     you: '現在地',
-    cluster: (name: string, count: number) => `${count} か所（${name}周辺）`,
+    cluster: (name: string, count: number) => `${count}か所（${name}周辺）`,
     todaysWaves: '今日の波',
     todayCount: (count, last) => `今日は${count}本、最新は${last}`,
     recentClips: '最近のクリップ',

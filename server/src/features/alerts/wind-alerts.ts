@@ -50,7 +50,7 @@ function wording(
   return {
     title: isDailySummary(rule)
       ? { en: `Today at ${en}`, ja: `今日の${ja}` }
-      : { en: `Your wind is on at ${en}`, ja: `${ja}が希望の風になりそうです` },
+      : { en: `Your wind is on at ${en}`, ja: `${ja}、いい風になりそうです` },
     body: {
       en: `${start}–${end}: wind ${speed('en', '–')}${from ? ` from the ${from.en}` : ''}${effect ? `, ${effect.en.toLowerCase()}` : ''}${air.length > 0 ? `, ${range(air, ' to ')}°C` : ''}.`,
       ja: `${start}〜${end}、${from ? `${from.ja}の` : ''}風 ${speed('ja', '〜')}${effect ? `（${effect.ja}）` : ''}${air.length > 0 ? `、気温${range(air, '〜')}℃` : ''}。`,

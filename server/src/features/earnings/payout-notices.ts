@@ -42,7 +42,7 @@ const notices = {
     },
   }),
   back: (yen: string) => ({
-    title: { en: 'Your payout did not go through', ja: '振込ができませんでした' },
+    title: { en: 'Your payout did not go through', ja: '振込できませんでした' },
     body: { en: `${yen} is back in your balance.`, ja: `${yen}を残高に戻しました。` },
   }),
 };

@@ -55,7 +55,7 @@ export const privacy = (settings: Settings): Section[] => [
     heading: { en: 'Your data', ja: '開示・訂正・削除' },
     text: {
       en: 'In Profile you can export your data or delete your account. Deletion removes your sessions, tracks, frames and unsold clips. Sales records are kept without your name or address, and buyers keep the clips they bought. For anything else, write to us.',
-      ja: 'マイページからデータの書き出しとアカウントの削除ができます。削除すると、セッション、ウォッチの記録、写真、未販売のクリップは消去されます。販売記録は氏名やメールアドレスを除いて保管し、購入済みのクリップは購入者が引き続き利用できます。その他のご請求は下記までご連絡ください。',
+      ja: 'マイページからデータの書き出しとアカウントの削除ができます。削除すると、セッション、ウォッチの記録、保存した写真、未販売のクリップは消去されます。販売記録は氏名やメールアドレスを除いて保管し、購入済みのクリップは購入者が引き続き利用できます。その他のご請求は下記までご連絡ください。',
     },
   },
   contact(settings),

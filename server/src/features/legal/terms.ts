@@ -40,7 +40,7 @@ export function terms(settings: Settings): Section[] {
       heading: { en: 'Reports and removal', ja: '報告と削除' },
       text: {
         en: 'Anyone shown in a clip can ask for its removal with Report. We may remove a clip that breaks these terms, and we then refund its buyers.',
-        ja: 'クリップに写っている方は「報告」から削除を依頼できます。運営者は規約に反するクリップを削除することがあり、その場合は購入者に返金します。',
+        ja: 'クリップに映っている方は「報告」から削除を依頼できます。運営者は規約に反するクリップを削除することがあり、その場合は購入者に返金します。',
       },
     },
     {

@@ -41,7 +41,7 @@ function tellFilmer(ctx: Context, tx: Db, { kind, filmerJpy = 0 }: Entry, userId
   const returned = { en: `${yen} is back in your earnings.`, ja: `${yen}を収益に戻しました。` };
   const title =
     kind === 'refund'
-      ? { en: 'A sale was refunded', ja: '購入が返金されました' }
+      ? { en: 'A sale was refunded', ja: '売れたクリップが返金になりました' }
       : kind === 'dispute'
         ? { en: 'A buyer disputed a payment', ja: '支払いに異議が申し立てられました' }
         : { en: 'A dispute ended in your favour', ja: '異議申し立てが退けられました' };

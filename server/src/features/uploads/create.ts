@@ -88,7 +88,7 @@ export const setChecksum = (
     if (!clip.originalReceived) return saveClip(ctx, tx, clip, { sha256 });
     throw new Refusal(409, 'checksum_too_late', {
       en: 'The original has already arrived, so its checksum cannot be changed.',
-      ja: '元の動画はすでに届いているため、チェックサムは変更できません。',
+      ja: 'オリジナルはすでに届いているため、チェックサムは変更できません。',
     });
   });
 

@@ -30,7 +30,7 @@ export const strings = defineStrings({
     forecastFor: (time: string) => `${time}の予報`,
     waveByWave: '1本ずつ見る',
     noRides:
-      'はっきりしたライディングは見つかりませんでした。水中で電波が途切れると、短いライドは検出できないことがあります。',
+      'はっきりしたライディングは見つかりませんでした。水中でGPSが途切れると、短いライディングは拾えないことがあります。',
     addTrack: 'ウォッチの記録を取り込む',
     addTrackDetail: '乗った波を地図で見て、そのクリップを先頭に並べます。',
   },

@@ -53,7 +53,7 @@ const feedStrings = defineStrings({
     wholeFrame: '全体を見る',
     closeUp: 'アップで見る',
     stills: '静止画',
-    rideOf: (number, count) => `${number}本目のライド（全${count}本）`,
+    rideOf: (number, count) => `${number}本目のライディング（全${count}本）`,
     original: (size, fps, length) => `オリジナル：${size} · ${fps} fps · ${length}`,
     clipOf: (number, count) => `このサーファーのクリップ ${number}/${count}`,
     upNext: '次のクリップ',

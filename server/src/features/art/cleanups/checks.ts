@@ -35,7 +35,7 @@ async function earlierVerdict(
   if (known || !doneToday) return known;
   throw new Refusal(409, 'already_today', {
     en: 'Today’s clean-up has been counted. Come back tomorrow.',
-    ja: '今日のビーチクリーンは承認済みです。また明日お願いします。',
+    ja: '今日のビーチクリーンは参加済みです。また明日ご参加ください。',
   });
 }
 

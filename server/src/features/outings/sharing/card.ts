@@ -73,7 +73,7 @@ export function renderCard({ locale, title, heading, byline }: CardWords, { url,
         >
           <path d="${qr.path}" />
         </svg>
-        <p class="call" lang="ja">あなたのライドが見つかるかも</p>
+        <p class="call" lang="ja">あなたの一本が見つかるかも</p>
         <p class="call" lang="en">Scan to find your ride</p>
         <p><small>${url}</small></p>
       </div>

@@ -19,7 +19,7 @@ export function outingWords(
     ja: {
       title: `${place} ${day}のサーフィン動画 ${clipCount}本`,
       oneClip: `これ、あなたでは？ ${place} ${day}`,
-      description: `${filmer.name ? `撮影：${filmer.name}。` : ''}あなたのライドを探しましょう。登録なしで無料で見られます。`,
+      description: `${filmer.name ? `撮影：${filmer.name}。` : ''}自分のライディングを探しましょう。登録なしで無料で見られます。`,
     },
   };
   return { spot: place, byline: [day, filmer.name].filter(Boolean).join(' · '), ...words[locale] };
