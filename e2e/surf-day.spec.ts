@@ -106,7 +106,8 @@ test.describe(() => {
     const [surfer, spot] = [await server.person(), await server.spot('jp-iwate-namiita')];
     const hoursAgo = (hours) => plusMs(new Date(), -hours * HOUR_MS).toISOString();
     await logSession(surfer, spot.id, hoursAgo(50), hoursAgo(48));
-    await publishClip(await server.person(), { spotId: spot.id, recordedStart: hoursAgo(49) });
+    const clip = await publishClip(await server.person(), { spotId: spot.id, recordedStart: hoursAgo(49) });
+    await surfer.api.matches.judge({ clipIds: [clip.id], verdict: 'me' });
     await standAt(page, spot);
     await openAs(page, server, surfer);
     await page.waitForFunction(() => navigator.serviceWorker.controller);
