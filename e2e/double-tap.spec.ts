@@ -30,7 +30,8 @@ test('a double tap on each primary button does its one thing, and steppers count
   const button = (name) => page.getByRole('button', { name, exact: true });
   const [surfer, filmer] = [await server.person('Own camera'), await server.person('Beach camera')];
   const spot = await server.spot('jp-hokkaido-hamaatsuma');
-  const publish = (clock) => publishClip(filmer, { spotId: spot.id, recordedStart: `2022-05-05T${clock}+09:00` });
+  const publish = (clock) =>
+    publishClip(filmer, { spotId: spot.id, recordedStart: `2022-05-05T${clock}+09:00` });
   const [bought] = [await publish('06:00:00'), await publish('08:00:00'), await publish('08:30:00')];
   await buyClips(surfer, bought);
   await logSession(surfer, spot.id, '2022-05-05T07:30:00+09:00', '2022-05-05T09:00:00+09:00');
@@ -60,7 +61,9 @@ test('a double tap on each primary button does its one thing, and steppers count
       await expect.poll(async () => (await sessions())[0].state).toBe('closed');
     }
     await doubleTap(button('Undo'), 240);
-    await expect.poll(sessions).toMatchObject([{ state: 'active' }, { state: 'closed' }, { source: 'manual' }]);
+    await expect
+      .poll(sessions)
+      .toMatchObject([{ state: 'active' }, { state: 'closed' }, { source: 'manual' }]);
     await button('Check out').click();
   });
 

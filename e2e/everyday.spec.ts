@@ -24,7 +24,10 @@ test('a phone whose clock is 8 minutes fast checks in at the true time', async (
   expect(Math.abs(Date.parse(startAt) - Date.now())).toBeLessThan(3 * MINUTE_MS);
 });
 
-test('reopened far away, the app leaves the journey out and says that it guessed', async ({ page, server }) => {
+test('reopened far away, the app leaves the journey out and says that it guessed', async ({
+  page,
+  server,
+}) => {
   const [surfer, spot] = [await server.person(), await server.spot()];
   await standAt(page, spot);
   await openAs(page, server, surfer);
@@ -63,7 +66,12 @@ test('offline, the streak, the calendar and the year forget a deleted session', 
 
 test('"I was there" names the session that it would overlap', async ({ page, server }) => {
   const [surfer, spot] = [await server.person(), await server.spot('jp-iwate-namiita')];
-  await logSession(surfer, (await server.spot()).id, '2021-06-06T07:30:00+09:00', '2021-06-06T09:00:00+09:00');
+  await logSession(
+    surfer,
+    (await server.spot()).id,
+    '2021-06-06T07:30:00+09:00',
+    '2021-06-06T09:00:00+09:00',
+  );
   await publishClip(await server.person(), { spotId: spot.id, recordedStart: '2021-06-06T08:00:00+09:00' });
   await openAs(page, server, surfer, `/spots/${spot.id}/clips`);
   await page.getByRole('checkbox', { name: 'Jun 6, 2021' }).click();
@@ -89,7 +97,9 @@ test('a rating and an alert switch leave what another device wrote meanwhile', a
   await page.getByRole('switch', { name: 'Kugenuma' }).waitFor();
   await surfer.api.alerts.set({ spotId: spot.id, enabled: false, maxWindKt: 8 });
   await page.getByRole('switch', { name: 'Kugenuma' }).click();
-  await expect.poll(() => surfer.api.alerts.list()).toMatchObject({ items: [{ enabled: true, maxWindKt: 8 }] });
+  await expect
+    .poll(() => surfer.api.alerts.list())
+    .toMatchObject({ items: [{ enabled: true, maxWindKt: 8 }] });
 });
 
 test('the language of mail follows a choice, not the device or its last user', async ({ page, server }) => {
@@ -109,6 +119,7 @@ test('the language of mail follows a choice, not the device or its last user', a
 
   await button(page, 'ログアウト').click();
   await signIn(page, server, second.email);
+  await tab(page, 'Profile').click();
   await expect(page.getByRole('radio', { name: 'Automatic' })).toBeChecked();
   expect(await mailedIn(second)).toBe('en');
 });
@@ -128,7 +139,10 @@ test('a laptop keeps its rail on sub-pages, and a sheet across 900 px', async ({
   const filmer = await server.person('Beach camera');
   const spotId = (await server.spot()).id;
   await filmer.api.accounts.update({ isFilmer: true });
-  await buyClips(await server.person(), await publishClip(filmer, { spotId, recordedStart: '2021-06-08T08:00:00+09:00' }));
+  await buyClips(
+    await server.person(),
+    await publishClip(filmer, { spotId, recordedStart: '2021-06-08T08:00:00+09:00' }),
+  );
   await page.setViewportSize({ width: 1280, height: 800 });
   await openAs(page, server, filmer, '/profile');
   for (const row of ['Sign-in methods', 'Privacy policy']) {

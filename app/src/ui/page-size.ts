@@ -24,6 +24,7 @@ export function usePageWidth(): number {
 export function useHeldLayout(): void {
   useEffect(() => {
     useHold.setState(({ sheets, size }) => ({ sheets: sheets + 1, size: size ?? Dimensions.get('window') }));
-    return () => useHold.setState(({ sheets, size }) => ({ sheets: sheets - 1, size: sheets > 1 ? size : null }));
+    return () =>
+      useHold.setState(({ sheets, size }) => ({ sheets: sheets - 1, size: sheets > 1 ? size : null }));
   }, []);
 }

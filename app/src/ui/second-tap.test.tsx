@@ -3,10 +3,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { Button, IconButton } from './button';
 
 const done = [];
-const controls = {};
 const tap = (name, pageX = 100) =>
   fireEvent.press(screen.getByRole('button', { name }), {
-    currentTarget: (controls[name] ??= {}),
+    currentTarget: name,
     nativeEvent: { pageX, pageY: 700 },
   });
 const wait = (ms) => act(() => jest.advanceTimersByTime(ms));
@@ -24,12 +23,15 @@ beforeEach(async () => {
 });
 afterEach(() => wait(1000));
 
-test.each([0, 120, 400])('a second tap after %i ms does nothing, whatever is there by then', async (gapMs) => {
-  await tap('Check in');
-  await wait(gapMs);
-  for (const name of ['Check in', 'Check out', 'More']) await tap(name, 110);
-  expect(done).toEqual(['in']);
-});
+test.each([0, 120, 400])(
+  'a second tap after %i ms does nothing, whatever is there by then',
+  async (gapMs) => {
+    await tap('Check in');
+    await wait(gapMs);
+    for (const name of ['Check in', 'Check out', 'More']) await tap(name, 110);
+    expect(done).toEqual(['in']);
+  },
+);
 
 test('a tap elsewhere or a moment later is meant', async () => {
   await tap('Check in');

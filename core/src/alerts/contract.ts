@@ -32,16 +32,21 @@ export const newAlert = (spotId: string): SpotAlert => spotAlertSchema.parse({ s
 
 /** A wind limit that is changed pushes the other along, so they never cross. */
 export function changedAlert(alert: SpotAlert | undefined, change: AlertChange): SpotAlert {
-  const changed = { ...(alert ?? newAlert(change.spotId)), ...change };
-  if ((changed.minWindKt ?? 0) <= (changed.maxWindKt ?? Infinity)) return changed;
-  const limit = change.minWindKt ?? changed.maxWindKt;
+  const { spotId, ...before } = alert ?? newAlert(change.spotId);
+  const { enabled = before.enabled, minWindKt = before.minWindKt, maxWindKt = before.maxWindKt } = change;
+  const changed = { spotId, enabled, minWindKt, maxWindKt, windFrom: change.windFrom ?? before.windFrom };
+  if ((minWindKt ?? 0) <= (maxWindKt ?? Infinity)) return changed;
+  const limit = change.minWindKt ?? maxWindKt;
   return { ...changed, minWindKt: limit, maxWindKt: limit };
 }
 
 export const alertsContract = {
   list: oc.route({ method: 'GET', path: '/alerts' }).output(pageOf(spotAlertSchema)),
   set: oc.route({ method: 'PUT', path: '/alerts/{spotId}' }).input(spotAlertSchema).output(spotAlertSchema),
-  change: oc.route({ method: 'PATCH', path: '/alerts/{spotId}', summary: 'Change only the fields given' }).input(alertChangeSchema).output(spotAlertSchema),
+  change: oc
+    .route({ method: 'PATCH', path: '/alerts/{spotId}', summary: 'Change only the fields given' })
+    .input(alertChangeSchema)
+    .output(spotAlertSchema),
   remove: oc
     .route({ method: 'DELETE', path: '/alerts/{spotId}' })
     .input(z.object({ spotId: id }))

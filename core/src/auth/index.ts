@@ -57,11 +57,13 @@ export const authContract = {
     .output(tokensSchema),
   refresh: oc
     .route({ method: 'POST', path: '/auth/refresh' })
-    .input(refreshInput.extend({
- attemptId: id.optional(),
- /** The expired one. With it, a refusal's code is `account_deleted` if that is why. */
- accessToken: z.string().max(2048).optional(),
- }))
+    .input(
+      refreshInput.extend({
+        attemptId: id.optional(),
+        /** The expired one. With it, a refusal's code is `account_deleted` if that is why. */
+        accessToken: z.string().max(2048).optional(),
+      }),
+    )
     .output(tokensSchema),
   signOut: oc.route({ method: 'POST', path: '/auth/sign-out' }).input(refreshInput).output(done),
   linked: oc.route({ method: 'GET', path: '/me/sign-in-methods' }).output(linkedMethodsSchema),

@@ -44,7 +44,9 @@ export function yearAfter(review: YearInReview, days: readonly string[], change:
   if (before.length + after.length === 0) return review;
 
   const months = [...review.months];
-  const spots = new Map([...review.topSpots, ...(review.otherSpots ?? [])].map((spot) => [spot.spotId, spot]));
+  const spots = new Map(
+    [...review.topSpots, ...(review.otherSpots ?? [])].map((spot) => [spot.spotId, spot]),
+  );
   let waves = review.waveTotals?.count ?? 0;
   const count = (sessions: Dated[], sign: number): void => {
     for (const { day, spotId, hours, waveTotals } of counted(sessions, change.now)) {

@@ -50,8 +50,7 @@ function SpotAlerts({ alerts }: { alerts: SpotAlert[] }): ReactNode {
   const [choosing, setChoosing] = useState(false);
   const existing = alerts.find(({ spotId }) => spotId === editing);
   // It starts as a morning summary. iOS cannot open the conditions while the chooser is still closing.
-  const add = ({ id }: Spot): void =>
-    changeAlert({ spotId: id, enabled: true });
+  const add = ({ id }: Spot): void => changeAlert({ spotId: id, enabled: true });
   return (
     <Column gap="lg">
       {alerts.length === 0 ? (

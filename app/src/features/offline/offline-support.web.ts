@@ -10,7 +10,8 @@ const INSTALL_DELAY_MS = 4000;
 // Browsers have service workers only on HTTPS and localhost.
 const workers = 'serviceWorker' in navigator && !__DEV__ ? navigator.serviceWorker : null;
 
-export const forgetPictures = async (): Promise<void> => (await workers?.getRegistration())?.active?.postMessage(FORGET_PICTURES);
+export const forgetPictures = async (): Promise<void> =>
+  (await workers?.getRegistration())?.active?.postMessage(FORGET_PICTURES);
 
 /** A tab that stayed open after another signed out would save the account's lists again. */
 function followOtherTabs(): void {

@@ -13,7 +13,9 @@ jest.mock('expo-task-manager', () => ({
 }));
 
 test('signing out removes what an earlier run left, with no screen opened, even if one part fails', async () => {
-  const folders = ['originals', 'uploads', 'waiting-frames'].map((name) => new Directory(Paths.document, name));
+  const folders = ['originals', 'uploads', 'waiting-frames'].map(
+    (name) => new Directory(Paths.document, name),
+  );
   for (const folder of folders) folder.create({ intermediates: true, idempotent: true });
   chooseLocale('ja');
   jest.spyOn(Image, 'clearDiskCache').mockRejectedValue(new Error('The disk is busy'));

@@ -15,19 +15,19 @@ const alertOf = (userId: string, spotId: string): SQL | undefined =>
   and(eq(spotAlerts.userId, userId), eq(spotAlerts.spotId, spotId));
 
 async function saveAlert(db: Db, userId: string, input: SpotAlert): Promise<SpotAlert> {
-    const spot = await getSpot(db, input.spotId);
-    if (!hasForecast(spot)) {
-      throw new Refusal(422, 'no_forecast', {
-        en: 'Alerts are only for spots in Japan that have a forecast.',
-        ja: 'アラートは、予報のある国内のポイントでのみ設定できます。',
-      });
-    }
-    const alert = { ...input, spotId: spot.id, windFrom: [...new Set(input.windFrom)] };
-    await db
-      .insert(spotAlerts)
-      .values({ ...alert, userId })
-      .onConflictDoUpdate({ target: [spotAlerts.userId, spotAlerts.spotId], set: alert });
-    return alert;
+  const spot = await getSpot(db, input.spotId);
+  if (!hasForecast(spot)) {
+    throw new Refusal(422, 'no_forecast', {
+      en: 'Alerts are only for spots in Japan that have a forecast.',
+      ja: 'アラートは、予報のある国内のポイントでのみ設定できます。',
+    });
+  }
+  const alert = { ...input, spotId: spot.id, windFrom: [...new Set(input.windFrom)] };
+  await db
+    .insert(spotAlerts)
+    .values({ ...alert, userId })
+    .onConflictDoUpdate({ target: [spotAlerts.userId, spotAlerts.spotId], set: alert });
+  return alert;
 }
 
 export const routes = api.router({
@@ -43,9 +43,7 @@ export const routes = api.router({
     }),
   ),
   remove: api.remove.handler(async ({ context: { ctx, userId }, input }) => {
-    await ctx.db
-      .delete(spotAlerts)
-      .where(alertOf(userId, input.spotId));
+    await ctx.db.delete(spotAlerts).where(alertOf(userId, input.spotId));
     return { ok: true };
   }),
 });

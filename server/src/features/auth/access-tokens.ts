@@ -59,7 +59,9 @@ export async function identify(ctx: Context, authorization: string): Promise<str
 
 /** Tells a device that its account is gone, so that it wipes its copy. The token may have expired long ago. */
 export async function refuseDeleted(ctx: Context, accessToken: string): Promise<void> {
-  const ours = await compactVerify(accessToken, await accessKey(ctx), { algorithms: [ACCESS.alg] }).catch(() => null);
+  const ours = await compactVerify(accessToken, await accessKey(ctx), { algorithms: [ACCESS.alg] }).catch(
+    () => null,
+  );
   if (!ours) return;
   const deleted = and(eq(users.id, decodeJwt<Claims>(accessToken).sub), isNotNull(users.deletedAt));
   if ((await ctx.db.$count(users, deleted)) === 0) return;

@@ -163,7 +163,9 @@ describe('tokens', () => {
     server.clock.advance(30 * DAY_MS);
     await expect(refresh(tokens)).rejects.toMatchObject({ status: 401, code: 'account_deleted' });
     const unsigned = new UnsecuredJWT({ sub: person.id }).encode();
-    await expect(refresh({ ...tokens, accessToken: unsigned })).rejects.toMatchObject({ code: 'unauthorized' });
+    await expect(refresh({ ...tokens, accessToken: unsigned })).rejects.toMatchObject({
+      code: 'unauthorized',
+    });
   });
 
   test('an access token lasts 15 minutes, and its refresh token 180 idle days', async () => {

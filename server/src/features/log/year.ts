@@ -69,9 +69,9 @@ export async function yearInReview(ctx: Context, userId: string, year: number): 
     ),
   ]);
   const byDay = totals.flatMap(({ day, ...total }) => (day ? [{ day, ...total }] : []));
-  const bySpot = totals.flatMap(({ spotId, sessions, hours }) =>
-    spotId ? [{ spotId, sessions, hours }] : [],
-  ).sort(mostSurfedFirst);
+  const bySpot = totals
+    .flatMap(({ spotId, sessions, hours }) => (spotId ? [{ spotId, sessions, hours }] : []))
+    .sort(mostSurfedFirst);
   const inMonth = (month: number): Total[] => byDay.filter(({ day }) => Number(day.slice(5, 7)) === month);
   return {
     year,
