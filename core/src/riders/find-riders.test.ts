@@ -85,6 +85,33 @@ test.each([10, 5])(
   },
 );
 
+test.each([
+  ['letterbox', 0, 320],
+  ['pillarbox', 400, 0],
+])('a %s changes nothing but where the boxes lie', async (_, left, top) => {
+  const scene = { seconds: 4, figures: (t: number) => [...crowd, riding(t)] };
+  const [width, height] = [WIDTH + 2 * left, HEIGHT + 2 * top];
+  function* boxed(): Generator<Frame> {
+    const data = new Uint8Array(width * height * 4);
+    for (const frame of film(scene)) {
+      for (let row = 0; row < HEIGHT; row++)
+        data.set(frame.data.subarray(4 * row * WIDTH, 4 * (row + 1) * WIDTH), 4 * ((top + row) * width + left));
+      yield { t: frame.t, width, height, data };
+    }
+  }
+  const [plain, { rides, boxes }] = [await findRiders(film(scene)), await findRiders(boxed())];
+  expect(rides).toHaveLength(1);
+  expect(rides).toEqual(plain.rides);
+  const inSea = boxes.map(({ t, x, y, w, h }) => ({
+    t,
+    x: (x * width - left) / WIDTH,
+    y: (y * height - top) / HEIGHT,
+    w: (w * width) / WIDTH,
+    h: (h * height) / HEIGHT,
+  }));
+  expect(worstMiss(inSea, riding)).toBeLessThan(0.5);
+});
+
 test('a line-up of thirty does not hide the rider', async () => {
   const lineUp = Array.from({ length: 30 }, (_, place) => ({
     x: 20 + 31 * (place % 10),

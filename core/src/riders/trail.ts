@@ -1,4 +1,5 @@
 import type { Rect } from './picture.ts';
+import type { Box } from './rides.ts';
 
 export interface Shift {
   dx: number;
@@ -53,4 +54,6 @@ export type Trail = Sighting[];
 export interface Shot {
   width: number;
   height: number;
+  /** Where it lies in the frame, inside any black bars. */
+  area: Box;
 }

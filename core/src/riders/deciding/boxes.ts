@@ -35,15 +35,15 @@ function mix(a: RiderBox, b: RiderBox, share: number): RiderBox {
 
 export const rounded = (value: number): number => Math.round(value * 1e4) / 1e4;
 
-function inFrame({ t, x, y, w, h }: RiderBox, { width, height }: Shot): RiderBox {
+function inFrame({ t, x, y, w, h }: RiderBox, { width, height, area }: Shot): RiderBox {
   const [left, top] = [Math.min(0.99, ramp(x, 0, width)), Math.min(0.99, ramp(y, 0, height))];
   const [right, bottom] = [Math.max(0.01, ramp(x + w, 0, width)), Math.max(0.01, ramp(y + h, 0, height))];
   return {
     t: rounded(t),
-    x: rounded(left),
-    y: rounded(top),
-    w: rounded(right - left),
-    h: rounded(bottom - top),
+    x: rounded(area.x + left * area.w),
+    y: rounded(area.y + top * area.h),
+    w: rounded((right - left) * area.w),
+    h: rounded((bottom - top) * area.h),
   };
 }
 

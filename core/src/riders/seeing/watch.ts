@@ -1,5 +1,6 @@
 import type { Detect, Frame } from '../picture.ts';
 import type { Shift, Shot, Sighting, Trail } from '../trail.ts';
+import { barRemover } from './bars.ts';
 import { cutFinder } from './cuts.ts';
 import { follow, sightingsOf, strengthOf, type Lead } from './follow.ts';
 import { lookClose, lookWide, worthOfLook } from './looks.ts';
@@ -35,16 +36,17 @@ export async function* watch(
   let shot: Shot | undefined;
   let [before, spare]: (Planes | undefined)[] = [];
   let subject: Sighting | undefined;
-  const isCut = cutFinder();
+  const [isCut, withoutBars] = [cutFinder(), barRemover()];
   let [closeLooks, wideLookAt, lastS] = [0, 0, 0];
 
-  for await (const frame of frames) {
+  for await (const whole of frames) {
+    const { frame, area } = withoutBars(whole);
     const { t } = frame;
     const planes = readPlanes(frame, spare);
     const pan = before ? panBetween(before.white, planes.white) : { dx: 0, dy: 0 };
-    if (!shot || (before && isCut(before.white, planes.white, pan, subject))) {
+    if (shot?.area !== area || (before && isCut(before.white, planes.white, pan, subject))) {
       if (shot) for (const { trail } of leads) yield { trail, shot };
-      shot = { width: planes.width, height: planes.height };
+      shot = { width: planes.width, height: planes.height, area };
       [leads, closeLooks, wideLookAt, lastS] = [[], 2, t, t];
     }
     const elapsedS = t - lastS;
