@@ -1,3 +1,4 @@
+export * from './cameras.ts';
 export * from './clock.ts';
 export * from './copies.ts';
 export * from './file-names.ts';

@@ -1,4 +1,4 @@
-import { moveClips, outingsOnCard, type CardClip, type Place } from '@surf/core/uploads';
+import { assignCameras, instantOf, moveClips, outingsOnCard, type CardClip, type CardFile, type Place } from '@surf/core/uploads';
 import type { TimeSource } from '@surf/core/clips';
 import type { Camera, FootageVideo } from '@surf/core/footage';
 import { correctedWith, type OnCamera } from '@surf/core/outings';
@@ -76,23 +76,32 @@ function regroup(clips: DraftClip[]): void {
   useDraft.setState({ outings });
 }
 
+const asCardFile = ({ camera, file, fileName, stamp, video }: NewDraftClip): CardFile => ({
+  model: camera?.key,
+  path: file.path ?? fileName,
+  startMs: stamp ? instantOf(stamp, deviceZone).getTime() : null,
+  durationS: video?.durationS ?? 0,
+});
+
 /** Files chosen later share a clock with their camera's earlier ones only while that has not been corrected. */
 export function addToDraft(added: NewDraftClip[]): void {
   const present = draftClips();
   const corrected = new Set(
     present.flatMap((clip) => (!clip.proven && clip.timeSource === 'filmer' ? clip.cameraId : [])),
   );
-  const cameraIds = new Map(
-    present
-      .filter(({ cameraId }) => !corrected.has(cameraId))
-      .map((clip) => [clip.camera?.key, clip.cameraId]),
+  const known = present.filter(({ cameraId }) => !corrected.has(cameraId));
+  const files = added.map((clip) => ({ ...asCardFile(clip), clip }));
+  const cameraIds = assignCameras(
+    known.map((clip) => ({ ...asCardFile(clip), cameraId: clip.cameraId })),
+    files,
+    newId,
   );
-  const clips = added.map((clip) => {
-    const cameraId = cameraIds.get(clip.camera?.key) ?? newId();
-    cameraIds.set(clip.camera?.key, cameraId);
+  const clips = [...cameraIds].map(([{ clip }, cameraId]) => ({
+    ...clip,
+    cameraId,
     // The server may yet find a time in a file that only it can read, so that is asked for afterwards.
-    return { ...clip, cameraId, timeAccepted: !clip.video && !clip.stamp };
-  });
+    timeAccepted: !clip.video && !clip.stamp,
+  }));
   regroup([...present, ...clips]);
 }
 
