@@ -1,4 +1,4 @@
-const COPY_SHORT_SIDE = 540;
+export const COPY_SHORT_SIDE = 540;
 export const COPY_MAX_FPS = 30;
 /** Bits a second: above the preview's own rate, since the server encodes the copy again. */
 export const COPY_BIT_RATE = 2_500_000;

@@ -1,6 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { takeOffsOf, type Riders } from '@surf/core/riders';
 import { isFirstLook } from '@surf/core/uploads';
+import { COPY_SHORT_SIDE } from '@surf/core/uploads';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../../platform/database/index.ts';
 import { VideoRejected, type Video } from '../../services/video/index.ts';
@@ -44,11 +45,16 @@ export async function queueFollowing(ctx: Context, tx: Db, clip: ClipRow): Promi
     );
 }
 
-/** The track that was found in the copy holds for the original, so long as the two were found alike. */
+/**
+ * The track that was found in the copy holds for the original, so long as the two were found alike. Where it has no
+ * ride, a larger original may yet show a distant one.
+ */
 async function findRiders(ctx: Context, clip: ClipRow, video: Video, signal: AbortSignal): Promise<Riders> {
   const [row] = await ctx.db.select().from(clipRiders).where(eq(clipRiders.clipId, clip.id));
+  const showsMore = bestPart(clip) === 'original' && Math.min(video.facts.width, video.facts.height) > COPY_SHORT_SIDE;
+  const holds = row?.foundFor === clip.previewKey && (row.rides.length > 0 || !showsMore);
   const { rides, boxes, others } =
-    row?.foundFor === clip.previewKey ? row : await ctx.riders.find(video.file, video.facts, { signal });
+    holds ? row : await ctx.riders.find(video.file, video.facts, { signal });
   const riders = { rides, boxes, others };
   await ctx.db.transaction(async (tx) => {
     if ((await lockClip(tx, clip.id))?.previewKey !== clip.previewKey) return;

@@ -78,6 +78,14 @@ test('close-ups come from the copy, again from the original, reach the buyer and
   expect(await filesOf(id)).toEqual([]);
 });
 
+test('a rider too distant for the copy is looked for again in the original', async () => {
+  find.mockResolvedValueOnce(redRiderTrack());
+  const { id, sendOriginal } = await listFromCopy(await redRider(540));
+  expect((await offerOf(id)).closeUp).toBeNull();
+  await sendOriginal();
+  expect((await offerOf(id)).closeUp?.videoUrl).toContain('/close-up/original/');
+});
+
 test('the close-ups of a copy that proves unlike its original are not kept', async () => {
   const { id, sendOriginal } = await listFromCopy(await sampleVideo({ seconds: 4 }));
   expect((await offerOf(id)).closeUp).not.toBeNull();
