@@ -34,6 +34,7 @@ async function previewMisleads(
 async function survey(ctx: Context, clip: ClipRow, file: string, signal: AbortSignal): Promise<void> {
   const master = { file, facts: await probeVideo(file) };
   const { width, height, durationS } = master.facts;
+  const format = await formatOf(master, signal);
   const remade = (await previewMisleads(ctx, clip, master))
     ? { width, height, durationS, ...(await storePreview(ctx, clip.id, 'original', master, signal)) }
     : null;
@@ -43,7 +44,7 @@ async function survey(ctx: Context, clip: ClipRow, file: string, signal: AbortSi
     // A close-up has a thumbnail of its own.
     const kept = current?.closeUp && { thumbKey: current.thumbKey };
     if (current?.masterKey)
-      await saveClip(ctx, tx, current, { format: formatOf(master.facts), ...remade, ...kept });
+      await saveClip(ctx, tx, current, { format, ...remade, ...kept });
     if (remade) await ctx.queue.send(tx, tidyClip, { id: clip.id, copyId: clip.copyId });
   });
 }

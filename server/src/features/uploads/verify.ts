@@ -55,12 +55,13 @@ async function storeMaster(
   { file, facts }: Video,
   signal: AbortSignal,
 ): Promise<Pick<ClipRow, 'masterKey' | 'format'>> {
-  if (facts.container === 'mp4') return { masterKey: receivedKey(clip, 'original'), format: formatOf(facts) };
+  if (facts.container === 'mp4') return { masterKey: receivedKey(clip, 'original'), format: await formatOf({ file, facts }, signal) };
   return withScratchDir(async (dir) => {
     const target = path.join(dir, 'master.mp4');
     await repackage(file, facts, target, signal);
     await ctx.storage.put(repackagedKey(clip.id), { path: target });
-    return { masterKey: repackagedKey(clip.id), format: formatOf(await probeVideo(target)) };
+    const format = await formatOf({ file: target, facts: await probeVideo(target) }, signal);
+    return { masterKey: repackagedKey(clip.id), format };
   });
 }
 

@@ -1,7 +1,9 @@
 import type { LogCurve } from '@surf/core/footage';
 import { encode, type Encoding } from './encode.ts';
+import type { Video } from './pictures.ts';
 import type { VideoFacts } from './probe.ts';
 import { canCopyPicture, repackage } from './repackage.ts';
+import { changesSize } from './resizing.ts';
 
 /** `phone` is a file that a camera roll takes, and `playback` one that any browser streams as the frames look. */
 export type Rendition = 'phone' | 'playback';
@@ -35,7 +37,7 @@ function pictureSuits(rendition: Rendition, facts: VideoFacts): boolean {
   );
 }
 
-export function remedyFor(rendition: Rendition, facts: VideoFacts): Remedy {
+function remedyFor(rendition: Rendition, facts: VideoFacts): Remedy {
   if (!pictureSuits(rendition, facts)) return 'encode';
   if (ACCEPTED_TAGS.includes(facts.codecTag) && facts.audioTracks.every(({ codec }) => codec === 'aac'))
     return 'none';
@@ -48,18 +50,21 @@ export interface MasterFormat {
   log: LogCurve | null;
 }
 
-export const formatOf = (facts: VideoFacts): MasterFormat => ({
-  remedies: { phone: remedyFor('phone', facts), playback: remedyFor('playback', facts) },
-  log: facts.log,
-});
+export async function formatOf(video: Video, signal?: AbortSignal): Promise<MasterFormat> {
+  const { facts } = video;
+  const remedies = { phone: remedyFor('phone', facts), playback: remedyFor('playback', facts) };
+  // Whatever suits playback suits a phone.
+  const resizes = remedies.phone !== 'encode' && (await changesSize(video, signal));
+  return { remedies: resizes ? { phone: 'encode', playback: 'encode' } : remedies, log: facts.log };
+}
 
-/** For a master that needs some remedy. */
 export const makeRendition = (
   rendition: Rendition,
-  { file, facts }: { file: string; facts: VideoFacts },
+  remedy: Exclude<Remedy, 'none'>,
+  { file, facts }: Video,
   target: string,
   signal?: AbortSignal,
 ): Promise<void> =>
-  remedyFor(rendition, facts) === 'encode'
+  remedy === 'encode'
     ? encode(file, facts, target, ENCODINGS[rendition], signal)
     : repackage(file, facts, target, signal);

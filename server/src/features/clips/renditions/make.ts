@@ -3,7 +3,7 @@ import { HOUR_MS, plusMs } from '@surf/core/common';
 import { and, eq, isNull, lt } from 'drizzle-orm';
 import { withScratchDir } from '../../../platform/scratch.ts';
 import { probeVideo, VideoRejected, withProof } from '../../../services/video/index.ts';
-import { makeRendition, remedyFor, type Rendition } from '../../../services/video/renditions.ts';
+import { formatOf, makeRendition, type Rendition } from '../../../services/video/renditions.ts';
 import type { Context } from '../../context.ts';
 import type { Job } from '../../feature.ts';
 import { tidyClip } from '../files.ts';
@@ -18,12 +18,13 @@ const rowOf = (clipId: string, kind: Rendition): ReturnType<typeof and> =>
 /** Gives the key of what it stored, or the master's where that will do. */
 const store = (ctx: Context, clip: Master, kind: Rendition, signal: AbortSignal): Promise<string> =>
   ctx.storage.withFile(clip.masterKey, async (file) => {
-    const facts = await probeVideo(file);
-    if (remedyFor(kind, facts) === 'none') return clip.masterKey;
+    const master = { file, facts: await probeVideo(file) };
+    const remedy = (clip.format ?? (await formatOf(master, signal))).remedies[kind];
+    if (remedy === 'none') return clip.masterKey;
     const key = `clips/${clip.id}/${kind}.mp4`;
     await withScratchDir(async (dir) => {
       const target = path.join(dir, `${kind}.mp4`);
-      await makeRendition(kind, { file, facts }, target, signal);
+      await makeRendition(kind, remedy, master, target, signal);
       await ctx.storage.put(key, { path: target });
     });
     return key;

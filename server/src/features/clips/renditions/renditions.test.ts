@@ -7,6 +7,7 @@ import {
   clap,
   colr,
   HEVC,
+  joinedSizes,
   lumaRows,
   patches,
   patchLumas,
@@ -17,6 +18,7 @@ import { fileHolding, H264, lavfi } from '../../../../test/odd-videos.ts';
 import { startServer, type Person, type TestServer } from '../../../../test/server.ts';
 import { sampleVideo } from '../../../../test/videos.ts';
 import { probeVideo } from '../../../services/video/index.ts';
+import { changesSize } from '../../../services/video/resizing.ts';
 import { startSurvey } from '../../uploads/survey.ts';
 import { clips, lockClip, saveClip } from '../index.ts';
 
@@ -98,6 +100,20 @@ test.for([
     });
   },
 );
+
+test('a picture that changes size gets a phone file and a playback of one size', async () => {
+  const resizes = async (file: string) => changesSize({ file, facts: await probeVideo(file) });
+  const joined = await joinedSizes([
+    ['256x144', 1],
+    ['384x216', 2],
+  ]);
+  const { id } = await bought(joined);
+  await Promise.all([surfer.api.purchases.download({ id }), surfer.api.studio.playback({ id })]);
+  await server.idle();
+  const { url, phoneUrl } = await surfer.api.purchases.download({ id });
+  const urls = [url, phoneUrl, (await surfer.api.studio.playback({ id })).url];
+  expect(await Promise.all(urls.map((each) => fileAt(each).then(resizes)))).toEqual([true, false, false]);
+});
 
 test('HDR stays HDR for a phone, and is tone-mapped for playback', async () => {
   const { id } = await bought(
