@@ -11,6 +11,16 @@ export class MachineFault extends Error {
   }
 }
 
+/** A program died by its own doing, which a lack of memory can cause as well as its input. */
+export class Crash extends MachineFault {
+  constructor(detail: string) {
+    super('other', detail);
+  }
+}
+
+/** It did so twice on this work, on a sound machine. That proves nothing against a file, but trying often is waste. */
+export class RepeatedCrash extends Crash {}
+
 const BY_CODE: Record<string, Fault> = {
   ENOSPC: 'no_room',
   EDQUOT: 'no_room',

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { fromDrizzle, PgBoss, type WorkOptions } from 'pg-boss';
 import { inCpuTurn } from './cpu.ts';
 import type { Database, Db } from './database/index.ts';
+import { RepeatedCrash } from './faults.ts';
 import { describeError, type Log } from './log.ts';
 
 export interface JobSpec<Ctx, Data> {
@@ -48,6 +49,9 @@ export interface Queue<Ctx> {
 /** Each may hold a 4K decode of some 500 MB. */
 const SPARE_PLACES = 4;
 export const FOREVER = { retryLimit: 2 ** 30, retryBackoff: true, retryDelayMax: 40 };
+
+/** Work that keeps crashing rests this many times as long as it ran. */
+const REST_PER_TRY = 10;
 
 const givenUpQueue = (job: { name: string }): string => `${job.name}.given-up`;
 
@@ -98,11 +102,18 @@ export async function openQueue<Ctx>(
       name,
       { notifyPollingIntervalSeconds: 3, ...options },
       async (batch) => {
+        const startMs = performance.now();
         try {
           for (const { data, signal, groupId } of batch)
             await inCpuTurn({ owner: groupId ?? name, urgency }, () => run(data ?? {}, signal));
         } catch (err) {
           log.error({ err, job: name }, 'job failed');
+          const restS = Math.round((REST_PER_TRY * (performance.now() - startMs)) / 1000);
+          if (err instanceof RepeatedCrash && restS > FOREVER.retryDelayMax) {
+            for (const { data, groupId } of batch)
+              await boss.send(name, { ...data, restsAfter: err.message }, { startAfter: restS, ...(groupId && { group: { id: groupId } }) });
+            return;
+          }
           // pg-boss stores what is thrown, and the raw error may hold people's data.
           throw describeError(err) as unknown;
         } finally {

@@ -9,11 +9,12 @@ type FailedJob = Record<'id' | 'queue' | 'failedAt' | 'error', string> & { retry
 /** A job that never gives up counts from its first failure, or the operator would never see it. */
 async function failedJobs({ db }: Context): Promise<FailedJob[]> {
   const { rows } = await db.execute<FailedJob>(sql`
-    select id, name as queue, coalesce(completed_on, started_on)::text as "failedAt", state <> 'failed' as retrying,
-      left(coalesce(output->>'message', output::text), 200) as error
+    select id, name as queue, coalesce(completed_on, started_on, created_on)::text as "failedAt", state <> 'failed' as retrying,
+      left(coalesce(output->>'message', output::text, data->>'restsAfter'), 200) as error
     from pgboss.job
     where state = 'failed' or (retry_limit = ${FOREVER.retryLimit} and state = 'retry')
-    order by coalesce(completed_on, started_on)`);
+      or (state = 'created' and data->>'restsAfter' is not null)
+    order by coalesce(completed_on, started_on, created_on)`);
   return rows;
 }
 

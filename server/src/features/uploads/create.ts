@@ -6,6 +6,7 @@ import {
   type NewClip,
   type NewCopy,
 } from '@surf/core/clips';
+import { kindOfName } from '@surf/core/uploads';
 import { and, count, eq, sum } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/index.ts';
 import { idTaken, orNotFound, Refusal } from '../../platform/refusal.ts';
@@ -38,6 +39,14 @@ async function checkRoom(tx: Db, filmerId: string, sizeBytes: number): Promise<v
   });
 }
 
+function refuseProxy(fileName: string): void {
+  if (kindOfName(fileName.replace(/.*[/\\]/, '')) !== 'proxy') return;
+  throw new Refusal(422, 'proxy_file', {
+    en: 'By its name, this is a camera’s small proxy of another clip. Send the full-size file instead.',
+    ja: 'このファイルは、名前からするとカメラが作った確認用の小さな動画（プロキシ）です。元の動画を送ってください。',
+  });
+}
+
 async function findKnown(
   tx: Db,
   filmerId: string,
@@ -60,6 +69,7 @@ export async function createClip(ctx: Context, filmerId: string, input: NewClip)
   const clip = await inTurn(ctx, filmerId, async (tx, filmer) => {
     const known = await findKnown(tx, filmerId, input);
     if (known) return known;
+    refuseProxy(input.fileName);
     await checkRoom(tx, filmerId, input.sizeBytes);
     if (!filmer.isFilmer) await tx.update(users).set({ isFilmer: true }).where(eq(users.id, filmerId));
     const place = await placeNewClip(ctx, tx, filmerId, input);

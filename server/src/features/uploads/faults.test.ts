@@ -90,6 +90,28 @@ test('an upload outwaits a temporary folder that takes nothing, and a job that r
   await heals(upload);
 });
 
+test('a file that keeps crashing ffmpeg is kept, and rests far longer than it runs', async () => {
+  const upload = await beginUpload(filmer, await sampleVideo(), { spotId });
+  vi.stubEnv('PATH', tools.PATH);
+  tools.set(`case "$*" in *${upload.id}*) sleep 2.5; exit 139 ;; esac; "$tool" "$@"`, 'ffmpeg');
+  await upload.sendOriginal();
+  expect(await delayed(upload)).toMatchObject({ state: 'processing', downloadable: true });
+  const resting = async () =>
+    (await server.ctx.queue.boss.findJobs(processClip.name, { data: { clipId: upload.id } })).filter(
+      ({ state, startAfter, createdOn }) => state === 'created' && +startAfter - +createdOn > 40_000,
+    );
+  await expect.poll(resting, soon).toHaveLength(1);
+  tools.set('');
+  await heals(upload);
+});
+
+test('a camera’s proxy is not taken for a second clip', async () => {
+  for (const fileName of ['LRV_20260701_074200_01_004.mp4', 'SUB/C0007S03.MP4'])
+    await expect(beginUpload(filmer, await sampleVideo(), { spotId, fileName })).rejects.toMatchObject({
+      code: 'proxy_file',
+    });
+});
+
 test('a first PATCH that the disk cannot take is told to try again', async () => {
   const upload = await beginUpload(filmer, await sampleVideo(), { spotId });
   const dir = path.join(server.ctx.settings.SURF_DATA_DIR, 'uploads');

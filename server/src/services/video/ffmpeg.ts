@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import type { ClipProblem } from '@surf/core/clips';
 import { exiftoolPath } from 'exiftool-vendored';
 import { shareCpuWith } from '../../platform/cpu.ts';
-import { MachineFault, type Fault } from '../../platform/faults.ts';
+import { Crash, MachineFault, type Fault } from '../../platform/faults.ts';
 
 /** Camera containers only: a playlist or concat file could make ffmpeg read other files or URLs. */
 const CONTAINERS = 'mov,mp4,matroska,webm,mpegts,avi';
@@ -56,8 +56,9 @@ const IMPOSSIBLE_PICTURE = /exceeds specified max pixel count|image parameters i
 const FAULT_EXITS = new Map<unknown, Fault>([
   ...['ENOENT', 'EACCES', 126, 127].map((code) => [code, 'no_tools'] as const),
   ...['ENOMEM', 'EAGAIN'].map((code) => [code, 'no_memory'] as const),
-  ...[132, 134, 135, 137, 139, 143, 152, 153, 255].map((code) => [code, 'other'] as const),
+  ...[137, 143, 152, 153, 255].map((code) => [code, 'other'] as const),
 ]);
+const CRASHES = new Set<unknown>(['SIGILL', 'SIGABRT', 'SIGBUS', 'SIGFPE', 'SIGSEGV', 132, 134, 135, 136, 139]);
 
 function throwIfMachineFault(tool: string, complaints: string): void {
   if (IMPOSSIBLE_PICTURE.test(complaints)) return;
@@ -93,6 +94,7 @@ export async function runVideoTool(
       stderr = '',
     } = error as { code?: string | number; signal?: string; stderr?: Buffer };
     throwIfMachineFault(tool, String(stderr));
+    if (CRASHES.has(code ?? signal)) throw new Crash(`${tool} crashed: ${code ?? signal}`);
     if (typeof code === 'number' && !FAULT_EXITS.has(code))
       throw new VideoRejected(String(stderr).slice(-500));
     throw new MachineFault(FAULT_EXITS.get(code) ?? 'other', `${tool} did not finish: ${code ?? signal}`);

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { MachineFault } from '../../platform/faults.ts';
+import { Crash, MachineFault, RepeatedCrash } from '../../platform/faults.ts';
 import { withScratchDir } from '../../platform/scratch.ts';
 import { runVideoTool, untrustedInput, VideoRejected } from './ffmpeg.ts';
 
@@ -33,8 +33,11 @@ export async function withProof<T>(work: () => Promise<T>): Promise<T> {
   try {
     return await work();
   } catch (error) {
-    if (!(error instanceof VideoRejected) || error.problem !== 'unreadable') throw error;
+    const blamesFile = error instanceof VideoRejected ? error.problem === 'unreadable' : error instanceof Crash;
+    if (!blamesFile) throw error;
     await checkVideoTools('thorough');
-    return work();
+    return work().catch((again: unknown) => {
+      throw again instanceof Crash ? new RepeatedCrash(again.message) : again;
+    });
   }
 }
