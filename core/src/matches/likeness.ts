@@ -40,3 +40,13 @@ export function likenessToAny(riders: (Appearance | null)[], examples: Appearanc
   const rows = examples.map((example) => timesAsLike(riders, example));
   return riders.map((_, index) => rows.reduce((most, times) => Math.max(most, times[index] || 0), 0));
 }
+
+/** About two surfers' rides in a morning. */
+const NEAREST = 10;
+
+/** How similar a rider is to those most like them. Someone with many lookalikes is the less likely to be any one of them. */
+export function crowding(rider: Appearance, riders: (Appearance | null)[]): number {
+  const similarities = Float64Array.from(riders, (other) => (other && other !== rider ? similarity(rider, other) : 0));
+  const nearest = similarities.sort().slice(-NEAREST);
+  return STRANGERS.similarity + nearest.reduce((sum, each) => sum + each, 0) / NEAREST;
+}

@@ -84,6 +84,19 @@ test('Me lifts its like, and Not me sinks its like unless that is the surfer too
   expect(rank([...crowd, me, twin])[1]).toMatchObject({ clip: { id: '300' }, reason: 'likeness' });
 });
 
+test('of two riders as like the surfer, one with many lookalikes of their own comes second', () => {
+  const looking = (takeOffS: number, body: number[], changes: Partial<Candidate> = {}) =>
+    clip(takeOffS, { rides: [ride({ appearance: { body, board: [70] } })], ...changes });
+  const regular = [100, 200, 300, 400].map((time) => looking(time, [130, 40, 0]));
+  const others = Array.from({ length: 30 }, (_, nth) => dressed(1000 + 100 * nth, 2));
+  const me = dressed(600, 0, { verdict: 'me' });
+  expect(rank([...regular, looking(500, [130, 0, 42]), me, ...others]).slice(0, 3)).toMatchObject([
+    { clip: me },
+    { clip: { id: '500' }, reason: 'likeness' },
+    { clip: { id: '100' }, reason: 'likeness' },
+  ]);
+});
+
 test('a twin who rides at the same moment elsewhere is someone else, but the same ride from another camera is not', () => {
   const elsewhere = clip(101, { rides: [ride({ x: 0.1, appearance: wearing(1) })] });
   const otherAngle = dressed(102, 1, { cameraId: 'b' });

@@ -1,6 +1,6 @@
 import type { Appearance } from './appearance.ts';
 import type { Reason, Unlikely, Verdict } from './contract.ts';
-import { likenessToAny, likenessToOne, type Example } from './likeness.ts';
+import { crowding, likenessToAny, likenessToOne, type Example } from './likeness.ts';
 import { waveFitter, type Span, type TimedRide, type WaveFit } from './wave-fit.ts';
 
 export interface Ride extends Span {
@@ -83,6 +83,7 @@ const examplesOf = (rides: Sighting[], weigh: (ride: Sighting, index: number) =>
     .slice(0, MAX_EXAMPLES);
 
 interface Judged extends WaveFit {
+  appearance: Appearance | null;
   like: number;
   /** It is more like a rider marked Not me than like the surfer, or rides while the surfer rides elsewhere. */
   another: boolean;
@@ -124,14 +125,14 @@ function judgeRides(rides: Sighting[], { waves, earlier }: Evidence): Judged[] {
   }
   return fits.map((each, index) => {
     const like = likes[index] ?? 1;
-    return { ...each, like, another: isAnother(like, index) };
+    return { ...each, appearance: riders[index] ?? null, like, another: isAnother(like, index) };
   });
 }
 
 const TIERS = ['owned', 'me', 'wave', 'likeness', 'rest', 'another', 'sold', 'not_me'] as const;
 type Tier = (typeof TIERS)[number];
 
-type Scored<Clip> = Placed<Clip> & { tier: Tier; score: number };
+type Scored<Clip> = Placed<Clip> & { tier: Tier; score: number; likest: Appearance | null };
 
 function place<Clip extends Candidate>(clip: Clip, rides: Judged[]): Scored<Clip> {
   const onWave = rides
@@ -143,6 +144,7 @@ function place<Clip extends Candidate>(clip: Clip, rides: Judged[]): Scored<Clip
     clip,
     tier,
     score,
+    likest: rides.find((ride) => !ride.another && ride.like === like)?.appearance ?? null,
     reason: onWave ? 'wave' : tier === 'likeness' || isExample ? 'likeness' : null,
     wave: onWave?.wave ?? null,
     unlikelyBecause: tier === 'another' || tier === 'sold' ? tier : null,
@@ -167,5 +169,8 @@ export function rankClips<Clip extends Candidate>(clips: Clip[], evidence: Evide
   const alike = placed.filter(({ tier }) => tier === 'likeness').sort((a, b) => b.score - a.score);
   for (const faint of alike.slice(MAX_LIFTED_BY_LIKENESS))
     Object.assign(faint, { tier: 'rest', score: 0, reason: null });
+  const riders = rides.map(({ appearance }) => appearance);
+  for (const lifted of alike.slice(0, MAX_LIFTED_BY_LIKENESS))
+    if (lifted.likest) lifted.score /= crowding(lifted.likest, riders);
   return placed.sort((a, b) => TIERS.indexOf(a.tier) - TIERS.indexOf(b.tier) || b.score - a.score);
 }

@@ -1,7 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { takeOffsOf, type Riders } from '@surf/core/riders';
-import { isFirstLook } from '@surf/core/uploads';
-import { COPY_SHORT_SIDE } from '@surf/core/uploads';
+import { COPY_SHORT_SIDE, isFirstLook } from '@surf/core/uploads';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../../platform/database/index.ts';
 import { VideoRejected, type Video } from '../../services/video/index.ts';
