@@ -1,35 +1,39 @@
+import { median } from '../numbers.ts';
 import { channelsOf, type Frame, type Picture } from '../picture.ts';
 import type { Box } from '../rides.ts';
 
-/** In levels of 255. Compression leaves a bar a little above black. */
-const BLACK = 20;
-const SAMPLES = 24;
-/** A caption or a logo may take up the rest of a line. */
-const LEAST_BLACK = 12;
+/** In levels of 255. A file with its range mislabelled shows black as 16. */
+const LIGHTEST_BAR = 20;
+const NOISE = 4;
+const EDGE = 20;
+const SAMPLES = 15;
 /** As a share of a side. A thinner bar does no harm, and a smaller change is noise at its edge. */
 const NOTICED = 0.03;
-/** With more than this black at each end, it is a fade or a title. */
+/** An upright picture in a wide frame leaves bars of 0.34. */
 const THICKEST = 0.42;
 
-/** The thickness in pixels of the bars at both ends of a side, given where a line's samples are. */
-function barsAlong(
-  picture: Picture,
-  lines: number,
-  pixelAt: (line: number, along: number) => number,
-): number {
+/**
+ * The share of a side that the bars at each of its ends take up, given where a line's samples are. NaN where the
+ * dark gives way to the picture with no edge, as at dusk or in a fade.
+ */
+function barsAlong(picture: Picture, lines: number, pixelAt: (line: number, along: number) => number): number {
   const { data } = picture;
   const channels = channelsOf(picture);
-  const isBar = (line: number): boolean => {
-    let black = 0;
-    for (let sample = 0; sample < SAMPLES; sample++) {
-      const at = channels * pixelAt(line, (sample + 0.5) / SAMPLES);
-      if (Math.max(data[at] ?? 0, data[at + 1] ?? 0, data[at + 2] ?? 0) <= BLACK) black++;
-    }
-    return black >= LEAST_BLACK;
-  };
+  // The median, since a caption or a logo may take up some of a line.
+  const lightOf = (line: number): number =>
+    median(
+      Array.from({ length: SAMPLES }, (_, sample) => {
+        const at = channels * pixelAt(line, (sample + 0.5) / SAMPLES);
+        return Math.max(data[at] ?? 0, data[at + 1] ?? 0, data[at + 2] ?? 0);
+      }),
+    );
+  const atEnds = (line: number): number[] => [lightOf(line), lightOf(lines - 1 - line)];
+  const black = Math.min(...atEnds(0));
+  if (black > LIGHTEST_BAR) return 0;
   let bar = 0;
-  while (bar < lines / 2 && isBar(bar) && isBar(lines - 1 - bar)) bar++;
-  return bar;
+  while (bar < THICKEST * lines && Math.max(...atEnds(bar)) <= black + NOISE) bar++;
+  if (bar < NOTICED * lines) return 0;
+  return Math.min(...atEnds(bar + Math.ceil(lines / 50))) >= black + EDGE ? bar / lines : NaN;
 }
 
 /**
@@ -43,9 +47,9 @@ export function barRemover(): (frame: Frame) => { frame: Frame; area: Box } {
     const { width, height } = frame;
     // Only the middle of each line is read, since its ends may lie in the other pair of bars.
     const middle = (along: number, side: number): number => Math.floor((0.35 + 0.3 * along) * side);
-    const x = barsAlong(frame, width, (column, along) => middle(along, height) * width + column) / width;
-    const y = barsAlong(frame, height, (row, along) => row * width + middle(along, width)) / height;
-    if (Math.max(x, y) < THICKEST && Math.max(Math.abs(x - area.x), Math.abs(y - area.y)) > NOTICED)
+    const x = barsAlong(frame, width, (column, along) => middle(along, height) * width + column);
+    const y = barsAlong(frame, height, (row, along) => row * width + middle(along, width));
+    if (Math.max(Math.abs(x - area.x), Math.abs(y - area.y)) >= NOTICED)
       area = { x, y, w: 1 - 2 * x, h: 1 - 2 * y };
     if (area.x + area.y === 0) return { frame, area };
 
