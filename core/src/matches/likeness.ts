@@ -46,7 +46,9 @@ const NEAREST = 10;
 
 /** How similar a rider is to those most like them. Someone with many lookalikes is the less likely to be any one of them. */
 export function crowding(rider: Appearance, riders: (Appearance | null)[]): number {
-  const similarities = Float64Array.from(riders, (other) => (other && other !== rider ? similarity(rider, other) : 0));
+  const similarities = Float64Array.from(riders, (other) =>
+    other && other !== rider ? similarity(rider, other) : 0,
+  );
   const nearest = similarities.sort().slice(-NEAREST);
   return STRANGERS.similarity + nearest.reduce((sum, each) => sum + each, 0) / NEAREST;
 }

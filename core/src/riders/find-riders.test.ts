@@ -95,7 +95,10 @@ test.each([
     const data = new Uint8Array(width * height * 4);
     for (const frame of film(scene)) {
       for (let row = 0; row < HEIGHT; row++)
-        data.set(frame.data.subarray(4 * row * WIDTH, 4 * (row + 1) * WIDTH), 4 * ((top + row) * width + left));
+        data.set(
+          frame.data.subarray(4 * row * WIDTH, 4 * (row + 1) * WIDTH),
+          4 * ((top + row) * width + left),
+        );
       yield { t: frame.t, width, height, data };
     }
   }

@@ -17,7 +17,11 @@ function camerasOf(added: CardFile[], known: CardFile[] = []): string {
 
 test.for([
   ['the same numbers in two folders', 'a/C0001.MP4@0 a/C0002.MP4@20 b/C0001.MP4@5 b/C0002.MP4@30', '1122'],
-  ['two runs of numbers in one folder', 'DJI_0001.MP4@0 DJI_0002.MP4@20 DJI_0731.MP4@5 DJI_0732.MP4@9', '1122'],
+  [
+    'two runs of numbers in one folder',
+    'DJI_0001.MP4@0 DJI_0002.MP4@20 DJI_0731.MP4@5 DJI_0732.MP4@9',
+    '1122',
+  ],
   ['two prefixes', 'AAA_0001.MOV@0 AAA_0002.MOV@20 BBB_0001.MOV@5', '112'],
   ['clips filmed at once', 'a/IMG_0001.MOV@0 b/IMG_0040.MOV@0.1', '12'],
   ['a second card, numbered afresh', 'a/C0001.MP4@0 a/C0002.MP4@20 b/C0001.MP4@60', '111'],

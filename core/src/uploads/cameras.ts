@@ -78,12 +78,15 @@ export function assignCameras<Clip extends CardFile>(
   newId: () => string,
 ): Map<Clip, string> {
   const cameras = new Map<string, CardFile[]>();
-  const file = (id: string, shots: CardFile[]): void => void cameras.set(id, [...(cameras.get(id) ?? []), ...shots]);
+  const file = (id: string, shots: CardFile[]): void =>
+    void cameras.set(id, [...(cameras.get(id) ?? []), ...shots]);
   for (const shot of known) file(shot.cameraId, [shot]);
   const assigned = new Map<Clip, string>();
   for (const series of seriesOf(added)) {
     const [id = newId()] =
-      [...cameras].find(([, shots]) => shots[0]?.model === series[0]?.model && !areTwoCameras(shots, series)) ?? [];
+      [...cameras].find(
+        ([, shots]) => shots[0]?.model === series[0]?.model && !areTwoCameras(shots, series),
+      ) ?? [];
     file(id, series);
     for (const clip of series) assigned.set(clip, id);
   }

@@ -111,7 +111,11 @@ export async function openQueue<Ctx>(
           const restS = Math.round((REST_PER_TRY * (performance.now() - startMs)) / 1000);
           if (err instanceof RepeatedCrash && restS > FOREVER.retryDelayMax) {
             for (const { data, groupId } of batch)
-              await boss.send(name, { ...data, restsAfter: err.message }, { startAfter: restS, ...(groupId && { group: { id: groupId } }) });
+              await boss.send(
+                name,
+                { ...data, restsAfter: err.message },
+                { startAfter: restS, ...(groupId && { group: { id: groupId } }) },
+              );
             return;
           }
           // pg-boss stores what is thrown, and the raw error may hold people's data.

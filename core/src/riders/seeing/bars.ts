@@ -16,7 +16,11 @@ const THICKEST = 0.42;
  * The share of a side that the bars at each of its ends take up, given where a line's samples are. NaN where the
  * dark gives way to the picture with no edge, as at dusk or in a fade.
  */
-function barsAlong(picture: Picture, lines: number, pixelAt: (line: number, along: number) => number): number {
+function barsAlong(
+  picture: Picture,
+  lines: number,
+  pixelAt: (line: number, along: number) => number,
+): number {
   const { data } = picture;
   const channels = channelsOf(picture);
   // The median, since a caption or a logo may take up some of a line.

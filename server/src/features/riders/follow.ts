@@ -50,10 +50,10 @@ export async function queueFollowing(ctx: Context, tx: Db, clip: ClipRow): Promi
  */
 async function findRiders(ctx: Context, clip: ClipRow, video: Video, signal: AbortSignal): Promise<Riders> {
   const [row] = await ctx.db.select().from(clipRiders).where(eq(clipRiders.clipId, clip.id));
-  const showsMore = bestPart(clip) === 'original' && Math.min(video.facts.width, video.facts.height) > COPY_SHORT_SIDE;
+  const showsMore =
+    bestPart(clip) === 'original' && Math.min(video.facts.width, video.facts.height) > COPY_SHORT_SIDE;
   const holds = row?.foundFor === clip.previewKey && (row.rides.length > 0 || !showsMore);
-  const { rides, boxes, others } =
-    holds ? row : await ctx.riders.find(video.file, video.facts, { signal });
+  const { rides, boxes, others } = holds ? row : await ctx.riders.find(video.file, video.facts, { signal });
   const riders = { rides, boxes, others };
   await ctx.db.transaction(async (tx) => {
     if ((await lockClip(tx, clip.id))?.previewKey !== clip.previewKey) return;

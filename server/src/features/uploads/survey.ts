@@ -43,8 +43,7 @@ async function survey(ctx: Context, clip: ClipRow, file: string, signal: AbortSi
     const current = await lockClip(tx, clip.id);
     // A close-up has a thumbnail of its own.
     const kept = current?.closeUp && { thumbKey: current.thumbKey };
-    if (current?.masterKey)
-      await saveClip(ctx, tx, current, { format, ...remade, ...kept });
+    if (current?.masterKey) await saveClip(ctx, tx, current, { format, ...remade, ...kept });
     if (remade) await ctx.queue.send(tx, tidyClip, { id: clip.id, copyId: clip.copyId });
   });
 }

@@ -55,7 +55,8 @@ async function storeMaster(
   { file, facts }: Video,
   signal: AbortSignal,
 ): Promise<Pick<ClipRow, 'masterKey' | 'format'>> {
-  if (facts.container === 'mp4') return { masterKey: receivedKey(clip, 'original'), format: await formatOf({ file, facts }, signal) };
+  if (facts.container === 'mp4')
+    return { masterKey: receivedKey(clip, 'original'), format: await formatOf({ file, facts }, signal) };
   return withScratchDir(async (dir) => {
     const target = path.join(dir, 'master.mp4');
     await repackage(file, facts, target, signal);

@@ -58,7 +58,18 @@ const FAULT_EXITS = new Map<unknown, Fault>([
   ...['ENOMEM', 'EAGAIN'].map((code) => [code, 'no_memory'] as const),
   ...[137, 143, 152, 153, 255].map((code) => [code, 'other'] as const),
 ]);
-const CRASHES = new Set<unknown>(['SIGILL', 'SIGABRT', 'SIGBUS', 'SIGFPE', 'SIGSEGV', 132, 134, 135, 136, 139]);
+const CRASHES = new Set<unknown>([
+  'SIGILL',
+  'SIGABRT',
+  'SIGBUS',
+  'SIGFPE',
+  'SIGSEGV',
+  132,
+  134,
+  135,
+  136,
+  139,
+]);
 
 function throwIfMachineFault(tool: string, complaints: string): void {
   if (IMPOSSIBLE_PICTURE.test(complaints)) return;

@@ -33,7 +33,8 @@ export async function withProof<T>(work: () => Promise<T>): Promise<T> {
   try {
     return await work();
   } catch (error) {
-    const blamesFile = error instanceof VideoRejected ? error.problem === 'unreadable' : error instanceof Crash;
+    const blamesFile =
+      error instanceof VideoRejected ? error.problem === 'unreadable' : error instanceof Crash;
     if (!blamesFile) throw error;
     await checkVideoTools('thorough');
     return work().catch((again: unknown) => {

@@ -1,4 +1,12 @@
-import { assignCameras, instantOf, moveClips, outingsOnCard, type CardClip, type CardFile, type Place } from '@surf/core/uploads';
+import {
+  assignCameras,
+  instantOf,
+  moveClips,
+  outingsOnCard,
+  type CardClip,
+  type CardFile,
+  type Place,
+} from '@surf/core/uploads';
 import type { TimeSource } from '@surf/core/clips';
 import type { Camera, FootageVideo } from '@surf/core/footage';
 import { correctedWith, type OnCamera } from '@surf/core/outings';
