@@ -12,7 +12,7 @@ const MAX_SPEED = 15;
 const MAX_SURGE = 1.5;
 const MIN_RIDE_S = 5;
 const MAX_RIDE_S = 120;
-const MIN_RIDE_M = 30;
+const MIN_RIDE_M = 29;
 /** A cutback or a stall slows a ride for this long without ending it. */
 const MAX_LULL_S = 3;
 /** A ride this long counts whichever way it heads. GPS error does not wander so far so fast. */
