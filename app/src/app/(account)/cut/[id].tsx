@@ -1,0 +1,1 @@
+export { CutterScreen as default } from '@/features/uploads';
