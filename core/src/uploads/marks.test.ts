@@ -48,9 +48,11 @@ test('whatever is pressed or dragged, every mark starts on a keyframe and can be
         ][action](),
       NO_MARKING,
     );
-    return marks.every(
-      ({ startS, endS }) => startS % 2 === 0 && endS <= 1500 && endS - startS >= 2 && endS - startS < 600,
-    );
+    for (const { startS, endS } of marks) {
+      expect(on.keyframesS).toContain(startS);
+      expect(endS).toBeGreaterThanOrEqual(startS + 2);
+      expect(endS).toBeLessThanOrEqual(Math.min(1500, startS + 600));
+    }
   });
   fc.assert(staysValid, { seed: 1 });
 });

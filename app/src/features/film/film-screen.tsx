@@ -6,6 +6,7 @@ import {
   ChooserButtons,
   ChooserCard,
   knowsNetworkKind,
+  LongRecordings,
   QueuePanel,
   ReviewScreen,
   Skipped,
@@ -34,6 +35,7 @@ function Uploading({ intake }: { intake: Intake }): ReactNode {
   return (
     <Column gap="md">
       {queued && <QueuePanel intake={intake} />}
+      <LongRecordings />
       <Skipped />
       <UnsavedRecordings />
       {hasRoom ? <ChooserCard intake={intake} /> : <ChooserButtons intake={intake} quiet={queued} />}

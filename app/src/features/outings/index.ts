@@ -5,6 +5,7 @@ export type { OnMove } from './editor/clock-sheet';
 export { byCamera, startsOf, type EditableClip } from './editor/editable-clip';
 export { PriceField } from './editor/price-field';
 export { SelectionBar } from './editor/selection-bar';
+export { sameRider } from './editor/stacking';
 export { TimeWarning } from './editor/time-warning';
 export { useCameraLabel } from './editor/use-camera-label';
 export { useTimeSpan } from './editor/use-time-span';

@@ -1,6 +1,7 @@
 import { readFootage, type Footage } from '@surf/core/footage';
 import { readRange, type LocalFile } from './device/files';
 
+export { makeCut, openFiles, openStills, unplayableCodec } from './cutter/cutting';
 export { makeThumbnail } from './device/thumbnail';
 export { runInTurn } from './queue/run-in-turn';
 

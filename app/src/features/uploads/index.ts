@@ -1,5 +1,7 @@
 export { ChooserButtons, ChooserCard } from './chooser';
 export { dropKeptFiles } from './device/files';
+export { CutterScreen } from './cutter/cutter-screen';
+export { LongRecordings } from './cutter/long-recordings';
 export { knowsNetworkKind } from './device/network';
 export { releaseRecordings } from './device/recordings';
 export { MissingOriginals } from './missing-originals';

@@ -6,7 +6,7 @@ export const strings = defineStrings({
     dropTitle: 'Drop a folder or a whole card',
     phoneTitle: "Publish today's rides",
     pitch:
-      'Your clips reach the surfers who were out at the time. Each can be 2 seconds to 10 minutes long, and up to 2 GB.',
+      'Your clips reach the surfers who were out at the time. Each can be 2 seconds to 10 minutes long, and up to 2 GB. Left the camera running? Cut the rides out here.',
     dropNow: 'Drop to add',
     chooseVideos: 'Choose videos',
     chooseFolder: 'Choose a folder',
@@ -25,7 +25,7 @@ export const strings = defineStrings({
   ja: {
     dropTitle: 'フォルダやカードごとドロップ',
     phoneTitle: '今日のライディングを公開',
-    pitch: 'その時間に海にいたサーファーに届きます。1本あたり2秒〜10分、2GBまで。',
+    pitch: 'その時間に海にいたサーファーに届きます。1本あたり2秒〜10分、2GBまで。回しっぱなしの動画も、ここでライドを切り出せます。',
     dropNow: 'ドロップで追加',
     chooseVideos: '動画を選ぶ',
     chooseFolder: 'フォルダを選ぶ',

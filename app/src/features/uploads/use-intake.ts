@@ -6,6 +6,7 @@ import { useSpots } from '@/features/spots';
 import { useStrings } from '@/platform/i18n';
 import { showToast } from '@/platform/toast';
 import { openSettingsLabel } from '@/ui/settings-button';
+import { openChosen } from './cutter/open';
 import { watchDrops, type Picked } from './device/picker';
 import { loadEngine } from './load-engine';
 import { clearFinished } from './queue/actions';
@@ -36,6 +37,7 @@ export function useIntake(): Intake {
       clearFinished();
       const resumed = await addFiles(files, spots.data ?? (await spots.refetch()).data ?? []);
       if (resumed > 0) showToast(t.resumed(resumed));
+      else openChosen(files);
     },
     scope: { id: 'intake' },
   });

@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { usePageWidth } from '@/ui/page-size';
 import { Bone, Skeleton } from '@/ui/skeleton';
 import { contentWidth, space, useIsWide } from '@/ui/theme';
-import { ClipTile } from './clip-tile';
+import { ClipTile, PlayButton } from './clip-tile';
 import type { EditableClip } from './editable-clip';
 import { riderNumbers } from './stacking';
 
@@ -64,9 +64,11 @@ export function ClipGridSkeleton(): ReactNode {
 export function ClipGrid({
   sections,
   selection,
+  onPlay,
 }: {
   sections: GridSection[];
   selection: Selection;
+  onPlay?: (id: string) => void;
 }): ReactNode {
   const wide = useIsWide();
   const columns = useColumns();
@@ -99,6 +101,7 @@ export function ClipGrid({
                     onPress={() => toggle(clip.id)}
                   />
                 )}
+                {clip && onPlay && <PlayButton clip={clip} onPress={() => onPlay(clip.id)} />}
               </View>
             ))}
           </View>

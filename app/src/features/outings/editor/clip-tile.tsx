@@ -1,5 +1,6 @@
 import { instantOf } from '@surf/core/uploads';
 import Check from 'lucide-react-native/icons/check';
+import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '@/platform/format';
@@ -8,7 +9,7 @@ import { Badge } from '@/ui/feedback';
 import { Column, Row } from '@/ui/layout';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
-import { overFootage, radius, space, themedStyles, useColors } from '@/ui/theme';
+import { overFootage, radius, space, TARGET, themedStyles, useColors } from '@/ui/theme';
 import { ClipPicture } from './clip-picture';
 import type { EditableClip } from './editable-clip';
 import { strings } from './strings';
@@ -62,6 +63,21 @@ export function ClipTile({ clip, rider, selected, onPress }: Props): ReactNode {
   );
 }
 
+/** Lies over a tile's picture, beside the tile in the tree, since a checkbox cannot hold a button. */
+export function PlayButton({ clip, onPress }: Pick<Props, 'clip' | 'onPress'>): ReactNode {
+  const t = useStrings(strings);
+  const styles = useStyles();
+  return (
+    <View style={styles.overPicture}>
+      <Tap aria-label={t.playClip(clip.fileName)} onPress={onPress} style={styles.playTarget}>
+        <View style={styles.play}>
+          <Play size={16} color={overFootage.ink} fill={overFootage.ink} />
+        </View>
+      </Tap>
+    </View>
+  );
+}
+
 const useStyles = themedStyles((colors) => ({
   cover: {
     position: 'absolute',
@@ -73,6 +89,9 @@ const useStyles = themedStyles((colors) => ({
   },
   faded: { backgroundColor: `${colors.ground}99` },
   chosen: { borderColor: colors.sea, backgroundColor: `${colors.sea}33` },
+  overPicture: { position: 'absolute', width: '100%', aspectRatio: 4 / 3, alignItems: 'flex-end', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  playTarget: { width: TARGET, height: TARGET, padding: space.xs, alignItems: 'flex-end', justifyContent: 'flex-end' },
+  play: { padding: space.sm, borderRadius: radius.round, backgroundColor: overFootage.scrim },
   shrink: { flexShrink: 1 },
   tick: {
     width: 22,

@@ -53,6 +53,7 @@ export function Controls({ commands, playhead, atSuggestion, trimming, finish }:
           <IconButton icon={SkipForward} label={t.next} {...doing('next')} />
           <Button
             kind="plain"
+            repeats
             label={speed}
             aria-label={t.speed(speed)}
             onPress={() => playhead.setRate(rate >= 8 ? 1 : 2 * Math.max(1, rate))}

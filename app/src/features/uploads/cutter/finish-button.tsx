@@ -28,7 +28,6 @@ export function FinishButton({ recording, opened, onBusy }: Props): ReactNode {
   const stopping = useRef<AbortController>(null);
   useEffect(() => () => stopping.current?.abort(), []);
   const { mutate: cut, isPending } = useMutation({
-    networkMode: 'always',
     async mutationFn() {
       const { signal } = (stopping.current = new AbortController());
       setFailed(false);

@@ -1,3 +1,4 @@
+import { forgetCut } from '../cutter/device/cut-files.web';
 import { blobOf, blobs } from './blobs.web';
 import type * as Native from './files';
 
@@ -10,7 +11,10 @@ export const isAvailable: typeof Native.isAvailable = (file) => blobs.has(file.u
 
 export const keepFile: typeof Native.keepFile = (file) => Promise.resolve(file);
 
-export const discardFile: typeof Native.discardFile = (file) => void blobs.delete(file.uri);
+export const discardFile: typeof Native.discardFile = ({ uri }) => {
+  blobs.delete(uri);
+  forgetCut(uri);
+};
 
 export const readRange: typeof Native.readRange = async (file, start, end) =>
   new Uint8Array(await blobOf(file).slice(start, end).arrayBuffer());

@@ -2,7 +2,7 @@ import type { ClipProblem } from '@surf/core/clips';
 import type { FileKind } from '@surf/core/uploads';
 
 /** Why a file that was among those chosen is not on its way to the server. */
-export type Why = Exclude<FileKind, 'clip'> | 'unopened' | 'repeat' | 'removed' | ClipProblem;
+export type Why = Exclude<FileKind, 'clip'> | 'unopened' | 'repeat' | 'removed' | 'recording' | ClipProblem;
 
 /** The files that were left out for one reason. `names` stops short of `count` for a card full of photos. */
 export interface LeftGroup {

@@ -4,6 +4,7 @@ import { defineStrings } from '@/platform/i18n';
 export const strings = defineStrings({
   en: {
     kinds: {
+      recording: (count: number) => `The rest of ${counted(count, 'recording')}, which is only on the card or in your own files`,
       other_video: (count: number) => `${counted(count, 'video')} in a format that cannot be uploaded`,
       unopened: (count: number) =>
         `${counted(count, 'folder or file', 'folders or files')} that could not be opened`,
@@ -28,6 +29,7 @@ export const strings = defineStrings({
   },
   ja: {
     kinds: {
+      recording: (count) => `切り出し元の動画 ${count}本の残り（カードやお手元のファイルにしかありません）`,
       other_video: (count) => `対応していない形式の動画 ${count}本`,
       unopened: (count) => `開けなかったフォルダ・ファイル ${count}件`,
       refused: (count) => `公開できないファイル ${count}件`,

@@ -3,9 +3,10 @@ import { plusMs } from '@surf/core/common';
 import { spotsNear, type Spot } from '@surf/core/spots';
 import { api } from '@/platform/api';
 import { newId } from '@/platform/new-id';
+import { addRecording } from '../cutter/store';
 import { discardFile, isAvailable, keepFile, type LocalFile } from '../device/files';
 import type { Picked } from '../device/picker';
-import { groupLeft, joinLeft } from '../left-out/left-out';
+import { groupLeft, joinLeft, type Why } from '../left-out/left-out';
 import { enqueue, retry } from '../queue/actions';
 import { changeEntry, useProgress, useQueue, type Entry } from '../queue/store';
 import { addToDraft, draftClips, placeOf, restoreFiles, useDraft, type NewDraftClip } from './draft';
@@ -15,6 +16,7 @@ import { readCard, useReading, type Read } from './read-card';
 const KNOWN_TIMEOUT_MS = 3000;
 
 async function knownClips(read: Read[]): Promise<Map<string, OwnClip>> {
+  if (read.length === 0) return new Map();
   const fingerprints = read.slice(0, MAX_UNFINISHED_CLIPS).map(({ footage }) => footage.fingerprint);
   const asking = new AbortController();
   const timer = setTimeout(() => asking.abort(), KNOWN_TIMEOUT_MS);
@@ -80,8 +82,11 @@ const kept = async (read: Read): Promise<Read> => ({
   file: { ...read.file, ...(await keepFile(read.file).catch(() => null)) },
 });
 
-async function sortIn(picked: Picked[], spots: Spot[]): Promise<number> {
-  const { good, left } = await readCard(picked);
+/** What `addFiles` does with the files once they are read. The cutter hands its cuts in here. */
+export async function addRead(
+  { good, left }: { good: Read[]; left: { name: string; why: Why }[] },
+  spots: Spot[],
+): Promise<number> {
   const known = await knownClips(good);
   const drafted = new Map(draftClips().map((clip) => [clip.fingerprint, clip]));
   const queued = new Map(useQueue.getState().entries.map((entry) => [entry.clip.fingerprint, entry]));
@@ -125,9 +130,15 @@ async function sortIn(picked: Picked[], spots: Spot[]): Promise<number> {
   return resumed;
 }
 
+async function sortIn(picked: Picked[], spots: Spot[]): Promise<number> {
+  const { long, ...read } = await readCard(picked);
+  for (const parts of long) await addRecording(parts);
+  return addRead(read, spots);
+}
+
 /**
- * Reads what was chosen. New clips go to the review, those that wait for their files get them, and the rest is
- * accounted for. Gives the number of uploads that resume.
+ * Reads what was chosen. New clips go to the review and long recordings to the cutter, those that wait for their
+ * files get them, and the rest is accounted for. Gives the number of uploads that resume.
  */
 export const addFiles = (picked: Picked[], spots: Spot[]): Promise<number> =>
   sortIn(picked, spots).finally(() => useReading.setState({ reading: null }));

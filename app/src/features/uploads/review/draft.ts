@@ -13,7 +13,7 @@ import { correctedWith, type OnCamera } from '@surf/core/outings';
 import { newId } from '@/platform/new-id';
 import { accountStore } from '@/platform/store';
 import { discardFile, type LocalFile } from '../device/files';
-import { joinLeft, leftAs, type LeftGroup } from '../left-out/left-out';
+import { joinLeft, leftAs, type LeftGroup, type Why } from '../left-out/left-out';
 
 export interface DraftClip extends CardClip {
   id: string;
@@ -148,14 +148,14 @@ export function acceptTimes(clipId: string): void {
   changeClips(ids, () => ({ timeAccepted: true }));
 }
 
-export function removeClips(ids: string[]): void {
+export function removeClips(ids: string[], why: Why = 'removed'): void {
   const files = draftClips().flatMap(({ id, file }) => (ids.includes(id) ? file : []));
   for (const file of files) discardFile(file);
   useDraft.setState(({ outings, left }) => ({
     left: joinLeft(
       left,
       leftAs(
-        'removed',
+        why,
         files.map((file) => file.path ?? file.name),
       ),
     ),

@@ -31,7 +31,7 @@ interface Props {
 export function PlaySheet({ outings, id, onShow }: Props): ReactNode {
   const t = useStrings(strings);
   const close = (): void => onShow(null);
-  const trim = useMutation({ mutationFn: trimClip, networkMode: 'always', onSuccess: close });
+  const trim = useMutation({ mutationFn: trimClip, onSuccess: close });
   const all = outings.flat();
   const place = all.findIndex((each) => each.id === id);
   const [previous, shown, next] = [all[place - 1], all[place], all[place + 1]];

@@ -1,6 +1,8 @@
 import { instantOf, parsePrice } from '@surf/core/uploads';
 import { isFutureStart, type NewClip } from '@surf/core/clips';
 import { plusMs } from '@surf/core/common';
+import { uncutNames } from '../cutter/store';
+import { joinLeft, leftAs } from '../left-out/left-out';
 import { enqueue } from '../queue/actions';
 import type { Entry } from '../queue/store';
 import { clearDraft, useDraft, useLastPrice, type DraftClip, type DraftOuting } from './draft';
@@ -58,6 +60,6 @@ export function publishDraft(): void {
   useLastPrice.setState(({ priceJpy }) => ({
     priceJpy: parsePrice(outings.at(-1)?.price ?? '') ?? priceJpy,
   }));
-  enqueue(entries, left);
+  enqueue(entries, joinLeft(left, leftAs('recording', uncutNames())));
   clearDraft();
 }

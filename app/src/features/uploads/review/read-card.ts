@@ -1,6 +1,6 @@
 import type { Footage } from '@surf/core/footage';
 import { chapterOf, chapterTime, type Take } from '@surf/core/footage/times';
-import { kindOfName, proxiesAmong } from '@surf/core/uploads';
+import { kindOfName, longRecordingsAmong, proxiesAmong } from '@surf/core/uploads';
 import { create } from 'zustand';
 import { discardFile } from '../device/files';
 import type { Picked, PickedFile } from '../device/picker';
@@ -41,10 +41,10 @@ async function inspectAll(files: PickedFile[]): Promise<{ file: PickedFile; foot
   return read;
 }
 
-/** Sorts what was chosen into the clips that can be published, and the rest, each with its reason. */
+/** Sorts what was chosen into the clips that can be published, the recordings to cut, and the rest, each with its reason. */
 export async function readCard(
   picked: Picked[],
-): Promise<{ good: Read[]; left: { name: string; why: Why }[] }> {
+): Promise<{ good: Read[]; long: Read[][]; left: { name: string; why: Why }[] }> {
   const left: { name: string; why: Why }[] = [];
   const leave = (file: PickedFile, why: Why): [] => {
     left.push({ name: file.path ?? file.name, why });
@@ -59,8 +59,17 @@ export async function readCard(
     const kind = kindOfName(file.name);
     return kind === 'clip' ? file : leave(file, kind);
   });
-  const readable = (await inspectAll(files)).flatMap(({ file, footage }) => {
-    if (!footage || footage.problem) return leave(file, footage?.problem ?? 'unopened');
+  const inspected = (await inspectAll(files)).flatMap(({ file, footage }) => {
+    if (!footage) return leave(file, 'unopened');
+    const { sizeBytes, problem, video } = footage;
+    return { file, footage, sizeBytes, problem, path: file.path ?? file.name, durationS: video?.durationS ?? 0 };
+  });
+  const long = longRecordingsAmong(inspected);
+  const toCut = new Set(long.flat());
+  const readable = inspected.flatMap((read) => {
+    const { file, footage } = read;
+    if (toCut.has(read)) return [];
+    if (footage.problem) return leave(file, footage.problem);
     return {
       file,
       footage,
@@ -70,13 +79,10 @@ export async function readCard(
     };
   });
   const proxies = proxiesAmong(readable);
-  const good = readable.flatMap((read) => {
-    const { file, footage } = read;
-    if (proxies.has(read)) return leave(file, 'proxy');
-    return {
-      file,
-      footage: { ...footage, ...chapterTime({ fileName: file.name, time: footage }, chapters) },
-    };
+  const timed = ({ file, footage }: Read): Read => ({
+    file,
+    footage: { ...footage, ...chapterTime({ fileName: file.name, time: footage }, chapters) },
   });
-  return { good, left };
+  const good = readable.flatMap((read) => (proxies.has(read) ? leave(read.file, 'proxy') : timed(read)));
+  return { good, long: long.map((parts) => parts.map(timed)), left };
 }

@@ -19,6 +19,8 @@ import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
+import { useCutsRestored } from '../cutter/device/cut-files';
+import { LongRecordings } from '../cutter/long-recordings';
 import { isAvailable } from '../device/files';
 import { chooseVideos } from '../device/picker';
 import { LocalThumbnail } from '../local-thumbnail';
@@ -37,6 +39,7 @@ import {
 } from './draft';
 import { MissingFiles } from './missing-files';
 import { OutingHeader, useDayOf } from './outing-header';
+import { PlaySheet } from './play-sheet';
 import { publishDraft, stillNeeded } from './publish';
 import { ReadingProgress } from './reading-progress';
 import { Skipped } from './skipped';
@@ -75,6 +78,8 @@ export function ReviewScreen({ intake }: { intake: Intake }): ReactNode {
   const selection = useSelection();
   const [name, setName] = useState('');
   const [discarding, setDiscarding] = useState(false);
+  const [playing, setPlaying] = useState<string | null>(null);
+  const restored = useCutsRestored();
   const publish = (): void => {
     const displayName = displayNameSchema.safeParse(name).data;
     if (displayName)
@@ -97,7 +102,8 @@ export function ReviewScreen({ intake }: { intake: Intake }): ReactNode {
   const top = (
     <Column gap="sm">
       <ReadingProgress />
-      <MissingFiles files={files} intake={intake} />
+      {restored && <MissingFiles files={files} intake={intake} />}
+      <LongRecordings uncutOnly />
       <UnsavedRecordings />
       <Column gap={wide ? 'xl' : 'sm'} style={wide && styles.beside}>
         {skipped && (
@@ -167,7 +173,8 @@ export function ReviewScreen({ intake }: { intake: Intake }): ReactNode {
         </>
       }
     >
-      <ClipGrid sections={[{ key: 'top', header: top, clips: [] }, ...sections]} selection={selection} />
+      <ClipGrid sections={[{ key: 'top', header: top, clips: [] }, ...sections]} selection={selection} onPlay={setPlaying} />
+      {playing && <PlaySheet outings={sections.map(({ clips }) => clips)} id={playing} onShow={setPlaying} />}
       {discarding && (
         <ConfirmSheet
           title={t.discardTitle}

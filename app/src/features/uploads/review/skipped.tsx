@@ -6,6 +6,7 @@ import { Button } from '@/ui/button';
 import { Notice } from '@/ui/feedback';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
+import { useCutter } from '../cutter/store';
 import { countOf, type LeftGroup } from '../left-out/left-out';
 import { FilesSheet, useFewNames, useLeftSections } from '../left-out/left-out-list';
 import { clearDraft, useDraft } from './draft';
@@ -18,6 +19,7 @@ export function Skipped(): ReactNode {
   const t = useStrings(strings);
   const { left, outings } = useDraft();
   const [open, setOpen] = useState(false);
+  const cutting = useCutter(({ recordings }) => recordings.length > 0);
   const fewNames = useFewNames();
   const reviewing = outings.length > 0;
   const repeats = countOf(left.filter(({ why }) => why === 'repeat'));
@@ -28,7 +30,7 @@ export function Skipped(): ReactNode {
   const dismiss = !reviewing && <Button kind="plain" label={t.dismiss} onPress={clearDraft} />;
   if (!first) return repeats > 0 && <Notice text={t.repeats(repeats)}>{dismiss}</Notice>;
 
-  const title = refused > 0 ? t.refused(refused) : reviewing ? t.notIncluded : t.noVideos;
+  const title = refused > 0 ? t.refused(refused) : reviewing || cutting ? t.notIncluded : t.noVideos;
   const alone = countOf(groups) === 1;
   return (
     <>

@@ -1,11 +1,10 @@
 import type { Chapter } from '@surf/core/uploads/cutting';
-import type { ImageProps } from 'expo-image';
-import { createVideoPlayer, type VideoPlayer } from 'expo-video';
+import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
 import { fileUrl, type LocalFile } from '../../device/files';
 
 export interface Stills {
   /** A small picture of the keyframe `atS` into the recording. Ask for one at a time. */
-  at(file: LocalFile, chapter: Chapter, atS: number): Promise<ImageProps['source']>;
+  at(file: LocalFile, chapter: Chapter, atS: number): Promise<VideoThumbnail | { uri: string }>;
   close(): void;
 }
 
