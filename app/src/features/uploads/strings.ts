@@ -25,7 +25,8 @@ export const strings = defineStrings({
   ja: {
     dropTitle: 'フォルダやカードごとドロップ',
     phoneTitle: '今日のライディングを公開',
-    pitch: 'その時間に海にいたサーファーに届きます。1本あたり2秒〜10分、2GBまで。回しっぱなしの動画も、ここでライドを切り出せます。',
+    pitch:
+      'その時間に海にいたサーファーに届きます。1本あたり2秒〜10分、2GBまで。回しっぱなしの動画も、ここでライドを切り出せます。',
     dropNow: 'ドロップで追加',
     chooseVideos: '動画を選ぶ',
     chooseFolder: 'フォルダを選ぶ',

@@ -89,8 +89,21 @@ const useStyles = themedStyles((colors) => ({
   },
   faded: { backgroundColor: `${colors.ground}99` },
   chosen: { borderColor: colors.sea, backgroundColor: `${colors.sea}33` },
-  overPicture: { position: 'absolute', width: '100%', aspectRatio: 4 / 3, alignItems: 'flex-end', justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  playTarget: { width: TARGET, height: TARGET, padding: space.xs, alignItems: 'flex-end', justifyContent: 'flex-end' },
+  overPicture: {
+    position: 'absolute',
+    width: '100%',
+    aspectRatio: 4 / 3,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  playTarget: {
+    width: TARGET,
+    height: TARGET,
+    padding: space.xs,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+  },
   play: { padding: space.sm, borderRadius: radius.round, backgroundColor: overFootage.scrim },
   shrink: { flexShrink: 1 },
   tick: {

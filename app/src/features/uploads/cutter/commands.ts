@@ -1,8 +1,28 @@
-import { dropAt, keepRide, markAt, markIn, markOut, suggestionAt, type Cuttable, type Span } from '@surf/core/uploads';
+import {
+  dropAt,
+  keepRide,
+  markAt,
+  markIn,
+  markOut,
+  suggestionAt,
+  type Cuttable,
+  type Span,
+} from '@surf/core/uploads';
 import type { History } from './use-marking';
 import type { Playhead } from './use-playhead';
 
-type Name = 'playPause' | 'keep' | 'markIn' | 'markOut' | 'drop' | 'undo' | 'redo' | 'previous' | 'next' | 'zoomIn' | 'zoomOut';
+type Name =
+  | 'playPause'
+  | 'keep'
+  | 'markIn'
+  | 'markOut'
+  | 'drop'
+  | 'undo'
+  | 'redo'
+  | 'previous'
+  | 'next'
+  | 'zoomIn'
+  | 'zoomOut';
 
 /** What a key or a button does. One that cannot be done now is missing. */
 export type Commands = Partial<Record<Name, () => void>>;
@@ -23,7 +43,8 @@ export function commandsFor({ on, history, suggestions, playhead, spanS, setSpan
   const { marking, change, undo, redo } = history;
   const { atS, rate } = playhead;
   const startsS = [...marking.marks, ...suggestions].map(({ startS }) => startS).sort((a, b) => a - b);
-  const goTo = (toS: number | undefined): Commands[Name] => (toS === undefined ? undefined : () => playhead.seek(toS));
+  const goTo = (toS: number | undefined): Commands[Name] =>
+    toS === undefined ? undefined : () => playhead.seek(toS);
   const droppable = markAt(marking, atS) >= 0 || suggestionAt(suggestions, atS) || marking.inS !== null;
   return {
     undo,

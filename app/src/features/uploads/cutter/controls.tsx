@@ -49,7 +49,12 @@ export function Controls({ commands, playhead, atSuggestion, trimming, finish }:
       <Column gap="sm" justify="space-between" style={wide && styles.across}>
         <Row gap="xs" wrap justify="space-between">
           <IconButton icon={SkipBack} label={t.previous} {...doing('previous')} />
-          <IconButton kind="secondary" icon={rate ? Pause : Play} label={rate ? t.pause : t.play} {...doing('playPause')} />
+          <IconButton
+            kind="secondary"
+            icon={rate ? Pause : Play}
+            label={rate ? t.pause : t.play}
+            {...doing('playPause')}
+          />
           <IconButton icon={SkipForward} label={t.next} {...doing('next')} />
           <Button
             kind="plain"
@@ -62,8 +67,18 @@ export function Controls({ commands, playhead, atSuggestion, trimming, finish }:
           <IconButton icon={ZoomIn} label={t.zoomIn} {...doing('zoomIn')} />
         </Row>
         <Row gap={wide ? 'sm' : 'xs'}>
-          <Button {...small} icon={wide ? ArrowLeftToLine : undefined} label={t.markIn} {...doing('markIn')} />
-          <Button {...small} icon={wide ? ArrowRightToLine : undefined} label={t.markOut} {...doing('markOut')} />
+          <Button
+            {...small}
+            icon={wide ? ArrowLeftToLine : undefined}
+            label={t.markIn}
+            {...doing('markIn')}
+          />
+          <Button
+            {...small}
+            icon={wide ? ArrowRightToLine : undefined}
+            label={t.markOut}
+            {...doing('markOut')}
+          />
           <IconButton icon={X} label={atSuggestion ? t.reject : t.drop} {...doing('drop')} />
           <IconButton icon={Undo} label={t.undo} {...doing('undo')} />
         </Row>

@@ -12,7 +12,7 @@ import { useQueue } from '../queue/store';
 import { addRead } from '../review/add-files';
 import { changeClips, draftClips, removeClips, useDraft, type DraftClip } from '../review/draft';
 import type { Read } from '../review/read-card';
-import { changeRecording, closeRecording, filesOf, nameOf, type LongRecording } from './store';
+import { changeRecording, closeRecording, nameOf, pathsOf, type LongRecording } from './store';
 
 const secondsIn = (marks: Mark[]): number => marks.reduce((sum, { startS, endS }) => sum + endS - startS, 0);
 
@@ -23,7 +23,10 @@ function stampLaterBy(stamp: Stamp, seconds: number): Stamp | null {
 
 /** A chapter with the satellites' time is believed over the first one's stamp, which may be a guess. */
 function timeAt({ parts }: LongRecording, { chapters }: Recording, atS: number): FileTime {
-  const proving = Math.max(0, parts.findIndex(({ footage }) => footage.timeTrusted));
+  const proving = Math.max(
+    0,
+    parts.findIndex(({ footage }) => footage.timeTrusted),
+  );
   return laterBy(parts[proving]?.footage ?? NO_TIME, atS - (chapters[proving]?.startS ?? 0));
 }
 
@@ -94,8 +97,8 @@ export async function cutMarks({ recording, opened, spots, signal, onProgress }:
     changeRecording(recording.id, ({ marking }) => ({ marking: { ...marking, marks } }));
     const chosenWithIt = useDraft.getState().left.filter(({ why }) => why !== 'repeat');
     clearFinished();
-    await addRead({ good, left }, spots);
-    const rest = leftAs('recording', recording.clipId ? [] : filesOf(recording).map((file) => file.path ?? file.name));
+    if (good.length + left.length > 0) await addRead({ good, left }, spots);
+    const rest = leftAs('recording', pathsOf(recording));
     if (draftClips().length > 0)
       useDraft.setState((draft) => ({ left: joinLeft(joinLeft(chosenWithIt, draft.left), rest) }));
   }

@@ -21,7 +21,9 @@ import { strings } from './strings';
 import { useOpened } from './use-opened';
 
 function BackToFilm(): ReactNode {
-  return <Button kind="secondary" label={useStrings(strings).toFilm} onPress={() => router.dismissTo('/film')} />;
+  return (
+    <Button kind="secondary" label={useStrings(strings).toFilm} onPress={() => router.dismissTo('/film')} />
+  );
 }
 
 function ChooseAgain({ recording, body }: { recording: LongRecording; body: string }): ReactNode {
@@ -30,7 +32,11 @@ function ChooseAgain({ recording, body }: { recording: LongRecording; body: stri
   const files = filesOf(recording);
   const wanted = isAtHand(recording) ? files : files.filter((file) => !isAvailable(file));
   return (
-    <EmptyState icon={FolderOpen} title={t.chooseAgainTitle} body={`${body}\n${wanted.map(({ name }) => name).join(', ')}`}>
+    <EmptyState
+      icon={FolderOpen}
+      title={t.chooseAgainTitle}
+      body={`${body}\n${wanted.map(({ name }) => name).join(', ')}`}
+    >
       <Button label={t.chooseAgain} busy={intake.busy} onPress={() => intake.take(chooseVideos())} />
     </EmptyState>
   );
@@ -43,7 +49,8 @@ function Opening({ recording }: { recording: LongRecording }): ReactNode {
   if (!('error' in opened)) return <Editor recording={recording} opened={opened} />;
   const { error } = opened;
   if (!(error instanceof CannotCut)) return <ChooseAgain recording={recording} body={t.unread} />;
-  const title = error.why === 'format' ? t.cannotCut(formatName(error.format, nameOf(recording))) : t.refusals[error.why];
+  const title =
+    error.why === 'format' ? t.cannotCut(formatName(error.format, nameOf(recording))) : t.refusals[error.why];
   return (
     <EmptyState icon={FileX} title={title} body={t.cutElsewhere}>
       <BackToFilm />
@@ -53,7 +60,9 @@ function Opening({ recording }: { recording: LongRecording }): ReactNode {
 
 /** After a reload, the review gets a trimmed clip's file back first. */
 function useReviewedFile(recording: LongRecording | undefined): void {
-  const file = useDraft(({ outings }) => outings.flatMap(({ clips }) => clips).find(({ id }) => id === recording?.clipId)?.file);
+  const file = useDraft(
+    ({ outings }) => outings.flatMap(({ clips }) => clips).find(({ id }) => id === recording?.clipId)?.file,
+  );
   useEffect(() => {
     if (recording && file && file.uri !== recording.parts[0].file.uri)
       changeRecording(recording.id, ({ parts: [part] }) => ({ parts: [{ ...part, file }] }));
@@ -76,7 +85,12 @@ export function CutterScreen(): ReactNode {
     <ForcedScheme value="dark">
       {/* A swipe along the filmstrip must not go back. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
-      <Screen fill width="wide" title={recording?.clipId ? t.trim : t.title} subtitle={facts?.filter(Boolean).join(' · ')}>
+      <Screen
+        fill
+        width="wide"
+        title={recording?.clipId ? t.trim : t.title}
+        subtitle={facts?.filter(Boolean).join(' · ')}
+      >
         {!recording ? (
           <EmptyState icon={Scissors} title={t.notHere} body={t.notHereBody}>
             <BackToFilm />

@@ -7,7 +7,9 @@ import { writeCutFile } from './device/cut-files';
 export { openStills, unplayableCodec } from './device/stills';
 
 export const openFiles = (files: LocalFile[]): Promise<Recording> =>
-  openRecording(files.map((file) => ({ size: file.size, read: (start, end) => readRange(file, start, end) })));
+  openRecording(
+    files.map((file) => ({ size: file.size, read: (start, end) => readRange(file, start, end) })),
+  );
 
 /** `onProgress` may throw, to stop. */
 export const makeCut = (
@@ -16,4 +18,6 @@ export const makeCut = (
   cut: Span & { time: FileTime },
   onProgress: (doneS: number) => void,
 ): Promise<LocalFile> =>
-  writeCutFile(async (write) => cutName(recordingName, cut.startS) + (await writeCut(recording, cut, write, onProgress)));
+  writeCutFile(
+    async (write) => cutName(recordingName, cut.startS) + (await writeCut(recording, cut, write, onProgress)),
+  );

@@ -39,16 +39,22 @@ export function Editor({ recording, opened }: { recording: LongRecording; opened
 
   const untouched = trimming && marking.marks.length + marking.rejected.length === 0;
   useEffect(() => {
-    if (untouched) changeRecording(id, (now) => ({ marking: keep(on, now.marking, { startS: 0, endS: on.durationS }) }));
+    if (untouched)
+      changeRecording(id, (now) => ({ marking: keep(on, now.marking, { startS: 0, endS: on.durationS }) }));
   }, [untouched, id, on]);
 
   const { atS } = playhead;
-  const place = Math.max(0, on.chapters.findLastIndex(({ startS }) => startS <= atS + 1e-4));
+  const place = Math.max(
+    0,
+    on.chapters.findLastIndex(({ startS }) => startS <= atS + 1e-4),
+  );
   const [chapter, file] = [on.chapters[place], parts[place]?.file];
-  const atSuggestion = marking.inS === null && markAt(marking, atS) < 0 && Boolean(suggestionAt(suggestions, atS));
+  const atSuggestion =
+    marking.inS === null && markAt(marking, atS) < 0 && Boolean(suggestionAt(suggestions, atS));
   const status = [
     searched !== null && searched < 1 && t.searching(Math.floor(100 * searched)),
-    (suggestions.length > 0 || (searched === 1 && marking.marks.length === 0)) && t.suggestions(suggestions.length),
+    (suggestions.length > 0 || (searched === 1 && marking.marks.length === 0)) &&
+      t.suggestions(suggestions.length),
   ].filter(Boolean);
   const hint = trimming || marking.marks.length > 0 ? t.snapHint : t.firstHint;
   const onBusy = (busy: boolean): void => {
@@ -58,7 +64,11 @@ export function Editor({ recording, opened }: { recording: LongRecording; opened
 
   return (
     <ScrollView contentContainerStyle={styles.page}>
-      <View style={styles.stage} onStartShouldSetResponder={() => true} onResponderRelease={commands.playPause}>
+      <View
+        style={styles.stage}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={commands.playPause}
+      >
         {chapter && file && !cutting && <Stage key={file.uri} {...{ file, chapter, playhead }} />}
       </View>
       <Column style={styles.inset}>

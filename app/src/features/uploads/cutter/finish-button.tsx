@@ -34,7 +34,13 @@ export function FinishButton({ recording, opened, onBusy }: Props): ReactNode {
       setPercent(0);
       onBusy(true);
       try {
-        await cutMarks({ recording, opened, spots, signal, onProgress: (done) => setPercent(Math.floor(100 * done)) });
+        await cutMarks({
+          recording,
+          opened,
+          spots,
+          signal,
+          onProgress: (done) => setPercent(Math.floor(100 * done)),
+        });
         router.dismissTo('/film');
       } catch {
         setFailed(!signal.aborted);
@@ -43,6 +49,7 @@ export function FinishButton({ recording, opened, onBusy }: Props): ReactNode {
       }
     },
     scope: { id: 'intake' },
+    gcTime: 0,
   });
   const count = recording.marking.marks.length;
   const stop = (): void => (failed ? setFailed(false) : stopping.current?.abort());

@@ -6,7 +6,7 @@ import { Button } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { Notice } from '@/ui/feedback';
 import { openCutter } from './open';
-import { closeRecording, lengthOf, nameOf, useCutter, type LongRecording } from './store';
+import { closeRecording, isCut, lengthOf, nameOf, useCutter, type LongRecording } from './store';
 import { strings } from './strings';
 
 function Waiting({ recording }: { recording: LongRecording }): ReactNode {
@@ -22,8 +22,16 @@ function Waiting({ recording }: { recording: LongRecording }): ReactNode {
       title={[nameOf(recording), lengthS > 0 && format.length(lengthS)].filter(Boolean).join(' · ')}
       text={uncut > 0 ? t.waitingMarks(uncut) : marks.length > 0 ? t.alreadyCut(marks.length) : t.tooLong}
     >
-      <Button kind="secondary" label={marks.length > 0 ? t.carryOn : t.title} onPress={() => openCutter(recording.id)} />
-      <Button kind="plain" label={t.putAway} onPress={() => (uncut > 0 ? setClosing(true) : closeRecording(recording))} />
+      <Button
+        kind="secondary"
+        label={marks.length > 0 ? t.carryOn : t.title}
+        onPress={() => openCutter(recording.id)}
+      />
+      <Button
+        kind="plain"
+        label={t.putAway}
+        onPress={() => (uncut > 0 ? setClosing(true) : closeRecording(recording))}
+      />
       {closing && (
         <ConfirmSheet
           title={t.putAwayTitle}
@@ -39,8 +47,6 @@ function Waiting({ recording }: { recording: LongRecording }): ReactNode {
 
 /** The recordings that were chosen and are too long to be clips. `uncutOnly` leaves out those that are dealt with. */
 export function LongRecordings({ uncutOnly }: { uncutOnly?: boolean }): ReactNode {
-  const isCut = ({ marking: { marks } }: LongRecording): boolean =>
-    marks.length > 0 && marks.every(({ fingerprint }) => fingerprint);
   return useCutter(({ recordings }) => recordings)
     .filter((recording) => !recording.clipId && !(uncutOnly && isCut(recording)))
     .map((recording) => <Waiting key={recording.id} recording={recording} />);

@@ -12,7 +12,9 @@ export function openChosen(picked: Picked[]): void {
   const names = new Set(picked.flatMap((file) => ('name' in file ? file.name : [])));
   const [only, ...more] = useCutter
     .getState()
-    .recordings.filter((each) => !each.clipId && isAtHand(each) && filesOf(each).some(({ name }) => names.has(name)));
+    .recordings.filter(
+      (each) => !each.clipId && isAtHand(each) && filesOf(each).some(({ name }) => names.has(name)),
+    );
   if (only && more.length === 0 && (picked.length <= only.parts.length || draftClips().length === 0))
     openCutter(only.id);
 }

@@ -19,7 +19,15 @@ const INTO_FRAME_S = 0.004;
 const REPORT_EVERY_S = 0.05;
 
 /** Plays one chapter, and hands the playhead on to the next. */
-export function Stage({ file, chapter, playhead }: { file: LocalFile; chapter: Chapter; playhead: Playhead }): ReactNode {
+export function Stage({
+  file,
+  chapter,
+  playhead,
+}: {
+  file: LocalFile;
+  chapter: Chapter;
+  playhead: Playhead;
+}): ReactNode {
   const t = useStrings(strings);
   const player = useVideoPlayer(playableUrl(file));
   const { atS, rate, seeks } = playhead;
@@ -60,7 +68,13 @@ export function Stage({ file, chapter, playhead }: { file: LocalFile; chapter: C
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      <VideoView player={player} nativeControls={false} playsInline contentFit="contain" style={styles.video} />
+      <VideoView
+        player={player}
+        nativeControls={false}
+        playsInline
+        contentFit="contain"
+        style={styles.video}
+      />
       {unplayable && (
         <View style={styles.notice}>
           <Notice tone="warning" text={`${t.cannotShow(unplayable)} ${t.cutByTime}`} />

@@ -29,7 +29,10 @@ export const useCutter = accountStore<{ recordings: LongRecording[] }>('cutter',
 export const findRecording = (id: string): LongRecording | undefined =>
   useCutter.getState().recordings.find((recording) => recording.id === id);
 
-export const changeRecording = (id: string, change: (recording: LongRecording) => Partial<LongRecording>): void =>
+export const changeRecording = (
+  id: string,
+  change: (recording: LongRecording) => Partial<LongRecording>,
+): void =>
   useCutter.setState(({ recordings }) => ({
     recordings: recordings.map((each) => (each.id === id ? { ...each, ...change(each) } : each)),
   }));
@@ -55,7 +58,9 @@ export function putRecording(parts: LongRecording['parts'], more: Partial<LongRe
 /** Forgets the marks, and deletes the app's duplicate unless the review owns it. */
 export function closeRecording(recording: LongRecording): void {
   if (!recording.clipId) filesOf(recording).forEach(discardFile);
-  useCutter.setState(({ recordings }) => ({ recordings: recordings.filter(({ id }) => id !== recording.id) }));
+  useCutter.setState(({ recordings }) => ({
+    recordings: recordings.filter(({ id }) => id !== recording.id),
+  }));
 }
 
 /** A recording that is chosen again keeps its marks, and takes back whichever of its files these are. */
@@ -76,6 +81,12 @@ export async function addRecording(chosen: Part[]): Promise<void> {
   if (first) putRecording([first, ...rest]);
 }
 
-/** The names of the recordings of which the server will get only cuts. */
+export const isCut = ({ marking: { marks } }: LongRecording): boolean =>
+  marks.length > 0 && marks.every(({ fingerprint }) => fingerprint);
+
+export const pathsOf = (recording: LongRecording): string[] =>
+  recording.clipId ? [] : filesOf(recording).map((file) => file.path ?? file.name);
+
+/** The files of the recordings that still wait to be cut. */
 export const uncutNames = (): string[] =>
-  useCutter.getState().recordings.flatMap((each) => (each.clipId ? [] : filesOf(each).map((file) => file.path ?? file.name)));
+  useCutter.getState().recordings.flatMap((each) => (isCut(each) ? [] : pathsOf(each)));

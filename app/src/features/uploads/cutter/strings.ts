@@ -6,7 +6,8 @@ export const strings = defineStrings({
     title: 'Cut out the rides',
     trim: 'Trim',
     chapters: (count: number) => `${count} chapters`,
-    tooLong: 'This recording is too long or too large to be one clip. Only the rides that you cut from it are uploaded.',
+    tooLong:
+      'This recording is too long or too large to be one clip. Only the rides that you cut from it are uploaded.',
     waitingMarks: (count: number) => `${counted(count, 'ride is', 'rides are')} marked, and not yet cut.`,
     alreadyCut: (count: number) => `You cut ${counted(count, 'ride')} from it.`,
     carryOn: 'Carry on cutting',
@@ -16,7 +17,8 @@ export const strings = defineStrings({
     firstHint: 'Play, and press Keep just after a ride.',
     snapHint: 'A cut starts on a tick, so no quality is lost.',
     searching: (percent: number) => `Looking for rides: ${percent}%`,
-    suggestions: (count: number) => (count > 0 ? counted(count, 'suggestion') : 'No rides found. Mark them by hand.'),
+    suggestions: (count: number) =>
+      count > 0 ? counted(count, 'suggestion') : 'No rides found. Mark them by hand.',
     suggested: 'A ride?',
     position: 'Place in the recording',
     handles: { startS: 'Start of the cut', endS: 'End of the cut' },
@@ -38,8 +40,10 @@ export const strings = defineStrings({
     review: (count: number) => (count > 0 ? `Review ${counted(count, 'clip')}` : 'Review'),
     trimDone: 'Use this part',
     cutting: (count: number) => `Cutting ${counted(count, 'clip')}`,
-    lossless: 'The cuts are made on this device, in the camera’s own quality. Nothing is uploaded until you publish.',
-    cutFailed: 'The cutting stopped. Check that the card is still in and that this device has free space. Your marks are kept.',
+    lossless:
+      'The cuts are made on this device, in the camera’s own quality. Nothing is uploaded until you publish.',
+    cutFailed:
+      'The cutting stopped. Check that the card is still in and that this device has free space. Your marks are kept.',
     tryAgain: 'Try again',
     cannotShow: (format: string) => `${format} video cannot be played here.`,
     cutByTime: 'You can still cut it by time, or open it in another browser or on another device.',
@@ -61,7 +65,8 @@ export const strings = defineStrings({
     title: 'ライドを切り出す',
     trim: 'トリミング',
     chapters: (count) => `${count}チャプター`,
-    tooLong: '1本のクリップにするには長すぎるか、大きすぎる動画です。切り出したライドだけがアップロードされます。',
+    tooLong:
+      '1本のクリップにするには長すぎるか、大きすぎる動画です。切り出したライドだけがアップロードされます。',
     waitingMarks: (count) => `マークした${count}本が、まだ切り出されていません。`,
     alreadyCut: (count) => `${count}本を切り出しました。`,
     carryOn: '切り出しを続ける',
@@ -71,7 +76,8 @@ export const strings = defineStrings({
     firstHint: 'ライドが終わったら「残す」を押します。',
     snapHint: '画質を保つため、開始位置は目盛りに合います。',
     searching: (percent) => `ライドを探しています ${percent}%`,
-    suggestions: (count) => (count > 0 ? `候補 ${count}本` : '候補は見つかりませんでした。手動でマークできます。'),
+    suggestions: (count) =>
+      count > 0 ? `候補 ${count}本` : '候補は見つかりませんでした。手動でマークできます。',
     suggested: '候補',
     position: '再生位置',
     handles: { startS: '切り出しの開始位置', endS: '切り出しの終了位置' },
@@ -94,7 +100,8 @@ export const strings = defineStrings({
     trimDone: 'この範囲を使う',
     cutting: (count) => `${count}本を切り出しています`,
     lossless: '撮影時の画質のまま、この端末で切り出します。公開するまでは何もアップロードされません。',
-    cutFailed: '切り出しが途中で止まりました。カードの接続と端末の空き容量を確認してください。マークは残っています。',
+    cutFailed:
+      '切り出しが途中で止まりました。カードの接続と端末の空き容量を確認してください。マークは残っています。',
     tryAgain: 'もう一度試す',
     cannotShow: (format) => `${format}の動画はここでは再生できません。`,
     cutByTime: '時間を指定して切り出すか、別のブラウザや端末で開いてください。',

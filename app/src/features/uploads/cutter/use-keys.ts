@@ -6,8 +6,12 @@ import type { Playhead } from './use-playhead';
 
 function actionOf(event: KeyboardEvent, commands: Commands, playhead: Playhead): (() => void) | undefined {
   // With Japanese input on, `key` is not the letter.
-  const key = /^[ -~]+$/.test(event.key) && event.key !== 'Process' ? event.key.toLowerCase() : event.code.slice(3).toLowerCase();
-  if (event.metaKey || event.ctrlKey) return key === 'z' ? commands[event.shiftKey ? 'redo' : 'undo'] : undefined;
+  const key =
+    /^[ -~]+$/.test(event.key) && event.key !== 'Process'
+      ? event.key.toLowerCase()
+      : event.code.slice(3).toLowerCase();
+  if (event.metaKey || event.ctrlKey)
+    return key === 'z' ? commands[event.shiftKey ? 'redo' : 'undo'] : undefined;
   const stepS = event.shiftKey ? 10 : 1;
   const held: Record<string, (() => void) | undefined> = {
     arrowleft: () => playhead.step(-stepS),
@@ -48,7 +52,8 @@ export function useKeys(commands: Commands, playhead: Playhead): void {
       const onKey = (event: KeyboardEvent): void => {
         const target = event.target instanceof Element ? event.target : null;
         const taken = target?.closest('[aria-modal]') ?? (event.key === ' ' && target?.closest('button'));
-        const action = !taken && !event.altKey && actionOf(event, latest.current.commands, latest.current.playhead);
+        const action =
+          !taken && !event.altKey && actionOf(event, latest.current.commands, latest.current.playhead);
         if (!action) return;
         event.preventDefault();
         action();

@@ -12,7 +12,10 @@ export interface History {
 
 /** Every change is saved at once. The steps back last until the cutter is closed. */
 export function useMarking({ id, marking }: LongRecording): History {
-  const [{ past, future }, setSteps] = useState<{ past: Marking[]; future: Marking[] }>({ past: [], future: [] });
+  const [{ past, future }, setSteps] = useState<{ past: Marking[]; future: Marking[] }>({
+    past: [],
+    future: [],
+  });
   const go = (next: Marking, before: Marking[], after: Marking[]): void => {
     changeRecording(id, () => ({ marking: next }));
     setSteps({ past: before, future: after });

@@ -15,7 +15,10 @@ type Task = Stretch & { atS: number; shiftS: number };
 function tasksOf(parts: Part[], { chapters, keyframesS }: Recording): Task[] {
   return chapters.flatMap(({ startS, endS, shiftS }, place) => {
     const file = parts[place]?.file;
-    const marksS = Array.from({ length: Math.ceil((endS - startS) / STRETCH_S) }, (_, n) => startS + n * STRETCH_S);
+    const marksS = Array.from(
+      { length: Math.ceil((endS - startS) / STRETCH_S) },
+      (_, n) => startS + n * STRETCH_S,
+    );
     const startsS = [...new Set(marksS.map((atS) => Math.max(startS, keyframeBefore(keyframesS, atS))))];
     return startsS.flatMap((atS, n) => {
       const untilS = Math.min(endS, (startsS[n + 1] ?? endS) + OVERLAP_S);
@@ -27,14 +30,24 @@ function tasksOf(parts: Part[], { chapters, keyframesS }: Recording): Task[] {
 async function work(id: string, spotter: Spotter, waiting: Task[]): Promise<void> {
   for (let task = waiting.shift(); task; task = waiting.shift()) {
     const { atS, shiftS } = task;
-    const rides = (await spotter.look(task)).map(({ startS, endS }) => ({ startS: startS + shiftS, endS: endS + shiftS }));
-    changeRecording(id, ({ found, searchedS }) => ({ found: [...found, ...rides], searchedS: [...searchedS, atS] }));
+    const rides = (await spotter.look(task)).map(({ startS, endS }) => ({
+      startS: startS + shiftS,
+      endS: endS + shiftS,
+    }));
+    changeRecording(id, ({ found, searchedS }) => ({
+      found: [...found, ...rides],
+      searchedS: [...searchedS, atS],
+    }));
   }
   spotter.close();
 }
 
 /** Looks for rides while it is `wanted`, from where it last stopped. Gives the share done, or null where it cannot run. */
-export function useSearch({ id, parts, searchedS }: LongRecording, recording: Recording, wanted: boolean): number | null {
+export function useSearch(
+  { id, parts, searchedS }: LongRecording,
+  recording: Recording,
+  wanted: boolean,
+): number | null {
   const tasks = useMemo(() => tasksOf(parts, recording), [parts, recording]);
   const [running, setRunning] = useState(false);
   useEffect(() => {

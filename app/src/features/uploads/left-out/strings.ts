@@ -4,7 +4,8 @@ import { defineStrings } from '@/platform/i18n';
 export const strings = defineStrings({
   en: {
     kinds: {
-      recording: (count: number) => `The rest of ${counted(count, 'recording')}, which is only on the card or in your own files`,
+      recording: (count: number) =>
+        `The rest of ${counted(count, 'recording')}, which is only on the card or in your own files`,
       other_video: (count: number) => `${counted(count, 'video')} in a format that cannot be uploaded`,
       unopened: (count: number) =>
         `${counted(count, 'folder or file', 'folders or files')} that could not be opened`,

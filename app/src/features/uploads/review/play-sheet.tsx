@@ -59,11 +59,23 @@ export function PlaySheet({ outings, id, onShow }: Props): ReactNode {
         {outing[0] !== shown && <Chip icon={Layers} label={t.sameRider} selected={stacked} onPress={stack} />}
       </Row>
       <Row justify="space-between">
-        <IconButton kind="secondary" icon={ChevronLeft} label={t.previous} disabled={!previous} onPress={() => onShow(previous?.id ?? id)} />
+        <IconButton
+          kind="secondary"
+          icon={ChevronLeft}
+          label={t.previous}
+          disabled={!previous}
+          onPress={() => onShow(previous?.id ?? id)}
+        />
         <Text kind="strong" role="status">
           {place + 1} / {all.length}
         </Text>
-        <IconButton kind="secondary" icon={ChevronRight} label={t.next} disabled={!next} onPress={() => onShow(next?.id ?? id)} />
+        <IconButton
+          kind="secondary"
+          icon={ChevronRight}
+          label={t.next}
+          disabled={!next}
+          onPress={() => onShow(next?.id ?? id)}
+        />
       </Row>
     </Sheet>
   );

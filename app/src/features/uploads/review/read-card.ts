@@ -62,7 +62,14 @@ export async function readCard(
   const inspected = (await inspectAll(files)).flatMap(({ file, footage }) => {
     if (!footage) return leave(file, 'unopened');
     const { sizeBytes, problem, video } = footage;
-    return { file, footage, sizeBytes, problem, path: file.path ?? file.name, durationS: video?.durationS ?? 0 };
+    return {
+      file,
+      footage,
+      sizeBytes,
+      problem,
+      path: file.path ?? file.name,
+      durationS: video?.durationS ?? 0,
+    };
   });
   const long = longRecordingsAmong(inspected);
   const toCut = new Set(long.flat());

@@ -173,7 +173,11 @@ export function ReviewScreen({ intake }: { intake: Intake }): ReactNode {
         </>
       }
     >
-      <ClipGrid sections={[{ key: 'top', header: top, clips: [] }, ...sections]} selection={selection} onPlay={setPlaying} />
+      <ClipGrid
+        sections={[{ key: 'top', header: top, clips: [] }, ...sections]}
+        selection={selection}
+        onPlay={setPlaying}
+      />
       {playing && <PlaySheet outings={sections.map(({ clips }) => clips)} id={playing} onShow={setPlaying} />}
       {discarding && (
         <ConfirmSheet

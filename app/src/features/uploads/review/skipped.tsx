@@ -19,7 +19,7 @@ export function Skipped(): ReactNode {
   const t = useStrings(strings);
   const { left, outings } = useDraft();
   const [open, setOpen] = useState(false);
-  const cutting = useCutter(({ recordings }) => recordings.length > 0);
+  const cutting = useCutter(({ recordings }) => recordings.some(({ clipId }) => !clipId));
   const fewNames = useFewNames();
   const reviewing = outings.length > 0;
   const repeats = countOf(left.filter(({ why }) => why === 'repeat'));

@@ -10,7 +10,9 @@ const AT_ONCE = 2;
 
 function openSpotter(): Native.Spotter {
   const worker = new Worker('/cutter/spotter.js', { type: 'module' });
-  const broken = new Promise<never>((_, reject) => (worker.onerror = () => reject(new Error('The worker failed'))));
+  const broken = new Promise<never>(
+    (_, reject) => (worker.onerror = () => reject(new Error('The worker failed'))),
+  );
   broken.catch(() => {});
   return {
     async look({ file, startS, endS }) {
@@ -25,6 +27,9 @@ function openSpotter(): Native.Spotter {
 }
 
 export const openSpotters: typeof Native.openSpotters = async () => {
-  const possible = onLaptop && 'VideoDecoder' in window && (await fetch(DETECTOR_PATH, { method: 'HEAD' })).ok;
-  return possible ? Array.from({ length: Math.min(AT_ONCE, navigator.hardwareConcurrency) }, openSpotter) : [];
+  const possible =
+    onLaptop && 'VideoDecoder' in window && (await fetch(DETECTOR_PATH, { method: 'HEAD' })).ok;
+  return possible
+    ? Array.from({ length: Math.min(AT_ONCE, navigator.hardwareConcurrency) }, openSpotter)
+    : [];
 };

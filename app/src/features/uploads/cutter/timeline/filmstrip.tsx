@@ -79,7 +79,8 @@ export function Filmstrip({ parts, opened, history, suggestions, playhead, spanS
 
   const ticksS = keyframesS.slice(keyframeIndex(keyframesS, fromS), keyframeIndex(keyframesS, toS) + 1);
   const mark = marking.marks[index];
-  const begun = marking.inS === null ? [] : [{ startS: marking.inS, endS: Math.max(marking.inS, middleS) + 2 / pxPerS }];
+  const begun =
+    marking.inS === null ? [] : [{ startS: marking.inS, endS: Math.max(marking.inS, middleS) + 2 / pxPerS }];
   return (
     <View {...scrub} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.strip}>
       {width > 0 && (
@@ -95,14 +96,19 @@ export function Filmstrip({ parts, opened, history, suggestions, playhead, spanS
               (span, place) =>
                 inView(span) && (
                   <View key={place} style={[styles.span, begun.includes(span) && styles.begun, placed(span)]}>
-                    {(span.endS - span.startS) * pxPerS > 56 && <Badge onFootage label={format.length(span.endS - span.startS)} />}
+                    {(span.endS - span.startS) * pxPerS > 56 && (
+                      <Badge onFootage label={format.length(span.endS - span.startS)} />
+                    )}
                   </View>
                 ),
             )}
           </View>
           {ticksS.length * LEAST_TICK_PX < width &&
             ticksS.map((atS) => (
-              <View key={atS} style={[styles.tick, atS === mark?.startS && styles.snapped, { left: xOf(atS) }]} />
+              <View
+                key={atS}
+                style={[styles.tick, atS === mark?.startS && styles.snapped, { left: xOf(atS) }]}
+              />
             ))}
           <View style={styles.handles}>
             {mark &&
@@ -132,10 +138,26 @@ const useStyles = themedStyles((colors) => ({
   strip: { height: 94, overflow: 'hidden', cursor: 'pointer', userSelect: 'none' },
   film: { ...FILM, pointerEvents: 'none' },
   handles: { ...FILM, pointerEvents: 'box-none' },
-  span: { position: 'absolute', top: 0, bottom: 0, padding: 2, overflow: 'hidden', borderWidth: 3, borderColor: colors.accent },
+  span: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    padding: 2,
+    overflow: 'hidden',
+    borderWidth: 3,
+    borderColor: colors.accent,
+  },
   suggested: { borderStyle: 'dashed', borderColor: colors.sea },
   begun: { borderStyle: 'dashed' },
   tick: { position: 'absolute', top: 82, width: 2, height: 5, marginLeft: -1, backgroundColor: colors.muted },
   snapped: { top: 78, width: 4, height: 14, marginLeft: -2, backgroundColor: colors.accent },
-  playhead: { position: 'absolute', top: 0, height: 84, width: 2, marginLeft: -1, backgroundColor: colors.ink, pointerEvents: 'none' },
+  playhead: {
+    position: 'absolute',
+    top: 0,
+    height: 84,
+    width: 2,
+    marginLeft: -1,
+    backgroundColor: colors.ink,
+    pointerEvents: 'none',
+  },
 }));

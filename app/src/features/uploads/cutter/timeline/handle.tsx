@@ -24,7 +24,11 @@ export function Handle({ edge, atS, x, pxPerS, onDrag, onDrop, onStep }: Props):
   const styles = useStyles();
   const format = useFormat();
   const isStart = edge === 'startS';
-  const drag = useDrag({ onStart: () => atS, onMove: (fromS, dx) => onDrag(fromS + dx / pxPerS), onEnd: onDrop });
+  const drag = useDrag({
+    onStart: () => atS,
+    onMove: (fromS, dx) => onDrag(fromS + dx / pxPerS),
+    onEnd: onDrop,
+  });
   return (
     <View
       {...drag}

@@ -24,7 +24,10 @@ const placed = ({ startS, endS }: Span, durationS: number): ViewStyle => ({
 const Rides = memo(function Rides({ durationS, marks, suggestions }: Omit<Props, 'playhead'>): ReactNode {
   const styles = useStyles();
   return [...suggestions, ...marks].map((span, place) => (
-    <View key={place} style={[styles.ride, place < suggestions.length && styles.suggested, placed(span, durationS)]} />
+    <View
+      key={place}
+      style={[styles.ride, place < suggestions.length && styles.suggested, placed(span, durationS)]}
+    />
   ));
 });
 
@@ -64,7 +67,22 @@ export function Overview({ playhead, ...rides }: Props): ReactNode {
 const useStyles = themedStyles((colors) => ({
   target: { height: TARGET, justifyContent: 'center', cursor: 'pointer' },
   track: { height: 14, borderRadius: radius.sm, backgroundColor: colors.sunken, pointerEvents: 'none' },
-  ride: { position: 'absolute', top: 0, bottom: 0, minWidth: 4, borderRadius: 2, backgroundColor: colors.accent },
+  ride: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    minWidth: 4,
+    borderRadius: 2,
+    backgroundColor: colors.accent,
+  },
   suggested: { top: 3, bottom: 3, backgroundColor: colors.sea },
-  playhead: { position: 'absolute', top: -6, bottom: -6, width: 4, marginLeft: -2, borderRadius: 2, backgroundColor: colors.ink },
+  playhead: {
+    position: 'absolute',
+    top: -6,
+    bottom: -6,
+    width: 4,
+    marginLeft: -2,
+    borderRadius: 2,
+    backgroundColor: colors.ink,
+  },
 }));

@@ -29,7 +29,8 @@ const Still = memo(function Still({ parts, opened, atS }: Source & { atS: number
   const [chapter, file] = [chapters[place], parts[place]?.file];
   const { data } = useQuery({
     queryKey: ['still', file?.uri, atS],
-    queryFn: ({ signal }) => (chapter && file ? inTurn(signal, () => opened.stills.at(file, chapter, atS)) : null),
+    queryFn: ({ signal }) =>
+      chapter && file ? inTurn(signal, () => opened.stills.at(file, chapter, atS)) : null,
     networkMode: 'always',
     staleTime: Infinity,
     gcTime: KEPT_MS,
@@ -41,7 +42,12 @@ const Still = memo(function Still({ parts, opened, atS }: Source & { atS: number
 });
 
 /** The keyframes between two times, as tiles that keep their places while the strip moves. */
-export function Pictures({ fromS, toS, pxPerS, ...source }: Source & { fromS: number; toS: number; pxPerS: number }): ReactNode {
+export function Pictures({
+  fromS,
+  toS,
+  pxPerS,
+  ...source
+}: Source & { fromS: number; toS: number; pxPerS: number }): ReactNode {
   const { durationS, keyframesS } = source.opened.recording;
   const tileS = TILE_PX / pxPerS;
   const first = Math.floor(Math.max(0, fromS) / tileS);
@@ -49,11 +55,16 @@ export function Pictures({ fromS, toS, pxPerS, ...source }: Source & { fromS: nu
     const startS = (first + n) * tileS;
     const lengthS = Math.min(tileS, durationS - startS);
     return (
-      <View key={first + n} style={[styles.tile, { left: (startS - fromS) * pxPerS, width: Math.max(0, lengthS * pxPerS - 1) }]}>
+      <View
+        key={first + n}
+        style={[styles.tile, { left: (startS - fromS) * pxPerS, width: Math.max(0, lengthS * pxPerS - 1) }]}
+      >
         <Still {...source} atS={keyframeBefore(keyframesS, startS + lengthS / 2)} />
       </View>
     );
   });
 }
 
-const styles = StyleSheet.create({ tile: { position: 'absolute', top: 0, bottom: 0, backgroundColor: '#FFFFFF14' } });
+const styles = StyleSheet.create({
+  tile: { position: 'absolute', top: 0, bottom: 0, backgroundColor: '#FFFFFF14' },
+});
