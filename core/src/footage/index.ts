@@ -1,6 +1,6 @@
 export { readFootage, type Footage, type FootageVideo } from './read-footage.ts';
 export { readHeaders } from './headers.ts';
-export { laterBy, NO_TIME, placeOf, timeOf, type CameraTags } from './tag-rules.ts';
+export { NO_TIME, placeOf, timeOf, type CameraTags } from './tag-rules.ts';
 export type { FileBytes } from './bytes.ts';
 export { chapterOf, chapterTime, type Take } from './chapters.ts';
 export { logCurveName, logNote, type LogCurve } from './log-curve.ts';

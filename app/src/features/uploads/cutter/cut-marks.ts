@@ -1,5 +1,5 @@
 import type { FileTime } from '@surf/core/clips';
-import { laterBy, NO_TIME } from '@surf/core/footage';
+import { laterBy, NO_TIME } from '@surf/core/footage/times';
 import type { Spot } from '@surf/core/spots';
 import type { Mark, Stamp } from '@surf/core/uploads';
 import type { Recording } from '@surf/core/uploads/cutting';

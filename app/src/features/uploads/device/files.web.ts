@@ -1,8 +1,11 @@
-import { forgetCut } from '../cutter/device/cut-files.web';
+import { forgetCut, forgetCuts } from '../cutter/device/cut-files.web';
 import { blobOf, blobs } from './blobs.web';
 import type * as Native from './files';
 
-export const dropKeptFiles: typeof Native.dropKeptFiles = () => blobs.clear();
+export const dropKeptFiles: typeof Native.dropKeptFiles = () => {
+  blobs.clear();
+  forgetCuts().catch(() => {});
+};
 
 /** The browser streams a slice from the disk, so its size costs no memory. */
 export const CHUNK_BYTES: typeof Native.CHUNK_BYTES = 64 * 1024 ** 2;

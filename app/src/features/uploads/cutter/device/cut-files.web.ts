@@ -1,7 +1,6 @@
 import { DAY_MS } from '@surf/core/common';
 import { create } from 'zustand';
 import { newId } from '@/platform/new-id';
-import { onSignOut } from '@/platform/store';
 import { blobOf, blobs, holdBlob } from '../../device/blobs.web';
 import type * as Native from './cut-files';
 
@@ -22,7 +21,9 @@ export function forgetCut(uri: string): void {
       .then((cuts) => cuts.removeEntry(uri))
       .catch(() => {});
 }
-onSignOut(async () => (await navigator.storage.getDirectory()).removeEntry(FOLDER, { recursive: true }));
+
+export const forgetCuts = async (): Promise<void> =>
+  (await navigator.storage.getDirectory()).removeEntry(FOLDER, { recursive: true });
 
 async function restore(): Promise<void> {
   for await (const [uri, entry] of await folder()) {
