@@ -16,7 +16,9 @@ async function restatesItself(file: string, unit: number, signal?: AbortSignal):
 /** Whether the picture changes size midway, as in recordings joined without encoding. The header gives only the first. */
 export async function changesSize({ file, facts }: Video, signal?: AbortSignal): Promise<boolean> {
   const unit = PARAMETER_SET[facts.codec];
-  const sizes = ['-skip_frame', 'nokey', '-select_streams', 'V:0', '-show_entries', 'frame=width,height'];
+  // A trim may hide the first keyframe, so the header's size counts too.
+  const entries = 'stream=width,height:frame=width,height';
+  const sizes = ['-skip_frame', 'nokey', '-select_streams', 'V:0', '-show_entries', entries];
   try {
     if (!unit || !(await restatesItself(file, unit, signal))) return false;
     const listing = await runVideoTool('ffprobe', [...sizes, '-of', 'csv=p=0', ...untrustedInput(file)], {

@@ -16,7 +16,7 @@ import {
 } from '../../../../test/edited-videos.ts';
 import { fileHolding, H264, lavfi } from '../../../../test/odd-videos.ts';
 import { startServer, type Person, type TestServer } from '../../../../test/server.ts';
-import { sampleVideo } from '../../../../test/videos.ts';
+import { generateVideo, sampleVideo } from '../../../../test/videos.ts';
 import { probeVideo } from '../../../services/video/index.ts';
 import { changesSize } from '../../../services/video/resizing.ts';
 import { startSurvey } from '../../uploads/survey.ts';
@@ -107,6 +107,9 @@ test('a picture that changes size gets a phone file and a playback of one size',
     ['256x144', 1],
     ['384x216', 2],
   ]);
+  expect(await resizes(await generateVideo('trimmed.mp4', ['-ss', '0.5', '-i', joined, '-c', 'copy']))).toBe(
+    true,
+  );
   const { id } = await bought(joined);
   await Promise.all([surfer.api.purchases.download({ id }), surfer.api.studio.playback({ id })]);
   await server.idle();
