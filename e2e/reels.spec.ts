@@ -60,7 +60,7 @@ test('a buyer from a shared link keeps their place through a failed payment, and
   const shared = () => page.evaluate(() => window.shared);
   const buy = () => button(page, /^Buy/).click();
   await page.goto(link);
-  await button(page, /8:00/).click();
+  await button(page, /^8:00.*Kai/).click();
   await page.getByText('1 / 2').waitFor();
   await page.keyboard.press('ArrowDown');
   await expect(page).toHaveURL(`${link}/${clips[1].id}`);
@@ -76,7 +76,7 @@ test('a buyer from a shared link keeps their place through a failed payment, and
   await button(page, 'Back to clips').click();
   await expect(page).toHaveURL(link);
 
-  await button(page, /8:10/).click();
+  await button(page, /^8:10.*Kai/).click();
   await buy();
   await button(page, 'Pay').click();
   await expect.poll(async () => (await timesOf(page))[0]).toBeGreaterThan(1.5);

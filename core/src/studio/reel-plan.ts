@@ -195,6 +195,9 @@ export function alignRides(
   sides: { clip: Footage; ride: FollowedRide | undefined }[],
   nudgeS = 0,
 ): { offsetsS: number[]; span: Span; leader: number } {
+  const [only, second] = sides;
+  // A lone clip keeps its own clock, and so its place when the ride changes.
+  if (only && !second) return { offsetsS: [0], span: spanAround(only.ride, only.clip), leader: 0 };
   const placed = sides.map(({ clip, ride }, side) => {
     const offsetS = Math.min((ride?.startS ?? 0) + (side > 0 ? nudgeS : 0), clip.durationS - 0.5);
     return { offsetS, endS: spanAround(ride, clip).endS - offsetS };
