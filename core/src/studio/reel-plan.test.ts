@@ -2,16 +2,8 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { frameFileName } from './file-name.ts';
 import { cropRect, cropShapes, shapeOf } from './crops.ts';
-import {
-  alignRides,
-  cropsOf,
-  followedRides,
-  followPath,
-  mainRide,
-  planCut,
-  reelFps,
-  sourceTime,
-} from './reel-plan.ts';
+import { alignRides, followedRides, followPath, mainRide } from './following.ts';
+import { cropsOf, overlaysFor, planCut, reelFps, sourceTime } from './reel-plan.ts';
 import { DEFAULT_REEL_STYLE, REEL_LIMITS } from './reels.ts';
 
 const footage = { width: 3840, height: 2160, fps: 60, durationS: 40 };
@@ -103,4 +95,19 @@ test('two rides share a clock from the shorter run-up to the later end', () => {
     offsetsS: [0.5, 0.2],
     span: { startS: -0.2 },
   });
+});
+
+test('lettering leaves the top to a rider who is up there', () => {
+  const whole = followPath(footage, undefined, 16 / 9, 'normal');
+  const overlays = (y) =>
+    overlaysFor(
+      { ...DEFAULT_REEL_STYLE, lettering: 'ja' },
+      ride(0, 2),
+      { shots: [[{ t: 1, x: 0, y, w: 0.1, h: 0.3 }]] },
+      whole,
+    );
+  expect([overlays(0.35), overlays(0.1)]).toEqual([
+    ['ja-top', 'credit'],
+    ['ja-bottom', 'credit'],
+  ]);
 });

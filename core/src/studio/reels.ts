@@ -101,8 +101,8 @@ const followedRideSchema = z.object({
 });
 export type FollowedRide = z.infer<typeof followedRideSchema>;
 
-const overlaysSchema = z.object({ credit: z.string(), ja: z.string(), latin: z.string() });
-export type Overlay = keyof z.infer<typeof overlaysSchema>;
+export const overlaySchema = z.enum(['credit', 'ja-top', 'ja-bottom', 'latin-top', 'latin-bottom']);
+export type Overlay = z.infer<typeof overlaySchema>;
 
 export const reelsContract = {
   rides: oc
@@ -116,7 +116,7 @@ export const reelsContract = {
       summary: 'The credit and lettering that a reel of a bought clip can carry, as SVG',
     })
     .input(byId)
-    .output(z.record(reelShapeSchema, overlaysSchema)),
+    .output(z.record(reelShapeSchema, z.record(overlaySchema, z.string()))),
   companions: oc
     .route({
       method: 'GET',

@@ -1,6 +1,7 @@
 import type { ClipCard } from '@surf/core/clips';
 import {
   followPath,
+  overlaysFor,
   REEL_SIZES,
   type CutPlan,
   type FollowedRide,
@@ -65,9 +66,8 @@ export function ReelPreview({ clip, rides, plan, style, room, ...playback }: Pro
         size={{ width: picture.width * scale, height: picture.height * scale }}
         rateAt={(atS) => (slow && atS >= slow.startS && atS < slow.endS ? slow.rate : 1)}
       />
-      {[style.lettering !== 'none' && style.lettering, style.credit && ('credit' as const)].map(
+      {overlaysFor(style, plan, ride, camera).map(
         (overlay) =>
-          overlay &&
           overlays && (
             <View key={overlay} style={[StyleSheet.absoluteFill, styles.overlay]}>
               <SvgXml xml={overlays[overlay]} {...size} />

@@ -11,8 +11,20 @@ import { SignedImage } from '@/ui/signed-image';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
 import { radius, space } from '@/ui/theme';
+import { useBoughtClip } from '../bought-clip';
 import { isUnderWay } from './queries';
 import { strings } from './strings';
+
+/** Stands in until the reel has a picture of its own. */
+function ClipPicture({ clipId }: { clipId: string }): ReactNode {
+  return (
+    <SignedImage
+      url={useBoughtClip(clipId).data?.thumbUrl ?? null}
+      blurRadius={6}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
 
 function Cover({ reel }: { reel: Reel }): ReactNode {
   const t = useStrings(strings);
@@ -27,7 +39,11 @@ function Cover({ reel }: { reel: Reel }): ReactNode {
       style={styles.cover}
     >
       <View style={styles.picture}>
-        <SignedImage url={reel.thumbUrl} style={StyleSheet.absoluteFill} />
+        {reel.thumbUrl ? (
+          <SignedImage url={reel.thumbUrl} style={StyleSheet.absoluteFill} />
+        ) : (
+          <ClipPicture clipId={reel.clipId} />
+        )}
         <Badge onFootage label={state} />
         {isUnderWay(reel) && <ProgressBar label={t.making} fraction={reel.progress} />}
       </View>

@@ -2,13 +2,13 @@ import {
   dateRules,
   INKS,
   letteringText,
+  overlaySchema,
   REEL_SIZES,
   typeset,
   type LetteringText,
   type Overlay,
   type Rect,
   type ReelShape,
-  type ReelStyle,
   type Size,
 } from '@surf/core/studio';
 import { eq } from 'drizzle-orm';
@@ -29,6 +29,7 @@ const MARGINS: Record<ReelShape, { top: number; bottom: number }> = {
   '16:9': { top: 0.075, bottom: 0.05 },
 };
 const TYPE = { ink: INKS.light.letters, weight: 'heavy' } as const;
+const CREDIT_HEIGHT = 64;
 /** A video camera, 30 by 20. */
 const CAMERA = 'M4 0h13a4 4 0 0 1 4 4v3l9-5v16l-9-5v3a4 4 0 0 1-4 4H4a4 4 0 0 1-4-4V4a4 4 0 0 1 4-4z';
 
@@ -41,19 +42,23 @@ interface Drawing {
 const even = (length: number): number => 2 * Math.ceil(length / 2);
 
 /** The frame studio's lettering. The footage behind it keeps changing, so it is always light on a dark wash. */
-function drawTitle(text: LetteringText | null, shape: ReelShape): Drawing {
+function drawTitle(text: LetteringText | null, shape: ReelShape, atTop: boolean): Drawing {
   const size = REEL_SIZES[shape];
   const block = typeset(orNotFound(text), size, (line) => setAcross(line, { ...TYPE, size: 1 }).length);
-  const [x, top] = [size.width / 2, size.height * MARGINS[shape].top];
-  const height = even(top + block.height + size.height * 0.14);
+  const margin = atTop
+    ? size.height * MARGINS[shape].top
+    : size.height * MARGINS[shape].bottom + 2 * CREDIT_HEIGHT;
+  const [x, top] = [size.width / 2, atTop ? margin : size.height - margin - block.height];
+  const height = even(margin + block.height + size.height * 0.14);
+  const area = { left: 0, top: atTop ? 0 : size.height - height, width: size.width, height };
   const markup = [
-    '<defs><linearGradient id="wash" x1="0" y1="0" x2="0" y2="1">',
+    `<defs><linearGradient id="wash" x1="0" y1="${Number(!atTop)}" x2="0" y2="${Number(atTop)}">`,
     ...[0.5, 0.5, 0.49, 0.46, 0.4, 0.28, 0.14, 0.04, 0].map(
       (opacity, stop) =>
         `<stop offset="${stop / 8}" stop-color="${INKS.light.wash}" stop-opacity="${opacity}"/>`,
     ),
     '</linearGradient></defs>',
-    box(0, 0, size.width, height, 'fill="url(#wash)"'),
+    box(0, area.top, size.width, height, 'fill="url(#wash)"'),
     ...[...block.title, block.date].map((line) =>
       centred(setAcross(line.text, { ...TYPE, ...line }), { x, y: top + line.baseline }),
     ),
@@ -61,13 +66,13 @@ function drawTitle(text: LetteringText | null, shape: ReelShape): Drawing {
       box(x + rule.left, top + rule.top, rule.width, rule.height, `fill="${TYPE.ink}"`),
     ),
   ];
-  return { markup: markup.join(''), area: { left: 0, top: 0, width: size.width, height } };
+  return { markup: markup.join(''), area };
 }
 
 function drawCredit(credit: string, shape: ReelShape): Drawing {
   const size = REEL_SIZES[shape];
   const name = setAcross(credit, { ...TYPE, size: 32, tracking: 0.02, room: 720 });
-  const [left, height, width] = [48, 64, even(name.length + 96)];
+  const [left, height, width] = [48, CREDIT_HEIGHT, even(name.length + 96)];
   const top = even(size.height * (1 - MARGINS[shape].bottom) - height);
   const markup = [
     box(left, top, width, height, `rx="32" fill="${INKS.light.wash}" fill-opacity="0.55"`),
@@ -94,7 +99,11 @@ async function drawerFor(
   return (overlay, shape) =>
     overlay === 'credit'
       ? drawCredit(creditOf(filmer, ctx.publicUrl), shape)
-      : drawTitle(letteringText(spot, recordedStart, overlay), shape);
+      : drawTitle(
+          letteringText(spot, recordedStart, overlay.startsWith('ja') ? 'ja' : 'latin'),
+          shape,
+          overlay.endsWith('top'),
+        );
 }
 
 /** Everything that a reel of this clip can carry, each at the reel's size, for the player to lay over the clip. */
@@ -103,10 +112,13 @@ export async function overlaysOf(
   clipId: string,
 ): Promise<Record<ReelShape, Record<Overlay, string>>> {
   const draw = await drawerFor(ctx, clipId);
-  const inShape = (shape: ReelShape): Record<Overlay, string> => {
-    const svg = (overlay: Overlay): string => toSvg(draw(overlay, shape).markup, REEL_SIZES[shape]);
-    return { credit: svg('credit'), ja: svg('ja'), latin: svg('latin') };
-  };
+  const inShape = (shape: ReelShape): Record<Overlay, string> =>
+    Object.fromEntries(
+      overlaySchema.options.map((overlay) => [
+        overlay,
+        toSvg(draw(overlay, shape).markup, REEL_SIZES[shape]),
+      ]),
+    ) as Record<Overlay, string>;
   return { '9:16': inShape('9:16'), '4:5': inShape('4:5'), '16:9': inShape('16:9') };
 }
 
@@ -114,13 +126,10 @@ export async function overlaysOf(
 export async function layersOf(
   ctx: Context,
   clipId: string,
-  { shape, lettering, credit }: ReelStyle,
+  shape: ReelShape,
+  wanted: Overlay[],
 ): Promise<Layer[]> {
   const draw = await drawerFor(ctx, clipId);
-  const wanted: Overlay[] = [
-    ...(lettering === 'none' ? [] : [lettering]),
-    ...(credit ? ['credit' as const] : []),
-  ];
   return Promise.all(
     wanted.map(async (overlay) => {
       const { markup, area } = draw(overlay, shape);

@@ -3,6 +3,7 @@ import path from 'node:path';
 import {
   followedRides,
   followPath,
+  overlaysFor,
   planCut,
   REEL_SIZES,
   reelFps,
@@ -66,8 +67,9 @@ async function film(
       const rides = await ridesFor(ctx, cut, clip, video, signal);
       const plan = planCut(cut, style, video.facts, rides);
       const aspect = plan.picture.width / plan.picture.height;
-      const camera = followPath(video.facts, rides[plan.ride ?? -1], aspect, style.zoom);
-      const layers = await layersOf(ctx, clip.id, style);
+      const ride = rides[plan.ride ?? -1];
+      const camera = followPath(video.facts, ride, aspect, style.zoom);
+      const layers = await layersOf(ctx, clip.id, style.shape, overlaysFor(style, plan, ride, camera));
       fps ||= reelFps(video.facts.fps);
       return renderPart(
         video,
