@@ -10,7 +10,6 @@ import { mailSettings } from './services/mail/index.ts';
 import { modelsSettings } from './services/models/index.ts';
 import { notifierSettings } from './services/notifier/index.ts';
 import { forecastSettings } from './services/forecast/index.ts';
-import { imageModelSettings } from './services/image-model/index.ts';
 import { receiptsSettings } from './services/receipts/index.ts';
 import { paymentsSettings } from './services/payments/index.ts';
 import { storageSettings } from './services/storage/index.ts';
@@ -46,7 +45,6 @@ const settingsSchema = z.object({
   ...mailSettings,
   ...notifierSettings,
   ...forecastSettings,
-  ...imageModelSettings,
   ...modelsSettings,
   ...receiptsSettings,
   ...paymentsSettings,

@@ -7,7 +7,7 @@ import { identityProviders } from '../services/identity/index.ts';
 import { smtpMail, terminalMail, type Mail } from '../services/mail/index.ts';
 import { chooseNotifier } from '../services/notifier/index.ts';
 import { chooseForecastSource } from '../services/forecast/index.ts';
-import { chooseImageModel } from '../services/image-model/index.ts';
+import { builtInModel } from '../services/image-model/index.ts';
 import { chooseReceipts } from '../services/receipts/index.ts';
 import { riderFinder, type RiderFinder } from '../services/riders/index.ts';
 import { choosePayments } from '../services/payments/index.ts';
@@ -57,7 +57,7 @@ export async function openContext(settings: Settings, overrides: Overrides = {})
       overrides.mail ?? (settings.SMTP_URL ? smtpMail(settings.SMTP_URL, settings.MAIL_FROM) : terminalMail),
     notifier: chooseNotifier(settings, tools),
     forecast: chooseForecastSource(settings, tools),
-    imageModel: chooseImageModel(settings, tools),
+    imageModel: builtInModel(settings.SURF_MODELS_DIR),
     riders: overrides.riders ?? riderFinder(settings.SURF_MODELS_DIR),
     receipts: chooseReceipts(settings, tools),
     payments: choosePayments(settings, tools),

@@ -5,9 +5,8 @@ import { stylize } from './stylize.ts';
 export * from './image-model.ts';
 export { PHOTO_LIMITS } from './litter/check.ts';
 
-export const imageModelSettings = {};
-
-/** Filters and rules, with no neural network. */
-export const builtInModel: ImageModel = { stylize, checkLitter };
-
-export const chooseImageModel = (_settings: object, _tools: object): ImageModel => builtInModel;
+/** Works without the files in `modelsDir`, though it then needs to be told where the rider is. */
+export const builtInModel = (modelsDir: string): ImageModel => ({
+  stylize: (frame, style, lettering, options) => stylize(frame, { style, lettering, modelsDir }, options),
+  checkLitter: (photo) => checkLitter(photo, modelsDir),
+});

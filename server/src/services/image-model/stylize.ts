@@ -1,69 +1,42 @@
-import { on } from 'node:events';
-import { Worker } from 'node:worker_threads';
-import pLimit from 'p-limit';
+import { hash } from 'node:crypto';
+import { artSize } from '@surf/core/art';
 import sharp from 'sharp';
 import { decode, withArea } from './decode.ts';
-import type { ImageModel, Watch } from './image-model.ts';
+import type { DrawOptions } from './image-model.ts';
 import { overlayOf } from './overlay.ts';
 import type { Artwork } from './styles/style.ts';
-import type { Commission, Report } from './stylize.worker.ts';
+import type { Commission } from './stylize.worker.ts';
+import { modelThread } from './thread.ts';
 
 const SCENE_PIXELS = 800_000;
-/** Smaller frames are drawn at this size and reduced, so that fine lines and dots stay smooth. */
-const LEAST_PIXELS = 2_000_000;
 
-/**
- * One thread draws every picture in turn. A new one each time would start cold, and leave its 200 MB with the
- * allocator, which keeps memory apart for each thread.
- */
-let idleWorker: Worker | undefined;
-const inTurn = pLimit(1);
+const draw = modelThread<Commission, Artwork>(new URL('./stylize.worker.ts', import.meta.url));
 
-/** A new worker loads while the frame is decoded. It runs only JavaScript, so it can be ended at any moment. */
-async function draw(prepare: () => Promise<Commission>, { signal, onProgress }: Watch): Promise<Artwork> {
-  signal?.throwIfAborted();
-  const worker = idleWorker ?? new Worker(new URL('./stylize.worker.ts', import.meta.url));
-  idleWorker = undefined;
-  worker.ref();
-  const reports = on(worker, 'message', { signal, close: ['exit'] }) as AsyncIterable<[Report]>;
-  try {
-    const commission = await prepare();
-    worker.postMessage(commission, [commission.frame.rgb.buffer as ArrayBuffer]);
-    onProgress?.(0.15);
-    for await (const [report] of reports) {
-      if (typeof report === 'number') onProgress?.(report);
-      else {
-        idleWorker = worker;
-        return report;
-      }
-    }
-    throw new Error('The drawing thread ended without a picture');
-  } finally {
-    if (idleWorker) worker.unref();
-    else await worker.terminate();
-  }
-}
-
-export const stylize: ImageModel['stylize'] = async (file, style, lettering, watch = {}) => {
+export async function stylize(
+  file: Buffer,
+  order: Pick<Commission, 'style' | 'lettering' | 'modelsDir'>,
+  { rider, previewSide, ...watch }: DrawOptions = {},
+): Promise<Buffer> {
   const image = sharp(file);
-  const size = (await image.metadata()).autoOrient;
-  const scene = withArea(size, SCENE_PIXELS);
-  const prepare = async (): Promise<Commission> => {
-    const [frame, study] = await Promise.all([
-      decode(image, size.width * size.height < LEAST_PIXELS ? withArea(size, LEAST_PIXELS) : size),
-      decode(image, scene),
-    ]);
-    return { frame, study, style, lettering };
-  };
-  const { picture, overlay } = await inTurn(draw, prepare, watch);
+  const footage = (await image.metadata()).autoOrient;
+  const [size, scene] = [artSize(footage), withArea(footage, SCENE_PIXELS)];
+  const previewKey = previewSide ? hash('sha256', file) + JSON.stringify(rider) : undefined;
+  const { picture, overlay } = await draw(async () => {
+    // A preview reads the full frame too, so that it finds the very rider that the picture will have.
+    const [frame, study] = await Promise.all([decode(image, size), decode(image, scene)]);
+    watch.onProgress?.(0.15);
+    const commission = { ...order, frame, study, rider, previewKey, toFootage: footage.width / size.width };
+    return [commission, [frame.rgb.buffer as ArrayBuffer]];
+  }, watch);
   watch.onProgress?.(0.9);
-  const layers = overlay ? [await overlayOf(overlay, scene, size)] : [];
+  const { rgb, ...drawn } = picture;
+  const art = sharp(rgb, { raw: { ...drawn, channels: 3 } });
+  if (previewSide) return art.resize(previewSide, previewSide, { fit: 'inside' }).jpeg().toBuffer();
   return (
-    sharp(picture.rgb, { raw: { width: picture.width, height: picture.height, channels: 3 } })
-      .resize({ ...size, fit: 'fill' })
-      .composite(layers)
+    art
+      .composite(overlay ? [await overlayOf(overlay, scene, size)] : [])
       // Optimised coding would save 2% of the bytes for four times the time.
       .jpeg({ quality: 92, chromaSubsampling: '4:4:4', optimiseCoding: false })
       .toBuffer()
   );
-};
+}

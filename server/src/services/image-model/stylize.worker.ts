@@ -1,14 +1,19 @@
-import { parentPort } from 'node:worker_threads';
 import type { ArtStyle } from '@surf/core/art';
+import type { Detect } from '@surf/core/riders';
 import type { LetteringText } from '@surf/core/studio';
+import { loadDetector, unlessMissing } from '../models/index.ts';
+import type { RiderHint } from './image-model.ts';
 import type { Picture } from './raster/colour.ts';
-import { readScene } from './scene/scene.ts';
+import { findPeople } from './rider/find.ts';
+import { loadPoseModel, type ReadPose } from './rider/pose.ts';
+import { readScene, type Scene } from './scene/scene.ts';
 import { duotone } from './styles/duotone.ts';
 import { midCentury } from './styles/mid-century.ts';
 import { minimal } from './styles/minimal.ts';
 import { pastel } from './styles/pastel.ts';
 import type { Artwork, Style } from './styles/style.ts';
 import { ukiyoE } from './styles/ukiyo-e.ts';
+import { answerTasks } from './thread.ts';
 
 export interface Commission {
   frame: Picture;
@@ -16,10 +21,13 @@ export interface Commission {
   study: Picture;
   style: ArtStyle;
   lettering?: LetteringText;
+  modelsDir: string;
+  rider?: RiderHint;
+  /** The footage's pixels to one of the frame's. */
+  toFootage: number;
+  /** Given for a preview: the same for the same frame and rider. */
+  previewKey?: string;
 }
-
-/** The share of the work that is done, or the result. */
-export type Report = number | Artwork;
 
 const styles: Record<ArtStyle, Style> = {
   'ukiyo-e': ukiyoE,
@@ -29,9 +37,23 @@ const styles: Record<ArtStyle, Style> = {
   duotone,
 };
 
-parentPort?.on('message', ({ frame, study, style, lettering }: Commission) => {
-  const scene = readScene(study, frame);
-  parentPort?.postMessage(0.5 satisfies Report);
-  const artwork = styles[style](scene, frame, lettering);
-  parentPort?.postMessage(artwork satisfies Report, [artwork.picture.rgb.buffer as ArrayBuffer]);
+let readPose: ReadPose | undefined;
+const detectors = new Map<string, Detect | undefined>();
+/** The previews of one frame come one after another, and share its scene. */
+let last: { key: string; scene: Scene } | undefined;
+
+async function study({ frame, study, modelsDir, rider, toFootage }: Commission): Promise<Scene> {
+  readPose ??= await loadPoseModel();
+  const detect = detectors.get(modelsDir) ?? (await loadDetector(modelsDir).catch(unlessMissing));
+  detectors.set(modelsDir, detect);
+  return readScene(study, frame, await findPeople({ detect, readPose }, frame, rider), toFootage);
+}
+
+answerTasks<Commission, Artwork>(async (commission, report) => {
+  const { frame, style, lettering, previewKey: key } = commission;
+  const scene = key && last?.key === key ? last.scene : await study(commission);
+  last = key ? { key, scene } : undefined;
+  report(0.5);
+  const artwork = styles[style](scene, key ? scene.study : frame, lettering);
+  return [artwork, [artwork.picture.rgb.buffer as ArrayBuffer]];
 });

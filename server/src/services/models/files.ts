@@ -35,6 +35,11 @@ export class ModelsMissing extends Error {
   }
 }
 
+/** For `catch`, where the work can go on without the model. */
+export function unlessMissing(error: unknown): undefined {
+  if (!(error instanceof ModelsMissing)) throw error;
+}
+
 export const hasModel = (dir: string, model: Model): boolean => existsSync(path.join(dir, model.file));
 
 const isWhole = (bytes: Buffer, model: Model): boolean => hash('sha256', bytes) === model.sha256;

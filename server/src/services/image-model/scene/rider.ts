@@ -1,12 +1,12 @@
-import type { Picture } from '../raster/colour.ts';
-import { norm, planeOf, ramp, resize, type Plane, type Point } from '../raster/plane.ts';
-import { closeUp, enlarged, POSTER_SPAN, type Figure } from './figure.ts';
-import type { Sighting } from './spot.ts';
+import { at, mapPlane, mix, norm, pixel, planeOf, ramp, resize, type Plane, type Point, type Size } from '../raster/plane.ts';
+import { halo } from '../raster/shape.ts';
+import { blur } from '../raster/smooth.ts';
+import { enlarged, POSTER_SPAN, type Figure } from './figure.ts';
 
 const CELL = 6;
 
 export interface Rider {
-  /** The main figure first, then any others that are as clear. None when nobody stands out. */
+  /** The main figure first, then any others. None when nobody was found. */
   figures: Figure[];
   centre: Point;
   /** The longer side of the main figure, in pixels. */
@@ -19,14 +19,7 @@ export interface Rider {
   glow: Plane;
 }
 
-/** `grade` stretches a close-up's lightness as the scene's was. */
-export function riderOf(
-  sightings: Sighting[],
-  study: Picture,
-  frame: Picture,
-  grade: (light: number) => number,
-): Rider {
-  const figures = sightings.flatMap((sighting) => closeUp(sighting, frame, grade) ?? []);
+export function riderOf(figures: Figure[], study: Size): Rider {
   const { centre, span } = figures[0] ?? {
     centre: { x: study.width / 2, y: study.height / 2 },
     span: study.height / 3,
@@ -56,5 +49,22 @@ export function riderOf(
       (size) => 60 + 1.3 * size,
       () => 0,
     ),
+  };
+}
+
+/** Gives a function that paints the figures out of a plane of the scene, of any size, with the water around them. */
+export function paintingOut(figures: Figure[], scene: Size): (plane: Plane) => Plane {
+  if (figures.length === 0) return (plane) => plane;
+  const rims = figures.map((figure) => ({ ...figure, rim: halo(figure.body, figure.zoom * (2 + 0.03 * figure.span)) }));
+  const reach = 3 + 0.06 * Math.max(...figures.map(({ span }) => span));
+  const water = planeOf({ width: scene.width >> 1, height: scene.height >> 1 }, (_, x, y) =>
+    rims.some(({ rim, box, zoom }) => pixel(rim, (2 * x - box.x) * zoom, (2 * y - box.y) * zoom) > 0) ? 1e-4 : 1,
+  );
+  const [weights, soft] = [blur(water, reach), blur(water, 1)];
+  return (plane) => {
+    const sums = blur(mapPlane(resize(plane, water), (value, i) => value * at(water, i)), reach);
+    const fill = resize(mapPlane(sums, (sum, i) => sum / at(weights, i)), plane);
+    const kept = resize(soft, plane);
+    return mapPlane(plane, (value, i) => mix(at(fill, i), value, at(kept, i)));
   };
 }

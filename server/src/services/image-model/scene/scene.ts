@@ -15,10 +15,11 @@ import {
 } from '../raster/plane.ts';
 import type { Shape } from '../raster/shape.ts';
 import { blur, smoothWithinEdges } from '../raster/smooth.ts';
+import type { Sighting } from '../rider/find.ts';
 import { comb, readFlow, type Flow } from './flow.ts';
-import { riderOf, type Rider } from './rider.ts';
+import { closeUp } from './figure.ts';
+import { paintingOut, riderOf, type Rider } from './rider.ts';
 import { findShore } from './shore.ts';
-import { spotFigures } from './spot.ts';
 import { findSky, type Sky } from './sky.ts';
 
 /** What the styles know of a frame. It always has the same number of pixels, so their lengths suit any frame. */
@@ -27,7 +28,7 @@ export interface Scene extends Size {
   study: Picture;
   /** The frame's colours, with its lightness stretched to the full range. */
   lab: LabPlanes;
-  /** The frame's colours as they are, at half the size. */
+  /** The frame's colours as they are, at half the size. The figures are painted out of this and `tone`. */
   half: LabPlanes;
   /** 0 in the deepest water and 1 in foam. */
   tone: Plane;
@@ -44,14 +45,18 @@ function stretcher(sorted: Float32Array): (value: number) => number {
   return (value) => 0.5 + (value - (low + high) / 2) / range;
 }
 
-export function readScene(study: Picture, frame: Picture): Scene {
+/** `toFootage` is the footage's pixels to one of the frame's, which may have been enlarged. */
+export function readScene(study: Picture, frame: Picture, people: Sighting[], toFootage: number): Scene {
   const lab = toLabPlanes(study);
   const [l, a, b] = lab;
-  const half = eachChannel(lab, (plane) => shrink(plane, 2));
+  const grade = stretcher(sortedValues(l));
+  const scales = { toScene: study.width / frame.width, toFootage, grade };
+  const figures = people.flatMap((person) => closeUp(person, frame, scales));
+  const paintOut = paintingOut(figures, study);
+  const half = eachChannel(lab, (plane) => paintOut(shrink(plane, 2)));
   const sky = findSky(half, study);
   const shore = findShore(half, sky);
   const whiteness = mapPlane(l, (value, i) => value - 0.7 * norm(at(a, i), at(b, i)));
-  const grade = stretcher(sortedValues(l));
   const toneOf = stretcher(sortedValues(whiteness, (i) => at(sky.shape, i) < 0));
   return {
     width: study.width,
@@ -59,10 +64,10 @@ export function readScene(study: Picture, frame: Picture): Scene {
     study,
     lab: [mapPlane(l, (value) => clamp(grade(value))), a, b],
     half,
-    tone: mapPlane(whiteness, (value) => clamp(toneOf(value))),
+    tone: paintOut(mapPlane(whiteness, (value) => clamp(toneOf(value)))),
     sky,
     shore,
-    rider: riderOf(spotFigures(half, shore), study, frame, grade),
+    rider: riderOf(figures, study),
   };
 }
 

@@ -4,7 +4,6 @@ import {
   clamp,
   mapPlane,
   mix,
-  norm,
   pixel,
   planeOf,
   ramp,
@@ -25,39 +24,35 @@ const MARGIN = 26;
 const PITCH = 6.5;
 const SLIP = { gold: { x: -2.5, y: 2 }, red: { x: 2.5, y: -1.5 }, teal: { x: 2, y: 2.5 } };
 
-/** A low sun with rays, on the side away from the rider, under the frame's own clouds. */
+/** Level bands of evening light and a pale, low sun, on the side away from the rider, under the frame's own clouds. */
 function skyPlates(scene: Scene, lift: number): Plate[] {
   const { depth } = scene.sky;
   if (depth === 0) return [];
   const { sky: shape, clouds, land } = skylineForms(scene);
-  const radius = clamp(0.42 * (depth - lift), 40, 150);
+  const radius = clamp(0.3 * (depth - lift), 32, 100);
   const isRightTaken =
     scene.rider.centre.x > scene.width / 2 || pixel(scene.shore, 0.36 * scene.width, depth / 2 + 20) > 0;
   const sun = {
     x: scene.width * (isRightTaken ? 0.27 : 0.73),
     y: depth - 0.45 * radius,
   };
-  const rays = planeOf(
-    shape,
-    (_, x, y) => (Math.sin(14 * Math.atan2(y - sun.y, x - sun.x)) * norm(x - sun.x, y - sun.y)) / 14,
-  );
-  const glare = planeOf(shape, (_, x, y) => 0.5 * ramp(norm(x - sun.x, y - sun.y), 1000, 0));
+  // The bands thin out towards the skyline, and drift a little.
+  const bands = planeOf(shape, (_, x, y) => {
+    const share = (y + 5 * Math.sin(x / 170 + y / 45)) / depth;
+    return (depth / 38) * (Math.sin(38 * share) + 1.5 - 3.6 * share);
+  });
   return [
     { ink: INK.gold, shape, slip: SLIP.gold },
     {
       ink: INK.red,
       shape,
       slip: SLIP.red,
-      density: planeOf(shape, (_, _x, y) => 0.6 * ramp(y / depth, 0.85, -0.2)),
+      density: planeOf(shape, (_, _x, y) => 0.4 * ramp(y / depth, 0.45, 1.1)),
       screen: { pitch: PITCH, angle: 0.26 },
     },
-    { ink: INK.paper, shape: overlap(shape, rays), density: glare },
+    { ink: INK.teal, shape: overlap(shape, bands), slip: SLIP.teal },
     { ink: INK.paper, shape: clouds },
-    {
-      ink: INK.red,
-      shape: overlap(shape, disc(shape, sun, depth - lift > 100 ? radius : -9)),
-      slip: SLIP.red,
-    },
+    { ink: INK.paper, shape: overlap(shape, disc(shape, sun, depth - lift > 100 ? radius : -9)) },
     { ink: INK.navy, shape: land },
   ];
 }

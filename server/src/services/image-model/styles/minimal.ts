@@ -12,7 +12,7 @@ import {
   type Plane,
 } from '../raster/plane.ts';
 import { print, type Plate } from '../raster/press.ts';
-import { above, cut, disc, grow, overlap, without, type Shape } from '../raster/shape.ts';
+import { cut, disc, grow, overlap, without, type Shape } from '../raster/shape.ts';
 import { blur } from '../raster/smooth.ts';
 import { enlarged } from '../scene/figure.ts';
 import { comb, readFlow } from '../scene/flow.ts';
@@ -118,22 +118,19 @@ export const minimal: Style = (scene, frame, lettering) => {
     width: zoom * box.width,
     height: zoom * box.height,
   });
-  const inWindow = enlarged(rider.figures, 0.22 * view.width).filter(
+  const inWindow = enlarged(rider.figures, 0.27 * view.width).filter(
     ({ centre: { x, y } }) =>
       norm(x - view.x - view.width / 2, y - view.y - view.height / 2) < 0.36 * view.width,
   );
   const picture = print(frame, scene, { colour: INK.paper, grain: 0.03 }, [
     ...windowPlates(scene, view).map((plate) => ({ ...plate, box: onSheet(view) })),
-    ...inWindow.flatMap((figure) => {
-      const body = above(
-        blur(
-          mapPlane(figure.body, (depth) => clamp(depth + 0.5)),
-          0.008 * figure.span * figure.zoom,
-        ),
-        0.4,
-      );
-      return [figure.board, body].map((shape) => ({ ink: INK.accent, shape, box: onSheet(figure.box) }));
-    }),
+    ...inWindow.toReversed().flatMap(({ board, body, box, span, zoom: fine }) =>
+      [
+        { ink: INK.deep, shape: grow(board, 0.012 * span * fine) },
+        { ink: INK.sand, shape: board },
+        { ink: INK.accent, shape: body },
+      ].map((plate) => ({ ...plate, box: onSheet(box) })),
+    ),
   ]);
   const place = { x: centre.x, y: centre.y + radius + 0.09 * short, size: 0.036 * short, room: 0.8 * width };
   return {

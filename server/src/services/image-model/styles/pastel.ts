@@ -4,6 +4,7 @@ import { scatter, seeded, type Random } from '../raster/noise.ts';
 import { clamp, norm, pixel, type Point } from '../raster/plane.ts';
 import { blankSheet, pictureOf, type Sheet } from '../raster/sheet.ts';
 import { blur } from '../raster/smooth.ts';
+import { grow, without, type Shape } from '../raster/shape.ts';
 import { enlarged, type Figure } from '../scene/figure.ts';
 import { readFlow, streamline, type Flow } from '../scene/flow.ts';
 import { chalkFor, drawMark } from './chalk.ts';
@@ -36,11 +37,16 @@ function drawFigure(sheet: Sheet, figure: Figure, onPaper: (point: Point) => Poi
   const tip = zoom * clamp(span / 150, 0.55, 1.3);
   const radius = place({ x: tip, y: 0 }).x - place({ x: 0, y: 0 }).x;
   const flow = readFlow(lab[0], 3 * zoom);
-  for (const shape of [board, body]) {
+  const rail = without(grow(board, 1.3 * tip), board);
+  const chalks = new Map<Shape, Lab>([
+    [rail, [0.3, -0.02, -0.04]],
+    [board, [0.92, 0.01, 0.07]],
+  ]);
+  for (const shape of [rail, board, body]) {
     const inside = ({ x, y }: Point): boolean => pixel(shape, x, y) > 0;
     for (const start of scatter(shape, 1.1 * tip, random, inside)) {
-      const own = colourAt(lab, start);
-      const light = shape === board ? clamp(own[0], 0.8) : clamp(own[0]);
+      const own = chalks.get(shape) ?? colourAt(lab, start);
+      const light = clamp(own[0]);
       const [red, green, blue] = chalkFor([light, own[1], own[2]], random);
       const weight = 0.58 + 0.42 * Math.min(1, 2.5 * light);
       const path = streamline(flow, start, 2, 1.2 * tip, inside).map(place);
@@ -119,7 +125,7 @@ export const pastel: Style = (scene, frame, lettering) => {
       drawMark(sheet, { ...mark, pressure: pressure + 0.1 * (1 - own[0]) }, random);
     }
   }
-  for (const figure of enlarged(rider.figures, 70).toReversed()) drawFigure(sheet, figure, onPaper, random);
+  for (const figure of enlarged(rider.figures, 100).toReversed()) drawFigure(sheet, figure, onPaper, random);
   const place = { x: width / 2, y: height - 0.56 * foot, size: 0.28 * foot, room: 0.8 * width };
   return {
     picture: pictureOf(sheet, 0.2),
