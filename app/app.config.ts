@@ -14,7 +14,7 @@ const googleScheme = env.GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.');
 const purposes = {
   en: {
     NSLocationWhenInUseUsageDescription:
-      'Your location shows nearby spots, checks you in, and places the clips you record.',
+      'Your location shows nearby spots, checks you in, confirms beach clean-ups, and places the clips you record.',
     NSLocationAlwaysAndWhenInUseUsageDescription:
       'Surf Clips ends your session when you leave the spot, even with the app closed.',
     NSCameraUsageDescription: 'The camera records rides and photographs the litter you picked up.',
@@ -29,7 +29,7 @@ const purposes = {
   },
   ja: {
     NSLocationWhenInUseUsageDescription:
-      '近くのポイントの表示、チェックイン、撮影場所の判定に位置情報を使います。',
+      '近くのポイントの表示、チェックイン、ビーチクリーンの確認、撮影場所の判定に位置情報を使います。',
     NSLocationAlwaysAndWhenInUseUsageDescription:
       'アプリを閉じていても、ポイントを離れたときにセッションを自動で終了します。',
     NSCameraUsageDescription: 'ライディングの撮影と、拾ったごみの撮影にカメラを使います。',

@@ -1,8 +1,10 @@
 import { oc } from '@orpc/contract';
 import { z } from 'zod';
-import { byId, isoTime } from '../common/index.ts';
+import { id, isoTime, latitude, longitude } from '../common/index.ts';
 
 export const CLEANUP_TRIES = 2;
+/** How far from a spot a clean-up counts. */
+export const CLEANUP_RADIUS_M = 2000;
 
 /** `reason` is a stable code, and `message` says what to do, in the language of the request. */
 export const verdictSchema = z.object({ accepted: z.boolean(), reason: z.string(), message: z.string() });
@@ -16,8 +18,8 @@ export const cleanupContract = {
     .route({
       method: 'POST',
       path: '/cleanups',
-      summary: 'A link to PUT a photo to, which replies with the verdict',
+      summary: 'A link to PUT a photo to, which replies with the verdict. The position is checked, not stored',
     })
-    .input(byId)
+    .input(z.object({ id, lat: latitude, lon: longitude }))
     .output(z.object({ uploadUrl: z.string() })),
 };

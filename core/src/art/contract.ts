@@ -14,9 +14,24 @@ export const artSourceSchema = z.object({
 });
 export type ArtSource = z.output<typeof artSourceSchema>;
 
-const newGenerationSchema = artSourceSchema.extend({
+/** A point on the rider, in shares of the cropped frame from its top left. */
+const riderPointSchema = z.object({ x: z.number().min(0).max(1), y: z.number().min(0).max(1) });
+export type RiderPoint = z.infer<typeof riderPointSchema>;
+
+/** `rider` is whoever was followed through the clip. */
+const shownSourceSchema = z.object({
+  imageUrl: z.string(),
+  width: z.int(),
+  height: z.int(),
+  rider: riderPointSchema.nullable(),
+});
+export type ShownSource = z.infer<typeof shownSourceSchema>;
+
+const previewSchema = artSourceSchema.extend({ style: artStyleSchema, rider: riderPointSchema.optional() });
+export type PreviewOrder = z.output<typeof previewSchema>;
+
+const newGenerationSchema = previewSchema.extend({
   id,
-  style: artStyleSchema,
   lettering: letteringSchema.default('none'),
 });
 export type NewGeneration = z.output<typeof newGenerationSchema>;
@@ -24,7 +39,7 @@ export type NewGeneration = z.output<typeof newGenerationSchema>;
 export const generationStateSchema = z.enum(['waiting', 'drawing', 'done', 'failed']);
 
 /** Once it is `done`, a saved frame has the same id. A `failed` one has given its try back. */
-const generationSchema = z.object({ id, state: generationStateSchema, progress: z.number() });
+const generationSchema = z.object({ id, style: artStyleSchema, state: generationStateSchema, progress: z.number() });
 export type Generation = z.infer<typeof generationSchema>;
 
 const triesSchema = z.object({ earned: z.int(), bought: z.int() });
@@ -37,11 +52,18 @@ export const artContract = {
   source: oc
     .route({ method: 'GET', path: '/art/source', summary: 'A small copy of the frame, as a data URL' })
     .input(artSourceSchema)
+    .output(shownSourceSchema),
+  preview: oc
+    .route({ method: 'GET', path: '/art/preview', summary: 'The frame in a style: small, watermarked and free' })
+    .input(previewSchema)
     .output(z.object({ imageUrl: z.string() })),
   generate: oc
-    .route({ method: 'POST', path: '/art/generations', summary: 'Uses one try to redraw a frame' })
+    .route({ method: 'POST', path: '/art/generations', summary: 'Uses one try to redraw a frame. An order that was paid for gives its first generation, free' })
     .input(newGenerationSchema)
     .output(generationSchema),
+  generations: oc
+    .route({ method: 'GET', path: '/art/generations', summary: 'Those of the last week, newest first' })
+    .output(z.object({ items: z.array(generationSchema) })),
   generation: oc.route({ method: 'GET', path: '/art/generations/{id}' }).input(byId).output(generationSchema),
   redeem: oc
     .route({

@@ -1,4 +1,4 @@
-import { artSourceSchema, type ArtSource, type ArtStyle } from '@surf/core/art';
+import { artSourceSchema, type ArtSource, type ArtStyle, type RiderPoint } from '@surf/core/art';
 import { letteringSchema, type Lettering } from '@surf/core/studio';
 import { router, useLocalSearchParams } from 'expo-router';
 import Palette from 'lucide-react-native/icons/palette';
@@ -28,6 +28,7 @@ function Composer({ source, firstLettering }: { source: ArtSource; firstLetterin
   const wide = useIsWide();
   const [style, setStyle] = useState<ArtStyle>('ukiyo-e');
   const [lettering, setLettering] = useState(firstLettering);
+  const [rider, setRider] = useState<RiderPoint>();
   const [offering, setOffering] = useState(false);
   const frame = useSource(source);
   const tries = useTries().data;
@@ -36,9 +37,8 @@ function Composer({ source, firstLettering }: { source: ArtSource; firstLetterin
   const running = progress !== null;
 
   function generate(): void {
-    // After a lost reply the last try may be this very picture's, so only the server can say.
-    if (left === 0 && !error) return setOffering(true);
-    start({ ...source, style, lettering }, (refusal) => setOffering(errorCode(refusal) === 'no_tries'));
+    // Even with no tries left: this very picture may have been paid for, which only the server can say.
+    start({ ...source, style, lettering, rider }, (refusal) => setOffering(errorCode(refusal) === 'no_tries'));
   }
 
   const action = (
@@ -61,9 +61,9 @@ function Composer({ source, firstLettering }: { source: ArtSource; firstLetterin
 
   const choices = (
     <Split shares={[3, 2]}>
-      <FrameStage imageUrl={frame.data?.imageUrl} progress={progress} />
+      <FrameStage source={frame.data} tapped={rider} onTap={setRider} progress={progress} />
       <Column gap="md">
-        <StylePicker value={style} disabled={running} onChange={setStyle} />
+        <StylePicker frame={{ ...source, rider }} value={style} disabled={running} onChange={setStyle} />
         <LetteringChoice value={lettering} onChange={setLettering} />
         {wide && action}
         <Text kind="small" color="muted">

@@ -1,2 +1,2 @@
-export { PackRecovery } from './pack-recovery';
 export { refreshTries } from './queries';
+export { ArtWatchers } from './watchers';

@@ -1,8 +1,6 @@
 import type { ProductId, Store } from '@surf/core/art';
-import { CLEANUP_TRIES } from '@surf/core/art';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import Recycle from 'lucide-react-native/icons/recycle';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/features/accounts';
 import { errorMessage } from '@/platform/errors';
@@ -11,10 +9,10 @@ import { queryClient } from '@/platform/query-client';
 import { Button } from '@/ui/button';
 import { Badge, Notice } from '@/ui/feedback';
 import { Column, Row } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { CleanupRow } from './cleanups';
 import { RECOVERY_KEY } from './pack-recovery';
 import type { PackStore } from './pack-store';
 import { buyPack, chooseStore } from './packs';
@@ -73,22 +71,17 @@ interface Props {
 export function MoreTriesSheet({ left, stores, onClose }: Props): ReactNode {
   const t = useStrings(artStrings);
   const store = chooseStore(stores);
-  const open = (path: '/cleanup' | '/legal/notice'): void => {
+  const openNotice = (): void => {
     onClose();
-    router.push(path);
+    router.push('/legal/notice');
   };
   return (
     <Sheet title={left === 0 ? t.noTries : t.moreTries} onClose={onClose}>
-      <ListRow
-        icon={Recycle}
-        title={t.cleanup}
-        detail={t.cleanupDetail(CLEANUP_TRIES)}
-        onPress={() => open('/cleanup')}
-      />
+      <CleanupRow onLeave={onClose} />
       {store ? (
         <Column>
           <Packs store={store} onBought={onClose} />
-          <Button kind="plain" label={t.legalNotice} onPress={() => open('/legal/notice')} />
+          <Button kind="plain" label={t.legalNotice} onPress={openNotice} />
         </Column>
       ) : (
         <Notice text={t.noStore} />

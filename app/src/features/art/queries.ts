@@ -1,4 +1,4 @@
-import type { ArtSource, Generation, Store, Tries } from '@surf/core/art';
+import type { ArtSource, Generation, PreviewOrder, ShownSource, Store, Tries } from '@surf/core/art';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { refreshAccount } from '@/features/accounts';
 import { queries } from '@/platform/api';
@@ -11,15 +11,13 @@ export async function refreshTries(): Promise<void> {
   await Promise.all([queryClient.invalidateQueries({ queryKey: queries.art.tries.key() }), refreshAccount()]);
 }
 
-export const useSource = (input: ArtSource): UseQueryResult<{ imageUrl: string }> =>
-  useQuery(
-    queries.art.source.queryOptions({
-      input,
-      staleTime: Infinity,
-      gcTime: 60_000,
-      meta: { transient: true },
-    }),
-  );
+const keptAMinute = { staleTime: Infinity, gcTime: 60_000, meta: { transient: true } };
+
+export const useSource = (input: ArtSource): UseQueryResult<ShownSource> =>
+  useQuery(queries.art.source.queryOptions({ input, ...keptAMinute }));
+
+export const usePreview = (input: PreviewOrder): UseQueryResult<{ imageUrl: string }> =>
+  useQuery(queries.art.preview.queryOptions({ input, ...keptAMinute }));
 
 export const isOver = (generation: Generation | undefined): boolean =>
   generation?.state === 'done' || generation?.state === 'failed';

@@ -5,6 +5,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { CleanupRow } from '@/features/art/cleanups';
 import { DemoOffer } from '@/features/demo';
 import { FilmingNow, useHappening } from '@/features/filmers';
 import { InboxButton } from '@/features/notifications';
@@ -66,6 +67,7 @@ export function HomeScreen(): ReactNode {
       ) : (
         <AwayPanel whereabouts={whereabouts} nearest={byDistance[0]} />
       )}
+      {(active ?? spot) && <CleanupRow />}
       {!active && <DemoOffer kind={spot ? 'secondary' : 'primary'} />}
       {spot && <FilmingNow spotId={spot.id} />}
       {happening && <WhatIsHappening happening={happening} hereId={hereId} />}

@@ -9,6 +9,7 @@ import type { Job } from '../feature.ts';
 import { getBoughtClip } from '../purchases/index.ts';
 import { getSpot } from '../spots/index.ts';
 import { frameImage, storeFrame } from '../studio/index.ts';
+import { trackedRider } from './source.ts';
 import { artGenerations, type GenerationRow } from './tables.ts';
 import { returnTry } from './tries.ts';
 
@@ -43,7 +44,8 @@ async function draw(ctx: Context, generation: GenerationRow, signal: AbortSignal
     generation.lettering,
   );
   const frame = await frameImage(ctx, clip, frameMs, crop, signal);
-  const picture = await ctx.imageModel.stylize(frame, style, lettering ?? undefined, { signal, onProgress });
+  const rider = generation.rider ?? (await trackedRider(ctx, clip, generation));
+  const picture = await ctx.imageModel.stylize(frame, style, lettering ?? undefined, { rider, signal, onProgress });
   signal.throwIfAborted();
   const details = {
     id,

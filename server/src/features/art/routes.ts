@@ -1,15 +1,14 @@
 import { implement } from '@orpc/server';
 import { artContract, storeSchema } from '@surf/core/art';
-import sharp from 'sharp';
 import { orNotFound } from '../../platform/refusal.ts';
-import { getBoughtClip } from '../purchases/index.ts';
 import { signedIn, type RequestContext } from '../request.ts';
-import { frameImage } from '../studio/index.ts';
-import { getGeneration, startGeneration } from './generations.ts';
+import { getGeneration, recentGenerations, startGeneration } from './generations.ts';
 import { redeemReceipt } from './packs.ts';
+import { showPreview, showSource } from './source.ts';
 import { countTries } from './tries.ts';
 
 const SOURCES = { name: 'art sources', times: 60, perS: 600 };
+const PREVIEWS = { name: 'art previews', times: 150, perS: 600 };
 const RECEIPTS = { name: 'art receipts', times: 60, perS: 600 };
 
 const api = implement(artContract).$context<RequestContext>().use(signedIn);
@@ -19,25 +18,20 @@ export const routes = api.router({
     ...(await countTries(ctx.db, userId)),
     stores: storeSchema.options.filter((store) => ctx.receipts[store]),
   })),
-  source: api.source.handler(async ({ context: { ctx, userId }, input, signal }) => {
+  source: api.source.handler(async ({ context: { ctx, userId }, input }) => {
     await ctx.rateLimit(SOURCES, userId);
-    const frame = await frameImage(
-      ctx,
-      await getBoughtClip(ctx.db, userId, input.clipId),
-      input.frameMs,
-      input.crop,
-      signal,
-    );
-    const small = await sharp(frame)
-      .resize(1100, 1100, { fit: 'inside', withoutEnlargement: true })
-      .jpeg()
-      .toBuffer();
-    return { imageUrl: `data:image/jpeg;base64,${small.toString('base64')}` };
+    return showSource(ctx, userId, input);
   }),
-  generate: api.generate.handler(async ({ context: { ctx, userId }, input }) => {
-    await startGeneration(ctx, userId, input);
-    return getGeneration(ctx, userId, input.id);
+  preview: api.preview.handler(async ({ context: { ctx, userId }, input, signal }) => {
+    await ctx.rateLimit(PREVIEWS, userId);
+    return showPreview(ctx, userId, input, signal);
   }),
+  generate: api.generate.handler(async ({ context: { ctx, userId }, input }) =>
+    getGeneration(ctx, userId, await startGeneration(ctx, userId, input)),
+  ),
+  generations: api.generations.handler(async ({ context: { ctx, userId } }) => ({
+    items: await recentGenerations(ctx, userId),
+  })),
   generation: api.generation.handler(({ context: { ctx, userId }, input }) =>
     getGeneration(ctx, userId, input.id),
   ),

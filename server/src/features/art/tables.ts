@@ -1,4 +1,4 @@
-import { generationStateSchema, storeSchema } from '@surf/core/art';
+import { generationStateSchema, storeSchema, type RiderPoint } from '@surf/core/art';
 import type { Crop, Lettering } from '@surf/core/studio';
 import { sql } from 'drizzle-orm';
 import {
@@ -6,6 +6,7 @@ import {
   check,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   real,
@@ -73,6 +74,8 @@ export const artGenerations = pgTable(
     crop: text().$type<Crop>().notNull(),
     style: frameArtStyle().notNull(),
     lettering: text().$type<Lettering>().notNull(),
+    /** Where the surfer tapped, if they did. */
+    rider: jsonb().$type<RiderPoint>(),
     state: artGenerationState().notNull().default('waiting'),
     progress: real().notNull().default(0),
     /** Unfinished at this time, it fails. */

@@ -12,8 +12,8 @@ export const privacy = (settings: Settings): Section[] => [
   {
     heading: { en: 'What we do not keep', ja: '保存しない情報' },
     text: {
-      en: 'Your position is checked when you check in, and is not stored. A clean-up photo is checked and then discarded. Card and bank numbers go to the payment provider and never reach us.',
-      ja: '位置情報はチェックイン時の確認にのみ使い、保存しません。ビーチクリーンの写真は判定後に破棄します。カード番号や口座番号は決済事業者が扱い、運営者には届きません。',
+      en: 'Your position is checked when you check in or send a clean-up photo, and is not stored. A clean-up photo is checked and then discarded. Card and bank numbers go to the payment provider and never reach us.',
+      ja: '位置情報はチェックインとビーチクリーンの際の確認にのみ使い、保存しません。ビーチクリーンの写真は判定後に破棄します。カード番号や口座番号は決済事業者が扱い、運営者には届きません。',
     },
   },
   {

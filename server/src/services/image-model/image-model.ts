@@ -23,7 +23,7 @@ export interface DrawOptions {
 }
 
 export type LitterReason =
-  'litter' | 'dark' | 'blank' | 'blurred' | 'screenshot' | 'portrait' | 'scenery' | 'no_litter';
+  'litter' | 'old' | 'dark' | 'blank' | 'blurred' | 'screenshot' | 'portrait' | 'scenery' | 'no_litter';
 
 export interface LitterVerdict {
   accepted: boolean;

@@ -1,6 +1,7 @@
 import type { ArtStyle } from '@surf/core/art';
 import type { Detect } from '@surf/core/riders';
 import type { LetteringText } from '@surf/core/studio';
+import QuickLRU from 'quick-lru';
 import { loadDetector, unlessMissing } from '../models/index.ts';
 import type { RiderHint } from './image-model.ts';
 import type { Picture } from './raster/colour.ts';
@@ -40,7 +41,7 @@ const styles: Record<ArtStyle, Style> = {
 let readPose: ReadPose | undefined;
 const detectors = new Map<string, Detect | undefined>();
 /** The previews of one frame come one after another, and share its scene. */
-let last: { key: string; scene: Scene } | undefined;
+const previewed = new QuickLRU<string, Scene>({ maxSize: 2 });
 
 async function study({ frame, study, modelsDir, rider, toFootage }: Commission): Promise<Scene> {
   readPose ??= await loadPoseModel();
@@ -51,8 +52,9 @@ async function study({ frame, study, modelsDir, rider, toFootage }: Commission):
 
 answerTasks<Commission, Artwork>(async (commission, report) => {
   const { frame, style, lettering, previewKey: key } = commission;
-  const scene = key && last?.key === key ? last.scene : await study(commission);
-  last = key ? { key, scene } : undefined;
+  const scene = (key && previewed.get(key)) || (await study(commission));
+  if (key) previewed.set(key, scene);
+  else previewed.clear();
   report(0.5);
   const artwork = styles[style](scene, key ? scene.study : frame, lettering);
   return [artwork, [artwork.picture.rgb.buffer as ArrayBuffer]];

@@ -1,15 +1,19 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import { PHOTO_QUALITY, sendingSize } from './photo-size';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerAsset,
+} from 'expo-image-picker';
+import type { ReactNode } from 'react';
+import { accountStore } from '@/platform/store';
+import { PHOTO_QUALITY, sendingSize, type Capture, type Jpeg } from './photo-size';
 
-export type Capture = Uint8Array<ArrayBuffer> | 'cancelled' | 'denied';
+const useCamera = accountStore('cleanup-camera', { isOpen: false });
 
-/** A small JPEG with no location in it. The camera's files are deleted, and nothing goes to the camera roll. */
-export async function takePhoto(): Promise<Capture> {
-  if (!(await requestCameraPermissionsAsync()).granted) return 'denied';
-  const shot = (await launchCameraAsync({ mediaTypes: 'images' })).assets?.[0];
-  if (!shot) return 'cancelled';
+/** A small JPEG with no location in it. The camera's files are deleted. */
+async function smallCopy(shot: ImagePickerAsset): Promise<Jpeg> {
   const files = [new File(shot.uri)];
   try {
     const image = await ImageManipulator.manipulate(shot.uri)
@@ -22,3 +26,28 @@ export async function takePhoto(): Promise<Capture> {
     for (const file of files) file.delete();
   }
 }
+
+/** Nothing goes to the camera roll, and nothing can be chosen from it. */
+export async function takePhoto(): Promise<Capture> {
+  if (!(await requestCameraPermissionsAsync()).granted) return 'denied';
+  useCamera.setState({ isOpen: true });
+  const { assets } = await launchCameraAsync({ mediaTypes: 'images' }).finally(() =>
+    useCamera.setState({ isOpen: false }),
+  );
+  return assets?.[0] ? smallCopy(assets[0]) : 'cancelled';
+}
+
+/**
+ * The photo that was taken while Android had ended the app behind the camera. The picker gives its result once, to
+ * whoever asks first, so it is asked only if the camera was open for a clean-up.
+ */
+export async function recoverPhoto(): Promise<Jpeg | null> {
+  if (!useCamera.getState().isOpen) return null;
+  useCamera.setState({ isOpen: false });
+  const result = await getPendingResultAsync();
+  const shot = result && 'assets' in result ? result.assets?.[0] : undefined;
+  return shot ? smallCopy(shot) : null;
+}
+
+/** A phone has a camera screen of its own. */
+export const Viewfinder = (): ReactNode => null;

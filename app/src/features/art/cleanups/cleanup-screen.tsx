@@ -1,14 +1,17 @@
-import { CLEANUP_TRIES } from '@surf/core/art';
+import { CLEANUP_RADIUS_M, CLEANUP_TRIES } from '@surf/core/art';
+import { distanceM } from '@surf/core/common';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { refreshTries } from '..';
+import { useSpots } from '@/features/spots';
 import { queries } from '@/platform/api';
 import { errorMessage, isRefusal } from '@/platform/errors';
 import { useFormat } from '@/platform/format';
 import { useStrings } from '@/platform/i18n';
 import { newId } from '@/platform/new-id';
+import { useWhereabouts } from '@/platform/position';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/feedback';
 import { Column, Row, Split } from '@/ui/layout';
@@ -16,7 +19,8 @@ import { goBack, Screen } from '@/ui/screen';
 import { SettingsButton } from '@/ui/settings-button';
 import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
-import { takePhoto } from './camera';
+import { takePhoto, Viewfinder } from './camera';
+import { useTaken } from './recovery';
 import { sendPhoto } from './send-photo';
 import { ShorePicture } from './shore-picture';
 import { cleanupStrings } from './strings';
@@ -60,8 +64,22 @@ export function CleanupScreen(): ReactNode {
   const camera = useMutation({
     ...options,
     mutationFn: takePhoto,
-    onSuccess: (bytes) => typeof bytes !== 'string' && check.mutate({ id: newId(), bytes }),
+    onSuccess: (bytes) => typeof bytes !== 'string' && useTaken.setState({ bytes }),
   });
+  const { status, fix } = useWhereabouts(true);
+  const spots = useSpots().data;
+  const isFar = !!fix && !!spots && !spots.some((spot) => distanceM(spot, fix) <= CLEANUP_RADIUS_M);
+  const isLost = !fix && status !== 'locating';
+
+  // A photo waits for a position, which takes a moment after the app has been started again.
+  const taken = useTaken(({ bytes }) => bytes);
+  const { mutate: send } = check;
+  useEffect(() => {
+    if (!taken || !fix) return;
+    useTaken.setState({ bytes: null });
+    send({ id: newId(), bytes: taken, position: fix });
+  }, [taken, fix, send]);
+  useEffect(() => () => useTaken.setState({ bytes: null }), []);
   const nextAt = today.data?.nextAt;
 
   if (check.data?.accepted || nextAt) {
@@ -84,6 +102,13 @@ export function CleanupScreen(): ReactNode {
           <SettingsButton />
         </Notice>
       )}
+      {camera.data === 'absent' && <Notice tone="warning" text={t.noCamera} />}
+      {isLost && (
+        <Notice tone="warning" text={t.noPosition}>
+          {status === 'denied' && <SettingsButton />}
+        </Notice>
+      )}
+      {isFar && <Notice tone="warning" text={t.tooFar} />}
       {camera.error && <Notice tone="danger" text={t.unreadable} />}
       {check.data && <Notice tone="warning" title={t.notAccepted} text={check.data.message} />}
       {check.error && (
@@ -95,7 +120,8 @@ export function CleanupScreen(): ReactNode {
         large
         icon={Camera}
         label={check.isPending ? t.checking : t.takePhoto}
-        busy={check.isPending}
+        busy={check.isPending || (!!taken && !isLost)}
+        disabled={isFar || isLost}
         onPress={() => camera.mutate()}
       />
     </>
@@ -114,6 +140,7 @@ export function CleanupScreen(): ReactNode {
         ))}
       </Column>
       <Notice icon={ShieldCheck} text={t.privacy} />
+      <Viewfinder />
     </Layout>
   );
 }

@@ -1,5 +1,9 @@
 import type { Size } from '@surf/core/studio';
 
+export type Jpeg = Uint8Array<ArrayBuffer>;
+/** `absent` is a device with no camera. */
+export type Capture = Jpeg | 'cancelled' | 'denied' | 'absent';
+
 const LONG_SIDE = 1280;
 export const PHOTO_QUALITY = 0.85;
 

@@ -1,3 +1,4 @@
+import { DAY_MS, plusMs } from '@surf/core/common';
 import type { SessionPage } from '@surf/core/log';
 import { totalsOfWaves } from '@surf/core/waves';
 import { router } from 'expo-router';
@@ -6,12 +7,14 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Watch from 'lucide-react-native/icons/watch';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { CleanupRow } from '@/features/art/cleanups';
 import type { LoggedSession } from '@/features/sessions';
 import { NobodyFilmed } from '@/features/filmers';
 import { SessionTide } from '@/features/forecasts';
 import { useSpot } from '@/features/spots';
 import { DeleteTrack, useUnsentApplied, WaveMap, WaveRow, WaveStats, WaveTimeline } from '@/features/waves';
 import { useStrings } from '@/platform/i18n';
+import { useNow } from '@/platform/use-now';
 import { Button, IconButton } from '@/ui/button';
 import { Stat } from '@/ui/feedback';
 import { Column, Row, Section, Split } from '@/ui/layout';
@@ -70,6 +73,7 @@ export function SessionView({ session, details, missing }: Props): ReactNode {
   const [first, last] = [tracks[0], tracks.at(-1)];
   const totals = first ? totalsOfWaves(ridden) : missing ? session.waveTotals : null;
   const [best] = session.clips;
+  const isRecent = useNow(60_000) < plusMs(session.endAt ?? session.startAt, DAY_MS / 2);
 
   const summary = (
     <>
@@ -89,6 +93,7 @@ export function SessionView({ session, details, missing }: Props): ReactNode {
       )}
       {spot && <Conditions wind={details.wind} spot={spot} />}
       {spot && <SessionTide spot={spot} startAt={session.startAt} endAt={session.endAt} />}
+      {isRecent && <CleanupRow />}
     </>
   );
   const track = first && last && (

@@ -1,16 +1,27 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { CLEANUP_TRIES } from '@surf/core/art';
-import { DAY_MS, fromWallClock, JST, localDay, plusMs } from '@surf/core/common';
+import { CLEANUP_RADIUS_M, CLEANUP_TRIES } from '@surf/core/art';
+import { DAY_MS, distanceM, fromWallClock, HOUR_MS, JST, localDay, plusMs, type Position } from '@surf/core/common';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../../platform/database/index.ts';
+import { withUntrustedImage } from '../../../platform/images.ts';
 import { idTaken, Refusal } from '../../../platform/refusal.ts';
-import { MODEL_LIMIT_MS, type LitterVerdict } from '../../../services/image-model/index.ts';
+import { MODEL_LIMIT_MS, PHOTO_LIMITS, type LitterVerdict } from '../../../services/image-model/index.ts';
 import { inTurn } from '../../accounts/index.ts';
+import { nearestSpots } from '../../spots/index.ts';
 import { recordTries } from '../tries.ts';
 import type { Context } from '../../context.ts';
 import { cleanupChecks } from './tables.ts';
 
 const ATTEMPTS = { name: 'clean-up photos', times: 10, perS: 3600 };
+
+export async function requireBeach(db: Db, position: Position): Promise<void> {
+  const [spot] = await nearestSpots(db, position, { offset: 0, limit: 1 });
+  if (spot && distanceM(spot, position) <= CLEANUP_RADIUS_M) return;
+  throw new Refusal(422, 'not_at_beach', {
+    en: 'A clean-up counts only within 2 km of a surf spot. Take the photo at the beach.',
+    ja: 'ビーチクリーンはサーフポイントから2km以内でのみ受け付けます。ビーチで撮影してください。',
+  });
+}
 
 /** When this person's next photo can count, or null if one can now. */
 export async function nextCleanupAt(db: Db, userId: string, now: Date): Promise<Date | null> {
@@ -39,7 +50,15 @@ async function earlierVerdict(
   });
 }
 
+/** A camera's date names no zone, and no zone is over 12 hours behind UTC. The app's own photos carry no date. */
+async function isOld(photo: Buffer, now: Date): Promise<boolean> {
+  const { exif } = await withUntrustedImage(photo, PHOTO_LIMITS, (image) => image.metadata());
+  const dates = [...(exif?.toString('latin1') ?? '').matchAll(/(20\d\d):(\d\d):(\d\d) (\d\d:\d\d)/g)];
+  return dates.some(([, year, month, day, time]) => new Date(`${year}-${month}-${day}T${time}Z`) < plusMs(now, -13 * HOUR_MS));
+}
+
 async function judge(ctx: Context, photo: Buffer): Promise<LitterVerdict> {
+  if (await isOld(photo, ctx.clock.now())) return { accepted: false, reason: 'old' };
   const answered = new AbortController();
   const late = sleep(MODEL_LIMIT_MS, null, { signal: answered.signal }).then(() => {
     throw new Refusal(503, 'check_timed_out', {

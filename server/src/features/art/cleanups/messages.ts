@@ -4,6 +4,10 @@ import type { LitterReason } from '../../../services/image-model/index.ts';
 
 export const messages: Record<LitterReason, Localized> = {
   litter: { en: `Accepted: +${CLEANUP_TRIES} tries`, ja: `承認されました：+${CLEANUP_TRIES}回` },
+  old: {
+    en: 'This photo was taken earlier. Take a new one of the litter you picked up today.',
+    ja: '以前に撮った写真のようです。今日拾ったごみを撮影してください。',
+  },
   dark: {
     en: 'The photo is too dark. Move into the light or use the flash.',
     ja: '写真が暗すぎます。明るい場所に移動するか、フラッシュを使ってください。',

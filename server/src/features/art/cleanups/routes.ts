@@ -8,7 +8,7 @@ import { requestLocale } from '../../../platform/request-locale.ts';
 import { PHOTO_LIMITS } from '../../../services/image-model/index.ts';
 import type { Context } from '../../context.ts';
 import { signedIn, type RequestContext } from '../../request.ts';
-import { checkCleanup, nextCleanupAt } from './checks.ts';
+import { checkCleanup, nextCleanupAt, requireBeach } from './checks.ts';
 import { messages } from './messages.ts';
 
 const PHOTO_PATH = '/cleanup-photos';
@@ -19,9 +19,10 @@ export const routes = api.router({
   today: api.today.handler(async ({ context: { ctx, userId } }) => ({
     nextAt: (await nextCleanupAt(ctx.db, userId, ctx.clock.now()))?.toISOString() ?? null,
   })),
-  start: api.start.handler(({ context: { ctx, userId }, input }) => ({
-    uploadUrl: ctx.links.sign(`${PHOTO_PATH}?id=${input.id}&userId=${userId}`),
-  })),
+  start: api.start.handler(async ({ context: { ctx, userId }, input }) => {
+    await requireBeach(ctx.db, input);
+    return { uploadUrl: ctx.links.sign(`${PHOTO_PATH}?id=${input.id}&userId=${userId}`) };
+  }),
 });
 
 /** The body is the bare image, so no multipart parser can spill it to a temporary file. */

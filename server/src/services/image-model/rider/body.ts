@@ -32,6 +32,25 @@ export function skeletonOf(points: Point[]): Skeleton {
   return { sides, height: 1.38 * (bone('shoulder', 'hip') + bone('hip', 'knee') + bone('knee', 'ankle')) };
 }
 
+/** An ordinary crouch, facing right, in hundredths of its span from its middle: the joints in order, front side first. */
+// prettier-ignore
+const CROUCH = [
+  [13, -37, 13, -24, 29, -16, 44, -17, 49, -17, -4, 4, 15, 18, 17, 41, 25, 45],
+  [11, -37, 3, -25, -13, -21, -27, -12, -31, -9, -11, 4, -7, 25, -23, 41, -16, 45],
+];
+
+/** Stands in for someone who is too small or blurred to have a pose that can be read. `facing` is 1 or -1. */
+export function crouchAt({ x, y }: Point, span: number, facing: number): Skeleton {
+  const points: Point[] = [];
+  CROUCH.forEach((side, offset) =>
+    Object.values(JOINTS).forEach((left, joint) => {
+      const [across = 0, down = 0] = side.slice(2 * joint);
+      points[left + offset] = { x: x + (facing * span * across) / 100, y: y + (span * down) / 100 };
+    }),
+  );
+  return skeletonOf(points);
+}
+
 /** A clean figure in the skeleton's pose. `build` scales the thickness of every part. */
 export function drawnBody(size: Size, { sides, height }: Skeleton, build = 1): Shape {
   const body = emptyShape(size);
@@ -47,6 +66,7 @@ export function drawnBody(size: Size, { sides, height }: Skeleton, build = 1): S
   // The head is kept clear of the shoulders, or a crouching figure would have none.
   const head = between(chest, ears, Math.max(1.1, (0.135 * height) / (distance(chest, ears) + 1)));
   limb(chest, head, 3, 2.4);
+  limb(between(chest, hips, 0.2), hips, 6.5, 5.5);
   limb(between(chest, head, 0.92), between(chest, head, 1.06), 5.2, 5.8);
   for (const { shoulder, elbow, wrist, finger, hip, knee, ankle, toe } of sides) {
     limb(between(between(shoulder, chest, 0.5), hips, 0.12), between(hip, hips, 0.4), 6.6, 6.4, 5.4, 6.4);
@@ -81,6 +101,6 @@ export function tracedBody(lab: LabPlanes, window: Window, looks: Pose[], skelet
   });
   const refined = smoothWithinEdges(masked, lab, 0.035 * height, 0.1);
   const bones = drawnBody(size, skeleton, 0.72);
-  const isBody = (i: number): boolean => at(bones, i) > 0 || mix(at(masked, i), at(refined, i), 0.7) > 0.45;
+  const isBody = (i: number): boolean => at(bones, i) > 0 || mix(at(masked, i), at(refined, i), 0.7) > 0.54;
   return cut(size, isBody, { speck: 0.003 * height ** 2, rounding: Math.max(1, 0.006 * height) });
 }

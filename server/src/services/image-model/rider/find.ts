@@ -22,6 +22,8 @@ export interface Sighting {
   looks: Pose[];
   /** The boards that the detector sees about them. */
   boards: Detection[];
+  /** Known from the clip to be riding. */
+  isTracked: boolean;
 }
 
 
@@ -42,11 +44,11 @@ async function closer(eyes: Eyes, frame: Picture, box: Rect): Promise<[Detection
 }
 
 /** The people in the frame, the likeliest rider first: clear, large, near the middle, upright and with a board. */
-async function everyone(eyes: Eyes, frame: Picture): Promise<Detection[]> {
+async function everyone(eyes: Eyes, frame: Picture, sides: number[]): Promise<Detection[]> {
   const whole = { x: 0, y: 0, w: frame.width, h: frame.height };
   const people: (Detection & { worth: number })[] = [];
   // Each size is tried only while nobody is clear, since the largest costs ten times the smallest.
-  for (const side of [768, 384, 1536]) {
+  for (const side of sides) {
     if (people.some(({ score }) => score > 0.55)) break;
     const seen = (await look(eyes, frame, whole, side)).filter(({ kind }) => kind === 'person');
     for (const rough of seen.slice(0, 4)) {
@@ -83,17 +85,32 @@ async function personAt(eyes: Eyes, frame: Picture, point: Point): Promise<Rect 
   return best?.box;
 }
 
+/** With no detector and no hint, the pose model looks over the middle of the frame. It finds only those who are near. */
+async function anyoneLarge({ readPose }: Eyes, frame: Picture): Promise<Rect | undefined> {
+  const side = 0.5 * Math.min(frame.width, frame.height);
+  const looks: Pose[] = [];
+  for (const down of [0.3, 0.5, 0.7])
+    for (const across of [0.25, 0.375, 0.5, 0.625, 0.75])
+      looks.push(await readPose(frame, { x: across * frame.width, y: down * frame.height, side, angle: 0 }));
+  let best: Pose | undefined;
+  for (const { next } of looks.sort((first, second) => second.sureness - first.sureness).slice(0, 3)) {
+    const pose = await readPose(frame, (await readPose(frame, next)).next);
+    if (pose.sureness > (best?.sureness ?? 0.6)) best = pose;
+  }
+  return best?.box;
+}
+
 /** The rider, then up to two others. `hint` says who the rider is, in shares of the frame. */
 export async function findPeople(eyes: Eyes, frame: Picture, hint?: RiderHint): Promise<Sighting[]> {
   const { width, height } = frame;
-  const people = await everyone(eyes, frame);
+  const people = await everyone(eyes, frame, hint ? [768] : [768, 384, 1536]);
   const point = hint && { x: hint.x * width, y: hint.y * height };
   const tracked = hint?.size && { w: hint.size.w * width, h: hint.size.h * height };
   const pointed =
     point && tracked
       ? { ...tracked, x: point.x - tracked.w / 2, y: point.y - tracked.h / 2 }
       : point && (await personAt(eyes, frame, point));
-  const rider = pointed ?? people[0];
+  const rider = pointed ?? people[0] ?? (eyes.detect ? undefined : await anyoneLarge(eyes, frame));
   if (!rider) return [];
 
   const others = people.filter((one) => one.score > LEAST_OTHER && sharedArea(one, rider) === 0);
@@ -102,7 +119,7 @@ export async function findPeople(eyes: Eyes, frame: Picture, hint?: RiderHint): 
     const [person, boards] = await closer(eyes, frame, rough);
     const box = person && person.score > 0.25 ? person : rough;
     const looks = await studyPose(eyes.readPose, frame, box);
-    if (rough === rider || (looks[0]?.sureness ?? 0) > 0.6) sightings.push({ box, looks, boards });
+    if (rough === rider || (looks[0]?.sureness ?? 0) > 0.6) sightings.push({ box, looks, boards, isTracked: rough === rider && !!tracked });
   }
   return sightings;
 }

@@ -1,5 +1,5 @@
 import { boardOf } from '../rider/board.ts';
-import { drawnBody, skeletonOf, tracedBody } from '../rider/body.ts';
+import { crouchAt, drawnBody, skeletonOf, tracedBody } from '../rider/body.ts';
 import type { Sighting } from '../rider/find.ts';
 import { centreOf, cutOut, spanOf, toWindow } from '../rider/window.ts';
 import { eachChannel, toLabPlanes, type LabPlanes, type Picture } from '../raster/colour.ts';
@@ -10,7 +10,8 @@ import { blur } from '../raster/smooth.ts';
 /** A close-up's side in pixels, and in spans of its figure, which leaves room for a longboard. */
 const [SIDE, SPANS] = [560, 2.8];
 /** Someone who stands fewer of the footage's pixels than this has no outline worth tracing. */
-const LEAST_TRACED = 90;
+const LEAST_TRACED = 125;
+const LEAST_SURENESS = 0.45;
 const MOST_ENLARGED = 4;
 /** Ukiyo-e and Mid-century draw a smaller figure at this span. */
 export const POSTER_SPAN = 135;
@@ -36,13 +37,14 @@ export interface Scales {
   grade: (light: number) => number;
 }
 
-export function closeUp({ looks, boards }: Sighting, frame: Picture, scales: Scales): Figure[] {
+export function closeUp({ box, looks, boards, isTracked }: Sighting, frame: Picture, scales: Scales): Figure[] {
   const [pose] = looks;
   if (!pose) return [];
   const { toScene, toFootage, grade } = scales;
   const { height } = skeletonOf(pose.points);
-  const span = Math.max(1.12 * spanOf(pose.box), 0.7 * height, 4);
-  const window = { ...centreOf(pose.box), side: SPANS * span, angle: 0 };
+  const isRead = pose.sureness > LEAST_SURENESS;
+  const span = Math.max(4, isRead ? Math.max(1.12 * spanOf(pose.box), 0.7 * height) : spanOf(box));
+  const window = { ...centreOf(isRead ? pose.box : box), side: SPANS * span, angle: 0 };
   const scale = SIDE / window.side;
   const inside = (point: Point): Point => {
     const { x, y } = toWindow(window)(point);
@@ -50,9 +52,10 @@ export function closeUp({ looks, boards }: Sighting, frame: Picture, scales: Sca
   };
   const [l, a, b] = eachChannel(toLabPlanes(cutOut(frame, window, SIDE)), (plane) => blur(plane, 0.8));
   const lab: LabPlanes = [mapPlane(l, grade), a, b];
-  const skeleton = skeletonOf(pose.points.map(inside));
+  const facing = (pose.points[0]?.x ?? 0) < pose.next.x ? -1 : 1;
+  const skeleton = isRead ? skeletonOf(pose.points.map(inside)) : crouchAt(inside(window), span * scale, facing);
   const seen = boards.map((board) => ({ ...board, ...inside(board), w: board.w * scale, h: board.h * scale }));
-  const isTraced = height * toFootage > LEAST_TRACED && pose.sureness > 0.4;
+  const isTraced = isRead && height * toFootage > LEAST_TRACED;
   const [centre, side] = [{ x: window.x * toScene, y: window.y * toScene }, window.side * toScene];
   return [
     {
@@ -62,8 +65,8 @@ export function closeUp({ looks, boards }: Sighting, frame: Picture, scales: Sca
       span: span * toScene,
       // A drawn figure wears a black wetsuit, since the frame's pixels would not line up with it.
       lab: isTraced ? lab : [filled(l, 0.1), filled(l, -0.005), filled(l, -0.02)],
-      body: isTraced ? tracedBody(lab, window, looks, skeleton) : drawnBody(l, skeleton),
-      board: boardOf(lab, skeleton, seen),
+      body: isTraced ? tracedBody(lab, window, looks, skeleton) : drawnBody(l, skeleton, 1.06),
+      board: boardOf(lab, skeleton, isRead ? seen : [], isTracked),
     },
   ];
 }

@@ -1,0 +1,1 @@
+export { CleanupRow } from './cleanup-row';

@@ -1,4 +1,0 @@
-declare module '*.jpg' {
-  const asset: number;
-  export default asset;
-}

@@ -1,0 +1,1 @@
+ALTER TABLE "art_generations" ADD COLUMN "rider" jsonb;
