@@ -43,9 +43,51 @@ test('acceptance 9: with no tries, Generate offers a pack or a clean-up, and a p
   await generate.click();
   await page.waitForURL('**/frames/*');
   const { items } = await surfer.api.studio.list({});
-  expect(items).toMatchObject([{ artStyle: 'minimal', lettered: true, width: 180, height: 180 }]);
+  expect(items).toMatchObject([{ artStyle: 'minimal', lettered: true, width: 2481, height: 2481 }]);
   expect(page.url()).toContain(items[0].id);
   expect((await surfer.api.accounts.me()).artTries).toBe(4);
+});
+
+test('a drawing of the tapped rider is followed into the gallery, even after a lost reply', async ({
+  page,
+  server,
+}) => {
+  const { clipId, artist } = await artistsOf(server);
+  const surfer = await artist(2);
+  const model = server.ctx.imageModel;
+  const held = Promise.withResolvers();
+  const riders = [];
+  server.ctx.imageModel = {
+    ...model,
+    async stylize(frame, style, _lettering, { previewSide, rider }) {
+      if (!previewSide) riders.push(rider);
+      if (!previewSide && style === 'ukiyo-e') await held.promise;
+      return frame;
+    },
+  };
+  try {
+    await openAs(page, server, surfer, `/art?clipId=${clipId}&frameMs=400`);
+    await expect(page.getByRole('radio', { name: 'Pastel' }).locator('img')).toBeVisible();
+    const frame = page.getByRole('img', { name: 'Your frame' });
+    const { width, height } = await frame.boundingBox();
+    await frame.click({ position: { x: width / 4, y: height / 2 } });
+    await page.route('**/api/art/generations', (route) =>
+      route.request().method() === 'POST' ? route.fetch().then(() => route.abort()) : route.continue(),
+    );
+    await page.getByRole('button', { name: 'Generate' }).click();
+    await expect(page.getByRole('button', { name: '1 try left' })).toBeVisible();
+    await page.unrouteAll({ behavior: 'wait' });
+
+    await page.goto(new URL('/frames', page.url()).href);
+    await expect(page.getByRole('progressbar', { name: 'Drawing in Ukiyo-e…' })).toBeVisible();
+    held.reject(new Error('The model broke'));
+    await expect(page.getByText('Try not used')).toBeVisible();
+    expect(riders).toEqual([{ x: expect.closeTo(0.25, 1), y: expect.closeTo(0.5, 1) }]);
+    expect((await surfer.api.accounts.me()).artTries).toBe(2);
+  } finally {
+    held.resolve();
+    server.ctx.imageModel = model;
+  }
 });
 
 test('acceptance 10: an accepted litter photo adds 2 tries, and no image is kept', async ({
@@ -53,11 +95,26 @@ test('acceptance 10: an accepted litter photo adds 2 tries, and no image is kept
   server,
 }) => {
   const surfer = await server.person();
+  const { lat, lon } = await server.spot();
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({ latitude: 36.65, longitude: 138.18 });
   await openAs(page, server, surfer, '/cleanup');
+  await expect(page.getByText('counts within 2 km of a surf spot')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Take a photo' })).toBeDisabled();
+  await page.context().setGeolocation({ latitude: lat, longitude: lon });
+  await page.goto(new URL('/', page.url()).href);
+  await page.getByRole('button', { name: /Beach clean-up/ }).click();
+
   const photograph = async (buffer) => {
-    const chooser = page.waitForEvent('filechooser');
+    // The browser's camera is pointed at the photo.
+    await page.evaluate(async (bytes) => {
+      const photo = await createImageBitmap(new Blob([Uint8Array.from(bytes)]));
+      const canvas = Object.assign(document.createElement('canvas'), { width: photo.width, height: photo.height });
+      setInterval(() => canvas.getContext('2d').drawImage(photo, 0, 0), 100);
+      navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
+    }, [...buffer]);
     await page.getByRole('button', { name: 'Take a photo' }).click();
-    await (await chooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+    await page.getByRole('button', { name: 'Take it' }).click();
   };
   const dataFiles = async () =>
     (await readdir(server.ctx.settings.SURF_DATA_DIR, { recursive: true })).filter(

@@ -16,7 +16,7 @@ const OPEN = words(`
 /** Routes that need an account, and whose input names nothing private: they act on the caller's own data or on listed clips. */
 const SIGNED_IN = words(`
   accounts.me accounts.update alerts.list alerts.set alerts.change alerts.remove auth.linked auth.linkEmail auth.linkIdentity auth.unlink
-  art.tries art.redeem art.testPurchase cleanup.today cleanup.start clips.list clips.known demo.status demo.start
+  art.tries art.generations art.redeem art.testPurchase cleanup.today cleanup.start clips.list clips.known demo.status demo.start
   purchases.quote earnings.outings earnings.schedule
   earnings.summary earnings.sales earnings.statement earnings.payouts earnings.requestPayout earnings.setUpAccount
   log.entries log.days log.year log.csv matches.list matches.nearMisses matches.version matches.offer matches.judge
@@ -82,7 +82,7 @@ const OWNER_ONLY = {
       size: 'full',
     }),
   ),
-  ...each('reels.create studio.save art.source art.generate', (its) => ({
+  ...each('reels.create studio.save art.source art.preview art.generate', (its) => ({
     id: randomUUID(),
     clipId: its.boughtId,
     frameMs: 0,

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { PackRecovery } from '@/features/art';
+import { ArtWatchers } from '@/features/art';
 import { SignInScreen } from '@/features/auth';
 import { UploadRunner } from '@/features/uploads';
 import { PushRegistration } from '@/features/notifications';
@@ -24,7 +24,7 @@ export function AccountLayout(): ReactNode {
     <>
       <Stack screenOptions={{ headerShown: false }} />
       <Deliveries />
-      <PackRecovery />
+      <ArtWatchers />
       <PushRegistration />
       <SessionWatcher />
       <UploadRunner />

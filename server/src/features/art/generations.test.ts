@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
+import sharp from 'sharp';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { artistsOf } from '../../../test/art.ts';
 import { startServer } from '../../../test/server.ts';
-import { builtInModel } from '../../services/image-model/index.ts';
 import { users } from '../accounts/index.ts';
+import { clipRiders } from '../riders/index.ts';
 import { drawArt } from './draw.ts';
 import { artGenerations, artTryLedger } from './tables.ts';
 
@@ -15,7 +16,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-const useModel = (stylize) => (server.ctx.imageModel = { ...builtInModel, stylize });
+const useModel = (stylize) => (server.ctx.imageModel = { ...server.ctx.imageModel, stylize });
 beforeEach(() => void useModel(async (frame) => frame));
 afterEach(async () => {
   server.clock.set(null);
@@ -62,13 +63,68 @@ test('one try draws the cropped frame with its lettering, however often the requ
   expect(await triesOf(person)).toBe(1);
 });
 
-test('50 concurrent generations on 3 tries yield exactly 3', async () => {
+test('50 different generations at once on 3 tries yield exactly 3', async () => {
   const person = await artist(3);
-  const results = await Promise.allSettled(Array.from({ length: 50 }, () => generate(person)));
+  const results = await Promise.allSettled(Array.from({ length: 50 }, (_, n) => generate(person, { rider: { x: (n % 10) / 10, y: Math.floor(n / 10) / 10 } })));
   await server.idle();
   expect(results.filter(({ reason }) => reason?.code === 'no_tries')).toHaveLength(47);
   expect((await person.api.studio.list({})).items).toHaveLength(3);
   expect(await triesOf(person)).toBe(0);
+});
+
+test('the same order is charged once, however it is written, and drawn again free after its picture is deleted', async () => {
+  const person = await artist(1);
+  const order = { crop: 'square', rider: { x: 0.5, y: 0.5 } };
+  const again = { crop: 'square_500', frameMs: 401, rider: { x: 0.51, y: 0.5 } };
+  const [{ id }, twin] = await Promise.all([generate(person, order), generate(person, order)]);
+  await server.idle();
+  expect([twin, await generate(person, again)]).toMatchObject([{ id }, { id, state: 'done' }]);
+  await expect(generate(person, { ...order, lettering: 'ja' })).rejects.toMatchObject({ code: 'no_tries' });
+
+  await person.api.studio.remove({ id });
+  await server.idle();
+  expect(await generate(person, order)).toMatchObject({ id });
+  await server.idle();
+  expect((await person.api.studio.list({})).items).toMatchObject([{ id }]);
+  expect(await person.api.art.generations()).toEqual({ items: [{ id, style: 'minimal', state: 'done', progress: 1 }] });
+});
+
+test('another order under a used id is refused, and does not deliver the old picture', async () => {
+  const person = await artist(2);
+  const { id } = await generate(person);
+  await expect(generate(person, { id, style: 'pastel' })).rejects.toMatchObject({ code: 'id_taken' });
+  await server.idle();
+  expect(await triesOf(person)).toBe(1);
+});
+
+test('the tracked rider is the default within the crop, and a tap overrides it', async () => {
+  const person = await artist(1);
+  const boxes = [{ t: 0.4, x: 0.2, y: 0.4, w: 0.1, h: 0.2 }];
+  await server.ctx.db
+    .insert(clipRiders)
+    .values({ clipId, boxes })
+    .onConflictDoUpdate({ target: clipRiders.clipId, set: { boxes } });
+  const riderIn = async (changes) => (await person.api.art.source({ clipId, frameMs: 400, ...changes })).rider;
+  expect(await riderIn({ crop: 'square_0' })).toEqual({ x: expect.closeTo(4 / 9), y: expect.closeTo(0.5) });
+  expect([await riderIn({ crop: 'square_1000' }), await riderIn({ frameMs: 0 })]).toEqual([null, null]);
+
+  const stylize = vi.fn(async (frame) => frame);
+  useModel(stylize);
+  await person.api.art.preview({ clipId, frameMs: 400, style: 'pastel', rider: { x: 0.9, y: 0.1 } });
+  await generate(person);
+  await server.idle();
+  expect(stylize.mock.calls.map((call) => call[3].rider)).toMatchObject([
+    { x: 0.9, y: 0.1 },
+    { x: expect.closeTo(0.25), size: { h: expect.closeTo(0.2) } },
+  ]);
+});
+
+test('a preview is free, and small and marked even if the model gives a large, clean picture', async () => {
+  useModel(() => sharp({ create: { width: 1600, height: 900, channels: 3, background: '#345' } }).jpeg().toBuffer());
+  const { imageUrl } = await (await artist(0)).api.art.preview({ clipId, frameMs: 400, style: 'minimal' });
+  const preview = sharp(Buffer.from(imageUrl.split(',')[1], 'base64'));
+  expect(await preview.metadata()).toMatchObject({ width: 480, height: 270 });
+  expect((await preview.stats()).channels[0].max).toBeGreaterThan(100);
 });
 
 test('earned tries go first, and a failure puts the try back where it came from', async () => {
@@ -80,7 +136,7 @@ test('earned tries go first, and a failure puts the try back where it came from'
   await server.idle();
   expect(await person.api.art.tries()).toMatchObject({ earned: 0, bought: 5 });
   useModel(() => Promise.reject(new Error('The model broke')));
-  const { id } = await generate(person);
+  const { id } = await generate(person, { style: 'pastel' });
   await server.idle();
   expect(await stateOf(person, id)).toBe('failed');
   expect(await person.api.art.tries()).toMatchObject({ earned: 0, bought: 5 });

@@ -10,7 +10,7 @@ import { deleteFrames, removeFrameFiles } from './store-frame.ts';
 import { clipTimelines, savedFrames } from './tables.ts';
 import { mountTransfers } from './transfer.ts';
 
-export { frameImage } from './clip-frames.ts';
+export { frameImage, frameTimesMs } from './clip-frames.ts';
 export { getFrame } from './gallery.ts';
 export { storeFrame } from './store-frame.ts';
 export { savedFrames } from './tables.ts';

@@ -1,9 +1,10 @@
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import { takePhoto } from './camera';
+import { getPendingResultAsync, launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { recoverPhoto, takePhoto } from './camera';
 
 jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
 }));
@@ -31,4 +32,25 @@ test('a refused permission is told apart from a closed camera', async () => {
     .mockResolvedValueOnce({ granted: true });
   launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
   expect([await takePhoto(), await takePhoto()]).toEqual(['denied', 'cancelled']);
+});
+
+test('a photo taken while the app was ended comes back once, and a recording is left to its owner', async () => {
+  const [shot, small] = [new File(Paths.cache, 'shot.jpg'), new File(Paths.cache, 'small.jpg')];
+  await shot.write('large');
+  await small.write('small');
+  ImageManipulator.manipulate.mockReturnValue({
+    resize: () => ({ renderAsync: async () => ({ saveAsync: async () => small }) }),
+  });
+  getPendingResultAsync.mockResolvedValue({ assets: [{ uri: shot.uri, width: 3000, height: 4000 }] });
+  expect(await recoverPhoto()).toBeNull();
+  expect(getPendingResultAsync).not.toHaveBeenCalled();
+
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  // The camera opens, and never answers this run of the app.
+  await new Promise((opened) => {
+    launchCameraAsync.mockImplementation(() => new Promise(opened));
+    void takePhoto();
+  });
+  expect(String.fromCharCode(...(await recoverPhoto()))).toBe('small');
+  expect([await recoverPhoto(), shot.exists]).toEqual([null, false]);
 });

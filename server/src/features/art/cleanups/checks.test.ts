@@ -1,17 +1,20 @@
 import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { litterPhoto, sceneryPhoto } from '../../../../test/photos.ts';
 import { startServer } from '../../../../test/server.ts';
+import { spots } from '../../spots/index.ts';
 
-let server, litter, scenery;
+let server, litter, scenery, spot;
 beforeAll(async () => {
   [server, litter, scenery] = await Promise.all([startServer(), litterPhoto(), sceneryPhoto()]);
+  spot = await server.spot();
 });
 afterAll(() => server.stop());
 
 async function send(person, body, id = randomUUID()) {
-  const { uploadUrl } = await person.api.cleanup.start({ id });
+  const { uploadUrl } = await person.api.cleanup.start({ id, lat: spot.lat, lon: spot.lon });
   return (await fetch(uploadUrl, { method: 'PUT', body })).json();
 }
 const triesOf = async (person) => (await person.api.accounts.me()).artTries;
@@ -35,6 +38,25 @@ test('a photo sent again after a lost reply gets its verdict and no more tries',
   expect(await send(person, litter, id)).toEqual(await send(person, litter, id));
   expect(await triesOf(person)).toBe(2);
   expect(await send(await server.person(), litter, id)).toMatchObject({ code: 'id_taken' });
+});
+
+test('a clean-up counts within 2 km of a spot and no further', async () => {
+  const { cleanup } = (await server.person()).api;
+  const { id: spotId } = spot;
+  await server.ctx.db.update(spots).set({ lat: 20, lon: 140 }).where(eq(spots.id, spotId));
+  const northBy = (metres) => cleanup.start({ id: randomUUID(), lat: 20 + metres / 111_195, lon: 140 });
+  await expect(northBy(1990)).resolves.toHaveProperty('uploadUrl');
+  await expect(northBy(2010)).rejects.toMatchObject({ code: 'not_at_beach' });
+  await expect(cleanup.start({ id: randomUUID() })).rejects.toHaveProperty('status');
+  spot = { lat: 20, lon: 140 };
+});
+
+test('a photo dated yesterday is refused, and one dated now in any zone is not', async () => {
+  server.clock.set('2027-03-05T10:00:00+09:00');
+  const person = await server.person();
+  const dated = (DateTimeOriginal) => sharp(litter).withExif({ IFD2: { DateTimeOriginal } }).toBuffer();
+  expect(await send(person, await dated('2027:03:04 10:00:00'))).toMatchObject({ accepted: false, reason: 'old' });
+  expect(await send(person, await dated('2027:03:04 15:00:00'))).toMatchObject({ accepted: true });
 });
 
 test('a refusal says what to do, and attempts are limited', async () => {

@@ -9,6 +9,7 @@ import {
   SAND,
   sceneryPhoto,
 } from '../../../../test/photos.ts';
+import { hasModel, MODELS, modelsDirFrom } from '../../models/index.ts';
 import { checkLitter } from './check.ts';
 
 const portrait = (skin) => () =>
@@ -57,6 +58,16 @@ test.each([
       ),
   ],
   ['bare sand', 'no_litter', () => photoOf(SAND, 90)],
-])('%s gives "%s"', async (_name, reason, photo) => {
-  expect(await checkLitter(await photo())).toEqual({ accepted: reason === 'litter', reason });
+])('with no embedder, %s gives "%s"', async (_name, reason, photo) => {
+  expect(await checkLitter(await photo(), import.meta.dirname)).toEqual({ accepted: reason === 'litter', reason });
+});
+
+const modelsDir = modelsDirFrom(process.env);
+
+test.runIf(hasModel(modelsDir, MODELS.embedder))('with the embedder, the fitted weights decide', async () => {
+  const sure = (bias) => ({ bias, weights: [] });
+  expect(await checkLitter(await sceneryPhoto(), modelsDir)).toEqual({ accepted: false, reason: 'scenery' });
+  expect(await checkLitter(await sceneryPhoto(), modelsDir, sure(1))).toMatchObject({ accepted: true });
+  expect(await checkLitter(await litterPhoto(), modelsDir, sure(-1))).toMatchObject({ reason: 'no_litter' });
+  expect(await checkLitter(await photoOf(ground('#b44'), 4), modelsDir, sure(1))).toMatchObject({ reason: 'blank' });
 });
