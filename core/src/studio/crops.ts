@@ -20,34 +20,49 @@ const ASPECTS = {
 export type CropShape = keyof typeof ASPECTS;
 export const cropShapes = Object.keys(ASPECTS) as CropShape[];
 
+export const MAX_CROP_ZOOM = 4;
+
+const place = z.string().regex(/^(?:1000|\d{1,3})$/);
+const percent = z.string().regex(/^(?:400|[123]\d\d)$/);
+
 /**
- * A shape, and where it sits along the side that it cuts: `square` is centred, `square_0` is at the
- * left or top, and `square_1000` at the right or bottom. One word, so that it fits in a link.
+ * A shape, and where it sits along the side that it cuts: `square` is centred, `square_0` is at the left or top, and
+ * `square_1000` at the right or bottom. `square_0_1000_250` is at the bottom left, zoomed in 2.5 times. One word, so
+ * that it fits in a link.
  */
 export const cropSchema = z.union([
   z.enum(cropShapes),
-  z.templateLiteral([z.enum(cropShapes), '_', z.string().regex(/^(?:1000|\d{1,3})$/)]),
+  z.templateLiteral([z.enum(cropShapes), '_', place]),
+  z.templateLiteral([z.enum(cropShapes), '_', place, '_', place, '_', percent]),
 ]);
 export type Crop = z.infer<typeof cropSchema>;
 
-/** `position` runs from 0 to 1. */
-export const placeCrop = (shape: CropShape, position: number): Crop =>
-  `${shape}_${Math.round(position * 1000)}`;
-
-/** The largest part of the frame with the crop's shape, in whole pixels. Nothing is ever scaled. */
-export function cropRect(frame: Size, crop: Crop): Rect {
-  const { shape, position } = readCrop(crop);
-  const aspect = ASPECTS[shape] ?? frame.width / frame.height;
-  const width = Math.min(frame.width, Math.round(frame.height * aspect));
-  const height = Math.min(frame.height, Math.round(frame.width / aspect));
-  const offset = (spare: number): number => Math.round(spare * position);
-  return { left: offset(frame.width - width), top: offset(frame.height - height), width, height };
+/** `x` and `y` are shares of the way that the crop can travel, from 0 to 1. */
+export interface Placement {
+  shape: CropShape;
+  x: number;
+  y: number;
+  zoom: number;
 }
 
-/** A crop's shape and its position, from 0 to 1. */
-export function readCrop(crop: Crop): { shape: CropShape; position: number } {
-  const [shape, place = 500] = crop.split('_') as [CropShape, string?];
-  return { shape, position: Number(place) / 1000 };
+export function placeCrop(frame: Size, { shape, x, y, zoom }: Placement): Crop {
+  const [across, down, nearness] = [Math.round(x * 1000), Math.round(y * 1000), Math.round(zoom * 100)];
+  if (nearness > 100) return `${shape}_${across}_${down}_${nearness}`;
+  return `${shape}_${cropRect(frame, shape).width < frame.width ? across : down}`;
+}
+
+export function readCrop(crop: Crop): Placement {
+  const [shape, x = 500, y = x, zoom = 100] = crop.split('_') as [CropShape, string?, string?, string?];
+  return { shape, x: Number(x) / 1000, y: Number(y) / 1000, zoom: Number(zoom) / 100 };
+}
+
+/** The part of the frame that the crop keeps, in whole pixels. Unzoomed, it is the largest part of that shape. */
+export function cropRect(frame: Size, crop: Crop): Rect {
+  const { shape, x, y, zoom } = readCrop(crop);
+  const aspect = ASPECTS[shape] ?? frame.width / frame.height;
+  const side = (whole: number, fitting: number): number => Math.max(1, Math.round(Math.min(whole, fitting) / zoom));
+  const [width, height] = [side(frame.width, frame.height * aspect), side(frame.height, frame.width / aspect)];
+  return { left: Math.round((frame.width - width) * x), top: Math.round((frame.height - height) * y), width, height };
 }
 
 /** The shape that is nearest to that of a picture which was cut from `frame`. */

@@ -20,8 +20,10 @@ interface Named {
 
 /** `kugenuma-2026-11-01-1250-mono-square.jpg`, for a frame 1250 ms into its clip. `day` is the day at the spot. */
 export function frameFileName(spotName: string, day: string, frame: Named): string {
-  const { shape, position } = readCrop(frame.crop ?? 'original');
-  const crop = shape === 'original' ? [] : [shape, position === 0.5 ? null : Math.round(position * 1000)];
+  const { shape, x, y, zoom } = readCrop(frame.crop ?? 'original');
+  const [across, down] = [Math.round(x * 1000), Math.round(y * 1000)];
+  const whole = shape === 'original' ? [] : [shape, across === 500 ? null : across];
+  const crop = zoom > 1 ? [shape, across, down, Math.round(zoom * 100)] : whole;
   const lettering = frame.lettering === 'none' ? null : frame.lettering;
   return `${slug(spotName, day, frame.frameMs, frame.artStyle ?? frame.look, ...crop, lettering)}.jpg`;
 }

@@ -1,5 +1,5 @@
 import type { BoughtClip } from '@surf/core/purchases';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { LogNote, SaveOriginal } from '@/features/purchases';
 import { useSpot } from '@/features/spots';
 import { useStrings } from '@/platform/i18n';
@@ -20,7 +20,7 @@ import { Controls } from './scrubber/controls';
 import { Filmstrip } from './scrubber/filmstrip';
 import { useTransport } from './scrubber/use-transport';
 import { Stage } from './stage/stage';
-import { MAX_ZOOM, WHOLE } from './stage/viewport';
+import { MAX_ZOOM } from './stage/viewport';
 import { strings } from './strings';
 import { useRecipe, type Editing } from './use-recipe';
 
@@ -57,8 +57,8 @@ export function Editor({ clip, graphics, source, start }: Props): ReactNode {
   const transport = useTransport(source.timesMs.length, start);
   const still = useStill(graphics, source, transport.index, transport.motion);
   const editing = useRecipe(graphics, clip, still.small?.image);
-  const [viewport, setViewport] = useState(WHOLE);
-  const { recipe, crop, lettering, choose, moveCrop } = editing;
+  const { recipe, crop, lettering, zoom, choose, moveCrop } = editing;
+  const onZoom = (next: number): void => choose({ zoom: Math.min(next, MAX_ZOOM) });
   const { index, motion, byPlayer } = transport;
 
   const behind = still.small?.index !== index;
@@ -69,7 +69,7 @@ export function Editor({ clip, graphics, source, start }: Props): ReactNode {
     <EditorLayout
       stage={
         <Stage
-          {...{ graphics, source, transport, still, recipe, showsPlayer, viewport, setViewport }}
+          {...{ graphics, source, transport, still, recipe, showsPlayer, zoom, onZoom }}
           posterUrl={clip.thumbUrl}
           note={lettering !== 'none' && editing.font.isLoading ? t.loadingFont : null}
           onMoveCrop={moveCrop}
@@ -83,8 +83,8 @@ export function Editor({ clip, graphics, source, start }: Props): ReactNode {
             timesMs={source.timesMs}
             shown={showsPlayer ? index : (still.small?.index ?? index)}
             behind={behind}
-            zoom={viewport.zoom}
-            onZoom={(zoom) => setViewport({ ...viewport, zoom: Math.min(zoom, MAX_ZOOM) })}
+            zoom={zoom}
+            onZoom={onZoom}
           />
         </>
       }
@@ -103,10 +103,7 @@ export function Editor({ clip, graphics, source, start }: Props): ReactNode {
           <CropPicker
             source={recipe.source}
             value={editing.shape}
-            onChange={(shape) => {
-              choose({ shape });
-              setViewport(WHOLE);
-            }}
+            onChange={(shape) => choose({ shape })}
           />
           <LogNote clip={clip} />
           <SaveOriginal clipId={clip.id} />

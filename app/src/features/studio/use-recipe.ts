@@ -8,9 +8,9 @@ import {
   placeCrop,
   readCrop,
   type Crop,
-  type CropShape,
   type Lettering,
   type Look,
+  type Placement,
 } from '@surf/core/studio';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
@@ -24,10 +24,8 @@ import { useLetteringFont } from './picture/queries';
 import type { SkImage } from './picture/skia-types';
 import { clamp } from './stage/viewport';
 
-interface Choices {
+interface Choices extends Placement {
   look: Look;
-  shape: CropShape;
-  position: number;
   lettering: Lettering;
 }
 
@@ -36,7 +34,7 @@ export interface Editing extends Choices {
   recipe: Recipe;
   font: UseQueryResult<unknown>;
   choose: (changes: Partial<Choices>) => void;
-  moveCrop: (share: number) => void;
+  moveCrop: (across: number, down: number) => void;
 }
 
 /** The user's choices, and the recipe that they make for `frame`. Screen and export get this same recipe. */
@@ -48,10 +46,10 @@ export function useRecipe(graphics: Graphics, clip: BoughtClip, frame: SkImage |
     ...readCrop(cropSchema.catch('original').parse(opened.crop)),
     lettering: letteringSchema.catch('none').parse(opened.lettering),
   }));
-  const { look, shape, position, lettering } = choices;
+  const { look, lettering } = choices;
   const { name, nameJa = null, timeZone } = useSpot(clip.spotId) ?? {};
   const font = useLetteringFont(graphics, lettering !== 'none');
-  const crop = placeCrop(shape, position);
+  const crop = placeCrop(clip, choices);
 
   const source = useMemo(() => ({ width: clip.width, height: clip.height }), [clip.width, clip.height]);
   const rect = useMemo(() => cropRect(source, crop), [source, crop]);
@@ -78,6 +76,6 @@ export function useRecipe(graphics: Graphics, clip: BoughtClip, frame: SkImage |
     recipe,
     font,
     choose: (changes) => setChoices((now) => ({ ...now, ...changes })),
-    moveCrop: (share) => setChoices((now) => ({ ...now, position: clamp(now.position + share, 0, 1) })),
+    moveCrop: (across, down) => setChoices((now) => ({ ...now, x: clamp(now.x + across, 0, 1), y: clamp(now.y + down, 0, 1) })),
   };
 }

@@ -55,6 +55,8 @@ async function draw(ctx: Context, generation: GenerationRow, signal: AbortSignal
     look: 'as-shot',
     artStyle: style,
     lettered: lettering !== null,
+    crop,
+    lettering: generation.lettering,
   } as const;
   await storeFrame(ctx, details, picture, async (tx) => {
     const done = await tx

@@ -89,6 +89,12 @@ test('the same order is charged once, however it is written, and drawn again fre
   expect(await person.api.art.generations()).toEqual({ items: [{ id, style: 'minimal', state: 'done', progress: 1 }] });
 });
 
+test('a crop of the original’s shape zooms in', async () => {
+  const { art } = (await artist()).api;
+  const size = await art.source({ clipId, frameMs: 400, crop: 'original_0_0_200' });
+  expect(size).toMatchObject({ width: 160, height: 90 });
+});
+
 test('another order under a used id is refused, and does not deliver the old picture', async () => {
   const person = await artist(2);
   const { id } = await generate(person);

@@ -85,7 +85,7 @@ export async function frameImage(
 ): Promise<Buffer> {
   const index = nearestFrame(await frameTimesMs(ctx, clip), frameMs);
   const whole = await decodeFrames(ctx, clip, index, 'full', signal);
-  if (crop.startsWith('original')) return whole;
+  if (/^original(_\d+)?$/.test(crop)) return whole;
   const image = sharp(whole);
   return image
     .extract(cropRect(await image.metadata(), crop))

@@ -1,1 +1,1 @@
-export { GalleryScreen as default } from '@/features/studio/gallery/gallery-screen';
+export { GalleryScreen as default } from '@/features/art/gallery-screen';

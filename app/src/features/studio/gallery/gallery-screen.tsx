@@ -49,7 +49,8 @@ function Print({ frame, columns }: { frame: SavedFrame; columns: number }): Reac
   );
 }
 
-export function GalleryScreen(): ReactNode {
+/** `drawings` is the art that is still being made, which heads the list. */
+export function Gallery({ drawings }: { drawings: ReactNode }): ReactNode {
   const t = useStrings(strings);
   const columns = useIsWide() ? 4 : 2;
   const waiting = useWaitingFrames().length;
@@ -73,9 +74,9 @@ export function GalleryScreen(): ReactNode {
             data={itemsOf(data)}
             contentContainerStyle={styles.list}
             renderItem={({ item }) => <Print frame={item} columns={columns} />}
-            ListHeaderComponent={<ReelShelf reels={reels} />}
+            ListHeaderComponent={<>{drawings}<ReelShelf reels={reels} /></>}
             ListEmptyComponent={
-              waiting > 0 || reels.length > 0 ? undefined : (
+              drawings || waiting > 0 || reels.length > 0 ? undefined : (
                 <EmptyState icon={Images} title={t.empty} body={t.emptyBody}>
                   <Button label={t.toClips} onPress={() => router.navigate('/clips?show=mine')} />
                 </EmptyState>

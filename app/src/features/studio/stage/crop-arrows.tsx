@@ -14,29 +14,27 @@ const NUDGE = 0.1;
 
 interface Props {
   recipe: Recipe;
-  onMove: (share: number) => void;
+  onMove: (across: number, down: number) => void;
 }
 
 /** They move the crop for those who cannot drag, and show everyone that it moves. */
 export function CropArrows({ recipe: { source, crop }, onMove }: Props): ReactNode {
   const t = useStrings(strings);
-  const sideways = crop.width < source.width;
-  if (!sideways && crop.height === source.height) return null;
   return (
-    <View style={[StyleSheet.absoluteFill, styles.ends, sideways && styles.sideways]}>
-      <IconButton
-        icon={sideways ? ArrowLeft : ArrowUp}
-        label={sideways ? t.cropLeft : t.cropUp}
-        onPress={() => onMove(-NUDGE)}
-        style={styles.arrow}
-      />
-      <IconButton
-        icon={sideways ? ArrowRight : ArrowDown}
-        label={sideways ? t.cropRight : t.cropDown}
-        onPress={() => onMove(NUDGE)}
-        style={styles.arrow}
-      />
-    </View>
+    <>
+      {crop.width < source.width && (
+        <View style={[StyleSheet.absoluteFill, styles.ends, styles.sideways]}>
+          <IconButton icon={ArrowLeft} label={t.cropLeft} onPress={() => onMove(-NUDGE, 0)} style={styles.arrow} />
+          <IconButton icon={ArrowRight} label={t.cropRight} onPress={() => onMove(NUDGE, 0)} style={styles.arrow} />
+        </View>
+      )}
+      {crop.height < source.height && (
+        <View style={[StyleSheet.absoluteFill, styles.ends, crop.width < source.width && styles.centred]}>
+          <IconButton icon={ArrowUp} label={t.cropUp} onPress={() => onMove(0, -NUDGE)} style={styles.arrow} />
+          <IconButton icon={ArrowDown} label={t.cropDown} onPress={() => onMove(0, NUDGE)} style={styles.arrow} />
+        </View>
+      )}
+    </>
   );
 }
 
@@ -48,5 +46,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   sideways: { flexDirection: 'row' },
+  centred: { alignItems: 'center' },
   arrow: { backgroundColor: overFootage.scrim },
 });

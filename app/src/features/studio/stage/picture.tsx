@@ -1,5 +1,5 @@
 import type { Size } from '@surf/core/studio';
-import { useCallback, type Dispatch, type ReactNode, type SetStateAction } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useStrings } from '@/platform/i18n';
 import { overFootage } from '@/ui/theme';
@@ -15,7 +15,6 @@ import { strings } from '../strings';
 import { Gestures } from './gestures';
 import { LookLayers } from './look-layers';
 import { Player, type OnPlayerStatus } from './player';
-import { layOut, pan, type Viewport } from './viewport';
 
 export interface PictureProps {
   graphics: Graphics;
@@ -24,28 +23,27 @@ export interface PictureProps {
   still: Still;
   recipe: Recipe;
   showsPlayer: boolean;
-  viewport: Viewport;
-  setViewport: Dispatch<SetStateAction<Viewport>>;
-  /** By a share of the way that the crop can travel. */
-  onMoveCrop: (share: number) => void;
+  zoom: number;
+  onZoom: (zoom: number) => void;
+  /** By shares of the way that the crop can travel. */
+  onMoveCrop: (across: number, down: number) => void;
 }
 
 /** The picture as it will be saved. What the crop leaves out shows dimly around it, so that the rider can be found. */
 export function Picture(props: PictureProps & { room: Size; onStatus: OnPlayerStatus }): ReactNode {
-  const { graphics, still, recipe, showsPlayer, room, viewport, setViewport } = props;
+  const { graphics, still, recipe, showsPlayer, room } = props;
   const { source, crop } = recipe;
   const t = useStrings(strings);
-  const { scale, ...inner } = layOut(crop, room, viewport);
+  const scale = Math.min(room.width / crop.width, room.height / crop.height);
+  const inner = { width: Math.floor(crop.width * scale), height: Math.floor(crop.height * scale) };
   const [spareX, spareY] = [source.width - crop.width, source.height - crop.height];
   const marginX = spareX > 0 ? Math.floor((room.width - inner.width) / 2) : 0;
   const marginY = spareY > 0 ? Math.floor((room.height - inner.height) / 2) : 0;
   const size = { width: inner.width + 2 * marginX, height: inner.height + 2 * marginY };
-  const [left, top] = [marginX + inner.left - crop.left * scale, marginY + inner.top - crop.top * scale];
+  const [left, top] = [marginX - crop.left * scale, marginY - crop.top * scale];
 
-  function onDrag(dx: number, dy: number): void {
-    if (viewport.zoom > 1) setViewport((now) => pan(crop, room, now, dx, dy));
-    else if (spareX + spareY > 0) props.onMoveCrop(-(spareX > 0 ? dx / spareX : dy / spareY) / scale);
-  }
+  const shareOf = (moved: number, spare: number): number => (spare > 0 ? -moved / spare / scale : 0);
+  const onDrag = (dx: number, dy: number): void => props.onMoveCrop(shareOf(dx, spareX), shareOf(dy, spareY));
 
   const small = still.small?.image;
   const enlarged = small && (source.width * scale * PixelRatio.get()) / small.width() > 1.2;
@@ -73,8 +71,8 @@ export function Picture(props: PictureProps & { room: Size; onStatus: OnPlayerSt
   };
   return (
     <Gestures
-      zoom={viewport.zoom}
-      onZoom={(zoom) => setViewport((now) => ({ ...now, zoom }))}
+      zoom={props.zoom}
+      onZoom={props.onZoom}
       onDrag={onDrag}
       accessible
       role="img"

@@ -23,7 +23,7 @@ interface Props extends PictureProps {
 
 /** The picture, and why it is late if it is. */
 export function Stage({ posterUrl, note, ...props }: Props): ReactNode {
-  const { still, transport, viewport } = props;
+  const { still, transport, zoom } = props;
   const t = useStrings(uiStrings);
   const [room, setRoom] = useState<Size | null>(null);
   const player = usePlayerState();
@@ -42,12 +42,11 @@ export function Stage({ posterUrl, note, ...props }: Props): ReactNode {
       {room && room.width > 9 && room.height > 9 ? (
         <Picture {...props} {...{ room, showsPlayer }} onStatus={player.onStatus} />
       ) : null}
-      {viewport.zoom > 1 ? (
+      <CropArrows recipe={props.recipe} onMove={props.onMoveCrop} />
+      {zoom > 1 && (
         <View style={styles.corner}>
-          <Badge onFootage label={`${Math.round(viewport.zoom * 10) / 10}×`} />
+          <Badge onFootage label={`${Math.round(zoom * 10) / 10}×`} />
         </View>
-      ) : (
-        <CropArrows recipe={props.recipe} onMove={props.onMoveCrop} />
       )}
       {note ? (
         <View role="status" style={styles.note}>

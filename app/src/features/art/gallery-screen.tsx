@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useStyleNames } from '@/features/studio';
+import { Gallery } from '@/features/studio/gallery';
 import { useStrings } from '@/platform/i18n';
 import { Button } from '@/ui/button';
 import { Notice, ProgressBar } from '@/ui/feedback';
@@ -10,14 +11,13 @@ import { forget, useDrawings, useFollowed } from './drawings';
 import { isOver } from './queries';
 import { artStrings } from './strings';
 
-/** The head of the gallery: drawings that are being made, and those that failed. */
-export function GalleryDrawings(): ReactNode {
+/** The studio's gallery, headed by the drawings that are being made and those that failed. */
+export function GalleryScreen(): ReactNode {
   const t = useStrings(artStrings);
   const names = useStyleNames();
   const failed = useFollowed((followed) => followed.failed);
   const shown = useDrawings()?.filter((drawing) => !isOver(drawing) || failed.includes(drawing.id));
-  if (!shown?.length) return null;
-  return (
+  const drawings = shown?.length ? (
     <Column gap="sm" style={{ padding: space.sm }}>
       {shown.map(({ id, state, style, progress }) =>
         state === 'failed' ? (
@@ -32,5 +32,6 @@ export function GalleryDrawings(): ReactNode {
         ),
       )}
     </Column>
-  );
+  ) : null;
+  return <Gallery drawings={drawings} />;
 }
