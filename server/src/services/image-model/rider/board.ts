@@ -48,7 +48,7 @@ export function boardOf(lab: LabPlanes, { sides, height }: Skeleton, seen: Detec
   const [left, right] = sides;
   const [one, other] = [between(left.ankle, left.toe, 0.7), between(right.ankle, right.toe, 0.7)];
   const [feet, stance] = [between(one, other), distance(one, other) / height];
-  const hips = between(left.hip, right.hip);
+  const chest = between(left.shoulder, right.shoulder);
   const isStraight = sides.every(
     ({ shoulder, hip, knee, ankle }) =>
       distance(shoulder, ankle) > 0.96 * (distance(shoulder, hip) + distance(hip, knee) + distance(knee, ankle)),
@@ -57,14 +57,14 @@ export function boardOf(lab: LabPlanes, { sides, height }: Skeleton, seen: Detec
   const carried = isRiding ? undefined : seen[0];
   if (!isRiding && !carried) return emptyShape(lab[0]);
 
-  // Feet that are well apart give the board's line. Otherwise it is taken to lie square to the legs.
+  // Feet that are well apart give the board's line. Otherwise it is taken to lie square to the body.
   const alongFeet = Math.atan2(other.y - one.y, other.x - one.x);
-  const underLegs = Math.atan2(feet.x - hips.x, hips.y - feet.y);
+  const underBody = Math.atan2(feet.x - chest.x, chest.y - feet.y);
   // One foot over the other, as when a rider comes straight at the camera, says nothing of it.
-  const trust = clamp((stance * Math.abs(Math.cos(alongFeet - underLegs))) / 0.22);
+  const trust = clamp((stance * Math.abs(Math.cos(alongFeet - underBody))) / 0.22);
   let [best, bestScore]: [Board, number] = [{ ...feet, angle: 0, long: 1, wide: 1 }, -Infinity];
   for (let angle = 0; angle < Math.PI; angle += Math.PI / 36) {
-    const askew = 0.8 * trust * Math.sin(angle - alongFeet) ** 2 + (0.8 - 0.4 * trust) * Math.sin(angle - underLegs) ** 2 + 0.2 * Math.sin(angle) ** 2;
+    const askew = 0.8 * trust * Math.sin(angle - alongFeet) ** 2 + (0.8 - 0.4 * trust) * Math.sin(angle - underBody) ** 2 + 0.2 * Math.sin(angle) ** 2;
     for (const length of [0.42, 0.52, 0.64, 0.78]) {
       for (const width of [0.06, 0.09]) {
         const long = carried ? (length / 1.04) * spanOf(carried) : length * height;

@@ -39,7 +39,7 @@ function skyPlates(scene: Scene, lift: number): Plate[] {
   // The bands thin out towards the skyline, and drift a little.
   const bands = planeOf(shape, (_, x, y) => {
     const share = (y + 5 * Math.sin(x / 170 + y / 45)) / depth;
-    return (depth / 38) * (Math.sin(38 * share) + 1.5 - 3.6 * share);
+    return (depth / 38) * (Math.sin(38 * share) + 1.25 - 3.7 * share);
   });
   return [
     { ink: INK.gold, shape, slip: SLIP.gold },
