@@ -1,1 +1,2 @@
+-- Where the surfer tapped. Earlier generations have none.
 ALTER TABLE "art_generations" ADD COLUMN "rider" jsonb;

@@ -1,15 +1,9 @@
 import type { ArtStyle } from '@surf/core/art';
 import type { LetteringText } from '@surf/core/studio';
+import type { RiderHint } from '../poses/index.ts';
 
 /** The longest that a model may take over one picture. */
 export const MODEL_LIMIT_MS = 60_000;
-
-/** Who the rider is, in shares of the frame's sides: a point on them, or the middle and size of their box. */
-export interface RiderHint {
-  x: number;
-  y: number;
-  size?: { w: number; h: number };
-}
 
 export interface DrawOptions {
   /** With none, the model chooses. */

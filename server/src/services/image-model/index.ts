@@ -2,6 +2,7 @@ import type { ImageModel } from './image-model.ts';
 import { checkLitter } from './litter/check.ts';
 import { stylize } from './stylize.ts';
 
+export type { RiderHint } from '../poses/index.ts';
 export * from './image-model.ts';
 export { PHOTO_LIMITS } from './litter/check.ts';
 

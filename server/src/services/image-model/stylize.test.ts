@@ -8,8 +8,8 @@ import { overlayOf } from './overlay.ts';
 import { pixel, planeOf } from './raster/plane.ts';
 import { print } from './raster/press.ts';
 import { disc } from './raster/shape.ts';
-import { crouchAt } from './rider/body.ts';
-import { boxAround } from './rider/window.ts';
+import { crouchAt } from './scene/body.ts';
+import { boxAround } from '../poses/window.ts';
 import { enlarged } from './scene/figure.ts';
 import { riderOf } from './scene/rider.ts';
 import { readScene } from './scene/scene.ts';
@@ -62,13 +62,16 @@ test('a near rider gets back the legs that the mask lost, sheds far spray, and s
   expect(holds(figure, figure.body, { x: 130, y: 60 })).toBe(false);
 });
 
-test.each([0.9, 0.1])('a distant rider is a figure and not the mask’s blot, at a sureness of %s', (sureness) => {
-  const [figure] = readScene(frame, frame, [sighting(() => true, sureness)], 0.3).rider.figures;
-  const area = figure.body.data.filter((depth) => depth > 0).length / (figure.span * figure.zoom) ** 2;
-  expect(area).toBeGreaterThan(0.1);
-  expect(area).toBeLessThan(0.35);
-  expect(figure.board.data.some((depth) => depth > 0)).toBe(true);
-});
+test.each([0.9, 0.1])(
+  'a distant rider is a figure and not the mask’s blot, at a sureness of %s',
+  (sureness) => {
+    const [figure] = readScene(frame, frame, [sighting(() => true, sureness)], 0.3).rider.figures;
+    const area = figure.body.data.filter((depth) => depth > 0).length / (figure.span * figure.zoom) ** 2;
+    expect(area).toBeGreaterThan(0.1);
+    expect(area).toBeLessThan(0.35);
+    expect(figure.board.data.some((depth) => depth > 0)).toBe(true);
+  },
+);
 
 test('sand is shore', async () => {
   const beach = `${ground('#17656b')}<rect y="150" width="640" height="110" fill="#f4f8f8"/>
@@ -86,8 +89,11 @@ test('with no detector, the pose model finds the rider who was tapped, of two', 
         stroke-width="${width}" fill="none" stroke-linecap="round" stroke-linejoin="round"/>`;
     const limbs = sides.map(
       ({ ear, shoulder, elbow, wrist, hip, knee, ankle, toe }) =>
-        line(24, '#16161c', shoulder, hip) + line(16, '#16161c', hip, knee, ankle) + line(11, '#16161c', shoulder, elbow, wrist) +
-        line(8, '#d9a283', ankle, toe) + line(24, '#d9a283', ear, ear),
+        line(24, '#16161c', shoulder, hip) +
+        line(16, '#16161c', hip, knee, ankle) +
+        line(11, '#16161c', shoulder, elbow, wrist) +
+        line(8, '#d9a283', ankle, toe) +
+        line(24, '#d9a283', ear, ear),
     );
     return limbs.join('');
   };

@@ -6,7 +6,7 @@ import type { DrawOptions } from './image-model.ts';
 import { overlayOf } from './overlay.ts';
 import type { Artwork } from './styles/style.ts';
 import type { Commission } from './stylize.worker.ts';
-import { modelThread } from './thread.ts';
+import { modelThread } from '../models/thread.ts';
 
 const SCENE_PIXELS = 800_000;
 

@@ -3,10 +3,8 @@ import type { Detect } from '@surf/core/riders';
 import type { LetteringText } from '@surf/core/studio';
 import QuickLRU from 'quick-lru';
 import { loadDetector, unlessMissing } from '../models/index.ts';
-import type { RiderHint } from './image-model.ts';
+import { findPeople, loadPoseModel, type ReadPose, type RiderHint } from '../poses/index.ts';
 import type { Picture } from './raster/colour.ts';
-import { findPeople } from './rider/find.ts';
-import { loadPoseModel, type ReadPose } from './rider/pose.ts';
 import { readScene, type Scene } from './scene/scene.ts';
 import { duotone } from './styles/duotone.ts';
 import { midCentury } from './styles/mid-century.ts';
@@ -14,7 +12,7 @@ import { minimal } from './styles/minimal.ts';
 import { pastel } from './styles/pastel.ts';
 import type { Artwork, Style } from './styles/style.ts';
 import { ukiyoE } from './styles/ukiyo-e.ts';
-import { answerTasks } from './thread.ts';
+import { answerTasks } from '../models/thread.ts';
 
 export interface Commission {
   frame: Picture;

@@ -59,7 +59,10 @@ test.each([
   ],
   ['bare sand', 'no_litter', () => photoOf(SAND, 90)],
 ])('with no embedder, %s gives "%s"', async (_name, reason, photo) => {
-  expect(await checkLitter(await photo(), import.meta.dirname)).toEqual({ accepted: reason === 'litter', reason });
+  expect(await checkLitter(await photo(), import.meta.dirname)).toEqual({
+    accepted: reason === 'litter',
+    reason,
+  });
 });
 
 const modelsDir = modelsDirFrom(process.env);
@@ -69,5 +72,7 @@ test.runIf(hasModel(modelsDir, MODELS.embedder))('with the embedder, the fitted 
   expect(await checkLitter(await sceneryPhoto(), modelsDir)).toEqual({ accepted: false, reason: 'scenery' });
   expect(await checkLitter(await sceneryPhoto(), modelsDir, sure(1))).toMatchObject({ accepted: true });
   expect(await checkLitter(await litterPhoto(), modelsDir, sure(-1))).toMatchObject({ reason: 'no_litter' });
-  expect(await checkLitter(await photoOf(ground('#b44'), 4), modelsDir, sure(1))).toMatchObject({ reason: 'blank' });
+  expect(await checkLitter(await photoOf(ground('#b44'), 4), modelsDir, sure(1))).toMatchObject({
+    reason: 'blank',
+  });
 });

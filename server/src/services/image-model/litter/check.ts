@@ -36,9 +36,14 @@ export const readPhoto = (photo: Buffer, pixels = PHOTO_PIXELS): Promise<Picture
   withUntrustedImage(photo, PHOTO_LIMITS, (image, size) => decode(image, withArea(size, pixels)));
 
 /** `head` is the fitted one unless given. */
-export async function checkLitter(photo: Buffer, modelsDir: string, head: Head = fitted): Promise<LitterVerdict> {
+export async function checkLitter(
+  photo: Buffer,
+  modelsDir: string,
+  head: Head = fitted,
+): Promise<LitterVerdict> {
   const measures = measure(await readPhoto(photo, STUDY_PIXELS));
-  const firstOf = (rules: Rule[]): LitterReason | undefined => rules.find(([, holds]) => holds(measures))?.[0];
+  const firstOf = (rules: Rule[]): LitterReason | undefined =>
+    rules.find(([, holds]) => holds(measures))?.[0];
   let reason = firstOf(FAULTS);
   if (!reason) {
     const features = await describePhoto(await readPhoto(photo), modelsDir);

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import type { Picture } from '../raster/colour.ts';
-import { modelThread } from '../thread.ts';
+import { modelThread } from '../../models/thread.ts';
 import type { Views } from './embed.worker.ts';
 
 const SIDE = 224;
@@ -10,7 +10,10 @@ const SHARES = [1, 0.6];
 const embed = modelThread<Views, Float32Array[]>(new URL('./embed.worker.ts', import.meta.url));
 
 /** What MobileNet sees in a photo, as a vector of length 1. Null when its file is missing or damaged. */
-export async function describePhoto({ width, height, rgb }: Picture, modelsDir: string): Promise<number[] | null> {
+export async function describePhoto(
+  { width, height, rgb }: Picture,
+  modelsDir: string,
+): Promise<number[] | null> {
   const viewOf = async (share: number): Promise<Uint8Array<ArrayBuffer>> => {
     const [left, top] = [Math.floor((width * (1 - share)) / 2), Math.floor((height * (1 - share)) / 2)];
     const view = sharp(rgb, { raw: { width, height, channels: 3 } })

@@ -1,6 +1,6 @@
 import { MODELS, readModel, unlessMissing } from '../../models/index.ts';
 import { loadTflite, type RunModel } from '../../models/tflite.ts';
-import { answerTasks } from '../thread.ts';
+import { answerTasks } from '../../models/thread.ts';
 
 export interface Views {
   modelsDir: string;

@@ -97,13 +97,7 @@ export function eachArea(mask: Plane, visit: (pixels: Int32Array, value: number)
   }
 }
 
-export function pixelsOf({ data }: Shape): Int32Array {
-  const inside: number[] = [];
-  for (let i = 0; i < data.length; i++) if ((data[i] ?? 0) > 0) inside.push(i);
-  return Int32Array.from(inside);
-}
-
-export type Bounds = Record<'left' | 'right' | 'top' | 'bottom' | 'wide' | 'tall', number>;
+type Bounds = Record<'left' | 'right' | 'top' | 'bottom' | 'wide' | 'tall', number>;
 
 export function boundsOf(pixels: Int32Array, width: number): Bounds {
   let [left, right, top, bottom] = [Infinity, 0, Infinity, 0];

@@ -1,11 +1,10 @@
-import { boardOf } from '../rider/board.ts';
-import { crouchAt, drawnBody, skeletonOf, tracedBody } from '../rider/body.ts';
-import type { Sighting } from '../rider/find.ts';
-import { centreOf, cutOut, spanOf, toWindow } from '../rider/window.ts';
+import { centreOf, cutOut, spanOf, toWindow, type Sighting } from '../../poses/index.ts';
 import { eachChannel, toLabPlanes, type LabPlanes, type Picture } from '../raster/colour.ts';
 import { clamp, filled, mapPlane, mix, type Box, type Point } from '../raster/plane.ts';
 import type { Shape } from '../raster/shape.ts';
 import { blur } from '../raster/smooth.ts';
+import { boardOf } from './board.ts';
+import { crouchAt, drawnBody, skeletonOf, tracedBody } from './body.ts';
 
 /** A close-up's side in pixels, and in spans of its figure, which leaves room for a longboard. */
 const [SIDE, SPANS] = [560, 2.8];
@@ -37,7 +36,11 @@ export interface Scales {
   grade: (light: number) => number;
 }
 
-export function closeUp({ box, looks, boards, isTracked }: Sighting, frame: Picture, scales: Scales): Figure[] {
+export function closeUp(
+  { box, looks, boards, isTracked }: Sighting,
+  frame: Picture,
+  scales: Scales,
+): Figure[] {
   const [pose] = looks;
   if (!pose) return [];
   const { toScene, toFootage, grade } = scales;
@@ -53,8 +56,15 @@ export function closeUp({ box, looks, boards, isTracked }: Sighting, frame: Pict
   const [l, a, b] = eachChannel(toLabPlanes(cutOut(frame, window, SIDE)), (plane) => blur(plane, 0.8));
   const lab: LabPlanes = [mapPlane(l, grade), a, b];
   const facing = (pose.points[0]?.x ?? 0) < pose.next.x ? -1 : 1;
-  const skeleton = isRead ? skeletonOf(pose.points.map(inside)) : crouchAt(inside(window), span * scale, facing);
-  const seen = boards.map((board) => ({ ...board, ...inside(board), w: board.w * scale, h: board.h * scale }));
+  const skeleton = isRead
+    ? skeletonOf(pose.points.map(inside))
+    : crouchAt(inside(window), span * scale, facing);
+  const seen = boards.map((board) => ({
+    ...board,
+    ...inside(board),
+    w: board.w * scale,
+    h: board.h * scale,
+  }));
   const isTraced = isRead && height * toFootage > LEAST_TRACED;
   const [centre, side] = [{ x: window.x * toScene, y: window.y * toScene }, window.side * toScene];
   return [

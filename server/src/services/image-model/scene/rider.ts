@@ -1,4 +1,16 @@
-import { at, mapPlane, mix, norm, pixel, planeOf, ramp, resize, type Plane, type Point, type Size } from '../raster/plane.ts';
+import {
+  at,
+  mapPlane,
+  mix,
+  norm,
+  pixel,
+  planeOf,
+  ramp,
+  resize,
+  type Plane,
+  type Point,
+  type Size,
+} from '../raster/plane.ts';
 import { halo } from '../raster/shape.ts';
 import { blur } from '../raster/smooth.ts';
 import { enlarged, POSTER_SPAN, type Figure } from './figure.ts';
@@ -55,15 +67,26 @@ export function riderOf(figures: Figure[], study: Size): Rider {
 /** Gives a function that paints the figures out of a plane of the scene, of any size, with the water around them. */
 export function paintingOut(figures: Figure[], scene: Size): (plane: Plane) => Plane {
   if (figures.length === 0) return (plane) => plane;
-  const rims = figures.map((figure) => ({ ...figure, rim: halo(figure.body, figure.zoom * (2 + 0.03 * figure.span)) }));
+  const rims = figures.map((figure) => ({
+    ...figure,
+    rim: halo(figure.body, figure.zoom * (2 + 0.03 * figure.span)),
+  }));
   const reach = 3 + 0.06 * Math.max(...figures.map(({ span }) => span));
   const water = planeOf({ width: scene.width >> 1, height: scene.height >> 1 }, (_, x, y) =>
-    rims.some(({ rim, box, zoom }) => pixel(rim, (2 * x - box.x) * zoom, (2 * y - box.y) * zoom) > 0) ? 1e-4 : 1,
+    rims.some(({ rim, box, zoom }) => pixel(rim, (2 * x - box.x) * zoom, (2 * y - box.y) * zoom) > 0)
+      ? 1e-4
+      : 1,
   );
   const [weights, soft] = [blur(water, reach), blur(water, 1)];
   return (plane) => {
-    const sums = blur(mapPlane(resize(plane, water), (value, i) => value * at(water, i)), reach);
-    const fill = resize(mapPlane(sums, (sum, i) => sum / at(weights, i)), plane);
+    const sums = blur(
+      mapPlane(resize(plane, water), (value, i) => value * at(water, i)),
+      reach,
+    );
+    const fill = resize(
+      mapPlane(sums, (sum, i) => sum / at(weights, i)),
+      plane,
+    );
     const kept = resize(soft, plane);
     return mapPlane(plane, (value, i) => mix(at(fill, i), value, at(kept, i)));
   };

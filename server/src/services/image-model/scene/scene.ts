@@ -15,7 +15,7 @@ import {
 } from '../raster/plane.ts';
 import type { Shape } from '../raster/shape.ts';
 import { blur, smoothWithinEdges } from '../raster/smooth.ts';
-import type { Sighting } from '../rider/find.ts';
+import type { Sighting } from '../../poses/index.ts';
 import { comb, readFlow, type Flow } from './flow.ts';
 import { closeUp } from './figure.ts';
 import { paintingOut, riderOf, type Rider } from './rider.ts';

@@ -1,15 +1,5 @@
 import { bandHeight, titleBand } from '../lettering/title-band.ts';
-import {
-  at,
-  clamp,
-  mapPlane,
-  mix,
-  pixel,
-  planeOf,
-  ramp,
-  type Plane,
-  type Point,
-} from '../raster/plane.ts';
+import { at, clamp, mapPlane, mix, pixel, planeOf, ramp, type Plane, type Point } from '../raster/plane.ts';
 import { print, type Plate } from '../raster/press.ts';
 import { cut, disc, inset, outside, overlap, without, type Shape } from '../raster/shape.ts';
 import { inkLevels, simplify, warmth, type Scene, type Simplified } from '../scene/scene.ts';

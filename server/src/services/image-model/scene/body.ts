@@ -1,12 +1,21 @@
+import { chance, distance, likeness, toFrame, toWindow, type Pose, type Window } from '../../poses/index.ts';
 import type { LabPlanes } from '../raster/colour.ts';
-import { at, clamp, mapPlane, mix, norm, planeOf, ramp, sample, type Point, type Size } from '../raster/plane.ts';
+import { at, clamp, mapPlane, mix, planeOf, ramp, sample, type Point, type Size } from '../raster/plane.ts';
 import { above, addStroke, cut, emptyShape, halo, type Shape } from '../raster/shape.ts';
 import { blur, smoothWithinEdges } from '../raster/smooth.ts';
-import { chance, likeness, type Pose } from './pose.ts';
-import { toFrame, toWindow, type Window } from './window.ts';
 
 /** MediaPipe's numbers on the left side. The right's are one more. */
-const JOINTS = { ear: 7, shoulder: 11, elbow: 13, wrist: 15, finger: 19, hip: 23, knee: 25, ankle: 27, toe: 31 };
+const JOINTS = {
+  ear: 7,
+  shoulder: 11,
+  elbow: 13,
+  wrist: 15,
+  finger: 19,
+  hip: 23,
+  knee: 25,
+  ankle: 27,
+  toe: 31,
+};
 type Side = Record<keyof typeof JOINTS, Point>;
 
 export interface Skeleton {
@@ -19,8 +28,6 @@ export const between = (from: Point, to: Point, share = 0.5): Point => ({
   x: mix(from.x, to.x, share),
   y: mix(from.y, to.y, share),
 });
-
-export const distance = (from: Point, to: Point): number => norm(from.x - to.x, from.y - to.y);
 
 export function skeletonOf(points: Point[]): Skeleton {
   const sideOf = (offset: number): Side =>
@@ -78,7 +85,13 @@ export function drawnBody(size: Size, { sides, height }: Skeleton, build = 1): S
     limb(knee, ankle, 3.3, 3.4, 2.5, 1.9);
     limb(ankle, toe, 2.2, 1.5);
   }
-  return above(blur(mapPlane(body, (depth) => clamp(depth + 0.5)), 0.008 * height), 0.48);
+  return above(
+    blur(
+      mapPlane(body, (depth) => clamp(depth + 0.5)),
+      0.008 * height,
+    ),
+    0.48,
+  );
 }
 
 /** The person's own outline: the looks' masks, drawn to the frame's edges, less spray, and with any lost limb put back. */

@@ -1,16 +1,19 @@
 import { overlap, sharedArea, type Detect, type Detection, type Rect } from '@surf/core/riders';
-import type { RiderHint } from '../image-model.ts';
-import type { Picture } from '../raster/colour.ts';
-import type { Point } from '../raster/plane.ts';
-import { distance } from './body.ts';
 import { studyPose, type Pose, type ReadPose } from './pose.ts';
-import { centreOf, spanOf } from './window.ts';
+import { centreOf, distance, spanOf, type Picture, type Point } from './window.ts';
 
 /** The detector's scores from which someone is drawn: the rider, and anyone else. */
 const [LEAST_RIDER, LEAST_OTHER] = [0.12, 0.4];
 const MOST_PEOPLE = 3;
 
-export interface Eyes {
+/** Who the rider is, in shares of the frame's sides: a point on them, or the middle and size of their box. */
+export interface RiderHint {
+  x: number;
+  y: number;
+  size?: { w: number; h: number };
+}
+
+interface Eyes {
   /** Undefined when the detector's file is missing. */
   detect: Detect | undefined;
   readPose: ReadPose;
@@ -26,8 +29,12 @@ export interface Sighting {
   isTracked: boolean;
 }
 
-
-const squareAt = ({ x, y }: Point, side: number): Rect => ({ x: x - side / 2, y: y - side / 2, w: side, h: side });
+const squareAt = ({ x, y }: Point, side: number): Rect => ({
+  x: x - side / 2,
+  y: y - side / 2,
+  w: side,
+  h: side,
+});
 
 /** Looks at a part of the frame with its longer side made `side` pixels. */
 const look = async ({ detect }: Eyes, frame: Picture, part: Rect, side: number): Promise<Detection[]> =>
@@ -55,7 +62,8 @@ async function everyone(eyes: Eyes, frame: Picture, sides: number[]): Promise<De
       const [person, boards] = await closer(eyes, frame, rough);
       const score = (rough.score + 2 * (person?.score ?? 0)) / 3;
       const box = person ?? rough;
-      if (score < LEAST_RIDER || people.some((other) => sharedArea(other, box) > 0.4 * box.w * box.h)) continue;
+      if (score < LEAST_RIDER || people.some((other) => sharedArea(other, box) > 0.4 * box.w * box.h))
+        continue;
       const middle = 1 - distance(centreOf(box), centreOf(whole)) / spanOf(whole);
       const worth = score * Math.sqrt(box.h) * middle * Math.min(1, box.h / box.w) * (boards[0] ? 1.3 : 1);
       people.push({ ...box, score, worth });
@@ -70,7 +78,8 @@ async function personAt(eyes: Eyes, frame: Picture, point: Point): Promise<Rect 
   const isThere = (box: Rect): boolean => distance(centreOf(box), point) < 0.6 * spanOf(box) + 0.04 * short;
   const nearness = (box: Rect): number => 1 / (1 + distance(centreOf(box), point) / spanOf(box));
   const found: Detection[] = [];
-  for (const share of [0.18, 0.5, 1.4]) found.push(...(await look(eyes, frame, squareAt(point, share * short), 288)));
+  for (const share of [0.18, 0.5, 1.4])
+    found.push(...(await look(eyes, frame, squareAt(point, share * short), 288)));
   const [person] = found
     .filter((one) => one.kind === 'person' && one.score > LEAST_RIDER && isThere(one))
     .sort((first, second) => second.score * nearness(second) - first.score * nearness(first));
@@ -119,7 +128,8 @@ export async function findPeople(eyes: Eyes, frame: Picture, hint?: RiderHint): 
     const [person, boards] = await closer(eyes, frame, rough);
     const box = person && person.score > 0.25 ? person : rough;
     const looks = await studyPose(eyes.readPose, frame, box);
-    if (rough === rider || (looks[0]?.sureness ?? 0) > 0.6) sightings.push({ box, looks, boards, isTracked: rough === rider && !!tracked });
+    if (rough === rider || (looks[0]?.sureness ?? 0) > 0.6)
+      sightings.push({ box, looks, boards, isTracked: rough === rider && !!tracked });
   }
   return sightings;
 }

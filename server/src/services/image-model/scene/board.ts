@@ -1,9 +1,9 @@
 import { overlap, type Detection } from '@surf/core/riders';
+import { centreOf, distance, spanOf } from '../../poses/index.ts';
 import { labAt, unlike, type LabPlanes } from '../raster/colour.ts';
 import { clamp, planeOf, type Point } from '../raster/plane.ts';
 import { above, emptyShape, type Shape } from '../raster/shape.ts';
-import { between, distance, type Skeleton } from './body.ts';
-import { centreOf, spanOf } from './window.ts';
+import { between, type Skeleton } from './body.ts';
 
 /** Half its length and half its width, as it is seen. */
 interface Board extends Point {
@@ -44,14 +44,20 @@ function fills({ x, y, angle, long, wide }: Board, seen: Detection[]): number {
  * The board. Spray hides most of one, so it is drawn whole where it best fits the feet, the detector's box and the
  * frame. Someone who stands straight or lies down is not riding, unless they were tracked, and has one only where the detector saw it.
  */
-export function boardOf(lab: LabPlanes, { sides, height }: Skeleton, seen: Detection[], isTracked: boolean): Shape {
+export function boardOf(
+  lab: LabPlanes,
+  { sides, height }: Skeleton,
+  seen: Detection[],
+  isTracked: boolean,
+): Shape {
   const [left, right] = sides;
   const [one, other] = [between(left.ankle, left.toe, 0.7), between(right.ankle, right.toe, 0.7)];
   const [feet, stance] = [between(one, other), distance(one, other) / height];
   const chest = between(left.shoulder, right.shoulder);
   const isStraight = sides.every(
     ({ shoulder, hip, knee, ankle }) =>
-      distance(shoulder, ankle) > 0.96 * (distance(shoulder, hip) + distance(hip, knee) + distance(knee, ankle)),
+      distance(shoulder, ankle) >
+      0.96 * (distance(shoulder, hip) + distance(hip, knee) + distance(knee, ankle)),
   );
   const isRiding = isTracked || !isStraight || stance > 0.2;
   const carried = isRiding ? undefined : seen[0];
@@ -64,7 +70,10 @@ export function boardOf(lab: LabPlanes, { sides, height }: Skeleton, seen: Detec
   const trust = clamp((stance * Math.abs(Math.cos(alongFeet - underBody))) / 0.22);
   let [best, bestScore]: [Board, number] = [{ ...feet, angle: 0, long: 1, wide: 1 }, -Infinity];
   for (let angle = 0; angle < Math.PI; angle += Math.PI / 36) {
-    const askew = 0.8 * trust * Math.sin(angle - alongFeet) ** 2 + (0.8 - 0.4 * trust) * Math.sin(angle - underBody) ** 2 + 0.2 * Math.sin(angle) ** 2;
+    const askew =
+      0.8 * trust * Math.sin(angle - alongFeet) ** 2 +
+      (0.8 - 0.4 * trust) * Math.sin(angle - underBody) ** 2 +
+      0.2 * Math.sin(angle) ** 2;
     for (const length of [0.42, 0.52, 0.64, 0.78]) {
       for (const width of [0.06, 0.09]) {
         const long = carried ? (length / 1.04) * spanOf(carried) : length * height;
@@ -72,7 +81,8 @@ export function boardOf(lab: LabPlanes, { sides, height }: Skeleton, seen: Detec
         for (const along of [-0.35, -0.18, 0, 0.18, 0.35]) {
           for (const across of [-0.5, 0, 0.5]) {
             const board = { ...base, ...pointOn(base, along, across) };
-            const unusual = 0.3 * Math.abs(length - 0.52) + 0.2 * Math.abs(along) + (carried ? 0 : 1.2 * askew);
+            const unusual =
+              0.3 * Math.abs(length - 0.52) + 0.2 * Math.abs(along) + (carried ? 0 : 1.2 * askew);
             const score = 0.8 * standsOut(lab, board) + fills(board, seen) - unusual;
             if (score > bestScore) [best, bestScore] = [board, score];
           }
@@ -82,7 +92,10 @@ export function boardOf(lab: LabPlanes, { sides, height }: Skeleton, seen: Detec
   }
   const [cos, sin] = [Math.cos(best.angle), Math.sin(best.angle)];
   const inside = planeOf(lab[0], (_, x, y) => {
-    const [along, across] = [(x - best.x) * cos + (y - best.y) * sin, (y - best.y) * cos - (x - best.x) * sin];
+    const [along, across] = [
+      (x - best.x) * cos + (y - best.y) * sin,
+      (y - best.y) * cos - (x - best.x) * sin,
+    ];
     return 1 - Math.abs(along / best.long) ** 2.4 - Math.abs(across / best.wide) ** 1.3;
   });
   return above(inside, 0);

@@ -1,6 +1,18 @@
 import type { Rect } from '@surf/core/riders';
-import type { Picture } from '../raster/colour.ts';
-import { clamp, mix, type Point } from '../raster/plane.ts';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** Three bytes a pixel. */
+export interface Picture {
+  width: number;
+  height: number;
+  rgb: Uint8Array;
+}
+
+export const distance = (from: Point, to: Point): number => Math.hypot(from.x - to.x, from.y - to.y);
 
 /** A square of the frame about its centre, turned clockwise by `angle` radians. */
 export interface Window extends Point {
@@ -35,13 +47,15 @@ export function toWindow({ x, y, side, angle }: Window): (point: Point) => Point
 /** What shows through the window, `side` pixels square. The frame's border repeats outwards. */
 export function cutOut({ width, height, rgb }: Picture, window: Window, side: number): Picture {
   const [part, place] = [new Uint8Array(3 * side * side), toFrame(window)];
-  for (let j = 0; j < part.length; ) {
+  for (let j = 0; j < part.length;) {
     const { x, y } = place((((j / 3) % side) + 0.5) / side, (Math.floor(j / 3 / side) + 0.5) / side);
-    const [u, v] = [clamp(x - 0.5, 0, width - 1.001), clamp(y - 0.5, 0, height - 1.001)];
+    const u = Math.max(0, Math.min(x - 0.5, width - 1.001));
+    const v = Math.max(0, Math.min(y - 0.5, height - 1.001));
+    const [across, down] = [u - (u | 0), v - (v | 0)];
     for (let i = 3 * ((v | 0) * width + (u | 0)), end = i + 3; i < end; i++) {
-      const upper = mix(rgb[i] ?? 0, rgb[i + 3] ?? 0, u - (u | 0));
-      const lower = mix(rgb[i + 3 * width] ?? 0, rgb[i + 3 * width + 3] ?? 0, u - (u | 0));
-      part[j++] = mix(upper, lower, v - (v | 0)) + 0.5;
+      const upper = (rgb[i] ?? 0) * (1 - across) + (rgb[i + 3] ?? 0) * across;
+      const lower = (rgb[i + 3 * width] ?? 0) * (1 - across) + (rgb[i + 3 * width + 3] ?? 0) * across;
+      part[j++] = upper * (1 - down) + lower * down + 0.5;
     }
   }
   return { width: side, height: side, rgb: part };

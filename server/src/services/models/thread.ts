@@ -2,7 +2,7 @@ import { on } from 'node:events';
 import { parentPort, type Transferable, type Worker } from 'node:worker_threads';
 import pLimit from 'p-limit';
 import { untilAborted } from '../../platform/abort.ts';
-import { startModelWorker } from '../models/index.ts';
+import { startModelWorker } from './worker.ts';
 
 type Reply<Result> = { done: number } | { result: Result } | { error: unknown };
 type Parcel<Content> = [Content, Transferable[]?];

@@ -1,10 +1,17 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { overlap, type Rect } from '@surf/core/riders';
-import { loadTflite } from '../../models/tflite.ts';
-import type { Picture } from '../raster/colour.ts';
-import { norm, type Plane, type Point } from '../raster/plane.ts';
-import { boxAround, centreOf, cutOut, spanOf, toFrame, type Window } from './window.ts';
+import { loadTflite } from '../models/tflite.ts';
+import {
+  boxAround,
+  centreOf,
+  cutOut,
+  spanOf,
+  toFrame,
+  type Picture,
+  type Point,
+  type Window,
+} from './window.ts';
 
 const SIDE = 256;
 /** Each landmark is x, y, depth, and the log odds that it is visible and in the picture. */
@@ -21,7 +28,7 @@ export interface Pose {
   sureness: number;
   window: Window;
   /** The log odds that each pixel of the window is the person's. */
-  mask: Plane;
+  mask: { width: number; height: number; data: Float32Array };
   /** The window that the model would have liked: about the hips, with the body upright. */
   next: Window;
 }
@@ -51,7 +58,7 @@ export async function loadPoseModel(): Promise<ReadPose> {
       sureness: (output(1)[0] ?? 0) * (0.5 + 0.5 * seen),
       window,
       mask: { width: SIDE, height: SIDE, data: output(SIDE * SIDE) },
-      next: { ...hips, side: 2.5 * norm(across, up) + 1, angle: Math.atan2(across, up) },
+      next: { ...hips, side: 2.5 * Math.hypot(across, up) + 1, angle: Math.atan2(across, up) },
     };
   };
 }
@@ -60,7 +67,7 @@ export async function loadPoseModel(): Promise<ReadPose> {
 export function likeness(first: Pose, second: Pose): number {
   const gap = (own: number, other: number): number => {
     const [from, to] = [first.points[own], second.points[other]];
-    return from && to ? norm(from.x - to.x, from.y - to.y) / (spanOf(first.box) + 1) : 0;
+    return from && to ? Math.hypot(from.x - to.x, from.y - to.y) / (spanOf(first.box) + 1) : 0;
   };
   let total = 2 * gap(0, 0);
   for (const left of [11, 13, 15, 23, 25, 27])
