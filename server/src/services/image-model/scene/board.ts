@@ -57,7 +57,7 @@ export function boardOf(
   const isStraight = sides.every(
     ({ shoulder, hip, knee, ankle }) =>
       distance(shoulder, ankle) >
-      0.96 * (distance(shoulder, hip) + distance(hip, knee) + distance(knee, ankle)),
+      0.93 * (distance(shoulder, hip) + distance(hip, knee) + distance(knee, ankle)),
   );
   const isRiding = isTracked || !isStraight || stance > 0.2;
   const carried = isRiding ? undefined : seen[0];

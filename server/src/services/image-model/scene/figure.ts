@@ -10,7 +10,8 @@ import { crouchAt, drawnBody, skeletonOf, tracedBody } from './body.ts';
 const [SIDE, SPANS] = [560, 2.8];
 /** Someone who stands fewer of the footage's pixels than this has no outline worth tracing. */
 const LEAST_TRACED = 125;
-const LEAST_SURENESS = 0.45;
+/** An unsure pose is often a log with no limbs. A small figure is enlarged, and can less afford that. */
+const LEAST_SURENESS = { near: 0.45, small: 0.75 };
 const MOST_ENLARGED = 4;
 /** Ukiyo-e and Mid-century draw a smaller figure at this span. */
 export const POSTER_SPAN = 135;
@@ -45,7 +46,7 @@ export function closeUp(
   if (!pose) return [];
   const { toScene, toFootage, grade } = scales;
   const { height } = skeletonOf(pose.points);
-  const isRead = pose.sureness > LEAST_SURENESS;
+  const isRead = pose.sureness > LEAST_SURENESS[spanOf(box) * toScene < POSTER_SPAN ? 'small' : 'near'];
   const span = Math.max(4, isRead ? Math.max(1.12 * spanOf(pose.box), 0.7 * height) : spanOf(box));
   const window = { ...centreOf(isRead ? pose.box : box), side: SPANS * span, angle: 0 };
   const scale = SIDE / window.side;
