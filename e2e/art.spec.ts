@@ -107,12 +107,18 @@ test('acceptance 10: an accepted litter photo adds 2 tries, and no image is kept
 
   const photograph = async (buffer) => {
     // The browser's camera is pointed at the photo.
-    await page.evaluate(async (bytes) => {
-      const photo = await createImageBitmap(new Blob([Uint8Array.from(bytes)]));
-      const canvas = Object.assign(document.createElement('canvas'), { width: photo.width, height: photo.height });
-      setInterval(() => canvas.getContext('2d').drawImage(photo, 0, 0), 100);
-      navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
-    }, [...buffer]);
+    await page.evaluate(
+      async (bytes) => {
+        const photo = await createImageBitmap(new Blob([Uint8Array.from(bytes)]));
+        const canvas = Object.assign(document.createElement('canvas'), {
+          width: photo.width,
+          height: photo.height,
+        });
+        setInterval(() => canvas.getContext('2d').drawImage(photo, 0, 0), 100);
+        navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
+      },
+      [...buffer],
+    );
     await page.getByRole('button', { name: 'Take a photo' }).click();
     await page.getByRole('button', { name: 'Take it' }).click();
   };

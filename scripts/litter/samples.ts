@@ -32,8 +32,15 @@ export interface Sample {
 async function cut(photo: Buffer, [left, top, right, bottom]: Part): Promise<Buffer> {
   const { width, height } = (await sharp(photo).metadata()).autoOrient;
   const [x, y] = [Math.floor((left * width) / 100), Math.floor((top * height) / 100)];
-  const size = { width: Math.floor((right * width) / 100) - x, height: Math.floor((bottom * height) / 100) - y };
-  return sharp(photo).autoOrient().extract({ left: x, top: y, ...size }).jpeg({ quality: 92 }).toBuffer();
+  const size = {
+    width: Math.floor((right * width) / 100) - x,
+    height: Math.floor((bottom * height) / 100) - y,
+  };
+  return sharp(photo)
+    .autoOrient()
+    .extract({ left: x, top: y, ...size })
+    .jpeg({ quality: 92 })
+    .toBuffer();
 }
 
 const widened = ([left, top, right, bottom]: Part, by: number): Part => [
@@ -46,7 +53,12 @@ const widened = ([left, top, right, bottom]: Part, by: number): Part => [
 /** The large parts of a photo that its litter does not reach. */
 function bareParts(litter: Part): Part[] {
   const [left, top, right, bottom] = widened(litter, 3);
-  const sides: Part[] = [[0, 25, left, 75], [right, 25, 100, 75], [25, 0, 75, top], [25, bottom, 75, 100]];
+  const sides: Part[] = [
+    [0, 25, left, 75],
+    [right, 25, 100, 75],
+    [25, 0, 75, top],
+    [25, bottom, 75, 100],
+  ];
   return sides.filter(([x, y, toX, toY]) => Math.min(toX - x, toY - y) >= 24);
 }
 
@@ -61,7 +73,11 @@ async function laidOn(ground: Buffer, thing: Buffer, turn: number): Promise<Buff
     .png()
     .toBuffer();
   const place = { left: 40 + ((turn * 67) % 190), top: 20 + ((turn * 41) % 80) };
-  return sharp(ground).resize(SIZE).composite([{ input, ...place }]).jpeg({ quality: 92 }).toBuffer();
+  return sharp(ground)
+    .resize(SIZE)
+    .composite([{ input, ...place }])
+    .jpeg({ quality: 92 })
+    .toBuffer();
 }
 
 export async function litterSamples(sharedDir: string): Promise<Sample[]> {
@@ -74,13 +90,25 @@ export async function litterSamples(sharedDir: string): Promise<Sample[]> {
     const litter = LITTER[name];
     const close = await cut(photo, litter ? widened(litter, 8) : [15, 10, 85, 90]);
     samples.push({ ...own, kind: isLitter ? 'litter' : 'other', photo });
-    for (const altered of [close, await sharp(photo).autoOrient().flop().modulate({ brightness: 0.8 }).toBuffer()])
+    for (const altered of [
+      close,
+      await sharp(photo).autoOrient().flop().modulate({ brightness: 0.8 }).toBuffer(),
+    ])
       samples.push({ ...own, kind: 'altered', photo: altered });
-    const sand: Part[] = name.startsWith('beach') ? [[0, 50, 50, 100], [45, 45, 100, 100]] : [];
+    const sand: Part[] = name.startsWith('beach')
+      ? [
+          [0, 50, 50, 100],
+          [45, 45, 100, 100],
+        ]
+      : [];
     for (const part of litter ? bareParts(litter) : sand)
       samples.push({ ...own, isLitter: false, kind: 'bare', photo: await cut(photo, part) });
     if (isLitter || /^(food|object|person|pet|screen)/.test(name))
-      things.push({ ...own, kind: 'altered', photo: isLitter ? await cut(photo, widened(litter ?? WHOLE, 6)) : close });
+      things.push({
+        ...own,
+        kind: 'altered',
+        photo: isLitter ? await cut(photo, widened(litter ?? WHOLE, 6)) : close,
+      });
   }
   const bare = samples.filter(({ kind }) => kind === 'bare');
   const sand = bare.filter(({ sources }) => /^(beach|sand)/.test(sources[0] ?? ''));

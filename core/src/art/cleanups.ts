@@ -18,7 +18,8 @@ export const cleanupContract = {
     .route({
       method: 'POST',
       path: '/cleanups',
-      summary: 'A link to PUT a photo to, which replies with the verdict. The position is checked, not stored',
+      summary:
+        'A link to PUT a photo to, which replies with the verdict. The position is checked, not stored',
     })
     .input(z.object({ id, lat: latitude, lon: longitude }))
     .output(z.object({ uploadUrl: z.string() })),

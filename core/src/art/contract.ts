@@ -39,7 +39,12 @@ export type NewGeneration = z.output<typeof newGenerationSchema>;
 export const generationStateSchema = z.enum(['waiting', 'drawing', 'done', 'failed']);
 
 /** Once it is `done`, a saved frame has the same id. A `failed` one has given its try back. */
-const generationSchema = z.object({ id, style: artStyleSchema, state: generationStateSchema, progress: z.number() });
+const generationSchema = z.object({
+  id,
+  style: artStyleSchema,
+  state: generationStateSchema,
+  progress: z.number(),
+});
 export type Generation = z.infer<typeof generationSchema>;
 
 const triesSchema = z.object({ earned: z.int(), bought: z.int() });
@@ -54,11 +59,19 @@ export const artContract = {
     .input(artSourceSchema)
     .output(shownSourceSchema),
   preview: oc
-    .route({ method: 'GET', path: '/art/preview', summary: 'The frame in a style: small, watermarked and free' })
+    .route({
+      method: 'GET',
+      path: '/art/preview',
+      summary: 'The frame in a style: small, watermarked and free',
+    })
     .input(previewSchema)
     .output(z.object({ imageUrl: z.string() })),
   generate: oc
-    .route({ method: 'POST', path: '/art/generations', summary: 'Uses one try to redraw a frame. An order that was paid for gives its first generation, free' })
+    .route({
+      method: 'POST',
+      path: '/art/generations',
+      summary: 'Uses one try to redraw a frame. An order that was paid for gives its first generation, free',
+    })
     .input(newGenerationSchema)
     .output(generationSchema),
   generations: oc

@@ -60,9 +60,18 @@ export function readCrop(crop: Crop): Placement {
 export function cropRect(frame: Size, crop: Crop): Rect {
   const { shape, x, y, zoom } = readCrop(crop);
   const aspect = ASPECTS[shape] ?? frame.width / frame.height;
-  const side = (whole: number, fitting: number): number => Math.max(1, Math.round(Math.min(whole, fitting) / zoom));
-  const [width, height] = [side(frame.width, frame.height * aspect), side(frame.height, frame.width / aspect)];
-  return { left: Math.round((frame.width - width) * x), top: Math.round((frame.height - height) * y), width, height };
+  const side = (whole: number, fitting: number): number =>
+    Math.max(1, Math.round(Math.min(whole, fitting) / zoom));
+  const [width, height] = [
+    side(frame.width, frame.height * aspect),
+    side(frame.height, frame.width / aspect),
+  ];
+  return {
+    left: Math.round((frame.width - width) * x),
+    top: Math.round((frame.height - height) * y),
+    width,
+    height,
+  };
 }
 
 /** The shape that is nearest to that of a picture which was cut from `frame`. */

@@ -19,7 +19,9 @@ test('crops keep the source’s pixels', () => {
   expect(cropRect(UHD, 'story_0')).toEqual({ left: 0, top: 0, width: 1215, height: 2160 });
   expect(cropRect(UHD, 'poster_1000')).toEqual({ left: 2313, top: 0, width: 1527, height: 2160 });
   expect(
-    ['square_1001', 'square_-1', 'oval', 'square_', 'square_0_0_99', 'square_0_0_401'].filter((crop) => cropSchema.safeParse(crop).success),
+    ['square_1001', 'square_-1', 'oval', 'square_', 'square_0_0_99', 'square_0_0_401'].filter(
+      (crop) => cropSchema.safeParse(crop).success,
+    ),
   ).toEqual([]);
 });
 
@@ -34,7 +36,10 @@ test('any crop lies within any frame, and spans one of its sides', () => {
   const position = fc.double({ min: 0, max: 1, noNaN: true });
   fc.assert(
     fc.property(side, side, fc.constantFrom(...cropShapes), position, (width, height, shape, at) => {
-      const rect = cropRect({ width, height }, cropSchema.parse(placeCrop({ width, height }, { shape, x: at, y: at, zoom: 1 })));
+      const rect = cropRect(
+        { width, height },
+        cropSchema.parse(placeCrop({ width, height }, { shape, x: at, y: at, zoom: 1 })),
+      );
       const spare = [rect.left, rect.top, width - rect.left - rect.width, height - rect.top - rect.height];
       expect(Math.min(...spare)).toBe(0);
       expect(rect.width === width || rect.height === height).toBe(true);

@@ -38,7 +38,9 @@ function Composer({ source, firstLettering }: { source: ArtSource; firstLetterin
 
   function generate(): void {
     // Even with no tries left: this very picture may have been paid for, which only the server can say.
-    start({ ...source, style, lettering, rider }, (refusal) => setOffering(errorCode(refusal) === 'no_tries'));
+    start({ ...source, style, lettering, rider }, (refusal) =>
+      setOffering(errorCode(refusal) === 'no_tries'),
+    );
   }
 
   const action = (

@@ -61,7 +61,12 @@ export function DrawingWatcher(): null {
       void queryClient.invalidateQueries({ queryKey: queries.studio.list.key() });
       if (state === 'failed') useFollowed.setState(({ failed }) => ({ failed: including(failed, id) }));
       // These screens show it by themselves.
-      if (path === '/frames' || (path === '/art' && useShown.getState().id === id) || path === `/frames/${id}`) continue;
+      if (
+        path === '/frames' ||
+        (path === '/art' && useShown.getState().id === id) ||
+        path === `/frames/${id}`
+      )
+        continue;
       if (state === 'failed') showToast(t.failedAway);
       else showToast(t.ready, { label: t.open, run: () => router.push(`/frames/${id}`) });
     }

@@ -18,7 +18,8 @@ interface Props {
   progress: number | null;
 }
 
-const share = (at: number, side: number): number => Math.round(1000 * Math.min(1, Math.max(0, at / side))) / 1000;
+const share = (at: number, side: number): number =>
+  Math.round(1000 * Math.min(1, Math.max(0, at / side))) / 1000;
 
 /** The frame to be redrawn, with a ring on its rider. The progress lies over it, so that nothing moves when drawing starts. */
 export function FrameStage({ source, tapped, onTap, progress }: Props): ReactNode {
@@ -44,7 +45,11 @@ export function FrameStage({ source, tapped, onTap, progress }: Props): ReactNod
             onResponderRelease={tap}
           >
             <View style={[StyleSheet.absoluteFill, styles.untouched]}>
-              <Image accessibilityLabel="" source={{ uri: source.imageUrl }} style={StyleSheet.absoluteFill} />
+              <Image
+                accessibilityLabel=""
+                source={{ uri: source.imageUrl }}
+                style={StyleSheet.absoluteFill}
+              />
               {rider && <View style={[styles.ring, { left: rider.x * width, top: rider.y * height }]} />}
             </View>
           </View>
@@ -67,7 +72,12 @@ export function FrameStage({ source, tapped, onTap, progress }: Props): ReactNod
 }
 
 const useStyles = themedStyles((colors) => ({
-  stage: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.sunken },
+  stage: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.sunken,
+  },
   picture: { position: 'absolute' },
   untouched: { pointerEvents: 'none' },
   ring: {

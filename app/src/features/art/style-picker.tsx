@@ -65,7 +65,12 @@ export function StylePicker({ frame, value, disabled, onChange }: Props): ReactN
     <View role="radiogroup" aria-label={t.style} style={styles.grid}>
       {ART_STYLES.map((style) => (
         <View key={style} style={cell}>
-          <Choice order={{ ...frame, style }} chosen={style === value} disabled={disabled} onChoose={() => onChange(style)} />
+          <Choice
+            order={{ ...frame, style }}
+            chosen={style === value}
+            disabled={disabled}
+            onChoose={() => onChange(style)}
+          />
         </View>
       ))}
       <View style={[cell, styles.about]}>
@@ -82,5 +87,12 @@ const useStyles = themedStyles((colors) => ({
   about: { padding: space.xs },
   ring: { padding: 2, borderWidth: 3, borderRadius: radius.md, borderColor: 'transparent' },
   chosen: { borderColor: colors.sea },
-  sample: { width: '100%', aspectRatio: 1.2, borderRadius: radius.md - 5, justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.sunken },
+  sample: {
+    width: '100%',
+    aspectRatio: 1.2,
+    borderRadius: radius.md - 5,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.sunken,
+  },
 }));

@@ -100,11 +100,7 @@ export function Editor({ clip, graphics, source, start }: Props): ReactNode {
             onChange={(look) => choose({ look })}
           />
           <LetteringPicker editing={editing} />
-          <CropPicker
-            source={recipe.source}
-            value={editing.shape}
-            onChange={(shape) => choose({ shape })}
-          />
+          <CropPicker source={recipe.source} value={editing.shape} onChange={(shape) => choose({ shape })} />
           <LogNote clip={clip} />
           <SaveOriginal clipId={clip.id} />
         </>

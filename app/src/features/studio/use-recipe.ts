@@ -76,6 +76,7 @@ export function useRecipe(graphics: Graphics, clip: BoughtClip, frame: SkImage |
     recipe,
     font,
     choose: (changes) => setChoices((now) => ({ ...now, ...changes })),
-    moveCrop: (across, down) => setChoices((now) => ({ ...now, x: clamp(now.x + across, 0, 1), y: clamp(now.y + down, 0, 1) })),
+    moveCrop: (across, down) =>
+      setChoices((now) => ({ ...now, x: clamp(now.x + across, 0, 1), y: clamp(now.y + down, 0, 1) })),
   };
 }

@@ -45,7 +45,11 @@ async function draw(ctx: Context, generation: GenerationRow, signal: AbortSignal
   );
   const frame = await frameImage(ctx, clip, frameMs, crop, signal);
   const rider = generation.rider ?? (await trackedRider(ctx, clip, generation));
-  const picture = await ctx.imageModel.stylize(frame, style, lettering ?? undefined, { rider, signal, onProgress });
+  const picture = await ctx.imageModel.stylize(frame, style, lettering ?? undefined, {
+    rider,
+    signal,
+    onProgress,
+  });
   signal.throwIfAborted();
   const details = {
     id,

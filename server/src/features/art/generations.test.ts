@@ -65,7 +65,11 @@ test('one try draws the cropped frame with its lettering, however often the requ
 
 test('50 different generations at once on 3 tries yield exactly 3', async () => {
   const person = await artist(3);
-  const results = await Promise.allSettled(Array.from({ length: 50 }, (_, n) => generate(person, { rider: { x: (n % 10) / 10, y: Math.floor(n / 10) / 10 } })));
+  const results = await Promise.allSettled(
+    Array.from({ length: 50 }, (_, n) =>
+      generate(person, { rider: { x: (n % 10) / 10, y: Math.floor(n / 10) / 10 } }),
+    ),
+  );
   await server.idle();
   expect(results.filter(({ reason }) => reason?.code === 'no_tries')).toHaveLength(47);
   expect((await person.api.studio.list({})).items).toHaveLength(3);
@@ -86,7 +90,9 @@ test('the same order is charged once, however it is written, and drawn again fre
   expect(await generate(person, order)).toMatchObject({ id });
   await server.idle();
   expect((await person.api.studio.list({})).items).toMatchObject([{ id }]);
-  expect(await person.api.art.generations()).toEqual({ items: [{ id, style: 'minimal', state: 'done', progress: 1 }] });
+  expect(await person.api.art.generations()).toEqual({
+    items: [{ id, style: 'minimal', state: 'done', progress: 1 }],
+  });
 });
 
 test('a crop of the original’s shape zooms in', async () => {
@@ -110,7 +116,8 @@ test('the tracked rider is the default within the crop, and a tap overrides it',
     .insert(clipRiders)
     .values({ clipId, boxes })
     .onConflictDoUpdate({ target: clipRiders.clipId, set: { boxes } });
-  const riderIn = async (changes) => (await person.api.art.source({ clipId, frameMs: 400, ...changes })).rider;
+  const riderIn = async (changes) =>
+    (await person.api.art.source({ clipId, frameMs: 400, ...changes })).rider;
   expect(await riderIn({ crop: 'square_0' })).toEqual({ x: expect.closeTo(4 / 9), y: expect.closeTo(0.5) });
   expect([await riderIn({ crop: 'square_1000' }), await riderIn({ frameMs: 0 })]).toEqual([null, null]);
 
@@ -126,7 +133,11 @@ test('the tracked rider is the default within the crop, and a tap overrides it',
 });
 
 test('a preview is free, and small and marked even if the model gives a large, clean picture', async () => {
-  useModel(() => sharp({ create: { width: 1600, height: 900, channels: 3, background: '#345' } }).jpeg().toBuffer());
+  useModel(() =>
+    sharp({ create: { width: 1600, height: 900, channels: 3, background: '#345' } })
+      .jpeg()
+      .toBuffer(),
+  );
   const { imageUrl } = await (await artist(0)).api.art.preview({ clipId, frameMs: 400, style: 'minimal' });
   const preview = sharp(Buffer.from(imageUrl.split(',')[1], 'base64'));
   expect(await preview.metadata()).toMatchObject({ width: 480, height: 270 });

@@ -18,7 +18,11 @@ const SAME_TAP = 0.02;
 const MOST_LISTED = 50;
 
 /** Tells whether a generation of the same clip is of this very picture, however its frame and crop were written. */
-async function sameAs(ctx: Context, userId: string, order: NewGeneration): Promise<(other: GenerationRow) => boolean> {
+async function sameAs(
+  ctx: Context,
+  userId: string,
+  order: NewGeneration,
+): Promise<(other: GenerationRow) => boolean> {
   const clip = await getBoughtClip(ctx.db, userId, order.clipId);
   const timesMs = await frameTimesMs(ctx, clip);
   const size = { width: clip.width ?? 1, height: clip.height ?? 1 };
@@ -47,10 +51,18 @@ export async function startGeneration(ctx: Context, userId: string, order: NewGe
       return id;
     }
     const ofClip = and(eq(artGenerations.userId, userId), eq(artGenerations.clipId, order.clipId));
-    const paid = (await tx.select().from(artGenerations).where(and(ofClip, ne(artGenerations.state, 'failed')))).find(isSame);
+    const paid = (
+      await tx
+        .select()
+        .from(artGenerations)
+        .where(and(ofClip, ne(artGenerations.state, 'failed')))
+    ).find(isSame);
     if (paid) {
       if (paid.state === 'done' && (await tx.$count(savedFrames, eq(savedFrames.id, paid.id))) === 0) {
-        await tx.update(artGenerations).set({ state: 'waiting', progress: 0, deadline }).where(eq(artGenerations.id, paid.id));
+        await tx
+          .update(artGenerations)
+          .set({ state: 'waiting', progress: 0, deadline })
+          .where(eq(artGenerations.id, paid.id));
         await ctx.queue.send(tx, drawArt, { id: paid.id });
       }
       return paid.id;
@@ -84,7 +96,12 @@ export async function recentGenerations(ctx: Context, userId: string): Promise<G
   const rows = await ctx.db
     .select()
     .from(artGenerations)
-    .where(and(eq(artGenerations.userId, userId), gt(artGenerations.deadline, plusMs(ctx.clock.now(), -7 * DAY_MS))))
+    .where(
+      and(
+        eq(artGenerations.userId, userId),
+        gt(artGenerations.deadline, plusMs(ctx.clock.now(), -7 * DAY_MS)),
+      ),
+    )
     .orderBy(desc(artGenerations.deadline))
     .limit(MOST_LISTED);
   return Promise.all(rows.map((row) => upToDate(ctx, row)));

@@ -24,7 +24,10 @@ export async function trackedRider(
   clip: BoughtClip,
   { frameMs, crop }: ArtSource,
 ): Promise<RiderHint | undefined> {
-  const [found] = await ctx.db.select({ boxes: clipRiders.boxes }).from(clipRiders).where(eq(clipRiders.clipId, clip.id));
+  const [found] = await ctx.db
+    .select({ boxes: clipRiders.boxes })
+    .from(clipRiders)
+    .where(eq(clipRiders.clipId, clip.id));
   const near = found?.boxes.filter(({ t }) => Math.abs(t - frameMs / 1000) <= REACH_S) ?? [];
   const { width, height } = clip;
   if (near.length === 0 || !width || !height) return undefined;
@@ -52,11 +55,7 @@ const dataUrl = (jpeg: Buffer): string => `data:image/jpeg;base64,${jpeg.toStrin
 const reduced = (image: Buffer, side: number): ReturnType<typeof sharp> =>
   sharp(image).resize(side, side, { fit: 'inside', withoutEnlargement: true });
 
-export async function showSource(
-  ctx: Context,
-  userId: string,
-  source: ArtSource,
-): Promise<ShownSource> {
+export async function showSource(ctx: Context, userId: string, source: ArtSource): Promise<ShownSource> {
   const clip = await getBoughtClip(ctx.db, userId, source.clipId);
   const frame = await recentFrame(ctx, clip, source);
   const { data, info } = await reduced(frame, SOURCE_SIDE).jpeg().toBuffer({ resolveWithObject: true });
@@ -84,5 +83,12 @@ export async function showPreview(
   const small = reduced(await whenFree(userId, draw, leaving), PREVIEW_SIDE);
   const { data, info } = await small.png().toBuffer({ resolveWithObject: true });
   const mark = await closeUpMark(info.width, info.height);
-  return { imageUrl: dataUrl(await sharp(data).composite([{ input: mark }]).jpeg().toBuffer()) };
+  return {
+    imageUrl: dataUrl(
+      await sharp(data)
+        .composite([{ input: mark }])
+        .jpeg()
+        .toBuffer(),
+    ),
+  };
 }

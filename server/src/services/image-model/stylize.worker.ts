@@ -3,7 +3,7 @@ import type { Detect } from '@surf/core/riders';
 import type { LetteringText } from '@surf/core/studio';
 import QuickLRU from 'quick-lru';
 import { loadDetector, unlessMissing } from '../models/index.ts';
-import { findPeople, loadPoseModel, type ReadPose, type RiderHint } from '../poses/index.ts';
+import { findPeople, loadPoseModel, type RiderHint } from '../poses/index.ts';
 import type { Picture } from './raster/colour.ts';
 import { readScene, type Scene } from './scene/scene.ts';
 import { duotone } from './styles/duotone.ts';
@@ -36,13 +36,12 @@ const styles: Record<ArtStyle, Style> = {
   duotone,
 };
 
-let readPose: ReadPose | undefined;
+const readPose = await loadPoseModel();
 const detectors = new Map<string, Detect | undefined>();
 /** The previews of one frame come one after another, and share its scene. */
 const previewed = new QuickLRU<string, Scene>({ maxSize: 2 });
 
 async function study({ frame, study, modelsDir, rider, toFootage }: Commission): Promise<Scene> {
-  readPose ??= await loadPoseModel();
   const detect = detectors.get(modelsDir) ?? (await loadDetector(modelsDir).catch(unlessMissing));
   detectors.set(modelsDir, detect);
   return readScene(study, frame, await findPeople({ detect, readPose }, frame, rider), toFootage);

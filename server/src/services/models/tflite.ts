@@ -7,7 +7,9 @@ import { loadAndCompile, loadLiteRt, Tensor } from '@litertjs/core';
 const require = createRequire(import.meta.url);
 
 /** Runs a model that takes one picture, and gives each of its outputs. */
-export type RunModel = (input: Float32Array<ArrayBuffer> | Uint8Array<ArrayBuffer>) => Promise<Float32Array[]>;
+export type RunModel = (
+  input: Float32Array<ArrayBuffer> | Uint8Array<ArrayBuffer>,
+) => Promise<Float32Array[]>;
 
 let runtime: Promise<unknown> | undefined;
 

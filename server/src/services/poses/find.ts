@@ -1,5 +1,5 @@
 import { overlap, sharedArea, type Detect, type Detection, type Rect } from '@surf/core/riders';
-import { studyPose, type Pose, type ReadPose } from './pose.ts';
+import { glanceAt, studyPose, type Pose, type ReadPose } from './pose.ts';
 import { centreOf, distance, spanOf, type Picture, type Point } from './window.ts';
 
 /** The detector's scores from which someone is drawn: the rider, and anyone else. */
@@ -127,7 +127,7 @@ export async function findPeople(eyes: Eyes, frame: Picture, hint?: RiderHint): 
   for (const rough of [rider, ...others].slice(0, MOST_PEOPLE)) {
     const [person, boards] = await closer(eyes, frame, rough);
     const box = person && person.score > 0.25 ? person : rough;
-    const looks = await studyPose(eyes.readPose, frame, box);
+    const looks = await (rough === rider ? studyPose : glanceAt)(eyes.readPose, frame, box);
     if (rough === rider || (looks[0]?.sureness ?? 0) > 0.6)
       sightings.push({ box, looks, boards, isTracked: rough === rider && !!tracked });
   }

@@ -75,6 +75,12 @@ export function likeness(first: Pose, second: Pose): number {
   return Math.exp(-((total / 14 / 0.11) ** 2));
 }
 
+/** Two looks, which is enough for someone in the background. */
+export async function glanceAt(readPose: ReadPose, frame: Picture, box: Rect): Promise<Pose[]> {
+  const first = await readPose(frame, { ...centreOf(box), side: 1.55 * spanOf(box), angle: 0 });
+  return [first, await readPose(frame, first.next)].sort((one, other) => other.sureness - one.sureness);
+}
+
 /**
  * Several looks at the person in `box`, the most trusted first. The model was trained on upright people, so a rider
  * who leans is looked at aslant too, and one look alone often loses a limb.

@@ -74,7 +74,12 @@ export function Gallery({ drawings }: { drawings: ReactNode }): ReactNode {
             data={itemsOf(data)}
             contentContainerStyle={styles.list}
             renderItem={({ item }) => <Print frame={item} columns={columns} />}
-            ListHeaderComponent={<>{drawings}<ReelShelf reels={reels} /></>}
+            ListHeaderComponent={
+              <>
+                {drawings}
+                <ReelShelf reels={reels} />
+              </>
+            }
             ListEmptyComponent={
               drawings || waiting > 0 || reels.length > 0 ? undefined : (
                 <EmptyState icon={Images} title={t.empty} body={t.emptyBody}>

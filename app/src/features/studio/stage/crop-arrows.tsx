@@ -24,14 +24,34 @@ export function CropArrows({ recipe: { source, crop }, onMove }: Props): ReactNo
     <>
       {crop.width < source.width && (
         <View style={[StyleSheet.absoluteFill, styles.ends, styles.sideways]}>
-          <IconButton icon={ArrowLeft} label={t.cropLeft} onPress={() => onMove(-NUDGE, 0)} style={styles.arrow} />
-          <IconButton icon={ArrowRight} label={t.cropRight} onPress={() => onMove(NUDGE, 0)} style={styles.arrow} />
+          <IconButton
+            icon={ArrowLeft}
+            label={t.cropLeft}
+            onPress={() => onMove(-NUDGE, 0)}
+            style={styles.arrow}
+          />
+          <IconButton
+            icon={ArrowRight}
+            label={t.cropRight}
+            onPress={() => onMove(NUDGE, 0)}
+            style={styles.arrow}
+          />
         </View>
       )}
       {crop.height < source.height && (
         <View style={[StyleSheet.absoluteFill, styles.ends, crop.width < source.width && styles.centred]}>
-          <IconButton icon={ArrowUp} label={t.cropUp} onPress={() => onMove(0, -NUDGE)} style={styles.arrow} />
-          <IconButton icon={ArrowDown} label={t.cropDown} onPress={() => onMove(0, NUDGE)} style={styles.arrow} />
+          <IconButton
+            icon={ArrowUp}
+            label={t.cropUp}
+            onPress={() => onMove(0, -NUDGE)}
+            style={styles.arrow}
+          />
+          <IconButton
+            icon={ArrowDown}
+            label={t.cropDown}
+            onPress={() => onMove(0, NUDGE)}
+            style={styles.arrow}
+          />
         </View>
       )}
     </>

@@ -55,7 +55,10 @@ test('a photo dated yesterday is refused, and one dated now in any zone is not',
   server.clock.set('2027-03-05T10:00:00+09:00');
   const person = await server.person();
   const dated = (DateTimeOriginal) => sharp(litter).withExif({ IFD2: { DateTimeOriginal } }).toBuffer();
-  expect(await send(person, await dated('2027:03:04 10:00:00'))).toMatchObject({ accepted: false, reason: 'old' });
+  expect(await send(person, await dated('2027:03:04 10:00:00'))).toMatchObject({
+    accepted: false,
+    reason: 'old',
+  });
   expect(await send(person, await dated('2027:03:04 15:00:00'))).toMatchObject({ accepted: true });
 });
 

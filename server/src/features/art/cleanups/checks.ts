@@ -1,6 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { CLEANUP_RADIUS_M, CLEANUP_TRIES } from '@surf/core/art';
-import { DAY_MS, distanceM, fromWallClock, HOUR_MS, JST, localDay, plusMs, type Position } from '@surf/core/common';
+import {
+  DAY_MS,
+  distanceM,
+  fromWallClock,
+  HOUR_MS,
+  JST,
+  localDay,
+  plusMs,
+  type Position,
+} from '@surf/core/common';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../../platform/database/index.ts';
 import { withUntrustedImage } from '../../../platform/images.ts';
@@ -54,7 +63,9 @@ async function earlierVerdict(
 async function isOld(photo: Buffer, now: Date): Promise<boolean> {
   const { exif } = await withUntrustedImage(photo, PHOTO_LIMITS, (image) => image.metadata());
   const dates = [...(exif?.toString('latin1') ?? '').matchAll(/(20\d\d):(\d\d):(\d\d) (\d\d:\d\d)/g)];
-  return dates.some(([, year, month, day, time]) => new Date(`${year}-${month}-${day}T${time}Z`) < plusMs(now, -13 * HOUR_MS));
+  return dates.some(
+    ([, year, month, day, time]) => new Date(`${year}-${month}-${day}T${time}Z`) < plusMs(now, -13 * HOUR_MS),
+  );
 }
 
 async function judge(ctx: Context, photo: Buffer): Promise<LitterVerdict> {

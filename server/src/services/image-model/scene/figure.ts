@@ -7,7 +7,7 @@ import { boardOf } from './board.ts';
 import { crouchAt, drawnBody, skeletonOf, tracedBody } from './body.ts';
 
 /** A close-up's side in pixels, and in spans of its figure, which leaves room for a longboard. */
-const [SIDE, SPANS] = [560, 2.8];
+const [SIDE, SPANS] = [480, 2.8];
 /** Someone who stands fewer of the footage's pixels than this has no outline worth tracing. */
 const LEAST_TRACED = 125;
 /** An unsure pose is often a log with no limbs. A small figure is enlarged, and can less afford that. */
