@@ -3,7 +3,7 @@ import type { Db } from '../../platform/database/index.ts';
 import { clips } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import type { Job } from '../feature.ts';
-import { followClip, followRiders, leaveClip } from './follow.ts';
+import { followOrStore, followRiders, leaveClip } from './follow.ts';
 import { clipRiders } from './tables.ts';
 
 /** Enters the clips that have no row: those of an older version or of its backup. */
@@ -45,8 +45,7 @@ export const followStored: Job<{ clipId: string }> = {
   retries: 3,
   timeLimitS: followRiders.timeLimitS,
   async run(ctx, { clipId }, signal) {
-    await followClip(ctx, clipId, signal);
-    await ctx.queue.send(ctx.db, catchUp, {});
+    if (await followOrStore(ctx, clipId, signal)) await ctx.queue.send(ctx.db, catchUp, {});
   },
   giveUp: (ctx, { clipId }) => leaveClip(ctx, clipId),
 };

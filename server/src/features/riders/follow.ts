@@ -3,6 +3,7 @@ import { takeOffsOf, type Riders } from '@surf/core/riders';
 import { COPY_SHORT_SIDE, isFirstLook } from '@surf/core/uploads';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../../platform/database/index.ts';
+import { faultOf } from '../../platform/faults.ts';
 import { VideoRejected, type Video } from '../../services/video/index.ts';
 import { clips, lockClip, showCloseUp, tidyClip, type ClipRow, type StoredCloseUp } from '../clips/index.ts';
 import type { Context } from '../context.ts';
@@ -103,12 +104,24 @@ export async function followClip(ctx: Context, clipId: string, signal: AbortSign
   await finish(ctx, clip, closeUp);
 }
 
+/** A full disk or a missing tool can outlast a job's retries, so the clip joins the stored ones. Says whether it was done. */
+export const followOrStore = (ctx: Context, clipId: string, signal: AbortSignal): Promise<boolean> =>
+  followClip(ctx, clipId, signal).then(
+    () => true,
+    async (err: unknown) => {
+      if (!['no_room', 'no_tools'].includes(faultOf(err))) throw err;
+      ctx.log.warn({ err, clipId }, 'close-ups put off');
+      await update(ctx.db, clipId, { work: 'stored' });
+      return false;
+    },
+  );
+
 export const followRiders: Job<{ clipId: string }> = {
   name: 'riders.follow',
   cpu: 'background',
   // Never just one, so that a long clip does not keep everyone else's close-ups waiting.
   concurrency: Math.max(2, availableParallelism() >> 1),
   timeLimitS: 6 * 3600,
-  run: (ctx, { clipId }, signal) => followClip(ctx, clipId, signal),
+  run: async (ctx, { clipId }, signal) => void (await followOrStore(ctx, clipId, signal)),
   giveUp: (ctx, { clipId }) => leaveClip(ctx, clipId),
 };

@@ -8,6 +8,7 @@ import { buyClips, publishClip, sendBytes } from '../../../test/actions.ts';
 import { redRider, redRiderTrack, whereIsRed } from '../../../test/red-rider.ts';
 import { startServer, type Person, type TestServer } from '../../../test/server.ts';
 import { sampleVideo } from '../../../test/videos.ts';
+import { MachineFault } from '../../platform/faults.ts';
 import { removeClip } from '../clips/index.ts';
 import { catchUp } from './catch-up.ts';
 import { clipRiders } from './tables.ts';
@@ -106,6 +107,20 @@ test('a clip is on sale while it is tracked, and stays so with whole frames when
   search.reject(new DOMException('Too slow', 'TimeoutError'));
   expect(await offerOf(id)).toMatchObject({ buyable: true, closeUp: null });
   expect(find).toHaveBeenCalledOnce();
+});
+
+test('close-ups outwait a full disk, however long it lasts', async () => {
+  find.mockRejectedValue(new MachineFault('no_room', 'No space left on device'));
+  const { id } = await publish();
+  expect((await offerOf(id)).closeUp).toBeNull();
+  await server.runJob(catchUp, {});
+  await server.idle();
+  expect(await server.ctx.db.select().from(clipRiders).where(eq(clipRiders.clipId, id))).toMatchObject([
+    { work: 'stored', cutFrom: null },
+  ]);
+  find.mockResolvedValue(redRiderTrack([1, 2]));
+  await server.runJob(catchUp, {});
+  expect((await offerOf(id)).closeUp).not.toBeNull();
 });
 
 test('a doubtful ride keeps the whole frame', async () => {
