@@ -30,7 +30,6 @@ interface Props {
   hereId?: string;
 }
 
-/** What is going on around the surfer. It lies under the main action, so that its arrival moves nothing under a thumb. */
 export function WhatIsHappening({
   happening: { waiting, unfilmed, plans, filmedToday },
   hereId,

@@ -69,8 +69,13 @@ export function HomeScreen(): ReactNode {
       )}
       {(active ?? spot) && <CleanupRow />}
       {!active && <DemoOffer kind={spot ? 'secondary' : 'primary'} />}
+    </>
+  );
+  // It goes on the side of the panel that is free to grow, so that its arrival moves no button under a thumb.
+  const news = happening && (
+    <>
       {spot && <FilmingNow spotId={spot.id} />}
-      {happening && <WhatIsHappening happening={happening} hereId={hereId} />}
+      <WhatIsHappening happening={happening} hereId={hereId} />
     </>
   );
   const list = (
@@ -123,6 +128,7 @@ export function HomeScreen(): ReactNode {
               <Column gap="lg" style={styles.side}>
                 <ScrollView style={styles.sidePanel} contentContainerStyle={styles.panelContent}>
                   {panel}
+                  {news}
                 </ScrollView>
                 {showsMap && list}
               </Column>
@@ -131,6 +137,11 @@ export function HomeScreen(): ReactNode {
           ) : (
             <>
               {showsMap ? map : list}
+              {!searching && news && (
+                <ScrollView tabIndex={0} style={[styles.panel, styles.news]} contentContainerStyle={styles.newsContent}>
+                  {news}
+                </ScrollView>
+              )}
               {!searching && (
                 <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
                   {panel}
@@ -153,6 +164,8 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
+  news: { flexShrink: 4, maxHeight: '34%', backgroundColor: colors.ground },
+  newsContent: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
   panelContent: { gap: space.md, padding: space.lg },
   wide: { padding: space.lg, paddingTop: space.sm },
   side: { width: 380 },
