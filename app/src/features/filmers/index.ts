@@ -4,4 +4,4 @@ export { FilmerPageScreen } from './page/page-screen';
 export { NobodyFilmed } from './nobody-filmed';
 export { PlanRow } from './plan-row';
 export { useHappening } from './queries';
-export { SpotFilming } from './spot-filming';
+export { SpotFilming, SpotPlans } from './spot-filming';

@@ -58,18 +58,31 @@ function AskRow({ spot, saved }: { spot: Spot; saved: string[] }): ReactNode {
   );
 }
 
-/** The part of a spot's page that says who is filming there, and lets a surfer bring someone. */
+/** Who is filming at a spot, now and later. Nothing when nobody is. */
+export function SpotPlans({ spot }: { spot: Spot }): ReactNode {
+  const t = useStrings(strings);
+  const plans = useSpotFilming(spot.id).data?.plans ?? [];
+  if (plans.length === 0) return null;
+  return (
+    <Section title={t.whoIsFilming}>
+      <Column>
+        {plans.map((plan) => (
+          <PlanRow key={plan.id} plan={plan} names="filmer" />
+        ))}
+      </Column>
+    </Section>
+  );
+}
+
+/** The ways for a surfer to hear of a filmer at a spot, or to bring one. */
 export function SpotFilming({ spot }: { spot: Spot }): ReactNode {
   const t = useStrings(strings);
   const { data } = useSpotFilming(spot.id);
   const following = useIsFollowing('filmers.followSpot', spot.id, data?.following ?? false);
   return (
-    <Section title={t.whoIsFilming}>
+    <Section title={t.getFilmed}>
       {data?.plans.length === 0 && <Text color="muted">{t.noPlans}</Text>}
       <Column>
-        {data?.plans.map((plan) => (
-          <PlanRow key={plan.id} plan={plan} names="filmer" />
-        ))}
         <SwitchRow
           icon={BellPlus}
           title={t.followSpot}

@@ -138,7 +138,11 @@ export function HomeScreen(): ReactNode {
             <>
               {showsMap ? map : list}
               {!searching && news && (
-                <ScrollView tabIndex={0} style={[styles.panel, styles.news]} contentContainerStyle={styles.newsContent}>
+                <ScrollView
+                  tabIndex={0}
+                  style={[styles.panel, styles.news]}
+                  contentContainerStyle={styles.newsContent}
+                >
                   {news}
                 </ScrollView>
               )}

@@ -11,7 +11,7 @@ import { Text } from '@/ui/text';
 
 const strings = defineStrings({
   en: {
-    night: 'Your phone stays quiet from 20:00 to 6:00. The inbox has everything at once.',
+    night: 'These are not pushed from 20:00 to 6:00. The inbox has them at once.',
     matches: 'Clips of my sessions',
     outings: 'Clips from filmers and spots I follow',
     filming: 'Who is filming',

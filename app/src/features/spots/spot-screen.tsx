@@ -9,7 +9,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { useState, type ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 import { SpotAlertToggle } from '@/features/alerts';
-import { SpotFilming } from '@/features/filmers';
+import { SpotFilming, SpotPlans } from '@/features/filmers';
 import { SpotForecast, SpotTides } from '@/features/forecasts';
 import { queries } from '@/platform/api';
 import { useFormat } from '@/platform/format';
@@ -63,6 +63,7 @@ function SpotDetail({ spot }: { spot: NamedSpot }): ReactNode {
     <Split shares={[3, 2]}>
       <>
         <SpotClips spot={spot} leading />
+        <SpotPlans spot={spot} />
         <SpotForecast spot={spot} />
         {spot.countryCode === 'JP' && <SpotTides spot={spot} />}
         <SpotAlertToggle spotId={spot.id} />

@@ -58,19 +58,22 @@ function Actions({ page, onFollow, onWait, waitIsSaving }: Props): ReactNode {
   const following = useIsFollowing('filmers.followFilmer', page.filmer.id, page.following);
   if (page.own) return <Button kind="secondary" label={t.edit} onPress={() => router.navigate('/my-page')} />;
   // With today's clips on the page, waiting is only for a second outing.
-  const clipsAreUp = page.outings.some(isToday);
+  const todays = page.outings.find(isToday);
   return (
     <Column gap="sm">
-      {page.waiting && !clipsAreUp && (
+      {todays && (
+        <Button icon={Clapperboard} label={t.seeToday} onPress={() => router.push(`/o/${todays.token}`)} />
+      )}
+      {page.waiting && !todays && (
         <Notice tone="good" icon={BellRing} title={t.willTell} text={t.willTellBody}>
           <Button kind="plain" label={t.stopWaiting} busy={waitIsSaving} onPress={() => onWait(false)} />
         </Notice>
       )}
       {!page.waiting && (
         <Button
-          kind={clipsAreUp ? 'secondary' : 'primary'}
+          kind={todays ? 'plain' : 'primary'}
           icon={Bell}
-          label={t.tellMe}
+          label={todays ? t.tellMeOfMore : t.tellMe}
           busy={waitIsSaving}
           onPress={() => onWait(true)}
         />
