@@ -20,12 +20,20 @@ export async function stylize(
   const image = sharp(file);
   const footage = (await image.metadata()).autoOrient;
   const [size, scene] = [artSize(footage), withArea(footage, SCENE_PIXELS)];
-  const previewKey = previewSide ? hash('sha256', file) + JSON.stringify(rider) : undefined;
+  const [key, isPreview] = [hash('sha256', file) + JSON.stringify(rider), !!previewSide];
   const { picture, overlay } = await draw(async () => {
     // A preview reads the full frame too, so that it finds the very rider that the picture will have.
     const [frame, study] = await Promise.all([decode(image, size), decode(image, scene)]);
     watch.onProgress?.(0.15);
-    const commission = { ...order, frame, study, rider, previewKey, toFootage: footage.width / size.width };
+    const commission = {
+      ...order,
+      frame,
+      study,
+      rider,
+      key,
+      isPreview,
+      toFootage: footage.width / size.width,
+    };
     return [commission, [frame.rgb.buffer as ArrayBuffer]];
   }, watch);
   watch.onProgress?.(0.9);

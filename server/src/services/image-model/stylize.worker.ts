@@ -24,8 +24,9 @@ export interface Commission {
   rider?: RiderHint;
   /** The footage's pixels to one of the frame's. */
   toFootage: number;
-  /** Given for a preview: the same for the same frame and rider. */
-  previewKey?: string;
+  /** The same for the same frame and rider. */
+  key: string;
+  isPreview: boolean;
 }
 
 const styles: Record<ArtStyle, Style> = {
@@ -38,7 +39,7 @@ const styles: Record<ArtStyle, Style> = {
 
 const readPose = await loadPoseModel();
 const detectors = new Map<string, Detect | undefined>();
-/** The previews of one frame come one after another, and share its scene. */
+/** The previews of a frame and its picture come one after another, and share one scene. */
 const previewed = new QuickLRU<string, Scene>({ maxSize: 2 });
 
 async function study({ frame, study, modelsDir, rider, toFootage }: Commission): Promise<Scene> {
@@ -48,11 +49,11 @@ async function study({ frame, study, modelsDir, rider, toFootage }: Commission):
 }
 
 answerTasks<Commission, Artwork>(async (commission, report) => {
-  const { frame, style, lettering, previewKey: key } = commission;
-  const scene = (key && previewed.get(key)) || (await study(commission));
-  if (key) previewed.set(key, scene);
+  const { frame, style, lettering, key, isPreview } = commission;
+  const scene = previewed.get(key) ?? (await study(commission));
+  if (isPreview) previewed.set(key, scene);
   else previewed.clear();
   report(0.5);
-  const artwork = styles[style](scene, key ? scene.study : frame, lettering);
+  const artwork = styles[style](scene, isPreview ? scene.study : frame, lettering);
   return [artwork, [artwork.picture.rgb.buffer as ArrayBuffer]];
 });

@@ -35,7 +35,7 @@ export async function loadTflite(file: Uint8Array, side: number): Promise<RunMod
   return async (input) => {
     const picture = new Tensor(input, [1, side, side, 3]);
     const outputs = await model.run([picture]);
-    const values = outputs.map((output) => Float32Array.from(output.toTypedArray()));
+    const values = outputs.map((output) => new Float32Array(output.toTypedArray()));
     for (const tensor of [picture, ...outputs]) tensor.delete();
     return values;
   };

@@ -41,7 +41,9 @@ export async function loadPoseModel(): Promise<ReadPose> {
   const file = createRequire(import.meta.url).resolve('@mediapipe/pose/pose_landmark_full.tflite');
   const run = await loadTflite(await readFile(file), SIDE);
   return async (frame, window) => {
-    const outputs = await run(new Float32Array(cutOut(frame, window, SIDE).rgb).map((byte) => byte / 255));
+    const input = new Float32Array(cutOut(frame, window, SIDE).rgb);
+    for (let i = 0; i < input.length; i++) input[i] = (input[i] ?? 0) / 255;
+    const outputs = await run(input);
     const output = (length: number): Float32Array =>
       outputs.find((values) => values.length === length) ?? new Float32Array(length);
     const [rows, place] = [output(LANDMARKS * ROW), toFrame(window)];

@@ -47,11 +47,18 @@ export function toWindow({ x, y, side, angle }: Window): (point: Point) => Point
 /** What shows through the window, `side` pixels square. The frame's border repeats outwards. */
 export function cutOut({ width, height, rgb }: Picture, window: Window, side: number): Picture {
   const [part, place] = [new Uint8Array(3 * side * side), toFrame(window)];
-  for (let j = 0; j < part.length;) {
-    const { x, y } = place((((j / 3) % side) + 0.5) / side, (Math.floor(j / 3 / side) + 0.5) / side);
-    const u = Math.max(0, Math.min(x - 0.5, width - 1.001));
-    const v = Math.max(0, Math.min(y - 0.5, height - 1.001));
-    const [across, down] = [u - (u | 0), v - (v | 0)];
+  const corner = place(0.5 / side, 0.5 / side);
+  const [cos, sin] = [
+    (window.side / side) * Math.cos(window.angle),
+    (window.side / side) * Math.sin(window.angle),
+  ];
+  for (let j = 0, pixel = 0; j < part.length; pixel++) {
+    const column = pixel % side;
+    const row = (pixel - column) / side;
+    const u = Math.max(0, Math.min(corner.x + column * cos - row * sin - 0.5, width - 1.001));
+    const v = Math.max(0, Math.min(corner.y + column * sin + row * cos - 0.5, height - 1.001));
+    const across = u - (u | 0);
+    const down = v - (v | 0);
     for (let i = 3 * ((v | 0) * width + (u | 0)), end = i + 3; i < end; i++) {
       const upper = (rgb[i] ?? 0) * (1 - across) + (rgb[i + 3] ?? 0) * across;
       const lower = (rgb[i + 3 * width] ?? 0) * (1 - across) + (rgb[i + 3 * width + 3] ?? 0) * across;

@@ -69,7 +69,7 @@ export function boardOf(
   // One foot over the other, as when a rider comes straight at the camera, says nothing of it.
   const trust = clamp((stance * Math.abs(Math.cos(alongFeet - underBody))) / 0.22);
   let [best, bestScore]: [Board, number] = [{ ...feet, angle: 0, long: 1, wide: 1 }, -Infinity];
-  for (let angle = 0; angle < Math.PI; angle += Math.PI / 36) {
+  for (let angle = 0; angle < Math.PI; angle += Math.PI / 28) {
     const askew =
       0.8 * trust * Math.sin(angle - alongFeet) ** 2 +
       (0.8 - 0.4 * trust) * Math.sin(angle - underBody) ** 2 +
@@ -83,7 +83,8 @@ export function boardOf(
             const board = { ...base, ...pointOn(base, along, across) };
             const unusual =
               0.3 * Math.abs(length - 0.52) + 0.2 * Math.abs(along) + (carried ? 0 : 1.2 * askew);
-            const score = 0.8 * standsOut(lab, board) + fills(board, seen) - unusual;
+            const placed = fills(board, seen) - unusual;
+            const score = placed + 0.8 > bestScore ? placed + 0.8 * standsOut(lab, board) : placed;
             if (score > bestScore) [best, bestScore] = [board, score];
           }
         }
@@ -92,11 +93,9 @@ export function boardOf(
   }
   const [cos, sin] = [Math.cos(best.angle), Math.sin(best.angle)];
   const inside = planeOf(lab[0], (_, x, y) => {
-    const [along, across] = [
-      (x - best.x) * cos + (y - best.y) * sin,
-      (y - best.y) * cos - (x - best.x) * sin,
-    ];
-    return 1 - Math.abs(along / best.long) ** 2.4 - Math.abs(across / best.wide) ** 1.3;
+    const along = Math.abs((x - best.x) * cos + (y - best.y) * sin) / best.long;
+    const across = Math.abs((y - best.y) * cos - (x - best.x) * sin) / best.wide;
+    return along > 1.5 || across > 3 ? -9 : 1 - along ** 2.4 - across ** 1.3;
   });
   return above(inside, 0);
 }

@@ -1,8 +1,7 @@
 import { centreOf, cutOut, spanOf, toWindow, type Sighting } from '../../poses/index.ts';
-import { eachChannel, toLabPlanes, type LabPlanes, type Picture } from '../raster/colour.ts';
+import { toLabPlanes, type LabPlanes, type Picture } from '../raster/colour.ts';
 import { clamp, filled, mapPlane, mix, type Box, type Point } from '../raster/plane.ts';
 import type { Shape } from '../raster/shape.ts';
-import { blur } from '../raster/smooth.ts';
 import { boardOf } from './board.ts';
 import { crouchAt, drawnBody, skeletonOf, tracedBody } from './body.ts';
 
@@ -54,7 +53,7 @@ export function closeUp(
     const { x, y } = toWindow(window)(point);
     return { x: x * SIDE, y: y * SIDE };
   };
-  const [l, a, b] = eachChannel(toLabPlanes(cutOut(frame, window, SIDE)), (plane) => blur(plane, 0.8));
+  const [l, a, b] = toLabPlanes(cutOut(frame, window, SIDE));
   const lab: LabPlanes = [mapPlane(l, grade), a, b];
   const facing = (pose.points[0]?.x ?? 0) < pose.next.x ? -1 : 1;
   const skeleton = isRead

@@ -1,5 +1,7 @@
 import {
   at,
+  copy,
+  filled,
   mapPlane,
   mix,
   norm,
@@ -7,11 +9,11 @@ import {
   planeOf,
   ramp,
   resize,
+  sample,
   type Plane,
   type Point,
   type Size,
 } from '../raster/plane.ts';
-import { halo } from '../raster/shape.ts';
 import { blur } from '../raster/smooth.ts';
 import { enlarged, POSTER_SPAN, type Figure } from './figure.ts';
 
@@ -66,28 +68,33 @@ export function riderOf(figures: Figure[], study: Size): Rider {
 
 /** Gives a function that paints the figures out of a plane of the scene, of any size, with the water around them. */
 export function paintingOut(figures: Figure[], scene: Size): (plane: Plane) => Plane {
-  if (figures.length === 0) return (plane) => plane;
-  const rims = figures.map((figure) => ({
-    ...figure,
-    rim: halo(figure.body, figure.zoom * (2 + 0.03 * figure.span)),
-  }));
-  const reach = 3 + 0.06 * Math.max(...figures.map(({ span }) => span));
-  const water = planeOf({ width: scene.width >> 1, height: scene.height >> 1 }, (_, x, y) =>
-    rims.some(({ rim, box, zoom }) => pixel(rim, (2 * x - box.x) * zoom, (2 * y - box.y) * zoom) > 0)
-      ? 1e-4
-      : 1,
-  );
-  const [weights, soft] = [blur(water, reach), blur(water, 1)];
+  const coarse = { width: scene.width >> 2, height: scene.height >> 2 };
+  const covered = filled(coarse);
+  for (const { body, box, zoom } of figures) {
+    for (let i = 0; i < body.data.length; i++) {
+      if (at(body, i) <= 0) continue;
+      const [x, y] = [(box.x + (i % body.width) / zoom) >> 2, (box.y + i / body.width / zoom) >> 2];
+      if (x >= 0 && x < coarse.width && y >= 0 && y < coarse.height) covered.data[y * coarse.width + x] = 1;
+    }
+  }
+  const span = Math.max(0, ...figures.map((figure) => figure.span));
+  const water = mapPlane(blur(covered, 1 + 0.005 * span), (share) => 1e-4 + ramp(share, 0.2, 0.03));
+  const reach = 2 + 0.03 * span;
+  const weights = blur(water, reach);
   return (plane) => {
     const sums = blur(
-      mapPlane(resize(plane, water), (value, i) => value * at(water, i)),
+      mapPlane(resize(plane, coarse), (value, i) => value * at(water, i)),
       reach,
     );
-    const fill = resize(
-      mapPlane(sums, (sum, i) => sum / at(weights, i)),
-      plane,
-    );
-    const kept = resize(soft, plane);
-    return mapPlane(plane, (value, i) => mix(at(fill, i), value, at(kept, i)));
+    const fill = mapPlane(sums, (sum, i) => sum / at(weights, i));
+    const [painted, scale] = [copy(plane), coarse.width / plane.width];
+    for (let y = 0, i = 0; y < plane.height; y++) {
+      for (let x = 0; x < plane.width; x++, i++) {
+        const kept = pixel(water, x * scale - 0.5, y * scale - 0.5);
+        if (kept < 1)
+          painted.data[i] = mix(sample(fill, x * scale - 0.5, y * scale - 0.5), at(plane, i), kept);
+      }
+    }
+    return painted;
   };
 }
