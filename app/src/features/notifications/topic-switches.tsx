@@ -22,7 +22,7 @@ const strings = defineStrings({
     matches: '自分のセッションのクリップ',
     outings: 'フォロー中の撮影者・ポイントのクリップ',
     filming: '撮影中・撮影予定',
-    reminders: 'カートのリマインド（1回のみ）',
+    reminders: 'カートの買い忘れ（1回のみ）',
   },
 });
 

@@ -65,7 +65,7 @@ export const strings = defineStrings({
     surfers: '通知した人数',
     surferBand: (count) => (count === null ? '3人未満' : `${count}人以上`),
     watched: '再生数',
-    marked: '「自分」の本数',
+    marked: '「自分」が付いた本数',
     clipBand: (count) => (count === null ? '3本未満' : `${count}本以上`),
     sales: '販売数',
     earned: '収益',

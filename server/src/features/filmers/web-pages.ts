@@ -22,7 +22,7 @@ const words: Record<Locale, Record<'title' | 'description', (text: string) => st
   ja: {
     title: (name) => `${name}のサーフィン動画`,
     description: (spots) =>
-      `${spots && `${spots}で撮影中。`}あなたのライドを探しましょう。登録なしで無料で見られます。`,
+      `${spots && `${spots}で撮影中。`}自分のライディングを探しましょう。登録なしで無料で見られます。`,
   },
 };
 

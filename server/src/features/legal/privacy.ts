@@ -20,7 +20,7 @@ export const privacy = (settings: Settings): Section[] => [
     heading: { en: 'Filmers’ pages and following', ja: '撮影者ページとフォロー' },
     text: {
       en: 'Anyone with its address can see a filmer’s page and plans. We keep whom you follow and where you asked for a filmer; filmers see only counts. After deletion a hash of your page’s address stays, so that it never leads to someone else.',
-      ja: '撮影者ページと撮影予定は、アドレスを知っている人なら誰でも見られます。フォローと撮影のリクエストは保存しますが、撮影者に伝わるのは人数だけです。退会後も、同じアドレスがほかの人に渡らないよう、IDのハッシュ値を保持します。',
+      ja: '撮影者ページと撮影予定は、リンクを知っている人なら誰でも見られます。フォローと撮影のリクエストは保存しますが、撮影者に伝わるのは人数だけです。退会後も、同じURLがほかの人に渡らないよう、IDのハッシュ値を保持します。',
     },
   },
   {

@@ -36,7 +36,7 @@ export const strings = defineStrings({
   ja: {
     page: '撮影者',
     gone: 'ページを表示できません',
-    goneBody: 'アドレスが間違っているか、撮影者がページを閉じています。',
+    goneBody: 'リンクが間違っているか、撮影者が公開をやめています。',
     home: 'Surf Clipsを開く',
     tellMe: '今日のクリップが出たら知らせる',
     seeToday: '今日のクリップを見る',

@@ -30,7 +30,7 @@ export const strings = defineStrings({
     listed: '撮影者ページに載せる',
     listedDetail: (handle) => `/@${handle} を開いた人や、カードをスキャンした人に表示されます。`,
     makePage: '撮影者ページを作る',
-    makePageDetail: 'すべての撮影を、ひとつのアドレスとQRカードで案内できます。',
+    makePageDetail: 'すべての撮影を、ひとつのリンクとQRカードで案内できます。',
     enabled: 'リンクを公開',
     enabledDetail:
       'リンクを知っている人は、透かし入りのクリップを見て購入できます。検索エンジンには掲載しないよう指定しています。',
