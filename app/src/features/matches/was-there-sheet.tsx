@@ -62,7 +62,7 @@ export function WasThereSheet({ spot, day, first, onClose }: Props): ReactNode {
           tone="warning"
           text={t.overlaps(otherSpot?.label ?? '', format.time(other.startAt, otherSpot?.timeZone))}
         >
-          <Button kind="secondary" label={t.editOther} onPress={() => edit(other.id)} />
+          <Button kind="plain" label={t.editOther} onPress={() => edit(other.id)} />
         </Notice>
       )}
       <Button label={other ? t.addAnyway : t.addToLog} onPress={add} />

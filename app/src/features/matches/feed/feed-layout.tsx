@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLayoutSize, usePageWidth } from '@/ui/page-size';
 import { overFootage, space, useIsWide } from '@/ui/theme';
 
 const shade = (...alphas: [string, string, string]) =>
@@ -20,7 +21,8 @@ interface Props {
 
 /** On an upright phone the picture fills the screen down to the buttons. Elsewhere a panel stands under or beside it. */
 export function FeedLayout({ header, stage, paging, panel }: Props): ReactNode {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { height, fontScale } = useLayoutSize();
+  const width = usePageWidth();
   const wide = useIsWide();
   const sideBySide = width > height * 1.2;
   const overlaid = !sideBySide && height / fontScale >= TALL;
