@@ -95,7 +95,7 @@ export function boardOf(
   const inside = planeOf(lab[0], (_, x, y) => {
     const along = Math.abs((x - best.x) * cos + (y - best.y) * sin) / best.long;
     const across = Math.abs((y - best.y) * cos - (x - best.x) * sin) / best.wide;
-    return along > 1.5 || across > 3 ? -9 : 1 - along ** 2.4 - across ** 1.3;
+    return along > 2.7 || across > 6 ? -9 : Math.max(-9, 1 - along ** 2.4 - across ** 1.3);
   });
   return above(inside, 0);
 }
