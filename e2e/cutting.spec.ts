@@ -64,7 +64,7 @@ test('a 25-minute recording becomes five clips of its own packets, each at its o
   await markRide(page, { startS: 1116, endS: 1120 });
   // At this width the strip has 14 pixels a second, so the handle is let go between keyframes.
   await start.hover();
-  const box = (await start.boundingBox())!;
+  const box = await start.boundingBox();
   await page.mouse.down();
   await page.mouse.move(box.x + box.width / 2 - 70, box.y + box.height / 2, { steps: 5 });
   await page.mouse.up();

@@ -1,4 +1,5 @@
 import type { FileTime } from '@surf/core/clips';
+import type { Footage } from '@surf/core/footage';
 import { laterBy, NO_TIME } from '@surf/core/footage/times';
 import type { Spot } from '@surf/core/spots';
 import type { Mark, Stamp } from '@surf/core/uploads';
@@ -28,6 +29,17 @@ function timeAt({ parts }: LongRecording, { chapters }: Recording, atS: number):
     parts.findIndex(({ footage }) => footage.timeTrusted),
   );
   return laterBy(parts[proving]?.footage ?? NO_TIME, atS - (chapters[proving]?.startS ?? 0));
+}
+
+/**
+ * Undated cuts would be set end to end once one of them is given a time. So they are guessed to come from a recording
+ * that ended when it was chosen, on a clock of its own, and the filmer's correction keeps their distances.
+ */
+function guessAt({ id, chosenAt }: LongRecording, { durationS }: Recording, atS: number): Partial<Footage> {
+  return {
+    ...laterBy({ ...NO_TIME, recordedStart: chosenAt }, atS - durationS),
+    camera: { key: id, name: '' },
+  };
 }
 
 /** Cuts of a clip in the review take its place, with what the filmer set on it. */
@@ -85,7 +97,8 @@ export async function cutMarks({ recording, opened, spots, signal, onProgress }:
         discardFile(file);
       } else {
         mark.fingerprint = footage.fingerprint;
-        good.push({ file, footage: { ...footage, ...time, camera, location } });
+        const guess = !time.recordedStart && !time.wallClock && guessAt(recording, opened, mark.startS);
+        good.push({ file, footage: { ...footage, ...time, camera, location, ...guess } });
       }
     }
   } catch (error) {

@@ -11,7 +11,9 @@ import { withRealServer } from '../../../../test/real-server';
 import { isAvailable } from '../device/files';
 import { addFiles } from '../review/add-files';
 import { draftClips } from '../review/draft';
+import { cutMarks } from './cut-marks';
 import { CutterScreen } from './cutter-screen';
+import { openFiles } from './cutting';
 import { closeRecording, filesOf, useCutter } from './store';
 
 jest.mock('expo-router', () => ({
@@ -37,10 +39,11 @@ jest.mock('../load-engine', () => ({ loadEngine: async () => require('../engine'
 const server = withRealServer();
 afterAll(() => queryClient.clear());
 
-async function recordingInCache() {
+const DATED = '-metadata com.apple.quicktime.creationdate=2026-12-05T10:00:00+09:00';
+
+async function recordingInCache(tags = DATED) {
   const dir = mkdtempSync(`${tmpdir()}/surf-recording-`);
-  const args =
-    '-v error -f lavfi -i testsrc2=s=64x36:r=2 -t 700 -g 4 -sc_threshold 0 -movflags use_metadata_tags -metadata com.apple.quicktime.creationdate=2026-12-05T10:00:00+09:00';
+  const args = `-v error -f lavfi -i testsrc2=s=64x36:r=2 -t 700 -g 4 -sc_threshold 0 -movflags use_metadata_tags ${tags}`;
   execFileSync('ffmpeg', [...args.split(' '), `${dir}/long.mp4`]);
   const file = new File(Paths.cache, 'long.mp4');
   await file.write(new Uint8Array(readFileSync(`${dir}/long.mp4`)));
@@ -78,4 +81,21 @@ test('one thumb goes to a ride and keeps it, and the cut is a file of its own wi
   expect(clip.video.durationS).toBeLessThan(18.5);
   await act(async () => closeRecording(recording));
   expect([...filesOf(recording), clip.file].map(isAvailable)).toEqual([false, true]);
+});
+
+test('cuts of a recording with no date ask for their time, and keep their distance', async () => {
+  await server.signIn();
+  await addFiles([await recordingInCache('-metadata title=undated')], []);
+  const [recording] = useCutter.getState().recordings;
+  const marks = [10, 610].map((startS) => ({ startS, endS: startS + 5 }));
+  await cutMarks({
+    recording: { ...recording, marking: { ...recording.marking, marks } },
+    opened: await openFiles(filesOf(recording)),
+    spots: [],
+    signal: new AbortController().signal,
+    onProgress() {},
+  });
+  const [first, second] = draftClips();
+  expect(first).toMatchObject({ timeSource: 'guess', timeAccepted: false, cameraId: second.cameraId });
+  expect(Date.parse(second.stamp) - Date.parse(first.stamp)).toBe(600_000);
 });

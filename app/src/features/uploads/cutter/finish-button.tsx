@@ -15,7 +15,7 @@ import { strings } from './strings';
 interface Props {
   recording: LongRecording;
   opened: Recording;
-  /** Told when the cutting begins and ends. */
+  /** Told when the cutting begins, and if it stops short. */
   onBusy: (busy: boolean) => void;
 }
 
@@ -44,7 +44,6 @@ export function FinishButton({ recording, opened, onBusy }: Props): ReactNode {
         router.dismissTo('/film');
       } catch {
         setFailed(!signal.aborted);
-      } finally {
         onBusy(false);
       }
     },

@@ -15,6 +15,8 @@ export interface LongRecording {
   id: string;
   parts: [Part, ...Part[]];
   marking: Marking;
+  /** When it was first chosen, as ISO. */
+  chosenAt: string;
   /** Where the filmer left off. */
   atS: number;
   /** The rides that the detector has found, and the starts of the stretches that it has been through. */
@@ -45,7 +47,14 @@ export const isAtHand = (recording: LongRecording): boolean => filesOf(recording
 
 export function putRecording(parts: LongRecording['parts'], more: Partial<LongRecording> = {}): string {
   const id = parts[0].footage.fingerprint;
-  const fresh = { id, marking: NO_MARKING, atS: 0, found: [], searchedS: [] };
+  const fresh = {
+    id,
+    chosenAt: new Date().toISOString(),
+    marking: NO_MARKING,
+    atS: 0,
+    found: [],
+    searchedS: [],
+  };
   const recording = { ...fresh, ...findRecording(id), parts, ...more };
   useCutter.setState(({ recordings }) => ({
     recordings: [...recordings.filter((each) => each.id !== id), recording].sort((a, b) =>

@@ -16,7 +16,7 @@ import { useDrag } from './use-drag';
 
 const EDGES = ['startS', 'endS'] as const;
 /** Keyframes closer than this would be drawn as a smear. */
-const LEAST_TICK_PX = 5;
+const LEAST_TICK_PX = 4;
 
 interface Props {
   parts: Part[];
