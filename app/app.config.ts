@@ -67,6 +67,18 @@ const withServerScheme: ConfigPlugin = (config) =>
     return manifest;
   });
 
+/** Android 14 refuses a foreground service with no type, and the library's manifest gives it none. */
+const withUploadService: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (manifest) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults);
+    const name = 'com.asterinet.react.bgactions.RNBackgroundActionsTask';
+    application.service = [
+      ...(application.service ?? []).filter(({ $ }) => $['android:name'] !== name),
+      { $: { 'android:name': name, 'android:foregroundServiceType': 'dataSync' } },
+    ];
+    return manifest;
+  });
+
 const config: ExpoConfig = {
   name: 'Surf Clips',
   slug: 'surf-clips',
@@ -104,7 +116,9 @@ const config: ExpoConfig = {
           },
         ]
       : [],
-    permissions: ['android.permission.health.READ_EXERCISE'],
+    permissions: ['ACCESS_MEDIA_LOCATION', 'FOREGROUND_SERVICE_DATA_SYNC', 'health.READ_EXERCISE'].map(
+      (name) => `android.permission.${name}`,
+    ),
     // Libraries and the template ask for these. The system's picker and camera need none of them.
     blockedPermissions: [
       'READ_EXTERNAL_STORAGE',
@@ -115,6 +129,8 @@ const config: ExpoConfig = {
     ].map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './public/icon-192.png' },
+  // Otherwise whatever two lazy screens share, such as Reanimated, joins the script that every visit loads.
+  experiments: { chunking: { mode: 'granular' } },
   plugins: [
     // Screens are small, and React holds a screen that loads separately behind its fallback for 300 ms.
     ['expo-router', { asyncRoutes: false }],
@@ -138,7 +154,6 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    // With media location declared, the library asks for it at every save, and a refusal stops the save.
     ['expo-media-library', { granularPermissions: [] }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#0D4F63' }],
@@ -162,4 +177,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withoutBackgroundModes(withServerScheme(config));
+export default withoutBackgroundModes(withUploadService(withServerScheme(config)));

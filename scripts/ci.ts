@@ -1,5 +1,6 @@
-// What CI checks beyond `npm test`: real Postgres, the phone bundles, the installed package and the outside files.
+// What CI checks beyond `npm test`: real Postgres, the phone bundles, WebKit, the installed package and the outside files.
 import { existsSync, globSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { withScratchDir } from '../server/src/platform/scratch.ts';
 import { useSharedModels } from './models.ts';
@@ -14,13 +15,20 @@ try {
   postgres.stop();
 }
 
-await withScratchDir((dir) =>
-  run(
-    'expo',
-    ['export', '--platform', 'ios', '--platform', 'android', '--no-bytecode', '--output-dir', dir],
-    { cwd: path.join(root, 'app') },
-  ),
-);
+// For Linux, React Native ships Hermes's compiler for x64 only.
+const hasHermes = process.platform !== 'linux' || process.arch === 'x64';
+const HERMES_MAGIC = 'c61fbc03c103191f';
+await withScratchDir(async (dir) => {
+  const options = ['--platform', 'ios', '--platform', 'android', ...(hasHermes ? [] : ['--no-bytecode'])];
+  await run('expo', ['export', ...options, '--output-dir', dir], { cwd: path.join(root, 'app') });
+  for (const platform of hasHermes ? ['ios', 'android'] : []) {
+    const [bundle] = globSync(path.join(dir, `_expo/static/js/${platform}/*.hbc`));
+    if (!bundle || (await readFile(bundle)).toString('hex', 0, 8) !== HERMES_MAGIC)
+      throw new Error(`The ${platform} bundle is not Hermes bytecode`);
+  }
+});
+
+await run('xvfb-run', ['-a', 'node', 'scripts/try-webkit.ts']);
 
 await run('node', ['scripts/try-package.ts']);
 

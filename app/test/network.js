@@ -5,15 +5,16 @@ import { runInThisContext } from 'node:vm';
 const Response = runInThisContext('Response');
 
 /**
- * `fetch` and `XMLHttpRequest` over real HTTP, in place of the phone's. `route` may change each request's address.
+ * `fetch`, and `send` for the native transfers, over real HTTP, in place of the phone's. `route` may change each request's address.
  * `link.sent` logs every request that left, and one for which `link.drop` is true fails as a lost signal would.
+ * With `link.hold`, a promise, what was left to the system waits for it, as its queue may for hours.
  */
 export function createNetwork(route) {
-  const link = { sent: [], drop: () => false };
+  const link = { sent: [], drop: () => false, hold: null };
 
-  const send = ({ method, url, headers, body, signal }) =>
+  const send = ({ method, url, headers, body, signal, background }) =>
     new Promise((resolve, reject) => {
-      const call = { method, url: new URL(route(url)), headers, bytes: body?.length ?? 0 };
+      const call = { method, url: new URL(route(url)), headers, bytes: body?.length ?? 0, background };
       if (link.drop(call)) return reject(new TypeError('Network request failed'));
       link.sent.push(call);
       const sending = request(call.url.href, { method, headers, agent: false }, (reply) => {
@@ -24,7 +25,8 @@ export function createNetwork(route) {
         );
       });
       signal?.addEventListener('abort', () => sending.destroy(new Error('Aborted')));
-      sending.on('error', reject).end(body);
+      sending.on('error', reject);
+      void Promise.resolve(background && link.hold).then(() => sending.end(body));
     });
 
   async function fetch(input, init) {
@@ -35,38 +37,5 @@ export function createNetwork(route) {
     return new Response(body.length > 0 ? body : null, { status, headers });
   }
 
-  /** As much of it as tus uses. */
-  class XMLHttpRequest {
-    upload = {};
-    headers = {};
-    stopping = new AbortController();
-    open(method, url) {
-      Object.assign(this, { method, url });
-    }
-    setRequestHeader(name, value) {
-      this.headers[name.toLowerCase()] = String(value);
-    }
-    getResponseHeader(name) {
-      return this.reply.headers[name.toLowerCase()] ?? null;
-    }
-    send(bytes) {
-      const { method, url, headers, stopping } = this;
-      send({
-        method,
-        url,
-        headers,
-        body: bytes ? Buffer.from(bytes) : undefined,
-        signal: stopping.signal,
-      }).then(
-        (reply) =>
-          Object.assign(this, { reply, status: reply.status, responseText: String(reply.body) }).onload(),
-        (error) => stopping.signal.aborted || this.onerror(error),
-      );
-    }
-    abort() {
-      this.stopping.abort();
-    }
-  }
-
-  return { link, fetch, XMLHttpRequest };
+  return { link, fetch, send };
 }

@@ -1,12 +1,12 @@
 import { fork } from 'node:child_process';
-import { hash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { createORPCClient } from '@orpc/client';
 import { OpenAPILink } from '@orpc/openapi-client/fetch';
 import { contract } from '@surf/core/contract';
-import { File } from 'expo-file-system';
 import { serverUrl } from '@/platform/server-url';
 import { acceptSignIn } from '@/platform/sign-in-state';
+import { connectFileSystem } from './file-system';
 import { createNetwork } from './network';
 
 const START_MS = 180_000;
@@ -27,12 +27,9 @@ export function withRealServer() {
       return replyTo(id);
     };
   // The app's address for the server is fixed when it is built, and this one's port is whichever was free.
-  const { link, fetch, XMLHttpRequest } = createNetwork((address) => address.replace(serverUrl, url));
-  Object.assign(globalThis, { fetch, XMLHttpRequest });
-  // Expo's mock makes its digests up, and the server checks them.
-  File.prototype.digest = async function digest(algorithm) {
-    return hash(algorithm.replace('-', ''), Buffer.from(await this.bytes()));
-  };
+  const { link, fetch, send } = createNetwork((address) => address.replace(serverUrl, url));
+  globalThis.fetch = fetch;
+  connectFileSystem(send);
 
   beforeAll(async () => {
     child = fork(path.join(__dirname, '../../server/test/serve-for-app.ts'), { execArgv: [] });
@@ -43,7 +40,7 @@ export function withRealServer() {
     await replyTo(0);
     url = await call('url')();
   }, START_MS);
-  beforeEach(() => Object.assign(link, { sent: [], drop: () => false }) && undefined);
+  beforeEach(() => Object.assign(link, { sent: [], drop: () => false, hold: null }) && undefined);
   afterAll(() => new Promise((resolve) => child.on('exit', () => resolve()).disconnect()), START_MS);
 
   const tokensFor = (email = `${randomUUID()}@example.com`) => call('signIn')(email);
@@ -57,6 +54,8 @@ export function withRealServer() {
       return { api: createORPCClient(new OpenAPILink(contract, { url: `${url}/api`, headers })) };
     },
     /** These work as on `TestServer` in server/test/server.ts, but all give promises. */
+    /** Calls a helper of server/test/actions.ts in the server's process, as the person with this address. */
+    act: call('act'),
     idle: call('idle'),
     setClock: call('setClock'),
     command: call('command'),

@@ -3,7 +3,7 @@ import { globSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { APP_SCHEME } from '@surf/core/common';
 import { Platform } from 'react-native';
-import { dependencies } from '../../package.json';
+import { dependencies, expo } from '../../package.json';
 
 const appDir = path.join(__dirname, '../..');
 const read = (file) => readFileSync(path.resolve(appDir, file), 'utf8');
@@ -32,6 +32,8 @@ const NEEDS = {
   'getExpoPushTokenAsync(': { android: ['POST_NOTIFICATIONS', 'WAKE_LOCK'] },
   'iap.requestPurchase(': { android: ['com.android.vending.BILLING'] },
   'NetInfo.addEventListener(': { android: ['ACCESS_NETWORK_STATE', 'ACCESS_WIFI_STATE'] },
+  "foregroundServiceType: ['dataSync']": { android: ['FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_DATA_SYNC'] },
+  "request('android.permission.ACCESS_MEDIA_LOCATION')": { android: ['ACCESS_MEDIA_LOCATION'] },
   'fetch(': { android: ['INTERNET'] },
 };
 const needed = Object.entries(NEEDS)
@@ -90,9 +92,9 @@ if (Platform.OS === 'ios') {
   test('each permission that the code uses is declared, and no other', () => {
     // Gradle merges the libraries' manifests into the app's.
     const ofLibraries = globSync(
-      Object.keys(dependencies).map(
-        (name) => `../node_modules/${name}/android/src/main/AndroidManifest*.xml`,
-      ),
+      Object.keys(dependencies)
+        .filter((name) => !expo.autolinking.android.exclude.includes(name))
+        .map((name) => `../node_modules/${name}/android/src/main/AndroidManifest*.xml`),
       { cwd: appDir },
     ).flatMap((file) =>
       [...read(file).matchAll(/<uses-permission[^>]*android:name="([^"]+)"/g)].map(([, name]) => name),
@@ -101,6 +103,13 @@ if (Platform.OS === 'ios') {
     const merged = new Set([...ofLibraries, ...own.map((each) => each['android:name'])]);
     for (const each of own) if (each['tools:node'] === 'remove') merged.delete(each['android:name']);
     expect([...merged].map((name) => name.replace('android.permission.', '')).sort()).toEqual(needed);
+  });
+
+  test('the service that uploads has its type', () => {
+    expect(native.manifest.manifest.application[0].service.map(({ $ }) => $)).toContainEqual({
+      'android:name': 'com.asterinet.react.bgactions.RNBackgroundActionsTask',
+      'android:foregroundServiceType': 'dataSync',
+    });
   });
 
   test("the app needs https on the internet, and opens its own links and the server's", () => {

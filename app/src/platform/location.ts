@@ -16,15 +16,27 @@ async function askForPrecision({ ios }: Location.LocationPermissionResponse): Pr
   await NextLocation.requestForegroundPermissions();
 }
 
+let refusedThisLaunch = false;
+
+/** Android reports an "Only this time" that has run out as a refusal that may be asked about again. */
+async function askForPermission(): Promise<Location.LocationPermissionResponse> {
+  const known = await Location.getForegroundPermissionsAsync();
+  if (known.granted || !known.canAskAgain || refusedThisLaunch) return known;
+  const answer = await Location.requestForegroundPermissionsAsync();
+  // Asking takes an Android app out of the foreground, which restarts the watch, so a refusal stands until the next launch.
+  refusedThisLaunch = !answer.granted;
+  return answer;
+}
+
+/** Watches that start while the question is on screen share its answer. */
+let asking: Promise<Location.LocationPermissionResponse> | null = null;
+
 /** Asks for permission if needed, and reports the position as it changes. Returns the way to stop. */
 export function watchLocation(listener: (reading: Reading) => void): () => void {
   let stopped = false;
   const report = (reading: Reading): void => void (stopped || listener(reading));
   const watching = (async () => {
-    const known = await Location.getForegroundPermissionsAsync();
-    // Asking takes an Android app out of the foreground, which restarts this watch, so a refusal is not asked about again.
-    const undecided = known.status === Location.PermissionStatus.UNDETERMINED;
-    const permission = undecided ? await Location.requestForegroundPermissionsAsync() : known;
+    const permission = await (asking ??= askForPermission().finally(() => (asking = null)));
     if (!permission.granted) return report('denied');
     await askForPrecision(permission);
     return Location.watchPositionAsync(

@@ -1,5 +1,7 @@
+import { MINUTE_MS } from '@surf/core/common';
 import type { Download } from '@surf/core/purchases';
 import { Directory, File, Paths } from 'expo-file-system';
+import { keepOutOfBackups } from './backups';
 import { addToCameraRoll, type SaveOutcome } from './camera-roll';
 
 /** `preparing` means that the server is still making the file that a phone can save. */
@@ -13,7 +15,14 @@ export interface Saving {
 }
 
 const folder = (...parts: string[]): Directory => new Directory(Paths.document, 'originals', ...parts);
-export const dropOriginals = (): void => void (folder().exists && folder().delete());
+const drafts = (): Directory => new Directory(Paths.cache, 'downloads');
+export const dropOriginals = (): void => [folder(), drafts()].forEach((each) => each.exists && each.delete());
+keepOutOfBackups(folder());
+
+/** iOS keeps nothing of a request that is cut, so this is the most that a lost signal costs. */
+export const PIECE_BYTES: number = 16 * 1024 ** 2;
+/** Well inside the 15 minutes that a link lasts. */
+const LINK_REUSE_MS = 5 * MINUTE_MS;
 
 /** The app's own copy of a bought clip, if it has been downloaded. */
 export function keptOriginal(clipId: string): string | null {
@@ -21,19 +30,37 @@ export function keptOriginal(clipId: string): string | null {
   return (kept.exists ? kept.list()[0]?.uri : null) ?? null;
 }
 
+/** Carries on from what an earlier try fetched. The file moves into place only when whole. */
 async function download(
   clipId: string,
   { url, fileName, sizeBytes }: Pick<Download, 'url' | 'fileName' | 'sizeBytes'>,
-  onProgress: (fraction: number) => void,
+  { getLink, onProgress }: Pick<Saving, 'getLink' | 'onProgress'>,
 ): Promise<string> {
-  // The file moves into place only when whole, so a kept original is never a part of one.
-  const draft = await File.downloadFileAsync(url, new File(Paths.cache, `${clipId}.part`), {
-    idempotent: true,
-    onProgress: ({ bytesWritten }) => onProgress(bytesWritten / sizeBytes),
-  });
-  if (draft.size !== sizeBytes) throw new Error('The download was cut off');
+  drafts().create({ idempotent: true });
+  // The size tells a file for phones from the original that it replaced.
+  const draft = new File(drafts(), `${clipId}-${sizeBytes}`);
+  if (!draft.exists) draft.create();
+  let link = { url, at: Date.now() };
+  for (let start = draft.size; start < sizeBytes; start = draft.size) {
+    if (Date.now() - link.at > LINK_REUSE_MS)
+      link = { url: (await getLink()).phoneUrl ?? url, at: Date.now() };
+    const end = Math.min(sizeBytes, start + PIECE_BYTES);
+    const piece = await File.downloadFileAsync(link.url, new File(drafts(), `${clipId}.piece`), {
+      idempotent: true,
+      headers: { Range: `bytes=${start}-${end - 1}` },
+      onProgress: ({ bytesWritten }) => onProgress((start + bytesWritten) / sizeBytes),
+    });
+    // A proxy that ignores ranges sends all of it.
+    if (piece.size === sizeBytes) await piece.move(draft, { overwrite: true });
+    else if (piece.size !== end - start) throw new Error('The download was cut off');
+    else {
+      await draft.write(await piece.bytes(), { append: true });
+      piece.delete();
+    }
+  }
   if (folder(clipId).exists) folder(clipId).delete();
   folder(clipId).create({ intermediates: true, idempotent: true });
+  keepOutOfBackups(folder());
   const kept = new File(folder(clipId), fileName);
   await draft.move(kept);
   return kept.uri;
@@ -51,5 +78,5 @@ export async function saveOriginal(
   const { phoneUrl, phoneFile } = await getLink();
   if (!phoneUrl || !phoneFile) return 'preparing';
   if (kept && new File(kept).name === phoneFile.fileName) return 'failed';
-  return addToCameraRoll(await download(clipId, { url: phoneUrl, ...phoneFile }, onProgress));
+  return addToCameraRoll(await download(clipId, { url: phoneUrl, ...phoneFile }, { getLink, onProgress }));
 }

@@ -3,7 +3,7 @@ import { Dimensions, useWindowDimensions, type ScaledSize } from 'react-native';
 import { create } from 'zustand';
 
 /** From this width the tabs stand in a rail at the side. */
-export const WIDE_FROM = 900;
+export const WIDE_FROM = 960;
 export const RAIL_WIDTH = 216;
 
 const useHold = create<{ sheets: number; size: ScaledSize | null }>(() => ({ sheets: 0, size: null }));

@@ -50,8 +50,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const online = useIsOnline();
   const cramped = useIsCramped();
+  const wide = useIsWide();
   usePageTitle(title);
-  const maxWidth = { ...contentWidth, split: contentWidth[useIsWide() ? 'wide' : 'narrow'] }[width];
+  const maxWidth = { ...contentWidth, split: contentWidth[wide ? 'wide' : 'narrow'] }[width];
   const column = { width: '100%', maxWidth, alignSelf: 'center' } as const;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -61,7 +62,8 @@ export function Screen({
           styles.screen,
           {
             paddingTop: insets.top,
-            paddingBottom: tab ? 0 : insets.bottom,
+            // The tab bar clears the edge that it lies on.
+            paddingBottom: tab && !wide ? 0 : insets.bottom,
             paddingLeft: insets.left,
             paddingRight: insets.right,
           },

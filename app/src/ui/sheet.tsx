@@ -1,6 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ModalProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '@/platform/i18n';
 import { IconButton } from './button';
@@ -21,6 +29,9 @@ interface Props {
   children: ReactNode;
 }
 
+/** Left to itself, a modal turns an iPhone upright. */
+const ORIENTATIONS: ModalProps['supportedOrientations'] = ['portrait', 'portrait-upside-down', 'landscape'];
+
 const useIsCovered = createLayers();
 
 /** A short task over the current screen: from the bottom on a phone, centred on a laptop. Open while mounted. */
@@ -30,18 +41,41 @@ export function Sheet({ title, onClose, fill, children }: Props): ReactNode {
   useHeldLayout();
   const wide = useWindowDimensions().width >= WIDE_FROM;
   const cramped = useIsCramped();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   // On the web a sheet under another loses its role, and would be read out as part of the page.
   const covered = useIsCovered();
   return (
-    <Modal aria-hidden={covered} transparent animationType="fade" aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, wide && styles.centred]}>
+    <Modal
+      aria-hidden={covered}
+      transparent
+      supportedOrientations={ORIENTATIONS}
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.backdrop,
+          wide && styles.centred,
+          { paddingTop: top, paddingLeft: left, paddingRight: right },
+        ]}
+      >
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
           onResponderRelease={(event) => pressOnce(event, onClose)}
         />
-        <View style={[styles.sheet, wide && styles.dialog, fill && styles.tall, { paddingBottom: bottom }]}>
+        <View
+          style={[
+            styles.sheet,
+            wide && styles.dialog,
+            fill && styles.tall,
+            !wide && { paddingBottom: bottom },
+          ]}
+        >
           <Row style={styles.header}>
             <Text kind={cramped ? 'strong' : 'title'} role="heading" aria-level={2} style={styles.grow}>
               {title}

@@ -125,6 +125,7 @@ export const clipsContract = {
    * Safe to repeat: that gives a fresh link (they last 15 minutes) and changes nothing but a late `sha256`.
    * `uploadUrl` is an upload that already exists: HEAD for the offset, then PATCH. HEAD on a finished one gives its
    * full length, and on a removed clip 410. Refuses with a `ClipProblem` code or `too_many_uploads`.
+   * `backgroundUploadUrl` is the same upload, until the original is due, and accepts a PATCH from an earlier offset.
    */
   create: oc
     .route({
@@ -133,7 +134,7 @@ export const clipsContract = {
       summary: 'Start a tus upload; repeat the call for a fresh link',
     })
     .input(newClipSchema)
-    .output(ownClipSchema.extend({ uploadUrl: z.string() })),
+    .output(ownClipSchema.extend({ uploadUrl: z.string(), backgroundUploadUrl: z.string() })),
   /**
    * A small copy (short side 540 to 720, same length and shape, no watermark) lists the clip ahead of its original.
    * `uploadUrl` is null when the server has no more use for one. A copy that cannot be read is ignored.

@@ -16,12 +16,16 @@ export function SignInScreen(): ReactNode {
   const styles = useStyles();
   const t = useStrings(strings);
   const wide = useIsWide();
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, right } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" role="main" style={styles.screen}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.page, wide && styles.sideBySide, { paddingBottom: bottom }]}
+        contentContainerStyle={[
+          styles.page,
+          wide && styles.sideBySide,
+          { paddingBottom: bottom, paddingRight: wide ? right : 0 },
+        ]}
       >
         <View style={styles.picture}>
           <View style={styles.cover}>

@@ -1,6 +1,7 @@
 import { basketOf, tileVerdict, toTiles } from '@surf/core/matches';
 import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { makeMutable } from 'react-native-reanimated';
 import { useOutbox } from '@/platform/outbox';
 import { queryClient } from '@/platform/query-client';
 import { useSorting } from './feed/use-sorting';
@@ -148,8 +149,7 @@ test('one Me takes a whole stack at once, and waits in the outbox while offline'
 });
 
 test('a preview that fails gets one fresh link by itself, and then offers Retry', async () => {
-  const { Animated } = require('react-native');
-  const lens = { scale: new Animated.Value(1), pan: new Animated.ValueXY() };
+  const lens = makeMutable({ scale: 1, x: 0, y: 0 });
   const fetchClip = jest.fn(async () => clip('1', { previewUrl: `fresh-${fetchClip.mock.calls.length}` }));
   const fail = (url) => act(async () => mockPlayers.get(url).statusChange({ status: 'error' }));
   await render(
@@ -186,14 +186,13 @@ test('a filmer is named once, and after that only an unusual price is shown', ()
 });
 
 test('the whole frame goes on from where the close-up was', async () => {
-  const { Animated } = require('react-native');
   const shots = [
     { startS: 2, endS: 4 },
     { startS: 7, endS: 9 },
   ];
   const props = {
     clip: clip('9', { closeUp: { videoUrl: 'close-9', aspect: 9 / 16, shots } }),
-    lens: { scale: new Animated.Value(1), pan: new Animated.ValueXY() },
+    lens: makeMutable({ scale: 1, x: 0, y: 0 }),
     room: { width: 390, height: 700 },
   };
   const load = (url) => act(async () => mockPlayers.get(url).statusChange({ status: 'readyToPlay' }));

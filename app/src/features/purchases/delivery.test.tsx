@@ -1,6 +1,7 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { Platform } from 'react-native';
 import { api } from '@/platform/api';
 import { keptOriginal } from '@/platform/originals';
 import { awaitCheckout, deliver, followCheckout, useOwed } from './delivery';
@@ -26,6 +27,8 @@ let clipId, download;
 beforeEach(async () => {
   clipId = crypto.randomUUID();
   jest.clearAllMocks();
+  // The last Android on which saving needs a permission.
+  if (Platform.OS === 'android') Platform.Version = 29;
   api.purchases.download.mockResolvedValue(asItIs);
   requestPermissionsAsync.mockResolvedValue({ granted: true });
   download = jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, file) => {
@@ -47,6 +50,15 @@ test('without permission the file stays in the app, and the way to grant it is s
   expect(keptOriginal(clipId)).toMatch(/ride\.mp4$/);
   expect(screen.getByRole('button', { name: 'Open Settings' })).toBeTruthy();
 });
+
+if (Platform.OS === 'android') {
+  test('from Android 11 a refusal of media location does not stop a save', async () => {
+    Platform.Version = 30;
+    requestPermissionsAsync.mockResolvedValue({ granted: false });
+    await act(() => deliver(clipId));
+    expect(screen.getByText('Saved to your camera roll')).toBeTruthy();
+  });
+}
 
 test('a failed save is retried from the kept file', async () => {
   Asset.create.mockRejectedValueOnce(new Error('disk full'));

@@ -1,8 +1,9 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactNode } from 'react';
+import { Fragment, useEffect, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { OfflineSupport } from '@/features/offline';
 import { useLocale } from '@/platform/i18n';
 import { persistOptions, queryClient } from '@/platform/query-client';
@@ -10,6 +11,9 @@ import { Column } from '@/ui/layout';
 import { ForcedScheme, useScheme } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast-host';
 import { SideRail } from './side-rail';
+
+/** In a browser the router's own provider never measures, and gives zero insets. */
+const Insets = Platform.OS === 'web' ? SafeAreaProvider : Fragment;
 
 export function RootLayout(): ReactNode {
   const locale = useLocale();
@@ -23,13 +27,15 @@ export function RootLayout(): ReactNode {
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
       <ForcedScheme value={scheme}>
         <StatusBar style="auto" />
-        <View style={{ flex: 1, flexDirection: 'row' }}>
-          <SideRail />
-          <Column grow>
-            <Stack screenOptions={{ headerShown: false }} />
-          </Column>
-        </View>
-        <ToastHost />
+        <Insets>
+          <View style={{ flex: 1, flexDirection: 'row' }}>
+            <SideRail />
+            <Column grow>
+              <Stack screenOptions={{ headerShown: false }} />
+            </Column>
+          </View>
+          <ToastHost />
+        </Insets>
         <OfflineSupport />
       </ForcedScheme>
     </PersistQueryClientProvider>

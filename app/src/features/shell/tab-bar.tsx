@@ -39,10 +39,17 @@ export function TabBar({ current, overTabs }: Props): ReactNode {
   const wide = useIsWide();
   // Six names do not fit across a zoomed page, and their first letters say less than the icons.
   const cramped = useIsCramped() && !wide;
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const isFilmer = useAccount().data?.isFilmer;
   return (
-    <View role="navigation" style={wide ? styles.rail : [styles.bar, { paddingBottom: bottom }]}>
+    <View
+      role="navigation"
+      style={
+        wide
+          ? [styles.rail, { paddingTop: space.md + top, paddingBottom: space.md + bottom }]
+          : [styles.bar, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]
+      }
+    >
       {wide && (
         <Text kind="title" color="sea" style={styles.brand}>
           Surf Clips

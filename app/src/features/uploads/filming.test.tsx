@@ -5,9 +5,10 @@ import { tmpdir } from 'node:os';
 import { QueryClientProvider } from '@tanstack/react-query';
 import NetInfo from '@react-native-community/netinfo';
 import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
+import { Platform } from 'react-native';
 import { Video } from 'react-native-compressor';
 import { api } from '@/platform/api';
 import { addToCameraRoll } from '@/platform/camera-roll';
@@ -15,13 +16,14 @@ import { queueWrite } from '@/platform/outbox';
 import { queryClient } from '@/platform/query-client';
 import '@/features/shell/leftovers';
 import { accountStorage, wipeAccountData } from '@/platform/store';
+import { cacheFile, offerVideos } from '../../../test/library';
 import { withRealServer } from '../../../test/real-server';
-import { CHUNK_BYTES, discardFile, isAvailable } from './device/files';
+import { discardFile, isAvailable } from './device/files';
 import { chooseVideos, recordVideo } from './device/picker';
 import { cancel, retry, setPaused } from './queue/actions';
 import { Finished } from './queue/finished';
 import { runQueue } from './queue/run-queue';
-import { useProgress, useQueue } from './queue/store';
+import { changeEntry, useProgress, useQueue } from './queue/store';
 import { addFiles } from './review/add-files';
 import {
   acceptTimes,
@@ -43,16 +45,13 @@ jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
   requestCameraPermissionsAsync: async () => ({ granted: true }),
 }));
-jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
-jest.mock('react-native-compressor', () => ({
-  Video: { compress: jest.fn(), cancelCompression: jest.fn() },
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: async () => {},
 }));
 jest.mock('@/platform/camera-roll', () => ({ addToCameraRoll: jest.fn() }));
 jest.mock('@/platform/outbox', () => ({ queueWrite: jest.fn() }));
 jest.mock('@/platform/position', () => ({ currentPosition: async () => ({ lat: 35.315, lon: 139.468 }) }));
-// Metro follows the package's `browser` field, and Jest does not.
-jest.mock('tus-js-client', () => jest.requireActual('tus-js-client/lib.es5/browser/index.js'));
-jest.mock('./load-engine', () => ({ loadEngine: async () => require('./engine') }));
 
 const server = withRealServer();
 const MB = 1024 ** 2;
@@ -69,12 +68,6 @@ function video(args) {
   return bytes;
 }
 
-async function cacheFile(bytes) {
-  const file = new File(Paths.cache, `${crypto.randomUUID()}.mp4`);
-  await file.write(new Uint8Array(bytes));
-  return file.uri;
-}
-
 /** A three-second clip, padded with a box that players skip. */
 function padded(megabytes) {
   const padding = Buffer.alloc(megabytes * MB, 'wave');
@@ -84,10 +77,7 @@ function padded(megabytes) {
 }
 
 async function choose(files, more = []) {
-  const assets = [];
-  for (const [fileName, bytes] of Object.entries(files))
-    assets.push({ fileName, uri: await cacheFile(bytes) });
-  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets });
+  await offerVideos(files);
   await addFiles([...(await chooseVideos()), ...more], spots);
 }
 
@@ -241,15 +231,29 @@ test('a GoPro’s second chapter goes on sale at the time when the first ends', 
   });
 });
 
-test('an original goes untouched, a chunk at a time, resumes, and is kept until verified', async () => {
-  const drops = [true];
-  dropPatches(({ offset }) => offset > 0 && drops.pop());
+test('an original goes untouched, resumes, and is kept until verified', async () => {
   await publish({ [A]: 5 });
-  expect(ImagePicker.launchImageLibraryAsync.mock.calls[0][0]).toMatchObject({
-    videoExportPreset: 0,
-    preferredAssetRepresentationMode: 'current',
-  });
+  if (Platform.OS === 'ios') {
+    expect(ImagePicker.launchImageLibraryAsync.mock.calls[0][0]).toMatchObject({
+      videoExportPreset: 0,
+      preferredAssetRepresentationMode: 'current',
+    });
+  }
   const [{ clip: queued, file }] = entries();
+  const headers = {
+    'Tus-Resumable': '1.0.0',
+    'Upload-Offset': '0',
+    'Content-Type': 'application/offset+octet-stream',
+  };
+  await new File(await cacheFile(padded(5).subarray(0, 1001))).upload(
+    (await api.clips.create(queued)).uploadUrl,
+    {
+      httpMethod: 'PATCH',
+      headers,
+    },
+  );
+  const drops = [true];
+  dropPatches(({ part }) => part === 'original' && drops.pop());
   const lostEarly = jest.fn();
   const stopWatching = useQueue.subscribe(
     () => stages()[0] === 'verified' || isAvailable(file) || lostEarly(),
@@ -259,7 +263,10 @@ test('an original goes untouched, a chunk at a time, resumes, and is kept until 
   stopWatching();
 
   expect([drops, lostEarly.mock.calls, isAvailable(file)]).toEqual([[], [], false]);
-  expect(Math.max(...patches().map(({ bytes }) => bytes))).toBe(CHUNK_BYTES);
+  expect(patches().filter(({ part }) => part === 'original')).toMatchObject([
+    { offset: 0, bytes: 1001 },
+    { offset: 1001, bytes: file.size - 1001 },
+  ]);
   expect(server.link.sent.some(({ url }) => url.pathname.endsWith('/checksum'))).toBe(true);
   expect(activateKeepAwakeAsync).toHaveBeenCalled();
   const held = await fetch((await api.purchases.download({ id: queued.id })).url);
@@ -325,7 +332,7 @@ test('a paused clip waits and can be cancelled, and a damaged one is sent again 
   await publish({ [A]: 1, [B]: 2 });
   const [damaged, paused] = entries().map((entry) => entry.clip.id);
   setPaused(paused, true);
-  jest.spyOn(File.prototype, 'digest').mockResolvedValueOnce('0'.repeat(64));
+  changeEntry(damaged, { clip: { ...entries()[0].clip, sha256: '0'.repeat(64) } });
   stopQueue = runQueue();
   await until(() => expect(stages()).toEqual(['failed', 'sending']));
   expect(patches().filter(({ file }) => file === B)).toEqual([]);

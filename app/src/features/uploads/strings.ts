@@ -3,6 +3,7 @@ import { defineStrings } from '@/platform/i18n';
 
 export const strings = defineStrings({
   en: {
+    recovered: 'Your recording is waiting in the Film tab',
     dropTitle: 'Drop a folder or a whole card',
     phoneTitle: "Publish today's rides",
     pitch:
@@ -23,6 +24,7 @@ export const strings = defineStrings({
     saveRecordings: 'Save to this phone',
   },
   ja: {
+    recovered: '撮影した動画は「撮影」タブにあります',
     dropTitle: 'フォルダやカードごとドロップ',
     phoneTitle: '今日のライディングを公開',
     pitch:

@@ -4,14 +4,18 @@ import { inArray } from 'drizzle-orm';
 import { cancelClips, clips, ownClips, presentAll, presentOwnClip } from '../clips/index.ts';
 import { signedIn, type RequestContext } from '../request.ts';
 import { createClip, setChecksum, startCopy } from './create.ts';
-import { uploadUrl } from './upload.ts';
+import { backgroundUploadUrl, uploadUrl } from './upload.ts';
 
 const api = implement(clipsContract).$context<RequestContext>().use(signedIn);
 
 export const routes = {
   create: api.create.handler(async ({ context: { ctx, userId }, input }) => {
     const clip = await createClip(ctx, userId, input);
-    return { ...(await presentOwnClip(ctx, clip)), uploadUrl: uploadUrl(ctx, clip, 'original') };
+    return {
+      ...(await presentOwnClip(ctx, clip)),
+      uploadUrl: uploadUrl(ctx, clip, 'original'),
+      backgroundUploadUrl: backgroundUploadUrl(ctx, clip),
+    };
   }),
   startCopy: api.startCopy.handler(async ({ context: { ctx, userId }, input }) => {
     const clip = await startCopy(ctx, userId, input);

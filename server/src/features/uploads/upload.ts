@@ -1,8 +1,10 @@
-import type { Router } from '@koa/router';
-import { clipProblems } from '@surf/core/clips';
+import type { Router, RouterContext } from '@koa/router';
+import { clipProblems, ORIGINAL_DUE_HOURS } from '@surf/core/clips';
+import { HOUR_MS } from '@surf/core/common';
 import { Server, Upload } from '@tus/server';
 import { eq } from 'drizzle-orm';
 import { notFound, orNotFound, Refusal } from '../../platform/refusal.ts';
+import { LINK_LIFETIME_MS } from '../../platform/signing.ts';
 import {
   clips,
   ignoreMissingUpload,
@@ -16,6 +18,7 @@ import {
 } from '../clips/index.ts';
 import type { Context } from '../context.ts';
 import { queueProcessing } from './process.ts';
+import { skipHeldBytes } from './repeats.ts';
 
 const LOCK_WAIT_MS = 30_000;
 
@@ -32,20 +35,35 @@ function refusalFor({ log }: Context, err: unknown): Refusal {
 export const uploadUrl = (ctx: Context, clip: ClipRow, part: Part): string =>
   ctx.links.sign(`/uploads/${uploadOf(clip, part).id}`);
 
-/** How many bytes the store holds. The upload is opened on first use, so no crash can leave a clip without one. */
-export async function openUpload({ storage }: Context, clip: ClipRow, part: Part): Promise<number> {
-  const { id, size } = uploadOf(clip, part);
-  const find = (): Promise<Upload | null> => storage.uploads.getUpload(id).catch(ignoreMissingUpload);
-  const upload = await find();
-  if (upload) return upload.offset;
-  // Creating an upload empties it, so two first requests take turns.
+/** For a phone's own uploader, which may begin hours later and cannot ask for another. It lasts until the original is due. */
+export function backgroundUploadUrl(ctx: Context, clip: ClipRow): string {
+  const leftMs = clip.createdAt.getTime() + ORIGINAL_DUE_HOURS * HOUR_MS - ctx.clock.now().getTime();
+  return ctx.links.sign(`/uploads/background/${clip.id}`, Math.max(leftMs, LINK_LIFETIME_MS));
+}
+
+async function withUploadLock<Result>(
+  { storage }: Context,
+  id: string,
+  work: () => Promise<Result>,
+): Promise<Result> {
   const lock = storage.uploadLocker.newLock(id);
   await lock.lock(AbortSignal.timeout(LOCK_WAIT_MS), () => undefined);
   try {
-    return ((await find()) ?? (await storage.uploads.create(new Upload({ id, size, offset: 0 })))).offset;
+    return await work();
   } finally {
     await lock.unlock();
   }
+}
+
+/** How many bytes the store holds. The upload is opened on first use, so no crash can leave a clip without one. */
+export async function openUpload(ctx: Context, clip: ClipRow, part: Part): Promise<number> {
+  const { uploads } = ctx.storage;
+  const { id, size } = uploadOf(clip, part);
+  const find = (): Promise<Upload | null> => uploads.getUpload(id).catch(ignoreMissingUpload);
+  // Creating an upload empties it, so two first requests take turns.
+  const create = async (): Promise<Upload> =>
+    (await find()) ?? uploads.create(new Upload({ id, size, offset: 0 }));
+  return ((await find()) ?? (await withUploadLock(ctx, id, create))).offset;
 }
 
 /** The bytes are durable before the row changes, and the job is queued with that change. Safe to repeat. */
@@ -97,29 +115,36 @@ export function mountUploads(router: Router, ctx: Context): void {
     },
   });
 
-  // GET stays out: tus would answer it with the master.
-  router.register('/uploads/:id', ['HEAD', 'PATCH', 'OPTIONS'], async (http) => {
+  const refuse = (error: unknown): never => {
+    throw refusalFor(ctx, error);
+  };
+
+  async function handle(http: RouterContext, background: boolean): Promise<void> {
     http.set({ 'Access-Control-Allow-Origin': '*', 'Access-Control-Expose-Headers': '*' });
+    const answer = (status: number, offset: number): void => {
+      http.set({ 'Tus-Resumable': '1.0.0', 'Upload-Offset': String(offset), 'Cache-Control': 'no-store' });
+      http.status = status;
+    };
     if (http.method !== 'OPTIONS') {
       ctx.links.check(http.url);
       const { clip, part } = await findUpload(ctx, String(http.params.id));
       if (clip.problem) throw new Refusal(410, clip.problem, clipProblems[clip.problem]);
-      const finished = await isFinished(ctx, clip, part).catch((error: unknown) => {
-        throw refusalFor(ctx, error);
-      });
-      if (finished) {
-        const size = String(uploadOf(clip, part).size);
-        http.set({
-          'Tus-Resumable': '1.0.0',
-          'Upload-Offset': size,
-          'Upload-Length': size,
-          'Cache-Control': 'no-store',
-        });
-        http.status = http.method === 'HEAD' ? 200 : 409;
-        return;
+      const { id, size } = uploadOf(clip, part);
+      if (await isFinished(ctx, clip, part).catch(refuse)) {
+        http.set('Upload-Length', String(size));
+        return answer(http.method === 'HEAD' ? 200 : background ? 204 : 409, size);
+      }
+      if (background && http.method === 'PATCH') {
+        // The lock first ends the connection that was cut, which may still be writing.
+        const held = await withUploadLock(ctx, id, () => ctx.storage.uploads.getUpload(id)).catch(refuse);
+        if ((await skipHeldBytes(http.req, held.offset)) === 'nothing new') return answer(204, held.offset);
       }
     }
     http.respond = false;
     await tus.handle(http.req, http.res);
-  });
+  }
+
+  // GET stays out: tus would answer it with the master.
+  router.register('/uploads/:id', ['HEAD', 'PATCH', 'OPTIONS'], (http) => handle(http, false));
+  router.register('/uploads/background/:id', ['HEAD', 'PATCH'], (http) => handle(http, true));
 }

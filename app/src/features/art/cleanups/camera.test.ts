@@ -41,7 +41,9 @@ test('a photo taken while the app was ended comes back once, and a recording is 
   ImageManipulator.manipulate.mockReturnValue({
     resize: () => ({ renderAsync: async () => ({ saveAsync: async () => small }) }),
   });
-  getPendingResultAsync.mockResolvedValue({ assets: [{ uri: shot.uri, width: 3000, height: 4000 }] });
+  getPendingResultAsync.mockResolvedValue({
+    assets: [{ type: 'image', uri: shot.uri, width: 3000, height: 4000 }],
+  });
   expect(await recoverPhoto()).toBeNull();
   expect(getPendingResultAsync).not.toHaveBeenCalled();
 

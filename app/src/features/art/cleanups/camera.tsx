@@ -1,12 +1,8 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import {
-  getPendingResultAsync,
-  launchCameraAsync,
-  requestCameraPermissionsAsync,
-  type ImagePickerAsset,
-} from 'expo-image-picker';
+import { launchCameraAsync, requestCameraPermissionsAsync, type ImagePickerAsset } from 'expo-image-picker';
 import type { ReactNode } from 'react';
+import { takePendingCapture } from '@/platform/pending-capture';
 import { accountStore } from '@/platform/store';
 import { PHOTO_QUALITY, sendingSize, type Capture, type Jpeg } from './photo-size';
 
@@ -37,15 +33,11 @@ export async function takePhoto(): Promise<Capture> {
   return assets?.[0] ? smallCopy(assets[0]) : 'cancelled';
 }
 
-/**
- * The photo that was taken while Android had ended the app behind the camera. The picker gives its result once, to
- * whoever asks first, so it is asked only if the camera was open for a clean-up.
- */
+/** The photo that was taken while Android had ended the app behind the camera, if that was open for a clean-up. */
 export async function recoverPhoto(): Promise<Jpeg | null> {
   if (!useCamera.getState().isOpen) return null;
   useCamera.setState({ isOpen: false });
-  const result = await getPendingResultAsync();
-  const shot = result && 'assets' in result ? result.assets?.[0] : undefined;
+  const shot = await takePendingCapture('image');
   return shot ? smallCopy(shot) : null;
 }
 

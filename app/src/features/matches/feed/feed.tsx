@@ -5,6 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { isRefusal } from '@/platform/errors';
 import { Button, IconButton } from '@/ui/button';
@@ -70,17 +71,20 @@ function Visit({ onShow, ...props }: FeedProps & { onShow: (clipId: string) => v
     <ForcedScheme value="dark">
       {focused && <StatusBar style="light" />}
       <SafeAreaView role="main" style={{ flex: 1, backgroundColor: overFootage.ground }}>
-        {fromGrid && source ? (
-          <Sorter
-            source={source}
-            startKey={props.clipId}
-            fetchClip={props.fetchClip}
-            onShow={onShow}
-            onClose={close}
-          />
-        ) : (
-          <LoneClip {...props} onClose={close} />
-        )}
+        {/* The header is laid over the picture, and would ignore its parent's padding. */}
+        <View style={{ flex: 1 }}>
+          {fromGrid && source ? (
+            <Sorter
+              source={source}
+              startKey={props.clipId}
+              fetchClip={props.fetchClip}
+              onShow={onShow}
+              onClose={close}
+            />
+          ) : (
+            <LoneClip {...props} onClose={close} />
+          )}
+        </View>
       </SafeAreaView>
     </ForcedScheme>
   );

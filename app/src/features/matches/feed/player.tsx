@@ -5,7 +5,8 @@ import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ActivityIndicator, Animated, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { isRefusal } from '@/platform/errors';
 import { Button } from '@/ui/button';
 import { SignedImage } from '@/ui/signed-image';
@@ -28,7 +29,7 @@ export interface PlayerProps {
   /** Plays the whole frame even where there is a close-up. */
   whole: boolean;
   room: Size;
-  lens: Pick<Gestures, 'scale' | 'pan'>;
+  lens: Gestures['lens'];
   /** Gives the clip with fresh links. */
   fetchClip: (id: string) => Promise<Offer>;
 }
@@ -66,10 +67,13 @@ function Video({
     else player.pause();
   }, [player, slow, current, paused]);
 
-  const zoom = { transform: [...lens.pan.getTranslateTransform(), { scale: lens.scale }] };
+  const zoom = useAnimatedStyle(() => {
+    const { x, y, scale } = current ? lens.get() : { x: 0, y: 0, scale: 1 };
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
   return (
     <>
-      <Animated.View pointerEvents="none" style={[StyleSheet.absoluteFill, current && zoom]}>
+      <Animated.View pointerEvents="none" style={[StyleSheet.absoluteFill, zoom]}>
         {closeUp ? (
           // Blurred, it stands in while the video loads, and fills a wide window on either side of it.
           <SignedImage url={links.thumbUrl} blurRadius={32} style={[styles.layer, styles.backdrop]} />

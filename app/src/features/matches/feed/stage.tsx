@@ -1,6 +1,8 @@
 import type { Offer, Tile } from '@surf/core/matches';
 import type { ReactNode } from 'react';
-import { Animated, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useStrings } from '@/platform/i18n';
 import { Text } from '@/ui/text';
 import { overFootage, palettes, radius, space } from '@/ui/theme';
@@ -22,18 +24,16 @@ interface Props extends Pick<PlayerProps, 'paused' | 'slow' | 'whole' | 'room' |
   end: ReactNode;
 }
 
-function Stamp({ drag, side }: { drag: Animated.Value; side: 1 | -1 }): ReactNode {
+function Stamp({ drag, side }: { drag: SharedValue<number>; side: 1 | -1 }): ReactNode {
   const t = useStrings(strings);
-  const opacity = Animated.multiply(drag, side).interpolate({
-    inputRange: [12, SWIPE_DISTANCE],
-    outputRange: [0, 1],
-    extrapolate: 'clamp',
-  });
+  const fade = useAnimatedStyle(() => ({
+    opacity: interpolate(drag.get() * side, [12, SWIPE_DISTANCE], [0, 1], 'clamp'),
+  }));
   return (
     <Animated.View
       aria-hidden
       pointerEvents="none"
-      style={[styles.stamp, side > 0 ? styles.me : styles.notMe, { opacity }]}
+      style={[styles.stamp, side > 0 ? styles.me : styles.notMe, fade]}
     >
       <Text kind="display" style={{ color: overFootage.ground }}>
         {side > 0 ? t.me : t.notMe}
@@ -44,51 +44,55 @@ function Stamp({ drag, side }: { drag: Animated.Value; side: 1 | -1 }): ReactNod
 
 /** The current preview between its neighbours, which wait off screen, loaded. */
 export function Stage({ tiles, index, clip, gestures, whole, onLayout, end, ...playback }: Props): ReactNode {
-  const { drag } = gestures;
+  const { gesture, dragX, dragY, lens } = gestures;
+  const dragged = useAnimatedStyle(() => ({
+    transform: [{ translateX: dragX.get() }, { translateY: dragY.get() }],
+  }));
   return (
-    <View
-      testID="feed-stage"
-      {...gestures.handlers}
-      onLayout={({ nativeEvent }) => onLayout(nativeEvent.layout)}
-      style={styles.stage}
-    >
-      <Animated.View style={[StyleSheet.absoluteFill, { transform: drag.getTranslateTransform() }]}>
-        {NEIGHBOURS.map((step) => {
-          const shown = step === 0 ? clip : tiles[index + step]?.cover;
-          return (
-            shown && (
-              <View
-                key={shown.id}
-                testID={step === 0 ? 'current-preview' : undefined}
-                aria-hidden={step !== 0}
-                style={[styles.page, { top: step * (playback.room.height || 9999) }]}
-              >
-                <Player
-                  // A player keeps its first links, so a close-up that arrives later needs a new one.
-                  key={shown.closeUp ? 'close-up' : 'whole'}
-                  whole={whole && step === 0}
-                  clip={shown}
-                  current={step === 0}
-                  lens={gestures}
-                  {...playback}
-                />
-              </View>
-            )
-          );
-        })}
-        {!clip && end}
-      </Animated.View>
-      {clip && <Stamp drag={drag.x} side={1} />}
-      {clip && <Stamp drag={drag.x} side={-1} />}
-    </View>
+    <GestureHandlerRootView style={styles.stage}>
+      <GestureDetector gesture={gesture}>
+        <View
+          testID="feed-stage"
+          collapsable={false}
+          onLayout={({ nativeEvent }) => onLayout(nativeEvent.layout)}
+          style={StyleSheet.absoluteFill}
+        >
+          <Animated.View style={[StyleSheet.absoluteFill, dragged]}>
+            {NEIGHBOURS.map((step) => {
+              const shown = step === 0 ? clip : tiles[index + step]?.cover;
+              return (
+                shown && (
+                  <View
+                    key={shown.id}
+                    testID={step === 0 ? 'current-preview' : undefined}
+                    aria-hidden={step !== 0}
+                    style={[styles.page, { top: step * (playback.room.height || 9999) }]}
+                  >
+                    <Player
+                      // A player keeps its first links, so a close-up that arrives later needs a new one.
+                      key={shown.closeUp ? 'close-up' : 'whole'}
+                      whole={whole && step === 0}
+                      clip={shown}
+                      current={step === 0}
+                      lens={lens}
+                      {...playback}
+                    />
+                  </View>
+                )
+              );
+            })}
+            {!clip && end}
+          </Animated.View>
+          {clip && <Stamp drag={dragX} side={1} />}
+          {clip && <Stamp drag={dragX} side={-1} />}
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
   );
 }
 
-/** Keeps a browser from scrolling or zooming the page itself. */
-const ownsTouches: object = { touchAction: 'none', userSelect: 'none' };
-
 const styles = StyleSheet.create({
-  stage: { flex: 1, minHeight: 160, overflow: 'hidden', ...ownsTouches },
+  stage: { flex: 1, minHeight: 160, overflow: 'hidden' },
   page: { position: 'absolute', width: '100%', height: '100%', overflow: 'hidden' },
   stamp: {
     position: 'absolute',

@@ -3,11 +3,6 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import BaseMap from './base-map';
 
-jest.mock('@rnmapbox/maps', () => {
-  const { View } = require('react-native');
-  return { MapView: View, MarkerView: View, Camera: () => null, setAccessToken: jest.fn(async () => null) };
-});
-
 const view = { lat: 35.315, lon: 139.468, zoom: 11 };
 const props = {
   label: 'Map',

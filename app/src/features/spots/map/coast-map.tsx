@@ -7,9 +7,12 @@ import {
   type Point,
   type Size,
 } from '@surf/core/spots';
-import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
-import { Animated, PanResponder, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useScheme } from '@/ui/theme';
 import coastline from '../../../../assets/coastline.json';
 import { coastInks, SHORE_WIDTH, type BaseMapProps } from './engine';
@@ -44,63 +47,73 @@ function landPath(camera: Camera, { width, height }: Size): string {
 
 export function CoastMap({ label, view, size, markers, onRest }: BaseMapProps): ReactNode {
   const ink = coastInks[useScheme()];
-  const [drag] = useState(() => new Animated.ValueXY());
+  const drag = useSharedValue({ x: 0, y: 0 });
   const [width, height] = [size.width + 2 * MARGIN, size.height + 2 * MARGIN];
   const land = useMemo(() => landPath(view, { width, height }), [view, width, height]);
-  const responder = useMemo(() => {
-    const drop = (_event: unknown, { dx, dy }: { dx: number; dy: number }): void => {
-      const { x, y } = project(view, view.zoom);
-      const { lat, lon } = unproject({ x: x - dx, y: y - dy }, view.zoom);
-      onRest({ lat, lon: ((lon + 540) % 360) - 180, zoom: view.zoom });
-    };
-    return PanResponder.create({
-      onMoveShouldSetPanResponder: (_event, { dx, dy }) => Math.hypot(dx, dy) > DRAG_START,
-      onPanResponderMove: (_event, { dx, dy }) => drag.setValue({ x: dx, y: dy }),
-      onPanResponderRelease: drop,
-      onPanResponderTerminate: drop,
-    });
-  }, [view, drag, onRest]);
-  useLayoutEffect(() => drag.setValue({ x: 0, y: 0 }), [view, drag]);
+  const drop = (dx: number, dy: number): void => {
+    const { x, y } = project(view, view.zoom);
+    const { lat, lon } = unproject({ x: x - dx, y: y - dy }, view.zoom);
+    onRest({ lat, lon: ((lon + 540) % 360) - 180, zoom: view.zoom });
+  };
+  const pan = usePanGesture({
+    minDistance: DRAG_START,
+    onUpdate({ translationX, translationY }) {
+      'worklet';
+      drag.set({ x: translationX, y: translationY });
+    },
+    onDeactivate({ translationX, translationY }) {
+      'worklet';
+      scheduleOnRN(drop, translationX, translationY);
+    },
+  });
+  const dragged = useAnimatedStyle(() => ({
+    transform: [{ translateX: drag.get().x }, { translateY: drag.get().y }],
+  }));
+  useLayoutEffect(() => drag.set({ x: 0, y: 0 }), [view, drag]);
 
   return (
-    <View
-      aria-label={label}
-      style={[StyleSheet.absoluteFill, { backgroundColor: ink.sea }]}
-      {...responder.panHandlers}
-    >
-      <Animated.View style={[StyleSheet.absoluteFill, { transform: drag.getTranslateTransform() }]}>
-        <Svg
-          width={width}
-          height={height}
-          viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
-          style={styles.ground}
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      <GestureDetector gesture={pan}>
+        <View
+          aria-label={label}
+          collapsable={false}
+          style={[StyleSheet.absoluteFill, { backgroundColor: ink.sea }]}
         >
-          <Path
-            d={land}
-            fill="none"
-            stroke={ink.shore}
-            strokeWidth={Math.min(SHORE_WIDTH, view.zoom)}
-            strokeLinejoin="round"
-          />
-          <Path d={land} fill={ink.land} />
-        </Svg>
-        {markers.map(({ key, content, ...position }) => {
-          const { x, y } = offsetFrom(view, position);
-          return (
-            <View
-              key={key}
-              style={[
-                StyleSheet.absoluteFill,
-                styles.centre,
-                { transform: [{ translateX: x }, { translateY: y }] },
-              ]}
+          <Animated.View style={[StyleSheet.absoluteFill, dragged]}>
+            <Svg
+              width={width}
+              height={height}
+              viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
+              style={styles.ground}
             >
-              {content}
-            </View>
-          );
-        })}
-      </Animated.View>
-    </View>
+              <Path
+                d={land}
+                fill="none"
+                stroke={ink.shore}
+                strokeWidth={Math.min(SHORE_WIDTH, view.zoom)}
+                strokeLinejoin="round"
+              />
+              <Path d={land} fill={ink.land} />
+            </Svg>
+            {markers.map(({ key, content, ...position }) => {
+              const { x, y } = offsetFrom(view, position);
+              return (
+                <View
+                  key={key}
+                  style={[
+                    StyleSheet.absoluteFill,
+                    styles.centre,
+                    { transform: [{ translateX: x }, { translateY: y }] },
+                  ]}
+                >
+                  {content}
+                </View>
+              );
+            })}
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
   );
 }
 

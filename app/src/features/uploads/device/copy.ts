@@ -1,7 +1,7 @@
 import { COPY_BIT_RATE, copySize } from '@surf/core/uploads';
 import { File } from 'expo-file-system';
 import { Video } from 'react-native-compressor';
-import { fileUrl, type LocalFile } from './files';
+import { fileUrl, isInPlace, type LocalFile } from './files';
 
 export interface CopyOptions {
   /** The original's size as displayed. */
@@ -15,6 +15,7 @@ export interface CopyOptions {
 export async function makeCopy(file: LocalFile, options: CopyOptions): Promise<LocalFile> {
   // Android's extractor ignores a crop and where a trim ends, so its copy would show what was cut off.
   if (options.partial) throw new Error('Only the server can follow this file’s edits');
+  if (isInPlace(file)) throw new Error('The compressor reads only the app’s own files');
   const { width, height } = copySize(options);
   const uri = await Video.compress(fileUrl(file), {
     compressionMethod: 'manual',

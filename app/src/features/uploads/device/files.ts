@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { keepOutOfBackups } from '@/platform/backups';
 import { newId } from '@/platform/new-id';
 import { isUnsaved, recordingFile, releaseRecordings } from './recordings';
 
@@ -11,11 +12,12 @@ export interface LocalFile {
   path?: string;
 }
 
-/** The most that an upload holds in memory. */
-export const CHUNK_BYTES: number = 4 * 1024 ** 2;
-
 const keptFolder = (): Directory => new Directory(Paths.document, 'uploads');
 export const dropKeptFiles = (): void => void (keptFolder().exists && keptFolder().delete());
+keepOutOfBackups(keptFolder());
+
+/** The filmer's own file on Android, read where it lies. Moving or deleting it would take it off their card. */
+export const isInPlace = ({ uri }: LocalFile): boolean => uri.startsWith('content:');
 
 // iOS moves the app's folder at each update, so a kept file is named from inside it.
 const nativeFile = ({ uri }: LocalFile): File =>
@@ -27,9 +29,10 @@ export const isAvailable = (file: LocalFile): boolean => nativeFile(file).exists
 
 /** Moves the picker's duplicate out of the cache, which the system may empty before it is sent. */
 export async function keepFile(file: LocalFile): Promise<LocalFile> {
-  if (!file.uri.includes(':') || isUnsaved(file.uri)) return file;
+  if (!file.uri.includes(':') || isUnsaved(file.uri) || isInPlace(file)) return file;
   const kept = { ...file, uri: `${newId()}${Paths.extname(file.uri)}` };
   keptFolder().create({ idempotent: true });
+  keepOutOfBackups(keptFolder());
   await nativeFile(file).move(nativeFile(kept));
   return kept;
 }
@@ -38,7 +41,7 @@ export async function keepFile(file: LocalFile): Promise<LocalFile> {
 export function discardFile(file: LocalFile): void {
   if (isUnsaved(file.uri)) return releaseRecordings(file.uri);
   try {
-    if (isAvailable(file)) nativeFile(file).delete();
+    if (isAvailable(file) && !isInPlace(file)) nativeFile(file).delete();
   } catch {
     // A duplicate that cannot be deleted only takes up room, and must not stop the files after it.
   }
@@ -53,10 +56,4 @@ export async function readRange(file: LocalFile, start: number, end: number): Pr
   } finally {
     handle.close();
   }
-}
-
-/** A range as a request's body. tus reads its length from `size`. */
-export async function rangeBody(file: LocalFile, start: number, end: number): Promise<{ size: number }> {
-  const bytes = await readRange(file, start, end);
-  return Object.assign(bytes, { size: bytes.length });
 }

@@ -7,9 +7,6 @@ export const dropKeptFiles: typeof Native.dropKeptFiles = () => {
   forgetCuts().catch(() => {});
 };
 
-/** The browser streams a slice from the disk, so its size costs no memory. */
-export const CHUNK_BYTES: typeof Native.CHUNK_BYTES = 64 * 1024 ** 2;
-
 export const isAvailable: typeof Native.isAvailable = (file) => blobs.has(file.uri);
 
 export const keepFile: typeof Native.keepFile = (file) => Promise.resolve(file);
@@ -21,6 +18,3 @@ export const discardFile: typeof Native.discardFile = ({ uri }) => {
 
 export const readRange: typeof Native.readRange = async (file, start, end) =>
   new Uint8Array(await blobOf(file).slice(start, end).arrayBuffer());
-
-export const rangeBody: typeof Native.rangeBody = (file, start, end) =>
-  Promise.resolve(blobOf(file).slice(start, end));

@@ -2,8 +2,10 @@ import type { Position } from '@surf/core/common';
 import { MAX_CLIP_S } from '@surf/core/clips';
 import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { takePendingCapture } from '@/platform/pending-capture';
 import { currentPosition } from '@/platform/position';
 import type { LocalFile } from './files';
+import { chooseFromLibrary } from './library';
 import { secureRecording } from './recordings';
 
 export interface PickedFile extends LocalFile {
@@ -17,49 +19,34 @@ export type Picked = PickedFile | { unopened: string };
 export const canRecord: boolean = true;
 export const canChooseFolder: boolean = false;
 
-/** Anything else makes iOS hand over a smaller re-encoding with its tags dropped. */
-const asRecorded: ImagePicker.ImagePickerOptions = {
-  mediaTypes: 'videos',
-  allowsEditing: false,
-  videoExportPreset: ImagePicker.VideoExportPreset.Passthrough,
-  videoQuality: ImagePicker.UIImagePickerControllerQualityType.High,
-};
-
-function localFile({ uri, fileName }: ImagePicker.ImagePickerAsset): LocalFile {
-  const { name, size } = new File(uri);
-  return { uri, name: fileName ?? name, size };
-}
-
-const localFiles = ({ assets }: ImagePicker.ImagePickerResult): Picked[] =>
-  (assets ?? []).map((asset) => {
-    try {
-      return localFile(asset);
-    } catch {
-      return { unopened: asset.fileName ?? asset.uri };
-    }
-  });
-
-/** No files means that the filmer cancelled. */
-export const chooseVideos = async (): Promise<Picked[]> =>
-  localFiles(
-    await ImagePicker.launchImageLibraryAsync({
-      ...asRecorded,
-      allowsMultipleSelection: true,
-      preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Current,
-      shouldDownloadFromNetwork: true,
-    }),
-  );
+export const chooseVideos = (): Promise<Picked[]> => chooseFromLibrary();
 
 /** A phone has no folders to choose. */
 export const chooseFolder = chooseVideos;
 
+async function recorded({ uri, fileName }: ImagePicker.ImagePickerAsset, endedAt: Date): Promise<PickedFile> {
+  const { name, size } = new File(uri);
+  const file = await secureRecording({ uri, name: fileName ?? name, size });
+  return { ...file, capture: { endedAt, position: await currentPosition() } };
+}
+
 export async function recordVideo(): Promise<PickedFile[] | 'denied'> {
   if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'denied';
-  const { assets } = await ImagePicker.launchCameraAsync({ ...asRecorded, videoMaxDuration: MAX_CLIP_S - 1 });
-  if (!assets?.[0]) return [];
-  const endedAt = new Date();
-  const file = await secureRecording(localFile(assets[0]));
-  return [{ ...file, capture: { endedAt, position: await currentPosition() } }];
+  const { assets } = await ImagePicker.launchCameraAsync({
+    mediaTypes: 'videos',
+    videoMaxDuration: MAX_CLIP_S - 1,
+    // Anything else makes iOS hand over a smaller re-encoding with its tags dropped.
+    allowsEditing: false,
+    videoExportPreset: ImagePicker.VideoExportPreset.Passthrough,
+    videoQuality: ImagePicker.UIImagePickerControllerQualityType.High,
+  });
+  return assets?.[0] ? [await recorded(assets[0], new Date())] : [];
+}
+
+/** The recording that the camera was making when the system killed the app. It ends as the app starts again. */
+export async function recoverRecording(): Promise<PickedFile | null> {
+  const asset = await takePendingCapture('video');
+  return asset && recorded(asset, new Date());
 }
 
 interface DropListener {

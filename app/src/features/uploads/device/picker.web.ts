@@ -86,3 +86,5 @@ export const watchDrops: typeof Native.watchDrops = ({ onHover, onDrop }) => {
   });
   return () => watching.abort();
 };
+
+export const recoverRecording: typeof Native.recoverRecording = () => Promise.resolve(null);

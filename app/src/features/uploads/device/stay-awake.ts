@@ -2,6 +2,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 /** Keeps the screen on until the returned function is called. */
 export function stayAwake(): () => void {
-  void activateKeepAwakeAsync('uploads');
-  return () => void deactivateKeepAwake('uploads');
+  // On Android both reject once the app's activity is gone.
+  activateKeepAwakeAsync('uploads').catch(() => {});
+  return () => void deactivateKeepAwake('uploads').catch(() => {});
 }

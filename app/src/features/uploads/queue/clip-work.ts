@@ -15,7 +15,7 @@ const SAVE_EVERY_BYTES = 16 * 1024 ** 2;
 
 interface Sending {
   signal: AbortSignal;
-  /** Told of each run of bytes that leaves the device. */
+  /** Told of each run of bytes that leaves the device, and of none as the transfer begins. */
   onBytes: (count: number) => void;
 }
 
@@ -85,15 +85,16 @@ export class ClipWork {
     this.dropCopy(url ? 'sent' : 'none');
   }
 
-  async sendOriginal({ signal, onBytes }: Sending): Promise<void> {
+  async sendOriginal({ signal, onBytes }: Sending, background = false): Promise<void> {
     const { clip, file } = this.entry;
-    const url = await uploadLink(this.entry);
-    if (!url) return;
+    const link = await uploadLink(this.entry);
+    if (!link) return;
+    const url = background ? link.backgroundUrl : link.url;
     const onProgress = counting(onBytes, (sentBytes) => {
       this.sentBytes = sentBytes;
       if (sentBytes - this.entry.sentBytes > SAVE_EVERY_BYTES) changeEntry(clip.id, { sentBytes });
     });
-    await sendFile({ file, url, signal, onProgress, beforeEnd: this.giveChecksum() });
+    await sendFile({ file, url, signal, onProgress, background, beforeEnd: this.giveChecksum() });
     if (findEntry(clip.id)?.stage === 'sending') changeEntry(clip.id, { stage: 'checking' });
   }
 
@@ -119,10 +120,20 @@ export class ClipWork {
     this.copyState = state;
   }
 
+  /** Kept with the entry, so that a restart does not read the whole file again. */
+  private async findChecksum(): Promise<string> {
+    const { clip, file } = this.entry;
+    if (clip.sha256) return clip.sha256;
+    const sha256 = await checksumOf(file, this.lifetime.signal);
+    const now = findEntry(clip.id);
+    if (now?.file.uri === file.uri) changeEntry(clip.id, { clip: { ...now.clip, sha256 } });
+    return sha256;
+  }
+
   /** The hashing carries on while the transfer gives way to a copy. */
   private async giveChecksum(): Promise<void> {
-    const { clip, file } = this.entry;
-    this.checksum ??= checksumOf(file, this.lifetime.signal).catch((error: unknown) => {
+    const { clip } = this.entry;
+    this.checksum ??= this.findChecksum().catch((error: unknown) => {
       this.checksum = null;
       throw error;
     });

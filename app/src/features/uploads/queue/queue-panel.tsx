@@ -17,20 +17,17 @@ import type { Intake } from '../use-intake';
 import { cancel } from './actions';
 import { Finished } from './finished';
 import { QueueRow } from './queue-row';
-import { isOpen, isUnsent, useProgress, useQueue, type Entry } from './store';
+import { bytesOfQueue, isOpen, isUnsent, useProgress, useQueue } from './store';
 import { strings } from './strings';
 
 const ROWS_IN_PANEL = 3;
-
-const sum = (entries: Entry[], value: (entry: Entry) => number): number =>
-  entries.reduce((total, entry) => total + value(entry), 0);
 
 /** The queue at a glance, with the clips that need attention or are moving now. */
 export function QueuePanel({ intake }: { intake: Intake }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
   const { entries, paused } = useQueue();
-  const { clips, secondsLeft, waitingFor } = useProgress();
+  const { clips, secondsLeft, waitingFor, pocket } = useProgress();
   const [sheet, setSheet] = useState<'all' | 'stop' | null>(null);
   const close = (): void => setSheet(null);
 
@@ -42,10 +39,7 @@ export function QueuePanel({ intake }: { intake: Intake }): ReactNode {
   const failed = entries.filter(({ stage }) => stage === 'failed');
   const counted = entries.filter(({ stage }) => stage !== 'failed');
   const missing = unsent.filter(({ clip }) => clips[clip.id]?.activity === 'missing').length;
-  const totalBytes = sum(counted, ({ clip }) => clip.sizeBytes);
-  const sentBytes = sum(counted, (entry) =>
-    isUnsent(entry) ? (clips[entry.clip.id] ?? entry).sentBytes : entry.clip.sizeBytes,
-  );
+  const { sentBytes, totalBytes } = bytesOfQueue(entries, clips);
   const turn = new Map(Object.keys(clips).map((id, index) => [id, index]));
   const upcoming = [...unsent].sort((a, b) => (turn.get(a.clip.id) ?? 0) - (turn.get(b.clip.id) ?? 0));
   const idle =
@@ -101,6 +95,7 @@ export function QueuePanel({ intake }: { intake: Intake }): ReactNode {
           ))}
         </Column>
       )}
+      {pocket && <Text kind="small">{t.pocket[pocket]}</Text>}
       <Text kind="small" color="muted">
         {t.keep}
       </Text>

@@ -1,6 +1,8 @@
 import { onlineManager } from '@tanstack/react-query';
+import { inBackground, keepRunning } from '../device/background';
 import { watchMobileData } from '../device/network';
 import { stayAwake } from '../device/stay-awake';
+import { queueNotice } from './notice';
 import { Scheduler } from './scheduler';
 import { pollServer, refreshOutings } from './server-state';
 import { NO_PROGRESS, useProgress, useQueue } from './store';
@@ -18,26 +20,42 @@ const FAILURES_TO_MENTION = 2;
 export function runQueue(): () => void {
   let onMobileData: boolean | null = null;
   const wantsWifi = (): boolean => useQueue.getState().wifiOnly && onMobileData !== false;
+  // The system's uploader has no switch for mobile data.
+  const handsOver = (): boolean => inBackground === 'handOver' && !useQueue.getState().wifiOnly;
   const scheduler = new Scheduler(() => {
     const [online, going] = [onlineManager.isOnline(), !useQueue.getState().paused];
-    return { create: online, encode: going, send: online && going && !wantsWifi() };
+    return {
+      create: online,
+      encode: going,
+      send: online && going && !wantsWifi(),
+      handOver: going && handsOver(),
+    };
   });
+
+  function pocket(): 'ready' | 'soon' | 'never' | null {
+    if (inBackground !== 'handOver') return inBackground && 'ready';
+    if (!handsOver()) return 'never';
+    return scheduler.allHandedOver ? 'ready' : 'soon';
+  }
 
   let letSleep: (() => void) | null = null;
   function report(): void {
     const clips = scheduler.progress();
     const times = Object.values(clips).flatMap(({ secondsLeft }) => secondsLeft ?? []);
     const failing = scheduler.backoff.failures >= FAILURES_TO_MENTION ? 'server' : null;
+    const { paused, entries } = useQueue.getState();
+    const moving =
+      !paused &&
+      entries.some((entry) => !entry.paused && (clips[entry.clip.id]?.activity ?? 'missing') !== 'missing');
     useProgress.setState({
       clips,
       secondsLeft: times.length > 0 ? Math.max(...times) : null,
       waitingFor: !onlineManager.isOnline() ? 'signal' : wantsWifi() ? 'wifi' : failing,
+      pocket: moving ? pocket() : null,
     });
-    const { paused, entries } = useQueue.getState();
-    const moving = entries.some(
-      (entry) => !entry.paused && (clips[entry.clip.id]?.activity ?? 'missing') !== 'missing',
-    );
-    if (moving && !paused && !wantsWifi()) letSleep ??= stayAwake();
+    // Also while it waits for Wi-Fi, since a service cannot be started from a pocket.
+    keepRunning(moving ? queueNotice() : null);
+    if (moving && !wantsWifi()) letSleep ??= stayAwake();
     else {
       letSleep?.();
       letSleep = null;
@@ -75,6 +93,7 @@ export function runQueue(): () => void {
     for (const stop of stops) stop();
     scheduler.stop();
     letSleep?.();
+    keepRunning(null);
     useProgress.setState(NO_PROGRESS);
     refreshOutings();
   };

@@ -13,6 +13,8 @@ import { forgetLink, uploadLink } from './server-state';
 import { isOpen, isUnsent, useQueue, type ClipProgress } from './store';
 
 const CREATES_AT_ONCE = 3;
+/** Each takes a checksum and two round trips, and the filmer is waiting to put the phone away. */
+const HAND_OVERS_AT_ONCE = 6;
 
 interface Job {
   work: ClipWork;
@@ -21,6 +23,8 @@ interface Job {
   creating: boolean;
   encoder: AbortController | null;
   transfer: { part: Transfer['part']; control: AbortController } | null;
+  /** The original, when it is the system that sends it. */
+  handed: { state: 'preparing' | 'queued' | 'moving'; wanted: boolean; control: AbortController } | null;
 }
 
 interface Permits {
@@ -28,6 +32,8 @@ interface Permits {
   create: boolean;
   encode: boolean;
   send: boolean;
+  /** Every original goes to the system at once, since a suspended app can start none. */
+  handOver: boolean;
 }
 
 /** Keeps the encoders and the uplink on whatever the queue's order says should be happening now. */
@@ -51,7 +57,15 @@ export class Scheduler {
     const usable = jobs.filter(({ work }) => !work.missing && !work.entry.paused);
     if (permits.create && !this.backoff.waiting) this.planCreates(jobs);
     this.planCopies(permits.encode ? usable : []);
-    this.planTransfers(permits.send ? usable : []);
+    this.planTransfers(permits.send ? usable : [], permits.handOver);
+    this.planHandOvers(permits.handOver ? usable : [], permits.send);
+  }
+
+  /** Whether the system holds every original that could be sent. */
+  get allHandedOver(): boolean {
+    return [...this.jobs.values()].every(
+      ({ work, handed }) => work.missing || work.entry.paused || (handed && handed.state !== 'preparing'),
+    );
   }
 
   retryNow(): void {
@@ -95,7 +109,7 @@ export class Scheduler {
       const job = this.jobs.get(entry.clip.id);
       if (job) job.work.entry = entry;
       else {
-        const idle = { creating: false, encoder: null, transfer: null };
+        const idle = { creating: false, encoder: null, transfer: null, handed: null };
         this.jobs.set(entry.clip.id, { work: new ClipWork(entry), backoff: new Backoff(3), ...idle });
       }
     }
@@ -106,6 +120,7 @@ export class Scheduler {
     this.jobs.delete(id);
     job?.encoder?.abort();
     job?.transfer?.control.abort();
+    job?.handed?.control.abort();
     job?.work.dispose();
     forgetLink(id);
   }
@@ -137,10 +152,13 @@ export class Scheduler {
     }
   }
 
-  private planTransfers(usable: Job[]): void {
-    const ready = new Set(usable.filter((job) => job.work.entry.stage === 'sending' && !job.backoff.waiting));
+  private planTransfers(usable: Job[], copiesOnly: boolean): void {
+    // A copy that is under way is not stopped by its original's failure.
+    const ready = new Set(usable.filter((job) => isReady(job) || job.transfer?.part === 'copy'));
     const due = new Map(
-      nextTransfers([...ready].map(({ work }) => work.unsent)).map(({ id, part }) => [id, part]),
+      nextTransfers([...ready].map(({ work }) => work.unsent))
+        .filter(({ id, part }) => part === 'copy' || !(copiesOnly || this.jobs.get(id)?.handed))
+        .map(({ id, part }) => [id, part]),
     );
     for (const [id, job] of this.jobs) {
       const part = due.get(id);
@@ -153,14 +171,58 @@ export class Scheduler {
     }
   }
 
+  /** What the system holds stays with it through a lost signal, which it waits out by itself. */
+  private planHandOvers(usable: Job[], online: boolean): void {
+    const kept = new Set(usable);
+    // The system keeps the order that it was given, so a clip that a surfer now wants has the waiting ones given again.
+    const reorder =
+      online &&
+      usable.some(({ work, handed }) => handed?.state === 'queued' && work.unsent.wanted && !handed.wanted);
+    for (const job of this.jobs.values())
+      if (!kept.has(job) || (reorder && job.handed?.state !== 'moving')) job.handed?.control.abort();
+    if (!online || reorder || this.backoff.waiting) return;
+    const preparing = usable.filter(({ handed }) => handed?.state === 'preparing');
+    const due = usable.filter((job) => isReady(job) && !job.handed && job.transfer?.part !== 'original');
+    const wantedFirst = [...preparing, ...due].some(({ work }) => work.unsent.wanted);
+    const order = sendingOrder(
+      due.map(({ work }) => work.unsent).filter(({ wanted }) => wanted || !wantedFirst),
+    );
+    for (const { id } of order.slice(0, HAND_OVERS_AT_ONCE - preparing.length)) {
+      const job = this.jobs.get(id);
+      if (job) this.handOver(job);
+    }
+  }
+
+  private count(bytes: number): void {
+    this.speed.add(bytes);
+    if (bytes > 0) this.backoff.reset();
+  }
+
+  private handOver(job: Job): void {
+    const handed: Job['handed'] = {
+      state: 'preparing',
+      wanted: job.work.unsent.wanted,
+      control: new AbortController(),
+    };
+    job.handed = handed;
+    const onBytes = (bytes: number): void => {
+      this.count(bytes);
+      if (handed.state === 'preparing') queueMicrotask(() => this.plan());
+      if (handed.state !== 'moving') handed.state = bytes > 0 ? 'moving' : 'queued';
+    };
+    const { signal } = handed.control;
+    void this.attempt(
+      job,
+      job.work.sendOriginal({ signal, onBytes }, true),
+      () => (job.handed = null),
+      signal,
+    );
+  }
+
   private startTransfer(job: Job, part: Transfer['part']): void {
     const control = new AbortController();
     job.transfer = { part, control };
-    const onBytes = (count: number): void => {
-      this.speed.add(count);
-      if (count > 0) this.backoff.reset();
-    };
-    const sending = { signal: control.signal, onBytes };
+    const sending = { signal: control.signal, onBytes: (bytes: number) => this.count(bytes) };
     const sent = part === 'copy' ? job.work.sendCopy(sending) : job.work.sendOriginal(sending);
     void this.attempt(job, sent, () => (job.transfer = null), control.signal);
   }
@@ -187,9 +249,12 @@ export class Scheduler {
   }
 }
 
-function activityOf({ work, transfer, encoder, backoff }: Job): ClipProgress['activity'] {
+const isReady = ({ work, backoff }: Job): boolean => work.entry.stage === 'sending' && !backoff.waiting;
+
+function activityOf({ work, transfer, handed, encoder, backoff }: Job): ClipProgress['activity'] {
   if (work.missing) return 'missing';
   if (transfer) return transfer.part === 'copy' ? 'sendingCopy' : 'sending';
+  if (handed?.state === 'moving') return 'sending';
   if (encoder) return 'copying';
   return backoff.waiting ? 'retrying' : 'waiting';
 }

@@ -70,15 +70,21 @@ export function refreshOutings(): void {
 
 /** Well inside the 15 minutes that a link lasts. */
 const LINK_REUSE_MS = 5 * MINUTE_MS;
-const links = new Map<string, { url: string; until: number }>();
+
+interface Link {
+  url: string;
+  backgroundUrl: string;
+  until: number;
+}
+const links = new Map<string, Link>();
 
 export const forgetLink = (id: string): void => void links.delete(id);
 
 /** Creates the clip if need be, and gives its upload link, or null if the server wants no more of it. */
-export async function uploadLink(entry: Entry): Promise<string | null> {
+export async function uploadLink(entry: Entry): Promise<Link | null> {
   const { id } = entry.clip;
   const kept = links.get(id);
-  if (kept && kept.until > Date.now()) return kept.url;
+  if (kept && kept.until > Date.now()) return kept;
   try {
     const own = await api.clips.create(entry.clip);
     const current = findEntry(id);
@@ -89,8 +95,13 @@ export async function uploadLink(entry: Entry): Promise<string | null> {
     if (own.id !== id) changeEntry(id, { clip: { ...entry.clip, id: own.id } });
     apply([{ ...entry, clip: { ...entry.clip, id: own.id } }], [own]);
     if (own.id !== id || own.state === 'removed' || own.original !== 'awaited') return null;
-    links.set(id, { url: own.uploadUrl, until: Date.now() + LINK_REUSE_MS });
-    return own.uploadUrl;
+    const link = {
+      url: own.uploadUrl,
+      backgroundUrl: own.backgroundUploadUrl,
+      until: Date.now() + LINK_REUSE_MS,
+    };
+    links.set(id, link);
+    return link;
   } catch (error) {
     // Room comes free as the queue's own clips finish.
     if (!isRefusal(error) || errorCode(error) === 'too_many_uploads') throw error;

@@ -72,13 +72,28 @@ export interface ClipProgress {
   secondsLeft: number | null;
 }
 
+/** Clips that failed are not counted. */
+export function bytesOfQueue(
+  entries: Entry[],
+  clips: Record<string, ClipProgress>,
+): { sentBytes: number; totalBytes: number } {
+  let [sentBytes, totalBytes] = [0, 0];
+  for (const entry of entries.filter(({ stage }) => stage !== 'failed')) {
+    totalBytes += entry.clip.sizeBytes;
+    sentBytes += isUnsent(entry) ? (clips[entry.clip.id] ?? entry).sentBytes : entry.clip.sizeBytes;
+  }
+  return { sentBytes, totalBytes };
+}
+
 interface Progress {
   clips: Record<string, ClipProgress>;
   secondsLeft: number | null;
   waitingFor: 'signal' | 'wifi' | 'server' | 'tab' | null;
+  /** Whether a phone may be put away. */
+  pocket: 'ready' | 'soon' | 'never' | null;
 }
 
-export const NO_PROGRESS: Progress = { clips: {}, secondsLeft: null, waitingFor: null };
+export const NO_PROGRESS: Progress = { clips: {}, secondsLeft: null, waitingFor: null, pocket: null };
 
 /** What changes too often to be saved. */
 export const useProgress = create<Progress>(() => NO_PROGRESS);

@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { refreshAccount } from '@/features/accounts';
 import { useIsOnline } from '@/platform/query-client';
 import { loadEngine } from '../load-engine';
+import { RecoveredRecording } from '../recovered-recording';
 import { isOpen, useQueue } from './store';
 
 /** Works through the upload queue on every screen, for as long as it holds anything unfinished. */
@@ -19,7 +20,7 @@ export function UploadRunner(): ReactNode {
     entries.some(({ stage }) => stage !== 'new' && stage !== 'failed'),
   );
   useEffect(() => void (created && refreshAccount()), [created]);
-  return null;
+  return <RecoveredRecording />;
 }
 
 let running: Promise<(() => void) | null> | null = null;

@@ -1,2 +1,0 @@
-export { Feed } from './feed/feed';
-export { Gallery } from './grid/gallery';
