@@ -252,7 +252,7 @@ test('Me marks from before the basket had a column are migrated into it', async 
   });
   await server.ctx.db.insert(verdicts).values([mark(kept, 'me'), mark(bought, 'me'), mark(other, 'not_me')]);
   const migration = await readFile(
-    new URL('../../../migrations/0065_ranking_and_basket.sql', import.meta.url),
+    new URL('../../../migrations/0013_ranking_and_basket.sql', import.meta.url),
     'utf8',
   );
   await server.ctx.db.execute(migration.slice(migration.indexOf('UPDATE "verdicts"')));
