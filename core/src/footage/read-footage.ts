@@ -18,6 +18,7 @@ export interface FootageVideo {
   durationS: number;
   fps: number;
   hdr: boolean;
+  hevc?: boolean;
   /** Its picture is flat until the server converts it. */
   log?: boolean;
   /** The file shows only some of its frames, or only a part of each. */
@@ -53,6 +54,7 @@ async function measure(input: Input, presentation: Presentation): Promise<Footag
     durationS: shown.durationS,
     fps: (await track.computePacketStats(SAMPLED_FRAMES)).averagePacketRate,
     hdr: hdr !== null || (await track.hasHighDynamicRange()),
+    ...((await track.getCodec()) === 'hevc' && { hevc: true }),
     log: log !== null,
     partial: aperture !== null || shown.cut || shown.leadInS > 0 || (await hiddenStartS(track)) > 0.1,
   };

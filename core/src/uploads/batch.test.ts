@@ -173,6 +173,14 @@ describe('the order of the queue', () => {
     ]);
   });
 
+  test('a quick copy does not wait behind larger, slow ones', () => {
+    const slow = [150, 90].map((size) => unsent(String(size), size, 'possible'));
+    expect(nextCopies([...slow, { ...unsent('quick', 20, 'possible'), quickToCopy: true }])).toEqual([
+      'quick',
+      '150',
+    ]);
+  });
+
   test('the uplink is never idle while anything is unsent', () => {
     const states = fc.constantFrom<Unsent['copy']>('possible', 'making', 'ready', 'sent', 'none');
     const queues = fc.array(fc.tuple(fc.nat(2000), states, fc.boolean()), { minLength: 1 });

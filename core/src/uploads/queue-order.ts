@@ -14,6 +14,8 @@ export interface Unsent {
   /** `none` once there is no copy to come. */
   copy: 'possible' | 'making' | 'ready' | 'sent' | 'none';
   copyLeftBytes: number;
+  /** Its copy takes moments, so it should not wait behind a slow one. */
+  quickToCopy?: boolean;
   /** A surfer is waiting to buy it. */
   wanted: boolean;
 }
@@ -44,7 +46,10 @@ export function nextCopies(clips: Unsent[]): string[] {
   const room = Math.min(COPIES_AT_ONCE, COPIES_AHEAD - count('ready')) - count('making');
   return clips
     .filter((clip) => clip.copy === 'possible' && isCopyWorthwhile(clip))
-    .sort((a, b) => b.originalLeftBytes - a.originalLeftBytes)
+    .sort(
+      (a, b) =>
+        Number(b.quickToCopy ?? 0) - Number(a.quickToCopy ?? 0) || b.originalLeftBytes - a.originalLeftBytes,
+    )
     .slice(0, Math.max(0, room))
     .map(({ id }) => id);
 }

@@ -46,6 +46,8 @@ export class ClipWork {
       durationS: video?.durationS ?? null,
       copy: this.copyState,
       copyLeftBytes: this.copy ? this.copy.file.size - this.copy.sentBytes : 0,
+      // A device decodes HEVC in hardware or not at all, and then only its keyframes are copied.
+      quickToCopy: video?.hevc,
       wanted,
     };
   }
