@@ -47,12 +47,13 @@ test('a clip is watchable from its small copy, and on sale once its original is 
   await expect(page.getByText('safe to erase')).toBeVisible({ timeout: 60_000 });
   expect(await offered()).toEqual([['Pier camera', true]]);
 
-  await dropOnPage(page, file);
-  await expect(page.getByText('1 clip already added or uploaded')).toBeVisible();
-
   await page.getByRole('button', { name: 'Share the link' }).click();
   for (const name of ['LINE', 'Instagram', 'Copy the link'])
     await expect(page.getByRole('dialog').getByRole('button', { name, exact: true })).toBeVisible();
+  await page.keyboard.press('Escape');
+
+  await dropOnPage(page, file);
+  await expect(page.getByText('1 clip already added or uploaded')).toBeVisible();
 });
 
 test('a file that only the server can read waits for its time', async ({ page, server }) => {

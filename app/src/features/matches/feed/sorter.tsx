@@ -124,7 +124,7 @@ export function Sorter({ source, startKey, fetchClip, onShow, onClose }: Props):
     </EmptyState>
   );
   const header = (
-    <Row gap="xs" style={styles.header}>
+    <Row wrap gap="xs" style={styles.header}>
       <IconButton icon={X} label={t.close} onPress={onClose} />
       <Text
         kind="strong"
