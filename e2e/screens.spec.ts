@@ -83,6 +83,8 @@ test('a surfer’s screens pass axe, survive 200% zoom and work from the keyboar
     await press('Calendar', 'checkbox');
     await check(find('button', 'Previous month'));
     await press(/Tsujido.*1h 30m/);
+    await check(find('button', 'Edit session'));
+    await press('Edit session');
     await check(find('radio', '4 of 5'));
     await press('Tsujido');
     await page.getByRole('dialog').getByRole('searchbox').fill('Nowhere');
@@ -130,7 +132,7 @@ test('a failed log, a bad link and a script that never arrives each offer a way 
   await expect(page.getByText('This link leads nowhere')).toBeVisible();
   await page.getByRole('button', { name: 'Go back' }).click();
 
-  await page.route('**/studio-screen-*.js', (route) => route.abort());
+  await page.route('**/screens-*.js', (route) => route.abort());
   await page.goto(`${server.url}/studio/mistyped`);
   await expect(page.getByText('That did not load')).toBeVisible();
   await page.unrouteAll();

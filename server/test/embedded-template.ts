@@ -6,7 +6,10 @@ import { openEmbedded } from '../src/platform/database/index.ts';
 import { migrationsDir } from '../src/platform/paths.ts';
 
 const root = path.resolve(import.meta.dirname, '../..');
-const madeFrom = [path.join(root, 'package-lock.json'), ...globSync(`${migrationsDir}/*.sql`).sort()];
+const madeFrom = [
+  path.join(root, 'package-lock.json'),
+  ...globSync([`${migrationsDir}/*.sql`, `${migrationsDir}/meta/_journal.json`]).sort(),
+];
 const template = path.join(
   root,
   '.cache',

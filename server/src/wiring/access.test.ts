@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { useEverything } from '../../test/belongings.ts';
@@ -129,6 +130,9 @@ beforeAll(async () => {
   server = await startServer();
   [owner, stranger] = [await server.person(), await server.person()];
   its = await useEverything(server, owner);
+  // A notice that was put off for some seconds would change the owner's inbox in the middle of a test.
+  await server.ctx.db.execute(sql`delete from pgboss.job where state = 'created'`);
+  await server.idle();
   const leaver = await server.person();
   deletedToken = await leaver.accessToken();
   await leaver.api.profile.deleteAccount();

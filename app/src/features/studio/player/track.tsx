@@ -59,7 +59,7 @@ export function Track({ range, playhead, onHold, trim, ground }: Props): ReactNo
   const kept = trim?.span ?? range;
   const seek = (toS: number): void => playhead.seek(clamp(toS, kept.startS, kept.endS));
 
-  const held = useRef({ grip: 'head' as Grip, slip: 0 });
+  const held = useRef<{ grip: Grip; slip: number }>({ grip: 'head', slip: 0 });
   const dragTo = ({ x }: { x: number }): void => {
     const { grip, slip } = held.current;
     const toS = clamp(startS + (x - slip - HANDLE) / perS, startS, range.endS);

@@ -1,5 +1,6 @@
 import { arrayContains, eq } from 'drizzle-orm';
 import { accountDeleted } from '../../accounts/index.ts';
+import type { Audit } from '../../audit.ts';
 import { clipRemoved } from '../../clips/index.ts';
 import { on, type Feature } from '../../feature.ts';
 import { renderReel } from './render.ts';
@@ -8,6 +9,12 @@ import { deleteReels, removeReelFiles, videoKey } from './store.ts';
 import { reels } from './tables.ts';
 
 const { id, cuts, style, state, createdAt } = reels;
+
+const auditReels: Audit = async (ctx, report) => {
+  for (const reel of await ctx.db.select({ id }).from(reels).where(eq(state, 'done'))) {
+    if ((await ctx.storage.size(videoKey(reel.id))) === null) report(`Reel ${reel.id} has no file`);
+  }
+};
 
 export const reelsPart: Feature = {
   routes: { reels: routes },
@@ -20,13 +27,7 @@ export const reelsPart: Feature = {
       await deleteReels(ctx, tx, arrayContains(reels.clipIds, [clipId]));
     }),
   ],
-  audits: [
-    async (ctx, report) => {
-      for (const reel of await ctx.db.select({ id }).from(reels).where(eq(state, 'done'))) {
-        if ((await ctx.storage.size(videoKey(reel.id))) === null) report(`Reel ${reel.id} has no file`);
-      }
-    },
-  ],
+  audits: [auditReels],
   data: [
     {
       table: reels,
