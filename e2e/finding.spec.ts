@@ -75,7 +75,7 @@ test('acceptance 4: the same clip at another spot is not listed, and "I was ther
   await page.getByRole('checkbox', { name: 'Mar 4, 2023' }).click();
   await expect(tiles(page)).toHaveCount(1);
   await button(page, 'I was there').click();
-  await button(page, 'Add session').click();
+  await button(page, 'Add session anyway').click();
   await button(page, 'Show').click();
   await expect(page.getByRole('heading', { name: 'Shichirigahama', level: 2 })).toBeVisible();
 });

@@ -7,7 +7,7 @@ export const MAX_ALERT_WIND_KT = 60;
 const knots = z.int().min(0).max(MAX_ALERT_WIND_KT).nullable();
 const windFrom = z.array(compassPointSchema).max(8);
 
-export const spotAlertSchema = z
+const spotAlertSchema = z
   .object({
     spotId: id,
     enabled: z.boolean(),

@@ -4,7 +4,7 @@ import { readdirSync } from 'node:fs';
 import { getPriority, setPriority } from 'node:os';
 
 /** Someone is looking at a spinner, someone has just sent the work, or nobody is waiting for it. */
-export type Urgency = 'interactive' | 'fresh' | 'background';
+type Urgency = 'interactive' | 'fresh' | 'background';
 
 interface Turn {
   /** Whose work it is: as a rule, a filmer's id. */

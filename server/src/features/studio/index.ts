@@ -11,7 +11,6 @@ import { clipTimelines, savedFrames } from './tables.ts';
 import { mountTransfers } from './transfer.ts';
 
 export { frameImage, frameTimesMs } from './clip-frames.ts';
-export { getFrame } from './gallery.ts';
 export { storeFrame } from './store-frame.ts';
 export { savedFrames } from './tables.ts';
 

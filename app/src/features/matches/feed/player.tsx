@@ -32,6 +32,8 @@ export interface PlayerProps {
   lens: Gestures['lens'];
   /** Gives the clip with fresh links. */
   fetchClip: (id: string) => Promise<Offer>;
+  /** Retry has worked. Its press also reached the stage, as a tap to pause. */
+  onRetried: () => void;
 }
 
 const silentLoop = (player: VideoPlayer): void =>
@@ -116,6 +118,7 @@ export function Player(props: PlayerProps): ReactNode {
       .then((links) => {
         setAttempt(({ number }) => ({ number: number + 1, links, at: Date.now() }));
         setProblem(null);
+        if (problem) props.onRetried();
       })
       .catch((error: unknown) => setProblem(isRefusal(error) ? 'gone' : 'failed'))
       .finally(() => setRenewing(false));

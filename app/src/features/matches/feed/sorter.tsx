@@ -193,6 +193,7 @@ export function Sorter({ source, startKey, fetchClip, onShow, onClose }: Props):
           <Stage
             {...{ tiles, index, clip, gestures, slow, whole, room, fetchClip, end }}
             paused={paused || !focused}
+            onRetried={() => setPaused(false)}
             onLayout={setRoom}
           />
         }

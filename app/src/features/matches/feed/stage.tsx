@@ -13,7 +13,7 @@ import { SWIPE_DISTANCE, type Gestures } from './use-gestures';
 /** The pages kept loaded, counted from the current one. */
 const NEIGHBOURS = [-1, 0, 1, 2];
 
-interface Props extends Pick<PlayerProps, 'paused' | 'slow' | 'whole' | 'room' | 'fetchClip'> {
+interface Props extends Pick<PlayerProps, 'paused' | 'slow' | 'whole' | 'room' | 'fetchClip' | 'onRetried'> {
   tiles: Tile[];
   index: number;
   /** The current tile's clip on show. */
