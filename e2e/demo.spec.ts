@@ -39,7 +39,9 @@ test('a newcomer signs in with Google, tries the demo and buys a clip', async ({
     await button('Buy for ¥1,200').click();
     const [download] = await Promise.all([page.waitForEvent('download'), button(/^Pay$/).click()]);
     await expect(page.getByText('It’s yours')).toBeVisible();
-    expect(await inspectVideo(await download.path())).toMatchObject({ facts: { width: 1280, height: 720 } });
+    expect(await inspectVideo(await download.path(), download.suggestedFilename())).toMatchObject({
+      facts: { width: 1280, height: 720 },
+    });
   } finally {
     await server.stop();
     google.close();

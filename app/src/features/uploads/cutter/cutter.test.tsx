@@ -30,7 +30,10 @@ jest.mock('expo-video', () => {
     VideoView: () => null,
   };
 });
-jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: async () => {},
+  deactivateKeepAwake: async () => {},
+}));
 jest.mock('react-native-compressor', () => ({}));
 jest.mock('@/platform/camera-roll', () => ({}));
 jest.mock('../queue/run-in-turn', () => ({}));

@@ -1,13 +1,13 @@
 // Draws a contact sheet of each style from the outside photos and two frames of each ride, to be judged by eye:
-// `node scripts/checks/art-sheets.ts SHARED_DIR OUT_DIR [--tap]`. A ride's frames are given their labelled rider, as a
+// `node scripts/draw-art-sheets.ts SHARED_DIR OUT_DIR [--tap]`. A ride's frames are given their labelled rider, as a
 // clip's are given the tracked one. `--tap` gives only a point on that rider, and leaves the detector out.
 import { globSync, mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { ART_STYLES } from '@surf/core/art';
 import type { RiderBox } from '@surf/core/riders';
 import sharp, { type OverlayOptions } from 'sharp';
-import { builtInModel, type RiderHint } from '../../server/src/services/image-model/index.ts';
-import { runVideoTool } from '../../server/src/services/video/ffmpeg.ts';
+import { builtInModel, type RiderHint } from '../server/src/services/image-model/index.ts';
+import { runVideoTool } from '../server/src/services/video/ffmpeg.ts';
 
 const [sharedDir, outDir, flag] = process.argv.slice(2);
 if (!sharedDir || !outDir) throw new Error('Give the shared folder and a folder for the sheets.');
