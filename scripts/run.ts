@@ -23,3 +23,9 @@ export async function run(
   const [code] = (await once(child, 'close')) as [number | null];
   if (code !== 0) throw new Error(`${command} ${args.join(' ')} failed\n${String(Buffer.concat(said))}`);
 }
+
+export async function step(name: string, work: () => Promise<void>): Promise<void> {
+  const start = performance.now();
+  await work();
+  console.log(`✓ ${name} (${Math.round((performance.now() - start) / 1000)} s)`);
+}

@@ -3,14 +3,8 @@ import path from 'node:path';
 import pLimit from 'p-limit';
 import { buildWeb } from './build-web.ts';
 import { useSharedModels } from './models.ts';
-import { root, run } from './run.ts';
+import { root, run, step } from './run.ts';
 import { ensureProgram } from './system-tools.ts';
-
-async function step(name: string, work: () => Promise<void>): Promise<void> {
-  const start = performance.now();
-  await work();
-  console.log(`✓ ${name} (${Math.round((performance.now() - start) / 1000)} s)`);
-}
 
 useSharedModels();
 await ensureProgram('ffmpeg');
@@ -21,10 +15,11 @@ const inCi = Boolean(process.env.CI);
 const eslintCache = inCi ? [] : ['--cache', '--cache-location', '.cache/eslint'];
 const sweeps = inCi ? [] : ['--grep-invert', '@sweep'];
 
-// Each of these keeps about one core busy. The longest start first.
+// Each of these keeps a core or two busy. The longest start first.
 const onOneCore: Record<string, () => Promise<void>> = {
   'web build': buildWeb,
-  'native paths': () => run('jest', ['--runInBand'], { cwd: path.join(root, 'app') }),
+  'native paths': () =>
+    run('jest', [`--maxWorkers=${Math.ceil(availableParallelism() / 2)}`], { cwd: path.join(root, 'app') }),
   lint: () => run('eslint', ['--max-warnings', '0', ...eslintCache, '.']),
   'server types': () => run('tsc', []),
   'app types': () => run('tsc', ['-p', 'app']),
