@@ -151,6 +151,7 @@ test('one Me takes a whole stack at once, and waits in the outbox while offline'
 test('a preview that fails gets one fresh link by itself, and then offers Retry', async () => {
   const lens = makeMutable({ scale: 1, x: 0, y: 0 });
   const fetchClip = jest.fn(async () => clip('1', { previewUrl: `fresh-${fetchClip.mock.calls.length}` }));
+  const onRetried = jest.fn();
   const fail = (url) => act(async () => mockPlayers.get(url).statusChange({ status: 'error' }));
   await render(
     <Player
@@ -161,6 +162,7 @@ test('a preview that fails gets one fresh link by itself, and then offers Retry'
       lens={lens}
       room={{ width: 390, height: 700 }}
       fetchClip={fetchClip}
+      onRetried={onRetried}
     />,
   );
   expect(mockPlayers.get('preview-1')).toMatchObject({ muted: true, loop: true, playbackRate: 0.25 });
@@ -170,6 +172,7 @@ test('a preview that fails gets one fresh link by itself, and then offers Retry'
   await fail('fresh-1');
   await fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
   expect(mockPlayers.get('fresh-2').play).toHaveBeenCalled();
+  expect(onRetried).toHaveBeenCalledTimes(1);
 });
 
 test('a filmer is named once, and after that only an unusual price is shown', () => {
