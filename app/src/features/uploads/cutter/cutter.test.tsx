@@ -21,6 +21,7 @@ jest.mock('expo-router', () => ({
   Stack: { Screen: () => null },
   useLocalSearchParams: jest.fn(),
   useFocusEffect() {},
+  useIsFocused: () => true,
 }));
 jest.mock('expo-video', () => {
   const player = { status: 'readyToPlay', addListener: () => ({ remove() {} }), play() {}, pause() {} };

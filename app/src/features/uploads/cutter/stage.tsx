@@ -64,7 +64,12 @@ export function Stage({
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
     if (!seeking.current.due) playhead.track(Math.max(chapter.startS, currentTime + chapter.shiftS));
   });
-  useEventListener(player, 'playToEnd', () => rate > 0 && playhead.seek(chapter.endS));
+  useEventListener(player, 'playToEnd', () => {
+    if (rate <= 0) return;
+    // One more report from this player would pull the playhead back into a chapter that has ended.
+    seeking.current.due = true;
+    playhead.seek(chapter.endS);
+  });
 
   return (
     <View style={StyleSheet.absoluteFill}>

@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useRef } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useLayoutEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 import type { Commands } from './commands';
 import type { Playhead } from './use-playhead';
@@ -45,21 +45,21 @@ function actionOf(event: KeyboardEvent, commands: Commands, playhead: Playhead):
 /** An editor's keys, wherever the focus is. */
 export function useKeys(commands: Commands, playhead: Playhead): void {
   const latest = useRef({ commands, playhead });
-  useEffect(() => void (latest.current = { commands, playhead }));
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'web') return;
-      const onKey = (event: KeyboardEvent): void => {
-        const target = event.target instanceof Element ? event.target : null;
-        const taken = target?.closest('[aria-modal]') ?? (event.key === ' ' && target?.closest('button'));
-        const action =
-          !taken && !event.altKey && actionOf(event, latest.current.commands, latest.current.playhead);
-        if (!action) return;
-        event.preventDefault();
-        action();
-      };
-      window.addEventListener('keydown', onKey);
-      return () => window.removeEventListener('keydown', onKey);
-    }, []),
-  );
+  const focused = useIsFocused();
+  // Layout effects, so that no key is lost between the editor showing and its listening.
+  useLayoutEffect(() => void (latest.current = { commands, playhead }));
+  useLayoutEffect(() => {
+    if (Platform.OS !== 'web' || !focused) return;
+    const onKey = (event: KeyboardEvent): void => {
+      const target = event.target instanceof Element ? event.target : null;
+      const taken = target?.closest('[aria-modal]') ?? (event.key === ' ' && target?.closest('button'));
+      const action =
+        !taken && !event.altKey && actionOf(event, latest.current.commands, latest.current.playhead);
+      if (!action) return;
+      event.preventDefault();
+      action();
+    };
+    window.addEventListener('keydown', onKey);
+    return () => window.removeEventListener('keydown', onKey);
+  }, [focused]);
 }
