@@ -13,7 +13,7 @@ const strings = defineStrings({
     body: 'The close-up is there to help you find yourself. Each clip comes as it was filmed, at full length and quality, with no watermark.',
   },
   ja: {
-    short: '購入すると、アップにする前の動画が透かしなしで届きます。',
+    short: '購入すると、全体が映った動画が透かしなしで届きます。',
     title: '届くのは撮影したままの動画です',
     body: 'アップ映像は自分を見つけるためのプレビューです。購入すると、撮影したままの長さと画質の動画が透かしなしで届きます。',
   },
