@@ -34,4 +34,5 @@ const project = (platform) => ({
   ],
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 180_000 };
+// The mounted app leaves timers running, which would keep a single Jest process alive after its last test.
+module.exports = { forceExit: true, projects: ['ios', 'android'].map(project), testTimeout: 180_000 };
